@@ -1,0 +1,48 @@
+import expo from 'eslint-config-expo/flat.js';
+import js from '@eslint/js';
+import globals from 'globals';
+
+const forbid = (files, folders, message) => ({
+  files,
+  ignores: ['**/*.test.js'],
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ regex: folders, message }] }] },
+});
+
+export default [
+  { ignores: ['web/', 'data/', '.cache/', '**/.expo/', 'app/android/', 'app/ios/'] },
+  js.configs.recommended,
+  ...expo,
+  {
+    languageOptions: { ecmaVersion: 'latest' },
+    rules: {
+      'import/named': 'error',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+      'prefer-const': 'error',
+    },
+    // Packages ship Flow, CommonJS and export maps that the plugin misreads; our own imports are checked.
+    settings: { 'import/ignore': ['node_modules'] },
+  },
+  {
+    files: ['server/**', 'scripts/**', 'bench/**', 'e2e/**', 'domain/**', '*.js', 'app/*.config.js'],
+    languageOptions: { globals: globals.node },
+    rules: {
+      'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+      'expo/no-dynamic-env-var': 'off',
+      'expo/no-env-var-destructuring': 'off',
+    },
+  },
+  { files: ['app/test/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
+  forbid(['domain/**'], '/(app|server)/|^node:|^react', 'domain/ runs on both sides and imports neither.'),
+  forbid(['server/**'], '/app/', 'The server never imports the app.'),
+  forbid(['server/db/**'], '/app/|/(routes|plugin)\\.js$', 'db/ lies beneath routes.'),
+  forbid(['app/**'], '/server/', 'The app never imports the server.'),
+  forbid(['app/services/**', 'app/stores/**'], '/(server|screens)/', 'Services lie beneath screens.'),
+  forbid(['app/device/**'], '/(server|screens|services|stores)/', 'device/ lies beneath services.'),
+  forbid(
+    ['app/sync/**'],
+    '/(server|screens|components|services|stores)/|^react$',
+    'sync/ lies beneath services and holds no React.',
+  ),
+];
