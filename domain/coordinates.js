@@ -1,0 +1,67 @@
+const NUMBER = String.raw`\d{1,3}(?:[.,]\d+)?`;
+const ANGLE = String.raw`([+-]?${NUMBER})\s*(?:°\s*(?:(${NUMBER})\s*'\s*(?:(${NUMBER})\s*")?)?)?`;
+const BETWEEN = String.raw`\s*[,;/]?\s*`;
+
+const LETTERS_AFTER = new RegExp(`^${ANGLE}\\s*([NSEW])${BETWEEN}${ANGLE}\\s*([NSEW])$`);
+const LETTERS_BEFORE = new RegExp(`^([NSEW])\\s*${ANGLE}${BETWEEN}([NSEW])\\s*${ANGLE}$`);
+// Bare numbers need decimals, or "12, 14" would be a place at sea and not two house numbers.
+const BARE_PAIR = /^([+-]?\d{1,3}[.,]\d+)°?(?:\s*[,;/]\s*|\s+)([+-]?\d{1,3}[.,]\d+)°?$/;
+// In a Google link, !3d…!4d… is the pin while @… is only the middle of the view.
+const LINK_PATTERNS = [
+  /!3d(-?[\d.]+)!4d(-?[\d.]+)/,
+  /[?&]mlat=(-?[\d.]+)&mlon=(-?[\d.]+)/,
+  /[?&](?:q|query|ll|coordinate|destination|daddr)=(-?[\d.]+)(?:,|%2C)(?:\+|%20)?(-?[\d.]+)/i,
+  /(?:^geo:|@)(-?[\d.]+),(-?[\d.]+)/,
+  /#map=\d+\/(-?[\d.]+)\/(-?[\d.]+)/,
+];
+
+const toNumber = (text = '0') => Number(text.replace(',', '.'));
+
+function point(lat, lng) {
+  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : null;
+}
+
+function fromLettered(angles) {
+  const axes = {};
+  for (const [letter, ...parts] of angles) {
+    const [degrees, minutes, seconds] = parts.map((part) => toNumber(part));
+    if (degrees < 0 || minutes >= 60 || seconds >= 60) return null;
+    const size = degrees + minutes / 60 + seconds / 3600;
+    axes['NS'.includes(letter) ? 'lat' : 'lng'] = 'SW'.includes(letter) ? -size : size;
+  }
+  return point(axes.lat, axes.lng);
+}
+
+/** `{lat, lng}` from decimal degrees, degrees with minutes and seconds, or a map link; otherwise null. */
+export function parseCoordinates(text) {
+  const trimmed = text.trim();
+  if (/^(https?|geo):/.test(trimmed)) {
+    const match = LINK_PATTERNS.map((pattern) => pattern.exec(trimmed)).find(Boolean);
+    return match ? point(Number(match[1]), Number(match[2])) : null;
+  }
+  const plain = trimmed
+    .toUpperCase()
+    .replace(/^[([]\s*|\s*[)\]]$/g, '')
+    .replace(/\s+/g, ' ')
+    .replace(/−/g, '-')
+    .replace(/º/g, '°')
+    .replace(/[′’]/g, "'")
+    .replace(/[″”]|''/g, '"');
+
+  const bare = BARE_PAIR.exec(plain);
+  if (bare) return point(toNumber(bare[1]), toNumber(bare[2]));
+  // Without a degree sign or decimals, "N7 E20" is a pair of roads.
+  if (!/[°.]|\d,\d/.test(plain)) return null;
+  const before = LETTERS_BEFORE.exec(plain);
+  if (before) return fromLettered([before.slice(1, 5), before.slice(5, 9)]);
+  const after = LETTERS_AFTER.exec(plain);
+  if (!after) return null;
+  return fromLettered([
+    [after[4], ...after.slice(1, 4)],
+    [after[8], ...after.slice(5, 8)],
+  ]);
+}
+
+export function formatCoordinates({ lat, lng }) {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}

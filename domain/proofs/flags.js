@@ -1,0 +1,31 @@
+import { quantityDifferences } from './quantities.js';
+
+export const FAR_CAPTURE_M = 250;
+export const LATE_UPLOAD_MS = 15 * 60_000;
+
+export const FLAG_LABELS = {
+  poor_photo: 'Poor photo',
+  far_capture: 'Far from the address',
+  no_location: 'No location',
+  short_delivery: 'Short delivery',
+  over_delivery: 'Extra delivered',
+  late_upload: 'Late upload',
+};
+
+/** A vague fix gets the benefit of the doubt. `distanceM` is null without a fix or an exact address. */
+export function isFarCapture({ distanceM, accuracyM }) {
+  return distanceM != null && distanceM - (accuracyM ?? 0) > FAR_CAPTURE_M;
+}
+
+export function proofFlags(pod) {
+  const differences = quantityDifferences(pod.delivered);
+  const raised = {
+    poor_photo: pod.photos.some((photo) => photo.quality),
+    far_capture: isFarCapture(pod),
+    no_location: pod.lat == null,
+    short_delivery: differences.some((line) => line.difference < 0),
+    over_delivery: differences.some((line) => line.difference > 0),
+    late_upload: Date.parse(pod.receivedAt) - Date.parse(pod.capturedAt) > LATE_UPLOAD_MS,
+  };
+  return Object.keys(FLAG_LABELS).filter((flag) => raised[flag]);
+}

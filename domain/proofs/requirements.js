@@ -1,0 +1,15 @@
+export const MAX_PHOTOS = 10;
+
+/**
+ * What a proof still lacks, as `{field: sentence}`; empty when it may be submitted.
+ * `signature` is anything truthy: the ink on the device, or its key on the server.
+ */
+export function missingFromProof(task, { photoCount, signature, signerName }) {
+  const missing = {};
+  if (photoCount < 1) missing.photoKeys = 'Take at least one photo';
+  if (task.requiresSignature) {
+    if (!signature) missing.signatureKey = 'Get a signature';
+    if (!signerName?.trim()) missing.signerName = "Type the signer's name";
+  }
+  return missing;
+}
