@@ -1,0 +1,12 @@
+const EARTH_RADIUS_M = 6371008.8;
+const RADIANS = Math.PI / 180;
+
+/** Great-circle (haversine) distance between two `{lat, lng}` points. */
+export function distanceM(from, to) {
+  const north = Math.sin(((to.lat - from.lat) * RADIANS) / 2);
+  const east = Math.sin(((to.lng - from.lng) * RADIANS) / 2);
+  const chord = north * north + Math.cos(from.lat * RADIANS) * Math.cos(to.lat * RADIANS) * east * east;
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, chord)));
+}
+
+export const distanceKm = (from, to) => distanceM(from, to) / 1000;

@@ -1,0 +1,56 @@
+import iso4217 from 'currency-codes';
+
+export const MAX_AMOUNT_MINOR = 999_999_999_999;
+
+const DIGITS = new Map(iso4217.data.map(({ code, digits }) => [code, digits]));
+
+export const CURRENCIES = [...DIGITS.keys()];
+export const isCurrency = (code) => DIGITS.has(code);
+
+const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
+const GROUPED = /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$|^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/;
+
+function splitAmount(number, digits) {
+  const plain = number.match(PLAIN);
+  const grouped = number.match(GROUPED);
+  // "1,234" fits both forms. It can only mean thousands where the currency has no decimals.
+  if (grouped && (!plain || digits === 0)) {
+    return { whole: (grouped[1] ?? grouped[3]).replace(/\D/g, ''), fraction: grouped[2] ?? grouped[4] ?? '' };
+  }
+  return plain && /\d/.test(number) ? { whole: plain[1], fraction: plain[2] ?? '' } : null;
+}
+
+/** Reads an amount as people type it (`12.50`, `12,50`, `1 234,50`). Gives `{amountMinor}` or `{error}`. */
+export function parseAmount(typed, currency) {
+  const digits = DIGITS.get(currency);
+  if (digits === undefined) return { error: 'Choose a currency first.' };
+  const signed = typed.replace(/[\s'’]/g, '');
+  const number = signed.replace(/^[-−]/, '');
+  const parts = splitAmount(number, digits);
+  if (!parts) return { error: `Enter an amount such as ${amountText(125 * 10 ** digits, currency)}.` };
+  if (parts.fraction.length > digits) {
+    const allowed = digits === 0 ? 'no decimals' : `${digits} decimals`;
+    return { error: `${currency} has ${allowed}. Leave out extra decimals and thousands separators.` };
+  }
+  const size = Number(parts.whole + parts.fraction.padEnd(digits, '0'));
+  if (size > MAX_AMOUNT_MINOR) return { error: 'That amount is too large.' };
+  return { amountMinor: number === signed ? size : 0 - size };
+}
+
+/** The bare number, as it would be typed: `12.50`. */
+export function amountText(amountMinor, currency) {
+  const digits = DIGITS.get(currency);
+  return (amountMinor / 10 ** digits).toFixed(digits);
+}
+
+export const formatMoney = ({ amountMinor, currency }) => `${amountText(amountMinor, currency)} ${currency}`;
+
+export const MIXED_CURRENCIES = 'All costs of a task must be in one currency.';
+
+export const hasOneCurrency = (costs) => costs.every((cost) => cost.currency === costs[0].currency);
+
+/** `{amountMinor, currency}`, or null with no costs. */
+export function totalCost(costs) {
+  if (costs.length === 0) return null;
+  return { amountMinor: costs.reduce((sum, cost) => sum + cost.amountMinor, 0), currency: costs[0].currency };
+}
