@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, fonts, radii, space } from '../constants/theme';
+import Text from './Text';
+
+/** Its parent's label says the count aloud. */
+export default function CountBadge({ count, style }) {
+  if (!count) return null;
+  return (
+    <View style={[styles.badge, style]}>
+      <Text variant="caption" maxFontSizeMultiplier={1.3} style={styles.count}>
+        {count > 99 ? '99+' : count}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minWidth: 20,
+    minHeight: 20,
+    paddingHorizontal: space.xs,
+    borderRadius: radii.round,
+    backgroundColor: colors.dangerFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  count: { fontFamily: fonts.bold, color: colors.text },
+});

@@ -1,0 +1,35 @@
+import { useController } from 'react-hook-form';
+import Field from './Field';
+
+/** Binds any input of the kit (`as`, a Field by default) to a react-hook-form field. */
+export default function FormField({ control, name, as: Input = Field, ...rest }) {
+  const {
+    field: { value, onChange, onBlur, ref },
+    fieldState,
+  } = useController({ control, name });
+  // With the ref, a refused submit focuses the first bad field and so scrolls to it.
+  const focusing = Input === Field && { ref, onBlur };
+  return (
+    <Input value={value} onChange={onChange} error={fieldState.error?.message} {...focusing} {...rest} />
+  );
+}
+
+/** Puts an ApiError's sentences beside their fields. What fits no field goes to `formState.errors.root`. */
+export function showApiError(form, error) {
+  const sentences = Object.entries(error.fields ?? {});
+  const placed = sentences.filter(([name]) => form.getValues(name) !== undefined);
+  placed.forEach(([name, message], index) => form.setError(name, { message }, { shouldFocus: index === 0 }));
+  const stray = sentences.find((sentence) => !placed.includes(sentence));
+  if (stray || placed.length === 0) form.setError('root', { message: stray?.[1] ?? error.message });
+}
+
+/** A submit handler that validates, runs `send(values)` and shows its refusal in the form. */
+export function submitting(form, send) {
+  return form.handleSubmit(async (values) => {
+    try {
+      await send(values);
+    } catch (error) {
+      showApiError(form, error);
+    }
+  });
+}

@@ -1,0 +1,24 @@
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { colors } from '../constants/theme';
+
+/** The scrim under a dialog or sheet. Back, Escape and a tap outside call `onClose`. */
+export default function Overlay({ label, onClose, style, children }) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, style]}>
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+});
