@@ -1,0 +1,66 @@
+import { parseISO } from 'date-fns/parseISO';
+import { ScrollView, StyleSheet } from 'react-native';
+import { space } from '../../constants/theme';
+import { clearFilters, NO_FILTERS, setFilters, useFilters } from '../../stores/filters';
+import Button from '../Button';
+import Chip from '../Chip';
+import Row from '../Row';
+import { choicesFor } from './filterChoices';
+import { formatDay } from './formatting';
+
+function spanLabel(from, to) {
+  if (from && to) return from === to ? from : `${from} – ${to}`;
+  return from ? `From ${from}` : to && `Until ${to}`;
+}
+
+/** A label for each filter in force, with the names of the values that make it up. */
+function activeFilters(scope, filters, origin) {
+  const day = (text) => text && formatDay(parseISO(text));
+  const chosen = (name, suffix = '') => {
+    const picked = choicesFor(scope)[name].filter(({ value }) => filters[name].includes(value));
+    return picked.length > 0 && picked.map(({ label }) => label).join(', ') + suffix;
+  };
+  return [
+    { names: ['fromDay', 'toDay'], label: spanLabel(day(filters.fromDay), day(filters.toDay)) },
+    { names: ['timeFrom', 'timeTo'], label: spanLabel(filters.timeFrom, filters.timeTo) },
+    { names: ['weekdays'], label: chosen('weekdays') },
+    { names: ['maxKm'], label: origin && filters.maxKm && `Within ${filters.maxKm} km` },
+    { names: ['status'], label: chosen('status') },
+    { names: ['priority'], label: chosen('priority', ' priority') },
+  ].filter(({ label }) => label);
+}
+
+/** The button that opens the filter sheet, and the filters in force, each removed by a tap. */
+export default function FilterBar({ scope, origin, onOpen, style }) {
+  const active = activeFilters(scope, useFilters(scope), origin);
+  const remove = (names) =>
+    setFilters(scope, Object.fromEntries(names.map((name) => [name, NO_FILTERS[name]])));
+  return (
+    <Row style={style}>
+      <Chip
+        icon="options-outline"
+        label={active.length ? `Filter (${active.length})` : 'Filter'}
+        aria-label="Filter"
+        onPress={onOpen}
+      />
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
+        {active.map(({ names, label }) => (
+          <Chip key={names[0]} removable label={label} onPress={() => remove(names)} />
+        ))}
+      </ScrollView>
+      {active.length > 0 && (
+        <Button
+          variant="link"
+          compact
+          title="Clear"
+          aria-label="Clear filters"
+          onPress={() => clearFilters(scope)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { gap: space.sm },
+});

@@ -1,0 +1,131 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { taskQuerySchema } from '../../../domain/schemas/taskQuery';
+import { NO_FILTERS, setFilters, useFilters } from '../../stores/filters';
+import Button from '../Button';
+import Chip, { ChipRow } from '../Chip';
+import DateTimeField from '../DateTimeField';
+import Field from '../Field';
+import Row from '../Row';
+import Sheet from '../Sheet';
+import Text from '../Text';
+import FieldPair from './FieldPair';
+import { choicesFor } from './filterChoices';
+import { formatClock } from './formatting';
+
+const DAY = { mode: 'date', read: parseISO, write: (date) => format(date, 'yyyy-MM-dd') };
+// Any day without a clock change would do.
+const TIME = { mode: 'time', read: (text) => parseISO(`2001-01-15T${text}`), write: formatClock };
+// An iPhone unfolds its wheel inside the field, which takes the sheet's whole width.
+const TIME_FIELD_WIDTH = Platform.OS === 'ios' ? 280 : 160;
+
+function Choices({ label, options, value, onChange }) {
+  if (options.length === 0) return null;
+  const toggle = (one) =>
+    onChange(value.includes(one) ? value.filter((other) => other !== one) : [...value, one]);
+  return (
+    <View>
+      <Text variant="label">{label}</Text>
+      <ChipRow label={label}>
+        {options.map((option) => (
+          <Chip
+            key={option.value}
+            label={option.label}
+            selected={value.includes(option.value)}
+            onPress={() => toggle(option.value)}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+}
+
+function OpenFilterSheet({ scope, origin, originName = 'you', onClose }) {
+  const applied = useFilters(scope);
+  const [draft, setDraft] = useState(applied);
+  const [errors, setErrors] = useState({});
+  const choices = choicesFor(scope);
+
+  const bound = (name) => ({
+    value: draft[name],
+    error: errors[name],
+    onChange(value) {
+      setDraft((current) => ({ ...current, [name]: value }));
+      setErrors({});
+    },
+  });
+  const boundMoment = (name, { mode, read, write }) => ({
+    ...bound(name),
+    mode,
+    clearable: true,
+    value: draft[name] ? read(draft[name]) : null,
+    onChange: (date) => bound(name).onChange(date ? write(date) : ''),
+  });
+
+  function apply() {
+    const typedKm = String(draft.maxKm ?? '')
+      .trim()
+      .replace(',', '.');
+    const distance = taskQuerySchema.shape.maxKm.safeParse(typedKm || undefined);
+    if (distance.error) return setErrors({ maxKm: distance.error.issues[0].message });
+    if (draft.toDay && draft.toDay < draft.fromDay) {
+      return setErrors({ toDay: 'The last day cannot be before the first.' });
+    }
+    setFilters(scope, { ...draft, maxKm: distance.data ?? null });
+    onClose();
+  }
+
+  function reset() {
+    setDraft(NO_FILTERS);
+    setErrors({});
+  }
+
+  const acrossMidnight = draft.timeTo && draft.timeFrom > draft.timeTo;
+  const footer = (
+    <Row>
+      <Button variant="secondary" title="Reset" onPress={reset} />
+      <Button title="Show tasks" onPress={apply} style={styles.main} />
+    </Row>
+  );
+  return (
+    <Sheet title="Filter tasks" onClose={onClose} footer={footer}>
+      <Choices label="Weekday" options={choices.weekdays} {...bound('weekdays')} />
+      <Field
+        label="Maximum distance (km)"
+        icon="navigate-outline"
+        inputMode="decimal"
+        placeholder={origin ? 'Any distance' : '—'}
+        editable={Boolean(origin)}
+        aria-disabled={!origin}
+        hint={origin ? `In a straight line from ${originName}.` : 'Turn on location to filter by distance.'}
+        {...bound('maxKm')}
+        {...(!origin && { value: '' })}
+      />
+      <Choices label="Status" options={choices.status} {...bound('status')} />
+      <Choices label="Priority" options={choices.priority} {...bound('priority')} />
+      <FieldPair least={200}>
+        <DateTimeField label="First day" {...boundMoment('fromDay', DAY)} />
+        <DateTimeField label="Last day" {...boundMoment('toDay', DAY)} />
+      </FieldPair>
+      <FieldPair least={TIME_FIELD_WIDTH}>
+        <DateTimeField label="Starts from" {...boundMoment('timeFrom', TIME)} />
+        <DateTimeField
+          label="Starts by"
+          hint={acrossMidnight ? 'On the next day.' : undefined}
+          {...boundMoment('timeTo', TIME)}
+        />
+      </FieldPair>
+    </Sheet>
+  );
+}
+
+/** One sheet for every task list. `origin` is where distance is measured from, and `originName` says so. */
+export default function FilterSheet({ visible, ...sheet }) {
+  return visible ? <OpenFilterSheet {...sheet} /> : null;
+}
+
+const styles = StyleSheet.create({
+  main: { flex: 1 },
+});

@@ -1,0 +1,85 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, space, statusLooks } from '../../constants/theme';
+import Card from '../Card';
+import Icon from '../Icon';
+import LabelledValue from '../LabelledValue';
+import Row from '../Row';
+import Text from '../Text';
+import { formatDistance, formatWindow, stepProgress } from './formatting';
+import TaskMarks from './TaskMarks';
+
+function Fact({ icon, label, children }) {
+  return (
+    <Row gap={space.xs + 2} style={styles.shrinks}>
+      <Icon name={icon} size={16} color={colors.label} label={label} />
+      <Text variant="secondary" style={styles.shrinks}>
+        {children}
+      </Text>
+    </Row>
+  );
+}
+
+/**
+ * `distanceKm` is left out to show none, and null to show a dash. `children` are further lines, and
+ * `footer` holds buttons, outside the part that opens the task.
+ */
+function TaskCard({ task, distanceKm, onPress, selected, compact, footer, children }) {
+  const progress = stepProgress(task);
+  return (
+    <Card
+      testID="task-card"
+      color={statusLooks[task.status].color}
+      panel={selected}
+      aria-current={selected || undefined}
+      onPress={onPress && (() => onPress(task))}
+      footer={footer}
+    >
+      <Row spread>
+        <TaskMarks task={task} />
+        {distanceKm !== undefined && (
+          <Fact icon="navigate-outline" label="Distance">
+            {formatDistance(distanceKm, task.approximate)}
+          </Fact>
+        )}
+      </Row>
+      {compact ? (
+        <View style={styles.brief}>
+          <Text variant="strong" numberOfLines={1}>
+            {task.title}
+          </Text>
+          <Text variant="secondary" numberOfLines={2}>
+            {task.customerName} · {task.address}
+          </Text>
+        </View>
+      ) : (
+        <>
+          <Text variant="button" numberOfLines={2}>
+            {task.title}
+          </Text>
+          <LabelledValue icon="person-outline" label="Customer" value={task.customerName} numberOfLines={1} />
+          <LabelledValue icon="location-outline" label="Address" value={task.address} numberOfLines={2} />
+        </>
+      )}
+      <Row spread wrap style={!compact && styles.ruled}>
+        <Fact icon="calendar-outline" label="Time window">
+          {formatWindow(task)}
+        </Fact>
+        {progress && (
+          <Fact icon="checkbox-outline" label="Steps done">
+            {progress}
+          </Fact>
+        )}
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+export default memo(TaskCard);
+
+const styles = StyleSheet.create({
+  shrinks: { flexShrink: 1 },
+  brief: { gap: 2 },
+  ruled: { borderTopWidth: 1, borderTopColor: colors.border, paddingTop: space.md },
+});
