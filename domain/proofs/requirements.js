@@ -1,4 +1,6 @@
-export const MAX_PHOTOS = 10;
+export { MAX_PHOTOS } from '../schemas/tasks.js';
+
+export const PHOTO_SENTENCE = 'Take at least one photo';
 
 /**
  * What a proof still lacks, as `{field: sentence}`; empty when it may be submitted.
@@ -6,7 +8,7 @@ export const MAX_PHOTOS = 10;
  */
 export function missingFromProof(task, { photoCount, signature, signerName }) {
   const missing = {};
-  if (photoCount < 1) missing.photoKeys = 'Take at least one photo';
+  if (photoCount < 1) missing.photoKeys = PHOTO_SENTENCE;
   if (task.requiresSignature) {
     if (!signature) missing.signatureKey = 'Get a signature';
     if (!signerName?.trim()) missing.signerName = "Type the signer's name";

@@ -1,0 +1,229 @@
+import { buffer } from 'node:stream/consumers';
+import { formatMoney, hasOneCurrency, totalCost } from '../../../domain/money.js';
+import { FLAG_LABELS } from '../../../domain/proofs/flags.js';
+import { describeDifference } from '../../../domain/proofs/quantities.js';
+import { REVIEW_REASON_LABELS, STATE_LABELS } from '../../../domain/proofs/review.js';
+import { COLOURS, GUTTER, line, MARGIN, Sheet } from './sheet.js';
+import { describeDistance, describeEvent, describePlace, timeFormats } from './wording.js';
+
+const STATE_COLOURS = { accepted: COLOURS.good, review: COLOURS.warning, set_aside: COLOURS.bad };
+const PHOTO_HEIGHT = { landscape: 182, portrait: 280 };
+const SIGNATURE_HEIGHT = 84;
+const TIME_COLUMN = { title: 'Time', width: 172 };
+
+const fact = (label, ...lines) => ({ cell: [line(label.toUpperCase(), 'label'), ...lines] });
+const warning = (text) => line(text, 'small', { colour: COLOURS.warning });
+
+function framedPicture(sheet, file, height, background) {
+  return {
+    height,
+    draw(x, y, width, rowHeight) {
+      const { doc } = sheet;
+      doc.rect(x, y, width, rowHeight).fill(background);
+      if (file) doc.image(file, x, y, { fit: [width, rowHeight], align: 'center', valign: 'center' });
+      else
+        sheet.draw([warning('This file is missing from the server')], x, y + rowHeight / 2, width, 'center');
+      doc.rect(x, y, width, rowHeight).lineWidth(0.6).stroke(COLOURS.rule);
+    },
+  };
+}
+
+function banner(sheet, { org }) {
+  const { doc, width } = sheet;
+  const name = [line(org.name, 'title', { colour: '#FFF' })];
+  const height = sheet.heightOf(name, width - 150) + 56;
+  doc.rect(0, 0, doc.page.width, height).fill(COLOURS.navy);
+  doc.rect(0, height, doc.page.width, 3).fill(COLOURS.amber);
+  sheet.draw(name, MARGIN, 31, width - 150);
+  sheet.draw([line('PROOF OF DELIVERY', 'heading', { colour: COLOURS.amber })], MARGIN, 36, width, 'right');
+  sheet.y = height + 26;
+}
+
+function summary(sheet, { pod, times }) {
+  const { doc, width } = sheet;
+  const { task, vehicle } = pod;
+  const state = pod.state === 'accepted' ? 'Delivered' : STATE_LABELS[pod.state];
+  const colour = STATE_COLOURS[pod.state];
+  doc
+    .roundedRect(MARGIN + width - 92, sheet.y, 92, 21, 10.5)
+    .lineWidth(1)
+    .stroke(colour);
+  sheet.draw([line(state, 'strong', { colour })], MARGIN + width - 92, sheet.y + 5, 92, 'center');
+
+  const decision =
+    pod.reviewedAt && `${STATE_LABELS[pod.state]} by ${pod.reviewedByName}, ${times.moment(pod.reviewedAt)}.`;
+  const heading = [
+    line(task.title, 'title'),
+    warning(pod.flags.map((flag) => FLAG_LABELS[flag]).join('  ·  ')),
+    pod.reviewReason &&
+      line(`Held for review. ${REVIEW_REASON_LABELS[pod.reviewReason]}. ${decision ?? ''}`, 'small'),
+  ];
+  sheet.y = sheet.draw(heading, MARGIN, sheet.y, width - 92 - GUTTER) + 14;
+
+  const facts = [
+    fact(
+      'Customer',
+      line(task.customerName, 'strong'),
+      line(task.address),
+      line(task.customerPhone, 'small'),
+    ),
+    fact(
+      'Driver',
+      line(pod.driverName, 'strong'),
+      vehicle && line([vehicle.registration, vehicle.label].filter(Boolean).join(' · ')),
+    ),
+    fact(
+      'Captured',
+      line(times.moment(pod.capturedAt)),
+      line(`Received ${times.moment(pod.receivedAt)}`, 'small'),
+    ),
+    fact('Place of capture', line(describePlace(pod)), line(describeDistance(pod.distanceM), 'small')),
+    fact('Time window', line(times.span(task.windowStart, task.windowEnd))),
+    fact('Task', line(pod.taskId)),
+  ];
+  sheet.grid(facts, 2, 10);
+}
+
+function quantities(sheet, { pod }) {
+  sheet.section('Goods');
+  const count = (title) => ({ title, width: 72, align: 'right' });
+  sheet.table(
+    [{ title: 'SKU', width: 96 }, { title: 'Description' }, count('Expected'), count('Delivered')],
+    pod.delivered.map(({ sku, description, expectedQty, deliveredQty, reason }) => {
+      const difference = deliveredQty === expectedQty ? null : describeDifference(deliveredQty - expectedQty);
+      return [
+        [line(sku)],
+        [line(description), warning(reason)],
+        [line(expectedQty)],
+        [line(deliveredQty, 'strong'), warning(difference)],
+      ];
+    }),
+  );
+}
+
+function costs(sheet, { pod }) {
+  sheet.section('Costs');
+  const rows = pod.costs.map((cost) => [[line(cost.label)], [line(formatMoney(cost))]]);
+  if (rows.length > 1 && hasOneCurrency(pod.costs)) {
+    rows.push([[line('Total', 'strong')], [line(formatMoney(totalCost(pod.costs)), 'strong')]]);
+  }
+  sheet.table([{}, { width: 144, align: 'right' }], rows);
+}
+
+function signature(sheet, { pod, files, times }) {
+  if (!pod.signatureKey && !pod.signerName) return;
+  sheet.section('Received by');
+  const signed = pod.signatureKey ? `Signed ${times.moment(pod.capturedAt)}` : 'No signature taken';
+  const picture = pod.signatureKey && framedPicture(sheet, files[pod.signatureKey], SIGNATURE_HEIGHT, '#FFF');
+  sheet.grid([{ picture, cell: [line(pod.signerName, 'strong'), line(signed, 'small')] }], 2, 0);
+}
+
+function steps(sheet, { pod, times }) {
+  sheet.section('Steps');
+  sheet.table(
+    [{ width: 22 }, {}, { width: TIME_COLUMN.width, align: 'right' }],
+    pod.steps.map(({ text, done, doneAt }) => [
+      [done ? line('✓', 'strong', { colour: COLOURS.good }) : line('–')],
+      [line(text)],
+      [done ? line(doneAt && times.moment(doneAt), 'small') : warning('Not ticked')],
+    ]),
+  );
+}
+
+function notes(sheet, { pod }) {
+  for (const [heading, text] of [
+    ['Instructions', pod.task.instructions],
+    ['Driver’s note', pod.note],
+  ]) {
+    if (!text) continue;
+    sheet.section(heading);
+    sheet.paragraph(text);
+  }
+}
+
+function photos(sheet, { pod, files, times }) {
+  sheet.section('Photos');
+  const items = pod.photos.map((photo, index) => ({
+    picture: framedPicture(
+      sheet,
+      files[photo.key],
+      PHOTO_HEIGHT[photo.height > photo.width ? 'portrait' : 'landscape'],
+      COLOURS.panel,
+    ),
+    cell: [
+      line([`Photo ${index + 1}`, photo.caption].filter(Boolean).join(' · '), 'strong'),
+      line(times.moment(photo.takenAt), 'small'),
+      line(describePlace(photo), 'small'),
+      warning(photo.quality && `Kept after a warning that it is ${photo.quality}`),
+    ],
+  }));
+  sheet.grid(items, 2, 12);
+}
+
+function additions(sheet, { pod, files, times }) {
+  pod.additions.forEach(({ note, photoKey, at, receivedAt }, index) => {
+    sheet.section(`Addition ${index + 1}`);
+    const picture = photoKey && framedPicture(sheet, files[photoKey], PHOTO_HEIGHT.landscape, COLOURS.panel);
+    const cell = [
+      line(`Added ${times.moment(at)}`, 'small'),
+      line(`Received ${times.moment(receivedAt)}`, 'small'),
+    ];
+    sheet.grid([{ picture, cell }], 2, 0);
+    sheet.y += 3;
+    if (note) sheet.paragraph(note);
+  });
+}
+
+function timeline(sheet, { events, times }) {
+  sheet.section('Timeline');
+  sheet.table(
+    [TIME_COLUMN, { title: 'Event' }, { title: 'By', width: 130 }],
+    events.map(({ at, type, note, actorName }) => [
+      [line(times.moment(at))],
+      [line(describeEvent(type)), line(note, 'small')],
+      [line(actorName)],
+    ]),
+  );
+}
+
+function hashes(sheet, { pod }) {
+  sheet.section('File fingerprints');
+  const named = [
+    ...pod.photos.map(({ sha256 }, index) => [`Photo ${index + 1}`, sha256]),
+    ['Signature', pod.signatureSha256],
+    ...pod.additions.map(({ sha256 }, index) => [`Addition ${index + 1}`, sha256]),
+  ];
+  sheet.table(
+    [{ title: 'File', width: TIME_COLUMN.width }, { title: 'SHA-256 of the stored file' }],
+    named
+      .filter(([, sha256]) => sha256)
+      .map(([name, sha256]) => [[line(name, 'small')], [line(sha256, 'hash')]]),
+  );
+}
+
+const SECTIONS = [
+  banner,
+  summary,
+  quantities,
+  costs,
+  signature,
+  steps,
+  notes,
+  photos,
+  additions,
+  timeline,
+  hashes,
+];
+
+/** The PDF of one proof. `files` maps each media key to its path, or to null when the file is gone. */
+export default function renderReceipt({ pod, org, events, files }) {
+  const sheet = new Sheet({
+    Title: `Proof of delivery: ${pod.task.title}`,
+    Author: org.name,
+    Creator: 'Driver Dispatch',
+    CreationDate: new Date(pod.receivedAt),
+  });
+  const receipt = { pod, org, events, files, times: timeFormats(org.timeZone) };
+  for (const section of SECTIONS) section(sheet, receipt);
+  return buffer(sheet.finish(`Proof ${pod.id}  ·  Times in ${org.timeZone}`));
+}
