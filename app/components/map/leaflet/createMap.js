@@ -1,0 +1,91 @@
+import L from 'leaflet';
+import 'leaflet/dist/leaflet.css';
+import { MAX_ZOOM, MIN_ZOOM } from '../geometry';
+import { palette } from '../palette';
+import { addSceneLayer, viewOfMap } from './sceneLayer';
+import { shapesLayer } from './shapesLayer';
+
+const BASEMAP_LAYERS = {
+  tiles: async ({ url }) => L.tileLayer(url, { maxZoom: MAX_ZOOM, referrerPolicy: 'origin' }),
+  async pmtiles({ url, maxZoom }) {
+    const { leafletLayer } = await import('protomaps-leaflet');
+    return leafletLayer({ url, flavor: 'dark', maxDataZoom: maxZoom });
+  },
+  geojson: async ({ url }) => shapesLayer(await (await fetch(url)).json()),
+};
+
+/** An invisible handle over a pin, which leaves mouse and touch dragging to Leaflet. */
+function addPinHandle(map, onMove) {
+  const icon = L.divIcon({ className: '', iconSize: [48, 48], iconAnchor: [24, 44] });
+  const handle = L.marker([0, 0], { icon, draggable: true, autoPan: true, keyboard: false });
+  let dragging = false;
+  handle.on('dragstart', () => (dragging = true));
+  handle.on('drag', () => onMove(handle.getLatLng().wrap(), false));
+  handle.on('dragend', () => {
+    dragging = false;
+    onMove(handle.getLatLng().wrap(), true);
+  });
+  return (pin) => {
+    if (!pin) handle.remove();
+    else if (!dragging) handle.setLatLng(pin).addTo(map);
+  };
+}
+
+/** `handlers()` gives the newest callbacks of MapSurface. */
+export function createMap(element, { scene, view, embedded, handlers }) {
+  const map = L.map(element, {
+    center: view,
+    zoom: view.zoom,
+    minZoom: MIN_ZOOM,
+    maxZoom: MAX_ZOOM,
+    worldCopyJump: true,
+    zoomControl: false,
+    attributionControl: false,
+    trackResize: false,
+    // Inside a page, the wheel and a finger belong to the page's scrolling.
+    scrollWheelZoom: !embedded,
+    dragging: !embedded || !L.Browser.mobile || Boolean(handlers().onMovePin),
+  });
+  element.style.background = palette.land;
+  const layer = addSceneLayer(map, scene);
+  let basemapLayer = null;
+  let basemapTurn = 0;
+
+  // A screen under another one has no size; it keeps its view until it is back.
+  const resizes = new ResizeObserver(() => element.clientWidth && map.invalidateSize());
+  resizes.observe(element);
+
+  map.on({
+    moveend: () => handlers().onViewChange(viewOfMap(map)),
+    dragstart: () => handlers().onPan?.(),
+    keydown: ({ originalEvent }) => originalEvent.key.startsWith('Arrow') && handlers().onPan?.(),
+    click: ({ containerPoint, latlng }) => {
+      const { lat, lng } = latlng.wrap();
+      handlers().onPress(layer.itemAt(containerPoint), { lat, lng });
+    },
+  });
+
+  return {
+    show({ lat, lng, zoom }, glideMs) {
+      const gliding = glideMs && { duration: glideMs / 1000, easeLinearity: 1 };
+      map.setView([lat, lng], zoom, glideMs === 0 ? { animate: false } : gliding);
+    },
+    setDraggablePin: addPinHandle(map, ({ lat, lng }, dropped) =>
+      handlers()[dropped ? 'onMovePin' : 'onDragPin']({ lat, lng }),
+    ),
+    async setBasemap(basemap) {
+      const turn = ++basemapTurn;
+      const next = await BASEMAP_LAYERS[basemap.kind](basemap);
+      if (turn !== basemapTurn) return;
+      basemapLayer?.remove();
+      basemapLayer = next.addTo(map);
+    },
+    remove() {
+      basemapTurn++;
+      resizes.disconnect();
+      // Leaflet finishes a running zoom on a timer, which would find the map gone.
+      map._animatingZoom = false;
+      map.remove();
+    },
+  };
+}

@@ -1,0 +1,14 @@
+/** The basemap stays in muted navy, so that the status colours on it stand out. */
+export const palette = {
+  land: '#10161C',
+  water: '#06243A',
+  park: '#12291F',
+  grid: '#18212A',
+  border: '#3A4A58',
+  street: '#2B3742',
+  streetEdge: '#0A0E12',
+  name: '#A9B8C4',
+  ink: '#000',
+  paper: '#FFF',
+  crowd: '#1A1A1A',
+};
