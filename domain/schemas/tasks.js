@@ -110,5 +110,5 @@ export const rejectSchema = withReason(REJECT_REASONS);
 export const failSchema = withReason(FAIL_REASONS, { photoKeys: list('Photos', id, MAX_PHOTOS).optional() });
 
 export const stepTickSchema = driverWrite.extend({ done: flag('Done') });
-export const driverCostSchema = costSchema.omit({ id: true }).extend(driverWrite.shape);
+export const driverCostSchema = costSchema.extend(driverWrite.shape);
 export const seenSchema = z.object({ ids: list('Tasks', id, 500) });

@@ -163,6 +163,7 @@ export function tickStep(task, { stepId, done, at }) {
 /** `cost` is a whole CostLine, id included. Like a step tick, it leaves `version` alone. */
 export function addCost(task, cost) {
   assertAllows(task, 'addCost');
+  if (task.costs.some(({ id }) => id === cost.id)) return task;
   const costs = [...task.costs, cost];
   if (!hasOneCurrency(costs)) throw fieldRefusal('currency', MIXED_CURRENCIES);
   if (costs.length > MAX_COSTS) throw fieldRefusal('label', `A task can have ${MAX_COSTS} costs at most.`);

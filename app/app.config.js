@@ -1,0 +1,70 @@
+const { version } = require('./package.json');
+
+const {
+  SERVER_URL,
+  GOOGLE_MAPS_ANDROID_KEY,
+  GOOGLE_MAPS_IOS_KEY,
+  APP_ID = 'app.driverdispatch',
+} = process.env;
+
+const CAMERA = 'The camera takes the photos that prove a delivery.';
+const LOCATION = 'Your position is shared with your dispatcher while you are on a task and sharing is on.';
+
+module.exports = {
+  name: 'Driver Dispatch',
+  slug: 'driver-dispatch',
+  version,
+  scheme: 'driverdispatch',
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'dark',
+  backgroundColor: '#000000',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#0B2633' },
+    // A backup would carry one phone's unsent work onto another.
+    allowBackup: false,
+    // expo-task-manager persists its jobs without declaring this.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+    ],
+  },
+  web: { favicon: './assets/favicon.png', output: 'single' },
+  experiments: { baseUrl: '/app' },
+  plugins: [
+    ['expo-camera', { cameraPermission: CAMERA, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Pick a photo to send in a message.',
+        cameraPermission: CAMERA,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: LOCATION,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#FFC107' }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'react-native-maps',
+      { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY },
+    ],
+  ],
+  extra: {
+    serverUrl: SERVER_URL,
+    googleMaps: { android: Boolean(GOOGLE_MAPS_ANDROID_KEY), ios: Boolean(GOOGLE_MAPS_IOS_KEY) },
+  },
+};

@@ -1,0 +1,20 @@
+import { useCallback, useSyncExternalStore } from 'react';
+import { useAccount } from '../stores/session';
+
+/** The account's PendingActions in order, refused ones included (those have `refusal: {code, message}`). */
+export function usePendingActions() {
+  const { queue } = useAccount();
+  const subscribe = useCallback((redraw) => queue.on('change', redraw), [queue]);
+  return useSyncExternalStore(subscribe, queue.actions);
+}
+
+/** What a screen can say about, and do with, a pending or refused action. */
+export function useActionControls() {
+  const { queue } = useAccount();
+  return {
+    labelOf: ({ kind, payload }) => queue.kinds[kind].label(payload),
+    canDismiss: ({ kind, refusal }) => Boolean(refusal) && !queue.kinds[kind].precious,
+    dismiss: queue.dismiss,
+    retry: queue.retry,
+  };
+}

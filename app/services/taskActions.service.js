@@ -1,0 +1,52 @@
+import { newId } from '../device/ids';
+import { useAccount } from '../stores/session';
+import { serverNowIso } from '../sync/clock';
+import { ME_KEY } from '../sync/liveUpdates';
+import { taskWithPending, userWithPending } from '../sync/overlay';
+
+const NEEDS_CONNECTION = 'Accepting a group task needs a connection. Try again when you are online.';
+
+async function acceptOffer({ api, tasks }, { id, version, attempt, revision }) {
+  try {
+    tasks.receive(await api.post(`/tasks/${id}/accept`, { version, attempt }));
+  } catch (error) {
+    if (['already_taken', 'not_found'].includes(error.code)) tasks.receive({ id, revision, removed: true });
+    if (error.task) tasks.receive(error.task);
+    if (error.code === 'unreachable') error.message = NEEDS_CONNECTION;
+    throw error;
+  }
+}
+
+/**
+ * What a driver can do to a task as the screen shows it. Each resolves once the action is stored, and throws
+ * an error with a `message` for the user (and a `code`, such as `vehicle_required` or `already_taken`).
+ */
+export function driverActions(account, task) {
+  const { queue, queryClient, tasks, userId } = account;
+
+  async function enqueue(kind, details) {
+    const { id: taskId, title: taskTitle, attempt, version } = task;
+    const payload = { taskId, taskTitle, attempt, version, driverId: userId, at: serverNowIso(), ...details };
+    // The shared rule refuses here what the server would, a second tap before the redraw included.
+    queue.kinds[kind].apply(
+      taskWithPending(tasks.find(taskId) ?? task, queue.actions(), queue.kinds),
+      payload,
+    );
+    await queue.add(kind, payload);
+  }
+
+  const chosenVehicle = () => userWithPending(queryClient.getQueryData(ME_KEY), queue.actions())?.vehicleId;
+
+  return {
+    accept: () => (task.status === 'offered' ? acceptOffer(account, task) : enqueue('accept')),
+    reject: ({ reason, note }) => enqueue('reject', { reason, note }),
+    start: () => enqueue('start', { vehicleId: chosenVehicle() }),
+    /** `photos` are `{file}`s kept on the device. */
+    fail: ({ reason, note, photos = [] }) => enqueue('fail', { reason, note, photos }),
+    tickStep: (stepId, done) => enqueue('tickStep', { stepId, done }),
+    addCost: ({ label, amountMinor, currency }) =>
+      enqueue('addCost', { cost: { id: newId(), label, amountMinor, currency } }),
+  };
+}
+
+export const useTaskActions = (task) => driverActions(useAccount(), task);

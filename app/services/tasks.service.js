@@ -1,0 +1,127 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { isOpen } from '../../domain/tasks/statuses.js';
+import { useAccount } from '../stores/session';
+import { KEPT_OFFLINE } from '../sync/cache';
+import { serverNow } from '../sync/clock';
+import { tasksWithPending, taskWithPending } from '../sync/overlay';
+import { taskKeys } from '../sync/taskCache';
+import { usePendingActions } from './queue.service';
+
+/** A driver's list has one key whatever the date, so that it still opens offline after midnight. */
+export const DRIVER_TASKS_KEY = taskKeys.list({});
+
+const SEEN_AT_ONCE = 500;
+
+const startOfToday = () => new Date(new Date(serverNow()).setHours(0, 0, 0, 0)).toISOString();
+
+// Naming the fields keeps a screen from redrawing for those that it never reads.
+const withData = ({ error, isPending, isError, isPlaceholderData, refetch }, data) => ({
+  data,
+  error,
+  isPending,
+  isError,
+  isPlaceholderData,
+  refetch,
+});
+
+// An unchanged task keeps its identity across refetches, so its row is not redrawn.
+function keepUnchanged(before, after) {
+  if (!before) return after;
+  const known = new Map(before.map((task) => [task.id, task]));
+  return after.map((task) => (known.get(task.id)?.revision === task.revision ? known.get(task.id) : task));
+}
+
+function useLiveList(options) {
+  const { queue } = useAccount();
+  const actions = usePendingActions();
+  const list = useQuery({ structuralSharing: keepUnchanged, ...KEPT_OFFLINE, ...options });
+  const { data } = list;
+  return withData(
+    list,
+    useMemo(() => data && tasksWithPending(data, actions, queue.kinds), [data, actions, queue]),
+  );
+}
+
+/** Every task that matches `query` (see `taskMatcher`), by window, kept live. */
+export function useTaskList(query, { enabled = true } = {}) {
+  const { tasks } = useAccount();
+  return useLiveList({
+    queryKey: taskKeys.list(query),
+    queryFn: ({ signal }) => tasks.fetchList(query, signal),
+    placeholderData: keepPreviousData,
+    gcTime: 60_000,
+    enabled,
+  });
+}
+
+/** A driver's open tasks and group offers, with those finished today or still being sent. Empty for a dispatcher. */
+export function useDriverTasks() {
+  const { tasks, role } = useAccount();
+  const list = useLiveList({
+    queryKey: DRIVER_TASKS_KEY,
+    queryFn: ({ signal }) => tasks.fetchList({ from: startOfToday(), outstanding: true }, signal),
+    enabled: role === 'driver',
+  });
+  const { data } = list;
+  const today = startOfToday();
+  const current = useMemo(
+    () => data?.filter((task) => isOpen(task) || task.pendingActions || task.finishedAt >= today),
+    [data, today],
+  );
+  return { ...list, data: current };
+}
+
+/** One task, kept live; `data` is null once this user may no longer see it. With `attempt`, as it stood then. */
+export function useTask(id, { attempt } = {}) {
+  const { api, tasks, queue } = useAccount();
+  const actions = usePendingActions();
+  const live = attempt === undefined;
+  const query = useQuery(
+    live
+      ? {
+          queryKey: taskKeys.one(id),
+          queryFn: ({ signal }) => tasks.fetchOne(id, signal),
+          initialData: () => id && tasks.find(id),
+          initialDataUpdatedAt: 0,
+          enabled: Boolean(id),
+        }
+      : {
+          queryKey: [...taskKeys.history, 'attempt', id, attempt],
+          queryFn: ({ signal }) =>
+            api.get(`/tasks/${encodeURIComponent(id)}`, { params: { attempt }, signal }),
+        },
+  );
+  const { data } = query;
+  return withData(
+    query,
+    useMemo(
+      () => (data && live ? taskWithPending(data, actions, queue.kinds) : data),
+      [data, live, actions, queue],
+    ),
+  );
+}
+
+/** The task's TaskEvents, oldest first. */
+export function useTaskEvents(id) {
+  const { api } = useAccount();
+  return useQuery({
+    queryKey: taskKeys.events(id),
+    queryFn: ({ signal }) => api.getAll(`/tasks/${encodeURIComponent(id)}/events`, { signal }),
+    enabled: Boolean(id),
+  });
+}
+
+/** Tells the board which tasks have reached this driver's app. */
+export function useReportSeen(online) {
+  const { api } = useAccount();
+  const unseen = (useDriverTasks().data ?? [])
+    .filter((task) => isOpen(task) && !task.seenAt)
+    .slice(0, SEEN_AT_ONCE);
+  const ids = unseen.map((task) => task.id).join();
+  const attempts = unseen.map((task) => task.attempt).join();
+  useEffect(() => {
+    // If this is lost, the tasks stay unseen and the next reconnection sends it again.
+    if (online && ids) api.post('/tasks/seen', { ids: ids.split(',') }).catch(() => {});
+  }, [api, online, ids, attempts]);
+}

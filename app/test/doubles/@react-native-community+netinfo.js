@@ -1,0 +1,9 @@
+import { radio } from '../radio';
+
+export default {
+  configure() {},
+  addEventListener(listener) {
+    listener({ isConnected: radio.online });
+    return radio.onChange((isConnected) => listener({ isConnected }));
+  },
+};

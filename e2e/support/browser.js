@@ -1,0 +1,98 @@
+import assert from 'node:assert/strict';
+import axe from 'axe-core';
+import { chromium } from 'playwright-core';
+import { findChromium } from '../../scripts/chromium.js';
+
+export const PHONE = { width: 390, height: 844 };
+export const DESK = { width: 1440, height: 900 };
+export const PATIENCE_MS = 30_000;
+
+const FLAGS = ['--use-fake-device-for-media-stream', '--disable-quic'];
+
+export const launchBrowser = (args = []) =>
+  chromium.launch({ executablePath: findChromium(), args: [...FLAGS, ...args] });
+
+const signedIn = (origin, token) => ({
+  cookies: [],
+  origins: [
+    {
+      origin,
+      localStorage: [
+        { name: 'sign-in', value: JSON.stringify({ serverUrl: origin, token }) },
+        { name: 'v1|device|hasSignedIn', value: 'true' },
+      ],
+    },
+  ],
+});
+
+/**
+ * The app in a browser context of its own, as `person` (from firm.js; without a token, signed out).
+ * Drivers get a phone's screen and the others a desk's. `at` is a `{lat, lng}` and grants location; other
+ * options are Playwright's. `page.problems` collects console errors, crashes and requests to other hosts.
+ */
+export async function openApp(
+  browser,
+  person,
+  { path = '', at, permissions = ['camera'], prepare, ...options } = {},
+) {
+  const { serverUrl, token, role } = person;
+  const context = await browser.newContext({
+    baseURL: `${serverUrl}/app/`,
+    viewport: role === 'dispatcher' || role === 'admin' ? DESK : PHONE,
+    locale: 'en-GB',
+    storageState: token && signedIn(serverUrl, token),
+    permissions: at ? [...permissions, 'geolocation'] : permissions,
+    geolocation: at && { latitude: at.lat, longitude: at.lng, accuracy: 10 },
+    ...options,
+  });
+  context.setDefaultTimeout(PATIENCE_MS);
+  const page = await context.newPage();
+  page.problems = [];
+  page.on('console', (message) => message.type() === 'error' && page.problems.push(message.text()));
+  page.on('pageerror', (error) => page.problems.push(error.stack));
+  page.on('request', (request) => {
+    const outside = /^https?:/.test(request.url()) && new URL(request.url()).origin !== serverUrl;
+    if (outside) page.problems.push(`Request to ${request.url()}`);
+  });
+  await prepare?.(page);
+  await page.goto(path);
+  return page;
+}
+
+export const moveTo = (page, { lat, lng }) =>
+  page.context().setGeolocation({ latitude: lat, longitude: lng, accuracy: 10 });
+
+// Screens beneath the top one stay in the page, hidden.
+export const text = (page, words, options) =>
+  page.getByText(words, options).filter({ visible: true }).first();
+export const button = (page, name) => page.getByRole('button', { name, exact: true }).last();
+export const field = (page, label) =>
+  page.getByLabel(label, { exact: true }).filter({ visible: true }).first();
+
+export const sees = (page, words, options) => text(page, words, options).waitFor();
+export const seesNo = (page, words, options) => text(page, words, options).waitFor({ state: 'detached' });
+
+/** Repeats `check` until it stops throwing. */
+export async function eventually(check) {
+  const deadline = Date.now() + PATIENCE_MS;
+  for (;;) {
+    try {
+      return await check();
+    } catch (error) {
+      if (Date.now() > deadline) throw error;
+      await new Promise((resolve) => setTimeout(resolve, 50));
+    }
+  }
+}
+
+export async function assertAccessible(page) {
+  await page.evaluate(axe.source);
+  // Contrast is misjudged while something is still fading in.
+  await eventually(async () => {
+    const { violations } = await page.evaluate(() => globalThis.axe.run());
+    const serious = violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+    assert.deepEqual(serious, []);
+  });
+}

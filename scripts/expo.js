@@ -1,0 +1,11 @@
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { ROOT, run } from './run.js';
+
+const APP = path.join(ROOT, 'app');
+
+export const expo = (args) =>
+  run(process.execPath, [createRequire(`${APP}/`).resolve('expo/bin/cli'), ...args], {
+    cwd: APP,
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });

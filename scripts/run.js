@@ -1,0 +1,14 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+
+export const ROOT = fileURLToPath(new URL('..', import.meta.url));
+
+/** Runs a program with its output on ours, and throws if it fails. */
+export async function run(program, args, { cwd = ROOT, env, stdio = 'inherit' } = {}) {
+  // On Windows, npm and npx are batch files, which only a shell can start.
+  const shell = process.platform === 'win32' && program !== process.execPath;
+  const child = spawn(program, args, { cwd, env: { ...process.env, ...env }, stdio, shell });
+  const [code] = await once(child, 'exit');
+  if (code !== 0) throw new Error(`\`${program} ${args.slice(0, 3).join(' ')}\` failed.`);
+}
