@@ -1,6 +1,7 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
 import { create } from 'zustand';
+import { useSession } from './session';
 
 /** Days are `2030-01-31` and times `08:30`, both in the device's zone. Monday is weekday 1. */
 export const NO_FILTERS = {
@@ -16,6 +17,10 @@ export const NO_FILTERS = {
 
 // Each list (`driver`, `group`, `board`, `history`) remembers its own filters.
 const useFilterStore = create(() => ({}));
+
+useSession.subscribe((now, before) => {
+  if (now.account !== before.account) useFilterStore.setState({}, true);
+});
 
 export const useFilters = (scope) => useFilterStore((state) => state[scope] ?? NO_FILTERS);
 

@@ -6,7 +6,7 @@ const labelled = (values, labels) => values.map((value) => ({ value, label: labe
 const DAY_LABELS = { 1: 'Mon', 2: 'Tue', 3: 'Wed', 4: 'Thu', 5: 'Fri', 6: 'Sat', 7: 'Sun' };
 
 const STATUSES_BY_SCOPE = {
-  driver: ['assigned', 'accepted', 'in_progress'],
+  driver: ['assigned', 'accepted', 'in_progress', ...FINISHED_STATUSES],
   group: [],
   board: STATUSES,
   history: FINISHED_STATUSES,

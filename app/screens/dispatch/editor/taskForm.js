@@ -1,27 +1,19 @@
 // The editor's fields hold text as typed. This turns a task into such values, and values into a request.
 import { addHours } from 'date-fns/addHours';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { startOfHour } from 'date-fns/startOfHour';
 import { formatCoordinates, parseCoordinates } from '../../../../domain/coordinates';
 import { sentencesByField } from '../../../../domain/errors';
-import { amountText, hasOneCurrency, MIXED_CURRENCIES, parseAmount } from '../../../../domain/money';
+import { amountText, hasOneCurrency, MIXED_CURRENCIES } from '../../../../domain/money';
 import { taskDetailsSchema, WINDOW_SENTENCE, windowInOrder } from '../../../../domain/schemas/tasks';
+import { foldText } from '../../../../domain/text';
+import { readCost } from '../../../components/task/CostFields';
+import { NOBODY } from '../../../components/task/RecipientField';
 
 const NO_PIN = 'Pick a match for the address, or paste coordinates such as 53.34981, -6.26031.';
 
-function windowValues(start, end) {
-  return {
-    startDay: format(start, 'yyyy-MM-dd'),
-    startTime: format(start, 'HH:mm'),
-    endDay: format(end, 'yyyy-MM-dd'),
-    endTime: format(end, 'HH:mm'),
-  };
-}
-
 function comingWindow(now) {
   const start = addHours(startOfHour(now), 1);
-  return windowValues(start, addHours(start, 2));
+  return { windowStart: start, windowEnd: addHours(start, 2) };
 }
 
 export const blankValues = (now) => ({
@@ -38,7 +30,7 @@ export const blankValues = (now) => ({
   steps: [],
   stock: [],
   costs: [],
-  recipient: '',
+  recipient: NOBODY,
 });
 
 export const valuesOf = (task) => ({
@@ -48,7 +40,8 @@ export const valuesOf = (task) => ({
   address: task.address,
   coordinates: formatCoordinates(task),
   approximate: task.approximate,
-  ...windowValues(task.windowStart, task.windowEnd),
+  windowStart: new Date(task.windowStart),
+  windowEnd: new Date(task.windowEnd),
   priority: task.priority,
   instructions: task.instructions,
   requiresSignature: task.requiresSignature,
@@ -65,12 +58,14 @@ export const valuesOf = (task) => ({
     amount: amountText(amountMinor, currency),
     currency,
   })),
-  recipient: '',
+  recipient: NOBODY,
 });
+
+const dispatcherValues = (task) => valuesOf({ ...task, costs: task.costs.filter((cost) => !cost.addedBy) });
 
 /** A copy leaves out what a driver added, and moves a window that is already over. */
 export function copiedValues(task, now) {
-  const values = valuesOf({ ...task, costs: task.costs.filter((cost) => !cost.addedBy) });
+  const values = dispatcherValues(task);
   const withoutIds = (lines) => lines.map(({ id, ...line }) => line);
   return {
     ...values,
@@ -82,75 +77,84 @@ export function copiedValues(task, now) {
 }
 
 /** The next task of a batch keeps the window, priority, signature rule and recipient. */
-export const followingValues = (values) => ({
-  ...values,
-  title: '',
-  customerName: '',
-  customerPhone: '',
-  address: '',
-  coordinates: '',
-  approximate: false,
-  instructions: '',
-  steps: [],
-  stock: [],
-  costs: [],
+export const followingValues = ({ windowStart, windowEnd, priority, requiresSignature, recipient }, now) => ({
+  ...blankValues(now),
+  windowStart,
+  windowEnd,
+  priority,
+  requiresSignature,
+  recipient,
 });
 
-export function momentOf(day, time) {
-  const moment = parseISO(`${day}T${time}`);
-  return day && time && !Number.isNaN(moment.getTime()) ? moment.toISOString() : undefined;
+const differ = (a, b) => JSON.stringify(a) !== JSON.stringify(b);
+const changedFields = (before, after) =>
+  Object.fromEntries(Object.entries(after).filter(([name, value]) => differ(value, before[name])));
+
+/** After a conflict: what was typed stays, and untouched fields follow the newer task. */
+export const rebasedValues = (typed, older, newer) => ({
+  ...valuesOf(newer),
+  ...changedFields(valuesOf(older), typed),
+});
+
+const wordsOf = (text) =>
+  foldText(text)
+    .split(/[\s,.]+/)
+    .filter(Boolean);
+
+/** A match replaces the typed address only when it completes it, so "Flat 3" is never lost. */
+export function addressAfterPicking(typed, match) {
+  const matched = wordsOf(match.address);
+  const completes = wordsOf(typed).every((word) => matched.some((other) => other.startsWith(word)));
+  return completes ? match.address : typed;
 }
 
-export const costOf = ({ id, label, amount, currency }) => {
-  const code = currency.trim().toUpperCase();
-  return { id, label, currency: code, ...parseAmount(amount, code) };
-};
+const BLANK_WITHOUT = { steps: ['text'], stock: ['sku', 'description'], costs: ['label', 'amount'] };
 
-const FORM_NAMES = { lat: 'coordinates', lng: 'coordinates', windowStart: 'startTime', windowEnd: 'endTime' };
-
-/** Sentences keyed as the schema and the server name fields, rekeyed as the form does. */
-export const byFormField = (sentences) =>
-  Object.fromEntries(
-    Object.entries(sentences).map(([name, sentence]) => [
-      FORM_NAMES[name] ?? name.replace('amountMinor', 'amount'),
-      sentence,
-    ]),
-  );
+// A line that was added and left empty is skipped; `row` remembers where the others stand in the form.
+const filledLines = (values, list) =>
+  values[list]
+    .map((line, row) => ({ ...line, row }))
+    .filter((line) => BLANK_WITHOUT[list].some((name) => line[name].trim()));
 
 /** Gives `{details}` to send, or `{errors}` with a sentence for each field that is wrong. */
 export function readValues(values) {
   const pin = parseCoordinates(values.coordinates);
-  const costs = values.costs.map(costOf);
   const typed = {
     ...values,
-    ...pin,
-    windowStart: momentOf(values.startDay, values.startTime),
-    windowEnd: momentOf(values.endDay, values.endTime),
-    stock: values.stock.map((line) => ({
+    ...(pin ?? { lat: 0, lng: 0 }),
+    windowStart: values.windowStart?.toISOString(),
+    windowEnd: values.windowEnd?.toISOString(),
+    steps: filledLines(values, 'steps'),
+    stock: filledLines(values, 'stock').map((line) => ({
       ...line,
       expectedQty: line.expectedQty.trim() ? Number(line.expectedQty) : NaN,
     })),
-    costs,
+    costs: filledLines(values, 'costs').map(readCost),
   };
   const result = taskDetailsSchema.safeParse(typed);
-  const { costs: listError, ...errors } = byFormField(sentencesByField(result.error?.issues ?? []));
-  if (listError && listError !== MIXED_CURRENCIES) errors.costs = listError;
+  const issues = (result.error?.issues ?? [])
+    .filter(({ message }) => message !== MIXED_CURRENCIES)
+    .map(({ path: [name, index, field], message }) => ({
+      path: field ? [name, typed[name][index].row, field.replace('amountMinor', 'amount')] : [name],
+      message,
+    }));
 
+  const errors = sentencesByField(issues);
   if (!pin) errors.coordinates = NO_PIN;
-  if (!typed.windowStart) errors.startTime = 'Choose the day and time that the window starts.';
-  if (!typed.windowEnd) errors.endTime = 'Choose the day and time that the window ends.';
-  if (!windowInOrder(typed)) errors.endTime = WINDOW_SENTENCE;
-  costs.forEach((cost, index) => {
-    if (cost.error) errors[`costs.${index}.amount`] = cost.error;
-    if (!hasOneCurrency([costs[0], cost])) errors[`costs.${index}.currency`] ??= MIXED_CURRENCIES;
-  });
-  return Object.keys(errors).length ? { errors } : { details: result.data };
+  if (!typed.windowStart) errors.windowStart = 'Choose the day and time that the window starts.';
+  if (!typed.windowEnd) errors.windowEnd = 'Choose the day and time that the window ends.';
+  if (!windowInOrder(typed)) errors.windowEnd = WINDOW_SENTENCE;
+  for (const cost of typed.costs) {
+    if (cost.error) errors[`costs.${cost.row}.amount`] = cost.error;
+    if (!hasOneCurrency([typed.costs[0], cost])) errors[`costs.${cost.row}.currency`] ??= MIXED_CURRENCIES;
+  }
+  return Object.keys(errors).length > 0 ? { errors } : { details: result.data };
 }
+
+const detailsOf = (task) => readValues(valuesOf(task)).details;
 
 /** The fields of `details` that differ from the task, so that an edit overwrites nothing else. */
-export function changesTo(task, details) {
-  const before = readValues(valuesOf(task)).details;
-  return Object.fromEntries(
-    Object.entries(details).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name])),
-  );
-}
+export const changesTo = (task, details) => changedFields(detailsOf(task), details);
+
+/** Whether a dispatcher edited the task between two copies of it, as against a driver moving it on. */
+export const wasEdited = (older, newer) => differ(dispatcherValues(older), dispatcherValues(newer));

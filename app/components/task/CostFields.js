@@ -1,0 +1,43 @@
+import { StyleSheet } from 'react-native';
+import { parseAmount } from '../../../domain/money';
+import FormField from '../FormField';
+import Row from '../Row';
+
+/** Typed fields as a cost line, with `error` in place of `amountMinor` if the amount cannot be read. */
+export function readCost({ amount, currency, ...line }) {
+  const code = currency.trim().toUpperCase();
+  return { ...line, currency: code, ...parseAmount(amount, code) };
+}
+
+/** The fields of one cost. In a list, `path` leads their names and `title` tells them apart when spoken. */
+export default function CostFields({ control, path = '', title, currencyFixed }) {
+  const field = (name, label) => ({
+    control,
+    label,
+    name: path + name,
+    'aria-label': title ? `${title} ${label.toLowerCase()}` : label,
+  });
+  return (
+    <>
+      <FormField {...field('label', 'Label')} placeholder="Delivery, parking, toll" />
+      <Row style={styles.money}>
+        <FormField {...field('amount', 'Amount')} inputMode="decimal" style={styles.amount} />
+        <FormField
+          {...field('currency', 'Currency')}
+          placeholder="EUR"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          maxLength={3}
+          editable={!currencyFixed}
+          style={styles.currency}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  money: { alignItems: 'flex-start' },
+  amount: { flex: 3 },
+  currency: { flex: 2 },
+});

@@ -1,0 +1,42 @@
+import { colors, statusLooks, tones } from '../../constants/theme';
+
+// A request on a slow connection can take this long without anybody having been offline.
+const LATE_AFTER_MS = 30_000;
+
+const ofStatus = (label, status) => ({
+  label,
+  icon: statusLooks[status].icon,
+  color: statusLooks[status].text,
+});
+const plain = (label, icon, color = colors.secondary) => ({ label, icon, color });
+
+const EVENTS = {
+  created: plain('Created', 'add-circle-outline'),
+  assigned: ofStatus('Assigned', 'assigned'),
+  offered: ofStatus('Offered', 'offered'),
+  accepted: ofStatus('Accepted', 'accepted'),
+  rejected: ofStatus('Rejected', 'rejected'),
+  reassigned: plain('Reassigned', 'swap-horizontal-outline'),
+  started: ofStatus('Started', 'in_progress'),
+  arrived: plain('Arrived', 'location-outline'),
+  completed: ofStatus('Completed', 'completed'),
+  failed: ofStatus('Failed', 'failed'),
+  expired: ofStatus('Expired', 'expired'),
+  edited: plain('Edited', 'create-outline'),
+  withdrawn: plain('Withdrawn', 'archive-outline'),
+  proof_review: plain('Proof received for review', 'camera-outline', tones.warning.text),
+  proof_accepted: plain('Proof accepted', 'camera-outline', tones.success.text),
+  proof_set_aside: plain('Proof set aside', 'camera-outline'),
+  proof_added: plain('Added to the proof', 'camera-outline'),
+};
+
+// A newer server may know types that this app does not.
+const lookOf = ({ type }) =>
+  EVENTS[type] ?? plain(type[0].toUpperCase() + type.slice(1).replaceAll('_', ' '), 'ellipse-outline');
+
+export const describeEvent = (event) => lookOf(event).label;
+export const eventIcon = (event) => lookOf(event).icon;
+export const eventColor = (event) => lookOf(event).color;
+
+/** It happened while the phone was offline, and reached the server later. */
+export const arrivedLate = ({ at, receivedAt }) => Date.parse(receivedAt) - Date.parse(at) > LATE_AFTER_MS;

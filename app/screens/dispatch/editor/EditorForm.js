@@ -1,0 +1,177 @@
+import { toNestErrors } from '@hookform/resolvers';
+import { useEffect, useRef, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { isOpen } from '../../../../domain/tasks/statuses';
+import Button from '../../../components/Button';
+import Checkbox from '../../../components/Checkbox';
+import { FieldError } from '../../../components/FieldFrame';
+import FormField, { submitting } from '../../../components/FormField';
+import Notice from '../../../components/Notice';
+import Row from '../../../components/Row';
+import Screen from '../../../components/Screen';
+import Section from '../../../components/Section';
+import Segments from '../../../components/Segments';
+import FieldPair from '../../../components/task/FieldPair';
+import { PRIORITY_CHOICES } from '../../../components/task/filterChoices';
+import RecipientField from '../../../components/task/RecipientField';
+import Text from '../../../components/Text';
+import { showToast } from '../../../components/toasts';
+import useIsWide from '../../../components/useIsWide';
+import { space } from '../../../constants/theme';
+import { goBack } from '../../../navigation/routes';
+import { serverNow } from '../../../sync/clock';
+import LeaveGuard from './LeaveGuard';
+import { CostLines, StepFields, StockFields } from './LineFields';
+import PlaceFields from './PlaceFields';
+import { followingValues, readValues } from './taskForm';
+import useTaskSaving from './useTaskSaving';
+import WindowFields from './WindowFields';
+
+function resolver(values, _context, options) {
+  const { details, errors } = readValues(values);
+  if (details) return { values: details, errors: {} };
+  const flat = Object.entries(errors).map(([name, message]) => [name, { type: 'invalid', message }]);
+  return { values: {}, errors: toNestErrors(Object.fromEntries(flat), options) };
+}
+
+const SEND_TITLES = { assigneeId: 'Save and assign', groupId: 'Save and offer' };
+
+/** Edits `task`, or makes a new one without it. */
+export default function EditorForm({ title, initialValues, task }) {
+  const form = useForm({ defaultValues: initialValues, resolver });
+  const { control } = form;
+  const { errors, isDirty, isSubmitting } = form.formState;
+  const recipient = useWatch({ control, name: 'recipient' });
+  const save = useTaskSaving(form, task);
+  const wide = useIsWide();
+  const [finished, setFinished] = useState(false);
+  const [batchCount, setBatchCount] = useState(0);
+  const scroller = useRef(null);
+  const unsent = !task || task.status === 'draft';
+
+  useEffect(() => {
+    if (finished) goBack();
+  }, [finished]);
+
+  useEffect(() => {
+    if (batchCount > 0) scroller.current.scrollTo({ y: 0, animated: false });
+  }, [batchCount]);
+
+  const saveThen = (next) =>
+    submitting(form, async (details) => {
+      const saved = await save(details);
+      showToast(`“${saved.title}” is saved.`, { tone: 'success' });
+      next();
+    });
+  const saveAndLeave = saveThen(() => setFinished(true));
+  const saveAndGoOn = saveThen(() => {
+    form.reset(followingValues(form.getValues(), serverNow()));
+    setBatchCount(batchCount + 1);
+  });
+
+  const { root: refusal, ...fieldErrors } = errors;
+  const draftTitle = recipient.id ? SEND_TITLES[recipient.field] : 'Save draft';
+  const footer = (
+    <View style={[styles.page, styles.footer]}>
+      <Notice tone="danger" message={refusal?.message} />
+      <FieldError error={Object.keys(fieldErrors).length > 0 && 'Check the marked fields.'} />
+      <Row wrap style={styles.buttons}>
+        {!task && (
+          <Button
+            variant="secondary"
+            title={wide ? 'Save and add another' : 'Save and next'}
+            disabled={isSubmitting}
+            onPress={saveAndGoOn}
+            style={wide ? styles.wideButton : styles.button}
+          />
+        )}
+        <Button
+          title={unsent ? draftTitle : 'Save changes'}
+          loading={isSubmitting}
+          onPress={saveAndLeave}
+          style={wide ? styles.wideButton : styles.button}
+        />
+      </Row>
+    </View>
+  );
+
+  const column = [styles.column, wide && styles.half];
+  return (
+    <Screen title={title} fullWidth={wide} footer={footer} scrollProps={{ ref: scroller }}>
+      <View key={batchCount} style={[styles.page, styles.columns, wide && styles.sideBySide]}>
+        <View style={column}>
+          {task && isOpen(task) && (
+            <Notice message="This task is live. Drivers see your changes as soon as you save." />
+          )}
+          <Section title="Task">
+            <FormField
+              control={control}
+              name="title"
+              label="Title"
+              autoFocus={!task && (wide || batchCount > 0)}
+            />
+            <FieldPair>
+              <FormField
+                control={control}
+                name="customerName"
+                label="Customer"
+                icon="person-outline"
+                autoCapitalize="words"
+                autoComplete="off"
+              />
+              <FormField
+                control={control}
+                name="customerPhone"
+                label="Phone (optional)"
+                icon="call-outline"
+                inputMode="tel"
+                autoComplete="off"
+              />
+            </FieldPair>
+            <PlaceFields form={form} />
+            <FormField control={control} name="instructions" label="Instructions (optional)" multiline />
+          </Section>
+        </View>
+        <View style={column}>
+          <Section title="Dispatch">
+            <WindowFields form={form} />
+            {unsent && (
+              <FormField
+                control={control}
+                name="recipient"
+                as={RecipientField}
+                placeholder="Nobody yet (draft)"
+              />
+            )}
+            <Text variant="label">Priority</Text>
+            <FormField
+              control={control}
+              name="priority"
+              as={Segments}
+              label="Priority"
+              options={PRIORITY_CHOICES}
+            />
+            <FormField control={control} name="requiresSignature" as={Checkbox} label="Signature required" />
+          </Section>
+          <StepFields control={control} />
+          <StockFields control={control} />
+          <CostLines form={form} />
+        </View>
+      </View>
+      <LeaveGuard unsaved={isDirty && !finished} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { width: '100%', maxWidth: 1120, alignSelf: 'center' },
+  columns: { gap: space.xl },
+  sideBySide: { flexDirection: 'row', gap: space.xxl },
+  column: { gap: space.xl },
+  half: { flex: 1 },
+  footer: { gap: space.sm },
+  buttons: { justifyContent: 'flex-end' },
+  button: { flexGrow: 1, paddingHorizontal: space.md },
+  wideButton: { minWidth: 220 },
+});

@@ -1,0 +1,163 @@
+import { useFieldArray, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { formatMoney, hasOneCurrency, MIXED_CURRENCIES, totalCost } from '../../../../domain/money';
+import { MAX_COSTS, MAX_STEPS, MAX_STOCK_LINES } from '../../../../domain/schemas/tasks';
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import { FieldError } from '../../../components/FieldFrame';
+import FormField from '../../../components/FormField';
+import IconButton from '../../../components/IconButton';
+import Row from '../../../components/Row';
+import Section from '../../../components/Section';
+import CostFields, { readCost } from '../../../components/task/CostFields';
+import Text from '../../../components/Text';
+import { colors, space } from '../../../constants/theme';
+import { useUsualCurrency } from '../../../services/currency.service';
+
+function AddButton({ title, full, onPress }) {
+  return <Button variant="secondary" compact icon="add" title={title} disabled={full} onPress={onPress} />;
+}
+
+function RemoveButton({ title, onPress }) {
+  return (
+    <IconButton
+      icon="trash-outline"
+      label={`Remove ${title.toLowerCase()}`}
+      color={colors.label}
+      onPress={onPress}
+    />
+  );
+}
+
+function LineCard({ title, onRemove, children }) {
+  return (
+    <Card>
+      <Row spread style={styles.cardTitle}>
+        <Text variant="strong">{title}</Text>
+        <RemoveButton title={title} onPress={onRemove} />
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+export function StepFields({ control }) {
+  const { fields, insert, remove, swap } = useFieldArray({ control, name: 'steps' });
+  const full = fields.length >= MAX_STEPS;
+  const addAt = (index) => insert(index, { text: '' }, { focusName: `steps.${index}.text` });
+  return (
+    <Section
+      title="Steps"
+      trailing={<AddButton title="Add step" full={full} onPress={() => addAt(fields.length)} />}
+    >
+      {fields.map(({ id }, index) => (
+        <Row key={id} gap={0} style={styles.top}>
+          <FormField
+            control={control}
+            name={`steps.${index}.text`}
+            label={`Step ${index + 1}`}
+            hideLabel
+            placeholder={`Step ${index + 1}`}
+            returnKeyType="next"
+            submitBehavior="submit"
+            blurOnSubmit={false}
+            onSubmitEditing={() => !full && addAt(index + 1)}
+            style={styles.wide}
+          />
+          <IconButton
+            icon="arrow-up"
+            label={`Move step ${index + 1} up`}
+            color={colors.label}
+            disabled={index === 0}
+            onPress={() => swap(index, index - 1)}
+          />
+          <RemoveButton title={`Step ${index + 1}`} onPress={() => remove(index)} />
+        </Row>
+      ))}
+    </Section>
+  );
+}
+
+export function StockFields({ control }) {
+  const { fields, append, remove } = useFieldArray({ control, name: 'stock' });
+  const add = () =>
+    append({ sku: '', description: '', expectedQty: '1' }, { focusName: `stock.${fields.length}.sku` });
+  return (
+    <Section
+      title="Stock"
+      trailing={<AddButton title="Add item" full={fields.length >= MAX_STOCK_LINES} onPress={add} />}
+    >
+      {fields.map(({ id }, index) => {
+        const title = `Item ${index + 1}`;
+        const field = (name, label) => ({
+          control,
+          label,
+          name: `stock.${index}.${name}`,
+          'aria-label': `${title} ${label.toLowerCase()}`,
+        });
+        return (
+          <LineCard key={id} title={title} onRemove={() => remove(index)}>
+            <Row style={styles.top}>
+              <FormField
+                {...field('sku', 'SKU')}
+                autoCapitalize="characters"
+                autoCorrect={false}
+                style={styles.wide}
+              />
+              <FormField
+                {...field('expectedQty', 'Quantity')}
+                inputMode="numeric"
+                selectTextOnFocus
+                style={styles.narrow}
+              />
+            </Row>
+            <FormField {...field('description', 'Description')} />
+          </LineCard>
+        );
+      })}
+    </Section>
+  );
+}
+
+function CostTotal({ control }) {
+  const costs = useWatch({ control, name: 'costs' })
+    .map(readCost)
+    .filter((cost) => !cost.error);
+  if (costs.length === 0) return null;
+  if (!hasOneCurrency(costs)) return <FieldError error={`No total. ${MIXED_CURRENCIES}`} />;
+  return (
+    <View style={styles.total}>
+      <Text variant="strong">Total {formatMoney(totalCost(costs))}</Text>
+    </View>
+  );
+}
+
+export function CostLines({ form: { control, getValues } }) {
+  const usualCurrency = useUsualCurrency();
+  const { fields, append, remove } = useFieldArray({ control, name: 'costs' });
+  function add() {
+    const currency = getValues('costs')[0]?.currency ?? usualCurrency;
+    append({ label: '', amount: '', currency }, { focusName: `costs.${fields.length}.label` });
+  }
+  return (
+    <Section
+      title="Costs"
+      trailing={<AddButton title="Add cost" full={fields.length >= MAX_COSTS} onPress={add} />}
+    >
+      {fields.map(({ id }, index) => (
+        <LineCard key={id} title={`Cost ${index + 1}`} onRemove={() => remove(index)}>
+          <CostFields control={control} path={`costs.${index}.`} title={`Cost ${index + 1}`} />
+        </LineCard>
+      ))}
+      <CostTotal control={control} />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  cardTitle: { marginVertical: -space.md, marginRight: -space.md },
+  top: { alignItems: 'flex-start' },
+  wide: { flex: 3 },
+  narrow: { flex: 2 },
+  total: { alignItems: 'flex-end' },
+});

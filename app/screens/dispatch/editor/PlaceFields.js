@@ -1,0 +1,111 @@
+import { useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { formatCoordinates, parseCoordinates } from '../../../../domain/coordinates';
+import Field from '../../../components/Field';
+import TaskMap from '../../../components/map/TaskMap';
+import Notice from '../../../components/Notice';
+import useSettled from '../../../components/task/useSettled';
+import { colors } from '../../../constants/theme';
+import { useAddressSearch } from '../../../services/geocode.service';
+import AddressMatches from './AddressMatches';
+import { addressAfterPicking } from './taskForm';
+
+const ARROW_STEPS = { ArrowDown: 1, ArrowUp: -1 };
+
+function useInput(control, name) {
+  const { field, fieldState } = useController({ control, name });
+  return { ref: field.ref, value: field.value, onChange: field.onChange, error: fieldState.error?.message };
+}
+
+/** The address as the driver reads it, and the pin: from a search match, pasted coordinates or a drag. */
+export default function PlaceFields({ form: { control, setValue } }) {
+  const address = useInput(control, 'address');
+  const coordinates = useInput(control, 'coordinates');
+  const approximate = useWatch({ control, name: 'approximate' });
+  const [searching, setSearching] = useState(false);
+  const [highlighted, setHighlighted] = useState(0);
+  const searched = useSettled(searching ? address.value : '');
+  const search = useAddressSearch(searched);
+  const pin = parseCoordinates(coordinates.value);
+
+  function placePin(text, isApproximate = false) {
+    setValue('approximate', isApproximate, { shouldDirty: true });
+    coordinates.onChange(text);
+    if (parseCoordinates(text)) setSearching(false);
+  }
+
+  function typeAddress(text) {
+    address.onChange(text);
+    setHighlighted(0);
+    setSearching(text.trim().length > 1);
+    const pasted = parseCoordinates(text);
+    if (pasted) placePin(formatCoordinates(pasted));
+  }
+
+  function pick(match) {
+    address.onChange(addressAfterPicking(address.value, match));
+    placePin(formatCoordinates(match), match.approximate);
+  }
+
+  function moveHighlight(event) {
+    const step = ARROW_STEPS[event.nativeEvent.key];
+    if (!step || !search.data?.length) return;
+    event.preventDefault();
+    setHighlighted((highlighted + step + search.data.length) % search.data.length);
+  }
+
+  function pickHighlighted() {
+    // Matches for text typed earlier stay on show while the next ones load; Enter must not take those.
+    const current = searching && searched === address.value && !search.isPlaceholderData;
+    if (current && search.data?.[highlighted]) pick(search.data[highlighted]);
+  }
+
+  return (
+    <>
+      <Field
+        {...address}
+        label="Address"
+        icon="search-outline"
+        placeholder="Number, street and town"
+        autoComplete="off"
+        autoCorrect={false}
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        onChange={typeAddress}
+        onKeyPress={moveHighlight}
+        onSubmitEditing={pickHighlighted}
+      />
+      {searching && (
+        <AddressMatches
+          search={search}
+          highlighted={highlighted}
+          onPick={pick}
+          onKeepPin={pin && (() => setSearching(false))}
+        />
+      )}
+      <Field
+        {...coordinates}
+        label="Coordinates"
+        icon="pin-outline"
+        placeholder="From a match, or paste them"
+        hint={pin ? 'Drag the pin to adjust it.' : 'A map link works too.'}
+        autoCapitalize="none"
+        autoCorrect={false}
+        onChange={(text) => placePin(text)}
+      />
+      {approximate && (
+        <Notice
+          tone="warning"
+          title="Approximate location"
+          message="The pin is not on the address itself, so there will be no ETA and the driver navigates by the address text. Drag the pin to the door if you know it."
+        />
+      )}
+      {pin && (
+        <TaskMap
+          pins={[{ id: 'task', label: 'Task location', color: colors.accent, ...pin }]}
+          onMovePin={(moved) => placePin(formatCoordinates(moved))}
+        />
+      )}
+    </>
+  );
+}

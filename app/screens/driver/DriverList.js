@@ -1,0 +1,71 @@
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { taskMatcher } from '../../../domain/tasks/filters';
+import EmptyState from '../../components/EmptyState';
+import List, { REFRESH_HINT } from '../../components/List';
+import QueryState from '../../components/QueryState';
+import Screen from '../../components/Screen';
+import FilterBar from '../../components/task/FilterBar';
+import FilterSheet from '../../components/task/FilterSheet';
+import TaskCard from '../../components/task/TaskCard';
+import useTaskFiltering from '../../components/task/useTaskFiltering';
+import LocationBanner from '../../components/tracking/LocationBanner';
+import { space } from '../../constants/theme';
+import { goTo } from '../../navigation/routes';
+import { useOwnPosition } from '../../services/location.service';
+import { useDriverTasks } from '../../services/tasks.service';
+import { clearFilters } from '../../stores/filters';
+
+const openTask = (task) => goTo('TaskDetail', { taskId: task.id });
+
+/** One tab of Driver Home. `pick` takes its tasks, in order, from all that the driver can see. */
+export default function DriverList({ title, scope, pick, emptyHint, notices, cardFooter }) {
+  const all = useDriverTasks();
+  const { query, distanceTo, bar, sheet } = useTaskFiltering(scope, useOwnPosition().position);
+  const picked = useMemo(() => pick(all.data ?? []), [all.data, pick]);
+  const shown = useMemo(() => picked.filter(taskMatcher(query)), [picked, query]);
+
+  const empty =
+    picked.length > 0 ? (
+      <EmptyState
+        icon="options-outline"
+        title="No tasks match"
+        hint="Your filters hide every task in this list."
+        action={{ title: 'Show all tasks', onPress: () => clearFilters(scope) }}
+      />
+    ) : (
+      <EmptyState icon="file-tray-outline" title="No tasks yet" hint={`${emptyHint} ${REFRESH_HINT}`} />
+    );
+
+  return (
+    <Screen title={title} scroll={false}>
+      <FilterBar {...bar} style={styles.bar} />
+      <QueryState query={all}>
+        <List
+          data={shown}
+          onRefresh={all.refetch}
+          header={
+            <>
+              <LocationBanner />
+              {notices}
+            </>
+          }
+          empty={empty}
+          renderItem={({ item }) => (
+            <TaskCard
+              task={item}
+              distanceKm={distanceTo(item)}
+              onPress={openTask}
+              footer={cardFooter?.(item)}
+            />
+          )}
+        />
+      </QueryState>
+      <FilterSheet {...sheet} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: space.gutter },
+});

@@ -1,0 +1,23 @@
+import { StyleSheet } from 'react-native';
+import Row from '../../components/Row';
+import { colors, space } from '../../constants/theme';
+
+export default function BottomBar({ children }) {
+  return (
+    <Row wrap style={styles.bar}>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  main: { flexGrow: 1 },
+});
+
+export const mainButton = styles.main;

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { withdrawSchema } from '../../../domain/schemas/tasks';
+import { isOpen } from '../../../domain/tasks/statuses';
+import { allows } from '../../../domain/tasks/transitions';
+import Button from '../../components/Button';
+import Dialog from '../../components/Dialog';
+import Field from '../../components/Field';
+import Notice from '../../components/Notice';
+import { dispatcherSentence } from '../../components/task/conflict';
+import { showToast } from '../../components/toasts';
+import { useWithdrawTask } from '../../services/dispatch.service';
+import ReassignSheet from '../dispatch/ReassignSheet';
+import BottomBar, { mainButton } from './BottomBar';
+
+function WithdrawDialog({ task, onClose }) {
+  const withdraw = useWithdrawTask();
+  const [note, setNote] = useState('');
+  const { data, error } = withdrawSchema.safeParse({ version: task.version, note });
+
+  function onSuccess() {
+    showToast(`“${task.title}” is withdrawn.`, { tone: 'success' });
+    onClose();
+  }
+
+  const effect = isOpen(task)
+    ? 'Drivers lose it, and it leaves the board as a draft.'
+    : 'It leaves the board.';
+  return (
+    <Dialog
+      tone="danger"
+      icon="archive-outline"
+      title="Withdraw this task?"
+      message={`${effect} You can find it again by filtering on its status.`}
+      confirm={{
+        title: 'Withdraw task',
+        disabled: !data,
+        loading: withdraw.isPending,
+        onPress: () => withdraw.mutate({ id: task.id, ...data }, { onSuccess }),
+      }}
+      onClose={onClose}
+    >
+      <Field label="Note (optional)" value={note} onChange={setNote} error={error?.issues[0].message} />
+      <Notice tone="danger" message={dispatcherSentence(withdraw.error)} />
+    </Dialog>
+  );
+}
+
+export default function DispatcherActions({ task }) {
+  const [dialog, setDialog] = useState(null);
+  const close = () => setDialog(null);
+  if (!allows(task, 'sendOut')) return null;
+  return (
+    <BottomBar>
+      {!task.withdrawnAt && (
+        <Button variant="dangerOutline" title="Withdraw" onPress={() => setDialog('withdraw')} />
+      )}
+      <Button
+        title={task.status === 'draft' ? 'Send out' : 'Reassign'}
+        style={mainButton}
+        onPress={() => setDialog('reassign')}
+      />
+      <ReassignSheet task={task} visible={dialog === 'reassign'} onClose={close} />
+      {dialog === 'withdraw' && <WithdrawDialog task={task} onClose={close} />}
+    </BottomBar>
+  );
+}

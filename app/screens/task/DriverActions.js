@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { rejectSchema } from '../../../domain/schemas/tasks';
+import { REJECT_REASONS } from '../../../domain/tasks/reasons';
+import { isFinished } from '../../../domain/tasks/statuses';
+import { allows } from '../../../domain/tasks/transitions';
+import Button from '../../components/Button';
+import Dialog from '../../components/Dialog';
+import AcceptButton from '../../components/task/AcceptButton';
+import { showToast } from '../../components/toasts';
+import { goTo } from '../../navigation/routes';
+import { useTaskActions } from '../../services/taskActions.service';
+import BottomBar, { mainButton } from './BottomBar';
+import FailDialog from './FailDialog';
+import ReasonDialog from './ReasonDialog';
+
+/** The driver's next step, and the way out of it. */
+export default function DriverActions({ task }) {
+  const actions = useTaskActions(task);
+  const [dialog, setDialog] = useState(null);
+  const close = () => setDialog(null);
+
+  function startRefused(error) {
+    if (error.code === 'vehicle_required') setDialog('vehicle');
+    else showToast(error.message, { tone: 'danger' });
+  }
+
+  function pickVehicle() {
+    close();
+    goTo('Settings', { returnToTask: task.id });
+  }
+
+  return (
+    <BottomBar>
+      {allows(task, 'reject') && (
+        <Button variant="dangerOutline" title="Reject" onPress={() => setDialog('reject')} />
+      )}
+      {allows(task, 'fail') && (
+        <Button variant="dangerOutline" title="Mark failed" onPress={() => setDialog('fail')} />
+      )}
+      {allows(task, 'accept') && <AcceptButton task={task} style={mainButton} />}
+      {allows(task, 'start') && (
+        <Button
+          title="Start"
+          icon="play"
+          style={mainButton}
+          onPress={() => actions.start().catch(startRefused)}
+        />
+      )}
+      {allows(task, 'complete') && (
+        <Button
+          title="Complete"
+          icon="camera"
+          style={mainButton}
+          onPress={() => goTo('ProofCapture', { taskId: task.id })}
+        />
+      )}
+      {isFinished(task) && (
+        <Button title="Back to my tasks" style={mainButton} onPress={() => goTo('MyTasks')} />
+      )}
+
+      {dialog === 'reject' && (
+        <ReasonDialog
+          task={task}
+          reasons={REJECT_REASONS}
+          schema={rejectSchema}
+          icon="close-circle-outline"
+          title="Reject this task?"
+          message="It goes back to the dispatcher with your reason."
+          confirmTitle="Reject task"
+          onSubmit={(reason) => actions.reject(reason).then(close)}
+          onClose={close}
+        />
+      )}
+      {dialog === 'fail' && <FailDialog task={task} onClose={close} />}
+      <Dialog
+        visible={dialog === 'vehicle'}
+        icon="car-outline"
+        title="Pick a vehicle first"
+        message="You cannot start a task without a vehicle. Pick yours in Settings and you come straight back here."
+        confirm={{ title: 'Open Settings', onPress: pickVehicle }}
+        onClose={close}
+      />
+    </BottomBar>
+  );
+}

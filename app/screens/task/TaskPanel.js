@@ -1,0 +1,134 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { isDispatcher } from '../../../domain/access';
+import { isOpen } from '../../../domain/tasks/statuses';
+import { allows } from '../../../domain/tasks/transitions';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import TaskMap from '../../components/map/TaskMap';
+import Notice from '../../components/Notice';
+import ProofSection from '../../components/proof/ProofSection';
+import QueryState from '../../components/QueryState';
+import Section from '../../components/Section';
+import { uncompletedReason } from '../../components/task/outcome';
+import RefusedActions from '../../components/task/RefusedActions';
+import TaskMarks from '../../components/task/TaskMarks';
+import Text from '../../components/Text';
+import { showToast } from '../../components/toasts';
+import { space, statusLooks } from '../../constants/theme';
+import { goHome, goTo } from '../../navigation/routes';
+import { useTaskActions } from '../../services/taskActions.service';
+import { useTask } from '../../services/tasks.service';
+import { useAccount } from '../../stores/session';
+import LiveLines from '../dispatch/LiveLines';
+import AddCostDialog from './AddCostDialog';
+import BottomBar, { mainButton } from './BottomBar';
+import DispatcherActions from './DispatcherActions';
+import DriverActions from './DriverActions';
+import TaskFacts from './TaskFacts';
+import { Costs, Steps, Stock } from './TaskLines';
+import TaskShortcuts from './TaskShortcuts';
+import Timeline from './Timeline';
+
+function Actions({ task, dispatching, readOnly }) {
+  if (!readOnly) return dispatching ? <DispatcherActions task={task} /> : <DriverActions task={task} />;
+  if (!dispatching || task.status === 'completed') return null;
+  const open = () => goTo('TaskDetail', { taskId: task.id });
+  return (
+    <BottomBar>
+      <Button variant="secondary" title="Open the task as it is now" style={mainButton} onPress={open} />
+    </BottomBar>
+  );
+}
+
+function Body({ task, showMap, ...viewer }) {
+  const { tickStep } = useTaskActions(task);
+  const [addingCost, setAddingCost] = useState(false);
+  const working = !viewer.dispatching && !viewer.readOnly;
+  const may = (action) => working && allows(task, action);
+  const tick = (step, done) =>
+    tickStep(step.id, done).catch((error) => showToast(error.message, { tone: 'danger' }));
+  const pin = {
+    id: task.id,
+    lat: task.lat,
+    lng: task.lng,
+    color: statusLooks[task.status].color,
+    label: task.address,
+  };
+
+  return (
+    <>
+      <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        {showMap && <TaskMap pins={[pin]} height={160} />}
+        <View style={styles.heading}>
+          <TaskMarks task={task} />
+          <Text variant="title" aria-level={2}>
+            {task.title}
+          </Text>
+          {viewer.dispatching && !viewer.readOnly && <LiveLines task={task} />}
+        </View>
+        {working && <RefusedActions taskId={task.id} />}
+        <Notice tone={task.status === 'expired' ? 'neutral' : 'danger'} message={uncompletedReason(task)} />
+        <TaskShortcuts task={task} {...viewer} />
+        <ProofSection task={task} />
+        <TaskFacts task={task} {...viewer} />
+        {task.instructions ? (
+          <Section title="Instructions">
+            <Text selectable>{task.instructions}</Text>
+          </Section>
+        ) : null}
+        <Steps
+          task={task}
+          onTick={may('tickStep') && tick}
+          hint={working && isOpen(task) && !may('tickStep') && 'Accept the task to tick them off.'}
+        />
+        <Stock task={task} />
+        <Costs task={task} onAdd={may('addCost') && (() => setAddingCost(true))} />
+        <Timeline task={task} />
+      </ScrollView>
+      <Actions task={task} {...viewer} />
+      {addingCost && <AddCostDialog task={task} onClose={() => setAddingCost(false)} />}
+    </>
+  );
+}
+
+function Gone({ taskId, dispatching }) {
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <RefusedActions taskId={taskId} />
+      <EmptyState
+        icon="swap-horizontal-outline"
+        title={dispatching ? 'Task not found' : 'This task is no longer yours'}
+        hint={
+          dispatching ? 'Check the link.' : 'It was reassigned or withdrawn, or another driver accepted it.'
+        }
+        action={{ title: 'Back to tasks', onPress: goHome }}
+      />
+    </ScrollView>
+  );
+}
+
+/** A task's detail and actions without a screen around them. With `attempt`: read-only, as it stood then. */
+export default function TaskPanel({ taskId, attempt, showMap = true }) {
+  const query = useTask(taskId, { attempt });
+  const viewer = { dispatching: isDispatcher(useAccount()), readOnly: attempt !== undefined };
+  return (
+    <View style={styles.panel}>
+      <QueryState query={query}>
+        {(task) =>
+          task ? (
+            <Body key={taskId} task={task} showMap={showMap} {...viewer} />
+          ) : (
+            <Gone taskId={taskId} {...viewer} />
+          )
+        }
+      </QueryState>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flex: 1 },
+  content: { padding: space.gutter, paddingTop: space.sm, gap: space.gutter },
+  heading: { gap: space.sm },
+});
