@@ -1,0 +1,8 @@
+import { useMediaUri } from '../../services/media.service';
+import Picture from './Picture';
+
+/** A picture on the server, sized by `style`. Also takes `label` and `resizeMode`. */
+export default function RemoteImage({ mediaKey, thumb, ...picture }) {
+  const { data, isError } = useMediaUri(mediaKey, { thumb });
+  return <Picture uri={data} unavailable={isError} {...picture} />;
+}

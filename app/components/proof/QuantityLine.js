@@ -1,0 +1,96 @@
+import { StyleSheet, View } from 'react-native';
+import { describeDifference } from '../../../domain/proofs/quantities';
+import { PROOF_LIMITS } from '../../../domain/proofs/schemas';
+import { colors, space } from '../../constants/theme';
+import Card from '../Card';
+import Chip, { ChipRow } from '../Chip';
+import Field from '../Field';
+import IconButton from '../IconButton';
+import Row from '../Row';
+import Text from '../Text';
+
+const USUAL_REASONS = {
+  short: ['Damaged', 'Refused', 'Not loaded'],
+  extra: ['Customer asked', 'Replacement'],
+};
+
+/** One stock line at the door. `entry` is what the driver changed of `{deliveredQty, reason}`. */
+export default function QuantityLine({ line, entry = {}, error, onChange }) {
+  const { deliveredQty = line.expectedQty, reason = '' } = entry;
+  const difference = deliveredQty - line.expectedQty;
+  const name = line.description || line.sku;
+
+  function setQuantity(quantity) {
+    const next = Math.min(quantity, PROOF_LIMITS.quantity);
+    // A reason for a shortfall does not explain a surplus, or a full delivery.
+    const sameWay = Math.sign(next - line.expectedQty) === Math.sign(difference);
+    onChange({ deliveredQty: next, reason: sameWay ? reason : '' });
+  }
+
+  return (
+    <Card color={difference ? colors.accent : undefined}>
+      <Row wrap spread>
+        <View style={styles.name}>
+          <Text variant="strong">{name}</Text>
+          <Text variant="caption" color={difference ? colors.accent : undefined}>
+            {`${line.expectedQty} expected${difference ? ` · ${describeDifference(difference)}` : ''}`}
+          </Text>
+        </View>
+        <Row gap={2}>
+          <IconButton
+            variant="circled"
+            icon="remove"
+            label={`One less ${name}`}
+            disabled={deliveredQty === 0}
+            onPress={() => setQuantity(deliveredQty - 1)}
+          />
+          <Field
+            hideLabel
+            label={`Delivered: ${name}`}
+            inputMode="numeric"
+            selectTextOnFocus
+            value={deliveredQty}
+            onChange={(text) => setQuantity(Number(text.replace(/\D/g, '')))}
+            style={{ width: 36 + 10 * Math.max(2, String(deliveredQty).length) }}
+            inputStyle={styles.quantity}
+          />
+          <IconButton
+            variant="circled"
+            icon="add"
+            label={`One more ${name}`}
+            onPress={() => setQuantity(deliveredQty + 1)}
+          />
+        </Row>
+      </Row>
+      {difference !== 0 && (
+        <View style={styles.reason}>
+          <ChipRow label="Usual reasons">
+            {USUAL_REASONS[difference < 0 ? 'short' : 'extra'].map((usual) => (
+              <Chip
+                key={usual}
+                label={usual}
+                selected={reason === usual}
+                onPress={() => onChange({ deliveredQty, reason: reason === usual ? '' : usual })}
+              />
+            ))}
+          </ChipRow>
+          <Field
+            hideLabel
+            label={`Reason: ${name}`}
+            placeholder="Or type the reason"
+            maxLength={PROOF_LIMITS.reason}
+            value={reason}
+            error={error}
+            onChange={(text) => onChange({ deliveredQty, reason: text })}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { flexGrow: 1, flexBasis: 110, gap: 2 },
+  quantity: { textAlign: 'center', paddingHorizontal: 0 },
+  reason: { gap: space.xs },
+});

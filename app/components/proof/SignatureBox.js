@@ -1,0 +1,115 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PROOF_LIMITS } from '../../../domain/proofs/schemas';
+import { colors, radii } from '../../constants/theme';
+import { PAD_ASPECT_RATIO } from '../../device/signatureInk';
+import SignaturePad from '../../device/signaturePad';
+import Button from '../Button';
+import Field from '../Field';
+import { FieldError } from '../FieldFrame';
+import Section from '../Section';
+import Text from '../Text';
+
+/** `onTouching` tells the page to hold still while a finger is on the pad. */
+export default function SignatureBox({
+  padRef,
+  required,
+  strokes,
+  signerName,
+  errors,
+  onChange,
+  onTouching,
+}) {
+  const [opened, setOpened] = useState(required || strokes.length > 0 || Boolean(signerName));
+  const [width, setWidth] = useState(0);
+
+  if (!opened && !required) {
+    return (
+      <Button
+        variant="secondary"
+        icon="create-outline"
+        title="Add a signature"
+        onPress={() => setOpened(true)}
+      />
+    );
+  }
+
+  function clear() {
+    padRef.current.clear();
+    onChange({ strokes: [] });
+  }
+
+  return (
+    <Section
+      title="Signature"
+      hint={required ? 'Required for this task' : 'Optional'}
+      trailing={
+        <Button
+          compact
+          variant="link"
+          title="Clear"
+          aria-label="Clear signature"
+          disabled={strokes.length === 0}
+          onPress={clear}
+        />
+      }
+    >
+      <View
+        role="img"
+        aria-label="Signature pad"
+        style={styles.pad}
+        onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
+        onTouchStart={() => onTouching(true)}
+        onTouchEnd={() => onTouching(false)}
+        onTouchCancel={() => onTouching(false)}
+      >
+        {width > 0 && (
+          <SignaturePad
+            ref={padRef}
+            width={width}
+            strokes={strokes}
+            onChange={(drawn) => onChange({ strokes: drawn })}
+          />
+        )}
+        <View style={styles.guide}>
+          <Text variant="caption" color={colors.controlBorder}>
+            Sign above the line
+          </Text>
+        </View>
+      </View>
+      <FieldError error={errors.signatureKey} />
+      <Field
+        label="Signer’s name"
+        icon="person-outline"
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="done"
+        maxLength={PROOF_LIMITS.signerName}
+        value={signerName}
+        error={errors.signerName}
+        onChange={(text) => onChange({ signerName: text })}
+      />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  pad: {
+    width: '100%',
+    maxWidth: 560,
+    aspectRatio: PAD_ASPECT_RATIO,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    backgroundColor: colors.paper,
+  },
+  guide: {
+    position: 'absolute',
+    left: '6%',
+    right: '6%',
+    bottom: '6%',
+    paddingTop: 2,
+    borderTopWidth: 1,
+    borderTopColor: colors.secondary,
+    pointerEvents: 'none',
+  },
+});

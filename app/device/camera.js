@@ -1,0 +1,64 @@
+import { Camera, CameraView } from 'expo-camera';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import { AppState, Linking, Platform, StyleSheet } from 'react-native';
+
+const OPEN_DEADLINE_MS = 10_000;
+// expo-camera's 0 to 1 is a share of the greatest zoom on Android, and its exponent on iOS.
+const ZOOM_LEVELS = Platform.OS === 'ios' ? [0, 0.14, 0.28] : [0, 0.25, 0.5];
+const FEATURES = { flash: true, torch: true, zoom: true, flip: true };
+
+export const openCameraSettings = () => Linking.openSettings();
+
+/** Calls back when a camera that could not be used is worth another try. It never prompts. */
+export function onCameraChance(callback) {
+  const subscription = AppState.addEventListener('change', async (state) => {
+    if (state === 'active' && (await Camera.getCameraPermissionsAsync()).granted) callback();
+  });
+  return () => subscription.remove();
+}
+
+/**
+ * The live picture, filling its parent. It reports `onReady(features)` or `onProblem(kind)`.
+ * The ref's `shoot()` gives a picture for `keepFile`, one at a time.
+ */
+export function Viewfinder({ ref, facing, flash, torch, zoomLevel, onReady, onProblem }) {
+  const camera = useRef(null);
+  const [stage, setStage] = useState('asking');
+  const report = useEffectEvent(onProblem);
+
+  useEffect(() => {
+    Camera.requestCameraPermissionsAsync().then(({ granted }) =>
+      granted ? setStage('opening') : report('denied'),
+    );
+  }, []);
+
+  // Android reports nothing while another app holds the camera.
+  useEffect(() => {
+    if (stage !== 'opening') return undefined;
+    const deadline = setTimeout(() => report('busy'), OPEN_DEADLINE_MS);
+    return () => clearTimeout(deadline);
+  }, [stage]);
+
+  useImperativeHandle(ref, () => ({
+    // Neither `skipProcessing` nor `exif`: both leave the pixels unrotated.
+    shoot: async () => (await camera.current.takePictureAsync({ quality: 0.9 })).uri,
+  }));
+
+  if (stage === 'asking') return null;
+  return (
+    <CameraView
+      ref={camera}
+      style={StyleSheet.absoluteFill}
+      facing={facing}
+      flash={flash}
+      enableTorch={torch}
+      zoom={ZOOM_LEVELS[zoomLevel]}
+      responsiveOrientationWhenOrientationLocked
+      onCameraReady={() => {
+        setStage('open');
+        onReady(FEATURES);
+      }}
+      onMountError={() => onProblem('busy')}
+    />
+  );
+}

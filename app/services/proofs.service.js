@@ -1,0 +1,60 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { format } from 'date-fns/format';
+import { useStore } from 'zustand';
+import { HAND_OVER, handOverPdf } from '../device/share';
+import { useAccount } from '../stores/session';
+import { KEPT_OFFLINE } from '../sync/cache';
+import { serverNowIso } from '../sync/clock';
+import { proofsKey, receivePod } from '../sync/proofActions';
+import { proofShelves } from '../sync/proofShelves';
+import { DOWNLOAD } from './media.service';
+import { usePendingActions } from './queue.service';
+
+/** A task's Pods that this user may read. They change only along with the task's `revision`. */
+export function useProofs(taskId, { revision, enabled = true }) {
+  const { api } = useAccount();
+  return useQuery({
+    queryKey: [...proofsKey(taskId), revision],
+    queryFn: ({ signal }) => api.getAll(`/tasks/${encodeURIComponent(taskId)}/pods`, { signal }),
+    placeholderData: (before, query) => (query?.queryKey[1] === taskId ? before : undefined),
+    // A driver who has lost the task hears nothing more of it.
+    refetchOnMount: 'always',
+    enabled,
+    ...KEPT_OFFLINE,
+  });
+}
+
+export const useUnsentProofs = () => usePendingActions().filter(({ kind }) => kind === 'proof');
+
+/** `{[taskId]: {taskTitle}}` for this driver's proofs that went to review, until each is dismissed. */
+export function useReviewNotices() {
+  const { reviews } = proofShelves(useAccount());
+  return { notices: useStore(reviews.store).items, dismiss: reviews.drop };
+}
+
+export function useReviewProof(pod) {
+  const account = useAccount();
+  return useMutation({
+    mutationFn: (decision) => account.api.post(`/pods/${pod.id}/review`, { decision }),
+    onSuccess: (reviewed) => receivePod(account, reviewed),
+  });
+}
+
+export function useAdditions(pod) {
+  const { queue, userId } = useAccount();
+  const about = { podId: pod.id, taskId: pod.taskId, taskTitle: pod.task.title };
+  return {
+    allowed: pod.driverId === userId,
+    unsent: usePendingActions().filter(({ payload }) => payload.podId === pod.id),
+    add: ({ note, file }) => queue.add('proofAddition', { ...about, note, file, at: serverNowIso() }),
+  };
+}
+
+export function useReceipt(pod) {
+  const { api } = useAccount();
+  const name = `proof-${format(pod.capturedAt, 'yyyy-MM-dd')}-${pod.id.slice(-8)}.pdf`;
+  const fetching = useMutation({
+    mutationFn: async () => handOverPdf(await api.get(`/pods/${pod.id}/pdf`, DOWNLOAD), name),
+  });
+  return { ...fetching, ...HAND_OVER };
+}
