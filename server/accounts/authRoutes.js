@@ -1,0 +1,139 @@
+import { fieldRefusal, Refusal } from '../../domain/errors.js';
+import {
+  acceptInviteSchema,
+  invitePreviewSchema,
+  setupSchema,
+  signInSchema,
+} from '../../domain/schemas/accounts.js';
+import { MINUTE } from '../clock.js';
+import { locked } from '../db/queries.js';
+import { PUBLIC } from '../http/access.js';
+import * as replies from '../http/replies.js';
+import { digest, invitedUser } from './invitations.js';
+import { createOrg, needsSetup, orgRow } from './orgs.js';
+import { endSignIns } from './signIns.js';
+import { announceDirectory, lockUser, toUser, updateUser } from './users.js';
+
+const WRONG_SIGN_IN = 'Wrong e-mail or password.';
+
+export default async function authRoutes(app) {
+  const { clock, db, passwords, signIns } = app;
+
+  // Only failures stay counted, and they count alike whether or not the e-mail exists.
+  const timeWindow = 15 * MINUTE;
+  const byAddress = app.throttle({ max: 500, timeWindow });
+  const signInThrottles = [
+    app.throttle({ max: 10, timeWindow, keyGenerator: ({ ip, body }) => `${ip} ${body.email}` }),
+    byAddress,
+    app.throttle({ max: 100, timeWindow, keyGenerator: ({ body }) => body.email }),
+  ];
+  const guessable = (throttles, handler) => async (request, reply) => {
+    for (const throttle of throttles) await throttle.count(request, reply);
+    const result = await handler(request.body, reply);
+    for (const throttle of throttles) await throttle.refund(request);
+    return result;
+  };
+
+  app.get(
+    '/server-info',
+    { config: PUBLIC, schema: { summary: 'What Welcome needs to know' } },
+    async () => ({
+      setupNeeded: await needsSetup(db),
+      demo: app.config.demo,
+    }),
+  );
+
+  app.post(
+    '/setup',
+    {
+      config: PUBLIC,
+      schema: {
+        summary: 'Create the first organisation',
+        body: setupSchema,
+        response: { 201: replies.signedIn },
+      },
+    },
+    guessable([byAddress], async ({ setupToken, orgName, timeZone, displayName, email, password }, reply) => {
+      if (digest(setupToken) !== digest(app.tokens.forSetup)) {
+        throw fieldRefusal('setupToken', 'This is not the set-up link that the server printed.');
+      }
+      const admin = { displayName, email, passwordHash: await passwords.hash(password) };
+      reply.code(201);
+      return app.write(async (trx) => {
+        // With no organisation there is no other row for two servers to queue on.
+        await locked(trx, trx.selectFrom('secrets').select('id')).execute();
+        if (!(await needsSetup(trx)))
+          throw fieldRefusal('setupToken', 'This server is already set up. Sign in.');
+        return signIns.begin(trx, await createOrg(trx, { name: orgName, timeZone, admin }, clock.now()));
+      });
+    }),
+  );
+
+  app.post(
+    '/auth/login',
+    {
+      config: PUBLIC,
+      schema: { summary: 'Sign in', body: signInSchema, response: { 200: replies.signedIn } },
+    },
+    guessable(signInThrottles, async ({ email, password }) => {
+      const row = await db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+      if (!(await passwords.matches(password, row?.passwordHash)))
+        throw new Refusal('unauthenticated', WRONG_SIGN_IN);
+      return app.write(async (trx) => {
+        const current = await lockUser(trx, row.orgId, row.id);
+        if (!current.active || current.passwordHash !== row.passwordHash) {
+          throw new Refusal('unauthenticated', WRONG_SIGN_IN);
+        }
+        return signIns.begin(trx, toUser(current));
+      });
+    }),
+  );
+
+  app.post(
+    '/auth/invite/preview',
+    { config: PUBLIC, schema: { summary: 'Whom an invitation is for', body: invitePreviewSchema } },
+    guessable([byAddress], async ({ inviteToken }) => {
+      const { email, displayName, orgId } = await invitedUser(db, inviteToken, clock.now());
+      return { email, displayName, orgName: (await orgRow(db, orgId)).name };
+    }),
+  );
+
+  app.post(
+    '/auth/invite',
+    {
+      config: PUBLIC,
+      schema: {
+        summary: 'Accept an invitation',
+        body: acceptInviteSchema,
+        response: { 200: replies.signedIn },
+      },
+    },
+    guessable([byAddress], async ({ inviteToken, password }) => {
+      await invitedUser(db, inviteToken, clock.now());
+      const passwordHash = await passwords.hash(password);
+      return app.write(async (trx) => {
+        const { id, orgId } = await invitedUser(trx, inviteToken, clock.now());
+        await endSignIns(trx, (all) => all.where('userId', '=', id));
+        announceDirectory(trx, orgId, 'users');
+        return signIns.begin(trx, await updateUser(trx, id, { passwordHash, inviteHash: null }, clock.now()));
+      });
+    }),
+  );
+
+  app.post(
+    '/auth/refresh',
+    { schema: { summary: 'A fresh token', response: { 200: replies.token } } },
+    (request) => app.write((trx) => signIns.extend(trx, request.user, request.signInId)),
+  );
+
+  app.post('/auth/logout', { schema: { summary: 'End this sign-in' } }, async (request) => {
+    await app.write((trx) => endSignIns(trx, (all) => all.where('id', '=', request.signInId)));
+    return {};
+  });
+
+  app.post(
+    '/auth/socket-token',
+    { schema: { summary: 'A token that opens a socket within a minute', response: { 200: replies.token } } },
+    async (request) => ({ token: app.tokens.forSocket(request.signInId) }),
+  );
+}

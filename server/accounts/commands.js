@@ -1,0 +1,88 @@
+import { Option } from 'commander';
+import { email, timeZone } from '../../domain/schemas/fields.js';
+import { orgSchema } from '../../domain/schemas/accounts.js';
+import { toIso } from '../clock.js';
+import { loadConfig, localUrl } from '../config.js';
+import { withStore } from '../db/store.js';
+import { OperatorError } from '../operatorError.js';
+import { invite } from './invitations.js';
+import { createOrg } from './orgs.js';
+
+const checked = (flags, description, schema) =>
+  new Option(flags, description).argParser((value) => {
+    const { data, error } = schema.safeParse(value);
+    if (error) throw new OperatorError(`${flags.split(' ')[0]}: ${error.issues[0].message}`);
+    return data;
+  });
+
+/** Runs `job(trx, link)` as one write; `link` is what an invitation needs. */
+function writeInvitation(job) {
+  const config = loadConfig();
+  const link = { now: Date.now(), publicUrl: config.publicUrl ?? localUrl(config) };
+  return withStore(config, (store) => store.write((trx) => job(trx, link)));
+}
+
+const printLink = (address, { inviteUrl }) =>
+  console.log(`Give ${address} this link. It works once, within 7 days:\n${inviteUrl}`);
+
+async function createOrgCommand({ name, adminEmail, timeZone: zone, json }) {
+  const created = await writeInvitation(async (trx, link) => {
+    const admin = { email: adminEmail, displayName: adminEmail.split('@')[0].slice(0, 80) };
+    const { id, orgId } = await createOrg(trx, { name, timeZone: zone, admin }, link.now);
+    return { orgId, ...(await invite(trx, id, link)) };
+  });
+  if (json) return console.log(JSON.stringify(created));
+  console.log(`Created ${name} (${created.orgId}).`);
+  printLink(adminEmail, created);
+}
+
+async function inviteCommand({ email: address }) {
+  const invitation = await writeInvitation(async (trx, link) => {
+    const user = await trx.selectFrom('users').selectAll().where('email', '=', address).executeTakeFirst();
+    if (!user) throw new OperatorError(`No user has the e-mail address ${address}.`);
+    if (!user.active)
+      throw new OperatorError(`${address} is deactivated. An admin must reactivate them first.`);
+    return invite(trx, user.id, link);
+  });
+  printLink(address, invitation);
+}
+
+// Strangers write these fields, and a terminal would obey their control characters.
+const printable = (value) => String(value).replace(/\p{Cc}/gu, ' ');
+
+async function demoRequestsCommand({ json }) {
+  const rows = await withStore(loadConfig(), ({ db }) =>
+    db.selectFrom('demo_requests').selectAll().orderBy('id').execute(),
+  );
+  const requests = rows.map((row) => ({ ...row, createdAt: toIso(row.createdAt) }));
+  if (json) return console.log(JSON.stringify(requests));
+  if (requests.length === 0) return console.log('No demo requests yet.');
+  const columns = ['createdAt', 'name', 'company', 'fleetSize', 'email', 'country'];
+  console.log(columns.join('\t'));
+  for (const request of requests) console.log(columns.map((column) => printable(request[column])).join('\t'));
+}
+
+export default function addCommands(program) {
+  program
+    .command('create-org')
+    .description('create an organisation and print its admin’s invitation')
+    .addOption(
+      checked('--name <name>', 'the organisation’s name', orgSchema.shape.name).makeOptionMandatory(),
+    )
+    .addOption(checked('--admin-email <email>', 'its first admin', email).makeOptionMandatory())
+    .addOption(checked('--time-zone <zone>', 'such as Europe/Dublin', timeZone).default('UTC'))
+    .option('--json', 'print only {orgId, inviteToken, inviteUrl}')
+    .action(createOrgCommand);
+
+  program
+    .command('invite')
+    .description('print a fresh link for a locked-out user')
+    .addOption(checked('--email <email>', 'the user’s e-mail address', email).makeOptionMandatory())
+    .action(inviteCommand);
+
+  program
+    .command('demo-requests')
+    .description('list the requests for a demo, oldest first')
+    .option('--json', 'print them as JSON')
+    .action(demoRequestsCommand);
+}

@@ -1,0 +1,48 @@
+import { demoRequestSchema, orgChangeSchema } from '../../domain/schemas/accounts.js';
+import { HOUR } from '../clock.js';
+import { newId } from '../db/ids.js';
+import { ADMINS, PUBLIC } from '../http/access.js';
+import * as replies from '../http/replies.js';
+import { orgRow, toOrg } from './orgs.js';
+import { announceDirectory } from './users.js';
+
+export default async function orgRoutes(app) {
+  const demoRequests = app.throttle({ max: 10, timeWindow: HOUR });
+
+  app.get(
+    '/org',
+    { schema: { summary: 'The caller’s organisation', response: { 200: replies.org } } },
+    async ({ user }) => toOrg(await orgRow(app.db, user.orgId)),
+  );
+
+  app.patch(
+    '/org',
+    {
+      config: ADMINS,
+      schema: { summary: 'Change the organisation', body: orgChangeSchema, response: { 200: replies.org } },
+    },
+    ({ user, body }, reply) =>
+      reply.write(async (trx) => {
+        if (Object.keys(body).length > 0) {
+          await trx.updateTable('orgs').set(body).where('id', '=', user.orgId).execute();
+          announceDirectory(trx, user.orgId, 'org');
+        }
+        return toOrg(await orgRow(trx, user.orgId));
+      }),
+  );
+
+  app.post(
+    '/demo-requests',
+    {
+      config: PUBLIC,
+      schema: { summary: 'Ask for a demo', body: demoRequestSchema, response: { 201: replies.created } },
+    },
+    async (request, reply) => {
+      await demoRequests.count(request, reply);
+      const row = { ...request.body, id: newId(), createdAt: app.clock.now() };
+      await app.write((trx) => trx.insertInto('demo_requests').values(row).execute());
+      reply.code(201);
+      return { id: row.id };
+    },
+  );
+}

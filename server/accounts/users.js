@@ -1,0 +1,101 @@
+import { Refusal } from '../../domain/errors.js';
+import { toIso } from '../clock.js';
+import { isUniqueViolation } from '../db/failures.js';
+import { newId } from '../db/ids.js';
+import { locked, prepared } from '../db/queries.js';
+import { announce } from '../realtime/hub.js';
+
+export const toUser = (row) => ({
+  id: row.id,
+  orgId: row.orgId,
+  role: row.role,
+  displayName: row.displayName,
+  email: row.email,
+  groupIds: JSON.parse(row.groupIds),
+  vehicleId: row.vehicleId,
+  pushEnabled: Boolean(row.pushEnabled),
+  sharingLocation: Boolean(row.sharingLocation),
+  active: Boolean(row.active),
+  invited: row.passwordHash === null,
+  lastContactAt: toIso(row.lastContactAt),
+});
+
+/** Turns a unique index's refusal into the API's, with a sentence for the field. */
+export const asDuplicate = (field, sentence) => (error) => {
+  throw isUniqueViolation(error)
+    ? new Refusal('duplicate', sentence, { fields: { [field]: sentence } })
+    : error;
+};
+
+/** Drivers do not read the list of users, so only dispatchers hear that it changed. */
+export const announceDirectory = (trx, orgId, kind) =>
+  announce(trx, { orgId, [kind === 'users' ? 'dispatchers' : 'everyone']: true }, 'directory.changed', {
+    kind,
+  });
+
+const lockedUser = prepared((db, $) =>
+  locked(db, db.selectFrom('users').selectAll().where('id', '=', $.id).where('orgId', '=', $.orgId)),
+);
+
+/** The row of one of the organisation's users, locked until the commit, or undefined. */
+export const lockUser = async (trx, orgId, id) => (await lockedUser(trx, { id, orgId })).rows[0];
+
+export async function insertUser(trx, { groupIds = [], ...fields }, now) {
+  const row = await trx
+    .insertInto('users')
+    .values({
+      ...fields,
+      id: newId(),
+      groupIds: JSON.stringify(groupIds),
+      pushEnabled: 1,
+      active: 1,
+      createdAt: now,
+    })
+    .returningAll()
+    .executeTakeFirst()
+    .catch(asDuplicate('email', 'Someone already uses this e-mail address.'));
+  announceDirectory(trx, row.orgId, 'users');
+  return toUser(row);
+}
+
+function toColumn(value) {
+  if (typeof value === 'boolean') return Number(value);
+  return Array.isArray(value) ? JSON.stringify(value) : value;
+}
+
+/** Every change to a user goes through here, so that sign-ins and sockets follow it at once. */
+export async function updateUser(trx, id, changes, atMs) {
+  const columns = Object.fromEntries(Object.entries(changes).map(([name, value]) => [name, toColumn(value)]));
+  const row = await trx
+    .updateTable('users')
+    .set((eb) => ({ active: eb.ref('active'), ...columns }))
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+  const user = toUser(row);
+  trx.publish('user.changed', { user, at: toIso(atMs) });
+  return user;
+}
+
+/** Opens or closes the user's period of sharing at `atMs`, held between their last such change and now. */
+export async function recordSharing(trx, userRow, sharing, atMs, now) {
+  if (Boolean(userRow.sharingLocation) === sharing) return now;
+  const last = await trx
+    .selectFrom('sharing_periods')
+    .selectAll()
+    .where('userId', '=', userRow.id)
+    .orderBy('startedAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  const at = Math.max(Math.min(atMs, now), last?.endedAt ?? last?.startedAt ?? userRow.createdAt);
+  const change = sharing
+    ? trx.insertInto('sharing_periods').values({ id: newId(), userId: userRow.id, startedAt: at })
+    : trx
+        .updateTable('sharing_periods')
+        .set({ endedAt: at })
+        .where('userId', '=', userRow.id)
+        .where('endedAt', 'is', null);
+  await change.execute();
+  return at;
+}

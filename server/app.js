@@ -1,0 +1,115 @@
+import Fastify from 'fastify';
+import { Refusal } from '../domain/errors.js';
+import authRoutes from './accounts/authRoutes.js';
+import { createContacts } from './accounts/contacts.js';
+import meRoutes from './accounts/meRoutes.js';
+import orgRoutes from './accounts/orgRoutes.js';
+import { createPasswords } from './accounts/passwords.js';
+import { createSignIns } from './accounts/signIns.js';
+import { createTokens } from './accounts/tokens.js';
+import userRoutes from './accounts/userRoutes.js';
+import basemap from './basemap/plugin.js';
+import { createClock, MINUTE } from './clock.js';
+import { openStore } from './db/store.js';
+import groupRoutes from './fleet/groupRoutes.js';
+import vehicleRoutes from './fleet/vehicleRoutes.js';
+import geocode from './geocode/plugin.js';
+import { PUBLIC, addAccessControl } from './http/access.js';
+import { sendError } from './http/errors.js';
+import { addHeaders } from './http/headers.js';
+import { addIdempotency } from './http/idempotency.js';
+import { addPeriodicJobs } from './http/jobs.js';
+import { loggerOptions } from './http/logging.js';
+import { addThrottles } from './http/throttle.js';
+import { addZodSchemas } from './http/validation.js';
+import media from './media/plugin.js';
+import { createMessages } from './messages/messages.js';
+import messageRoutes from './messages/routes.js';
+import proofs from './proofs/plugin.js';
+import { createPushService } from './push/pushService.js';
+import { createHub } from './realtime/hub.js';
+import socketRoute from './realtime/socketRoute.js';
+import dispatchRoutes from './tasks/dispatchRoutes.js';
+import driverRoutes from './tasks/driverRoutes.js';
+import readRoutes from './tasks/readRoutes.js';
+import { createTaskStore } from './tasks/taskStore.js';
+import tracking from './tracking/plugin.js';
+import browserApp from './web/browserApp.js';
+import { addOpenApi } from './web/openApi.js';
+
+const FEATURES = [
+  socketRoute,
+  authRoutes,
+  meRoutes,
+  userRoutes,
+  orgRoutes,
+  groupRoutes,
+  vehicleRoutes,
+  readRoutes,
+  dispatchRoutes,
+  driverRoutes,
+  messageRoutes,
+  tracking,
+  media,
+  proofs,
+  geocode,
+  basemap,
+  browserApp,
+];
+
+/** What every feature finds on `app`. */
+async function addServices(app, config) {
+  const store = await openStore(config, app.log);
+  // Close hooks run last to first, so the store outlives everything that uses it.
+  app.addHook('onClose', store.close);
+  app.decorate('config', config);
+  app.decorate('clock', config.clock ?? createClock());
+  app.decorate('db', store.db);
+  app.decorate('write', store.write);
+  app.decorate('bus', store.bus);
+  addPeriodicJobs(app);
+  app.decorate('hub', createHub(app.bus));
+  app.decorate('passwords', createPasswords(config));
+  app.decorate('tokens', await createTokens(app));
+  app.decorate('signIns', createSignIns(app));
+  app.decorate('contacts', createContacts(app));
+  app.decorate('push', createPushService(app));
+  app.decorate('messages', createMessages(app));
+  app.decorate('tasks', createTaskStore(app));
+}
+
+/** The whole server, not yet listening. `extend(app)` may add hooks and routes ahead of the features. */
+export async function buildApp(config, { https, extend } = {}) {
+  const app = Fastify({
+    https,
+    logger: loggerOptions(config),
+    trustProxy: config.trustProxy,
+    frameworkErrors: sendError,
+    return503OnClosing: false,
+    // Long enough for a photo over a poor mobile link.
+    requestTimeout: 5 * MINUTE,
+    routerOptions: { maxParamLength: 200 },
+  });
+  await addServices(app, config);
+
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request, reply) => sendError(new Refusal('not_found'), request, reply));
+  addZodSchemas(app);
+  addIdempotency(app);
+  await addHeaders(app);
+  await addThrottles(app);
+  await addOpenApi(app);
+  await extend?.(app);
+  addAccessControl(app);
+
+  app.get(
+    '/health',
+    { config: PUBLIC, schema: { summary: 'Whether the server can reach its database' } },
+    async () => {
+      await app.db.selectFrom('migrations').select('name').limit(1).execute();
+      return { ok: true };
+    },
+  );
+  for (const feature of FEATURES) app.register(feature);
+  return app;
+}

@@ -1,0 +1,70 @@
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { z } from 'zod';
+import { OperatorError } from './operatorError.js';
+
+const PORT_RULE = 'must be a number from 0 to 65535';
+const LOG_LEVELS = ['silent', 'fatal', 'error', 'warn', 'info', 'debug', 'trace'];
+
+function parseTrustProxy(value) {
+  if (value === 'true' || value === 'false') return value === 'true';
+  return /^\d+$/.test(value) ? (_address, hop) => hop < Number(value) : value;
+}
+
+const settings = z
+  .object({
+    PORT: z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65535, PORT_RULE).default(3000),
+    HOST: z.string().default('127.0.0.1'),
+    DATA_DIR: z.string().default('./data'),
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+      .optional(),
+    PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must start with http:// or https://' }).optional(),
+    TLS_CERT: z.string().optional(),
+    TLS_KEY: z.string().optional(),
+    TRUST_PROXY: z.string().transform(parseTrustProxy).default(false),
+    BASEMAP: z.string().optional(),
+    BASEMAP_ATTRIBUTION: z.string().optional(),
+    LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('warn'),
+    RATE_LIMITS: z.enum(['on', 'off'], 'must be on or off').default('on'),
+    WEB_DIR: z.string().default(fileURLToPath(new URL('../web', import.meta.url))),
+  })
+  .refine(
+    (env) => Boolean(env.TLS_CERT) === Boolean(env.TLS_KEY),
+    'TLS_CERT and TLS_KEY must be set together',
+  );
+
+/** Reads the settings from environment variables; an empty one counts as unset. */
+export function loadConfig(environment = process.env) {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const { data: env, error } = settings.safeParse(given);
+  if (error) {
+    throw new OperatorError(
+      error.issues.map((issue) => `${[...issue.path, issue.message].join(' ')}.`).join('\n'),
+    );
+  }
+  return {
+    port: env.PORT,
+    host: env.HOST,
+    dataDir: path.resolve(env.DATA_DIR),
+    databaseUrl: env.DATABASE_URL ?? null,
+    inMemory: false,
+    publicUrl: env.PUBLIC_URL?.replace(/\/+$/, '') ?? null,
+    tls: env.TLS_CERT ? { cert: env.TLS_CERT, key: env.TLS_KEY } : null,
+    trustProxy: env.TRUST_PROXY,
+    basemap: env.BASEMAP ?? null,
+    basemapAttribution: env.BASEMAP_ATTRIBUTION ?? null,
+    logLevel: env.LOG_LEVEL,
+    rateLimits: env.RATE_LIMITS === 'on',
+    webDir: path.resolve(env.WEB_DIR),
+    cheapPasswords: false,
+    demo: null,
+  };
+}
+
+/** Where a browser on this machine reaches the server. */
+export function localUrl({ tls, host, port }) {
+  const name = host === '0.0.0.0' || host === '::' ? '127.0.0.1' : host;
+  return `${tls ? 'https' : 'http'}://${name.includes(':') ? `[${name}]` : name}:${port}`;
+}

@@ -1,0 +1,49 @@
+import { sql } from 'kysely';
+import { fieldRefusal } from '../../domain/errors.js';
+
+// An order is `{keys: {column: 'number' | 'string'}, direction}`, and its keys together are unique.
+export const BY_ID = { keys: { id: 'string' }, direction: 'asc' };
+
+export const cursorOf = (row, { keys }) =>
+  Buffer.from(JSON.stringify(Object.keys(keys).map((key) => row[key]))).toString('base64url');
+
+const FITS = {
+  number: Number.isSafeInteger,
+  string: (value) => typeof value === 'string' && !value.includes('\0'),
+};
+
+function readCursor(cursor, { keys }) {
+  const kinds = Object.values(keys);
+  try {
+    const values = JSON.parse(Buffer.from(cursor, 'base64url'));
+    if (values.length === kinds.length && values.every((value, at) => FITS[kinds[at]](value))) return values;
+  } catch {
+    // Refused below, like any other cursor that we did not issue.
+  }
+  throw fieldRefusal('cursor', 'Pass the “next” of an earlier page as the cursor.');
+}
+
+export const ordered = (query, { keys, direction }) =>
+  Object.keys(keys).reduce((sorted, key) => sorted.orderBy(key, direction), query);
+
+export function afterCursor(query, cursor, order) {
+  if (!cursor) return query;
+  const columns = sql.join(Object.keys(order.keys).map((key) => sql.ref(key)));
+  const values = readCursor(cursor, order).map((value) =>
+    typeof value === 'number' ? sql`cast(${value} as bigint)` : value,
+  );
+  return query.where(
+    sql`(${columns}) ${sql.raw(order.direction === 'asc' ? '>' : '<')} (${sql.join(values)})`,
+  );
+}
+
+/** One page of a select, as the API's `{items, next}`. */
+export async function page(query, { cursor, limit }, order, toItem) {
+  const rows = await ordered(afterCursor(query, cursor, order), order)
+    .limit(limit + 1)
+    .execute();
+  return {
+    items: rows.slice(0, limit).map(toItem),
+    next: rows.length > limit ? cursorOf(rows[limit - 1], order) : null,
+  };
+}

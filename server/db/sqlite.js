@@ -1,0 +1,54 @@
+import path from 'node:path';
+import Database from 'better-sqlite3';
+import { CompiledQuery, SqliteDialect, SqliteDriver } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { OperatorError } from '../operatorError.js';
+
+export const sqliteFile = (dataDir) => path.join(dataDir, 'dispatch.sqlite');
+
+const BEGIN = CompiledQuery.raw('begin immediate');
+
+/** Takes the write lock up front, so that a command running beside the server waits instead of failing. */
+class ImmediateDriver extends SqliteDriver {
+  async beginTransaction(connection) {
+    await connection.executeQuery(BEGIN);
+  }
+}
+
+function withStatementCache(sqlite) {
+  const statements = new LRUCache({ max: 1000, memoMethod: (text) => sqlite.prepare(text) });
+  return {
+    prepare: (text) => statements.memo(text),
+    close: () => sqlite.close(),
+    get inTransaction() {
+      return sqlite.inTransaction;
+    },
+  };
+}
+
+export function sqliteDialect({ dataDir, inMemory }) {
+  const sqlite = new Database(inMemory ? ':memory:' : sqliteFile(dataDir), { timeout: 10_000 });
+  sqlite.pragma('journal_mode = WAL');
+  sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('temp_store = MEMORY');
+  sqlite.pragma('cache_size = -32000');
+  const options = { database: withStatementCache(sqlite) };
+  return Object.assign(new SqliteDialect(options), { createDriver: () => new ImmediateDriver(options) });
+}
+
+/** Claims the folder for one server. The system frees the lock when the process ends, even by `kill -9`. */
+export function claimDataFolder(dataDir) {
+  const lock = new Database(path.join(dataDir, 'serve.lock'), { timeout: 0 });
+  try {
+    lock.pragma('journal_mode = MEMORY');
+    lock.exec('begin exclusive');
+  } catch (error) {
+    lock.close();
+    if (error.code !== 'SQLITE_BUSY') throw error;
+    throw new OperatorError(
+      `Another server is already using ${dataDir}. Stop it, choose another DATA_DIR, ` +
+        'or set DATABASE_URL to run several servers on PostgreSQL.',
+    );
+  }
+  return () => lock.close();
+}

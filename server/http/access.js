@@ -1,0 +1,38 @@
+import { DISPATCH_ROLES, ROLES } from '../../domain/access.js';
+import { Refusal } from '../../domain/errors.js';
+import { MINUTE } from '../clock.js';
+
+// A route's `config`. With none, a route is open to every signed-in user and to nobody else.
+export const PUBLIC = { public: true };
+export const DRIVERS = { roles: ['driver'] };
+export const DISPATCHERS = { roles: DISPATCH_ROLES };
+export const ADMINS = { roles: ['admin'] };
+
+/** Opens every route that a library's plugin goes on to add in this scope. */
+export function makeScopePublic(scope) {
+  scope.addHook('onRoute', (route) => {
+    route.config = { ...route.config, ...PUBLIC };
+  });
+}
+
+/** Sets `request.user` (a User, as it is now) and `request.signInId`, before the body is read. */
+export function addAccessControl(app) {
+  // Counted by user, never by address: a whole depot may share one.
+  const perUser = app.throttle({ max: 3000, timeWindow: MINUTE, keyGenerator: (request) => request.user.id });
+
+  app.decorateRequest('user', null);
+  app.decorateRequest('signInId', null);
+
+  app.addHook('onRequest', async (request, reply) => {
+    const { config } = request.routeOptions;
+    if (config.public || request.is404) return;
+    const [, token] = /^Bearer +(\S+)$/i.exec(request.headers.authorization) ?? [];
+    const claims = app.tokens.readSignIn(token);
+    request.user = claims && (await app.signIns.userOf(claims.sid));
+    if (!request.user) throw new Refusal('unauthenticated');
+    request.signInId = claims.sid;
+    app.contacts.touch(request.user.id);
+    await perUser.count(request, reply);
+    if (!(config.roles ?? ROLES).includes(request.user.role)) throw new Refusal('forbidden');
+  });
+}

@@ -1,0 +1,145 @@
+// What routes answer, for the OpenAPI document. Replies are not checked against these at run time; tests do that.
+import { z } from 'zod';
+import { ROLES } from '../../domain/access.js';
+import { ERRORS } from '../../domain/errors.js';
+import { PRIORITIES, STATUSES } from '../../domain/tasks/statuses.js';
+
+const text = z.string();
+const maybeText = text.nullable();
+const time = z.iso.datetime();
+const maybeTime = time.nullable();
+const flag = z.boolean();
+const count = z.int();
+const named = (id, shape) => z.object(shape).meta({ id });
+
+export const pageOf = (item) => ({ 200: z.object({ items: z.array(item), next: maybeText }) });
+
+export const anything = z.unknown();
+export const created = z.object({ id: text });
+export const token = z.object({ token: text });
+
+export const org = named('Organisation', {
+  id: text,
+  name: text,
+  timeZone: text,
+  positionRetentionDays: count.nullable(),
+  createdAt: time,
+});
+
+export const user = named('User', {
+  id: text,
+  orgId: text,
+  role: z.enum(ROLES),
+  displayName: text,
+  email: text,
+  groupIds: z.array(text),
+  vehicleId: maybeText,
+  pushEnabled: flag,
+  sharingLocation: flag,
+  active: flag,
+  invited: flag,
+  lastContactAt: maybeTime,
+});
+
+export const signedIn = token.extend({ user });
+export const invitation = z.object({ user, inviteToken: text, inviteUrl: text });
+export const group = named('Group', { id: text, orgId: text, name: text });
+export const vehicle = named('Vehicle', {
+  id: text,
+  orgId: text,
+  registration: text,
+  label: text,
+  active: flag,
+});
+
+export const taskEvent = named('TaskEvent', {
+  id: text,
+  taskId: text,
+  taskTitle: text,
+  attempt: count,
+  type: text,
+  actorId: maybeText,
+  actorName: maybeText,
+  note: maybeText,
+  at: time,
+  receivedAt: time,
+});
+
+const lines = (shape) => z.array(z.object({ id: text, taskId: text, ...shape }));
+
+export const task = named('Task', {
+  id: text,
+  orgId: text,
+  title: text,
+  customerName: text,
+  customerPhone: maybeText,
+  address: text,
+  lat: z.number(),
+  lng: z.number(),
+  approximate: flag,
+  windowStart: time,
+  windowEnd: time,
+  priority: z.enum(PRIORITIES),
+  instructions: text,
+  requiresSignature: flag,
+  steps: lines({ order: count, text, done: flag, doneAt: maybeTime }),
+  stock: lines({ sku: text, description: text, expectedQty: count, deliveredQty: count.nullable() }),
+  costs: lines({ label: text, amountMinor: count, currency: text, addedBy: maybeText }),
+  status: z.enum(STATUSES),
+  assigneeId: maybeText,
+  groupId: maybeText,
+  vehicleId: maybeText,
+  rejectReason: maybeText,
+  failReason: maybeText,
+  reasonNote: maybeText,
+  failPhotoKeys: z.array(text),
+  needsAction: flag,
+  proofCount: count,
+  proofsInReview: count,
+  proofFlags: z.array(text),
+  version: count,
+  revision: count,
+  attempt: count,
+  createdBy: text,
+  createdAt: time,
+  updatedAt: time,
+  sentAt: maybeTime,
+  seenAt: maybeTime,
+  acceptedAt: maybeTime,
+  startedAt: maybeTime,
+  arrivedAt: maybeTime,
+  finishedAt: maybeTime,
+  withdrawnAt: maybeTime,
+  lastEvent: taskEvent,
+});
+
+export const message = named('Message', {
+  id: text,
+  orgId: text,
+  threadId: text,
+  senderId: text,
+  senderName: text,
+  senderRole: z.enum(ROLES),
+  text,
+  photoKey: maybeText,
+  taskId: maybeText,
+  taskTitle: maybeText,
+  clientId: maybeText,
+  sentAt: time,
+  readAt: maybeTime,
+});
+
+export const thread = named('Thread', {
+  id: text,
+  driverId: text,
+  driverName: text,
+  unread: count,
+  lastMessage: message.nullable(),
+});
+
+export const error = named('Error', {
+  code: z.enum(Object.keys(ERRORS)),
+  message: text,
+  fields: z.record(text, text).optional(),
+  task: task.optional(),
+});

@@ -1,0 +1,45 @@
+// Steps, stock lines and costs as a dispatcher sends them, merged with what the task already holds.
+import { fieldRefusal } from '../../domain/errors.js';
+import { hasOneCurrency, MIXED_CURRENCIES } from '../../domain/money.js';
+import { newId } from '../db/ids.js';
+
+/** A line keeps its id and its progress if it names that id or, naming none, still reads the same. */
+function merge(taskId, existing, given, { sameBy, fresh }) {
+  const unclaimed = new Map(existing.map((line) => [line.id, line]));
+  const claim = (line) => (line && unclaimed.delete(line.id) ? line : undefined);
+  const named = given.map((line) => claim(unclaimed.get(line.id)));
+  return given.map(({ id, ...line }, index) => {
+    const alike = (old) => !id && sameBy.every((field) => old[field] === line[field]);
+    const kept = named[index] ?? claim([...unclaimed.values()].find(alike));
+    return { ...(kept ?? { id: newId(), taskId, ...fresh }), ...line };
+  });
+}
+
+const mergeSteps = (task, given) =>
+  merge(task.id, task.steps, given, { sameBy: ['text'], fresh: { done: false, doneAt: null } }).map(
+    (step, order) => ({ ...step, order }),
+  );
+
+const mergeStock = (task, given) =>
+  merge(task.id, task.stock, given, { sameBy: ['sku'], fresh: { deliveredQty: null } });
+
+function mergeCosts(task, given) {
+  const costs = merge(task.id, task.costs, given, {
+    sameBy: ['label', 'amountMinor'],
+    fresh: { addedBy: null },
+  });
+  // A driver's cost leaves `version` alone, so an editor may never have seen it: leaving it out keeps it.
+  const kept = task.costs.filter((cost) => cost.addedBy && !costs.some(({ id }) => id === cost.id));
+  if (!hasOneCurrency([...costs, ...kept])) throw fieldRefusal('costs', MIXED_CURRENCIES);
+  return [...costs, ...kept];
+}
+
+/** `details` with whichever of `steps`, `stock` and `costs` it holds made into whole lines. */
+export function withLines(task, { steps, stock, costs, ...details }) {
+  return {
+    ...details,
+    ...(steps && { steps: mergeSteps(task, steps) }),
+    ...(stock && { stock: mergeStock(task, stock) }),
+    ...(costs && { costs: mergeCosts(task, costs) }),
+  };
+}

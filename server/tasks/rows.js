@@ -1,0 +1,135 @@
+// How a Task is stored: whole, as JSON, beside the columns that lists filter on.
+import { taskSearchText } from '../../domain/tasks/filters.js';
+import { isFinished, isOpen } from '../../domain/tasks/statuses.js';
+import { allows, EXPIRY_GRACE_MS } from '../../domain/tasks/transitions.js';
+import { toMs } from '../clock.js';
+import { rememberAddress } from '../geocode/places.js';
+import { locked, placeholdersFor, prepared } from '../db/queries.js';
+
+const LISTED = [
+  'orgId',
+  'status',
+  'priority',
+  'windowStart',
+  'windowEnd',
+  'finishedAt',
+  'lat',
+  'lng',
+  'searchText',
+  'task',
+];
+const TASK_COLUMNS = [...LISTED, 'assigneeId', 'groupId', 'needsAction', 'expiresAt'];
+const ASSIGNMENT_COLUMNS = [...LISTED, 'taskId', 'attempt', 'driverId', 'acceptedAt', 'endedAt'];
+
+const byId = (db, $) => db.selectFrom('tasks').select('task').where('id', '=', $.id);
+const selectTask = prepared(byId);
+const selectLockedTask = prepared((db, $) => locked(db, byId(db, $)));
+const insertTask = prepared((db) => db.insertInto('tasks').values(placeholdersFor(['id', ...TASK_COLUMNS])));
+const updateTask = prepared((db, $) =>
+  db.updateTable('tasks').set(placeholdersFor(TASK_COLUMNS)).where('id', '=', $.id),
+);
+const insertSearchText = prepared((db, $) =>
+  db.insertInto('task_search').values({ text: $.searchText, taskId: $.id, orgId: $.orgId }),
+);
+const upsertAssignment = prepared((db) =>
+  db
+    .insertInto('assignments')
+    .values(placeholdersFor(['id', ...ASSIGNMENT_COLUMNS]))
+    .onConflict((conflict) =>
+      conflict.column('id').doUpdateSet((eb) => ({
+        ...Object.fromEntries(ASSIGNMENT_COLUMNS.map((name) => [name, eb.ref(`excluded.${name}`)])),
+        // A late proof reopens nothing: the shift stays as it was driven.
+        acceptedAt: eb.fn.coalesce('assignments.acceptedAt', 'excluded.acceptedAt'),
+        endedAt: eb.fn.coalesce('assignments.endedAt', 'excluded.endedAt'),
+      })),
+    ),
+);
+const insertEvent = prepared((db) =>
+  db
+    .insertInto('task_events')
+    .values(placeholdersFor(['id', 'orgId', 'taskId', 'attempt', 'type', 'actorId', 'at', 'event'])),
+);
+const raiseOrgBound = (column) =>
+  prepared((db, $) =>
+    db.updateTable('orgs').set(column, $.ms).where('id', '=', $.orgId).where(column, '<', $.ms),
+  );
+const raiseLongestWindow = raiseOrgBound('longestWindowMs');
+const raiseFurthestFinish = raiseOrgBound('furthestFinishMs');
+
+export const toTask = (row) => JSON.parse(row.task);
+export const readTask = async (db, id) => (await selectTask(db, { id })).rows.map(toTask)[0];
+export const readLockedTask = async (trx, id) => (await selectLockedTask(trx, { id })).rows.map(toTask)[0];
+
+const toRow = (task) => ({
+  id: task.id,
+  orgId: task.orgId,
+  status: task.status,
+  priority: task.priority,
+  windowStart: toMs(task.windowStart),
+  windowEnd: toMs(task.windowEnd),
+  finishedAt: toMs(task.finishedAt),
+  lat: task.lat,
+  lng: task.lng,
+  searchText: taskSearchText(task),
+  assigneeId: task.assigneeId,
+  groupId: task.groupId,
+  needsAction: Number(task.needsAction),
+  expiresAt: allows(task, 'expire') ? toMs(task.windowEnd) + EXPIRY_GRACE_MS : null,
+  task: JSON.stringify(task),
+});
+
+const assignmentId = (task) => `${task.id} ${task.attempt} ${task.assigneeId ?? ''}`;
+
+const writeAssignment = (trx, task, row, changes) =>
+  upsertAssignment(trx, {
+    ...row,
+    id: assignmentId(task),
+    taskId: task.id,
+    attempt: task.attempt,
+    driverId: task.assigneeId,
+    acceptedAt: toMs(task.acceptedAt),
+    ...changes,
+  });
+
+/** Keeps `assignments` in step: who held which attempt, over which times, and the Task as it stood at the end. */
+async function followAssignment(trx, before, task, row, now) {
+  const same = before && assignmentId(before) === assignmentId(task);
+  if (before?.assigneeId && isOpen(before) && !same) {
+    await writeAssignment(trx, before, toRow(before), { endedAt: now });
+  }
+  // A completed task cannot be edited, so its History entry can follow its proofs.
+  if (same && before.status === task.status && task.status !== 'completed') return;
+  if (isFinished(task)) {
+    // On a task that a late proof took from another driver, `acceptedAt` is that driver's.
+    await writeAssignment(trx, task, row, { endedAt: row.finishedAt, ...(!same && { acceptedAt: null }) });
+    await raiseFurthestFinish(trx, { orgId: task.orgId, ms: Math.abs(row.finishedAt - row.windowStart) });
+  } else if (task.assigneeId && task.status !== 'in_progress') {
+    await writeAssignment(trx, task, row, { task: null });
+  }
+}
+
+export async function writeTask(trx, before, task, now) {
+  const row = toRow(task);
+  const changed = (...fields) => fields.some((field) => before?.[field] !== task[field]);
+  await (before ? updateTask : insertTask)(trx, row);
+  // Earlier texts stay in the index: History keeps tasks as they stood.
+  if (changed('title', 'customerName', 'address')) await insertSearchText(trx, row);
+  if (changed('address', 'lat', 'lng', 'approximate')) await rememberAddress(trx, task, now);
+  if (changed('windowStart', 'windowEnd')) {
+    await raiseLongestWindow(trx, { orgId: task.orgId, ms: row.windowEnd - row.windowStart });
+  }
+  await followAssignment(trx, before, task, row, now);
+}
+
+export const writeEvent = (trx, orgId, event) =>
+  insertEvent(trx, { ...event, orgId, at: toMs(event.at), event: JSON.stringify(event) });
+
+/** The rows of `assignments` for one task, the latest first. */
+export const assignmentsOf = (db, taskId) =>
+  db
+    .selectFrom('assignments')
+    .selectAll()
+    .where('taskId', '=', taskId)
+    .orderBy('attempt', 'desc')
+    .orderBy('endedAt', 'desc')
+    .execute();

@@ -1,0 +1,37 @@
+import swagger from '@fastify/swagger';
+import swaggerUi from '@fastify/swagger-ui';
+import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
+import { ROLES } from '../../domain/access.js';
+import { makeScopePublic } from '../http/access.js';
+import * as replies from '../http/replies.js';
+import { version } from '../version.js';
+
+function describeRoute({ schema = {}, url, route, ...document }) {
+  const { config = {} } = route;
+  const described = {
+    tags: [url.split('/')[1]],
+    description: config.public ? 'Needs no token.' : `For: ${(config.roles ?? ROLES).join(', ')}.`,
+    security: config.public ? [] : [{ bearer: [] }],
+    ...schema,
+    response: { ...(schema.response ?? { '2xx': replies.anything }), default: replies.error },
+  };
+  return jsonSchemaTransform({ ...document, route, url, schema: described });
+}
+
+/** Publishes every route that is added after it: /openapi.json, and a page for it at /docs. */
+export async function addOpenApi(app) {
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Driver Dispatch', version },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } } },
+    },
+    transform: describeRoute,
+    transformObject: jsonSchemaTransformObject,
+  });
+  app.register(async (scope) => {
+    makeScopePublic(scope);
+    scope.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
+    await scope.register(swaggerUi, { routePrefix: '/docs', theme: { title: 'Driver Dispatch API' } });
+  });
+}
