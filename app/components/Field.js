@@ -14,6 +14,7 @@ export default function Field({
   trailing,
   style,
   inputStyle,
+  inputRef,
   value,
   secret,
   onChange,
@@ -34,6 +35,7 @@ export default function Field({
   return (
     <FieldFrame {...{ label, hideLabel, icon, hint, error, focused, style }} trailing={trailing ?? reveal}>
       <TextInput
+        ref={inputRef}
         aria-label={label}
         aria-invalid={Boolean(error)}
         value={String(value ?? '')}

@@ -4,13 +4,12 @@ import Field from './Field';
 /** Binds any input of the kit (`as`, a Field by default) to a react-hook-form field. */
 export default function FormField({ control, name, as: Input = Field, ...rest }) {
   const {
-    field: { value, onChange, onBlur, ref },
+    field: { value, onChange, ref },
     fieldState,
   } = useController({ control, name });
-  // With the ref, a refused submit focuses the first bad field and so scrolls to it.
-  const focusing = Input === Field && { ref, onBlur };
+  // With the ref, a refused submit focuses the first bad text field and so scrolls to it.
   return (
-    <Input value={value} onChange={onChange} error={fieldState.error?.message} {...focusing} {...rest} />
+    <Input value={value} onChange={onChange} error={fieldState.error?.message} inputRef={ref} {...rest} />
   );
 }
 

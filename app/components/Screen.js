@@ -4,12 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '../constants/theme';
 import { goBack, isDrawerRoute, isTabRoute } from '../navigation/routes';
 import BackHeader from './BackHeader';
+import ConnectionStrip from './ConnectionStrip';
 import HomeHeader from './HomeHeader';
 import SharingIndicator from './tracking/SharingIndicator';
 import useIsWide from './useIsWide';
 
 /**
- * The frame of every screen. Tabs get the home header, the rest a back header with `title`; `actions` sit at its right.
+ * The frame of every signed-in screen. Tabs get the home header, the rest a back header with `title`; `actions` sit at its right.
  * It scrolls inside the gutter unless `scroll` is false (lists, maps), and `fullWidth` lifts the width limit.
  */
 export default function Screen({
@@ -32,9 +33,16 @@ export default function Screen({
     <KeyboardAvoidingView behavior="padding" style={[styles.page, edges]}>
       <View style={column}>
         {home ? (
-          <HomeHeader title={title} actions={actions} />
+          <HomeHeader actions={actions} />
         ) : (
-          <BackHeader title={title} actions={actions} onBack={wide && isDrawerRoute(name) ? null : onBack} />
+          <>
+            <BackHeader
+              title={title}
+              actions={actions}
+              onBack={wide && isDrawerRoute(name) ? null : onBack}
+            />
+            <ConnectionStrip onlyWhenLost />
+          </>
         )}
         <SharingIndicator />
       </View>

@@ -7,7 +7,7 @@ import Overlay from './Overlay';
 import { SheetFooter, SheetTitle, sheetStyles } from './SheetParts';
 
 /** A scrolling sheet with a pinned `footer`. The overlay's keyboard padding shrinks it, so any Field works inside. */
-export default function Sheet({ visible = true, onClose, title, footer, children }) {
+export default function Sheet({ visible = true, onClose, swipeToClose = true, title, footer, children }) {
   const insets = useSafeAreaInsets();
   if (!visible) return null;
   return (
@@ -17,7 +17,7 @@ export default function Sheet({ visible = true, onClose, title, footer, children
         <View style={styles.room}>
           <BottomSheet
             accessible={false}
-            enablePanDownToClose
+            enablePanDownToClose={swipeToClose}
             onClose={onClose}
             topInset={insets.top + space.lg}
             backgroundStyle={sheetStyles.ground}

@@ -9,6 +9,8 @@ export const isTabRoute = (name) => TAB_ROUTES.includes(name);
 export const isDrawerRoute = (name) => DRAWER_ROUTES.includes(name);
 
 function nested(screen, params) {
+  // Opened from a task, Settings lies over it, so that Back returns there.
+  if (screen === 'Settings' && params?.returnToTask) return ['SettingsForTask', params];
   if (isTabRoute(screen)) return nested('Tabs', { screen, params });
   return isDrawerRoute(screen) ? ['Home', { screen, params }] : [screen, params];
 }
@@ -18,8 +20,17 @@ export function goTo(name, params) {
   navigator.navigate(...nested(name, params), { pop: true });
 }
 
+/** For what may come before the first screen does, such as a tap on a notification. */
+export function goToWhenReady(name, params) {
+  if (navigator.isReady()) return goTo(name, params);
+  const stop = navigator.addListener('ready', () => {
+    stop();
+    goTo(name, params);
+  });
+}
+
 export function goHome() {
-  goTo('Tabs');
+  goTo(navigator.getRootState().routeNames.includes('Home') ? 'Tabs' : 'Welcome');
 }
 
 /** A screen opened by a link may have nothing behind it; then this goes home. */

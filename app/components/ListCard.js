@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, space } from '../constants/theme';
+import Card from './Card';
+import Icon from './Icon';
+import Row from './Row';
+import Text from './Text';
+
+/** A list's entry: something `leading`, a title over one line of `detail`, and something `trailing`. */
+export default function ListCard({ leading, title, detail, trailing, label = title, ...card }) {
+  return (
+    <Card label={label} {...card}>
+      <Row gap={space.md}>
+        {leading}
+        <View style={styles.words}>
+          <Text variant="button" numberOfLines={2}>
+            {title}
+          </Text>
+          {detail ? (
+            <Text variant="secondary" numberOfLines={1}>
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {trailing || <Icon name="chevron-forward" size={18} color={colors.label} />}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flex: 1 },
+});

@@ -1,0 +1,1 @@
+export const ROLE_LABELS = { driver: 'Driver', dispatcher: 'Dispatcher', admin: 'Admin' };

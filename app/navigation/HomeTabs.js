@@ -1,0 +1,58 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { isDispatcher } from '../../domain/access';
+import Icon from '../components/Icon';
+import useIsWide from '../components/useIsWide';
+import { colors, fonts } from '../constants/theme';
+import BoardMap from '../screens/dispatch/BoardMap';
+import BoardTasks from '../screens/dispatch/BoardTasks';
+import GroupTasks from '../screens/driver/GroupTasks';
+import MyTasks from '../screens/driver/MyTasks';
+import { useAccount } from '../stores/session';
+
+const Tabs = createBottomTabNavigator();
+const BAR_HEIGHT = 60;
+
+const DRIVER_TABS = [
+  { name: 'MyTasks', component: MyTasks, title: 'My tasks', icon: 'list-circle' },
+  { name: 'GroupTasks', component: GroupTasks, title: 'Group tasks', icon: 'people' },
+];
+const DISPATCHER_TABS = [
+  { name: 'BoardTasks', component: BoardTasks, title: 'Tasks', icon: 'list-circle' },
+  { name: 'BoardMap', component: BoardMap, title: 'Map', icon: 'map' },
+];
+
+export default function HomeTabs() {
+  const dispatching = isDispatcher(useAccount());
+  const oneBoard = useIsWide() && dispatching;
+  const { bottom } = useSafeAreaInsets();
+  const tabs = dispatching ? DISPATCHER_TABS.slice(0, oneBoard ? 1 : undefined) : DRIVER_TABS;
+  return (
+    <Tabs.Navigator
+      tabBar={oneBoard ? () => null : undefined}
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.accent,
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
+        tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: 2, backgroundColor: colors.tabBar },
+      }}
+    >
+      {tabs.map(({ name, component, title, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title,
+            tabBarAccessibilityLabel: title,
+            tabBarIcon: ({ color, focused }) => (
+              <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
+            ),
+          }}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,69 @@
+import { getStateFromPath } from '@react-navigation/native';
+import { Platform } from 'react-native';
+import { currentAccount } from '../stores/session';
+
+export const APP_SCHEME = 'driverdispatch://';
+
+const config = {
+  path: Platform.OS === 'web' ? 'app' : undefined,
+  initialRouteName: 'Home',
+  screens: {
+    Welcome: 'welcome',
+    SignIn: 'sign-in',
+    Setup: 'setup',
+    Invite: 'invite',
+    DemoRequest: 'request-demo',
+    Home: {
+      screens: {
+        Tabs: {
+          screens: { MyTasks: 'my-tasks', GroupTasks: 'group-tasks', BoardTasks: 'board', BoardMap: 'map' },
+        },
+        Messages: 'messages',
+        History: 'history',
+        Settings: 'settings',
+        Admin: 'admin',
+      },
+    },
+    TaskDetail: { path: 'tasks/:taskId', parse: { attempt: Number } },
+    TaskEditor: 'editor/:taskId?',
+    ProofCapture: 'tasks/:taskId/capture',
+    SettingsForTask: 'tasks/:returnToTask/settings',
+    ProofView: 'tasks/:taskId/proof',
+    Trail: 'drivers/:driverId/trail',
+    Thread: 'messages/:driverId',
+  },
+};
+
+const SIGNED_OUT_ONLY = ['Welcome', 'SignIn', 'Setup', 'DemoRequest'];
+const stackOf = (...routes) => ({ index: routes.length - 1, routes });
+const WELCOME = { name: 'Welcome' };
+const HOME = { name: 'Home' };
+
+// The navigator starts afresh for each account, so these two live outside it.
+let wantedAfterSignIn = null;
+let nextStart;
+
+function stateForLink(path, options) {
+  const state = getStateFromPath(path, options);
+  const target = state?.routes.at(-1);
+  const forSignedOut = SIGNED_OUT_ONLY.includes(target?.name);
+  if (currentAccount()) return !target || forSignedOut ? stackOf(HOME) : state;
+  if (!target || target.name === 'Welcome') return stackOf(WELCOME);
+  if (forSignedOut || target.name === 'Invite') return stackOf(WELCOME, target);
+  wantedAfterSignIn = state;
+  return stackOf(WELCOME, { name: 'SignIn' });
+}
+
+export const linking = { prefixes: [APP_SCHEME], config, getStateFromPath: stateForLink };
+
+/** Decides where the next navigator starts, so that it does not follow the link that the last one opened with. */
+export function prepareStartFor(account) {
+  nextStart = account ? (wantedAfterSignIn ?? stackOf(HOME)) : stackOf(WELCOME);
+  wantedAfterSignIn = null;
+}
+
+export function takeStart() {
+  const start = nextStart;
+  nextStart = undefined;
+  return start;
+}

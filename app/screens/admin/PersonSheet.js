@@ -1,0 +1,84 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { newUserSchema, userChangeSchema } from '../../../domain/schemas/accounts';
+import Chip, { ChipRow } from '../../components/Chip';
+import EmailField from '../../components/EmailField';
+import FormField from '../../components/FormField';
+import FormSheet from '../../components/FormSheet';
+import Segments from '../../components/Segments';
+import Text from '../../components/Text';
+import { ROLE_LABELS } from '../../constants/roles';
+import { useAdmin } from '../../services/admin.service';
+import { useGroups } from '../../services/directory.service';
+import Invitation from './Invitation';
+import PersonAccess from './PersonAccess';
+
+const ROLE_OPTIONS = Object.entries(ROLE_LABELS).map(([value, label]) => ({ value, label }));
+const ROLE_HINTS = {
+  driver: 'Sees and works their own tasks and their groups’ offers.',
+  dispatcher: 'Creates tasks, follows the map and messages drivers.',
+  admin: 'A dispatcher who also manages people, groups and vehicles.',
+};
+
+function GroupChoice({ value, onChange }) {
+  const groups = useGroups().data ?? [];
+  const toggle = (id) =>
+    onChange(value.includes(id) ? value.filter((other) => other !== id) : [...value, id]);
+  return (
+    <View>
+      <Text variant="label">Groups</Text>
+      {groups.length === 0 && <Text variant="secondary">None yet. Add them under Groups.</Text>}
+      <ChipRow label="Groups">
+        {groups.map(({ id, name }) => (
+          <Chip key={id} label={name} selected={value.includes(id)} onPress={() => toggle(id)} />
+        ))}
+      </ChipRow>
+    </View>
+  );
+}
+
+export default function PersonSheet({ item: user, onClose }) {
+  const admin = useAdmin();
+  const [invitation, setInvitation] = useState(null);
+  const form = useForm({
+    resolver: zodResolver(user ? userChangeSchema : newUserSchema),
+    defaultValues: user
+      ? { displayName: user.displayName, role: user.role, groupIds: user.groupIds }
+      : { displayName: '', email: '', role: 'driver', groupIds: [] },
+  });
+  const { control } = form;
+  const role = useWatch({ control, name: 'role' });
+
+  async function save(values) {
+    const person = { ...values, groupIds: values.role === 'driver' ? values.groupIds : [] };
+    if (!user) return setInvitation(await admin.invite(person));
+    await admin.changeUser(user.id, person);
+    onClose();
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      title={(invitation?.user ?? user)?.displayName ?? 'Invite someone'}
+      submitTitle={user ? 'Save' : 'Create invitation'}
+      onSubmit={save}
+      onClose={onClose}
+      result={invitation && <Invitation link={invitation.inviteUrl} />}
+    >
+      <FormField
+        control={control}
+        name="displayName"
+        label="Name"
+        icon="person-outline"
+        autoCapitalize="words"
+      />
+      {!user && <FormField control={control} name="email" as={EmailField} autoComplete="off" />}
+      <FormField control={control} name="role" as={Segments} label="Role" options={ROLE_OPTIONS} />
+      <Text variant="caption">{ROLE_HINTS[role]}</Text>
+      {role === 'driver' && <FormField control={control} name="groupIds" as={GroupChoice} />}
+      {user && <PersonAccess userId={user.id} onInvited={setInvitation} onDone={onClose} />}
+    </FormSheet>
+  );
+}

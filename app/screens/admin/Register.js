@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import List from '../../components/List';
+import ListCard from '../../components/ListCard';
+import QueryState from '../../components/QueryState';
+import { space } from '../../constants/theme';
+
+/** One of the organisation's lists. `describe(item)` gives a ListCard's props; `Editor` gets an item, or none to add one. */
+export default function Register({ query, items = query.data, describe, header, empty, addTitle, Editor }) {
+  const [editing, setEditing] = useState(null);
+  return (
+    <>
+      <View style={styles.list}>
+        <QueryState query={query}>
+          <List
+            data={items}
+            renderItem={({ item }) => <ListCard {...describe(item)} onPress={() => setEditing({ item })} />}
+            header={header}
+            empty={<EmptyState {...empty} />}
+            onRefresh={query.refetch}
+          />
+        </QueryState>
+      </View>
+      <Button icon="add" title={addTitle} onPress={() => setEditing({})} style={styles.add} />
+      {editing && <Editor item={editing.item} onClose={() => setEditing(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  add: { marginHorizontal: space.gutter, marginVertical: space.md },
+});

@@ -1,0 +1,78 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { vehicleSchema } from '../../../domain/schemas/accounts';
+import FormField from '../../components/FormField';
+import FormSheet from '../../components/FormSheet';
+import IconDisc from '../../components/IconDisc';
+import Pill from '../../components/Pill';
+import SwitchRow from '../../components/SwitchRow';
+import { colors } from '../../constants/theme';
+import { useAdmin } from '../../services/admin.service';
+import { useVehicles } from '../../services/directory.service';
+import Register from './Register';
+
+function VehicleSheet({ item: vehicle, onClose }) {
+  const admin = useAdmin();
+  const { registration = '', label = '', active = true } = vehicle ?? {};
+  const form = useForm({
+    resolver: zodResolver(vehicleSchema),
+    defaultValues: { registration, label, active },
+  });
+  const { control } = form;
+  return (
+    <FormSheet
+      form={form}
+      title={vehicle ? 'Edit vehicle' : 'New vehicle'}
+      onSubmit={(values) => admin.saveVehicle(vehicle?.id, values).then(onClose)}
+      onClose={onClose}
+    >
+      <FormField
+        control={control}
+        name="registration"
+        label="Registration"
+        icon="card-outline"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <FormField
+        control={control}
+        name="label"
+        label="Label"
+        icon="car-outline"
+        hint="What drivers call it, such as “Blue van”."
+      />
+      {vehicle && (
+        <FormField
+          control={control}
+          name="active"
+          as={SwitchRow}
+          label="Active"
+          hint="Drivers can pick only active vehicles."
+        />
+      )}
+    </FormSheet>
+  );
+}
+
+const describe = ({ registration, label, active }) => ({
+  leading: <IconDisc name="car-outline" size={40} color={active ? colors.accent : colors.label} />,
+  title: registration,
+  detail: label,
+  trailing: !active && <Pill label="Inactive" />,
+});
+
+export default function Vehicles() {
+  return (
+    <Register
+      query={useVehicles()}
+      describe={describe}
+      empty={{
+        icon: 'car-outline',
+        title: 'No vehicles yet',
+        hint: 'A driver has to pick a vehicle before starting a task.',
+      }}
+      addTitle="Add a vehicle"
+      Editor={VehicleSheet}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import { StyleSheet, View } from 'react-native';
+import { isAdmin } from '../../../domain/access';
+import Avatar from '../../components/Avatar';
+import CountBadge from '../../components/CountBadge';
+import EmptyState from '../../components/EmptyState';
+import List from '../../components/List';
+import ListCard from '../../components/ListCard';
+import QueryState from '../../components/QueryState';
+import Screen from '../../components/Screen';
+import Text from '../../components/Text';
+import { momentWords, unreadLabel } from '../../components/words';
+import { colors, space } from '../../constants/theme';
+import { goTo } from '../../navigation/routes';
+import { threadTitle, useThreads } from '../../services/messages.service';
+import { useAccount } from '../../stores/session';
+
+const lastSentAt = (thread) => thread.lastMessage?.sentAt ?? '';
+const recentFirst = (a, b) =>
+  lastSentAt(b).localeCompare(lastSentAt(a)) || a.driverName.localeCompare(b.driverName);
+
+function ThreadCard({ thread }) {
+  const account = useAccount();
+  const { id, unread, lastMessage } = thread;
+  const title = threadTitle(thread, account);
+  const prefix = lastMessage?.senderId === account.userId ? 'You: ' : '';
+  return (
+    <ListCard
+      title={title}
+      label={unreadLabel(title, unread)}
+      detail={lastMessage ? prefix + lastMessage.text : 'No messages yet'}
+      color={unread ? colors.accent : undefined}
+      leading={<Avatar name={title} />}
+      trailing={
+        lastMessage && (
+          <View style={styles.when}>
+            <Text variant="caption">{momentWords(lastMessage.sentAt)}</Text>
+            <CountBadge count={unread} />
+          </View>
+        )
+      }
+      onPress={() => goTo('Thread', { driverId: id })}
+    />
+  );
+}
+
+export default function Messages() {
+  const account = useAccount();
+  const threads = useThreads();
+  const invite = isAdmin(account) && {
+    title: 'Invite a driver',
+    onPress: () => goTo('Admin', { section: 'people' }),
+  };
+  return (
+    <Screen title="Messages" scroll={false}>
+      <QueryState query={threads}>
+        {(items) => (
+          <List
+            data={[...items].sort(recentFirst)}
+            renderItem={({ item }) => <ThreadCard thread={item} />}
+            onRefresh={threads.refetch}
+            empty={
+              <EmptyState
+                icon="chatbubbles-outline"
+                title="No drivers yet"
+                hint="Each driver gets a thread here."
+                action={invite}
+              />
+            }
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  when: { alignItems: 'flex-end', gap: space.xs },
+});

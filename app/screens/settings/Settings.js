@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
+import Avatar from '../../components/Avatar';
+import Button from '../../components/Button';
+import Icon from '../../components/Icon';
+import Notice from '../../components/Notice';
+import QueryState from '../../components/QueryState';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
+import SettingsGroup from '../../components/SettingsGroup';
+import SettingsRow from '../../components/SettingsRow';
+import SwitchRow from '../../components/SwitchRow';
+import Text from '../../components/Text';
+import { showToast } from '../../components/toasts';
+import { ROLE_LABELS } from '../../constants/roles';
+import { colors, space } from '../../constants/theme';
+import { useChangeSettings, useMe } from '../../services/me.service';
+import { useNotificationsBlocked } from '../../services/push.service';
+import PasswordSheet from './PasswordSheet';
+import SignOutDialog from './SignOutDialog';
+import VehiclePicker from './VehiclePicker';
+
+function Identity({ me }) {
+  return (
+    <Row gap={space.lg}>
+      <Avatar name={me.displayName} size={64} />
+      <View style={styles.words}>
+        <Text variant="section">{me.displayName}</Text>
+        <Text variant="secondary">{me.email}</Text>
+        <Text variant="caption">{ROLE_LABELS[me.role]}</Text>
+      </View>
+      {me.pending && <Icon name="time-outline" color={colors.label} label="Waiting to send" />}
+    </Row>
+  );
+}
+
+function Preferences({ me, forTask }) {
+  const changeSettings = useChangeSettings();
+  const blocked = useNotificationsBlocked();
+  const set = (name) => (value) =>
+    changeSettings({ [name]: value }).catch(({ message }) => showToast(message, { tone: 'danger' }));
+  const driving = me.role === 'driver';
+  return (
+    <>
+      {forTask && !me.vehicleId && (
+        <Notice tone="warning" message="Pick your vehicle, then go back and start the task." />
+      )}
+      {driving && <VehiclePicker value={me.vehicleId} onChange={set('vehicleId')} />}
+      <SettingsGroup title="Preferences">
+        {driving && (
+          <SwitchRow
+            icon="location-outline"
+            label="Location sharing"
+            hint="Dispatchers see where you are, only while you have a task accepted or in progress."
+            value={me.sharingLocation}
+            onChange={set('sharingLocation')}
+          />
+        )}
+        <SwitchRow
+          icon="notifications-outline"
+          label="Notifications"
+          hint={`${driving ? 'New and reassigned tasks' : 'Proofs to review'} and messages, while the app is running.`}
+          value={me.pushEnabled}
+          onChange={set('pushEnabled')}
+        />
+      </SettingsGroup>
+      {me.pushEnabled && blocked && (
+        <Notice
+          tone="warning"
+          message="This phone blocks the app’s notifications, so they show only inside the app."
+          action={{ title: 'Open phone settings', onPress: () => Linking.openSettings() }}
+        />
+      )}
+    </>
+  );
+}
+
+export default function Settings({ route, navigation }) {
+  const taskId = route.params?.returnToTask;
+  const query = useMe();
+  const [opened, setOpened] = useState(null);
+  const close = () => setOpened(null);
+  const backToTask = taskId && (
+    <Button
+      title="Back to the task"
+      disabled={!query.data?.vehicleId}
+      onPress={() => navigation.popTo('TaskDetail', { taskId })}
+    />
+  );
+  return (
+    <Screen title="Settings" footer={backToTask}>
+      <QueryState query={query}>
+        {(me) => (
+          <>
+            <Identity me={me} />
+            <Preferences me={me} forTask={Boolean(taskId)} />
+          </>
+        )}
+      </QueryState>
+      <SettingsGroup title="Account">
+        <SettingsRow icon="key-outline" label="Change password" onPress={() => setOpened('password')} />
+        <SettingsRow danger icon="log-out-outline" label="Sign out" onPress={() => setOpened('signOut')} />
+      </SettingsGroup>
+      {opened === 'password' && <PasswordSheet onClose={close} />}
+      {opened === 'signOut' && <SignOutDialog onClose={close} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flex: 1 },
+});

@@ -1,0 +1,27 @@
+import Select from '../../components/Select';
+import { useVehicles } from '../../services/directory.service';
+
+const nameOf = ({ registration, label }) => [registration, label].filter(Boolean).join(' · ');
+
+function hintFor({ data, error }, choices) {
+  if (!data) return error?.message ?? 'Loading vehicles…';
+  return choices.length > 0
+    ? 'You need one to start a task.'
+    : 'There are no vehicles yet. Ask your admin to add one.';
+}
+
+export default function VehiclePicker({ value, onChange }) {
+  const vehicles = useVehicles();
+  const choices = (vehicles.data ?? []).filter((vehicle) => vehicle.active);
+  return (
+    <Select
+      label="Vehicle"
+      icon="car-outline"
+      placeholder="No vehicle"
+      options={choices.map((vehicle) => ({ value: vehicle.id, label: nameOf(vehicle) }))}
+      value={choices.some(({ id }) => id === value) ? value : null}
+      onChange={onChange}
+      hint={hintFor(vehicles, choices)}
+    />
+  );
+}

@@ -1,0 +1,102 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { useAccount } from '../stores/session';
+import { KEPT_OFFLINE } from '../sync/cache';
+import { messagesKey, receiveMessage, refetchAfresh, THREADS_KEY } from '../sync/messageCache';
+import { usePendingActions } from './queue.service';
+import { useConnection, useSocketEvent } from './socket.service';
+
+const PAGE_SIZE = 40;
+const pathOf = (threadId) => `/threads/${encodeURIComponent(threadId)}`;
+
+export function useThreads() {
+  const { api } = useAccount();
+  return useQuery({
+    queryKey: THREADS_KEY,
+    queryFn: ({ signal }) => api.getAll('/threads', { signal }),
+    ...KEPT_OFFLINE,
+  });
+}
+
+export const useUnreadCount = () => (useThreads().data ?? []).reduce((sum, thread) => sum + thread.unread, 0);
+
+/** Keeps threads and their messages current. Mounted once for an account. */
+export function useLiveMessages() {
+  const { queryClient } = useAccount();
+  useSocketEvent('message.new', (message) => receiveMessage(queryClient, message));
+  useSocketEvent('message.read', ({ threadId }) => {
+    refetchAfresh(queryClient, messagesKey(threadId));
+    refetchAfresh(queryClient, THREADS_KEY);
+  });
+  useSocketEvent(
+    'directory.changed',
+    ({ kind }) => kind === 'users' && refetchAfresh(queryClient, THREADS_KEY),
+  );
+}
+
+const asMessage = (action, senderId) => ({
+  id: action.id,
+  clientId: action.id,
+  senderId,
+  threadId: action.payload.threadId,
+  text: action.payload.text,
+  file: action.payload.file,
+  taskId: action.payload.task?.id,
+  taskTitle: action.payload.task?.title,
+  sentAt: action.createdAt,
+  action,
+});
+
+/** A thread's query, and its `messages` newest first. Those still queued lead, each with its `action`. */
+export function useMessages(threadId) {
+  const { api, userId } = useAccount();
+  const actions = usePendingActions();
+  const query = useInfiniteQuery({
+    queryKey: messagesKey(threadId),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      api.get(`${pathOf(threadId)}/messages`, { params: { cursor, limit: PAGE_SIZE }, signal }),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.next,
+    ...KEPT_OFFLINE,
+  });
+  const { data } = query;
+  const messages = useMemo(() => {
+    const sent = data?.pages.flatMap((page) => page.items) ?? [];
+    const arrived = new Set(sent.map((message) => message.clientId));
+    const queued = actions.filter(
+      ({ id, kind, payload }) => kind === 'message' && payload.threadId === threadId && !arrived.has(id),
+    );
+    return [...queued.map((action) => asMessage(action, userId)).reverse(), ...sent];
+  }, [data, actions, threadId, userId]);
+  return { query, messages };
+}
+
+function onAppStateChange(redraw) {
+  const subscription = AppState.addEventListener('change', redraw);
+  return () => subscription.remove();
+}
+
+export const useInFront = () =>
+  useSyncExternalStore(onAppStateChange, () => AppState.currentState !== 'background');
+
+/** Marks the thread read while it is `onScreen` in front of the user. */
+export function useMarkRead(threadId, onScreen) {
+  const { api, queryClient } = useAccount();
+  const thread = useThreads().data?.find(({ id }) => id === threadId);
+  const looking = useInFront() && onScreen;
+  const { state: connection } = useConnection();
+  const newestUnread = looking && thread?.unread > 0 && thread.lastMessage.id;
+  useEffect(() => {
+    if (!newestUnread || connection === 'offline') return;
+    // If this is lost, the thread stays unread and the next connection sends it again.
+    api.post(`${pathOf(threadId)}/read`).then(
+      () => refetchAfresh(queryClient, THREADS_KEY),
+      () => {},
+    );
+  }, [api, queryClient, threadId, newestUnread, connection]);
+}
+
+/** A thread is named after its other side. */
+export const threadTitle = (thread, { role }) =>
+  role === 'driver' ? 'Dispatch' : (thread?.driverName ?? 'Messages');

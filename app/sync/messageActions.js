@@ -1,0 +1,23 @@
+import { receiveMessage } from './messageCache';
+import { discardFiles, sendWithFiles } from './uploads';
+
+const LABEL_LENGTH = 60;
+const filesOf = ({ file }) => (file ? [file] : []);
+
+export const messageActions = {
+  /** The payload is `{threadId, text, file?, task?: {id, title}}`. */
+  message: {
+    lane: ({ threadId }) => `thread:${threadId}`,
+    label: ({ text }) =>
+      `The message “${text.length > LABEL_LENGTH ? `${text.slice(0, LABEL_LENGTH)}…` : text}”`,
+    async send({ id, payload }, account) {
+      const { threadId, text, task } = payload;
+      const message = await sendWithFiles(account, filesOf(payload), ([photoKey]) =>
+        account.api.post('/messages', { threadId, text, photoKey, taskId: task?.id }, { idempotencyKey: id }),
+      );
+      receiveMessage(account.queryClient, message);
+      return message;
+    },
+    cleanUp: ({ payload }, account) => discardFiles(account, filesOf(payload)),
+  },
+};

@@ -1,0 +1,2 @@
+// The package's own mock, which has no layout to wait for.
+module.exports = { __esModule: true, ...require('@gorhom/bottom-sheet/mock') };
