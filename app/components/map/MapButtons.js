@@ -1,9 +1,11 @@
 import { Platform, StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import IconButton from '../IconButton';
+import { canShowMap } from './MapSurface';
 
 /** The column of buttons over a map. Phones zoom with two fingers, so only the browser gets zoom buttons. */
 export default function MapButtons({ camera, children }) {
+  if (!canShowMap()) return null;
   return (
     <View style={styles.column}>
       {children}

@@ -44,8 +44,15 @@ export default function MapSurface(props) {
   }, [scene, embedded]);
 
   useEffect(() => {
-    if (!basemap) return;
-    map?.setBasemap(basemap).then(
+    if (!basemap || !map) return;
+    if (basemap.bounds) {
+      const [west, south, east, north] = basemap.bounds;
+      latest.current.onHome([
+        { lat: south, lng: west },
+        { lat: north, lng: east },
+      ]);
+    }
+    map.setBasemap(basemap).then(
       () => setBasemapFailed(false),
       () => setBasemapFailed(true),
     );

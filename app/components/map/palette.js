@@ -8,6 +8,7 @@ export const palette = {
   street: '#2B3742',
   streetEdge: '#0A0E12',
   name: '#A9B8C4',
+  routeAhead: '#7C8B99',
   ink: '#000',
   paper: '#FFF',
   crowd: '#1A1A1A',

@@ -46,7 +46,8 @@ function createLayer(kind) {
  *
  * pin: `{id, lat, lng, color, label}`
  * driver: a pin with `initials, atMs?, headingDeg?, accuracyM?, stale?`
- * line: `{id, points, color, dashed?}`; stop: `{id, lat, lng, label}`
+ * line: `{id, points, color, dashed?}`, which with `fromDriverId` starts at that marker
+ * stop: `{id, lat, lng, label}`
  */
 export function createScene() {
   const layers = { pin: createLayer('pin'), driver: createLayer('driver') };
@@ -104,7 +105,11 @@ export function createScene() {
         ...pins.selected,
         ...drivers.selected.map(gliding),
       ];
-      return { items, lines: route.lines, redrawInMs };
+      const lines = route.lines.map((line) => {
+        const glide = glides.get(line.fromDriverId);
+        return glide ? { ...line, points: [placeAlong(glide, now), ...line.points] } : line;
+      });
+      return { items, lines: lines.filter(({ points }) => points.length > 1), redrawInMs };
     },
   };
 }

@@ -1,0 +1,150 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { allows } from '../../../../domain/tasks/transitions.js';
+import Avatar from '../../../components/Avatar';
+import Button from '../../../components/Button';
+import Card from '../../../components/Card';
+import LabelledValue from '../../../components/LabelledValue';
+import Notice from '../../../components/Notice';
+import Row from '../../../components/Row';
+import Text from '../../../components/Text';
+import TaskCard from '../../../components/task/TaskCard';
+import { space, tones } from '../../../constants/theme';
+import { goTo } from '../../../navigation/routes';
+import LiveLines from '../LiveLines';
+import ReassignSheet from '../ReassignSheet';
+import { workOf } from './DriverRow';
+import { driverSignal, formatAge } from './liveText';
+import { rowStyles } from './rowStyles';
+import useLive from './useLive';
+
+function readings(row, now) {
+  const signal = driverSignal(row, now);
+  const facts = [
+    ['Speed', row?.speedKmh, ' km/h'],
+    ['Accuracy', row?.accuracyM, ' m'],
+    ['Battery', row?.batteryPct, '%'],
+  ];
+  return {
+    ...signal,
+    contact: row?.lastContactAt ? formatAge(row.lastContactAt, now) : null,
+    facts: facts
+      .filter(([, value]) => value != null)
+      .map(([label, value, unit]) => [label, Math.round(value) + unit]),
+  };
+}
+
+function Readings({ driver }) {
+  const { tone, age, trouble, contact, facts } = useLive(driver.id, readings);
+  const { vehicle } = driver;
+  return (
+    <>
+      {trouble && (
+        <Notice
+          tone={tone === 'danger' ? 'warning' : 'neutral'}
+          icon="cloud-offline-outline"
+          title={trouble}
+        />
+      )}
+      <Card panel>
+        <Row wrap gap={space.md}>
+          <LabelledValue label="Position" style={styles.reading}>
+            <Text color={age && tones[tone].text}>{age ?? (driver.current ? 'None' : 'Off shift')}</Text>
+          </LabelledValue>
+          {trouble && contact && (
+            <LabelledValue label="Last contact" value={contact} style={styles.reading} />
+          )}
+          {facts.map(([label, value]) => (
+            <LabelledValue key={label} label={label} value={value} style={styles.reading} />
+          ))}
+          <LabelledValue
+            label="Vehicle"
+            value={
+              vehicle ? [vehicle.registration, vehicle.label].filter(Boolean).join(' · ') : 'None picked'
+            }
+            style={styles.vehicle}
+          />
+        </Row>
+      </Card>
+    </>
+  );
+}
+
+export function DriverHeading({ driver, children }) {
+  return (
+    <Row gap={space.md} style={styles.heading}>
+      <Avatar name={driver.name} color={driver.color} />
+      <View style={rowStyles.fills}>
+        <Text variant="section" numberOfLines={1}>
+          {driver.name}
+        </Text>
+        <Text variant="caption" numberOfLines={1}>
+          {workOf(driver)}
+        </Text>
+      </View>
+      {children}
+    </Row>
+  );
+}
+
+/** One driver: how far to trust their position, their tasks, and what a dispatcher can do about them. */
+export default function DriverPanel({ driver, onOpenTask }) {
+  const [reassigningId, setReassigningId] = useState(null);
+  const reassigning = driver.tasks.find(({ id }) => id === reassigningId);
+  const driverId = driver.id;
+  const action = { variant: 'secondary', compact: true, style: rowStyles.fills };
+  return (
+    <>
+      <ScrollView contentContainerStyle={styles.body}>
+        <Row>
+          <Button
+            {...action}
+            icon="chatbubble-outline"
+            title="Message"
+            onPress={() => goTo('Thread', { driverId })}
+          />
+          <Button
+            {...action}
+            icon="footsteps-outline"
+            title="Trail"
+            onPress={() => goTo('Trail', { driverId })}
+          />
+        </Row>
+        <Readings driver={driver} />
+        <Text variant="label">Tasks today · {driver.tasks.length}</Text>
+        {driver.tasks.map((task) => (
+          <TaskCard
+            key={task.id}
+            compact
+            task={task}
+            onPress={onOpenTask}
+            footer={
+              allows(task, 'sendOut') && (
+                <Button
+                  variant="link"
+                  compact
+                  icon="swap-horizontal"
+                  title="Reassign"
+                  aria-label={`Reassign ${task.title}`}
+                  style={styles.reassign}
+                  onPress={() => setReassigningId(task.id)}
+                />
+              )
+            }
+          >
+            <LiveLines task={task} />
+          </TaskCard>
+        ))}
+      </ScrollView>
+      {reassigning && <ReassignSheet task={reassigning} visible onClose={() => setReassigningId(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingLeft: space.gutter, paddingRight: space.sm, paddingVertical: space.sm },
+  body: { gap: space.md, paddingHorizontal: space.gutter, paddingBottom: space.gutter, paddingTop: space.xs },
+  reading: { flexGrow: 1, flexBasis: 88 },
+  vehicle: { flexGrow: 2, flexBasis: 150 },
+  reassign: { marginVertical: -space.md },
+});

@@ -1,0 +1,66 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { STATUS_LABELS } from '../../../../domain/tasks/statuses.js';
+import Avatar from '../../../components/Avatar';
+import Row from '../../../components/Row';
+import Text from '../../../components/Text';
+import Touchable from '../../../components/Touchable';
+import { countWords } from '../../../components/words';
+import { colors, space, tones } from '../../../constants/theme';
+import Outlook from './Outlook';
+import ToneLine from './ToneLine';
+import { driverSignal } from './liveText';
+import { rowStyles } from './rowStyles';
+import useLive from './useLive';
+
+export function workOf({ current, openCount, invited }) {
+  if (current) return `${STATUS_LABELS[current.status]} · ${current.title}`;
+  if (invited) return 'Invited, not yet signed in';
+  return openCount ? `${countWords(openCount, 'task')} to accept` : 'Free';
+}
+
+function DriverRow({ driver, selected, onPress, tabIndex }) {
+  const { tone, age, trouble } = useLive(driver.id, driverSignal);
+  return (
+    <Touchable
+      testID="driver-row"
+      aria-current={selected || undefined}
+      tabIndex={tabIndex}
+      onPress={() => onPress(driver)}
+      style={[rowStyles.row, styles.row, selected && rowStyles.selected]}
+    >
+      <Avatar name={driver.name} color={driver.color} />
+      <View style={[rowStyles.fills, styles.lines]}>
+        <Row>
+          <Text variant="strong" numberOfLines={1} style={rowStyles.fills}>
+            {driver.name}
+          </Text>
+          <Text variant="caption" color={tones[tone].text} style={styles.age}>
+            {age}
+          </Text>
+        </Row>
+        <Text variant="caption" color={colors.secondary} numberOfLines={1}>
+          {workOf(driver)}
+        </Text>
+        <Row>
+          <Row style={rowStyles.fills}>
+            {trouble ? (
+              <ToneLine tone={tone} icon="cloud-offline-outline" text={trouble} />
+            ) : (
+              driver.current && <Outlook task={driver.current} />
+            )}
+          </Row>
+          <Text variant="caption">{driver.vehicle?.registration ?? 'No vehicle'}</Text>
+        </Row>
+      </View>
+    </Touchable>
+  );
+}
+
+export default memo(DriverRow);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  lines: { gap: 2 },
+  age: { fontVariant: ['tabular-nums'] },
+});

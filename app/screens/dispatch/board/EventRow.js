@@ -1,0 +1,79 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import IconDisc from '../../../components/IconDisc';
+import Row from '../../../components/Row';
+import Text from '../../../components/Text';
+import Touchable from '../../../components/Touchable';
+import { arrivedLate, describeEvent, eventColor, eventIcon } from '../../../components/task/events';
+import { momentWords } from '../../../components/words';
+import { colors, radii, sizes, space } from '../../../constants/theme';
+import ToneLine from './ToneLine';
+import { rowStyles } from './rowStyles';
+
+/** A line of a timeline: an icon, a `title`, its `time`, and `details` beneath. */
+export function TimelineRow({ icon, color, title, time, details, current, onPress, children }) {
+  return (
+    <Touchable
+      aria-current={current || undefined}
+      onPress={onPress}
+      style={[styles.row, current && styles.current]}
+    >
+      <IconDisc name={icon} color={color} />
+      <View style={rowStyles.fills}>
+        <Row style={styles.top}>
+          <Text variant="strong" numberOfLines={2} style={rowStyles.fills}>
+            {title}
+          </Text>
+          <Text variant="caption" style={styles.time}>
+            {time}
+          </Text>
+        </Row>
+        {details ? (
+          <Text variant="caption" color={colors.secondary} numberOfLines={2}>
+            {details}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+    </Touchable>
+  );
+}
+
+function EventRow({ event, current, onPress }) {
+  return (
+    <TimelineRow
+      icon={eventIcon(event)}
+      color={eventColor(event)}
+      title={[describeEvent(event), event.actorName].filter(Boolean).join(' · ')}
+      time={momentWords(event.at)}
+      details={[event.taskTitle, event.note].filter(Boolean).join(' · ')}
+      current={current}
+      onPress={() => onPress(event)}
+    >
+      {arrivedLate(event) && (
+        <ToneLine
+          tone="warning"
+          icon="cloud-offline-outline"
+          text={`Done offline, received ${momentWords(event.receivedAt)}`}
+        />
+      )}
+    </TimelineRow>
+  );
+}
+
+export default memo(EventRow);
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.target,
+    flexDirection: 'row',
+    gap: space.md,
+    marginHorizontal: -space.sm,
+    paddingHorizontal: space.sm,
+    paddingVertical: 6,
+    borderRadius: radii.control,
+  },
+  current: { backgroundColor: colors.panel },
+  top: { alignItems: 'flex-start' },
+  time: { lineHeight: 20 },
+});

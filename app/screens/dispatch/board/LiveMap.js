@@ -1,0 +1,163 @@
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { isActive } from '../../../../domain/tasks/statuses.js';
+import { isStale } from '../../../../domain/tracking/freshness.js';
+import { initialsOf } from '../../../components/Avatar';
+import IconButton from '../../../components/IconButton';
+import MapButtons from '../../../components/map/MapButtons';
+import MapSurface, { canShowMap } from '../../../components/map/MapSurface';
+import { palette } from '../../../components/map/palette';
+import { createScene } from '../../../components/map/scene';
+import { useMapCamera } from '../../../components/map/useMapCamera';
+import { statusLooks } from '../../../constants/theme';
+import {
+  requestFit,
+  selectDriver,
+  selectTask,
+  setFollowing,
+  setMapCentre,
+  useBoard,
+} from '../../../stores/board';
+import { usePositions } from '../../../stores/positions';
+import { formatAge } from './liveText';
+
+export const pinOf = ({ id, lat, lng, status, title }) => ({
+  id,
+  lat,
+  lng,
+  color: statusLooks[status].color,
+  label: title,
+});
+
+function markerOf(driver, row, now) {
+  const stale = isStale(row, now);
+  return {
+    id: driver.id,
+    lat: row.lat,
+    lng: row.lng,
+    atMs: Date.parse(row.at),
+    color: driver.color,
+    initials: driver.initials,
+    label: `${driver.name} · ${formatAge(row.at, now)}`,
+    headingDeg: stale || row.speedKmh === 0 ? null : row.headingDeg,
+    accuracyM: row.accuracyM,
+    stale,
+  };
+}
+
+const including = (items, extra) => (extra && !items.includes(extra) ? [...items, extra] : items);
+
+/** Positions go from the store straight to the scene, with no React render between. */
+function useDriverMarkers(scene, camera, drivers, followedId) {
+  useEffect(() => {
+    const named = drivers.map((driver) => ({ ...driver, initials: initialsOf(driver.name) }));
+    let followedTo = null;
+    function update({ rows, now }) {
+      const placed = named.filter(({ id }) => rows.get(id)?.at);
+      scene.setDrivers(
+        placed.map((driver) => markerOf(driver, rows.get(driver.id), now)),
+        performance.now(),
+      );
+      const glide = scene.glideOf(followedId);
+      if (!glide || glide.to === followedTo) return;
+      followedTo = glide.to;
+      const glideMs = glide.endsAt - performance.now();
+      camera.centreOn(glide.to, glideMs > 0 ? glideMs : undefined);
+    }
+    update(usePositions.getState());
+    return usePositions.subscribe(update);
+  }, [scene, camera, drivers, followedId]);
+}
+
+/** The board's map. Only the dispatcher moves its view: by hand, by selecting, by following or by fitting. */
+export default function LiveMap({ board, style, children }) {
+  const [scene] = useState(createScene);
+  const camera = useMapCamera();
+  const settled = useRef(false);
+  const taskId = useBoard((state) => state.taskId);
+  const following = useBoard((state) => state.following);
+  const fitRequests = useBoard((state) => state.fitRequests);
+
+  const task = board.allTasks.find(({ id }) => id === taskId);
+  const driver = board.selectedDriver ?? board.allDrivers.find(({ id }) => id === task?.assigneeId);
+  const driverId = driver?.id ?? null;
+  const locatable = usePositions(({ rows }) => Boolean(rows.get(driverId)?.at));
+  const tasks = useMemo(() => including(board.tasks, task), [board.tasks, task]);
+  const drivers = useMemo(() => including(board.drivers, driver), [board.drivers, driver]);
+
+  useEffect(() => scene.setPins(tasks.map(pinOf)), [scene, tasks]);
+  useEffect(() => scene.select(taskId, driverId), [scene, taskId, driverId]);
+  useDriverMarkers(scene, camera, drivers, following ? driverId : null);
+  useEffect(() => {
+    const headingFor =
+      driver?.tasks.filter((one) => isActive(one) && one.id === (task ?? driver.current).id) ?? [];
+    const lineTo = (one) => ({ ...pinOf(one), points: [one], fromDriverId: driver.id, dashed: true });
+    scene.setRoute(headingFor.map(lineTo), []);
+  }, [scene, driver, task]);
+
+  const revealSelection = useEffectEvent(() => {
+    const place = task ?? scene.glideOf(driverId)?.to;
+    if (!place || !useBoard.getState().pickedOn) return;
+    settled.current = true;
+    if (!camera.shows(place)) camera.centreOn(place);
+  });
+  useEffect(() => {
+    revealSelection();
+  }, [taskId, board.selectedDriver?.id]);
+
+  useEffect(() => {
+    if (settled.current || !board.loaded || scene.places().length === 0) return;
+    settled.current = true;
+    camera.fit(scene.places());
+  }, [scene, camera, board.loaded, tasks, drivers]);
+
+  useEffect(() => {
+    if (fitRequests > 0) camera.fit(scene.places());
+  }, [scene, camera, fitRequests]);
+
+  function press(item) {
+    if (!item) return;
+    if (item.members && camera.openCrowd(item)) return setFollowing(false);
+    // Where several share one spot, each press goes on to the next of them.
+    const chosenId = item.of === 'pin' ? taskId : driverId;
+    const ids = item.members?.map(({ id }) => id).sort() ?? [item.id];
+    const id = ids.find((one) => one > chosenId) ?? ids[0];
+    if ((item.of ?? item.kind) === 'driver') selectDriver(id, 'map');
+    else selectTask(id, 'map', { keepDriver: board.byDistance });
+  }
+
+  return (
+    <View style={[canShowMap() && styles.map, style]}>
+      <MapSurface
+        scene={scene}
+        label="Map of drivers and tasks"
+        {...camera.surfaceProps}
+        onViewChange={(view) => {
+          camera.surfaceProps.onViewChange(view);
+          setMapCentre(view);
+        }}
+        onPan={() => {
+          settled.current = true;
+          if (following) setFollowing(false);
+        }}
+        onPress={press}
+      />
+      <MapButtons camera={camera}>
+        <IconButton variant="circled" icon="scan-outline" label="Fit all" onPress={requestFit} />
+        {locatable && (
+          <IconButton
+            variant={following ? 'accent' : 'circled'}
+            icon="locate"
+            label={`${following ? 'Stop following' : 'Follow'} ${driver.name}`}
+            onPress={() => setFollowing(!following)}
+          />
+        )}
+      </MapButtons>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, overflow: 'hidden', backgroundColor: palette.land },
+});

@@ -1,0 +1,115 @@
+import { taskSearchText } from '../../../../domain/tasks/filters.js';
+import { STATUS_LABELS, isActive, isFinished, isOpen } from '../../../../domain/tasks/statuses.js';
+import { foldText, searchWords } from '../../../../domain/text.js';
+import { statusLooks, tones } from '../../../constants/theme';
+
+const byStatus = (key, label = STATUS_LABELS[key]) => ({
+  key,
+  label,
+  look: statusLooks[key],
+  test: (task) => task.status === key,
+});
+
+/** `test(task, behindIds)`, the second being the tasks that are late or at risk just now. */
+export const COUNTERS = [
+  {
+    key: 'action',
+    label: 'Needs action',
+    look: tones.danger,
+    urgent: true,
+    test: (task) => task.needsAction,
+  },
+  {
+    key: 'behind',
+    label: 'Late or at risk',
+    look: tones.warning,
+    urgent: true,
+    test: (task, behindIds) => behindIds.has(task.id),
+  },
+  byStatus('draft'),
+  byStatus('offered'),
+  byStatus('assigned'),
+  byStatus('accepted'),
+  byStatus('in_progress'),
+  byStatus('completed'),
+  { ...byStatus('failed', 'Not done'), test: (task) => isFinished(task) && task.status !== 'completed' },
+];
+
+const byName = (a, b) => (a.sortKey < b.sortKey ? -1 : 1);
+const urgency = (task) => ['in_progress', 'accepted', 'assigned'].indexOf(task.status) >>> 0;
+
+/** Each active driver by name, with their `vehicle`, their `tasks` (most pressing first) and the `current` one. */
+export function describeDrivers(users, vehicles, tasks) {
+  const vehicleById = new Map(vehicles.map((vehicle) => [vehicle.id, vehicle]));
+  const tasksByDriver = new Map(users.map(({ id }) => [id, []]));
+  for (const task of tasks) tasksByDriver.get(task.assigneeId)?.push(task);
+  return users
+    .filter((user) => user.role === 'driver' && user.active)
+    .map((user) => {
+      const own = tasksByDriver.get(user.id).sort((a, b) => urgency(a) - urgency(b));
+      const current = own.find(isActive) ?? null;
+      return {
+        id: user.id,
+        name: user.displayName,
+        sortKey: sortKeyOf(user),
+        invited: user.invited,
+        vehicle: vehicleById.get(current?.vehicleId ?? user.vehicleId) ?? null,
+        tasks: own,
+        openCount: own.filter(isOpen).length,
+        current,
+        color: statusLooks[current?.status ?? 'assigned'].color,
+      };
+    })
+    .sort(byName);
+}
+
+/** Remembers a text for as long as its object lives; folding thousands of them at each change would be felt. */
+function remembered(read) {
+  const known = new WeakMap();
+  return (item) => known.get(item) ?? known.set(item, read(item)).get(item);
+}
+
+const sortKeyOf = remembered((user) => `${foldText(user.displayName)} ${user.id}`);
+const taskText = remembered(taskSearchText);
+const driverText = remembered(({ name, vehicle }) => {
+  const plate = vehicle?.registration ?? '';
+  return foldText(`${name} ${vehicle?.label ?? ''} ${plate} ${plate.replace(/[\s-]/g, '')}`);
+});
+
+/** A task is found by its own words and its driver's; a driver by theirs and those of their open tasks. */
+export function searchBoard(search, tasks, drivers) {
+  const words = searchWords(search);
+  if (words.length === 0) return { tasks, drivers };
+  const found = (text) => words.every((word) => text.includes(word));
+  const textByDriver = new Map(drivers.map((driver) => [driver.id, driverText(driver)]));
+  const taskFound = (task) => found(`${taskText(task)} ${textByDriver.get(task.assigneeId) ?? ''}`);
+  return {
+    tasks: tasks.filter(taskFound),
+    drivers: drivers.filter(
+      (driver) => found(driverText(driver)) || driver.tasks.filter(isOpen).some(taskFound),
+    ),
+  };
+}
+
+/** A flat list in which each group that has members follows its `{id, heading, count}`. */
+const underHeadings = (groups) =>
+  groups.flatMap(([heading, members]) =>
+    members.length ? [{ id: heading, heading, count: members.length }, ...members] : [],
+  );
+
+export function taskListOf(tasks) {
+  const rest = tasks.filter((task) => !task.needsAction);
+  return underHeadings([
+    ['Needs action', tasks.filter((task) => task.needsAction)],
+    ['Under way', rest.filter(isActive)],
+    ['Waiting', rest.filter((task) => !isActive(task) && !isFinished(task))],
+    ['Finished', rest.filter(isFinished).sort((a, b) => (a.finishedAt < b.finishedAt ? 1 : -1))],
+  ]);
+}
+
+export const driverListOf = (drivers, silentIds) =>
+  underHeadings([
+    ['Not reporting', drivers.filter(({ id }) => silentIds.has(id))],
+    ['On shift', drivers.filter(({ id, current }) => current && !silentIds.has(id))],
+    ['No active task', drivers.filter(({ id, current }) => !current && !silentIds.has(id))],
+  ]);

@@ -1,0 +1,92 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { initialsOf } from '../../../components/Avatar';
+import IconButton from '../../../components/IconButton';
+import MapButtons from '../../../components/map/MapButtons';
+import MapSurface, { canShowMap } from '../../../components/map/MapSurface';
+import { palette } from '../../../components/map/palette';
+import { createScene } from '../../../components/map/scene';
+import { useMapCamera } from '../../../components/map/useMapCamera';
+import { colors, statusLooks } from '../../../constants/theme';
+import { pinOf } from '../board/LiveMap';
+import { statusesAt, whereAt } from './replay';
+
+function wholeRoute({ stretches }) {
+  const gapAfter = (stretch, index) => ({
+    id: `gap ${index}`,
+    points: [stretch.at(-1), stretches[index + 1][0]],
+    color: colors.danger,
+    dashed: true,
+  });
+  return [
+    ...stretches.map((points, index) => ({ id: `ahead ${index}`, points, color: palette.routeAhead })),
+    ...stretches.slice(0, -1).map(gapAfter),
+  ];
+}
+
+function routeBehind({ stretches }, atMs, place) {
+  return stretches
+    .filter(([first]) => first.atMs <= atMs)
+    .map((stretch, index) => ({
+      id: `behind ${index}`,
+      points: stretch.at(-1).atMs <= atMs ? stretch : [...stretch.filter((fix) => fix.atMs <= atMs), place],
+      color: colors.accent,
+    }));
+}
+
+/** A trail as it stood at `atMs`: amber behind the driver, grey ahead, and dotted red where nothing was recorded. */
+export default function TrailMap({ replay, tasks, name, atMs, style }) {
+  const [scene] = useState(createScene);
+  const camera = useMapCamera();
+  const fitted = useRef(false);
+  const route = useMemo(() => wholeRoute(replay), [replay]);
+
+  useEffect(() => {
+    const place = whereAt(replay, atMs);
+    const statuses = statusesAt(replay, atMs);
+    const working = [...statuses.values()].includes('in_progress');
+    const color = statusLooks[working ? 'in_progress' : 'accepted'].color;
+    const marker = place && {
+      ...place,
+      id: 'driver',
+      atMs: undefined,
+      color,
+      initials: initialsOf(name),
+      stale: place.inGap,
+    };
+    scene.setRoute([...route, ...routeBehind(replay, atMs, place)], replay.stops);
+    scene.setPins(tasks.map((task) => pinOf({ ...task, status: statuses.get(task.id) ?? 'assigned' })));
+    scene.setDrivers(marker ? [marker] : [], performance.now());
+    scene.select(null, 'driver');
+  }, [scene, replay, route, tasks, name, atMs]);
+
+  useEffect(() => {
+    const place = whereAt(replay, atMs);
+    if (!fitted.current) camera.fit(replay.fixes);
+    else if (place && atMs < replay.endMs && !camera.shows(place)) camera.centreOn(place, 0);
+    fitted.current = true;
+  }, [camera, replay, atMs]);
+
+  return (
+    <View style={[canShowMap() && styles.map, style]}>
+      <MapSurface
+        scene={scene}
+        label={`Trail of ${name}`}
+        {...camera.surfaceProps}
+        onPress={(item) => item?.members && camera.openCrowd(item)}
+      />
+      <MapButtons camera={camera}>
+        <IconButton
+          variant="circled"
+          icon="scan-outline"
+          label="Fit all"
+          onPress={() => camera.fit(scene.places())}
+        />
+      </MapButtons>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, overflow: 'hidden', backgroundColor: palette.land },
+});
