@@ -103,11 +103,12 @@ export function useTask(id, { attempt } = {}) {
 }
 
 /** The task's TaskEvents, oldest first. */
-export function useTaskEvents(id) {
+export function useTaskEvents(id, { attempt } = {}) {
   const { api } = useAccount();
   return useQuery({
-    queryKey: taskKeys.events(id),
-    queryFn: ({ signal }) => api.getAll(`/tasks/${encodeURIComponent(id)}/events`, { signal }),
+    queryKey: [...taskKeys.events(id), attempt],
+    queryFn: ({ signal }) =>
+      api.getAll(`/tasks/${encodeURIComponent(id)}/events`, { params: { attempt }, signal }),
     enabled: Boolean(id),
   });
 }

@@ -62,8 +62,5 @@ export function createApi({ serverUrl, getToken = () => null, onUnauthenticated,
       } while (cursor);
       return items;
     },
-
-    /** For loaders that make their own request, such as a native image or a download. */
-    source: (path) => ({ uri: serverUrl + path, headers: authHeaders() }),
   };
 }

@@ -1,4 +1,4 @@
-import * as transitions from '../../domain/tasks/transitions.js';
+import { accept, addCost, allows, fail, reject, start, tickStep } from '../../domain/tasks/transitions.js';
 import { TapAgain } from './queue';
 import { discardFiles, sendWithFiles } from './uploads';
 
@@ -20,7 +20,7 @@ async function sendPastEdits(action, account, request) {
       account.tasks.refresh(error.task);
       // Photos cannot be taken again once the driver has left, so they count as having waited.
       if (!action.waited && !photos?.length) throw new TapAgain(error.message);
-      const stillLegal = error.task.attempt === attempt && transitions.allows(error.task, action.kind);
+      const stillLegal = error.task.attempt === attempt && allows(error.task, action.kind);
       if (!stillLegal || error.task.version === version) throw error;
       version = error.task.version;
     }
@@ -35,21 +35,21 @@ function sendStatus(action, account, more) {
   );
 }
 
-const statusChange = (name, verb) => ({
+const statusChange = (apply, verb) => ({
   lane: taskLane,
   label: ({ taskTitle }) => `${verb} “${taskTitle}”`,
-  apply: transitions[name],
+  apply,
   send: sendStatus,
 });
 
 const filesOf = ({ payload }) => payload.photos.map((photo) => photo.file);
 
 export const taskActions = {
-  accept: statusChange('accept', 'Accept'),
-  reject: statusChange('reject', 'Reject'),
-  start: statusChange('start', 'Start'),
+  accept: statusChange(accept, 'Accept'),
+  reject: statusChange(reject, 'Reject'),
+  start: statusChange(start, 'Start'),
   fail: {
-    ...statusChange('fail', 'Mark failed'),
+    ...statusChange(fail, 'Mark failed'),
     send: (action, account) =>
       sendWithFiles(account, filesOf(action), (photoKeys) => sendStatus(action, account, { photoKeys })),
     cleanUp: (action, account) => discardFiles(account, filesOf(action)),
@@ -57,15 +57,14 @@ export const taskActions = {
   tickStep: {
     lane: taskLane,
     label: ({ taskTitle }) => `A step of “${taskTitle}”`,
-    apply: transitions.tickStep,
+    apply: tickStep,
     send: ({ id, payload: { taskId, stepId, done, attempt, at } }, { api }) =>
       api.put(`/tasks/${taskId}/steps/${stepId}`, { done, attempt, at }, { idempotencyKey: id }),
   },
   addCost: {
     lane: taskLane,
     label: ({ cost, taskTitle }) => `The cost “${cost.label}” on “${taskTitle}”`,
-    apply: (task, { cost, driverId }) =>
-      transitions.addCost(task, { ...cost, taskId: task.id, addedBy: driverId }),
+    apply: (task, { cost, driverId }) => addCost(task, { ...cost, taskId: task.id, addedBy: driverId }),
     send: ({ id, payload: { taskId, cost, attempt, at } }, { api }) =>
       api.post(`/tasks/${taskId}/costs`, { ...cost, attempt, at }, { idempotencyKey: id }),
   },

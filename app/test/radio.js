@@ -49,7 +49,7 @@ export async function axiosAdapter(config, url) {
   radio.requests.push(request);
   const send = () => host.fetch(url, { ...request, body: isForm ? multipart(config.data) : config.data });
   const response = await (radio.intercept ? radio.intercept(request, send) : send());
-  const data = await response.text();
+  const data = await (config.responseType === 'arraybuffer' ? response.arrayBuffer() : response.text());
   if (!radio.online) throw new Error('Network Error');
   config.onUploadProgress?.({ progress: 1 });
   return { status: response.status, headers: Object.fromEntries(response.headers), data, config };
