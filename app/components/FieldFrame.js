@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  focused: { borderColor: colors.accent },
+  focused: { borderColor: colors.accent, boxShadow: `0 0 0 2px ${colors.accentRule}` },
   invalid: { borderColor: colors.danger },
   icon: { marginLeft: space.md, marginTop: 14 },
 });

@@ -1,6 +1,10 @@
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { colors } from '../constants/theme';
 
+export const TapOutside = ({ onPress }) => (
+  <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={StyleSheet.absoluteFill} />
+);
+
 /** The scrim under a dialog or sheet. Back, Escape and a tap outside call `onClose`. */
 export default function Overlay({ label, onClose, style, children }) {
   return (
@@ -12,7 +16,7 @@ export default function Overlay({ label, onClose, style, children }) {
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, style]}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <TapOutside onPress={onClose} />
         {children}
       </KeyboardAvoidingView>
     </Modal>

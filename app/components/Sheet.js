@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../constants/theme';
-import Overlay from './Overlay';
+import Overlay, { TapOutside } from './Overlay';
 import { SheetFooter, SheetTitle, sheetStyles } from './SheetParts';
 
 /** A scrolling sheet with a pinned `footer`. The overlay's keyboard padding shrinks it, so any Field works inside. */
@@ -15,6 +15,7 @@ export default function Sheet({ visible = true, onClose, swipeToClose = true, ti
       {/* A Modal is its own native window on Android, so gestures need a root of their own. */}
       <GestureHandlerRootView style={styles.room}>
         <View style={styles.room}>
+          <TapOutside onPress={onClose} />
           <BottomSheet
             accessible={false}
             enablePanDownToClose={swipeToClose}
@@ -36,6 +37,6 @@ export default function Sheet({ visible = true, onClose, swipeToClose = true, ti
 }
 
 const styles = StyleSheet.create({
-  room: { flex: 1, pointerEvents: 'box-none' },
+  room: { flex: 1 },
   handle: { backgroundColor: colors.controlBorder },
 });

@@ -27,6 +27,8 @@ export default function HomeDrawer() {
         drawerStyle: {
           width: wide ? 88 : 280,
           backgroundColor: colors.page,
+          borderTopLeftRadius: 0,
+          borderBottomLeftRadius: 0,
           borderLeftWidth: 1,
           borderLeftColor: wide ? colors.border : colors.accentRule,
         },

@@ -25,10 +25,8 @@ export const useUnreadCount = () => (useThreads().data ?? []).reduce((sum, threa
 export function useLiveMessages() {
   const { queryClient } = useAccount();
   useSocketEvent('message.new', (message) => receiveMessage(queryClient, message));
-  useSocketEvent('message.read', ({ threadId }) => {
-    refetchAfresh(queryClient, messagesKey(threadId));
-    refetchAfresh(queryClient, THREADS_KEY);
-  });
+  useSocketEvent('message.read', ({ threadId }) => refetchAfresh(queryClient, messagesKey(threadId)));
+  useSocketEvent('thread.read', () => refetchAfresh(queryClient, THREADS_KEY));
   useSocketEvent(
     'directory.changed',
     ({ kind }) => kind === 'users' && refetchAfresh(queryClient, THREADS_KEY),

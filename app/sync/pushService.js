@@ -23,7 +23,7 @@ const messageNotice = ({ threadId, senderName, text }) => ({
 
 const MISSED_TITLES = {
   assigned: 'New task',
-  offered: 'New task for your group',
+  offered: 'New group task',
   reassigned: 'Task reassigned to you',
   proof_review: 'Proof to review',
 };

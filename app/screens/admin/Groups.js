@@ -42,7 +42,7 @@ function GroupSheet({ item: group, onClose }) {
         <ConfirmDialog
           icon="trash-outline"
           title={`Delete ${group.name}?`}
-          message="Its drivers keep their accounts and their own tasks."
+          message="Tasks on offer to it return to Needs action. Its drivers keep their own tasks."
           confirmTitle="Delete"
           onConfirm={() => admin.deleteGroup(group.id).then(onClose)}
           onClose={() => setDeleting(false)}

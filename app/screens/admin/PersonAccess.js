@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { format } from 'date-fns/format';
 import { useState } from 'react';
 import Card from '../../components/Card';
 import ConfirmDialog from '../../components/ConfirmDialog';
@@ -6,7 +7,6 @@ import LabelledValue from '../../components/LabelledValue';
 import Notice from '../../components/Notice';
 import SettingsGroup from '../../components/SettingsGroup';
 import SettingsRow from '../../components/SettingsRow';
-import { momentWords } from '../../components/words';
 import { useAdmin, useFreshUser } from '../../services/admin.service';
 
 /** Whether and how someone can sign in: a fresh link, deactivation, reactivation. */
@@ -16,7 +16,7 @@ export default function PersonAccess({ userId, onInvited, onDone }) {
   const [confirming, setConfirming] = useState(false);
   const step = useMutation({ mutationFn: (run) => run(), networkMode: 'always' });
   const setActive = (active) => admin.changeUser(userId, { active }).then(onDone);
-  const lastContact = user.lastContactAt ? momentWords(user.lastContactAt) : 'Never';
+  const lastContact = user.lastContactAt ? format(user.lastContactAt, 'EEE d MMM yyyy, HH:mm') : 'Never';
 
   return (
     <>

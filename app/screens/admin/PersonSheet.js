@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { newUserSchema, userChangeSchema } from '../../../domain/schemas/accounts';
 import Chip, { ChipRow } from '../../components/Chip';
 import EmailField from '../../components/EmailField';
@@ -21,6 +21,16 @@ const ROLE_HINTS = {
   dispatcher: 'Creates tasks, follows the map and messages drivers.',
   admin: 'A dispatcher who also manages people, groups and vehicles.',
 };
+
+function RoleChoice({ value, onChange }) {
+  return (
+    <View style={styles.choice}>
+      <Text variant="label">Role</Text>
+      <Segments label="Role" options={ROLE_OPTIONS} value={value} onChange={onChange} />
+      <Text variant="caption">{ROLE_HINTS[value]}</Text>
+    </View>
+  );
+}
 
 function GroupChoice({ value, onChange }) {
   const groups = useGroups().data ?? [];
@@ -75,10 +85,13 @@ export default function PersonSheet({ item: user, onClose }) {
         autoCapitalize="words"
       />
       {!user && <FormField control={control} name="email" as={EmailField} autoComplete="off" />}
-      <FormField control={control} name="role" as={Segments} label="Role" options={ROLE_OPTIONS} />
-      <Text variant="caption">{ROLE_HINTS[role]}</Text>
+      <FormField control={control} name="role" as={RoleChoice} />
       {role === 'driver' && <FormField control={control} name="groupIds" as={GroupChoice} />}
       {user && <PersonAccess userId={user.id} onInvited={setInvitation} onDone={onClose} />}
     </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  choice: { gap: 6 },
+});

@@ -5,6 +5,7 @@ import Logo from '../../components/Logo';
 import Text from '../../components/Text';
 import { colors, radii, sizes, space } from '../../constants/theme';
 import { goBack } from '../../navigation/routes';
+import TownPicture from './TownPicture';
 
 /** A navy banner overlapped by a black card. The `front` page has a tall banner and no way back. */
 export default function AuthFrame({ title, subtitle, front, children }) {
@@ -14,7 +15,7 @@ export default function AuthFrame({ title, subtitle, front, children }) {
       <View style={{ height: insets.top, backgroundColor: colors.banner }} />
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scroll}>
         <View style={[styles.banner, front && styles.tall]}>
-          <Logo size={front ? 120 : 64} />
+          {front ? <TownPicture /> : <Logo size={64} />}
           {!front && (
             <IconButton
               variant="circled"
@@ -52,18 +53,16 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.banner,
-    borderBottomLeftRadius: radii.banner,
-    borderBottomRightRadius: radii.banner,
   },
   tall: { flexGrow: 1, minHeight: 210 },
   back: { position: 'absolute', top: space.sm, left: space.lg },
   card: {
     alignSelf: 'center',
-    width: '95%',
-    maxWidth: sizes.form,
+    width: '100%',
+    maxWidth: sizes.form + 2 * space.gutter,
     marginTop: -radii.banner,
     paddingTop: space.xxl,
-    paddingHorizontal: space.gutter,
+    paddingHorizontal: space.xl,
     gap: space.lg,
     backgroundColor: colors.page,
     borderTopLeftRadius: radii.banner,

@@ -36,7 +36,7 @@ export default function SignIn() {
       />
       <Submit form={form} title="Sign in" onPress={submit} />
       <Text variant="caption" center>
-        Forgot your password? Ask your admin for a new sign-in link.
+        Forgot your password? Ask your admin for a new link.
       </Text>
     </AuthFrame>
   );

@@ -14,10 +14,6 @@ import { goTo } from '../../navigation/routes';
 import { threadTitle, useThreads } from '../../services/messages.service';
 import { useAccount } from '../../stores/session';
 
-const lastSentAt = (thread) => thread.lastMessage?.sentAt ?? '';
-const recentFirst = (a, b) =>
-  lastSentAt(b).localeCompare(lastSentAt(a)) || a.driverName.localeCompare(b.driverName);
-
 function ThreadCard({ thread }) {
   const account = useAccount();
   const { id, unread, lastMessage } = thread;
@@ -55,7 +51,7 @@ export default function Messages() {
       <QueryState query={threads}>
         {(items) => (
           <List
-            data={[...items].sort(recentFirst)}
+            data={items}
             renderItem={({ item }) => <ThreadCard thread={item} />}
             onRefresh={threads.refetch}
             empty={

@@ -1,0 +1,104 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { assertAccessible, button, eventually, field, sees } from './support/browser.js';
+import { PASSWORD } from './support/firm.js';
+import { browserSuite } from './support/suite.js';
+
+const suite = browserSuite();
+
+async function fill(page, values) {
+  for (const [label, value] of Object.entries(values)) await field(page, label).fill(value);
+}
+
+test('Acceptance 11: demo request', async () => {
+  const page = await suite.open((await suite.firm()).anyone);
+  await button(page, 'Request a demo').waitFor();
+  await assertAccessible(page);
+  await button(page, 'Request a demo').click();
+  await fill(page, {
+    Name: 'Pat Lee',
+    Company: 'Lee Haulage',
+    'Fleet size': '10001',
+    'E-mail': 'pat@lee',
+    Country: 'Ireland',
+  });
+  await button(page, 'Send request').click();
+  await sees(page, 'Enter an e-mail address such as name@example.com.');
+  await sees(page, 'Fleet size must be a whole number from 1 to 10000.');
+  await assertAccessible(page);
+
+  await fill(page, { 'Fleet size': '12', 'E-mail': 'pat@lee.example' });
+  await page.context().setOffline(true);
+  await button(page, 'Send request').click();
+  await sees(page, 'Cannot reach the server');
+  assert.equal(await field(page, 'Company').inputValue(), 'Lee Haulage');
+
+  await page.context().setOffline(false);
+  await button(page, 'Send request').click();
+  await sees(page, 'Request received');
+});
+
+test('a link survives a wrong password and signing in; then Back, reload and signing out work', async () => {
+  const firm = await suite.firm();
+  const driver = await firm.addDriver();
+  const task = await firm.addTask({ assigneeId: driver.id, instructions: 'Use the side door' });
+  const page = await suite.open(firm.anyone, { path: `tasks/${task.id}` });
+
+  await fill(page, { 'E-mail': ` ${driver.email.toUpperCase()} `, Password: 'not this one' });
+  await button(page, 'Sign in').click();
+  await sees(page, 'Wrong e-mail or password.');
+  assert.equal(await field(page, 'Password').inputValue(), 'not this one');
+  await assertAccessible(page);
+
+  await field(page, 'Password').fill(PASSWORD);
+  await page.keyboard.press('Enter');
+  await sees(page, 'Use the side door');
+  await page.waitForURL(`**/app/tasks/${task.id}`);
+
+  await button(page, 'Back').click();
+  await button(page, 'Open menu').click();
+  await assertAccessible(page);
+  await button(page, 'History').click();
+  await page.waitForURL('**/app/history');
+  await page.goBack();
+  await page.waitForURL('**/app/my-tasks');
+  await button(page, 'Open menu').click();
+  await button(page, 'Settings').click();
+  await page.waitForURL('**/app/settings');
+  await page.reload();
+  await sees(page, 'Location sharing');
+  await eventually(async () => assert.equal(await page.title(), 'Settings · Driver Dispatch'));
+  await assertAccessible(page);
+
+  await button(page, 'Sign out').click();
+  await assertAccessible(page);
+  await button(page, 'Yes, sign out').click();
+  await page.waitForURL('**/app/welcome');
+});
+
+test('an invitation is taken once, and a phone’s browser offers the app', async () => {
+  const { admin, anyone } = await suite.firm();
+  const { inviteUrl } = await admin.post('/users', {
+    email: `sam@${admin.orgId}.example`,
+    displayName: 'Sam Rivers',
+    role: 'driver',
+  });
+  const page = await suite.open(anyone, {
+    path: inviteUrl,
+    userAgent: 'Mozilla/5.0 (Linux; Android 14) Mobile',
+  });
+  await button(page, 'Open in the app').waitFor();
+  await field(page, 'Password').fill('short');
+  await button(page, 'Join').click();
+  await sees(page, 'Use 8 characters or more.');
+  await assertAccessible(page);
+
+  await field(page, 'Password').fill(PASSWORD);
+  await button(page, 'Join').click();
+  await sees(page, 'No tasks yet');
+  await page.waitForURL('**/app/my-tasks');
+  assert.deepEqual(page.problems, []);
+
+  await page.goto(inviteUrl);
+  await page.getByRole('alert').filter({ hasText: 'link' }).waitFor();
+});

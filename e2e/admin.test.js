@@ -1,0 +1,69 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { assertAccessible, button, field, sees, seesNo } from './support/browser.js';
+import { browserSuite } from './support/suite.js';
+
+const suite = browserSuite();
+
+const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
+
+test('an admin adds a vehicle and a group, invites a driver and sets the organisation up', async () => {
+  const { admin } = await suite.firm();
+  const page = await suite.open(admin, { path: 'admin?section=vehicles' });
+
+  await sees(page, 'No vehicles yet');
+  await button(page, 'Add a vehicle').click();
+  await field(page, 'Registration').fill('X');
+  await field(page, 'Label').fill('Blue van');
+  await button(page, 'Save').click();
+  await sees(page, 'Registration must be 2–12 characters.');
+  await page.keyboard.press('Escape');
+  await button(page, 'Keep editing').click();
+  await field(page, 'Registration').fill('241-D-77');
+  await button(page, 'Save').click();
+  await button(page, '241-D-77').waitFor();
+
+  await choose(page, 'Groups');
+  await button(page, 'Add a group').click();
+  await field(page, 'Group name').fill('North side');
+  await button(page, 'Save').click();
+  await sees(page, '0 drivers');
+
+  await choose(page, 'People');
+  await button(page, 'Invite someone').click();
+  await field(page, 'Name').fill('Sam Rivers');
+  await field(page, 'E-mail').fill(`sam@${admin.orgId}.example`);
+  await page.getByRole('checkbox', { name: 'North side' }).click();
+  await assertAccessible(page);
+  await button(page, 'Create invitation').click();
+  await sees(page, 'No phone can reach this link');
+  assert.match(await field(page, 'Invitation link').inputValue(), /\/app\/invite\?token=/);
+  await assertAccessible(page);
+  await button(page, 'Done').click();
+  await sees(page, 'Driver · North side');
+  await assertAccessible(page);
+
+  await choose(page, 'General');
+  await button(page, 'Time zone').click();
+  await field(page, 'Time zone').fill('Europe/Dublin');
+  await field(page, 'Days to keep positions').fill('90');
+  await button(page, 'Save').click();
+  await sees(page, 'Kept for 90 days');
+  assert.equal((await admin.get('/org')).timeZone, 'Europe/Dublin');
+  assert.deepEqual(page.problems, []);
+});
+
+test('deactivating a driver shows their last contact and signs them out at once', async () => {
+  const firm = await suite.firm();
+  const phone = await suite.open(await firm.addDriver('Alex Wheeler'));
+  await sees(phone, 'Connected');
+  const desk = await suite.open(firm.admin, { path: 'admin' });
+
+  await button(desk, 'Alex Wheeler').click();
+  await button(desk, 'Deactivate').click();
+  await seesNo(desk, 'Never', { exact: true });
+  await assertAccessible(desk);
+  await button(desk, 'Deactivate now').click();
+  await sees(desk, 'Deactivated');
+  await sees(phone, 'You were signed out');
+});
