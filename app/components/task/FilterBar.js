@@ -1,10 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
-import { ScrollView, StyleSheet } from 'react-native';
-import { space } from '../../constants/theme';
 import { clearFilters, NO_FILTERS, setFilters, useFilters } from '../../stores/filters';
 import Button from '../Button';
-import Chip from '../Chip';
-import Row from '../Row';
+import Chip, { ChipRow } from '../Chip';
 import { choicesFor } from './filterChoices';
 import { formatDay } from './formatting';
 
@@ -36,18 +33,11 @@ export default function FilterBar({ scope, origin, onOpen, style }) {
   const remove = (names) =>
     setFilters(scope, Object.fromEntries(names.map((name) => [name, NO_FILTERS[name]])));
   return (
-    <Row style={style}>
-      <Chip
-        icon="options-outline"
-        label={active.length ? `Filter (${active.length})` : 'Filter'}
-        aria-label="Filter"
-        onPress={onOpen}
-      />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
-        {active.map(({ names, label }) => (
-          <Chip key={names[0]} removable label={label} onPress={() => remove(names)} />
-        ))}
-      </ScrollView>
+    <ChipRow label="Filters" style={style}>
+      <Chip icon="options-outline" label="Filter" onPress={onOpen} />
+      {active.map(({ names, label }) => (
+        <Chip key={names[0]} removable label={label} onPress={() => remove(names)} />
+      ))}
       {active.length > 0 && (
         <Button
           variant="link"
@@ -57,10 +47,6 @@ export default function FilterBar({ scope, origin, onOpen, style }) {
           onPress={() => clearFilters(scope)}
         />
       )}
-    </Row>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { gap: space.sm },
-});

@@ -21,6 +21,11 @@ const TIME = { mode: 'time', read: (text) => parseISO(`2001-01-15T${text}`), wri
 // An iPhone unfolds its wheel inside the field, which takes the sheet's whole width.
 const TIME_FIELD_WIDTH = Platform.OS === 'ios' ? 280 : 160;
 
+function distanceHint(origin, originName) {
+  if (origin) return `In a straight line from ${originName ?? 'you'}.`;
+  return `${originName ? 'Open the map' : 'Turn on location'} to filter by distance.`;
+}
+
 function Choices({ label, options, value, onChange }) {
   if (options.length === 0) return null;
   const toggle = (one) =>
@@ -42,7 +47,7 @@ function Choices({ label, options, value, onChange }) {
   );
 }
 
-function OpenFilterSheet({ scope, origin, originName = 'you', onClose }) {
+function OpenFilterSheet({ scope, origin, originName, onClose }) {
   const applied = useFilters(scope);
   const [draft, setDraft] = useState(applied);
   const [errors, setErrors] = useState({});
@@ -90,7 +95,7 @@ function OpenFilterSheet({ scope, origin, originName = 'you', onClose }) {
     </Row>
   );
   return (
-    <Sheet title="Filter tasks" onClose={onClose} footer={footer}>
+    <Sheet title="Filter tasks" holdsInput={draft !== applied} onClose={onClose} footer={footer}>
       <Choices label="Weekday" options={choices.weekdays} {...bound('weekdays')} />
       <Field
         label="Maximum distance (km)"
@@ -99,7 +104,7 @@ function OpenFilterSheet({ scope, origin, originName = 'you', onClose }) {
         placeholder={origin ? 'Any distance' : '—'}
         editable={Boolean(origin)}
         aria-disabled={!origin}
-        hint={origin ? `In a straight line from ${originName}.` : 'Turn on location to filter by distance.'}
+        hint={distanceHint(origin, originName)}
         {...bound('maxKm')}
         {...(!origin && { value: '' })}
       />
@@ -121,7 +126,7 @@ function OpenFilterSheet({ scope, origin, originName = 'you', onClose }) {
   );
 }
 
-/** One sheet for every task list. `origin` is where distance is measured from, and `originName` says so. */
+/** One sheet for every task list. `origin` is where distance is measured from, named by `originName` unless it is the driver. */
 export default function FilterSheet({ visible, ...sheet }) {
   return visible ? <OpenFilterSheet {...sheet} /> : null;
 }

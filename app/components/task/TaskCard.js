@@ -9,9 +9,9 @@ import Text from '../Text';
 import { formatDistance, formatWindow, stepProgress } from './formatting';
 import TaskMarks from './TaskMarks';
 
-function Fact({ icon, label, children }) {
+function Fact({ icon, label, style, children }) {
   return (
-    <Row gap={space.xs + 2} style={styles.shrinks}>
+    <Row gap={space.xs + 2} style={[styles.shrinks, style]}>
       <Icon name={icon} size={16} color={colors.label} label={label} />
       <Text variant="secondary" style={styles.shrinks}>
         {children}
@@ -35,10 +35,10 @@ function TaskCard({ task, distanceKm, onPress, selected, compact, footer, childr
       onPress={onPress && (() => onPress(task))}
       footer={footer}
     >
-      <Row spread>
+      <Row spread style={styles.top}>
         <TaskMarks task={task} />
         {distanceKm !== undefined && (
-          <Fact icon="navigate-outline" label="Distance">
+          <Fact icon="navigate-outline" label="Distance" style={styles.distance}>
             {formatDistance(distanceKm, task.approximate)}
           </Fact>
         )}
@@ -80,6 +80,8 @@ export default memo(TaskCard);
 
 const styles = StyleSheet.create({
   shrinks: { flexShrink: 1 },
+  top: { alignItems: 'flex-start' },
+  distance: { flexShrink: 0, minHeight: 24 },
   brief: { gap: 2 },
   ruled: { borderTopWidth: 1, borderTopColor: colors.border, paddingTop: space.md },
 });

@@ -1,17 +1,22 @@
 import { StyleSheet } from 'react-native';
+import { colors } from '../../constants/theme';
 import Pill from '../Pill';
 import Row from '../Row';
 import PendingMark from './PendingMark';
 import StatusPill from './StatusPill';
 
+// Not amber, which means “in progress”.
+const HIGH = { color: colors.text, text: colors.text, icon: 'flag' };
+
 /** A task's status, with whatever else about it should be seen at a glance. */
-export default function TaskMarks({ task }) {
+export default function TaskMarks({ task, children }) {
   return (
     <Row wrap style={styles.marks}>
       <StatusPill status={task.status} />
-      {task.priority === 'high' && <Pill label="High priority" icon="flag-outline" tone="warning" />}
+      {task.priority === 'high' && <Pill label="High priority" look={HIGH} />}
       {task.withdrawnAt && <Pill label="Withdrawn" icon="archive-outline" />}
-      {task.refusals?.length > 0 && <Pill label="Not saved" icon="warning-outline" tone="danger" />}
+      {task.refusals?.length > 0 && <Pill label="Not sent" icon="warning-outline" tone="danger" />}
+      {children}
       {task.pending ? <PendingMark /> : null}
     </Row>
   );

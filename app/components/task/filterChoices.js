@@ -1,8 +1,8 @@
 import { FINISHED_STATUSES, PRIORITIES, STATUS_LABELS, STATUSES } from '../../../domain/tasks/statuses';
-import { PRIORITY_LABELS } from './formatting';
 
 const labelled = (values, labels) => values.map((value) => ({ value, label: labels[value] }));
 
+const PRIORITY_LABELS = { low: 'Low', normal: 'Normal', high: 'High' };
 const DAY_LABELS = { 1: 'Mon', 2: 'Tue', 3: 'Wed', 4: 'Thu', 5: 'Fri', 6: 'Sat', 7: 'Sun' };
 
 const STATUSES_BY_SCOPE = {

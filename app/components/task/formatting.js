@@ -33,5 +33,3 @@ export function formatDistance(km, approximate) {
 export function stepProgress({ steps }) {
   return steps.length ? `${steps.filter((step) => step.done).length} of ${steps.length}` : null;
 }
-
-export const PRIORITY_LABELS = { low: 'Low', normal: 'Normal', high: 'High' };

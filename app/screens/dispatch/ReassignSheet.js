@@ -1,63 +1,79 @@
 import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { sentencesByField } from '../../../domain/errors';
 import { reassignSchema } from '../../../domain/schemas/tasks';
 import { isOpen } from '../../../domain/tasks/statuses';
 import Button from '../../components/Button';
-import Field from '../../components/Field';
+import FormField from '../../components/FormField';
 import Notice from '../../components/Notice';
 import Sheet from '../../components/Sheet';
 import { dispatcherSentence } from '../../components/task/conflict';
 import RecipientField, { NOBODY, recipientBody } from '../../components/task/RecipientField';
+import resolverOf from '../../components/task/resolverOf';
 import useHolderName from '../../components/task/useHolderName';
 import Text from '../../components/Text';
 import { showToast } from '../../components/toasts';
-import { useReassignTask } from '../../services/dispatch.service';
+import { useEditTask, useReassignTask } from '../../services/dispatch.service';
+import { serverNow } from '../../sync/clock';
+import { comingWindow, expiresAtOnce, readWindow } from './editor/taskForm';
+import WindowFields from './editor/WindowFields';
+
+const resolver = resolverOf((values) => {
+  const body = { ...recipientBody(values.recipient), note: values.note };
+  const { error } = reassignSchema.safeParse({ ...body, version: 0 });
+  const { assigneeId, note } = sentencesByField(error?.issues ?? []);
+  const { times, errors } = readWindow(values);
+  return { data: { body, times }, errors: { ...errors, recipient: assigneeId, note } };
+});
 
 function OpenReassignSheet({ task, onClose }) {
+  const edit = useEditTask();
   const reassign = useReassignTask();
   const holder = useHolderName(task);
-  const [recipient, setRecipient] = useState(NOBODY);
-  const [note, setNote] = useState('');
-  const [errors, setErrors] = useState({});
+  const [refusal, setRefusal] = useState(null);
+  const [needsWindow] = useState(() => expiresAtOnce(task.windowEnd, serverNow()));
+  const form = useForm({
+    resolver,
+    defaultValues: { recipient: NOBODY, note: '', ...comingWindow(serverNow()) },
+  });
+  const { isDirty, isSubmitting } = form.formState;
   const verb = task.status === 'draft' ? 'Send out' : 'Reassign';
 
-  function submit() {
-    const { data, error } = reassignSchema.safeParse({
-      version: task.version,
-      ...recipientBody(recipient),
-      note,
-    });
-    setErrors(sentencesByField(error?.issues ?? []));
-    if (error) return;
-    const onSuccess = () => {
-      showToast(`“${task.title}” is ${data.groupId ? 'offered' : 'assigned'}.`, { tone: 'success' });
-      onClose();
-    };
-    reassign.mutate({ id: task.id, ...data }, { onSuccess });
-  }
+  const submit = form.handleSubmit(async ({ body, times }) => {
+    const { id } = task;
+    try {
+      const { version } = needsWindow
+        ? await edit.mutateAsync({ id, version: task.version, ...times })
+        : task;
+      await reassign.mutateAsync({ id, version, ...body });
+    } catch (error) {
+      return setRefusal(dispatcherSentence(error));
+    }
+    showToast(`“${task.title}” is ${body.groupId ? 'offered' : 'assigned'}.`, { tone: 'success' });
+    onClose();
+  });
 
   const footer = (
     <>
-      <Notice tone="danger" message={dispatcherSentence(reassign.error)} />
-      <Button title={`${verb} task`} loading={reassign.isPending} onPress={submit} />
+      <Notice tone="danger" message={refusal} />
+      <Button title={`${verb} task`} loading={isSubmitting} onPress={submit} />
     </>
   );
   return (
-    <Sheet title={verb} onClose={onClose} footer={footer}>
+    <Sheet title={verb} holdsInput={isDirty} onClose={onClose} footer={footer}>
       <Text variant="secondary">
         “{task.title}” for {task.customerName}.
         {isOpen(task) && task.assigneeId && ` ${holder} has it now, and is told by message when it moves.`}
         {task.steps.some((step) => step.done) && ' Its steps start afresh.'}
       </Text>
-      <RecipientField
-        value={recipient}
-        onChange={(chosen) => {
-          setRecipient(chosen);
-          setErrors({});
-        }}
-        error={errors.assigneeId}
-      />
-      <Field label="Note (optional)" multiline value={note} onChange={setNote} error={errors.note} />
+      <FormField control={form.control} name="recipient" as={RecipientField} />
+      {needsWindow && (
+        <>
+          <Notice tone="warning" message="Its window ended over 24 hours ago, so it needs a new one." />
+          <WindowFields form={form} />
+        </>
+      )}
+      <FormField control={form.control} name="note" label="Note (optional)" multiline />
     </Sheet>
   );
 }

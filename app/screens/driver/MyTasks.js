@@ -1,6 +1,5 @@
 import { isFinished } from '../../../domain/tasks/statuses';
 import ProofNotices from '../../components/proof/ProofNotices';
-import RefusedActions from '../../components/task/RefusedActions';
 import DriverList from './DriverList';
 
 const rank = (task) => (task.status === 'in_progress' ? 0 : 1 + Number(isFinished(task)));
@@ -15,12 +14,7 @@ export default function MyTasks() {
       scope="driver"
       pick={ownTasks}
       emptyHint="Tasks assigned to you appear here."
-      notices={
-        <>
-          <ProofNotices />
-          <RefusedActions />
-        </>
-      }
+      notices={<ProofNotices />}
     />
   );
 }

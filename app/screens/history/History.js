@@ -21,6 +21,7 @@ import { goTo } from '../../navigation/routes';
 import { useUsers } from '../../services/directory.service';
 import { useHistory } from '../../services/history.service';
 import { useOwnPosition } from '../../services/location.service';
+import { useBoard } from '../../stores/board';
 import { clearFilters } from '../../stores/filters';
 import { useAccount } from '../../stores/session';
 
@@ -34,16 +35,20 @@ function Entry({ task, distanceKm }) {
     <TaskCard compact task={task} distanceKm={distanceKm} onPress={openEntry}>
       {reason && <Text color={statusLooks[task.status].text}>{reason}</Text>}
       <Text variant="caption">
-        {[`Ended ${formatMoment(task.finishedAt)}`, driver?.displayName].filter(Boolean).join(' · ')}
+        {[`Ended: ${formatMoment(task.finishedAt)}`, driver?.displayName].filter(Boolean).join(' · ')}
       </Text>
     </TaskCard>
   );
 }
 
 export default function History() {
-  const { position } = useOwnPosition();
-  const { query, filtered, distanceTo, bar, sheet } = useTaskFiltering('history', position);
   const dispatching = isDispatcher(useAccount());
+  const mapCentre = useBoard((board) => board.mapCentre);
+  const { position } = useOwnPosition();
+  const { query, filtered, distanceTo, bar, sheet } = useTaskFiltering(
+    'history',
+    dispatching ? mapCentre : position,
+  );
   const [typed, setTyped] = useState('');
   const q = useSettled(typed).trim();
   const history = useHistory({ ...query, q });
@@ -92,7 +97,7 @@ export default function History() {
             data={entries}
             keyExtractor={keyOf}
             renderItem={({ item }) => (
-              <Entry task={item} distanceKm={dispatching ? undefined : distanceTo(item)} />
+              <Entry task={item} distanceKm={dispatching && !query.maxKm ? undefined : distanceTo(item)} />
             )}
             onRefresh={history.refetch}
             onEndReached={showOlder}
@@ -116,7 +121,7 @@ export default function History() {
           />
         )}
       </QueryState>
-      <FilterSheet {...sheet} />
+      <FilterSheet {...sheet} originName={dispatching ? 'the centre of the board’s map' : undefined} />
     </Screen>
   );
 }

@@ -5,17 +5,16 @@ import Dialog from '../../components/Dialog';
 import { submitting } from '../../components/FormField';
 import Notice from '../../components/Notice';
 import CostFields, { readCost } from '../../components/task/CostFields';
+import resolverOf from '../../components/task/resolverOf';
 import { useRememberCurrency, useUsualCurrency } from '../../services/currency.service';
 import { useTaskActions } from '../../services/taskActions.service';
 
-function resolver(values) {
+const resolver = resolverOf((values) => {
   const cost = readCost(values);
   const { data, error } = driverCostSchema.safeParse(cost);
-  if (data) return { values: data, errors: {} };
-  const { label, currency } = sentencesByField(error.issues);
-  const sentences = Object.entries({ label, currency, amount: cost.error }).filter(([, message]) => message);
-  return { values: {}, errors: Object.fromEntries(sentences.map(([name, message]) => [name, { message }])) };
-}
+  const { label, currency } = sentencesByField(error?.issues ?? []);
+  return { data, errors: { label, currency, amount: cost.error } };
+});
 
 export default function AddCostDialog({ task, onClose }) {
   const { addCost } = useTaskActions(task);
@@ -37,6 +36,7 @@ export default function AddCostDialog({ task, onClose }) {
 
   return (
     <Dialog
+      holdsInput
       icon="receipt-outline"
       title="Add a cost"
       confirm={{ title: 'Save cost', loading: isSubmitting, onPress: submit }}

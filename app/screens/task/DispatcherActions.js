@@ -27,6 +27,7 @@ function WithdrawDialog({ task, onClose }) {
     : 'It leaves the board.';
   return (
     <Dialog
+      holdsInput={note !== ''}
       tone="danger"
       icon="archive-outline"
       title="Withdraw this task?"

@@ -27,6 +27,7 @@ export default function ReasonDialog({ task, reasons, schema, confirmTitle, onSu
 
   return (
     <Dialog
+      holdsInput
       tone="danger"
       confirm={{ title: confirmTitle, disabled: !data, loading: sending, onPress: submit }}
       {...dialog}

@@ -1,20 +1,27 @@
 import { distanceKm } from '../../../domain/distance';
 import Card from '../../components/Card';
+import Icon from '../../components/Icon';
 import LabelledValue from '../../components/LabelledValue';
-import { formatDistance, formatWindow, PRIORITY_LABELS } from '../../components/task/formatting';
+import Row from '../../components/Row';
+import { formatDistance, formatWindow } from '../../components/task/formatting';
 import useHolderName from '../../components/task/useHolderName';
 import Text from '../../components/Text';
+import { colors, space } from '../../constants/theme';
 import { useVehicles } from '../../services/directory.service';
 import { useOwnPosition } from '../../services/location.service';
 
 function OwnDistance({ task }) {
   const { position } = useOwnPosition();
   return (
-    <Text variant="strong">{formatDistance(position && distanceKm(position, task), task.approximate)}</Text>
+    <Row gap={space.xs}>
+      <Icon name="navigate-outline" size={16} color={colors.label} label="Distance" />
+      <Text variant="strong">{formatDistance(position && distanceKm(position, task), task.approximate)}</Text>
+    </Row>
   );
 }
 
 export default function TaskFacts({ task, dispatching, readOnly }) {
+  const working = !dispatching && !readOnly;
   const holder = useHolderName(task);
   const vehicle = useVehicles().data?.find(({ id }) => id === task.vehicleId);
   return (
@@ -29,33 +36,26 @@ export default function TaskFacts({ task, dispatching, readOnly }) {
       <LabelledValue
         icon="location-outline"
         label="Address"
-        trailing={!dispatching && !readOnly && <OwnDistance task={task} />}
+        trailing={working && <OwnDistance task={task} />}
       >
         <Text selectable>{task.address}</Text>
         {task.approximate && <Text variant="caption">The pin is approximate. Go by the address.</Text>}
       </LabelledValue>
       <LabelledValue icon="calendar-outline" label="Time window" value={formatWindow(task)} />
-      {task.priority === 'low' && (
-        <LabelledValue icon="flag-outline" label="Priority" value={PRIORITY_LABELS.low} />
-      )}
+
       {task.groupId && !task.assigneeId && (
         <LabelledValue icon="people-outline" label="Offered to" value={holder} />
       )}
       {task.assigneeId && dispatching && (
         <LabelledValue icon="id-card-outline" label="Driver" value={holder} />
       )}
-      {vehicle && (
+      {vehicle && !working && (
         <LabelledValue
           icon="car-outline"
           label="Vehicle"
           value={[vehicle.registration, vehicle.label].filter(Boolean).join(' · ')}
         />
       )}
-      <LabelledValue
-        icon="camera-outline"
-        label="Proof needed"
-        value={task.requiresSignature ? 'Photo and signature' : 'Photo'}
-      />
     </Card>
   );
 }

@@ -7,11 +7,12 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import TaskMap from '../../components/map/TaskMap';
 import Notice from '../../components/Notice';
+import Pill from '../../components/Pill';
 import ProofSection from '../../components/proof/ProofSection';
 import QueryState from '../../components/QueryState';
+import { RefusedAction } from '../../components/RefusedActions';
 import Section from '../../components/Section';
 import { uncompletedReason } from '../../components/task/outcome';
-import RefusedActions from '../../components/task/RefusedActions';
 import TaskMarks from '../../components/task/TaskMarks';
 import Text from '../../components/Text';
 import { showToast } from '../../components/toasts';
@@ -61,13 +62,18 @@ function Body({ task, showMap, ...viewer }) {
       <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
         {showMap && <TaskMap pins={[pin]} height={160} />}
         <View style={styles.heading}>
-          <TaskMarks task={task} />
+          <TaskMarks task={task}>
+            {task.priority === 'low' && <Pill label="Low priority" icon="flag-outline" />}
+            {task.requiresSignature && <Pill label="Signature required" icon="pencil-outline" />}
+          </TaskMarks>
           <Text variant="title" aria-level={2}>
             {task.title}
           </Text>
           {viewer.dispatching && !viewer.readOnly && <LiveLines task={task} />}
         </View>
-        {working && <RefusedActions taskId={task.id} />}
+        {task.refusals?.map((action) => (
+          <RefusedAction key={action.id} action={action} />
+        ))}
         <Notice tone={task.status === 'expired' ? 'neutral' : 'danger'} message={uncompletedReason(task)} />
         <TaskShortcuts task={task} {...viewer} />
         <ProofSection task={task} />
@@ -84,7 +90,7 @@ function Body({ task, showMap, ...viewer }) {
         />
         <Stock task={task} />
         <Costs task={task} onAdd={may('addCost') && (() => setAddingCost(true))} />
-        <Timeline task={task} />
+        <Timeline taskId={task.id} attempt={viewer.readOnly ? task.attempt : undefined} />
       </ScrollView>
       <Actions task={task} {...viewer} />
       {addingCost && <AddCostDialog task={task} onClose={() => setAddingCost(false)} />}
@@ -92,10 +98,9 @@ function Body({ task, showMap, ...viewer }) {
   );
 }
 
-function Gone({ taskId, dispatching }) {
+function Gone({ dispatching }) {
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <RefusedActions taskId={taskId} />
       <EmptyState
         icon="swap-horizontal-outline"
         title={dispatching ? 'Task not found' : 'This task is no longer yours'}
@@ -116,11 +121,7 @@ export default function TaskPanel({ taskId, attempt, showMap = true }) {
     <View style={styles.panel}>
       <QueryState query={query}>
         {(task) =>
-          task ? (
-            <Body key={taskId} task={task} showMap={showMap} {...viewer} />
-          ) : (
-            <Gone taskId={taskId} {...viewer} />
-          )
+          task ? <Body key={taskId} task={task} showMap={showMap} {...viewer} /> : <Gone {...viewer} />
         }
       </QueryState>
     </View>

@@ -31,10 +31,9 @@ function Entry({ event, last }) {
   );
 }
 
-/** What happened to a task, up to the end of the attempt that is shown. */
-export default function Timeline({ task }) {
-  const { data, error, refetch } = useTaskEvents(task.id);
-  const events = data?.filter((event) => event.attempt <= task.attempt);
+/** What happened to a task, or to one `attempt` of it. */
+export default function Timeline({ taskId, attempt }) {
+  const { data: events, error, refetch } = useTaskEvents(taskId, { attempt });
   return (
     <Section title="Timeline">
       {events && (

@@ -1,4 +1,3 @@
-import { toNestErrors } from '@hookform/resolvers';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +14,7 @@ import Segments from '../../../components/Segments';
 import FieldPair from '../../../components/task/FieldPair';
 import { PRIORITY_CHOICES } from '../../../components/task/filterChoices';
 import RecipientField from '../../../components/task/RecipientField';
+import resolverOf from '../../../components/task/resolverOf';
 import Text from '../../../components/Text';
 import { showToast } from '../../../components/toasts';
 import useIsWide from '../../../components/useIsWide';
@@ -28,12 +28,7 @@ import { followingValues, readValues } from './taskForm';
 import useTaskSaving from './useTaskSaving';
 import WindowFields from './WindowFields';
 
-function resolver(values, _context, options) {
-  const { details, errors } = readValues(values);
-  if (details) return { values: details, errors: {} };
-  const flat = Object.entries(errors).map(([name, message]) => [name, { type: 'invalid', message }]);
-  return { values: {}, errors: toNestErrors(Object.fromEntries(flat), options) };
-}
+const resolver = resolverOf(readValues);
 
 const SEND_TITLES = { assigneeId: 'Save and assign', groupId: 'Save and offer' };
 
@@ -156,7 +151,11 @@ export default function EditorForm({ title, initialValues, task }) {
           </Section>
           <StepFields control={control} />
           <StockFields control={control} />
-          <CostLines form={form} />
+          <CostLines
+            form={form}
+            driverCosts={task?.costs.filter((cost) => cost.addedBy) ?? []}
+            error={errors.costs?.message}
+          />
         </View>
       </View>
       <LeaveGuard unsaved={isDirty && !finished} />

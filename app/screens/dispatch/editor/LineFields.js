@@ -1,6 +1,6 @@
 import { useFieldArray, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { formatMoney, hasOneCurrency, MIXED_CURRENCIES, totalCost } from '../../../../domain/money';
+import { StyleSheet } from 'react-native';
+import { formatMoney, hasOneCurrency, totalCost } from '../../../../domain/money';
 import { MAX_COSTS, MAX_STEPS, MAX_STOCK_LINES } from '../../../../domain/schemas/tasks';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
@@ -14,8 +14,29 @@ import Text from '../../../components/Text';
 import { colors, space } from '../../../constants/theme';
 import { useUsualCurrency } from '../../../services/currency.service';
 
-function AddButton({ title, full, onPress }) {
-  return <Button variant="secondary" compact icon="add" title={title} disabled={full} onPress={onPress} />;
+// The button moves beneath the lines once there are some, so that it stays beside the last one typed.
+function Lines({ title, addTitle, count, most, onAdd, summary, children }) {
+  const add = (
+    <Button
+      variant="secondary"
+      compact
+      icon="add"
+      title={addTitle}
+      disabled={count >= most}
+      onPress={onAdd}
+    />
+  );
+  return (
+    <Section title={title} trailing={count === 0 && add}>
+      {children}
+      {count > 0 && (
+        <Row spread wrap>
+          {add}
+          {summary}
+        </Row>
+      )}
+    </Section>
+  );
 }
 
 function RemoveButton({ title, onPress }) {
@@ -46,9 +67,12 @@ export function StepFields({ control }) {
   const full = fields.length >= MAX_STEPS;
   const addAt = (index) => insert(index, { text: '' }, { focusName: `steps.${index}.text` });
   return (
-    <Section
+    <Lines
       title="Steps"
-      trailing={<AddButton title="Add step" full={full} onPress={() => addAt(fields.length)} />}
+      addTitle="Add step"
+      count={fields.length}
+      most={MAX_STEPS}
+      onAdd={() => addAt(fields.length)}
     >
       {fields.map(({ id }, index) => (
         <Row key={id} gap={0} style={styles.top}>
@@ -74,7 +98,7 @@ export function StepFields({ control }) {
           <RemoveButton title={`Step ${index + 1}`} onPress={() => remove(index)} />
         </Row>
       ))}
-    </Section>
+    </Lines>
   );
 }
 
@@ -83,10 +107,7 @@ export function StockFields({ control }) {
   const add = () =>
     append({ sku: '', description: '', expectedQty: '1' }, { focusName: `stock.${fields.length}.sku` });
   return (
-    <Section
-      title="Stock"
-      trailing={<AddButton title="Add item" full={fields.length >= MAX_STOCK_LINES} onPress={add} />}
-    >
+    <Lines title="Stock" addTitle="Add item" count={fields.length} most={MAX_STOCK_LINES} onAdd={add}>
       {fields.map(({ id }, index) => {
         const title = `Item ${index + 1}`;
         const field = (name, label) => ({
@@ -115,42 +136,48 @@ export function StockFields({ control }) {
           </LineCard>
         );
       })}
-    </Section>
+    </Lines>
   );
 }
 
-function CostTotal({ control }) {
+function CostTotal({ control, driverCosts }) {
   const costs = useWatch({ control, name: 'costs' })
     .map(readCost)
-    .filter((cost) => !cost.error);
-  if (costs.length === 0) return null;
-  if (!hasOneCurrency(costs)) return <FieldError error={`No total. ${MIXED_CURRENCIES}`} />;
-  return (
-    <View style={styles.total}>
-      <Text variant="strong">Total {formatMoney(totalCost(costs))}</Text>
-    </View>
-  );
+    .filter((cost) => !cost.error)
+    .concat(driverCosts);
+  if (costs.length === 0 || !hasOneCurrency(costs)) return null;
+  return <Text variant="strong">Total {formatMoney(totalCost(costs))}</Text>;
 }
 
-export function CostLines({ form: { control, getValues } }) {
+export function CostLines({ form: { control, getValues }, driverCosts, error }) {
   const usualCurrency = useUsualCurrency();
   const { fields, append, remove } = useFieldArray({ control, name: 'costs' });
   function add() {
-    const currency = getValues('costs')[0]?.currency ?? usualCurrency;
+    const currency = [...getValues('costs'), ...driverCosts][0]?.currency ?? usualCurrency;
     append({ label: '', amount: '', currency }, { focusName: `costs.${fields.length}.label` });
   }
   return (
-    <Section
+    <Lines
       title="Costs"
-      trailing={<AddButton title="Add cost" full={fields.length >= MAX_COSTS} onPress={add} />}
+      addTitle="Add cost"
+      count={fields.length}
+      most={MAX_COSTS}
+      onAdd={add}
+      summary={<CostTotal control={control} driverCosts={driverCosts} />}
     >
       {fields.map(({ id }, index) => (
         <LineCard key={id} title={`Cost ${index + 1}`} onRemove={() => remove(index)}>
           <CostFields control={control} path={`costs.${index}.`} title={`Cost ${index + 1}`} />
         </LineCard>
       ))}
-      <CostTotal control={control} />
-    </Section>
+      {driverCosts.map((cost) => (
+        <Text key={cost.id} variant="secondary">
+          Added by the driver: {cost.label}, {formatMoney(cost)}
+        </Text>
+      ))}
+
+      <FieldError error={error} />
+    </Lines>
   );
 }
 
@@ -159,5 +186,4 @@ const styles = StyleSheet.create({
   top: { alignItems: 'flex-start' },
   wide: { flex: 3 },
   narrow: { flex: 2 },
-  total: { alignItems: 'flex-end' },
 });

@@ -1,19 +1,21 @@
 import { useRef } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import DateTimeField from '../../../components/DateTimeField';
 import FormField from '../../../components/FormField';
 import FieldPair from '../../../components/task/FieldPair';
+import { serverNow } from '../../../sync/clock';
+import { expiresAtOnce } from './taskForm';
 
 /** Moving the start moves the end with it, so the window keeps its length. */
 export default function WindowFields({ form }) {
   const { control } = form;
   const { field: start, fieldState } = useController({ control, name: 'windowStart' });
+  const end = useWatch({ control, name: 'windowEnd' });
   const lastStart = useRef(null);
 
   function moveStart(date) {
     // A date that is being typed passes through null.
     const from = start.value ?? lastStart.current;
-    const end = form.getValues('windowEnd');
     lastStart.current = from;
     if (date && from && end >= from) {
       form.setValue('windowEnd', new Date(date.getTime() + (end - from)), { shouldDirty: true });
@@ -21,6 +23,7 @@ export default function WindowFields({ form }) {
     start.onChange(date);
   }
 
+  const tooOld = end && expiresAtOnce(end.toISOString(), serverNow());
   return (
     <FieldPair>
       <DateTimeField
@@ -29,7 +32,13 @@ export default function WindowFields({ form }) {
         onChange={moveStart}
         error={fieldState.error?.message}
       />
-      <FormField control={control} name="windowEnd" as={DateTimeField} label="Window end" />
+      <FormField
+        control={control}
+        name="windowEnd"
+        as={DateTimeField}
+        label="Window end"
+        hint={tooOld && 'Over 24 hours ago: the task would expire at once.'}
+      />
     </FieldPair>
   );
 }

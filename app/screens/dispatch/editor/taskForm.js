@@ -5,13 +5,14 @@ import { formatCoordinates, parseCoordinates } from '../../../../domain/coordina
 import { sentencesByField } from '../../../../domain/errors';
 import { amountText, hasOneCurrency, MIXED_CURRENCIES } from '../../../../domain/money';
 import { taskDetailsSchema, WINDOW_SENTENCE, windowInOrder } from '../../../../domain/schemas/tasks';
+import { isDueToExpire } from '../../../../domain/tasks/transitions';
 import { foldText } from '../../../../domain/text';
 import { readCost } from '../../../components/task/CostFields';
 import { NOBODY } from '../../../components/task/RecipientField';
 
 const NO_PIN = 'Pick a match for the address, or paste coordinates such as 53.34981, -6.26031.';
 
-function comingWindow(now) {
+export function comingWindow(now) {
   const start = addHours(startOfHour(now), 1);
   return { windowStart: start, windowEnd: addHours(start, 2) };
 }
@@ -33,6 +34,7 @@ export const blankValues = (now) => ({
   recipient: NOBODY,
 });
 
+/** A driver's own costs are not the dispatcher's to edit or copy; the server keeps them through an edit. */
 export const valuesOf = (task) => ({
   title: task.title,
   customerName: task.customerName,
@@ -52,20 +54,20 @@ export const valuesOf = (task) => ({
     description,
     expectedQty: String(expectedQty),
   })),
-  costs: task.costs.map(({ id, label, amountMinor, currency }) => ({
-    id,
-    label,
-    amount: amountText(amountMinor, currency),
-    currency,
-  })),
+  costs: task.costs
+    .filter((cost) => !cost.addedBy)
+    .map(({ id, label, amountMinor, currency }) => ({
+      id,
+      label,
+      amount: amountText(amountMinor, currency),
+      currency,
+    })),
   recipient: NOBODY,
 });
 
-const dispatcherValues = (task) => valuesOf({ ...task, costs: task.costs.filter((cost) => !cost.addedBy) });
-
-/** A copy leaves out what a driver added, and moves a window that is already over. */
+/** A copy moves a window that is already over. */
 export function copiedValues(task, now) {
-  const values = dispatcherValues(task);
+  const values = valuesOf(task);
   const withoutIds = (lines) => lines.map(({ id, ...line }) => line);
   return {
     ...values,
@@ -116,14 +118,26 @@ const filledLines = (values, list) =>
     .map((line, row) => ({ ...line, row }))
     .filter((line) => BLANK_WITHOUT[list].some((name) => line[name].trim()));
 
-/** Gives `{details}` to send, or `{errors}` with a sentence for each field that is wrong. */
+export function readWindow({ windowStart, windowEnd }) {
+  const times = { windowStart: windowStart?.toISOString(), windowEnd: windowEnd?.toISOString() };
+  const errors = {};
+  if (!windowStart) errors.windowStart = 'Choose the day and time that the window starts.';
+  if (!windowEnd) errors.windowEnd = 'Choose the day and time that the window ends.';
+  if (!windowInOrder(times)) errors.windowEnd = WINDOW_SENTENCE;
+  return { times, errors };
+}
+
+/** Whether a task with this window would expire the moment it is sent out. */
+export const expiresAtOnce = (windowEnd, now) => isDueToExpire({ status: 'assigned', windowEnd }, now);
+
+/** Gives the task's details as `data`, and in `errors` a sentence for each field that is wrong. */
 export function readValues(values) {
   const pin = parseCoordinates(values.coordinates);
+  const window = readWindow(values);
   const typed = {
     ...values,
     ...(pin ?? { lat: 0, lng: 0 }),
-    windowStart: values.windowStart?.toISOString(),
-    windowEnd: values.windowEnd?.toISOString(),
+    ...window.times,
     steps: filledLines(values, 'steps'),
     stock: filledLines(values, 'stock').map((line) => ({
       ...line,
@@ -139,22 +153,20 @@ export function readValues(values) {
       message,
     }));
 
-  const errors = sentencesByField(issues);
+  const errors = { ...sentencesByField(issues), ...window.errors };
   if (!pin) errors.coordinates = NO_PIN;
-  if (!typed.windowStart) errors.windowStart = 'Choose the day and time that the window starts.';
-  if (!typed.windowEnd) errors.windowEnd = 'Choose the day and time that the window ends.';
-  if (!windowInOrder(typed)) errors.windowEnd = WINDOW_SENTENCE;
+
   for (const cost of typed.costs) {
     if (cost.error) errors[`costs.${cost.row}.amount`] = cost.error;
     if (!hasOneCurrency([typed.costs[0], cost])) errors[`costs.${cost.row}.currency`] ??= MIXED_CURRENCIES;
   }
-  return Object.keys(errors).length > 0 ? { errors } : { details: result.data };
+  return { data: result.data, errors };
 }
 
-const detailsOf = (task) => readValues(valuesOf(task)).details;
+const detailsOf = (task) => readValues(valuesOf(task)).data;
 
 /** The fields of `details` that differ from the task, so that an edit overwrites nothing else. */
 export const changesTo = (task, details) => changedFields(detailsOf(task), details);
 
 /** Whether a dispatcher edited the task between two copies of it, as against a driver moving it on. */
-export const wasEdited = (older, newer) => differ(dispatcherValues(older), dispatcherValues(newer));
+export const wasEdited = (older, newer) => differ(valuesOf(older), valuesOf(newer));

@@ -17,8 +17,6 @@ export default function useTaskSaving(form, task) {
     // A driver who accepts or starts meanwhile raises the version, but that is no conflict.
     let saved = task.version > base.version && !wasEdited(base, task) ? task : base;
     if (Object.keys(changes).length > 0) {
-      const isNew = (cost) => cost.addedBy && !base.costs.some(({ id }) => id === cost.id);
-      changes.costs &&= [...changes.costs, ...task.costs.filter(isNew)];
       saved = await edit.mutateAsync({ id: task.id, version: saved.version, ...changes });
       setBase(saved);
     }
