@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { choice, id, latitude, list, longitude, optionalText, time, wholeNumber } from '../schemas/fields.js';
-import { MAX_QUANTITY, MAX_STOCK_LINES } from '../schemas/tasks.js';
+import { MAX_QUANTITY, MAX_STEPS, MAX_STOCK_LINES } from '../schemas/tasks.js';
 import { MAX_PHOTOS, PHOTO_SENTENCE } from './requirements.js';
 
 export const PROOF_LIMITS = {
@@ -52,6 +52,9 @@ export const podSchema = z.object({
   delivered: list('Stock lines', deliveredLine, MAX_STOCK_LINES)
     .refine((lines) => allDifferent(lines.map((line) => line.stockLineId)), 'List each stock line once.')
     .default([]),
+  doneSteps: list('Steps', z.object({ id, doneAt: time('The time of a step').nullish() }), MAX_STEPS).default(
+    [],
+  ),
   photoDetails: list('Photos', photoDetail, MAX_PHOTOS).default([]),
 });
 

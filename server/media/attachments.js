@@ -1,1 +1,53 @@
-export async function attachMedia() {}
+import { canReadTask, canReadThread } from '../../domain/access.js';
+import { Refusal } from '../../domain/errors.js';
+import { prepared } from '../db/queries.js';
+import { readTask } from '../tasks/rows.js';
+
+export const mediaMissing = (keys) =>
+  new Refusal('media_missing', undefined, {
+    fields: Object.fromEntries(keys.map((key) => [key, 'Upload this file again.'])),
+  });
+
+/**
+ * Ties the actor's own uploads to a task or a thread, for good, and gives their rows by key.
+ * The update locks each row, so the sweep either took it already or never will.
+ */
+export async function attachMedia(trx, { actor, keys, taskId, threadId }) {
+  const rows = await trx
+    .updateTable('media')
+    .set({ unattachedSince: null })
+    .where('id', 'in', keys)
+    .where('uploaderId', '=', actor.id)
+    .returningAll()
+    .execute();
+  const uploads = new Map(rows.map((row) => [row.id, row]));
+  const missing = keys.filter((key) => !uploads.has(key));
+  if (missing.length > 0) throw mediaMissing(missing);
+
+  const holder = taskId ? { holder: 'task', holderId: taskId } : { holder: 'thread', holderId: threadId };
+  await trx
+    .insertInto('attachments')
+    .values(rows.map(({ id }) => ({ mediaId: id, ...holder })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  return uploads;
+}
+
+const uploadByKey = prepared((db, $) =>
+  db.selectFrom('media').selectAll().where('id', '=', $.key).where('orgId', '=', $.orgId),
+);
+const holdersOf = prepared((db, $) => db.selectFrom('attachments').selectAll().where('mediaId', '=', $.key));
+
+/** The upload's row, if the user sent it or may read a task or thread that holds it. */
+export async function readableUpload(db, user, key) {
+  const [upload] = (await uploadByKey(db, { key, orgId: user.orgId })).rows;
+  if (!upload || upload.uploaderId === user.id) return upload;
+  for (const { holder, holderId } of (await holdersOf(db, { key })).rows) {
+    const allowed =
+      holder === 'task'
+        ? canReadTask(user, await readTask(db, holderId))
+        : canReadThread(user, { id: holderId, orgId: upload.orgId });
+    if (allowed) return upload;
+  }
+  return undefined;
+}

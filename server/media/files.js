@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { rmSync } from 'node:fs';
+import { existsSync, rmSync } from 'node:fs';
 import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { DAY } from '../clock.js';
@@ -43,6 +43,7 @@ export function createFileStore(dataDir) {
 
   return {
     pathOf,
+    has: (image) => existsSync(pathOf(image)),
 
     async save(image) {
       const folder = path.dirname(pathOf(image));

@@ -215,7 +215,7 @@ const SECTIONS = [
   hashes,
 ];
 
-/** The PDF of one proof. `files` maps each media key to its path, or to null when the file is gone. */
+/** The PDF of one proof. `files` maps media keys to paths, and lacks any file that is gone. */
 export default function renderReceipt({ pod, org, events, files }) {
   const sheet = new Sheet({
     Title: `Proof of delivery: ${pod.task.title}`,

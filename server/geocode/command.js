@@ -1,0 +1,12 @@
+import { loadConfig } from '../config.js';
+
+export default function addCommand(program) {
+  program
+    .command('import-addresses')
+    .description('add a CSV of addresses to every organisation’s address search')
+    .argument('<file>', 'columns lat, lng or lon, number, street, city, postcode, in any case or order')
+    .action(async (file) => {
+      const { importFile } = await import('./importFile.js');
+      await importFile(loadConfig(), file);
+    });
+}

@@ -1,0 +1,273 @@
+import assert from 'node:assert/strict';
+import { createHash } from 'node:crypto';
+import { before, test } from 'node:test';
+import { HOUR, toIso, toMs } from '../clock.js';
+import { onBothDatabases } from '../test/harness.js';
+import { proofOf, upload } from '../test/proofFixtures.js';
+import { podReply } from './podReply.js';
+
+const GOODS = {
+  steps: [{ text: 'Ring' }, { text: 'Unload' }],
+  stock: [
+    { sku: 'FL', description: 'Flour', expectedQty: 5 },
+    { sku: 'YE', description: 'Yeast', expectedQty: 2 },
+  ],
+  costs: [{ label: 'Delivery', amountMinor: 1250, currency: 'EUR' }],
+};
+
+onBothDatabases('proofs', (server) => {
+  let org, admin, ann, bob;
+  before(async () => {
+    org = await server.createOrg();
+    admin = org.admin;
+    [ann, bob] = [await org.addDriver({ displayName: 'Ann' }), await org.addDriver({ displayName: 'Bob' })];
+  });
+
+  const started = (fields) => org.taskFor(ann, 'in_progress', { ...GOODS, ...fields });
+  const current = (task) => admin.get(`/tasks/${task.id}`);
+  const eventTypes = async (task) =>
+    (await admin.get(`/tasks/${task.id}/events`)).items.map(({ type }) => type);
+  const act = async (client, task, action, body) =>
+    client.post(`/tasks/${task.id}/${action}`, { version: (await current(task)).version, ...body });
+  const edit = async (task, body) =>
+    admin.patch(`/tasks/${task.id}`, { version: (await current(task)).version, ...body });
+  const decide = (pod, decision) => admin.post(`/pods/${pod.id}/review`, { decision });
+  const lastMessage = async (driver) => (await driver.get(`/threads/${driver.id}/messages`)).items[0].text;
+
+  test('a proof completes the task and keeps its own copy of everything', async () => {
+    const task = await started({ requiresSignature: true });
+    await ann.put(`/tasks/${task.id}/steps/${task.steps[0].id}`, { done: true });
+    const proof = await proofOf(ann, task, {
+      signatureKey: await upload(ann),
+      signerName: ' Ελένη ',
+      lat: task.lat + 0.01,
+      delivered: [{ stockLineId: task.stock[0].id, deliveredQty: 3, reason: 'Torn' }],
+    });
+    const { status, body: pod } = await ann.request('POST', '/pods', proof);
+    assert.equal(status, 201);
+    assert.deepEqual(podReply.parse(pod), pod);
+    assert.deepEqual(
+      [pod.state, pod.signerName, pod.vehicle.registration, pod.distanceM],
+      ['accepted', 'Ελένη', 'VAN 1', 1112],
+    );
+    assert.deepEqual(pod.flags, ['far_capture', 'short_delivery']);
+    assert.deepEqual(
+      pod.steps.map(({ done }) => done),
+      [true, false],
+    );
+    const photo = await admin.get(`/media/${pod.photoKeys[0]}`);
+    assert.equal(pod.photos[0].sha256, createHash('sha256').update(photo).digest('hex'));
+
+    const done = await current(task);
+    assert.deepEqual(
+      [done.status, done.version, done.proofCount, done.needsAction],
+      ['completed', task.version + 1, 1, false],
+    );
+    assert.deepEqual(
+      done.stock.map((line) => line.deliveredQty),
+      [3, 2],
+    );
+    assert.deepEqual(done.proofFlags, pod.flags);
+
+    await admin.patch(`/vehicles/${pod.vehicle.id}`, { label: 'Renamed' });
+    assert.deepEqual((await admin.get(`/tasks/${task.id}/pods`)).items, [pod]);
+  });
+
+  test('what is missing is named, and nothing changes', async () => {
+    const task = await started({ requiresSignature: true });
+    const proof = await proofOf(ann, task, { signatureKey: await upload(ann), signerName: 'Eva' });
+    const faults = [
+      ['photoKeys', { photoKeys: [] }],
+      ['photoKeys', { photoKeys: [...'abcdefghijk'] }],
+      ['signatureKey', { signatureKey: null }],
+      ['signatureKey', { signatureKey: null, version: 1 }],
+      ['signerName', { signerName: ' ' }],
+      ['capturedAt', { capturedAt: 'yesterday' }],
+      ['delivered', { delivered: [{ stockLineId: 'other', deliveredQty: 1 }] }],
+      ['delivered.0.deliveredQty', { delivered: [{ stockLineId: task.stock[0].id, deliveredQty: -1 }] }],
+    ];
+    for (const [field, fault] of faults) {
+      const { fields } = await ann.refused('validation', 'POST', '/pods', { ...proof, ...fault });
+      assert.deepEqual(Object.keys(fields), [field]);
+    }
+    await ann.refused('media_missing', 'POST', '/pods', { ...proof, photoKeys: [await upload(bob)] });
+    await bob.refused('not_found', 'POST', '/pods', proof);
+    await admin.refused('forbidden', 'POST', '/pods', proof);
+    assert.deepEqual(await current(task), task);
+  });
+
+  test('however it is retried, there is one proof and one event', async () => {
+    const task = await started();
+    const proof = await proofOf(ann, task);
+    const headers = [{ 'idempotency-key': 'a' }, { 'idempotency-key': 'a' }, { 'idempotency-key': 'b' }, {}];
+    const pods = await Promise.all(headers.map((header) => ann.post('/pods', proof, header)));
+    await server.restart();
+    for (const pod of pods) assert.deepEqual(pod, await ann.post('/pods', proof));
+    assert.deepEqual((await eventTypes(task)).slice(-2), ['started', 'completed']);
+    assert.equal((await current(task)).proofCount, 1);
+  });
+
+  test('no fix, a poor photo and a late upload are flagged; a town is never far', async () => {
+    const proof = await proofOf(ann, await started(), {
+      lat: 0,
+      lng: 0,
+      capturedAt: toIso(server.clock.now() - HOUR),
+    });
+    const pod = await ann.post('/pods', {
+      ...proof,
+      photoDetails: [{ key: proof.photoKeys[0], quality: 'dark' }],
+    });
+    assert.deepEqual([pod.lat, pod.lng, pod.capturedAt], [null, null, proof.capturedAt]);
+    assert.deepEqual(pod.flags, ['poor_photo', 'no_location', 'late_upload']);
+    const rough = await ann.post(
+      '/pods',
+      await proofOf(ann, await started({ approximate: true }), { lat: 50 }),
+    );
+    assert.deepEqual([rough.distanceM, rough.flags], [null, []]);
+  });
+
+  test('after a reassignment it waits for review, everyone is told, and accepting it completes the task', async () => {
+    const task = await started();
+    const proof = await proofOf(ann, task, { doneSteps: [{ id: task.steps[1].id, doneAt: task.updatedAt }] });
+    await act(admin, task, 'reassign', { assigneeId: bob.id });
+    await edit(task, {
+      title: 'Not for Ann',
+      stock: [...task.stock, { sku: 'NEW', description: '', expectedQty: 9 }],
+    });
+    const taken = await act(bob, task, 'accept');
+    const sockets = await Promise.all([admin.socket(), bob.socket()]);
+
+    const pod = await ann.post('/pods', proof);
+    assert.deepEqual([pod.state, pod.reviewReason, pod.task.title], ['review', 'reassigned', task.title]);
+    for (const socket of sockets) {
+      const told = await socket.next('task.updated', (copy) => copy.proofsInReview === 1);
+      assert.deepEqual([told.status, told.version, told.needsAction], ['accepted', taken.version, true]);
+      assert.equal((await socket.next('push')).kind, 'proof_review');
+    }
+    assert.match(await lastMessage(bob), /Ann has sent a proof/);
+    assert.deepEqual((await ann.get(`/tasks/${task.id}/pods`)).items, [pod]);
+    await ann.refused('forbidden', 'POST', `/pods/${pod.id}/review`, { decision: 'accept' });
+
+    assert.equal((await decide(pod, 'accept')).state, 'accepted');
+    const done = await ann.get(`/tasks/${task.id}`);
+    assert.deepEqual(
+      [done.status, done.assigneeId, done.version, done.needsAction],
+      ['completed', ann.id, taken.version + 1, false],
+    );
+    assert.deepEqual(
+      done.stock.map((line) => line.deliveredQty),
+      [5, 2, 0],
+    );
+    assert.deepEqual(
+      done.steps.map((step) => step.done),
+      [false, true],
+    );
+    await sockets[1].next('task.updated', (copy) => copy.removed);
+    assert.match(await lastMessage(bob), /Do not deliver it again/);
+    assert.ok((await ann.get('/history')).items.some(({ id }) => id === task.id));
+    await admin.refused('invalid_transition', 'POST', `/pods/${pod.id}/review`, { decision: 'set_aside' });
+    sockets.forEach((socket) => socket.close());
+  });
+
+  async function awayAndBack(task) {
+    for (const { id } of [bob, ann]) await act(admin, task, 'reassign', { assigneeId: id });
+    for (const action of ['accept', 'start']) await act(ann, task, action);
+  }
+
+  const changes = [
+    ['withdrawn', (task) => act(admin, task, 'withdraw')],
+    ['reassigned', awayAndBack],
+    ['reassigned', awayAndBack, { attempt: undefined }],
+    ['stock_edited', (task) => edit(task, { stock: [{ ...task.stock[0], expectedQty: 8 }, task.stock[1]] })],
+    ['stock_edited', (task) => edit(task, { stock: [] })],
+    ['stock_edited', (task) => edit(task, { stock: [] }), { version: undefined, capturedAt: toIso(0) }],
+    ['signature_edited', (task) => edit(task, { requiresSignature: true })],
+    ['not_in_progress', (task) => act(ann, task, 'fail', { reason: 'refused' })],
+  ];
+  for (const [reason, change, fields = {}] of changes) {
+    test(`${reason} ${Object.keys(fields)}: kept as the signer saw it, and setting it aside changes nothing`, async () => {
+      const task = await started();
+      const delivered = [{ stockLineId: task.stock[0].id, deliveredQty: 5 }];
+      const proof = await proofOf(ann, task, { delivered, ...fields });
+      await change(task);
+      const { status, version, needsAction } = await current(task);
+
+      const pod = await ann.post('/pods', proof);
+      assert.deepEqual([pod.state, pod.reviewReason, pod.attempt], ['review', reason, task.attempt]);
+      assert.deepEqual(
+        pod.delivered.map((line) => line.expectedQty),
+        [5, 2],
+      );
+      assert.ok((await admin.get('/tasks?needsAction=true')).items.some(({ id }) => id === task.id));
+
+      await decide(pod, 'set_aside');
+      const after = await current(task);
+      assert.deepEqual([after.status, after.version, after.needsAction], [status, version, needsAction]);
+      assert.equal((await ann.get(`/pods/${pod.id}`)).state, 'set_aside');
+    });
+  }
+
+  test('an edit that leaves stock and signature alone does not hold a proof up', async () => {
+    const task = await started();
+    await edit(task, { instructions: 'Mind the dog' });
+    assert.equal((await ann.post('/pods', await proofOf(ann, task))).state, 'accepted');
+  });
+
+  test('a client that is up to date must meet the present rule', async () => {
+    const task = await edit(await started(), { requiresSignature: true });
+    await ann.refused('validation', 'POST', '/pods', await proofOf(ann, task));
+  });
+
+  test('a proof accepted on a completed task is only attached', async () => {
+    const task = await started();
+    await act(admin, task, 'reassign', { assigneeId: bob.id });
+    await act(bob, task, 'accept');
+    const bobs = await bob.post('/pods', await proofOf(bob, await act(bob, task, 'start')));
+    const pod = await ann.post('/pods', await proofOf(ann, task));
+    assert.equal(pod.reviewReason, 'already_completed');
+    await decide(pod, 'accept');
+
+    const done = await current(task);
+    assert.deepEqual([done.assigneeId, done.proofCount, done.needsAction], [bob.id, 2, false]);
+    assert.equal((await eventTypes(task)).filter((type) => type === 'completed').length, 1);
+    assert.deepEqual(
+      (await ann.get(`/tasks/${task.id}/pods`)).items.map(({ id }) => id),
+      [pod.id],
+    );
+    const stranger = (await server.createOrg()).admin;
+    await stranger.refused('not_found', 'GET', `/tasks/${task.id}/pods`);
+    await stranger.refused('not_found', 'POST', `/pods/${pod.id}/review`, { decision: 'accept' });
+    for (const client of [ann, stranger]) await client.refused('not_found', 'GET', `/pods/${bobs.id}/pdf`);
+  });
+
+  test('only its author adds to a proof, and what was submitted stays', async () => {
+    const task = await started();
+    const pod = await ann.post('/pods', await proofOf(ann, task));
+    const url = `/pods/${pod.id}/additions`;
+    await ann.refused('validation', 'POST', url, { note: ' ' });
+    await bob.refused('not_found', 'POST', url, { note: 'Mine' });
+    const added = await ann.post(url, { note: 'Gate shut', photoKey: await upload(ann), at: toIso(0) });
+    assert.deepEqual({ ...added, additions: [] }, pod);
+    assert.equal(added.additions[0].at, pod.capturedAt);
+    await admin.get(`/media/${added.additions[0].photoKey}`);
+    assert.ok((await eventTypes(task)).includes('proof_added'));
+
+    const { headers, body } = await admin.request('GET', `/pods/${pod.id}/pdf`);
+    assert.equal(headers.get('content-type'), 'application/pdf');
+    assert.ok(body.includes(await admin.get(`/media/${pod.photoKeys[0]}`)), 'the very photo is embedded');
+  });
+
+  test('a task that expired meanwhile is completed by accepting its proof', async () => {
+    const task = await org.taskFor(ann, 'accepted');
+    const proof = await proofOf(ann, task);
+    server.clock.advance(toMs(task.windowEnd) + 25 * HOUR - server.clock.now());
+    const pod = await ann.post('/pods', proof);
+    assert.deepEqual([pod.reviewReason, (await current(task)).status], ['expired', 'expired']);
+    await decide(pod, 'accept');
+    const entries = (await ann.get('/history')).items.filter(({ id }) => id === task.id);
+    assert.deepEqual(
+      entries.map(({ status }) => status),
+      ['completed'],
+    );
+  });
+});

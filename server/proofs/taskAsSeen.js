@@ -1,0 +1,74 @@
+// A proof may arrive days after the doorstep. It is judged against, and records, the task that the signer saw.
+import { Refusal } from '../../domain/errors.js';
+import { missingFromProof } from '../../domain/proofs/requirements.js';
+import { toMs } from '../clock.js';
+import { found } from '../http/errors.js';
+import { assignmentsOf, toTask } from '../tasks/rows.js';
+
+/** The task at the end of each attempt that this driver held, or as it is now in the one they hold; latest first. */
+export async function attemptsHeld(db, task, driverId) {
+  const held = (await assignmentsOf(db, task.id)).filter((row) => row.driverId === driverId);
+  return held.map((row) =>
+    row.attempt === task.attempt && task.assigneeId === driverId ? task : toTask(row),
+  );
+}
+
+function attemptOfProof(held, { attempt, version }) {
+  const named = held.find((stood) => stood.attempt === attempt);
+  return named ?? held.findLast((stood) => stood.version >= (version ?? Infinity)) ?? held[0];
+}
+
+function misfits(task, proof) {
+  const fields = missingFromProof(task, {
+    photoCount: proof.photoKeys.length,
+    signature: proof.signatureKey,
+    signerName: proof.signerName,
+  });
+  if (!proof.delivered.every(({ stockLineId }) => task.stock.some(({ id }) => id === stockLineId))) {
+    fields.delivered = 'A quantity is for a stock line that this task does not have.';
+  }
+  return fields;
+}
+
+/**
+ * The wordings that the signer may have seen, the likeliest first. A `version` names one. The others are tried
+ * only when the client was behind, so that a miscounted or absent version never costs a proof.
+ */
+async function possibleWordings(trx, task, stood, { version, capturedAt }) {
+  if (version === task.version && stood === task) return [task];
+  const edits = await trx
+    .selectFrom('task_edits')
+    .selectAll()
+    .where('taskId', '=', task.id)
+    .where('version', '<', stood.version)
+    .orderBy('version', 'desc')
+    .execute();
+  if (version == null) return [stood, ...edits.filter(({ at }) => at > toMs(capturedAt)).map(toTask)];
+  const named = edits.findLast((edit) => edit.version >= version);
+  return [named ? toTask(named) : stood, stood, ...edits.map(toTask)];
+}
+
+/** An earlier wording, with what the driver went on to do. */
+function withProgress(wording, stood) {
+  const ticks = new Map(stood.steps.map(({ id, done, doneAt }) => [id, { done, doneAt }]));
+  const addedSince = stood.costs.filter(
+    ({ id, addedBy }) => addedBy && !wording.costs.some((cost) => cost.id === id),
+  );
+  return {
+    ...wording,
+    attempt: stood.attempt,
+    vehicleId: stood.vehicleId,
+    steps: wording.steps.map((step) => ({ ...step, ...ticks.get(step.id) })),
+    costs: [...wording.costs, ...addedSince],
+  };
+}
+
+/** Refuses a driver who never held the task, and a proof that never fitted it. */
+export async function taskAsSeen(trx, task, driverId, proof) {
+  const stood = found(attemptOfProof(await attemptsHeld(trx, task, driverId), proof));
+  const wordings = await possibleWordings(trx, task, stood, proof);
+  const fitting = wordings.find((wording) => Object.keys(misfits(wording, proof)).length === 0);
+  if (fitting) return withProgress(fitting, stood);
+  const fields = misfits(wordings[0], proof);
+  throw new Refusal('validation', Object.values(fields)[0], { fields });
+}
