@@ -1,38 +1,35 @@
-import { z } from 'zod';
+import * as z from 'zod';
+import { choice, latitude, list, longitude } from '../schemas/fields.js';
 
 export const MAX_BATCH = 1000;
 export const MAX_AHEAD_MS = 2 * 60_000;
 export const LOCATION_STATES = ['ok', 'denied', 'approximate', 'off'];
 
+const fixSchema = z.object({ lat: latitude, lng: longitude, at: z.iso.datetime({ offset: true }) });
+
+// Each fix is judged alone: one bad entry must not keep a phone's whole backlog out.
+const sentFix = z.unknown().describe('{lat, lng, at, accuracyM?, speedKmh?, batteryPct?}');
+export const positionBatchSchema = z.object({ positions: list('Positions', sentFix, MAX_BATCH) });
+
+export const locationReportSchema = z.object({ locationState: choice('Location state', LOCATION_STATES) });
+
 // Receivers report "unknown" as a negative number, which must not cost the fix itself.
-const reading = (max) => z.number().min(0).max(max).nullable().catch(null);
-
-export const fixSchema = z.object({
-  lat: z.number().min(-90).max(90),
-  lng: z.number().min(-180).max(180),
-  at: z.iso.datetime({ offset: true }),
-  accuracyM: z.number().min(0).nullable().catch(null),
-  speedKmh: reading(2000),
-  batteryPct: reading(100),
-});
-
-export const positionBatchSchema = z.object({
-  // Each fix is judged alone: one bad entry must not keep a phone's whole backlog out.
-  positions: z
-    .array(
-      z.unknown().describe('{lat, lng, at, accuracyM?, speedKmh?, batteryPct?}'),
-      'Send a list of positions.',
-    )
-    .max(MAX_BATCH, `Send at most ${MAX_BATCH} positions at a time.`),
-  locationState: z.enum(LOCATION_STATES, `Use one of ${LOCATION_STATES.join(', ')}.`).optional(),
-});
+const known = (value, max = Infinity) =>
+  Number.isFinite(value) && value >= 0 && value <= max ? value : null;
 
 /** A fix as the rules in this folder take it, with `at` in epoch ms. Null if it cannot be true. */
 export function readFix(sent, nowMs) {
-  const { data } = fixSchema.safeParse(sent);
-  if (!data) return null;
-  data.at = Date.parse(data.at);
-  return data.at <= nowMs + MAX_AHEAD_MS ? data : null;
+  if (!fixSchema.safeParse(sent).success) return null;
+  const at = Date.parse(sent.at);
+  if (at > nowMs + MAX_AHEAD_MS) return null;
+  return {
+    lat: sent.lat,
+    lng: sent.lng,
+    at,
+    accuracyM: known(sent.accuracyM),
+    speedKmh: known(sent.speedKmh),
+    batteryPct: known(sent.batteryPct, 100),
+  };
 }
 
 export const byTime = (a, b) => a.at - b.at;

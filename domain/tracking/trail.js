@@ -1,6 +1,7 @@
 import { distanceM } from '../distance.js';
 import { believable } from './believable.js';
 import { STALE_AFTER_MS } from './freshness.js';
+import { covers } from './shift.js';
 
 export const LONGEST_TRAIL_MS = 24 * 3_600_000;
 export const GAP_MS = 3 * 60_000;
@@ -27,9 +28,10 @@ function clusterFrom(fixes, first) {
 /**
  * What raw fixes in time order say about a journey: the believable `fixes`, `distanceKm`, `stops` and
  * `gaps`. A gap counts as the straight line across it, and the receiver's wander during a stop as nothing.
+ * Fixes outside `range` only help to judge those at its ends.
  */
-export function buildTrail(rawFixes) {
-  const fixes = believable(rawFixes);
+export function buildTrail(rawFixes, range = { from: 0, to: null }) {
+  const fixes = believable(rawFixes).filter((fix) => covers([range], fix.at));
   const stops = [];
   let metres = 0;
   let searchedAt = -Infinity;

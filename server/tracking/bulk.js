@@ -1,0 +1,35 @@
+// Statements over many rows whose text does not depend on how many, so that each is compiled once.
+import { sql } from 'kysely';
+import { isPostgres, prepared } from '../db/queries.js';
+
+const ROW_COUNTS = [256, 128, 64, 32, 16, 8, 4, 2, 1];
+
+/** The right side of an `in`, from one parameter that holds a JSON array of ids. */
+export const idList = (db, json) =>
+  isPostgres(db)
+    ? sql`(select json_array_elements_text(${json}::json))`
+    : sql`(select value from json_each(${json}))`;
+
+/** Gives `insert(trx, values)`, which takes the columns of each row in turn and resolves to the rows written. */
+export function bulkInsert(table, columns, onConflict) {
+  const statements = ROW_COUNTS.map((count) => ({
+    length: count * columns.length,
+    run: prepared((db, $) => {
+      const rows = Array.from({ length: count }, (_, row) =>
+        Object.fromEntries(columns.map((column, index) => [column, $[row * columns.length + index]])),
+      );
+      return db.insertInto(table).values(rows).onConflict(onConflict);
+    }),
+  }));
+
+  return async (trx, values) => {
+    let written = 0;
+    let start = 0;
+    for (const { length, run } of statements) {
+      for (; start + length <= values.length; start += length) {
+        written += Number((await run(trx, values.slice(start, start + length))).numAffectedRows);
+      }
+    }
+    return written;
+  };
+}

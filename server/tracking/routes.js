@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { time } from '../../domain/schemas/fields.js';
+import { locationReportSchema, positionBatchSchema, readFix } from '../../domain/tracking/fix.js';
+import { DISPATCHERS, DRIVERS } from '../http/access.js';
+import { saveLocationState } from './markers.js';
+import * as replies from './replies.js';
+import { rowsOfOrg } from './rows.js';
+import { readOpenShifts } from './shifts.js';
+import { readTrail } from './trails.js';
+
+const trailQuery = z.object({
+  from: time('From').optional(),
+  to: time('To').optional(),
+  raw: z.stringbool({ error: 'Raw must be true or false.' }).optional(),
+});
+
+const route = (config, summary, reply, request) => ({
+  config,
+  schema: { summary, ...request, response: { 200: reply } },
+});
+
+export function addTrackingRoutes(app, record) {
+  app.post(
+    '/positions',
+    route(DRIVERS, 'Record fixes, in any order', replies.tally, { body: positionBatchSchema }),
+    ({ user, body: { positions } }, reply) => {
+      const now = app.clock.now();
+      const fixes = positions.map((sent) => readFix(sent, now)).filter(Boolean);
+      return reply.write(async (trx) => {
+        const stored = fixes.length > 0 ? await record(trx, [{ user, fixes }]) : 0;
+        return { stored, ignored: positions.length - stored };
+      });
+    },
+  );
+
+  app.put(
+    '/me/location',
+    route(DRIVERS, 'Say whether the phone can tell its position', replies.shift, {
+      body: locationReportSchema,
+    }),
+    ({ user, body }, reply) =>
+      reply.write(async (trx) => {
+        await saveLocationState(trx, user, body.locationState, app.clock.now());
+        const shifts = await readOpenShifts(trx, [user.id]);
+        return { onShift: shifts.get(user.id).since < Infinity };
+      }),
+  );
+
+  app.get(
+    '/positions',
+    route(DISPATCHERS, 'Where each driver with an active task is', replies.rows),
+    async ({ user }) => {
+      await app.tasks.expireDue();
+      return { items: await rowsOfOrg(app, user.orgId) };
+    },
+  );
+
+  app.get(
+    '/users/:id/trail',
+    route(DISPATCHERS, 'Where a driver has been, over 24 hours at most', replies.trail, {
+      querystring: trailQuery,
+    }),
+    ({ user, params, query }) => readTrail(app, user.orgId, params.id, query),
+  );
+}
