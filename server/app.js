@@ -16,7 +16,7 @@ import vehicleRoutes from './fleet/vehicleRoutes.js';
 import geocode from './geocode/plugin.js';
 import { PUBLIC, addAccessControl } from './http/access.js';
 import { sendError } from './http/errors.js';
-import { addHeaders } from './http/headers.js';
+import { addHeaders, stampTime } from './http/headers.js';
 import { addIdempotency } from './http/idempotency.js';
 import { addPeriodicJobs } from './http/jobs.js';
 import { loggerOptions } from './http/logging.js';
@@ -84,7 +84,7 @@ export async function buildApp(config, { https, extend } = {}) {
     https,
     logger: loggerOptions(config),
     trustProxy: config.trustProxy,
-    frameworkErrors: sendError,
+    frameworkErrors: (error, request, reply) => sendError(error, request, stampTime(reply)),
     return503OnClosing: false,
     // Long enough for a photo over a poor mobile link.
     requestTimeout: 5 * MINUTE,

@@ -12,12 +12,15 @@ function ownSocket({ headers }) {
   return /^[\w.-]+(:\d+)?$/.test(headers.host ?? '') ? `ws://${headers.host} wss://${headers.host}` : '';
 }
 
+/** Clients correct their clocks by it, and know by it that the answer is ours and not a Wi-Fi login page's. */
+export const stampTime = (reply) => reply.header('x-dispatch-time', reply.server.clock.now());
+
 export async function addHeaders(app) {
   const { basemap, tls, publicUrl } = app.config;
   const local = ["'self'", 'blob:', 'data:'];
 
   app.addHook('onSend', (_request, reply, payload, done) => {
-    reply.header('x-dispatch-time', app.clock.now());
+    stampTime(reply);
     if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
     done(null, payload);
   });

@@ -17,7 +17,6 @@ export default async function browserApp(app) {
     serve: false,
     preCompressed: true,
     suppressWarning: true,
-    dotfiles: 'allow',
   });
 
   for (const url of ['/', '/app']) app.get(url, HIDDEN, (_request, reply) => reply.redirect('/app/'));

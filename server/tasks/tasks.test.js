@@ -1,0 +1,233 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DAY, HOUR, MINUTE, toIso, toMs } from '../clock.js';
+import * as replies from '../http/replies.js';
+import { taskDetails } from '../test/fixtures.js';
+import { onBothDatabases } from '../test/harness.js';
+
+const LINES = {
+  steps: [{ text: 'Ring' }, { text: 'Unload' }],
+  stock: [{ sku: 'F1', description: 'Flour', expectedQty: 4 }],
+  costs: [{ label: 'Delivery', amountMinor: 1250, currency: 'EUR' }],
+};
+
+const act = (client, task, action, body) =>
+  client.post(`/tasks/${task.id}/${action}`, { version: task.version, ...body });
+const eventTypes = async (client, task) =>
+  (await client.get(`/tasks/${task.id}/events`)).items.map((event) => event.type);
+const counters = ({ version, revision, attempt }) => [version, revision, attempt];
+
+onBothDatabases('tasks', (server) => {
+  async function team() {
+    const org = await server.createOrg();
+    return { org, admin: org.admin, driver: await org.addDriver(), other: await org.addDriver() };
+  }
+
+  test('a task goes from draft to failed, with its counters, events and frames', async () => {
+    const { org, admin, driver, other } = await team();
+    const [board, phone, bystander] = await Promise.all([admin, driver, other].map((each) => each.socket()));
+    let task = await org.addTask(LINES);
+    replies.task.strict().parse(task);
+    assert.deepEqual([task.status, ...counters(task)], ['draft', 1, 1, 0]);
+
+    task = await act(admin, task, 'reassign', { assigneeId: driver.id });
+    assert.equal((await phone.next('push')).kind, 'assigned');
+    await driver.refused('invalid_transition', 'POST', `/tasks/${task.id}/start`, { version: task.version });
+    await driver.post('/tasks/seen', { ids: [task.id, 'unknown'] });
+    assert.ok((await admin.get(`/tasks/${task.id}`)).seenAt);
+    task = await act(driver, await act(driver, task, 'accept'), 'start');
+    assert.deepEqual([task.vehicleId, ...counters(task)], [driver.user.vehicleId, 4, 5, 1]);
+
+    await driver.put(`/tasks/${task.id}/steps/${task.steps[0].id}`, { done: true });
+    const toll = { label: 'Toll', amountMinor: 300, currency: 'EUR' };
+    await driver.refused('validation', 'POST', `/tasks/${task.id}/costs`, { ...toll, currency: 'GBP' });
+    task = await driver.post(`/tasks/${task.id}/costs`, toll);
+    assert.deepEqual(
+      [task.steps[0].done, task.costs[1].addedBy, ...counters(task)],
+      [true, driver.id, 4, 7, 1],
+    );
+
+    await driver.refused('validation', 'POST', `/tasks/${task.id}/fail`, {
+      version: 4,
+      reason: 'other',
+      note: 'no',
+    });
+    task = await act(driver, task, 'fail', { reason: 'refused' });
+    assert.deepEqual(await board.next('task.updated', ({ status }) => status === 'failed'), task);
+    assert.deepEqual(await eventTypes(admin, task), ['created', 'assigned', 'accepted', 'started', 'failed']);
+    assert.equal((await admin.get('/activity')).items[0].type, 'failed');
+    assert.equal((await admin.get(`/activity?actorId=${driver.id}&from=${task.createdAt}`)).items.length, 3);
+    assert.deepEqual(await bystander.received('task.updated'), []);
+    await other.refused('not_found', 'GET', `/tasks/${task.id}`);
+    await (await server.createOrg()).admin.refused('not_found', 'GET', `/tasks/${task.id}/events`);
+  });
+
+  test('starting needs a vehicle of the organisation', async () => {
+    const { org, driver } = await team();
+    await driver.patch('/me', { vehicleId: null });
+    const task = await org.taskFor(driver, 'accepted');
+    const start = (vehicleId) => ['POST', `/tasks/${task.id}/start`, { version: task.version, vehicleId }];
+    await driver.refused('vehicle_required', ...start());
+    await driver.refused('validation', ...start((await team()).driver.user.vehicleId));
+    assert.equal((await driver.request(...start(driver.user.vehicleId))).body.status, 'in_progress');
+  });
+
+  test('of 50 simultaneous accepts exactly one wins, and the others lose the card', async () => {
+    const { org, admin, other } = await team();
+    const groupIds = [(await admin.post('/groups', { name: 'North' })).id];
+    const drivers = await Promise.all(Array.from({ length: 50 }, () => org.addUser('driver', { groupIds })));
+    const phones = await Promise.all(drivers.slice(0, 2).map((each) => each.socket()));
+    const task = await org.addTask({ groupId: groupIds[0] });
+    const accept = ['POST', `/tasks/${task.id}/accept`, { version: task.version }];
+
+    const answers = await Promise.all(drivers.map((each) => each.request(...accept)));
+    assert.equal(answers.filter(({ status }) => status === 200).length, 1);
+    assert.equal(answers.filter(({ body }) => body.code === 'already_taken').length, 49);
+    const loser = answers.findIndex(({ status }) => status === 409);
+    assert.deepEqual(await phones[loser].next('task.updated', (data) => data.removed), {
+      id: task.id,
+      revision: 2,
+      removed: true,
+    });
+    assert.deepEqual((await drivers[loser].get('/tasks')).items, []);
+    await drivers[loser].refused('already_taken', 'POST', accept[1], { version: 2 });
+    await other.refused('not_found', ...accept);
+  });
+
+  test('reassigning starts a new attempt, pushes to the new driver and tells the former one', async () => {
+    const { org, admin, driver, other } = await team();
+    const held = await org.taskFor(driver, 'in_progress', LINES);
+    await driver.put(`/tasks/${held.id}/steps/${held.steps[0].id}`, { done: true });
+    const [former, next] = [await driver.socket(), await other.socket()];
+
+    const task = await act(admin, held, 'reassign', { assigneeId: other.id, note: 'Closer' });
+    assert.deepEqual([task.attempt, task.vehicleId, task.steps[0].done], [2, null, false]);
+    assert.equal((await next.next('push')).kind, 'reassigned');
+    assert.equal((await former.next('task.updated')).removed, true);
+    assert.match((await former.next('message.new')).text, /Deliver flour.*reassigned/);
+    await driver.refused('not_found', 'GET', `/tasks/${task.id}?attempt=1`);
+    await driver.refused('not_found', 'POST', `/tasks/${task.id}/accept`, { version: task.version });
+
+    await driver.patch('/me', { pushEnabled: false });
+    const back = await act(admin, task, 'reassign', { assigneeId: driver.id });
+    assert.deepEqual(await former.received('push'), []);
+    const stale = await driver.refused('stale_version', 'POST', `/tasks/${task.id}/accept`, {
+      version: back.version,
+      attempt: 1,
+    });
+    assert.deepEqual(stale.task, back);
+  });
+
+  test('a driver who rejected keeps that attempt as it stood, and sees nothing later', async () => {
+    const { org, admin, driver, other } = await team();
+    const assigned = await org.taskFor(driver);
+    await driver.refused('validation', 'POST', `/tasks/${assigned.id}/reject`, { version: 1 });
+    const rejected = await act(driver, assigned, 'reject', { reason: 'out_of_area' });
+    assert.deepEqual((await admin.get('/tasks?needsAction=true')).items, [rejected]);
+    const edited = await admin.patch(`/tasks/${rejected.id}`, {
+      version: rejected.version,
+      title: 'Something else',
+    });
+    await act(admin, edited, 'reassign', { assigneeId: other.id });
+
+    assert.deepEqual((await admin.get('/tasks?needsAction=true')).items, []);
+    assert.deepEqual((await driver.get('/history?q=flour')).items, [rejected]);
+    assert.deepEqual(await driver.get(`/tasks/${rejected.id}?attempt=1`), rejected);
+    assert.equal((await driver.get(`/tasks/${rejected.id}/events?attempt=1`)).items.at(-1).type, 'rejected');
+    await driver.refused('not_found', 'GET', `/tasks/${rejected.id}`);
+    await driver.refused('not_found', 'GET', `/tasks/${rejected.id}?attempt=2`);
+    assert.deepEqual((await other.get('/history')).items, []);
+  });
+
+  test('an edit keeps lines’ ids and progress, a driver’s costs, and what it does not name', async () => {
+    const { org, admin, driver } = await team();
+    const { id, version, steps, stock } = await org.taskFor(driver, 'accepted', {
+      ...LINES,
+      priority: 'high',
+    });
+    await driver.put(`/tasks/${id}/steps/${steps[1].id}`, { done: true });
+    await driver.post(`/tasks/${id}/costs`, { label: 'Toll', amountMinor: 300, currency: 'EUR' });
+    await admin.refused('validation', 'PATCH', `/tasks/${id}`, { version, windowEnd: toIso(0) });
+
+    const edited = await admin.patch(`/tasks/${id}`, {
+      version,
+      steps: [{ text: 'Park' }, { id: steps[1].id, text: 'Unload gently' }, { text: 'Ring' }],
+      stock: [{ ...LINES.stock[0], expectedQty: 9 }],
+      costs: [],
+    });
+    assert.deepEqual(
+      edited.steps.slice(1).map((step) => [step.id, step.order, step.done]),
+      [
+        [steps[1].id, 1, true],
+        [steps[0].id, 2, false],
+      ],
+    );
+    assert.deepEqual(edited.stock, [{ ...stock[0], expectedQty: 9 }]);
+    assert.deepEqual(
+      [edited.costs.map((cost) => cost.label), edited.priority, edited.version],
+      [['Toll'], 'high', version + 1],
+    );
+    await driver.refused('stale_version', 'POST', `/tasks/${id}/start`, { version });
+  });
+
+  test('withdrawing returns a task to draft and takes it off the board', async () => {
+    const { org, admin, driver } = await team();
+    const task = await act(admin, await org.taskFor(driver, 'accepted'), 'withdraw');
+    assert.equal(task.status, 'draft');
+    assert.deepEqual((await admin.get('/tasks?outstanding=true')).items, []);
+    assert.deepEqual((await driver.get('/tasks')).items, []);
+  });
+
+  test('an action’s time is its own, held between the previous one and now', async () => {
+    const { org, driver } = await team();
+    let task = await org.taskFor(driver);
+    server.clock.advance(HOUR);
+    const at = toIso(toMs(task.sentAt) + 10 * MINUTE);
+    task = await act(driver, task, 'accept', { at });
+    assert.ok(task.lastEvent.at === at && task.lastEvent.receivedAt > at);
+    task = await act(driver, task, 'start', { at: toIso(0) });
+    assert.equal(task.startedAt, at);
+    task = await act(driver, task, 'fail', { reason: 'damaged', at: toIso(server.clock.now() + DAY) });
+    assert.ok(task.finishedAt <= task.lastEvent.receivedAt);
+  });
+
+  test('expiry is right whenever it is read, and happens once', async () => {
+    const { org, admin, driver } = await team();
+    const [read, listed] = [await org.taskFor(driver, 'accepted'), await org.taskFor(driver)];
+    const underWay = await org.taskFor(driver, 'in_progress');
+    server.clock.advance(25 * HOUR);
+    assert.deepEqual((await driver.get('/history')).items, []);
+    server.clock.advance(2 * HOUR);
+
+    const late = await driver.refused('stale_version', 'POST', `/tasks/${read.id}/start`, {
+      version: read.version,
+    });
+    assert.equal(late.task.status, 'expired');
+    assert.equal((await driver.get(`/tasks/${read.id}`)).status, 'expired');
+    const lists = await Promise.all(
+      [driver, admin, driver].map((each) => each.get('/history?status=expired')),
+    );
+    for (const { items } of lists)
+      assert.deepEqual(
+        items.map((task) => task.id),
+        [listed.id, read.id],
+      );
+    assert.deepEqual(await eventTypes(admin, listed), ['created', 'assigned', 'expired']);
+    assert.equal((await admin.get(`/tasks/${underWay.id}`)).status, 'in_progress');
+  });
+
+  test('a repeat gets the first reply, after a restart too; a refusal is not remembered', async () => {
+    const { org, admin, driver } = await team();
+    const key = { 'idempotency-key': 'action-1' };
+    const create = ['POST', '/tasks', taskDetails(server.clock.now(), { assigneeId: driver.id }), key];
+    const [first, second] = await Promise.all([admin.request(...create), admin.request(...create)]);
+    assert.deepEqual([second.status, second.body], [201, first.body]);
+
+    const path = `/tasks/${first.body.id}/accept`;
+    await driver.refused('stale_version', 'POST', path, { version: 9 }, key);
+    const accepted = await driver.post(path, { version: 1 }, key);
+    await server.restart();
+    assert.deepEqual(await driver.post(path, { version: 1 }, key), accepted);
+    assert.deepEqual((await org.admin.get('/tasks')).items, [accepted]);
+  });
+});
