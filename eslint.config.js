@@ -4,7 +4,7 @@ import globals from 'globals';
 
 const forbid = (files, folders, message) => ({
   files,
-  ignores: ['**/*.test.js'],
+  ignores: ['**/*.test.js', 'app/test/**'],
   rules: { 'no-restricted-imports': ['error', { patterns: [{ regex: folders, message }] }] },
 });
 

@@ -5,7 +5,7 @@ import { backoffMs } from './backoff';
 import { serverNowIso } from './clock';
 import { createEmitter } from './emitter';
 
-const RETRY = { firstMs: 5_000, longestMs: 300_000 };
+export const RETRY = { firstMs: 5_000, longestMs: 300_000 };
 const PREFIX = 'action:';
 
 /** Thrown by a kind's `send` to drop its action and tell the user, who is still looking, why. */
@@ -64,8 +64,10 @@ export async function openQueue(account, kinds) {
     try {
       const reply = await kinds[action.kind].send(action, account);
       await Promise.all(events.emit('delivered', action, reply));
-      await remove(find(action.id) ?? action);
+      // After a sign-out the next sign-in may already hold this action; it gets the same reply again.
+      if (!account.closed) await remove(find(action.id) ?? action);
     } catch (error) {
+      if (account.closed) return;
       if (error instanceof TapAgain) {
         await remove(action);
         events.emit('dropped', action, error);

@@ -38,7 +38,11 @@ export const id = z.string({ error: 'An id is required.' }).regex(/^[\w.-]{1,128
 /** An ISO 8601 time with any offset, given back in UTC with milliseconds. */
 export const time = (label) =>
   z.iso
-    .datetime({ offset: true, error: `${label} must be a date and time such as 2030-01-31T09:00:00Z.` })
+    .datetime({
+      offset: true,
+      abort: true,
+      error: `${label} must be a date and time such as 2030-01-31T09:00:00Z.`,
+    })
     .transform((value) => new Date(value).toISOString());
 
 const degrees = (label, limit) => {

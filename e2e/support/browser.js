@@ -2,10 +2,12 @@ import assert from 'node:assert/strict';
 import axe from 'axe-core';
 import { chromium } from 'playwright-core';
 import { findChromium } from '../../scripts/chromium.js';
+import { eventually, PATIENCE_MS } from './eventually.js';
+
+export { eventually, PATIENCE_MS };
 
 export const PHONE = { width: 390, height: 844 };
 export const DESK = { width: 1440, height: 900 };
-export const PATIENCE_MS = 30_000;
 
 const FLAGS = ['--use-fake-device-for-media-stream', '--disable-quic'];
 
@@ -71,19 +73,6 @@ export const field = (page, label) =>
 
 export const sees = (page, words, options) => text(page, words, options).waitFor();
 export const seesNo = (page, words, options) => text(page, words, options).waitFor({ state: 'detached' });
-
-/** Repeats `check` until it stops throwing. */
-export async function eventually(check) {
-  const deadline = Date.now() + PATIENCE_MS;
-  for (;;) {
-    try {
-      return await check();
-    } catch (error) {
-      if (Date.now() > deadline) throw error;
-      await new Promise((resolve) => setTimeout(resolve, 50));
-    }
-  }
-}
 
 export async function assertAccessible(page) {
   await page.evaluate(axe.source);

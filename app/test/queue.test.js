@@ -1,0 +1,165 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { disk } from 'expo-file-system';
+import { keychain } from 'expo-secure-store';
+import sharp from 'sharp';
+import { eventually } from '../../e2e/support/eventually';
+import { PASSWORD } from '../../e2e/support/firm';
+import { signOut } from '../services/auth.service';
+import { driverActions } from '../services/taskActions.service';
+import { currentAccount, restoreSession, useSession } from '../stores/session';
+import { backoffMs } from '../sync/backoff';
+import { serverNow } from '../sync/clock';
+import { taskWithPending } from '../sync/overlay';
+import { draftEditor } from '../sync/proofDraft';
+import { proofShelves } from '../sync/proofShelves';
+import { RETRY } from '../sync/queue';
+import { killApp, newFirm, signIn, wipePhone } from './phone';
+import { radio } from './radio';
+
+afterEach(wipePhone);
+
+async function driverWithTask() {
+  const firm = await newFirm();
+  const driver = await firm.addDriver();
+  const task = await firm.addTask({ assigneeId: driver.id });
+  const onServer = () => firm.admin.get(`/tasks/${task.id}`);
+  const edit = async () =>
+    firm.admin.patch(`/tasks/${task.id}`, { version: (await onServer()).version, instructions: 'Back door' });
+  const signInAgain = async () =>
+    signIn(await firm.anyone.post('/auth/login', { email: driver.email, password: PASSWORD }));
+  return { firm, driver, task, onServer, edit, signInAgain, account: await signIn(driver) };
+}
+
+const shown = (task, { queue } = currentAccount()) => taskWithPending(task, queue.actions(), queue.kinds);
+const tap = (task, action) => driverActions(currentAccount(), shown(task))[action]();
+
+async function reconnect() {
+  await currentAccount().queue.flush();
+  radio.setOnline(true);
+  await currentAccount().queue.flush();
+}
+
+test('actions made offline survive a restart, and are resent past an edit', async () => {
+  const { task, onServer, edit } = await driverWithTask();
+  radio.setOnline(false);
+  await tap(task, 'accept');
+  await tap(task, 'start');
+  await edit();
+  await killApp();
+  await restoreSession();
+  expect(shown(task)).toMatchObject({ status: 'in_progress', pending: true });
+  await reconnect();
+  expect(await onServer()).toMatchObject({ status: 'in_progress', instructions: 'Back door', version: 4 });
+  expect(currentAccount().queue.actions()).toEqual([]);
+});
+
+test('a driver who taps just after an edit is told, and the tap is not sent again', async () => {
+  const { task, onServer, edit, account } = await driverWithTask();
+  const told = jest.fn();
+  account.queue.on('dropped', (_action, error) => told(error.message));
+  await edit();
+  await tap(task, 'accept');
+  await account.queue.flush();
+  expect(told.mock.calls).toEqual([['Task changed by dispatcher']]);
+  expect((await onServer()).status).toBe('assigned');
+});
+
+test('an action for an earlier attempt stays visible with its reason until it is dismissed', async () => {
+  const { firm, driver, task, onServer, account } = await driverWithTask();
+  radio.setOnline(false);
+  await tap(task, 'accept');
+  await firm.admin.act(task, 'reassign', { assigneeId: driver.id });
+  await reconnect();
+  expect((await onServer()).status).toBe('assigned');
+  const [refused] = account.queue.actions();
+  expect(refused.refusal.message).toBe('Task changed by dispatcher');
+  await account.queue.dismiss(refused.id);
+  expect(account.queue.actions()).toEqual([]);
+});
+
+test('a Wi-Fi login page delivers nothing, and a stuck task holds up no other', async () => {
+  const { firm, driver, task, account } = await driverWithTask();
+  const other = await firm.addTask({ assigneeId: driver.id });
+  radio.intercept = ({ path }, send) =>
+    path.includes(task.id) ? new globalThis.host.Response('{}') : send();
+  await tap(task, 'accept');
+  await tap(other, 'accept');
+  await account.queue.flush();
+  expect(account.queue.actions().map(({ payload }) => payload.taskId)).toEqual([task.id]);
+  expect((await firm.admin.get(`/tasks/${other.id}`)).status).toBe('accepted');
+});
+
+test('retries wait from 5 seconds, doubling to 5 minutes', () => {
+  const waits = [1, 2, 7, 5000].map((failures) => backoffMs(failures, RETRY));
+  expect(waits[0]).toBeGreaterThanOrEqual(5_000);
+  expect(waits[0]).toBeLessThan(10_000);
+  expect(waits[1]).toBeGreaterThanOrEqual(10_000);
+  expect(waits.slice(2)).toEqual([300_000, 300_000]);
+});
+
+test('an action that cannot be stored is refused on the spot and never sent', async () => {
+  const { task, account } = await driverWithTask();
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
+  await expect(tap(task, 'accept')).rejects.toThrow('no room');
+  await account.queue.flush();
+  expect(shown(task).status).toBe('assigned');
+  expect(radio.requests).toEqual([]);
+});
+
+test('on a shared phone, an unsent proof waits for its owner', async () => {
+  const { firm, driver, task, onServer, signInAgain, account } = await driverWithTask();
+  radio.setOnline(false);
+  await tap(task, 'accept');
+  await tap(task, 'start');
+  await proofShelves(account).drafts.ready;
+  const draft = draftEditor(account, task.id);
+  draft.follow(shown(task));
+  const shot = await sharp({ create: { width: 64, height: 48, channels: 3, background: '#888' } })
+    .jpeg()
+    .toBuffer();
+  await draft.addPhoto(disk.writeToCache(shot, 'jpg').uri, { locating: Promise.resolve(null) });
+  await draft.submit({ position: null });
+  await account.cache.save();
+  await signOut();
+  expect(await account.storage.get('cache')).toBeNull();
+
+  radio.setOnline(true);
+  const colleague = await signIn(await firm.addDriver('Bo Second'));
+  await Promise.all([colleague.queue.flush(), account.queue.flush()]);
+  expect(colleague.queue.actions()).toEqual([]);
+  expect(radio.requests).toEqual([]);
+  await signOut();
+
+  await (await signInAgain()).queue.flush();
+  expect(await onServer()).toMatchObject({ status: 'completed', assigneeId: driver.id, proofCount: 1 });
+});
+
+test('a 401 clears the token, and the work is sent after signing in again', async () => {
+  const { driver, task, onServer, signInAgain } = await driverWithTask();
+  await driver.post('/auth/logout');
+  await tap(task, 'accept');
+  await eventually(() => expect(useSession.getState()).toMatchObject({ account: null, expired: true }));
+  expect(keychain.items.size).toBe(0);
+  await (await signInAgain()).queue.flush();
+  expect((await onServer()).status).toBe('accepted');
+});
+
+test('a locked phone can read the sign-in, and a reinstalled app ignores it', async () => {
+  const { driver } = await driverWithTask();
+  await killApp();
+  keychain.locked = true;
+  expect((await restoreSession()).userId).toBe(driver.id);
+  await wipePhone();
+  expect(await restoreSession()).toBeNull();
+});
+
+test('a phone whose clock is off stamps actions with the server’s time, after a restart too', async () => {
+  const { firm, task, account, onServer } = await driverWithTask();
+  const { now } = await firm.anyone.post('/stand-in/clock', { advanceMs: 600_000 });
+  await tap(task, 'accept');
+  await account.queue.flush();
+  await killApp();
+  await restoreSession();
+  expect(Math.abs(serverNow() - Date.parse(now))).toBeLessThan(60_000);
+  expect((await onServer()).status).toBe('accepted');
+});

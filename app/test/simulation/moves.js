@@ -1,0 +1,75 @@
+// What the people of the simulation do. Each move picks its own details and does nothing if it has no chance to.
+import { disk } from 'expo-file-system';
+import { Refusal } from '../../../domain/errors';
+import { isOpen } from '../../../domain/tasks/statuses';
+import { keepFile } from '../../device/files';
+import { newId } from '../../device/ids';
+import { driverActions } from '../../services/taskActions.service';
+import { ApiError } from '../../sync/api';
+import { draftEditor } from '../../sync/proofDraft';
+import { proofShelves } from '../../sync/proofShelves';
+
+const STOCK = [{ sku: 'FLOUR', description: 'Flour', expectedQty: 4 }];
+
+/** A refusal shown on the spot is an outcome like any other. */
+export function unlessRefused(error) {
+  if (!(error instanceof Refusal || error instanceof ApiError || error.code)) throw error;
+}
+
+async function submitProof(account, task, { chance, shot }) {
+  await proofShelves(account).drafts.ready;
+  const draft = draftEditor(account, task.id);
+  draft.follow(task);
+  for (let count = chance.between(1, 2); count > 0; count -= 1) {
+    await draft.addPhoto(disk.writeToCache(shot, 'jpg').uri, { locating: Promise.resolve(null) });
+  }
+  await draft.update({ note: newId() });
+  if (!account.closed) await draft.submit({ position: null });
+}
+
+export async function driverMove({ account, person }, tasks, world) {
+  const { chance, shot } = world;
+  if (chance.oneIn(8)) return account.queue.add('message', { threadId: person.id, text: newId() });
+  const open = tasks.filter(isOpen);
+  if (open.length === 0) return undefined;
+  const task = chance.pick(open);
+  const actions = driverActions(account, task);
+  const failWithPhoto = async () =>
+    actions.fail({
+      reason: 'damaged',
+      photos: [{ file: await keepFile(disk.writeToCache(shot, 'jpg').uri, 'jpg') }],
+    });
+  const tick = () => actions.tickStep(chance.pick(task.steps).id, chance.oneIn(2));
+  const addCost = () => actions.addCost({ label: newId(), amountMinor: 250, currency: 'EUR' });
+  const prove = () => submitProof(account, task, world);
+  const choices = {
+    offered: [actions.accept],
+    assigned: [
+      actions.accept,
+      actions.accept,
+      actions.accept,
+      () => actions.reject({ reason: 'out_of_area' }),
+    ],
+    accepted: [actions.start, actions.start, tick],
+    in_progress: [tick, addCost, prove, prove, prove, failWithPhoto],
+  };
+  return chance.pick(choices[task.status])();
+}
+
+export async function dispatcherMove({ firm, group, drivers, chance }) {
+  const { admin } = firm;
+  const recipient = () => (chance.oneIn(5) ? { groupId: group.id } : { assigneeId: chance.pick(drivers).id });
+  const tasks = (await admin.get('/tasks')).items.filter((task) => task.status !== 'completed');
+  if (tasks.length < 4) {
+    return firm.addTask({ ...recipient(), steps: [{ text: 'Unload' }, { text: 'Count' }], stock: STOCK });
+  }
+  const task = chance.pick(tasks);
+  const edit = (changes) => () => admin.patch(`/tasks/${task.id}`, { version: task.version, ...changes });
+  return chance.pick([
+    edit({ instructions: newId() }),
+    edit({ stock: [{ ...STOCK[0], expectedQty: chance.between(1, 9) }] }),
+    edit({ requiresSignature: false, priority: 'high' }),
+    () => admin.act(task, 'reassign', recipient()),
+    () => admin.act(task, isOpen(task) && chance.oneIn(2) ? 'withdraw' : 'reassign', recipient()),
+  ])();
+}
