@@ -8,7 +8,7 @@ export default function Checkbox({ label, hint, value, onChange, disabled, trail
   return (
     <Touchable
       role="checkbox"
-      aria-label={label}
+      aria-label={hint ? `${label}, ${hint}` : label}
       aria-checked={Boolean(value)}
       disabled={disabled}
       onPress={() => onChange(!value)}

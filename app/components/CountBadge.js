@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { colors, fonts, radii, space } from '../constants/theme';
 import Text from './Text';
 
-/** Its parent's label says the count aloud. */
-export default function CountBadge({ count, style }) {
+/** `label` says it aloud, unless its parent's label does. */
+export default function CountBadge({ count, label, style }) {
   if (!count) return null;
   return (
-    <View style={[styles.badge, style]}>
+    <View {...(label && { role: 'img', 'aria-label': label })} style={[styles.badge, style]}>
       <Text variant="caption" maxFontSizeMultiplier={1.3} style={styles.count}>
         {count > 99 ? '99+' : count}
       </Text>

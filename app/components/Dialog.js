@@ -9,6 +9,7 @@ import Text from './Text';
 export default function Dialog({
   visible = true,
   onClose,
+  holdsInput,
   icon,
   tone = 'warning',
   title,
@@ -20,7 +21,7 @@ export default function Dialog({
   if (!visible) return null;
   const look = tones[tone];
   return (
-    <Overlay label={title} onClose={onClose} style={styles.centred}>
+    <Overlay holdsInput={holdsInput} label={title} onClose={onClose} style={styles.centred}>
       <ScrollView
         style={styles.dialog}
         contentContainerStyle={styles.content}

@@ -31,7 +31,7 @@ export default function FormSheet({
     <Sheet
       title={title}
       footer={footer}
-      swipeToClose={!unsaved}
+      holdsInput={isDirty}
       onClose={unsaved ? () => setAsking(true) : onClose}
     >
       {result || children}

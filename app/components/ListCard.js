@@ -6,9 +6,9 @@ import Row from './Row';
 import Text from './Text';
 
 /** A list's entry: something `leading`, a title over one line of `detail`, and something `trailing`. */
-export default function ListCard({ leading, title, detail, trailing, label = title, ...card }) {
+export default function ListCard({ leading, title, detail, trailing, ...card }) {
   return (
-    <Card label={label} {...card}>
+    <Card {...card}>
       <Row gap={space.md}>
         {leading}
         <View style={styles.words}>

@@ -1,23 +1,36 @@
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { createContext, useContext, useEffect, useState } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { colors } from '../constants/theme';
 
-export const TapOutside = ({ onPress }) => (
-  <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={StyleSheet.absoluteFill} />
-);
+const CoverBeneath = createContext(() => {});
+
+/** Over something that `holdsInput`, a tap outside only puts the keyboard away. */
+export function TapOutside({ onClose, holdsInput }) {
+  const onPress = holdsInput ? Keyboard.dismiss : onClose;
+  return <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={StyleSheet.absoluteFill} />;
+}
 
 /** The scrim under a dialog or sheet. Back, Escape and a tap outside call `onClose`. */
-export default function Overlay({ label, onClose, style, children }) {
+export default function Overlay({ label, onClose, holdsInput, style, children }) {
+  const [covered, setCovered] = useState(false);
+  const coverBeneath = useContext(CoverBeneath);
+  useEffect(() => {
+    coverBeneath(true);
+    return () => coverBeneath(false);
+  }, [coverBeneath]);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      // A phone hides a covered modal from screen readers by itself; a browser does not.
+      aria-hidden={covered && Platform.OS === 'web'}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, style]}>
-        <TapOutside onPress={onClose} />
-        {children}
+        <TapOutside onClose={onClose} holdsInput={holdsInput} />
+        <CoverBeneath value={setCovered}>{children}</CoverBeneath>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -7,7 +7,7 @@ import Touchable from './Touchable';
 export default function SettingsRow({ icon, label, hint, danger, onPress }) {
   const Frame = onPress ? Touchable : View;
   return (
-    <Frame {...(onPress && { onPress, 'aria-label': label, accessibilityHint: hint })} style={styles.row}>
+    <Frame {...(onPress && { onPress })} style={styles.row}>
       <Icon name={icon} color={danger ? colors.danger : colors.accent} />
       <View style={styles.words}>
         <Text variant="strong" color={danger && colors.danger}>

@@ -7,7 +7,7 @@ import Overlay, { TapOutside } from './Overlay';
 import { SheetFooter, SheetTitle, sheetStyles } from './SheetParts';
 
 /** A scrolling sheet with a pinned `footer`. The overlay's keyboard padding shrinks it, so any Field works inside. */
-export default function Sheet({ visible = true, onClose, swipeToClose = true, title, footer, children }) {
+export default function Sheet({ visible = true, onClose, holdsInput, title, footer, children }) {
   const insets = useSafeAreaInsets();
   if (!visible) return null;
   return (
@@ -15,10 +15,10 @@ export default function Sheet({ visible = true, onClose, swipeToClose = true, ti
       {/* A Modal is its own native window on Android, so gestures need a root of their own. */}
       <GestureHandlerRootView style={styles.room}>
         <View style={styles.room}>
-          <TapOutside onPress={onClose} />
+          <TapOutside onClose={onClose} holdsInput={holdsInput} />
           <BottomSheet
             accessible={false}
-            enablePanDownToClose={swipeToClose}
+            enablePanDownToClose={!holdsInput}
             onClose={onClose}
             topInset={insets.top + space.lg}
             backgroundStyle={sheetStyles.ground}

@@ -4,11 +4,16 @@ import Overlay from './Overlay';
 import { SheetFooter, SheetTitle, sheetStyles } from './SheetParts';
 import useIsWide from './useIsWide';
 
-export default function Sheet({ visible = true, onClose, title, footer, children }) {
+export default function Sheet({ visible = true, onClose, holdsInput, title, footer, children }) {
   const wide = useIsWide();
   if (!visible) return null;
   return (
-    <Overlay label={title} onClose={onClose} style={{ justifyContent: wide ? 'center' : 'flex-end' }}>
+    <Overlay
+      holdsInput={holdsInput}
+      label={title}
+      onClose={onClose}
+      style={{ justifyContent: wide ? 'center' : 'flex-end' }}
+    >
       <View style={[sheetStyles.ground, styles.panel, wide && styles.floating]}>
         <SheetTitle title={title} onClose={onClose} />
         <ScrollView contentContainerStyle={sheetStyles.body}>{children}</ScrollView>

@@ -8,7 +8,7 @@ import ListCard from '../../components/ListCard';
 import QueryState from '../../components/QueryState';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
-import { momentWords, unreadLabel } from '../../components/words';
+import { momentWords } from '../../components/words';
 import { colors, space } from '../../constants/theme';
 import { goTo } from '../../navigation/routes';
 import { threadTitle, useThreads } from '../../services/messages.service';
@@ -22,7 +22,6 @@ function ThreadCard({ thread }) {
   return (
     <ListCard
       title={title}
-      label={unreadLabel(title, unread)}
       detail={lastMessage ? prefix + lastMessage.text : 'No messages yet'}
       color={unread ? colors.accent : undefined}
       leading={<Avatar name={title} />}
@@ -30,7 +29,7 @@ function ThreadCard({ thread }) {
         lastMessage && (
           <View style={styles.when}>
             <Text variant="caption">{momentWords(lastMessage.sentAt)}</Text>
-            <CountBadge count={unread} />
+            <CountBadge count={unread} label={`${unread} unread`} />
           </View>
         )
       }
