@@ -79,8 +79,7 @@ export default async function driverRoutes(app) {
     async ({ trx, task, user, body }) => {
       const next = fail(task, body);
       const keys = next.failPhotoKeys;
-      if (keys.length > 0)
-        await attachMedia(trx, { actor: user, keys, taskId: task.id, attempt: task.attempt });
+      if (keys.length > 0) await attachMedia(trx, { actor: user, keys, taskId: task.id });
       return { next, type: 'failed', note: reasonText(body.reason, body.note) };
     },
   );

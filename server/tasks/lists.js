@@ -8,93 +8,87 @@ import { afterCursor, cursorOf, ordered } from '../db/paging.js';
 import { commonFilters, searchCandidates } from './narrowing.js';
 import { toTask } from './rows.js';
 
-// A list is the union of branches, each `(query) => query` and each a walk along one index in the list's order.
-// That is why there is one for each status: no planner has to choose, and a page costs the same at any size.
+// A list is the union of branches, each a walk along one index in the list's order. That is why there is one
+// for each status: no planner has to choose, and a page costs the same at any size. A branch is a list of
+// conditions, each the arguments of a `where`; a false one is skipped.
 
-const both = (first, second) => (query) => second(first(query));
-const whole = (query) => query;
+const NEEDS_ACTION = [sql`"needsAction" = 1`];
+const FINISHED = ['finishedAt', 'is not', null];
 
-function overlapping({ from, to }, org) {
-  return (query) => {
-    const until = to ? query.where('windowStart', '<=', toMs(to)) : query;
-    if (!from) return until;
-    return until
-      .where('windowStart', '>=', toMs(from) - org.longestWindowMs)
-      .where('windowEnd', '>=', toMs(from));
-  };
+const overlapping = ({ from, to }, org) => [
+  to && ['windowStart', '<=', toMs(to)],
+  from && ['windowStart', '>=', toMs(from) - org.longestWindowMs],
+  from && ['windowEnd', '>=', toMs(from)],
+];
+
+const finishedAround = ({ from, to }, beforeMs, afterMs) => [
+  from && ['finishedAt', '>=', toMs(from) - beforeMs],
+  to && ['finishedAt', '<=', toMs(to) + afterMs],
+];
+
+/** On a working day's list, a task under way shows whatever its window, and an overdue one stays. */
+function datesFor(status, query, org) {
+  const { outstanding, from, to } = query;
+  if (!outstanding || !OPEN_STATUSES.includes(status)) return overlapping(query, org);
+  return ACTIVE_STATUSES.includes(status) ? [] : overlapping({ to: to && from > to ? from : to }, org);
 }
 
-const between = (column, from, to) => (query) =>
-  query
-    .$if(from !== null, (rows) => rows.where(column, '>=', from))
-    .$if(to !== null, (rows) => rows.where(column, '<=', to));
-
-const statusBranches = (statuses, column, id) =>
-  statuses.map((status) => (query) => query.where(column, '=', id).where('status', '=', status));
+const listedDriver = (user, query) => (isDispatcher(user) ? query.assigneeId : user.id);
 
 function taskBranches(user, query, org) {
-  const { outstanding, needsAction, from, to } = query;
-  const driverId = isDispatcher(user) ? query.assigneeId : user.id;
-  const inOrg = (rows) =>
-    rows
-      .where('orgId', '=', org.id)
-      .$if(Boolean(driverId), (own) => own.where(sql`"assigneeId" || ''`, '=', driverId));
-  const needingAction = (rows) => inOrg(rows).where(sql`"needsAction" = 1`);
-  if (needsAction) return [both(needingAction, outstanding ? whole : overlapping(query, org))];
+  const driverId = listedDriver(user, query);
+  const inOrg = ['orgId', '=', org.id];
+  // The concatenation keeps the planner off the driver's index, which holds all their years of tasks.
+  const amongFew = [inOrg, driverId && [sql`"assigneeId" || ''`, '=', driverId]];
+  if (query.needsAction) return [[...amongFew, NEEDS_ACTION]];
 
-  const dates = (status) => {
-    if (outstanding && ACTIVE_STATUSES.includes(status)) return whole;
-    return overlapping(
-      outstanding && OPEN_STATUSES.includes(status) ? { to: to && (from > to ? from : to) } : query,
-      org,
-    );
-  };
-  const branches = [...new Set(query.status ?? STATUSES)].flatMap((status) => {
-    const owned = statusBranches([status], driverId ? 'assigneeId' : 'orgId', driverId ?? org.id);
-    if (status === 'offered' && !isDispatcher(user) && user.groupIds.length > 0) {
-      owned.push(
-        both(statusBranches([status], 'orgId', org.id)[0], (rows) =>
-          rows.where('groupId', 'in', user.groupIds),
-        ),
-      );
-    }
-    return owned.map((branch) => both(branch, dates(status)));
-  });
-  if (outstanding) branches.push(needingAction);
-  if (outstanding && from) branches.push(both(inOrg, between('finishedAt', toMs(from), toMs(to))));
-  return branches;
+  const statuses = STATUSES.filter((status) => query.status?.includes(status) ?? true);
+  const withStatus = (status) => [['status', '=', status], ...datesFor(status, query, org)];
+  const seesOffers = !isDispatcher(user) && user.groupIds.length > 0 && statuses.includes('offered');
+  return [
+    ...statuses.map((status) => [driverId ? ['assigneeId', '=', driverId] : inOrg, ...withStatus(status)]),
+    seesOffers && [inOrg, ['groupId', 'in', user.groupIds], ...withStatus('offered')],
+    query.outstanding && [...amongFew, NEEDS_ACTION],
+    query.outstanding && query.from && [...amongFew, ...finishedAround(query, 0, 0)],
+  ].filter(Boolean);
 }
 
 function historyBranches(user, query, org) {
-  const { from, to, status = FINISHED_STATUSES } = query;
-  const driverId = isDispatcher(user) ? query.assigneeId : user.id;
-  const finishedNear = between(
-    'finishedAt',
-    from ? toMs(from) - org.longestWindowMs - org.furthestFinishMs : null,
-    to ? toMs(to) + org.furthestFinishMs : null,
-  );
-  const dates = both(both(finishedNear, overlapping(query, org)), (rows) =>
-    rows.where('finishedAt', 'is not', null),
-  );
-  const statuses = FINISHED_STATUSES.filter((each) => status.includes(each));
-  return statusBranches(statuses, driverId ? 'driverId' : 'orgId', driverId ?? org.id).map((branch) =>
-    both(branch, dates),
-  );
+  if (query.needsAction) {
+    const stillWaiting = (eb) =>
+      eb
+        .selectFrom('tasks')
+        .select('id')
+        .where('orgId', '=', org.id)
+        .where(...NEEDS_ACTION);
+    return [[['taskId', 'in', stillWaiting], FINISHED]];
+  }
+  const driverId = listedDriver(user, query);
+  return FINISHED_STATUSES.filter((status) => query.status?.includes(status) ?? true).map((status) => [
+    driverId ? ['driverId', '=', driverId] : ['orgId', '=', org.id],
+    ['status', '=', status],
+    FINISHED,
+    ...finishedAround(query, org.longestWindowMs + org.furthestFinishMs, org.furthestFinishMs),
+    ...overlapping(query, org),
+  ]);
 }
 
 export const TASKS = {
   table: 'tasks',
   order: { keys: { windowStart: 'number', id: 'string' }, direction: 'asc' },
   branches: taskBranches,
-  ofTasks: (ids) => (query) => query.where('id', 'in', ids),
+  branchOfTasks: (ids) => [['id', 'in', ids]],
 };
 
 export const HISTORY = {
   table: 'assignments',
   order: { keys: { finishedAt: 'number', id: 'string' }, direction: 'desc' },
   branches: historyBranches,
-  ofTasks: (ids) => (query) => query.where('taskId', 'in', ids).where('finishedAt', 'is not', null),
+  branchOfTasks: (ids) => [['taskId', 'in', ids], FINISHED],
 };
+
+const narrow = (rows, branch) =>
+  branch.filter(Boolean).reduce((query, condition) => query.where(...condition), rows);
 
 /** The next rows of the union. One statement, so that a task that changes status meanwhile is in some branch. */
 function nextRows(db, { table, order }, branches, query, cursor, count) {
@@ -102,7 +96,7 @@ function nextRows(db, { table, order }, branches, query, cursor, count) {
   const firstOf = (rows) => ordered(rows, order).limit(count);
   const source = afterCursor(db.selectFrom(table).select(keys), cursor, order).where(commonFilters(query));
   const union = branches
-    .map((branch) => db.selectFrom(firstOf(branch(source)).as('branch')).selectAll())
+    .map((branch) => db.selectFrom(firstOf(narrow(source, branch)).as('branch')).selectAll())
     .reduce((all, branch) => all.union(branch));
   const ids = db.selectFrom(firstOf(union).as('page')).select('id');
   return ordered(
@@ -119,7 +113,7 @@ export async function listTasks(db, list, user, { cursor, limit, ...filters }) {
   const org = await orgRow(db, user.orgId);
   const query = { timeZone: org.timeZone, ...filters };
   const candidates = await searchCandidates(db, org.id, query.q);
-  const branches = candidates ? [list.ofTasks(candidates)] : list.branches(user, query, org);
+  const branches = candidates ? [list.branchOfTasks(candidates)] : list.branches(user, query, org);
   if (candidates?.length === 0 || branches.length === 0) return { items: [], next: null };
 
   const matches = taskMatcher(query);

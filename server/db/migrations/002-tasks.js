@@ -2,6 +2,9 @@ import { sql } from 'kysely';
 import { index, required, tableWithId, zero } from '../columns.js';
 import { isPostgres, keyText } from '../queries.js';
 
+// These ride along in the indexes that lists walk, so that a rare match costs no reads of the table.
+const FILTERED = ['priority', 'lat', 'lng'];
+
 const present = (column) => sql`${sql.ref(column)} is not null`;
 
 /** The columns that lists filter on. The whole Task follows them as JSON, in `task`. */
@@ -43,7 +46,7 @@ export async function up(db) {
     .addColumn('expiresAt', 'bigint')
     .addColumn('task', 'text', required)
     .execute();
-  await index(db, 'tasks', ['orgId', 'status', 'windowStart', 'id']).execute();
+  await index(db, 'tasks', ['orgId', 'status', 'windowStart', 'id', ...FILTERED]).execute();
   await index(db, 'tasks', ['assigneeId', 'status', 'windowStart', 'id']).execute();
   await index(db, 'tasks', ['orgId', 'windowStart', 'id'])
     .where(sql`"needsAction" = 1`)
@@ -63,7 +66,15 @@ export async function up(db) {
   await index(db, 'assignments', ['taskId']).execute();
   await index(db, 'assignments', ['driverId', 'endedAt']).execute();
   for (const owner of ['orgId', 'driverId']) {
-    await index(db, 'assignments', [owner, 'status', 'finishedAt', 'id', 'windowStart', 'windowEnd'])
+    await index(db, 'assignments', [
+      owner,
+      'status',
+      'finishedAt',
+      'id',
+      'windowStart',
+      'windowEnd',
+      ...FILTERED,
+    ])
       .where(present('finishedAt'))
       .execute();
   }
