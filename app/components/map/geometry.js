@@ -1,6 +1,6 @@
 const TILE_SIZE = 256;
 const MAX_LATITUDE = 85.05;
-const FIT_MARGIN = 56;
+const FIT_MARGIN = 44;
 
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 19;
@@ -54,7 +54,7 @@ export function boundsOf(view, { width, height }, margin = 0) {
 }
 
 export function isWellInside(place, view, size) {
-  const [west, south, east, north] = boundsOf(view, size, -FIT_MARGIN / 2);
+  const [west, south, east, north] = boundsOf(view, size, -FIT_MARGIN + 1);
   return place.lng >= west && place.lng <= east && place.lat >= south && place.lat <= north;
 }
 

@@ -5,7 +5,7 @@ export const palette = {
   park: '#12291F',
   grid: '#18212A',
   border: '#3A4A58',
-  street: '#2B3742',
+  street: '#313F4C',
   streetEdge: '#0A0E12',
   name: '#A9B8C4',
   routeAhead: '#7C8B99',

@@ -97,9 +97,9 @@ export function createScene() {
         return Object.assign(driver, placeAlong(glide, now));
       };
       const items = [
-        ...route.stops.map((stop) => ({ ...stop, kind: 'stop' })),
         ...pins.lone.sort((a, b) => b.lat - a.lat),
         ...pins.crowds,
+        ...route.stops.map((stop) => ({ ...stop, kind: 'stop' })),
         ...drivers.crowds,
         ...drivers.lone.map(gliding),
         ...pins.selected,

@@ -16,7 +16,7 @@ const PIN_IMAGES = {
 const PLAIN_PIN = require('./pins/white.png');
 const CENTRE = { x: 0.5, y: 0.5 };
 const FOOT = { x: 0.5, y: 1 };
-const LAYERS = { stop: 1, pin: 2, pinCrowd: 3, driverCrowd: 4, driver: 5 };
+const LAYERS = { pin: 1, pinCrowd: 2, stop: 3, driverCrowd: 4, driver: 5 };
 const PIN_HEIGHT = 38;
 
 export const coordinateOf = ({ lat, lng }) => ({ latitude: lat, longitude: lng });

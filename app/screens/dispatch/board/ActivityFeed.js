@@ -13,13 +13,21 @@ const EMPTY = (
   />
 );
 
+/** A task that was sent out as it was made needs one line, not two. */
+function withoutRepeats(events) {
+  const sentOut = new Set(
+    events.filter(({ type }) => type !== 'created').map(({ taskId, at }) => taskId + at),
+  );
+  return events.filter(({ type, taskId, at }) => type !== 'created' || !sentOut.has(taskId + at));
+}
+
 function ActivityFeed({ onOpen }) {
   return (
     <QueryState query={useActivity()}>
       {(events) => (
         <SteadyList
           label="Activity"
-          items={events}
+          items={withoutRepeats(events)}
           question="activity"
           empty={EMPTY}
           renderRow={(event) => <EventRow event={event} onPress={onOpen} />}

@@ -39,12 +39,19 @@ export function TimelineRow({ icon, color, title, time, details, current, onPres
   );
 }
 
-function EventRow({ event, current, onPress }) {
+function whoDidWhat(event) {
+  if (!event.actorName) return describeEvent(event);
+  return event.type === 'arrived'
+    ? `${event.actorName} arrived`
+    : `${describeEvent(event)} by ${event.actorName}`;
+}
+
+function EventRow({ event, anonymous, current, onPress }) {
   return (
     <TimelineRow
       icon={eventIcon(event)}
       color={eventColor(event)}
-      title={[describeEvent(event), event.actorName].filter(Boolean).join(' · ')}
+      title={anonymous ? describeEvent(event) : whoDidWhat(event)}
       time={momentWords(event.at)}
       details={[event.taskTitle, event.note].filter(Boolean).join(' · ')}
       current={current}

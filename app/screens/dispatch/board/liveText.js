@@ -23,9 +23,9 @@ function whereabouts(task, row, now) {
   if (!task.seenAt && !isActive(task)) return line('neutral', 'eye-off-outline', 'Not yet seen');
   if (!isActive(task)) return null;
   if (isOnSite(task, row))
-    return line('success', 'pin-outline', `On site since ${formatClock(task.arrivedAt)}`);
+    return line('success', 'location-outline', `On site since ${formatClock(task.arrivedAt)}`);
   if (task.arrivedAt)
-    return line('neutral', 'pin-outline', `Arrived ${formatClock(task.arrivedAt)}, since left`);
+    return line('neutral', 'location-outline', `Arrived ${formatClock(task.arrivedAt)}, since left`);
   const estimate = estimateArrival(task, row, now);
   if (estimate) return line('neutral', 'time-outline', `ETA about ${formatClock(estimate.at)}`);
   const silence = task.approximate ? 'Approximate address' : row && SILENCE_LABELS[silenceReason(row, now)];

@@ -15,7 +15,7 @@ import { prepareReplay } from './replay';
 import usePlayback from './usePlayback';
 
 function Moment({ moment: { event, stop, gap }, ...row }) {
-  if (event) return <EventRow event={event} {...row} />;
+  if (event) return <EventRow anonymous event={event} {...row} />;
   const { from, to } = stop ?? gap;
   const words = stop
     ? { icon: 'pause-outline', color: colors.text, title: `Stop ${stop.label} · ${formatSpan(to - from)}` }

@@ -1,0 +1,171 @@
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import Constants from 'expo-constants';
+import fc from 'fast-check';
+import { Platform } from 'react-native';
+import { cameraMoves } from 'react-native-maps';
+import { DEPOT, north } from '../../e2e/support/firm';
+import { glideTo, placeAlong } from '../components/map/glide';
+import { createScene } from '../components/map/scene';
+import * as formatting from '../components/task/formatting';
+import { inHeldOrder } from '../screens/dispatch/board/steadyOrder';
+import { launchApp, newFirm, open, setOnline } from './harness';
+
+jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
+
+const setGoogleKeys = (present) =>
+  (Constants.expoConfig.extra.googleMaps = { android: present, ios: present });
+const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+const inSeconds = (seconds) => new Date(Date.now() + seconds * 1000).toISOString();
+
+async function layOutMap(label) {
+  const layout = { x: 0, y: 0, width: 390, height: 400 };
+  fireEvent(await screen.findByLabelText(label), 'layout', { nativeEvent: { layout } });
+}
+
+/** A firm whose one driver is 2 km north of an accepted task, and reports fixes by `report(km, seconds ahead)`. */
+async function firmAtWork() {
+  const firm = await newFirm();
+  const driver = await firm.addDriver('Alex Wheeler', { sharing: true });
+  const task = await firm.addTask({ assigneeId: driver.id, steps: [{ text: 'Load' }, { text: 'Unload' }] });
+  await driver.act(task, 'accept');
+  const report = (km, seconds) =>
+    driver.post('/positions', {
+      positions: [
+        { ...north(DEPOT, km), at: inSeconds(seconds), accuracyM: 8, speedKmh: 31, batteryPct: 64 },
+      ],
+    });
+  await report(2, 1);
+  return { firm, driver, task, report };
+}
+
+beforeEach(() => setGoogleKeys(true));
+
+test('the Tasks tab leads with Needs action, follows the work live, and filters by counter and search', async () => {
+  const { firm, driver, task } = await firmAtWork();
+  const refused = await firm.addTask({ title: 'Collect crates', assigneeId: driver.id });
+  await launchApp(firm.admin);
+  await screen.findByText('Not yet seen');
+  await screen.findByText(/^ETA about/);
+
+  await driver.act(refused, 'reject', { reason: 'out_of_area' });
+  await driver.put(`/tasks/${task.id}/steps/${task.steps[0].id}`, { done: true });
+  await screen.findByText('1 of 2');
+  await screen.findByText('Needs action · 1');
+  await screen.findByText('Out of area');
+
+  await press('checkbox', 'Needs action, 1');
+  await waitFor(() => expect(screen.queryByText('Deliver flour')).toBeNull());
+  await press('checkbox', 'Needs action, 1');
+  fireEvent.changeText(screen.getByLabelText(/^Search by/), 'wheeler FLOUR');
+  await screen.findByText('Deliver flour');
+  expect(screen.queryByText('Collect crates')).toBeNull();
+});
+
+test('a position changes the ETA and redraws no task row', async () => {
+  const { firm, report } = await firmAtWork();
+  const { queryClient } = await launchApp(firm.admin);
+  const before = (await screen.findByText(/^ETA about/)).props.children;
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  const rowDrawn = jest.spyOn(formatting, 'formatWindow');
+  await report(0.3, 90);
+  await waitFor(() => expect(screen.queryByText(before)).toBeNull());
+  expect(rowDrawn).not.toHaveBeenCalled();
+});
+
+test('the Map tab moves a marker and leaves the view alone, until told to follow', async () => {
+  const { firm, report } = await firmAtWork();
+  await launchApp(firm.admin, 'BoardMap');
+  await layOutMap('Map of drivers and tasks');
+  const marker = () => screen.getByLabelText(/^Alex Wheeler ·/);
+  const reaches = (km) =>
+    waitFor(() => expect(marker().props.coordinate.latitude).toBe(north(DEPOT, km).lat));
+  await reaches(2);
+  expect(screen.getByTestId('map').props.provider).toBe('google');
+  expect(within(marker()).getByText('AW')).toBeTruthy();
+  expect(screen.getByLabelText('Deliver flour').props).toMatchObject({
+    tracksViewChanges: false,
+    image: expect.anything(),
+  });
+
+  await report(1.7, 30);
+  await reaches(1.7);
+  expect(cameraMoves).toHaveLength(1);
+
+  fireEvent.press(marker());
+  for (const reading of ['31 km/h', '8 m', '64%', /White van/]) await screen.findByText(reading);
+  await press('button', 'Follow Alex Wheeler');
+  await report(1.4, 60);
+  await waitFor(() => expect(cameraMoves.at(-1).latitude).toBe(north(DEPOT, 1.4).lat));
+});
+
+test('after a reconnection the board equals a fresh load, removals included', async () => {
+  const { firm, task } = await firmAtWork();
+  await launchApp(firm.admin, 'BoardMap');
+  await layOutMap('Map of drivers and tasks');
+  await screen.findByLabelText(/^Alex Wheeler ·/);
+  await setOnline(false);
+  await screen.findAllByText(/^Offline since/);
+  await firm.admin.act(task, 'withdraw');
+  await setOnline(true);
+  await waitFor(() => expect(screen.queryAllByTestId('marker')).toEqual([]));
+});
+
+test('with no Google key, Android shows a notice and the drivers, and iOS its own map', async () => {
+  setGoogleKeys(false);
+  const { firm, driver, report } = await firmAtWork();
+  await report(1.5, 60);
+  await launchApp(firm.admin, 'BoardMap');
+  if (Platform.OS === 'ios') {
+    expect((await screen.findByTestId('map')).props.provider).toBeUndefined();
+  } else {
+    await screen.findByText('No map in this build');
+    await screen.findByText('Alex Wheeler');
+  }
+  await open('Trail', { driverId: driver.id, from: inSeconds(-600), to: inSeconds(600) });
+  await screen.findByText('0.5 km');
+  await press('button', /Accepted/);
+  await screen.findByText('No positions');
+});
+
+describe('on generated input', () => {
+  const holds = (...parts) => fc.assert(fc.property(...parts), { seed: 3 });
+  const degrees = fc.double({ min: 0, max: 0.03, noNaN: true });
+  const places = fc.array(fc.record({ lat: degrees, lng: degrees }), { minLength: 1, maxLength: 60 });
+
+  test('a marker glides from where it is to its newest fix, and never past it', () =>
+    holds(places, fc.nat(3000), fc.nat(3000), (fixes, apartMs, laterMs) => {
+      let glide;
+      fixes.forEach((fix, index) => {
+        const now = index * apartMs;
+        const before = glide ? placeAlong(glide, now) : fix;
+        glide = glideTo(glide, { ...fix, atMs: index * 30_000 }, now);
+        const { lat } = placeAlong(glide, now + laterMs);
+        expect(lat).toBeGreaterThanOrEqual(Math.min(before.lat, fix.lat) - 1e-12);
+        expect(lat).toBeLessThanOrEqual(Math.max(before.lat, fix.lat) + 1e-12);
+        expect(placeAlong(glide, now + 1500)).toEqual({ ...fix });
+      });
+    }));
+
+  test('every driver is drawn once, alone or in a crowd, and the selected one alone', () =>
+    holds(places, fc.integer({ min: 2, max: 19 }), (fixes, zoom) => {
+      const scene = createScene();
+      const drivers = fixes.map((fix, index) => ({ ...fix, id: `driver ${index}`, color: 'blue' }));
+      scene.setDrivers(drivers, 0);
+      scene.select(null, 'driver 0');
+      const { items } = scene.frame([-1, -1, 1, 1], zoom, 0);
+      const drawn = items.flatMap((item) => item.members ?? item).map(({ id }) => id);
+      expect(drawn.sort()).toEqual(drivers.map(({ id }) => id).sort());
+      expect(items.at(-1)).toMatchObject({ kind: 'driver', id: 'driver 0', selected: true });
+    }));
+
+  test('held rows keep their places and take their newest content', () => {
+    const rows = fc.uniqueArray(fc.record({ id: fc.nat(9), title: fc.string() }), {
+      selector: ({ id }) => id,
+    });
+    holds(rows, rows, (held, items) => {
+      const shown = inHeldOrder(held, items).rows;
+      expect(shown.map(({ id }) => id)).toEqual(held.map(({ id }) => id));
+      for (const row of shown) expect(row.gone ?? items.includes(row)).toBe(true);
+    });
+  });
+});

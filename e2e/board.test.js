@@ -1,0 +1,216 @@
+import assert from 'node:assert/strict';
+import { existsSync } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { test } from 'node:test';
+import { PHONE, assertAccessible, button, eventually, field, sees, seesNo } from './support/browser.js';
+import { DEPOT, createFirm, north } from './support/firm.js';
+import { startServer } from './support/server.js';
+import { setUpFirm } from './support/setUp.js';
+import { browserSuite } from './support/suite.js';
+
+const MINUTE_MS = 60_000;
+const MONACO = path.join(process.env.TEST_DATA_DIR ?? '', 'places/monaco.pmtiles');
+const [BLUE, AMBER] = [
+  [33, 150, 243],
+  [255, 193, 7],
+];
+
+// It is about noon in this zone, so that "today" holds the whole of a test.
+const hoursWest = new Date().getUTCHours() - 12;
+const AT_NOON = { timezoneId: `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}` };
+
+const suite = browserSuite();
+const openBoard = (person, options) => suite.open(person, { ...AT_NOON, ...options });
+const advanceClock = async (firm, advanceMs) =>
+  Date.parse((await firm.anyone.post('/stand-in/clock', { advanceMs })).now);
+const row = (page, title) => page.getByTestId('task-card').filter({ hasText: title }).first();
+const counter = (page, name) => page.getByRole('checkbox', { name, exact: true });
+
+/** A driver who has accepted a task. `report([km north of it, seconds on], …)` sends their fixes. */
+async function putToWork(firm, fields) {
+  const driver = await firm.addDriver('Alex Wheeler', { sharing: true });
+  const task = await driver.act(await firm.addTask({ assigneeId: driver.id, ...fields }), 'accept');
+  const fixOf = ([km, seconds]) => ({
+    ...north(DEPOT, km),
+    at: new Date(Date.parse(task.acceptedAt) + seconds * 1000).toISOString(),
+    speedKmh: 30,
+  });
+  return { driver, task, report: (...fixes) => driver.post('/positions', { positions: fixes.map(fixOf) }) };
+}
+
+/** The box around a colour on the map's canvas, in the page's pixels; null if it is not there. */
+const boxOf = (page, color) =>
+  page
+    .locator('.leaflet-overlay-pane canvas')
+    .last()
+    .evaluate((canvas, wanted) => {
+      const { data, width } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
+      const { x, y } = canvas.getBoundingClientRect();
+      let box = null;
+      for (let at = 0; at < data.length; at += 4) {
+        if (data[at + 3] < 255 || wanted.some((channel, index) => data[at + index] !== channel)) continue;
+        box ??= { x: x + ((at / 4) % width), top: y + Math.floor(at / 4 / width) };
+        box.bottom = y + Math.floor(at / 4 / width);
+      }
+      return box;
+    }, color);
+
+const drawn = (page, color, fits = () => true) =>
+  eventually(async () => {
+    const box = await boxOf(page, color);
+    assert.ok(box && fits(box), `The map shows ${JSON.stringify(box)}`);
+    return box;
+  });
+
+test('a driver moves and a status changes with no reload, and the view stays put', async () => {
+  const firm = await suite.firm();
+  const title = '<b>Flour</b> & co';
+  const { driver, task, report } = await putToWork(firm, {
+    title,
+    steps: [{ text: 'Load' }, { text: 'Go' }],
+  });
+  await report([2, 1]);
+  const page = await openBoard(firm.admin);
+  await row(page, title)
+    .getByText(/ETA about/)
+    .waitFor();
+  const before = await drawn(page, BLUE, ({ top, bottom }) => bottom - top > 200);
+
+  await report([1, 60]);
+  const after = await drawn(page, BLUE, ({ top }) => top > before.top + 100);
+  assert.equal(after.bottom, before.bottom);
+
+  await driver.act(task, 'start');
+  await driver.put(`/tasks/${task.id}/steps/${task.steps[0].id}`, { done: true });
+  await row(page, title).getByText('1 of 2').waitFor();
+  await counter(page, 'In progress, 1').waitFor();
+  await sees(page, 'Started by Alex Wheeler');
+  await assertAccessible(page);
+
+  const pin = await drawn(page, AMBER);
+  await page.mouse.click(pin.x, pin.bottom - 15);
+  await page.locator('[data-testid=task-card][aria-current]').waitFor();
+  await page.mouse.click(pin.x, pin.top + 12);
+  await page.locator('[data-testid=driver-row][aria-current]').waitFor();
+  await sees(page, '30 km/h');
+  await assertAccessible(page);
+  assert.deepEqual(page.problems, []);
+});
+
+test('no row moves under the pointer, and the keyboard alone works the list', async () => {
+  const firm = await suite.firm();
+  const { driver } = await putToWork(firm);
+  const refused = await firm.addTask({ title: 'Collect crates', assigneeId: driver.id });
+  const page = await openBoard(firm.admin);
+  await row(page, 'Collect crates').getByText('Not yet seen').waitFor();
+  await row(page, 'Collect crates').hover();
+  const place = await row(page, 'Collect crates').boundingBox();
+
+  await driver.act(refused, 'reject', { reason: 'out_of_area' });
+  await row(page, 'Collect crates').getByText('Rejected').waitFor();
+  await button(page, 'Show changes').waitFor();
+  assert.deepEqual(await row(page, 'Collect crates').boundingBox(), place);
+  await page.mouse.move(700, 20);
+  await sees(page, 'Needs action · 1');
+
+  await page.getByRole('radio', { name: /^Drivers/ }).focus();
+  for (const key of ['Tab', 'ArrowDown']) await page.keyboard.press(key);
+  const detail = page.getByRole('region', { name: 'Detail' });
+  await detail.getByRole('heading', { name: 'Collect crates' }).waitFor();
+  await page.keyboard.press('ArrowDown');
+  await detail.getByRole('heading', { name: 'Deliver flour' }).waitFor();
+  for (const key of ['Enter', 'Tab', 'Enter']) await page.keyboard.press(key);
+  await detail.getByRole('heading', { name: 'Activity' }).waitFor();
+});
+
+test('an open board says when the server is gone, and equals a fresh load once it is back', async (t) => {
+  const DATA_DIR = await mkdtemp(path.join(tmpdir(), 'dispatch-board-'));
+  let server = await startServer('serve', { DATA_DIR });
+  t.after(() => server.stop().then(() => rm(DATA_DIR, { recursive: true })));
+  const firm = await setUpFirm(server);
+  const page = await openBoard(firm.admin);
+  await button(page, 'Add a vehicle').waitFor();
+  const { task, report } = await putToWork(firm);
+  await report([2, 1]);
+  await drawn(page, BLUE);
+
+  await server.stop('SIGKILL');
+  await sees(page, /^Offline since/);
+  // On another port, so that the board cannot hear of these changes.
+  const unheard = await startServer('serve', { DATA_DIR });
+  const elsewhere = await createFirm(unheard.url, { adminSignIn: firm.admin });
+  await elsewhere.admin.act(task, 'withdraw');
+  await elsewhere.addTask({ title: 'Made meanwhile' });
+  await unheard.stop();
+  server = await startServer('serve', { DATA_DIR, PORT: server.port });
+
+  await row(page, 'Made meanwhile').waitFor();
+  await row(page, 'Deliver flour').waitFor({ state: 'detached' });
+  await seesNo(page, /^Offline since/);
+  await eventually(async () => assert.equal(await boxOf(page, BLUE), null));
+});
+
+test(
+  'streets come from the operator’s PMTiles file, with credit and no outside request',
+  { skip: !existsSync(MONACO) && 'TEST_DATA_DIR has no monaco.pmtiles' },
+  async (t) => {
+    const server = await startServer('stand-in', { BASEMAP: MONACO });
+    t.after(() => server.stop());
+    const firm = await createFirm(server.url);
+    await firm.addTask();
+    const page = await openBoard(firm.admin, { viewport: PHONE, path: 'map' });
+    await sees(page, '© OpenStreetMap contributors');
+    const colorsIn = (tiles) =>
+      Math.max(
+        ...tiles.map(
+          (tile) =>
+            new Set(new Uint32Array(tile.getContext('2d').getImageData(0, 0, 256, 256).data.buffer)).size,
+        ),
+      );
+    await eventually(async () =>
+      assert.ok((await page.locator('.leaflet-tile-loaded').evaluateAll(colorsIn)) > 50),
+    );
+    await assertAccessible(page);
+    assert.deepEqual(page.problems, []);
+  },
+);
+
+test('a position goes stale after ten minutes, and the trail replays with its stop and its gap', async () => {
+  const firm = await suite.firm();
+  const { driver, task, report } = await putToWork(firm);
+  await advanceClock(firm, 16 * MINUTE_MS);
+  const parked = [120, 180, 240, 300, 360].map((seconds) => [2, seconds]);
+  await report([3, 1], [2.5, 60], ...parked, [1, 900], [0.5, 950]);
+  await driver.act(task, 'start', {
+    at: new Date(Date.parse(task.acceptedAt) + 5 * MINUTE_MS).toISOString(),
+  });
+  const page = await openBoard(firm.admin);
+  await sees(page, /^Done offline, received/);
+  await page.getByRole('radio', { name: 'Drivers' }).click();
+  const driverRow = page.getByTestId('driver-row');
+  await driverRow.getByText(/\d+ s ago/).waitFor();
+
+  await advanceClock(firm, 11 * MINUTE_MS);
+  // Any reply tells the app the server's time; a new vehicle makes it ask.
+  await firm.addVehicle();
+  await driverRow.getByText('Stale · No contact').waitFor();
+  await driverRow.getByText(/1[12] min ago/).waitFor();
+  await driverRow.click();
+  await sees(page, 'No ETA · No contact');
+
+  await button(page, 'Trail').click();
+  for (const words of ['2.5 km', 'Stop 1 · 4 min', 'No positions for 9 min']) await sees(page, words);
+  const whole = await drawn(page, AMBER, ({ top, bottom }) => bottom - top > 200);
+  await field(page, 'Time').fill('125');
+  await sees(page, 'Stopped');
+  await field(page, 'Time').fill('330');
+  await sees(page, 'No positions', { exact: true });
+  await assertAccessible(page);
+  await field(page, 'Time').fill('480');
+  await button(page, 'Replay').click();
+  await eventually(async () => assert.equal(await field(page, 'Time').inputValue(), '500'));
+  await drawn(page, AMBER, ({ bottom }) => bottom === whole.bottom);
+  assert.deepEqual(page.problems, []);
+});
