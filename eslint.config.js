@@ -33,6 +33,7 @@ export default [
       'expo/no-env-var-destructuring': 'off',
     },
   },
+  { files: ['app/public/*.js'], languageOptions: { globals: globals.serviceworker } },
   { files: ['app/test/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   forbid(['domain/**'], '/(app|server)/|^node:|^react', 'domain/ runs on both sides and imports neither.'),
   forbid(['server/**'], '/app/', 'The server never imports the app.'),

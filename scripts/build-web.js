@@ -39,11 +39,19 @@ async function precompress(file) {
   await fs.writeFile(`${file}.gz`, await promisify(zlib.gzip)(bytes, { level: 9 }));
 }
 
+async function listFilesInWorker(name, built) {
+  const worker = path.join(WEB_DIR, 'offline-worker.js');
+  const files = built.filter((file) => /(index\.html|[.-][0-9a-f]{32}\.\w+)$/.test(file));
+  const build = { name, files: files.map((file) => file.replaceAll(path.sep, '/')) };
+  await fs.writeFile(worker, `self.BUILD = ${JSON.stringify(build)};\n${await fs.readFile(worker)}`);
+}
+
 const sources = await hashOfSources();
 if (!existsSync(STAMP) || (await fs.readFile(STAMP, 'utf8')) !== sources) {
   console.log('Building the browser app. This takes up to a minute.');
   await expo(['export', '--platform', 'web', '--output-dir', WEB_DIR]);
   const built = await fs.readdir(WEB_DIR, { recursive: true });
+  await listFilesInWorker(sources, built);
   await Promise.all(
     built.filter((name) => /\.(js|css|ttf)$/.test(name)).map((name) => precompress(path.join(WEB_DIR, name))),
   );

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { showToast } from '../components/toasts';
 import { onNetworkChange } from '../device/network';
+import { prepareOfflineStart } from '../device/offlineStart';
 import { useMe } from '../services/me.service';
 import { usePushNotifications } from '../services/push.service';
 import { useConnection, useSocketEvent } from '../services/socket.service';
@@ -55,6 +56,7 @@ function LiveAccount({ account }) {
   useReportSeen(useConnection().state === 'online');
   useTracking();
   usePushNotifications();
+  useEffect(prepareOfflineStart, []);
   useEffect(() => account.queue.on('dropped', (_action, { message }) => showToast(message)), [account]);
   return null;
 }

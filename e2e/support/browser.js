@@ -42,6 +42,7 @@ export async function openApp(
     baseURL: `${serverUrl}/app/`,
     viewport: role === 'dispatcher' || role === 'admin' ? DESK : PHONE,
     locale: 'en-GB',
+    serviceWorkers: 'block',
     storageState: token && signedIn(serverUrl, token),
     permissions: at ? [...permissions, 'geolocation'] : permissions,
     geolocation: at && { latitude: at.lat, longitude: at.lng, accuracy: 10 },

@@ -1,0 +1,2 @@
+// A phone app's files are installed with it.
+export function prepareOfflineStart() {}
