@@ -15,7 +15,7 @@ export const NO_ROOM_FOR_PHOTO = 'This device has no room for that photo. Free s
 const SIGNATURE_NOT_KEPT =
   'The signature could not be saved. Check that the device has free space, then submit again.';
 
-const shrinking = new Map();
+const shrinkingByAccount = new WeakMap();
 
 const placeOf = (fix) => ({
   lat: fix?.lat ?? null,
@@ -48,6 +48,9 @@ export function missingFromDraft(draft) {
 /** Everything that can be done to the draft of one task. */
 export function draftEditor(account, taskId) {
   const { drafts } = proofShelves(account);
+  const shrinking = shrinkingByAccount.get(account) ?? new Map();
+  shrinkingByAccount.set(account, shrinking);
+
   // A draft that the queue already holds counts as gone.
   function current() {
     const draft = drafts.get(taskId);

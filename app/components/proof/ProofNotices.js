@@ -13,6 +13,9 @@ const OUTCOMES = {
   set_aside: { tone: 'neutral', title: 'Proof set aside by the dispatcher' },
 };
 
+const WAITING = { icon: 'time-outline', title: 'Proof waiting to be sent' };
+const REFUSED = { tone: 'danger', title: 'Proof not taken by the server' };
+
 const viewing = (taskId) => ({ title: 'View proof', onPress: () => goTo('ProofView', { taskId }) });
 
 function ReviewNotice({ taskId, taskTitle, revision, onDismiss }) {
@@ -25,7 +28,7 @@ export default function ProofNotices() {
   const tasks = useDriverTasks().data;
   const listed = (taskId) => tasks?.find(({ id }) => id === taskId);
   const drafts = useUnfinishedProofs();
-  const strays = useUnsentProofs().filter(({ payload }) => tasks && !listed(payload.taskId));
+  const strays = useUnsentProofs().filter(({ payload, refusal }) => refusal || !listed(payload.taskId));
   const { notices, dismiss } = useReviewNotices();
   if (drafts.length + strays.length + Object.keys(notices).length === 0) return null;
 
@@ -41,11 +44,10 @@ export default function ProofNotices() {
           action={{ title: 'Finish proof', onPress: () => goTo('ProofCapture', { taskId: task.id }) }}
         />
       ))}
-      {strays.map(({ id, payload }) => (
+      {strays.map(({ id, payload, refusal }) => (
         <Notice
           key={id}
-          icon="time-outline"
-          title="Proof waiting to be sent"
+          {...(refusal ? REFUSED : WAITING)}
           message={payload.taskTitle}
           action={viewing(payload.taskId)}
         />

@@ -6,7 +6,6 @@ import { PAD_ASPECT_RATIO } from '../../device/signatureInk';
 import SignaturePad from '../../device/signaturePad';
 import Button from '../Button';
 import Field from '../Field';
-import { FieldError } from '../FieldFrame';
 import Section from '../Section';
 import Text from '../Text';
 
@@ -57,7 +56,7 @@ export default function SignatureBox({
       <View
         role="img"
         aria-label="Signature pad"
-        style={styles.pad}
+        style={[styles.pad, errors.signatureKey && styles.lacking]}
         onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
         onTouchStart={() => onTouching(true)}
         onTouchEnd={() => onTouching(false)}
@@ -71,13 +70,13 @@ export default function SignatureBox({
             onChange={(drawn) => onChange({ strokes: drawn })}
           />
         )}
+        {/* The error lies on the pad: a line that came and went would move the pad between two strokes. */}
         <View style={styles.guide}>
-          <Text variant="caption" color={colors.controlBorder}>
-            Sign above the line
+          <Text variant="caption" color={errors.signatureKey ? colors.dangerFill : colors.controlBorder}>
+            {errors.signatureKey ?? 'Sign above the line'}
           </Text>
         </View>
       </View>
-      <FieldError error={errors.signatureKey} />
       <Field
         label="Signer’s name"
         icon="person-outline"
@@ -102,6 +101,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.paper,
   },
+  lacking: { outlineStyle: 'solid', outlineWidth: 2, outlineColor: colors.danger },
   guide: {
     position: 'absolute',
     left: '6%',

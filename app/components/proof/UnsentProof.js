@@ -19,7 +19,7 @@ export default function UnsentProof({ action: { id, payload, refusal, waited } }
         message={
           refusal
             ? `${refusal.message} It is kept on this device.`
-            : 'It is sent by itself. You can drive on.'
+            : 'It goes as soon as there is a connection. You can drive on.'
         }
         action={(refusal || waited) && { title: 'Send now', onPress: () => retry(id) }}
       />

@@ -24,6 +24,7 @@ import { capturePoint, hasWork, missingFromDraft } from '../../sync/proofDraft';
 export const TITLE = 'Proof of delivery';
 
 export default function ProofForm({ draft, editor, roll, reviewAhead }) {
+  const page = useRef(null);
   const pad = useRef(null);
   const [touchingPad, setTouchingPad] = useState(false);
   const [tried, setTried] = useState(false);
@@ -44,6 +45,12 @@ export default function ProofForm({ draft, editor, roll, reviewAhead }) {
     onError: ({ message }) => showToast(message, { tone: 'danger', title: 'Not submitted' }),
   });
 
+  function pointOutMissing() {
+    setTried(true);
+    if (missing.photoKeys) page.current.scrollTo({ y: 0 });
+    else if (missing.signatureKey || missing.signerName) page.current.scrollToEnd();
+  }
+
   function discard() {
     goBack();
     editor.discard();
@@ -52,16 +59,19 @@ export default function ProofForm({ draft, editor, roll, reviewAhead }) {
   const footer = (
     <>
       <Notice tone="danger" message={roll.warning} />
-      {stillNeeded ? (
-        <Text variant="caption" center role="status" color={tried ? colors.danger : colors.secondary}>
-          {stillNeeded}
-        </Text>
-      ) : null}
+      <Text
+        variant="caption"
+        center
+        role="status"
+        color={tried && stillNeeded ? colors.danger : colors.secondary}
+      >
+        {stillNeeded || 'Ready to submit'}
+      </Text>
       <Button
         title="Submit"
         aria-label="Submit proof"
         loading={submitting.isPending}
-        onPress={() => (stillNeeded ? setTried(true) : submitting.mutate())}
+        onPress={stillNeeded ? pointOutMissing : () => submitting.mutate()}
       />
     </>
   );
@@ -74,7 +84,7 @@ export default function ProofForm({ draft, editor, roll, reviewAhead }) {
           <IconButton icon="trash-outline" label="Discard proof" onPress={() => setDiscarding(true)} />
         )
       }
-      scrollProps={{ scrollEnabled: !touchingPad }}
+      scrollProps={{ ref: page, scrollEnabled: !touchingPad }}
       footer={footer}
     >
       <View>

@@ -1,0 +1,3 @@
+export const shareAsync = jest.fn(async () => {});
+
+export const resetDouble = () => shareAsync.mockClear();

@@ -1,0 +1,253 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { lens } from 'expo-camera';
+import { disk, File } from 'expo-file-system';
+import { manipulator } from 'expo-image-manipulator';
+import { shareAsync } from 'expo-sharing';
+import { AppState, Linking } from 'react-native';
+import sharp from 'sharp';
+import { doorstep, FLOUR, startedTask } from '../../e2e/support/doorstep';
+import { currentAccount } from '../stores/session';
+import { launchApp, newFirm, open, radio, relaunchApp, setOnline } from './harness';
+
+const SCRIBBLE = [20, 60, 110, 170, 240].map((x, index) => [x, index % 2 ? 50 : 120]);
+
+const button = (name) => screen.findByRole('button', { name, disabled: false });
+const press = async (name) => fireEvent.press(await button(name));
+const uploads = () => radio.requests.filter(({ path }) => path === '/media');
+
+async function atTheDoor(fields) {
+  const job = await startedTask(await newFirm(), fields);
+  await launchApp(job.driver, 'TaskDetail', { taskId: job.task.id });
+  await press('Complete');
+  return job;
+}
+
+async function shoot(count) {
+  await press('Take photo');
+  await screen.findAllByText(`${count} of 10`);
+}
+
+async function layOutPad(width) {
+  fireEvent(await screen.findByLabelText('Signature pad'), 'layout', { nativeEvent: { layout: { width } } });
+  return screen.findByTestId('signature-canvas');
+}
+
+async function delivered({ pods }) {
+  await waitFor(() => expect(currentAccount().queue.actions()).toEqual([]));
+  const [pod, ...others] = await pods();
+  expect(others).toEqual([]);
+  await waitFor(() => expect(disk.documents()).toEqual([]));
+  return pod;
+}
+
+async function download({ serverUrl, token }, key) {
+  const reply = await globalThis.host.fetch(`${serverUrl}/media/${key}`, {
+    headers: { authorization: `Bearer ${token}` },
+  });
+  return sharp(Buffer.from(await reply.arrayBuffer()));
+}
+
+beforeEach(async () => {
+  lens.picture = await doorstep().jpeg().toBuffer();
+});
+
+test('a signed proof goes from the camera to the server, and comes back as a PDF', async () => {
+  lens.picture = await doorstep().withMetadata({ orientation: 6 }).jpeg().toBuffer();
+  const job = await atTheDoor({ requiresSignature: true, stock: [FLOUR] });
+  await press('Flash off');
+  fireEvent.press(screen.getByRole('switch', { name: 'Torch' }));
+  fireEvent.press(screen.getByRole('radio', { name: 'Near' }));
+  expect(screen.getByTestId('camera').props).toMatchObject({ flash: 'auto', enableTorch: true });
+  expect(screen.getByTestId('camera').props.zoom).toBeGreaterThan(0);
+  await press('Flip camera');
+  expect(screen.getByTestId('camera').props.facing).toBe('front');
+  await shoot(1);
+  await button('Photo 1, uploaded');
+  await press('Done');
+
+  const [part] = uploads()[0].body.getParts();
+  expect(part).toMatchObject({
+    fieldName: 'file',
+    type: 'image/jpeg',
+    name: expect.stringMatching(/\.jpg$/),
+  });
+  await waitFor(() => expect(disk.documents().map(({ uri }) => uri)).toEqual([part.uri]));
+  expect(await sharp(new File(part.uri).path).metadata()).toMatchObject({ width: 1200, height: 1600 });
+  expect(manipulator.held.size).toBe(0);
+
+  await press(`One less ${FLOUR.description}`);
+  fireEvent(await layOutPad(350), 'stroke', [[100, 100]]);
+  await screen.findByText(/a dot is not enough.*Say why the quantity differs/);
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Damaged' }));
+  await press('Clear signature');
+  fireEvent(screen.getByTestId('signature-canvas'), 'stroke', SCRIBBLE);
+  await button('Clear signature');
+  fireEvent.changeText(screen.getByLabelText('Signer’s name'), 'Zoë Frick');
+
+  const rotated = await layOutPad(560);
+  expect(rotated.props.groups[0].points.map(({ x }) => Math.round(x / 1.6))).toEqual(
+    SCRIBBLE.map(([x]) => x),
+  );
+
+  await press('Submit proof');
+  fireEvent(await screen.findByTestId('signature-ink'), 'load');
+  await screen.findByText('Proof submitted');
+  const pod = await delivered(job);
+  expect(pod).toMatchObject({
+    state: 'accepted',
+    signerName: 'Zoë Frick',
+    delivered: [{ deliveredQty: 3, reason: 'Damaged' }],
+    photos: [{ width: 1200, height: 1600, quality: null }],
+  });
+  expect(uploads().map(({ body }) => body.getParts()[0].type)).toEqual(['image/jpeg', 'image/png']);
+  const { channels } = await (await download(job.admin, pod.signatureKey)).stats();
+  expect(channels[0].min).toBeLessThan(50);
+  expect(channels[0].mean).toBeGreaterThan(230);
+
+  await open('TaskDetail', { taskId: job.task.id });
+  await press('Share PDF receipt');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  expect(Buffer.from(await new File(shareAsync.mock.calls[0][0]).bytes()).toString('latin1', 0, 5)).toBe(
+    '%PDF-',
+  );
+});
+
+test('a photo outlives an app killed before it was shrunk, a purged cache and a second kill offline', async () => {
+  const job = await atTheDoor();
+  await setOnline(false);
+  manipulator.paused = new Promise(() => {});
+  await shoot(1);
+  await waitFor(() => expect(manipulator.held.size).toBe(1));
+  manipulator.paused = null;
+  await currentAccount().cache.save();
+  await relaunchApp();
+  disk.purgeCache();
+
+  await press('Finish proof');
+  await press('Submit proof');
+  await screen.findByLabelText('Waiting to send');
+  await relaunchApp();
+  await screen.findByLabelText('Waiting to send');
+  expect(screen.queryByText('Proof not submitted yet')).toBeNull();
+  expect(disk.documents()).toHaveLength(1);
+
+  await setOnline(true);
+  expect(await delivered(job)).toMatchObject({ state: 'accepted', photos: [{ width: 1600 }] });
+});
+
+test('a retry sends only what is missing, and again what the server has cleared', async () => {
+  const job = await atTheDoor();
+  await shoot(1);
+  await button('Photo 1, uploaded');
+  await setOnline(false);
+  lens.picture = await doorstep(800).jpeg().toBuffer();
+  await shoot(2);
+  await press('Done');
+  await press('Submit proof');
+  await screen.findByText('Proof submitted');
+
+  let cleared = false;
+  radio.intercept = (request, send) => {
+    if (request.path === '/pods' && !cleared) {
+      cleared = true;
+      expect(uploads()).toHaveLength(2);
+      const [key] = JSON.parse(request.body).photoKeys;
+      const refusal = { code: 'media_missing', message: 'Gone', fields: { [key]: 'Gone' } };
+      const headers = { 'x-dispatch-time': String(Date.now()) };
+      return new globalThis.host.Response(JSON.stringify(refusal), { status: 409, headers });
+    }
+    return send();
+  };
+  await setOnline(true);
+  expect((await delivered(job)).photos.map(({ width }) => width)).toEqual([1600, 800]);
+  const [first, second, again, ...more] = uploads().map(({ body }) => body.getParts()[0].name);
+  expect([again, more]).toEqual([first, []]);
+  expect(second).not.toBe(first);
+});
+
+test('a spoilt file does not hold back the rest of the proof', async () => {
+  const job = await atTheDoor();
+  await setOnline(false);
+  await shoot(1);
+  await shoot(2);
+  await press('Done');
+  await press('Submit proof');
+  await screen.findByText('Proof submitted');
+  disk.documents()[0].write('not a picture');
+
+  await setOnline(true);
+  const { photos, note } = await delivered(job);
+  expect(photos).toHaveLength(1);
+  expect(note).toMatch(/1 of this proof’s pictures could not be read/);
+});
+
+test('a dark photo can be retaken, and a blurred one kept and captioned', async () => {
+  const job = await atTheDoor();
+  lens.picture = await doorstep().linear(0.1, 0).jpeg().toBuffer();
+  await shoot(1);
+  await screen.findByText('Photo 1 is too dark');
+  await press('Retake');
+  lens.picture = await doorstep().blur(14).jpeg().toBuffer();
+  await shoot(1);
+  await screen.findByText('Photo 1 looks blurred');
+  await press('Keep');
+  await press('Done');
+  await press(/^Photo 1/);
+  fireEvent.changeText(await screen.findByLabelText('Caption'), 'Behind the gate');
+  await press('Close photo');
+  await press('Submit proof');
+  await screen.findByText('Proof submitted');
+
+  const { photos, flags } = await delivered(job);
+  expect(photos).toMatchObject([{ quality: 'blurred', caption: 'Behind the gate' }]);
+  expect(flags).toContain('poor_photo');
+});
+
+test('a full device says so and loses nothing', async () => {
+  const job = await atTheDoor();
+  await shoot(1);
+  await button('Photo 1, uploaded');
+  disk.full = true;
+  await press('Take photo');
+  await screen.findByText(/check that the device has free space/);
+  await press('Done');
+
+  const refusing = jest.spyOn(currentAccount().storage, 'set').mockRejectedValue(new Error('disk is full'));
+  fireEvent.changeText(await screen.findByLabelText('Note (optional)'), 'In the porch');
+  await screen.findByText(/This device is full/);
+  await press('Submit proof');
+  await screen.findByText('Not submitted');
+
+  refusing.mockRestore();
+  await press('Submit proof');
+  await screen.findByText('Proof submitted');
+  expect(await delivered(job)).toMatchObject({ note: 'In the porch', photos: [{ width: 1600 }] });
+});
+
+test('a denied or busy camera says why, and recovers on return from Settings', async () => {
+  Object.assign(lens, { granted: false, busy: true });
+  const listening = jest.spyOn(AppState, 'addEventListener');
+  const comeBack = () => act(() => listening.mock.lastCall[1]('active'));
+  await atTheDoor();
+  await screen.findByText('Camera access is off');
+  await press('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+
+  lens.granted = true;
+  await comeBack();
+  await screen.findByText('The camera will not start');
+  lens.busy = false;
+  await press('Try again');
+  await shoot(1);
+});
+
+test('a draft outlives its task, and goes to review', async () => {
+  const job = await atTheDoor();
+  await shoot(1);
+  await press('Done');
+  await job.admin.act(job.task, 'reassign', { assigneeId: (await job.firm.addDriver('Bea')).id });
+  await screen.findByText(/It is no longer assigned to you/);
+  await press('Submit proof');
+  await screen.findByText('Proof received, under review');
+  expect(await delivered(job)).toMatchObject({ state: 'review', reviewReason: 'reassigned' });
+});

@@ -1,0 +1,253 @@
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import { test } from 'node:test';
+import { assertAccessible, button, eventually, field, sees, seesNo } from './support/browser.js';
+import { doorstep, FLOUR, startedTask } from './support/doorstep.js';
+import { DEPOT, north, PASSWORD } from './support/firm.js';
+import { fakeCamera, sign, submitProof, takePhotos } from './support/proof.js';
+import { browserSuite } from './support/suite.js';
+
+const camera = fakeCamera();
+camera.show(await doorstep(1920).jpeg().toBuffer());
+const suite = browserSuite({ browserArgs: camera.browserArgs });
+
+const UNDER_REVIEW = 'Proof received, under review';
+const clock = (page) => page.getByRole('img', { name: 'Waiting to send' }).first();
+const detailOf = (task) => `tasks/${task.id}`;
+const photosUploaded = (page, count) => button(page, `Photo ${count}, uploaded`).waitFor();
+
+async function atTheDoor(fields, options) {
+  const job = await startedTask(await suite.firm(), fields);
+  const page = await suite.open(job.driver, { path: detailOf(job.task), ...options });
+  await button(page, 'Complete').click();
+  return { ...job, page };
+}
+
+async function submitOffline({ page }, signerName) {
+  await page.context().setOffline(true);
+  await takePhotos(page);
+  if (signerName) await sign(page, signerName);
+  await submitProof(page);
+  await clock(page).waitFor();
+}
+
+const onlyPod = ({ pods }) =>
+  eventually(async () => {
+    const all = await pods();
+    assert.equal(all.length, 1);
+    return all[0];
+  });
+
+const filesOnDevice = (page) =>
+  page.evaluate(async () => {
+    const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await result(globalThis.indexedDB.open('driver-dispatch-files'));
+    return result(database.transaction('unsent').objectStore('unsent').count());
+  });
+
+test('Acceptance 4: ePOD without a photo', async () => {
+  const job = await atTheDoor({ requiresSignature: true, stock: [FLOUR] }, { at: north(DEPOT, 1) });
+  const { page } = job;
+  const desk = await suite.open(job.admin, { path: detailOf(job.task) });
+  await button(page, 'Close camera').click();
+  await sign(page, 'Zoë Frick');
+  await button(page, 'Submit proof').click();
+  await page.getByRole('alert').getByText('Take at least one photo').waitFor();
+  assert.equal(await job.status(), 'in_progress');
+
+  await button(page, 'Add photo').click();
+  await assertAccessible(page);
+  await takePhotos(page);
+  await sees(page, '1.0 km from the address');
+  await assertAccessible(page);
+  await submitProof(page);
+  const pod = await onlyPod(job);
+  assert.equal(await job.status(), 'completed');
+  assert.deepEqual([pod.signerName, pod.photos[0].width, pod.flags], ['Zoë Frick', 1600, ['far_capture']]);
+  assert.ok(pod.signatureKey && pod.photos[0].lat);
+
+  await sees(desk, 'Far from the address');
+  await desk.getByRole('img', { name: 'Signature' }).first().waitFor();
+  await assertAccessible(desk);
+  const [receipt] = await Promise.all([
+    desk.waitForEvent('download'),
+    button(desk, 'Download PDF receipt').click(),
+  ]);
+  assert.match(await readFile(await receipt.path(), 'latin1'), /^%PDF-/);
+
+  await page.goto(detailOf(job.task));
+  await button(page, 'Add a photo or note').click();
+  await field(page, 'Note').fill('Pallet left in the yard');
+  await button(page, 'Add').click();
+  await sees(desk, 'Pallet left in the yard');
+  assert.deepEqual([...page.problems, ...desk.problems], []);
+});
+
+test('a draft survives a reload, and a proof submitted offline survives another', async () => {
+  const job = await atTheDoor({ requiresSignature: true, stock: [FLOUR] });
+  const { page } = job;
+  // The page itself must still load, so only the API is cut off.
+  await page.route(/\/(media|pods)$/, (route) => route.abort());
+  await takePhotos(page, 2);
+  await button(page, `One less ${FLOUR.description}`).click();
+  await page.getByRole('checkbox', { name: 'Damaged' }).click();
+  await sign(page, 'Zoë Frick');
+  await page.reload();
+  await sees(page, '2 of 10');
+
+  await page.context().setOffline(true);
+  await submitProof(page);
+  await clock(page).waitFor();
+  await page.context().setOffline(false);
+  await page.reload();
+  await clock(page).waitFor();
+  assert.deepEqual(await job.pods(), []);
+
+  await page.context().setOffline(true);
+  await page.unrouteAll();
+  await page.context().setOffline(false);
+  const pod = await onlyPod(job);
+  assert.deepEqual(
+    [pod.state, pod.signerName, pod.delivered[0].reason],
+    ['accepted', 'Zoë Frick', 'Damaged'],
+  );
+  await clock(page).waitFor({ state: 'detached' });
+
+  const desk = await suite.open(job.admin, { path: detailOf(job.task) });
+  await sees(desk, '1 short');
+  await button(desk, 'Open photo 1').click();
+  await sees(desk, 'Photo 1 of 2');
+  await desk.keyboard.press('ArrowRight');
+  await sees(desk, 'Photo 2 of 2');
+  await desk.keyboard.press('+');
+  await sees(desk, '150%');
+  await assertAccessible(desk);
+  await desk.keyboard.press('Escape');
+  await seesNo(desk, 'Photo 2 of 2');
+});
+
+test('every reply dropped once gives one proof and one event', async () => {
+  const job = await atTheDoor({ requiresSignature: true });
+  const { page } = job;
+  const sent = { '/media': 0, '/pods': 0 };
+  await page.route(/\/(media|pods)$/, async (route) => {
+    const { pathname } = new URL(route.request().url());
+    // Uploads go one at a time, and so each one's first try is the odd one.
+    if (!(pathname in sent) || sent[pathname]++ % 2) return route.continue();
+    await job.firm.anyone.post('/stand-in/faults', { mode: 'drop-reply', path: pathname, times: 1 });
+    return route.continue();
+  });
+  await takePhotos(page);
+  await sign(page, 'Zoë Frick');
+  await submitProof(page);
+  await eventually(async () => {
+    // Reconnecting retries at once, where the backoff would take a while.
+    await page.context().setOffline(true);
+    await page.context().setOffline(false);
+    await clock(page).waitFor({ state: 'detached', timeout: 500 });
+  });
+  await onlyPod(job);
+  assert.equal(await job.completions(), 1);
+  await eventually(async () => assert.equal(await filesOnDevice(page), 0));
+});
+
+test('reassigned while offline: everyone is told, and accepting the proof completes the task', async () => {
+  const job = await atTheDoor();
+  await submitOffline(job);
+  const bea = await job.firm.addDriver('Bea Second');
+  await job.admin.act(job.task, 'reassign', { assigneeId: bea.id });
+  const [desk, beasPage] = await Promise.all(
+    [job.admin, bea].map((person) => suite.open(person, { path: detailOf(job.task) })),
+  );
+  await Promise.all([sees(desk, 'Bea Second'), button(beasPage, 'Accept').waitFor()]);
+
+  await job.page.context().setOffline(false);
+  await sees(job.page, UNDER_REVIEW);
+  await sees(beasPage, 'This may already be delivered');
+  await button(job.page, 'View proof').click();
+  await button(job.page, 'Open photo 1').waitFor();
+  assert.equal(await job.status(), 'assigned');
+
+  await button(desk, 'Accept proof').click();
+  await desk.getByRole('dialog').getByRole('button', { name: 'Accept proof' }).click();
+  await sees(desk, /Accepted by/);
+  assert.equal(await job.status(), 'completed');
+});
+
+test('reassigned away and back again while offline: the proof goes to review', async () => {
+  const job = await atTheDoor();
+  await submitOffline(job);
+  await job.admin.act(job.task, 'reassign', { assigneeId: (await job.firm.addDriver('Bea Second')).id });
+  await job.admin.act(job.task, 'reassign', { assigneeId: job.driver.id });
+  await job.page.context().setOffline(false);
+  await sees(job.page, UNDER_REVIEW);
+  const { state, attempt } = await onlyPod(job);
+  assert.deepEqual([state, attempt, await job.status()], ['review', job.task.attempt, 'assigned']);
+});
+
+test('stock edited while offline: the proof keeps what the signer saw', async () => {
+  const job = await atTheDoor({ requiresSignature: true, stock: [FLOUR] });
+  const { id, version, stock } = job.task;
+  await submitOffline(job, 'Zoë Frick');
+  await job.admin.patch(`/tasks/${id}`, { version, stock: [{ ...FLOUR, id: stock[0].id, expectedQty: 9 }] });
+  await job.page.context().setOffline(false);
+  await sees(job.page, UNDER_REVIEW);
+  const { reviewReason, delivered } = await onlyPod(job);
+  assert.deepEqual(
+    [reviewReason, delivered[0].expectedQty, delivered[0].deliveredQty],
+    ['stock_edited', 4, 4],
+  );
+});
+
+test('a 401 in mid-upload: the proof waits for its driver to sign in again', async () => {
+  const job = await atTheDoor({ requiresSignature: true });
+  const { page } = job;
+  await takePhotos(page);
+  await photosUploaded(page, 1);
+  await sign(page, 'Zoë Frick');
+  await job.firm.anyone.post('/stand-in/faults', { mode: 'unauthenticated', path: '/media', times: 1 });
+  await button(page, 'Submit proof').click();
+  await button(page, 'Sign in').click();
+  await field(page, 'E-mail').fill(job.driver.email);
+  await field(page, 'Password').fill(PASSWORD);
+  assert.deepEqual(await job.pods(), []);
+  await button(page, 'Sign in').click();
+  assert.equal((await onlyPod(job)).state, 'accepted');
+});
+
+test('camera denied, then granted', async () => {
+  const job = await atTheDoor({}, { permissions: [] });
+  const { page } = job;
+  await sees(page, 'Camera access is off');
+  assert.ok(await button(page, 'Take photo').isDisabled());
+  await page.context().grantPermissions(['camera']);
+  await takePhotos(page);
+  await submitProof(page);
+  assert.deepEqual((await onlyPod(job)).flags, ['no_location']);
+});
+
+test('two tabs share one draft, and submit it once', async () => {
+  const job = await atTheDoor();
+  await takePhotos(job.page);
+  const other = await job.page.context().newPage();
+  await other.goto(job.page.url());
+  await field(other, 'Note (optional)').fill('In the porch');
+  await eventually(async () =>
+    assert.equal(await field(job.page, 'Note (optional)').inputValue(), 'In the porch'),
+  );
+  await submitProof(job.page);
+  await sees(other, 'This task is completed');
+  assert.equal((await onlyPod(job)).note, 'In the porch');
+});
+
+test('a failed task takes photos with the same camera', async () => {
+  const job = await startedTask(await suite.firm());
+  const page = await suite.open(job.driver, { path: detailOf(job.task) });
+  await button(page, 'Mark failed').click();
+  await field(page, 'Reason').selectOption({ label: 'Customer absent' });
+  await button(page, 'Add photo').click();
+  await takePhotos(page);
+  await button(page, 'Mark task failed').click();
+  await button(page, 'Open photo 1').waitFor();
+  assert.equal(await job.status(), 'failed');
+});
