@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { tracksInBackground } from '../../device/backgroundLocation';
+import { radii, space, tones } from '../../constants/theme';
+import { useLocation } from '../../stores/location';
+import Button from '../Button';
+import Icon from '../Icon';
+import Row from '../Row';
+import Text from '../Text';
+import useSetSharing from './useSetSharing';
+
+function detailOf({ waiting, inBackground }) {
+  // One fix is often on its way; more than that is a backlog.
+  if (waiting > 1) return `${waiting} positions saved to send later`;
+  if (inBackground) return 'Until your tasks are done';
+  return `Only while this ${tracksInBackground ? 'app' : 'page'} is open`;
+}
+
+function describe(location) {
+  const { onShift, working, state } = location;
+  if (!onShift)
+    return working ? { tone: 'neutral', icon: 'pause-circle-outline', title: 'Location not shared' } : null;
+  if (state === 'ok' || state === null) {
+    return {
+      onShift,
+      tone: 'success',
+      icon: 'radio-outline',
+      title: 'Sharing location',
+      detail: detailOf(location),
+    };
+  }
+  const detail =
+    state === 'approximate' ? 'Your location is too rough to show' : 'Your location cannot be read';
+  return { onShift, tone: 'warning', icon: 'warning-outline', title: 'Sharing is on', detail };
+}
+
+function Strip({ onShift, tone, icon, title, detail }) {
+  const setSharing = useSetSharing();
+  const look = tones[tone];
+  return (
+    <Row style={[styles.strip, { backgroundColor: look.ground }]}>
+      <Icon name={icon} color={look.text} />
+      <View style={styles.words}>
+        <Text variant="strong" role="status">
+          {title}
+        </Text>
+        {detail ? <Text variant="caption">{detail}</Text> : null}
+      </View>
+      <Button
+        compact
+        variant="link"
+        title={onShift ? 'Pause' : 'Share'}
+        aria-label={onShift ? 'Pause location sharing' : 'Share location'}
+        onPress={() => setSharing(!onShift)}
+      />
+    </Row>
+  );
+}
+
+/** On every screen of a driver who has a task under way: whether dispatch can see them, and one tap to change it. */
+export default function SharingIndicator() {
+  const strip = useLocation(useShallow(describe));
+  return strip && <Strip {...strip} />;
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    marginHorizontal: space.gutter,
+    marginBottom: space.sm,
+    paddingLeft: space.md,
+    borderRadius: radii.control,
+  },
+  words: { flex: 1, paddingVertical: space.xs },
+});
