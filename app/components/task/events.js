@@ -1,7 +1,11 @@
+import { DWELL_MS } from '../../../domain/tracking/arrival';
+import { SAMPLE_EVERY_MS } from '../../../domain/tracking/sampler';
 import { colors, statusLooks, tones } from '../../constants/theme';
 
 // A request on a slow connection can take this long without anybody having been offline.
 const LATE_AFTER_MS = 30_000;
+// An arrival is dated from the start of the dwell that proves it.
+const ARRIVAL_LATE_AFTER_MS = LATE_AFTER_MS + DWELL_MS + SAMPLE_EVERY_MS;
 
 const ofStatus = (label, status) => ({
   label,
@@ -24,6 +28,7 @@ const EVENTS = {
   expired: ofStatus('Expired', 'expired'),
   edited: plain('Edited', 'create-outline'),
   withdrawn: plain('Withdrawn', 'archive-outline'),
+  released: plain('Returned to the dispatcher', 'arrow-undo-outline'),
   proof_review: plain('Proof received for review', 'camera-outline', tones.warning.text),
   proof_accepted: plain('Proof accepted', 'camera-outline', tones.success.text),
   proof_set_aside: plain('Proof set aside', 'camera-outline'),
@@ -39,4 +44,5 @@ export const eventIcon = (event) => lookOf(event).icon;
 export const eventColor = (event) => lookOf(event).color;
 
 /** It happened while the phone was offline, and reached the server later. */
-export const arrivedLate = ({ at, receivedAt }) => Date.parse(receivedAt) - Date.parse(at) > LATE_AFTER_MS;
+export const arrivedLate = ({ type, at, receivedAt }) =>
+  Date.parse(receivedAt) - Date.parse(at) > (type === 'arrived' ? ARRIVAL_LATE_AFTER_MS : LATE_AFTER_MS);

@@ -18,7 +18,7 @@ function useInput(control, name) {
 }
 
 /** The address as the driver reads it, and the pin: from a search match, pasted coordinates or a drag. */
-export default function PlaceFields({ form: { control, setValue } }) {
+export default function PlaceFields({ form: { control, setValue, trigger } }) {
   const address = useInput(control, 'address');
   const coordinates = useInput(control, 'coordinates');
   const approximate = useWatch({ control, name: 'approximate' });
@@ -28,10 +28,16 @@ export default function PlaceFields({ form: { control, setValue } }) {
   const search = useAddressSearch(searched);
   const pin = parseCoordinates(coordinates.value);
 
-  function placePin(text, isApproximate = false) {
-    setValue('approximate', isApproximate, { shouldDirty: true });
+  function settlePin(pinnedAddress = '') {
+    setValue('pinnedAddress', pinnedAddress);
+    if (address.error) trigger('address');
+    setSearching(false);
+  }
+
+  function placePin(text, { approximate: rough = false, pinnedAddress } = {}) {
+    setValue('approximate', rough, { shouldDirty: true });
     coordinates.onChange(text);
-    if (parseCoordinates(text)) setSearching(false);
+    if (parseCoordinates(text)) settlePin(pinnedAddress);
   }
 
   function typeAddress(text) {
@@ -43,8 +49,9 @@ export default function PlaceFields({ form: { control, setValue } }) {
   }
 
   function pick(match) {
-    address.onChange(addressAfterPicking(address.value, match));
-    placePin(formatCoordinates(match), match.approximate);
+    const pinnedAddress = addressAfterPicking(address.value, match);
+    address.onChange(pinnedAddress);
+    placePin(formatCoordinates(match), { approximate: match.approximate, pinnedAddress });
   }
 
   function moveHighlight(event) {
@@ -80,7 +87,7 @@ export default function PlaceFields({ form: { control, setValue } }) {
           search={search}
           highlighted={highlighted}
           onPick={pick}
-          onKeepPin={pin && (() => setSearching(false))}
+          onKeepPin={pin && (() => settlePin())}
         />
       )}
       <Field

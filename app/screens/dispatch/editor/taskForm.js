@@ -23,6 +23,7 @@ export const blankValues = (now) => ({
   customerPhone: '',
   address: '',
   coordinates: '',
+  pinnedAddress: '',
   approximate: false,
   ...comingWindow(now),
   priority: 'normal',
@@ -41,6 +42,7 @@ export const valuesOf = (task) => ({
   customerPhone: task.customerPhone ?? '',
   address: task.address,
   coordinates: formatCoordinates(task),
+  pinnedAddress: task.address,
   approximate: task.approximate,
   windowStart: new Date(task.windowStart),
   windowEnd: new Date(task.windowEnd),
@@ -110,6 +112,10 @@ export function addressAfterPicking(typed, match) {
   return completes ? match.address : typed;
 }
 
+// Adding a flat number is harmless; changing a word may mean another place, and the driver follows the pin.
+const leftPinBehind = ({ address, pinnedAddress }) =>
+  wordsOf(pinnedAddress).some((word) => !wordsOf(address).includes(word));
+
 const BLANK_WITHOUT = { steps: ['text'], stock: ['sku', 'description'], costs: ['label', 'amount'] };
 
 // A line that was added and left empty is skipped; `row` remembers where the others stand in the form.
@@ -155,6 +161,9 @@ export function readValues(values) {
 
   const errors = { ...sentencesByField(issues), ...window.errors };
   if (!pin) errors.coordinates = NO_PIN;
+  if (pin && leftPinBehind(values)) {
+    errors.address ??= `The pin is still at “${values.pinnedAddress}”. Pick a match, or keep the pin.`;
+  }
 
   for (const cost of typed.costs) {
     if (cost.error) errors[`costs.${cost.row}.amount`] = cost.error;
