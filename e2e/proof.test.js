@@ -152,7 +152,13 @@ test('every reply dropped once gives one proof and one event', async () => {
 });
 
 test('reassigned while offline: everyone is told, and accepting the proof completes the task', async () => {
-  const job = await atTheDoor();
+  const job = await startedTask(await suite.firm(), { steps: [{ text: 'Ring the bell' }] });
+  job.page = await suite.open(job.driver, { path: detailOf(job.task) });
+  const step = job.page.getByRole('checkbox', { name: 'Ring the bell' });
+  await step.waitFor();
+  await job.page.context().setOffline(true);
+  await step.click();
+  await button(job.page, 'Complete').click();
   await submitOffline(job);
   const bea = await job.firm.addDriver('Bea Second');
   await job.admin.act(job.task, 'reassign', { assigneeId: bea.id });
@@ -167,6 +173,7 @@ test('reassigned while offline: everyone is told, and accepting the proof comple
   await button(job.page, 'View proof').click();
   await button(job.page, 'Open photo 1').waitFor();
   assert.equal(await job.status(), 'assigned');
+  assert.equal((await onlyPod(job)).steps[0].done, true);
 
   await button(desk, 'Accept proof').click();
   await desk.getByRole('dialog').getByRole('button', { name: 'Accept proof' }).click();

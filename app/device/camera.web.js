@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { canvasToBlob, drawOnCanvas } from './photosCanvas';
+import { fitWithin, PHOTO_LONG_SIDE } from './photosSize';
 
 // expo-camera's browser view cannot ask for a size, and so shoots 640 by 480.
 const LARGEST = { width: { ideal: 4096 }, height: { ideal: 3072 } };
@@ -63,7 +64,9 @@ export function Viewfinder({ ref, facing, torch, zoomLevel, onReady, onProblem }
   useImperativeHandle(ref, () => ({
     shoot() {
       const { videoWidth: width, videoHeight: height } = video.current;
-      return canvasToBlob(drawOnCanvas(video.current, { width, height }), 'image/jpeg', 0.9);
+      // Scaling the frame as it is drawn is quicker than encoding all of it.
+      const size = fitWithin({ width, height }, PHOTO_LONG_SIDE);
+      return canvasToBlob(drawOnCanvas(video.current, size), 'image/jpeg', 0.95);
     },
   }));
 

@@ -10,12 +10,13 @@ import { proofShelves } from '../sync/proofShelves';
 import { DOWNLOAD } from './media.service';
 import { usePendingActions } from './queue.service';
 
-/** A task's Pods that this user may read. They change only along with the task's `revision`. */
+/** A task's Pods: all for a dispatcher, their own for a driver. They change only along with the task's `revision`. */
 export function useProofs(taskId, { revision, enabled = true }) {
-  const { api } = useAccount();
+  const { api, role, userId } = useAccount();
   return useQuery({
     queryKey: [...proofsKey(taskId), revision],
     queryFn: ({ signal }) => api.getAll(`/tasks/${encodeURIComponent(taskId)}/pods`, { signal }),
+    select: (pods) => pods.filter((pod) => role !== 'driver' || pod.driverId === userId),
     placeholderData: (before, query) => (query?.queryKey[1] === taskId ? before : undefined),
     // A driver who has lost the task hears nothing more of it.
     refetchOnMount: 'always',

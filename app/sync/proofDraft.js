@@ -6,7 +6,7 @@ import { fileUri, keepFile } from '../device/files';
 import { newId } from '../device/ids';
 import { storePhoto } from '../device/photos';
 import { isSignature } from '../device/signatureInk';
-import { serverNowIso } from './clock';
+import { serverNow, serverNowIso } from './clock';
 import { proofShelves } from './proofShelves';
 import { discardFiles, uploadAhead } from './uploads';
 
@@ -14,6 +14,8 @@ export const NO_ROOM_FOR_PHOTO = 'This device has no room for that photo. Free s
 
 const SIGNATURE_NOT_KEPT =
   'The signature could not be saved. Check that the device has free space, then submit again.';
+
+const RECENT_POSITION_MS = 120_000;
 
 const shrinkingByAccount = new WeakMap();
 
@@ -29,7 +31,16 @@ export const hasWork = ({ photos, strokes, quantities, signerName, note }) =>
   Boolean(photos.length || strokes.length || Object.keys(quantities).length || signerName || note);
 
 /** Where the goods were photographed, if that is known: the driver may press Submit back in the van. */
-export const capturePoint = ({ photos }, position) => photos.findLast(({ lat }) => lat !== null) ?? position;
+export function capturePoint({ photos }, position) {
+  const recent = position && serverNow() - position.at <= RECENT_POSITION_MS ? position : null;
+  return photos.findLast(({ lat }) => lat !== null) ?? recent;
+}
+
+/** When the last photo or the signature was taken, however much later Submit is pressed. */
+function captureTime({ photos, strokes, signedAt }) {
+  const times = photos.map(({ takenAt }) => takenAt).concat(isSignature(strokes) ? signedAt : []);
+  return times.sort().at(-1);
+}
 
 export const isSubmitted = (draft, actions) => actions.some(({ payload }) => payload.draftId === draft.id);
 
@@ -93,11 +104,16 @@ export function draftEditor(account, taskId) {
   return {
     updatePhoto,
 
-    /** Starts the draft, or shows it a newer task. Once signed, it keeps the task that the signer saw. */
+    /** Starts the draft, or shows it a newer task. Once signed, only the steps of the signer's task move on. */
     follow({ pendingActions, refusals, ...task }) {
       const draft = drafts.get(taskId);
       // One that is being submitted must not be written over: the queue may yet fail to store it.
-      if (draft && (!current() || isSignature(draft.strokes))) return;
+      if (draft && !current()) return;
+      if (draft && isSignature(draft.strokes)) {
+        if (task.attempt === draft.task.attempt)
+          change(() => ({ task: { ...draft.task, steps: task.steps } }));
+        return;
+      }
       const blank = { id: newId(), photos: [], quantities: {}, strokes: [], signerName: '', note: '' };
       drafts.put(taskId, { ...(draft ?? blank), task });
     },
@@ -105,7 +121,8 @@ export function draftEditor(account, taskId) {
     /** Picks up whatever a restart or a lost connection interrupted. */
     resume: () => current()?.photos.forEach(prepare),
 
-    update: (changes) => change(() => ({ ...changes, ...(changes.strokes && { recounted: false }) })),
+    update: (changes) =>
+      change(() => ({ ...changes, ...(changes.strokes && { recounted: false, signedAt: serverNowIso() }) })),
 
     setQuantity: (stockLineId, entry) =>
       change(({ quantities, strokes }) => ({
@@ -154,7 +171,6 @@ export function draftEditor(account, taskId) {
 
     /** Hands the draft to the queue, which from then on owns its files. Needs no connection. */
     async submit({ storeSignature, position }) {
-      const capturedAt = serverNowIso();
       const signatureFile = isSignature(current().strokes)
         ? await storeSignature().catch(() => Promise.reject(new Error(SIGNATURE_NOT_KEPT)))
         : undefined;
@@ -168,7 +184,7 @@ export function draftEditor(account, taskId) {
         taskTitle: task.title,
         attempt: task.attempt,
         version: task.confirmedVersion ?? task.version,
-        capturedAt,
+        capturedAt: captureTime(draft),
         ...placeOf(capturePoint(draft, position)),
         photos: photos.map(({ id, original, kept, ...photo }) => photo),
         delivered: linesOf(draft).map(({ stockLineId, deliveredQty, reason }) => ({
@@ -176,6 +192,7 @@ export function draftEditor(account, taskId) {
           deliveredQty,
           reason,
         })),
+        doneSteps: task.steps.filter(({ done }) => done).map(({ id, doneAt }) => ({ id, doneAt })),
         signatureFile,
         signerName,
         note,

@@ -2,7 +2,9 @@ import { useCallback, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, space } from '../../constants/theme';
 import { Viewfinder } from '../../device/camera';
+import { useLocation } from '../../stores/location';
 import Button from '../Button';
+import Icon from '../Icon';
 import Notice from '../Notice';
 import Row from '../Row';
 import Text from '../Text';
@@ -23,6 +25,7 @@ export default function BurstCamera({ roll, retaking, onRetake, onReview, onDone
   const [problem, setProblem] = useState(null);
   const [shooting, setShooting] = useState(false);
   const [error, setError] = useState(null);
+  const onShift = useLocation((location) => location.onShift);
   const { photos, limit } = roll;
   const full = photos.length >= limit && !retaking;
 
@@ -68,11 +71,16 @@ export default function BurstCamera({ roll, retaking, onRetake, onReview, onDone
         )}
         <Row spread style={styles.top}>
           <RoundButton icon="close" label="Close camera" onPress={afterShot(onDone)} />
-          <Text variant="strong" aria-live="polite" style={styles.count}>
-            {retaking
-              ? `Retake photo ${photos.findIndex(({ id }) => id === retaking) + 1}`
-              : `${photos.length} of ${limit}`}
-          </Text>
+          <Row style={styles.count}>
+            {onShift && (
+              <Icon name="radio-outline" size={16} color={colors.success} label="Sharing location" />
+            )}
+            <Text variant="strong" aria-live="polite">
+              {retaking
+                ? `Retake photo ${photos.findIndex(({ id }) => id === retaking) + 1}`
+                : `${photos.length} of ${limit}`}
+            </Text>
+          </Row>
           <View style={styles.lights}>
             {features && <LightButtons features={features} lens={lens} onChange={changeLens} />}
           </View>
@@ -137,7 +145,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     paddingHorizontal: space.lg,
     borderRadius: radii.pill,
-    overflow: 'hidden',
     backgroundColor: colors.scrim,
   },
   messages: {

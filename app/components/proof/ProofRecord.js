@@ -2,10 +2,11 @@ import { StyleSheet } from 'react-native';
 import { FLAG_LABELS } from '../../../domain/proofs/flags';
 import { describeDifference, quantityDifferences } from '../../../domain/proofs/quantities';
 import { STATE_LABELS } from '../../../domain/proofs/review';
-import { colors, radii, statusLooks } from '../../constants/theme';
+import { colors, radii, space, statusLooks } from '../../constants/theme';
 import { PAD_ASPECT_RATIO } from '../../device/signatureInk';
 import { useReceipt } from '../../services/proofs.service';
 import Button from '../Button';
+import Icon from '../Icon';
 import LabelledValue from '../LabelledValue';
 import TaskMap from '../map/TaskMap';
 import RemoteImage from '../media/RemoteImage';
@@ -61,7 +62,19 @@ function Place({ pod }) {
       <LabelledValue icon="location-outline" label="Place" value={distance}>
         <Text variant={distance ? 'caption' : 'body'}>{describePlace(pod)}</Text>
       </LabelledValue>
-      {located && <TaskMap pins={pins} height={180} />}
+      {located && (
+        <>
+          <TaskMap pins={pins} height={180} />
+          <Row wrap gap={space.lg}>
+            {pins.map(({ id, label, color }) => (
+              <Row key={id} gap={space.xs}>
+                <Icon name="location" size={16} color={color} />
+                <Text variant="caption">{label}</Text>
+              </Row>
+            ))}
+          </Row>
+        </>
+      )}
     </>
   );
 }

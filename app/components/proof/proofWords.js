@@ -6,7 +6,7 @@ import { formatDistance } from '../task/formatting';
 export const formatExactly = (time) => format(time, 'd MMM yyyy, HH:mm:ss');
 
 export const formatMetres = (metres) =>
-  metres < 1000 ? `${Math.round(metres)} m` : formatDistance(metres / 1000);
+  Math.round(metres) < 1000 ? `${Math.round(metres)} m` : formatDistance(metres / 1000);
 
 export function describePlace(fix) {
   if (fix.lat == null) return 'No location recorded';
