@@ -5,6 +5,7 @@ import { useAccount } from '../stores/session';
 import { serverNow } from '../sync/clock';
 
 const TICK_MS = 1000;
+const RETRY_MS = 5000;
 const TRAIL_REFRESH_MS = 30_000;
 const feeds = new WeakMap();
 
@@ -47,6 +48,7 @@ export function usePositionFeed() {
       return feeds.get(account)(signal);
     },
     staleTime: Infinity,
+    refetchInterval: ({ state }) => Boolean(state.error) && RETRY_MS,
     enabled: isDispatcher(account),
   });
 }

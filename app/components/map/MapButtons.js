@@ -20,5 +20,12 @@ export default function MapButtons({ camera, children }) {
 }
 
 const styles = StyleSheet.create({
-  column: { position: 'absolute', top: space.sm, right: space.sm },
+  column: {
+    position: 'absolute',
+    top: space.sm,
+    right: space.sm,
+    bottom: space.gutter,
+    flexWrap: 'wrap-reverse',
+    pointerEvents: 'box-none',
+  },
 });

@@ -18,6 +18,7 @@ export default function TaskMap({ pins, onMovePin, height = 200, style }) {
   const placedByHand = useRef(false);
   // Callers build the list afresh at every render.
   const described = JSON.stringify(pins);
+  const places = JSON.stringify(pins.map(({ lat, lng }) => ({ lat, lng })));
   const steadyPins = useMemo(() => JSON.parse(described), [described]);
 
   useEffect(() => {
@@ -26,9 +27,9 @@ export default function TaskMap({ pins, onMovePin, height = 200, style }) {
 
   useEffect(() => {
     // A pin that was just put down stays under the finger; a new address brings the map to it.
-    if (!placedByHand.current) camera.fit(steadyPins);
+    if (!placedByHand.current) camera.fit(JSON.parse(places));
     placedByHand.current = false;
-  }, [camera, steadyPins]);
+  }, [camera, places]);
 
   function place(position) {
     setDragged(null);

@@ -20,11 +20,11 @@ function createCamera() {
   const resume = () => waiting && move(waiting, 0);
 
   return {
-    view: () => view,
     shows: (place) => moved && Boolean(size) && isWellInside(place, view, size),
     fit: (places, maxZoom) => places.length > 0 && move(() => viewOf(places, size, maxZoom)),
-    centreOn: ({ lat, lng }, glideMs) =>
-      move(() => ({ lat, lng, zoom: view.zoom < CLOSE_ENOUGH_ZOOM ? STREET_ZOOM - 1 : view.zoom }), glideMs),
+    centreOn: ({ lat, lng }) =>
+      move(() => ({ lat, lng, zoom: view.zoom < CLOSE_ENOUGH_ZOOM ? STREET_ZOOM - 1 : view.zoom })),
+    panTo: ({ lat, lng }, glideMs) => move(() => ({ lat, lng, zoom: view.zoom }), glideMs),
     /** Zooms in on a crowd. False when its members stand too close together for that to help. */
     openCrowd({ members }) {
       if (Math.round(view.zoom) >= MAX_ZOOM - 1) return false;

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Chip from '../../components/Chip';
 import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
@@ -8,7 +9,7 @@ import TaskCard from '../../components/task/TaskCard';
 import Text from '../../components/Text';
 import { colors, radii, space } from '../../constants/theme';
 import { goTo } from '../../navigation/routes';
-import { closeSelection, useBoard } from '../../stores/board';
+import { closeSelection, toggleCounter, useBoard } from '../../stores/board';
 import LiveLines from './LiveLines';
 import ActivityFeed from './board/ActivityFeed';
 import BoardSearch from './board/BoardSearch';
@@ -16,6 +17,7 @@ import DriverList from './board/DriverList';
 import DriverPanel, { DriverHeading } from './board/DriverPanel';
 import LiveMap from './board/LiveMap';
 import PaneSwitch from './board/PaneSwitch';
+import { COUNTERS } from './board/boardModel';
 import useBoardData from './board/useBoardData';
 
 const openTask = (task) => goTo('TaskDetail', { taskId: task.id });
@@ -25,6 +27,7 @@ const openEventTask = (event) => goTo('TaskDetail', { taskId: event.taskId });
 export default function BoardMap() {
   const board = useBoardData();
   const taskId = useBoard((state) => state.taskId);
+  const counter = useBoard((state) => COUNTERS.find(({ key }) => key === state.counter));
   const [pane, setPane] = useState('drivers');
   const [unfolded, setUnfolded] = useState(false);
   const mapped = canShowMap();
@@ -93,7 +96,16 @@ export default function BoardMap() {
   return (
     <Screen title="Map" scroll={false} fullWidth>
       <BoardSearch origin={board.origin} originName={board.originName} style={styles.search} />
-      <LiveMap board={board} />
+      <LiveMap board={board}>
+        {mapped && counter && (
+          <Chip
+            removable
+            label={counter.label}
+            style={styles.counter}
+            onPress={() => toggleCounter(counter.key)}
+          />
+        )}
+      </LiveMap>
       <View style={[styles.panel, !task && (open || driver) && styles.fill]}>{panel()}</View>
     </Screen>
   );
@@ -102,6 +114,7 @@ export default function BoardMap() {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   search: { paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: space.sm },
+  counter: { position: 'absolute', top: space.sm, left: space.gutter },
   panel: {
     borderWidth: 1,
     borderBottomWidth: 0,

@@ -52,7 +52,10 @@ export function createMap(element, { scene, view, embedded, handlers }) {
   let basemapTurn = 0;
 
   // A screen under another one has no size; it keeps its view until it is back.
-  const resizes = new ResizeObserver(() => element.clientWidth && map.invalidateSize());
+  const resizes = new ResizeObserver(() => {
+    layer.setHidden(!element.clientWidth);
+    if (element.clientWidth) map.invalidateSize();
+  });
   resizes.observe(element);
 
   map.on({
@@ -67,8 +70,9 @@ export function createMap(element, { scene, view, embedded, handlers }) {
 
   return {
     show({ lat, lng, zoom }, glideMs) {
+      if (element.clientWidth) map.invalidateSize();
       const gliding = glideMs && { duration: glideMs / 1000, easeLinearity: 1 };
-      map.setView([lat, lng], zoom, glideMs === 0 ? { animate: false } : gliding);
+      map.setView([lat, lng], gliding ? map.getZoom() : zoom, glideMs === 0 ? { animate: false } : gliding);
     },
     setDraggablePin: addPinHandle(map, ({ lat, lng }, dropped) =>
       handlers()[dropped ? 'onMovePin' : 'onDragPin']({ lat, lng }),

@@ -31,7 +31,8 @@ function writeLabel(pen, { item, x, y }) {
   Object.assign(pen, { font: canvasFont(12), textAlign: 'center', textBaseline: 'middle' });
   const text = item.label.length > 34 ? `${item.label.slice(0, 33)}…` : item.label;
   const width = Math.min(pen.measureText(text).width, WIDEST_LABEL);
-  const middle = y + (item.kind === 'driver' ? 42 : 17);
+  // A pin's name goes above it and a driver's below, so both can be read when the driver is there.
+  const middle = item.kind === 'driver' ? y + 42 : y - (item.selected ? 55 : 43);
   pen.beginPath();
   pen.roundRect(x - width / 2 - 9, middle - 11, width + 18, 22, 11);
   Object.assign(pen, { fillStyle: palette.paper }).fill();

@@ -14,13 +14,14 @@ export function addSceneLayer(map, scene) {
   let hovered = null;
   let drawn = null;
   let zooming = false;
+  let hidden = false;
   let frameRequest = null;
   let timer = null;
 
   function draw() {
     frameRequest = null;
     const { x: width, y: height } = map.getSize();
-    if (zooming || !width || !height) return;
+    if (zooming || hidden || !width || !height) return;
     const [pixelsWide, pixelsHigh] = [width, height].map((length) => Math.round(length * devicePixelRatio));
     if (canvas.width !== pixelsWide || canvas.height !== pixelsHigh) {
       Object.assign(canvas, { width: pixelsWide, height: pixelsHigh });
@@ -78,5 +79,11 @@ export function addSceneLayer(map, scene) {
   });
   redraw();
 
-  return { itemAt: (point) => itemAt(placed, point) };
+  return {
+    itemAt: (point) => itemAt(placed, point),
+    setHidden(nowHidden) {
+      hidden = nowHidden;
+      redraw();
+    },
+  };
 }

@@ -18,7 +18,7 @@ export default function BoardSearch({ origin, originName, style }) {
         <Field
           hideLabel
           label="Search by driver, vehicle, customer or address"
-          placeholder="Driver, vehicle, customer…"
+          placeholder="Name, plate, address"
           icon="search-outline"
           enterKeyHint="search"
           autoCorrect={false}

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isActive } from '../../../../domain/tasks/statuses.js';
+import { isActive, isOpen } from '../../../../domain/tasks/statuses.js';
 import { isStale } from '../../../../domain/tracking/freshness.js';
 import { initialsOf } from '../../../components/Avatar';
 import IconButton from '../../../components/IconButton';
@@ -20,6 +20,9 @@ import {
 } from '../../../stores/board';
 import { usePositions } from '../../../stores/positions';
 import { formatAge } from './liveText';
+
+// A lone first task leaves room around it for its driver.
+const OPENING_ZOOM = 14;
 
 export const pinOf = ({ id, lat, lng, status, title }) => ({
   id,
@@ -48,25 +51,34 @@ function markerOf(driver, row, now) {
 const including = (items, extra) => (extra && !items.includes(extra) ? [...items, extra] : items);
 
 /** Positions go from the store straight to the scene, with no React render between. */
-function useDriverMarkers(scene, camera, drivers, followedId) {
+function useDriverMarkers(scene, drivers) {
   useEffect(() => {
     const named = drivers.map((driver) => ({ ...driver, initials: initialsOf(driver.name) }));
-    let followedTo = null;
     function update({ rows, now }) {
       const placed = named.filter(({ id }) => rows.get(id)?.at);
       scene.setDrivers(
         placed.map((driver) => markerOf(driver, rows.get(driver.id), now)),
         performance.now(),
       );
-      const glide = scene.glideOf(followedId);
-      if (!glide || glide.to === followedTo) return;
-      followedTo = glide.to;
-      const glideMs = glide.endsAt - performance.now();
-      camera.centreOn(glide.to, glideMs > 0 ? glideMs : undefined);
     }
     update(usePositions.getState());
     return usePositions.subscribe(update);
-  }, [scene, camera, drivers, followedId]);
+  }, [scene, drivers]);
+}
+
+/** Closes in on the driver once, then keeps pace with their marker at whatever zoom is chosen. */
+function useFollowing(scene, camera, driverId) {
+  useEffect(() => {
+    let place = scene.glideOf(driverId)?.to;
+    if (place) camera.centreOn(place);
+    return scene.subscribe(() => {
+      const glide = scene.glideOf(driverId);
+      if (!glide || glide.to === place) return;
+      place = glide.to;
+      const glideMs = glide.endsAt - performance.now();
+      camera.panTo(place, glideMs > 0 ? glideMs : undefined);
+    });
+  }, [scene, camera, driverId]);
 }
 
 /** The board's map. Only the dispatcher moves its view: by hand, by selecting, by following or by fitting. */
@@ -74,12 +86,15 @@ export default function LiveMap({ board, style, children }) {
   const [scene] = useState(createScene);
   const camera = useMapCamera();
   const settled = useRef(false);
+  const [height, setHeight] = useState(0);
   const taskId = useBoard((state) => state.taskId);
   const following = useBoard((state) => state.following);
   const fitRequests = useBoard((state) => state.fitRequests);
 
   const task = board.allTasks.find(({ id }) => id === taskId);
-  const driver = board.selectedDriver ?? board.allDrivers.find(({ id }) => id === task?.assigneeId);
+  const driver =
+    board.selectedDriver ??
+    (task && isOpen(task) ? board.allDrivers.find(({ id }) => id === task.assigneeId) : null);
   const driverId = driver?.id ?? null;
   const locatable = usePositions(({ rows }) => Boolean(rows.get(driverId)?.at));
   const tasks = useMemo(() => including(board.tasks, task), [board.tasks, task]);
@@ -87,28 +102,32 @@ export default function LiveMap({ board, style, children }) {
 
   useEffect(() => scene.setPins(tasks.map(pinOf)), [scene, tasks]);
   useEffect(() => scene.select(taskId, driverId), [scene, taskId, driverId]);
-  useDriverMarkers(scene, camera, drivers, following ? driverId : null);
+  useDriverMarkers(scene, drivers);
+  useFollowing(scene, camera, following ? driverId : null);
   useEffect(() => {
-    const headingFor =
-      driver?.tasks.filter((one) => isActive(one) && one.id === (task ?? driver.current).id) ?? [];
-    const lineTo = (one) => ({ ...pinOf(one), points: [one], fromDriverId: driver.id, dashed: true });
-    scene.setRoute(headingFor.map(lineTo), []);
+    const goal = task ?? driver?.current;
+    const underWay = goal && isActive(goal) && goal.assigneeId === driver?.id;
+    scene.setRoute(
+      underWay ? [{ ...pinOf(goal), points: [goal], fromDriverId: driver.id, dashed: true }] : [],
+      [],
+    );
   }, [scene, driver, task]);
 
   const revealSelection = useEffectEvent(() => {
     const place = task ?? scene.glideOf(driverId)?.to;
-    if (!place || !useBoard.getState().pickedOn) return;
+    if (!place || following || !useBoard.getState().pickedOn) return;
     settled.current = true;
     if (!camera.shows(place)) camera.centreOn(place);
   });
   useEffect(() => {
     revealSelection();
-  }, [taskId, board.selectedDriver?.id]);
+    // On a phone the panel that opens for a selection can cover it.
+  }, [taskId, board.selectedDriver?.id, height]);
 
   useEffect(() => {
     if (settled.current || !board.loaded || scene.places().length === 0) return;
     settled.current = true;
-    camera.fit(scene.places());
+    camera.fit(scene.places(), OPENING_ZOOM);
   }, [scene, camera, board.loaded, tasks, drivers]);
 
   useEffect(() => {
@@ -135,6 +154,10 @@ export default function LiveMap({ board, style, children }) {
         onViewChange={(view) => {
           camera.surfaceProps.onViewChange(view);
           setMapCentre(view);
+        }}
+        onResize={(layout) => {
+          camera.surfaceProps.onResize(layout);
+          if (layout.height > 0) setHeight(layout.height);
         }}
         onPan={() => {
           settled.current = true;
