@@ -82,19 +82,23 @@ function cleaned(cell = '') {
   const text = cell
     .replace(/[\s\p{Cc}\u200b]+/gu, ' ')
     .trim()
+    .replace(/^"([^"]*)"$/, '$1')
     .normalize();
   return NO_VALUE.test(text) ? '' : text;
 }
 
 function degrees(text, limit) {
-  const number = text.replace('−', '-').replace(',', '.').replace(/ ?°$/, '');
+  const number = text.normalize('NFKC').replace('−', '-').replace(',', '.').replace(/ ?°$/, '');
   return /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i.test(number) && Math.abs(number) <= limit
     ? Number(number)
     : null;
 }
 
-// A tool that took the column for numbers writes 9490 as 9490.0.
-const withoutDecimals = (text) => text.replace(/^(\d+)[.,]0+$/, '$1');
+// A tool that took the column for amounts writes 9490 as 9490.0, 9,490 or 9 490.
+const asLabel = (text) =>
+  text
+    .replace(/^([\d,. ]+)[.,]00?$/, '$1')
+    .replace(/^(\d{1,2}[,. ]|\d{3}[,.])\d{3}$/, (whole) => whole.replace(/\D/, ''));
 
 /** `{address}`, or `{skipped}` with the reason. */
 function readRow(cell) {
@@ -105,8 +109,8 @@ function readRow(cell) {
   const text = {
     street: cell('street'),
     city: cell('city'),
-    number: withoutDecimals(cell('number')),
-    postcode: withoutDecimals(cell('postcode')),
+    number: asLabel(cell('number')),
+    postcode: asLabel(cell('postcode')),
   };
   if (!text.street) return { skipped: 'no street' };
   const tooLong = Object.keys(text).find((field) => text[field].length > MAX_FIELD_LENGTH);

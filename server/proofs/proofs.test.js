@@ -185,7 +185,10 @@ onBothDatabases('proofs', (server) => {
     ['not_in_progress', (task) => act(ann, task, 'fail', { reason: 'refused' })],
   ];
   for (const [reason, change, fields = {}] of changes) {
-    test(`${reason} ${Object.keys(fields)}: kept as the signer saw it, and setting it aside changes nothing`, async () => {
+    const unnamed = Object.keys(fields)
+      .slice(0, 1)
+      .map((field) => `, with no ${field}`);
+    test(`${reason}${unnamed}: kept as the signer saw it, and setting it aside changes nothing`, async () => {
       const task = await started();
       const delivered = [{ stockLineId: task.stock[0].id, deliveredQty: 5 }];
       const proof = await proofOf(ann, task, { delivered, ...fields });

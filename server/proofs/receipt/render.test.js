@@ -1,0 +1,79 @@
+import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
+import { test } from 'node:test';
+import { newPhoto } from '../../test/proofFixtures.js';
+import { snapshot } from '../snapshot.js';
+import renderReceipt from './render.js';
+import { timeFormats } from './wording.js';
+
+const NEEDS_POPPLER = { skip: spawnSync('pdftotext', ['-v']).error && 'pdftotext is not installed' };
+const AT = '2027-07-01T09:41:07.000Z';
+
+const times = (count, make) => Array.from({ length: count }, (_, index) => make(index + 1));
+
+test('a time carries the offset in force at that moment', () => {
+  const { moment, span } = timeFormats('Europe/Dublin');
+  assert.equal(moment(AT), '1 Jul 2027, 10:41:07 UTC+01:00');
+  assert.equal(
+    span('2027-03-28T00:30:00Z', '2027-03-28T01:30:00Z'),
+    '28 Mar 2027, 00:30 UTC+00:00 to 28 Mar 2027, 02:30 UTC+01:00',
+  );
+});
+
+test('three scripts, long text and ten photos all reach the pages', NEEDS_POPPLER, async () => {
+  const keys = times(10, (n) => `key${n}`);
+  const pod = snapshot({
+    proof: {
+      capturedAt: AT,
+      photoKeys: keys,
+      signerName: 'Ελένη Παπαδοπούλου',
+      note: times(90, (n) => `note-${n}.`).join('\n'),
+      photoDetails: [],
+      doneSteps: [],
+    },
+    seen: {
+      id: 'task',
+      title: 'Dostawa dla Łukasza',
+      customerName: 'Кафе «Жёлтый дом»',
+      windowStart: AT,
+      windowEnd: AT,
+      stock: times(60, (n) => ({
+        id: n,
+        sku: `sku-${n}.`,
+        description: 'Flour '.repeat(n % 30),
+        expectedQty: 0,
+      })),
+      steps: [{ text: 'Ring', done: false }],
+      costs: times(2, (n) => ({ label: 'Toll', amountMinor: n * 125, currency: 'EUR' })),
+    },
+    driver: { displayName: 'Ann' },
+    uploads: new Map(
+      keys.map((key, n) => [key, { sha256: String(n).repeat(64), width: 4, height: 3 + (n % 3) }]),
+    ),
+    receivedAt: AT,
+  });
+  const photo = await newPhoto();
+  const pdf = await renderReceipt({
+    pod,
+    org: { name: 'Nguyễn & Söhne', timeZone: 'Asia/Kolkata' },
+    events: [{ type: 'completed', at: AT, actorName: 'Ann' }],
+    files: Object.fromEntries(keys.slice(1).map((key) => [key, photo])),
+  });
+
+  const text = spawnSync('pdftotext', ['-layout', '-', '-'], { input: pdf, encoding: 'utf8' }).stdout;
+  const expected = [
+    ...['Nguyễn & Söhne', pod.task.title, pod.task.customerName, pod.signerName],
+    ...['15:11:07 UTC+05:30', '3.75 EUR', 'Not ticked', 'No location recorded', 'missing from the server'],
+    ...pod.photos.map(({ sha256 }) => sha256),
+    ...pod.delivered.map(({ sku }) => sku),
+    ...pod.note.split('\n'),
+  ];
+  for (const words of expected) assert.ok(text.includes(words), words);
+
+  const pages = text.split('\f').slice(0, -1);
+  pages.forEach((page, index) => {
+    assert.ok(page.includes(`Page ${index + 1} of ${pages.length}`));
+    assert.ok(page.trim().split('\n').length > 2, 'no page holds only its footer');
+    if (page.includes('sku-')) assert.match(page, /EXPECTED/);
+  });
+});
