@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
-import { assertAccessible, button, eventually, field, sees, seesNo } from './support/browser.js';
-import { doorstep, FLOUR, startedTask } from './support/doorstep.js';
+import { assertAccessible, button, eventually, field, PHONE, sees, seesNo } from './support/browser.js';
+import { doorstep, FLOUR, isInkOnWhite, startedTask } from './support/doorstep.js';
 import { DEPOT, north, PASSWORD } from './support/firm.js';
 import { fakeCamera, sign, submitProof, takePhotos } from './support/proof.js';
 import { browserSuite } from './support/suite.js';
@@ -94,9 +94,11 @@ test('a draft survives a reload, and a proof submitted offline survives another'
   await sign(page, 'Zoë Frick');
   await page.reload();
   await sees(page, '2 of 10');
+  await page.setViewportSize({ width: 844, height: 390 });
 
   await page.context().setOffline(true);
   await submitProof(page);
+  await page.setViewportSize(PHONE);
   await clock(page).waitFor();
   await page.context().setOffline(false);
   await page.reload();
@@ -111,6 +113,7 @@ test('a draft survives a reload, and a proof submitted offline survives another'
     [pod.state, pod.signerName, pod.delivered[0].reason],
     ['accepted', 'Zoë Frick', 'Damaged'],
   );
+  assert.ok(await isInkOnWhite(job.admin, pod.signatureKey));
   await clock(page).waitFor({ state: 'detached' });
 
   const desk = await suite.open(job.admin, { path: detailOf(job.task) });
@@ -129,11 +132,13 @@ test('a draft survives a reload, and a proof submitted offline survives another'
 test('every reply dropped once gives one proof and one event', async () => {
   const job = await atTheDoor({ requiresSignature: true });
   const { page } = job;
-  const sent = { '/media': 0, '/pods': 0 };
+  const tries = { '/media': 0, '/pods': 0 };
   await page.route(/\/(media|pods)$/, async (route) => {
     const { pathname } = new URL(route.request().url());
-    // Uploads go one at a time, and so each one's first try is the odd one.
-    if (!(pathname in sent) || sent[pathname]++ % 2) return route.continue();
+    // Uploads go one at a time, so every other request is a first try.
+    if (route.request().method() !== 'POST' || tries[pathname]++ % 2) return route.continue();
+    if (pathname === '/pods') return route.fetch().then(() => route.abort());
+    // Playwright cannot replay a file's bytes, so here the server drops the reply.
     await job.firm.anyone.post('/stand-in/faults', { mode: 'drop-reply', path: pathname, times: 1 });
     return route.continue();
   });
@@ -141,14 +146,13 @@ test('every reply dropped once gives one proof and one event', async () => {
   await sign(page, 'Zoë Frick');
   await submitProof(page);
   await eventually(async () => {
-    // Reconnecting retries at once, where the backoff would take a while.
-    await page.context().setOffline(true);
-    await page.context().setOffline(false);
-    await clock(page).waitFor({ state: 'detached', timeout: 500 });
+    // Coming back online retries at once, where the backoff would take a while.
+    await page.evaluate(() => globalThis.dispatchEvent(new Event('online')));
+    assert.equal(await filesOnDevice(page), 0);
   });
+  assert.equal(tries['/pods'], 2);
   await onlyPod(job);
   assert.equal(await job.completions(), 1);
-  await eventually(async () => assert.equal(await filesOnDevice(page), 0));
 });
 
 test('reassigned while offline: everyone is told, and accepting the proof completes the task', async () => {

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { lens } from 'expo-camera';
-import { disk, File } from 'expo-file-system';
+import { disk, File, resetDouble as wipeDisk } from 'expo-file-system';
 import { manipulator } from 'expo-image-manipulator';
 import { shareAsync } from 'expo-sharing';
 import { AppState, Linking } from 'react-native';
 import sharp from 'sharp';
-import { doorstep, FLOUR, startedTask } from '../../e2e/support/doorstep';
+import { doorstep, FLOUR, isInkOnWhite, startedTask } from '../../e2e/support/doorstep';
 import { currentAccount } from '../stores/session';
 import { launchApp, newFirm, open, radio, relaunchApp, setOnline } from './harness';
 
@@ -13,6 +13,7 @@ const SCRIBBLE = [20, 60, 110, 170, 240].map((x, index) => [x, index % 2 ? 50 : 
 
 const button = (name) => screen.findByRole('button', { name, disabled: false });
 const press = async (name) => fireEvent.press(await button(name));
+const firstPhotoUploaded = () => screen.findAllByLabelText('Photo 1, uploaded');
 const uploads = () => radio.requests.filter(({ path }) => path === '/media');
 
 async function atTheDoor(fields) {
@@ -40,12 +41,7 @@ async function delivered({ pods }) {
   return pod;
 }
 
-async function download({ serverUrl, token }, key) {
-  const reply = await globalThis.host.fetch(`${serverUrl}/media/${key}`, {
-    headers: { authorization: `Bearer ${token}` },
-  });
-  return sharp(Buffer.from(await reply.arrayBuffer()));
-}
+afterAll(wipeDisk);
 
 beforeEach(async () => {
   lens.picture = await doorstep().jpeg().toBuffer();
@@ -62,7 +58,7 @@ test('a signed proof goes from the camera to the server, and comes back as a PDF
   await press('Flip camera');
   expect(screen.getByTestId('camera').props.facing).toBe('front');
   await shoot(1);
-  await button('Photo 1, uploaded');
+  await firstPhotoUploaded();
   await press('Done');
 
   const [part] = uploads()[0].body.getParts();
@@ -100,9 +96,7 @@ test('a signed proof goes from the camera to the server, and comes back as a PDF
     photos: [{ width: 1200, height: 1600, quality: null }],
   });
   expect(uploads().map(({ body }) => body.getParts()[0].type)).toEqual(['image/jpeg', 'image/png']);
-  const { channels } = await (await download(job.admin, pod.signatureKey)).stats();
-  expect(channels[0].min).toBeLessThan(50);
-  expect(channels[0].mean).toBeGreaterThan(230);
+  expect(await isInkOnWhite(job.admin, pod.signatureKey, globalThis.host.fetch)).toBe(true);
 
   await open('TaskDetail', { taskId: job.task.id });
   await press('Share PDF receipt');
@@ -138,7 +132,7 @@ test('a photo outlives an app killed before it was shrunk, a purged cache and a 
 test('a retry sends only what is missing, and again what the server has cleared', async () => {
   const job = await atTheDoor();
   await shoot(1);
-  await button('Photo 1, uploaded');
+  await firstPhotoUploaded();
   await setOnline(false);
   lens.picture = await doorstep(800).jpeg().toBuffer();
   await shoot(2);
@@ -206,7 +200,7 @@ test('a dark photo can be retaken, and a blurred one kept and captioned', async 
 test('a full device says so and loses nothing', async () => {
   const job = await atTheDoor();
   await shoot(1);
-  await button('Photo 1, uploaded');
+  await firstPhotoUploaded();
   disk.full = true;
   await press('Take photo');
   await screen.findByText(/check that the device has free space/);
@@ -239,6 +233,7 @@ test('a denied or busy camera says why, and recovers on return from Settings', a
   lens.busy = false;
   await press('Try again');
   await shoot(1);
+  await firstPhotoUploaded();
 });
 
 test('a draft outlives its task, and goes to review', async () => {

@@ -31,3 +31,13 @@ export async function startedTask(firm, fields) {
 }
 
 export const FLOUR = { sku: 'F-25', description: 'Flour, 25 kg', expectedQty: 4 };
+
+export async function download({ serverUrl, token }, key, send = fetch) {
+  const reply = await send(`${serverUrl}/media/${key}`, { headers: { authorization: `Bearer ${token}` } });
+  return Buffer.from(await reply.arrayBuffer());
+}
+
+export async function isInkOnWhite(person, key, send) {
+  const { channels, isOpaque } = await sharp(await download(person, key, send)).stats();
+  return isOpaque && channels[0].min < 50 && channels[0].mean > 230;
+}

@@ -6,7 +6,7 @@ import LocalImage from '../media/LocalImage';
 import Touchable from '../Touchable';
 
 function uploadLook(progress) {
-  if (progress === 1) return { words: 'uploaded', icon: 'checkmark', color: colors.success };
+  if (progress === 1) return { words: 'uploaded', icon: 'checkmark-circle', color: colors.success };
   if (progress === undefined) return { words: 'saved on this device', icon: 'time-outline' };
   return { words: 'uploading', icon: 'arrow-up' };
 }
@@ -29,7 +29,7 @@ export default function PhotoThumb({ photo, number, size, onPress }) {
         </View>
       )}
       <View style={[styles.badge, styles.right]}>
-        <Icon name={icon} size={14} color={color} />
+        <Icon name={icon} size={16} color={color} />
       </View>
       {progress < 1 && (
         <View style={styles.track}>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PROOF_LIMITS } from '../../../domain/proofs/schemas';
 import { colors, radii } from '../../constants/theme';
 import { PAD_ASPECT_RATIO } from '../../device/signatureInk';
@@ -8,6 +8,9 @@ import Button from '../Button';
 import Field from '../Field';
 import Section from '../Section';
 import Text from '../Text';
+
+const PAD_WIDTH = { least: 280, most: 560 };
+const HEADER_AND_FOOTER = 240;
 
 /** `onTouching` tells the page to hold still while a finger is on the pad. */
 export default function SignatureBox({
@@ -21,6 +24,9 @@ export default function SignatureBox({
 }) {
   const [opened, setOpened] = useState(required || strokes.length > 0 || Boolean(signerName));
   const [width, setWidth] = useState(0);
+  // On a phone held sideways the whole pad must still be in view.
+  const fitting = (useWindowDimensions().height - HEADER_AND_FOOTER) * PAD_ASPECT_RATIO;
+  const maxWidth = Math.min(PAD_WIDTH.most, Math.max(PAD_WIDTH.least, fitting));
 
   if (!opened && !required) {
     return (
@@ -56,7 +62,7 @@ export default function SignatureBox({
       <View
         role="img"
         aria-label="Signature pad"
-        style={[styles.pad, errors.signatureKey && styles.lacking]}
+        style={[styles.pad, { maxWidth }, errors.signatureKey && styles.lacking]}
         onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
         onTouchStart={() => onTouching(true)}
         onTouchEnd={() => onTouching(false)}
@@ -95,7 +101,6 @@ export default function SignatureBox({
 const styles = StyleSheet.create({
   pad: {
     width: '100%',
-    maxWidth: 560,
     aspectRatio: PAD_ASPECT_RATIO,
     overflow: 'hidden',
     borderRadius: radii.card,

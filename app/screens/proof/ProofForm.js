@@ -16,7 +16,7 @@ import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import Text from '../../components/Text';
 import { showToast } from '../../components/toasts';
-import { colors } from '../../constants/theme';
+import { colors, sizes } from '../../constants/theme';
 import { goBack, goTo } from '../../navigation/routes';
 import { useOwnPosition } from '../../services/location.service';
 import { capturePoint, hasWork, missingFromDraft } from '../../sync/proofDraft';
@@ -121,6 +121,16 @@ export default function ProofForm({ draft, editor, roll, reviewAhead }) {
         </Section>
       )}
 
+      <Field
+        multiline
+        label="Note (optional)"
+        placeholder="Where you left it, or who took it"
+        maxLength={PROOF_LIMITS.note}
+        inputStyle={{ minHeight: sizes.target }}
+        value={note}
+        onChange={(text) => editor.update({ note: text })}
+      />
+
       <SignatureBox
         padRef={pad}
         required={task.requiresSignature}
@@ -129,15 +139,6 @@ export default function ProofForm({ draft, editor, roll, reviewAhead }) {
         errors={errors}
         onChange={editor.update}
         onTouching={setTouchingPad}
-      />
-
-      <Field
-        multiline
-        label="Note (optional)"
-        placeholder="Where you left it, or who took it"
-        maxLength={PROOF_LIMITS.note}
-        value={note}
-        onChange={(text) => editor.update({ note: text })}
       />
 
       <Dialog
