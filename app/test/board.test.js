@@ -8,6 +8,8 @@ import { glideTo, placeAlong } from '../components/map/glide';
 import { createScene } from '../components/map/scene';
 import * as formatting from '../components/task/formatting';
 import { inHeldOrder } from '../screens/dispatch/board/steadyOrder';
+import { selectDriver, setMapCentre } from '../stores/board';
+import { clearFilters, setFilters } from '../stores/filters';
 import { launchApp, newFirm, open, setOnline } from './harness';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
@@ -15,6 +17,7 @@ jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { 
 const setGoogleKeys = (present) =>
   (Constants.expoConfig.extra.googleMaps = { android: present, ios: present });
 const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+const seesNo = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 const inSeconds = (seconds) => new Date(Date.now() + seconds * 1000).toISOString();
 
 async function layOutMap(label) {
@@ -38,7 +41,10 @@ async function firmAtWork() {
   return { firm, driver, task, report };
 }
 
-beforeEach(() => setGoogleKeys(true));
+beforeEach(() => {
+  setGoogleKeys(true);
+  clearFilters('board');
+});
 
 test('the Tasks tab leads with Needs action, follows the work live, and filters by counter and search', async () => {
   const { firm, driver, task } = await firmAtWork();
@@ -54,11 +60,24 @@ test('the Tasks tab leads with Needs action, follows the work live, and filters 
   await screen.findByText('Out of area');
 
   await press('checkbox', 'Needs action, 1');
-  await waitFor(() => expect(screen.queryByText('Deliver flour')).toBeNull());
+  await seesNo('Deliver flour');
   await press('checkbox', 'Needs action, 1');
   fireEvent.changeText(screen.getByLabelText(/^Search by/), 'wheeler FLOUR');
   await screen.findByText('Deliver flour');
   expect(screen.queryByText('Collect crates')).toBeNull();
+});
+
+test('the distance filter measures from the selected driver, else from the map’s centre', async () => {
+  const { firm, driver } = await firmAtWork();
+  await firm.addTask({ title: 'Near the driver', ...north(DEPOT, 2.2) });
+  await launchApp(firm.admin);
+  await screen.findByText(/^ETA about/);
+  setMapCentre(DEPOT);
+  setFilters('board', { maxKm: 1 });
+  await seesNo('Near the driver');
+  selectDriver(driver.id, 'list');
+  await screen.findByText('0.2 km');
+  expect(screen.queryByText('Deliver flour')).toBeNull();
 });
 
 test('a position changes the ETA and redraws no task row', async () => {
@@ -68,7 +87,7 @@ test('a position changes the ETA and redraws no task row', async () => {
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   const rowDrawn = jest.spyOn(formatting, 'formatWindow');
   await report(0.3, 90);
-  await waitFor(() => expect(screen.queryByText(before)).toBeNull());
+  await seesNo(before);
   expect(rowDrawn).not.toHaveBeenCalled();
 });
 
@@ -107,7 +126,7 @@ test('after a reconnection the board equals a fresh load, removals included', as
   await screen.findAllByText(/^Offline since/);
   await firm.admin.act(task, 'withdraw');
   await setOnline(true);
-  await waitFor(() => expect(screen.queryAllByTestId('marker')).toEqual([]));
+  await waitFor(() => expect(screen.queryAllByTestId('marker').length).toBe(0));
 });
 
 test('with no Google key, Android shows a notice and the drivers, and iOS its own map', async () => {

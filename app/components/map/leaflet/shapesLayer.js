@@ -20,13 +20,10 @@ function shapeOf({ geometry, properties }) {
 
 function paintGrid(pen) {
   pen.fillStyle = palette.grid;
-  pen.globalCompositeOperation = 'source-atop';
   for (let at = 0; at < TILE; at += GRID) {
     pen.fillRect(at, 0, 1, TILE);
     pen.fillRect(0, at, TILE, 1);
   }
-  pen.globalCompositeOperation = 'destination-over';
-  Object.assign(pen, { fillStyle: palette.water }).fillRect(0, 0, TILE, TILE);
 }
 
 function paintName(pen, { name, x, y, angle }) {
@@ -82,6 +79,7 @@ export function shapesLayer({ features }) {
 
     if (isWorld) {
       const land = outline('land');
+      Object.assign(pen, { fillStyle: palette.water }).fillRect(0, 0, TILE, TILE);
       fill(land, palette.land);
       stroke(land, palette.border, 1);
       // With no streets, the grid is what shows that the map has moved.

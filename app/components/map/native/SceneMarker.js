@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Marker } from 'react-native-maps';
 import { colors, fonts, statusLooks } from '../../../constants/theme';
@@ -18,6 +18,7 @@ const CENTRE = { x: 0.5, y: 0.5 };
 const FOOT = { x: 0.5, y: 1 };
 const LAYERS = { pin: 1, pinCrowd: 2, stop: 3, driverCrowd: 4, driver: 5 };
 const PIN_HEIGHT = 38;
+const DRAWN_WITHIN_MS = 300;
 
 export const coordinateOf = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 export const placeOf = ({ latitude, longitude }) => ({ lat: latitude, lng: longitude });
@@ -83,6 +84,16 @@ const Stop = ({ item }) => (
 
 const BODIES = { driver: Driver, driverCrowd: Crowd, pinCrowd: Crowd, stop: Stop };
 
+/** Watching a marker's views costs every frame, so it lasts only until they have surely been drawn. */
+function ViewMarker(marker) {
+  const [drawn, setDrawn] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawn(true), DRAWN_WITHIN_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return <Marker {...marker} tracksViewChanges={!drawn} />;
+}
+
 function SceneMarker({ item, onPress, onMove }) {
   const Body = BODIES[item.kind];
   const standing = item.kind.startsWith('pin');
@@ -94,24 +105,30 @@ function SceneMarker({ item, onPress, onMove }) {
     zIndex: LAYERS[item.kind] + (item.selected ? 10 : 0),
     tracksViewChanges: false,
     stopPropagation: true,
-    'aria-label': item.members
+    accessibilityLabel: item.members
       ? `${item.members.length} ${item.of === 'pin' ? 'tasks' : 'drivers'}`
       : item.label,
     onPress: () => item.kind !== 'stop' && onPress(item, item),
   };
   if (Body) {
     return (
-      <Marker {...shared}>
+      <ViewMarker {...shared}>
         <Body item={item} />
-      </Marker>
+      </ViewMarker>
     );
   }
   return (
     <>
       {item.selected && (
-        <Marker {...shared} aria-label={undefined} anchor={CENTRE} centerOffset={{ x: 0, y: 0 }} zIndex={0}>
+        <ViewMarker
+          {...shared}
+          accessibilityLabel={undefined}
+          anchor={CENTRE}
+          centerOffset={{ x: 0, y: 0 }}
+          zIndex={0}
+        >
           <View collapsable={false} style={styles.halo} />
-        </Marker>
+        </ViewMarker>
       )}
       <Marker
         {...shared}

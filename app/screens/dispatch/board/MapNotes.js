@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { isAdmin } from '../../../../domain/access.js';
 import Notice from '../../../components/Notice';
 import { momentWords } from '../../../components/words';
@@ -24,7 +24,7 @@ export default function MapNotes() {
           message={`It shows how things stood at ${momentWords(since)}, and catches up by itself.`}
         />
       )}
-      {admin && basemap?.streets === false && !dismissed && (
+      {admin && Platform.OS === 'web' && basemap?.streets === false && !dismissed && (
         <Notice
           icon="map-outline"
           message="For streets, set BASEMAP on the server to a PMTiles file or a tile URL."

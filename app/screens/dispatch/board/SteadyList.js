@@ -50,20 +50,21 @@ export default function SteadyList({
 }) {
   const scroller = useRef(null);
   const { attended, touch, handlers } = useAttention();
+  const [laidOut, setLaidOut] = useState(false);
   const [held, setHeld] = useState(null);
   if (attended ? held?.question !== question || (!held.items.length && items.length) : held) {
     setHeld(attended ? { question, items } : null);
   }
   const { rows, moved } = held ? inHeldOrder(held.items, items, newestOf) : { rows: items };
 
-  const reveal = (index, animated) => scroller.current?.scrollToIndex({ index, animated, viewPosition: 0.4 });
+  const reveal = (index) => scroller.current?.scrollToIndex({ index, animated: false, viewPosition: 0.4 });
   const revealSelection = useEffectEvent(() => {
     const index = rows.findIndex(({ id }) => id === selectedId);
-    if (revealSelected && index >= 0) reveal(index, false);
+    if (laidOut && revealSelected && index >= 0) reveal(index);
   });
   useEffect(() => {
     revealSelection();
-  }, [selectedId]);
+  }, [selectedId, laidOut]);
   useEffect(() => {
     scroller.current?.scrollToOffset({ offset: 0, animated: false });
   }, [question]);
@@ -76,7 +77,7 @@ export default function SteadyList({
     const from = choices.findIndex(({ id }) => id === selectedId);
     const next = choices[Math.max(0, Math.min(choices.length - 1, from + STEPS[event.key]))];
     onStep(next);
-    reveal(rows.indexOf(next), false);
+    reveal(rows.indexOf(next));
   }
 
   const renderItem = ({ item }) =>
@@ -96,6 +97,7 @@ export default function SteadyList({
         aria-label={label}
         accessibilityHint={onStep && 'The arrow keys select'}
         tabIndex={onStep && 0}
+        onLoad={() => setLaidOut(true)}
         data={rows}
         getItemType={typeOf}
         renderItem={renderItem}

@@ -21,6 +21,7 @@ function Outcome({ task }) {
   if (task.withdrawnAt) return <ToneLine icon="archive-outline" text="Withdrawn" />;
   if (reason) return <ToneLine tone="danger" icon="chatbox-ellipses-outline" text={reason} />;
   if (task.needsAction) return <ToneLine tone="danger" icon="person-add-outline" text="Needs a driver" />;
+  if (task.status === 'draft') return <ToneLine icon="paper-plane-outline" text="Not sent out" />;
   if (!isFinished(task) || !task.proofCount) return <Outlook task={task} />;
   const flags = task.proofFlags.map((flag) => FLAG_LABELS[flag]).join(', ');
   return (

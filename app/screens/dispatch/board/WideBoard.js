@@ -75,6 +75,7 @@ export default function WideBoard() {
   const detail = useRef(null);
 
   function onKeyDown({ key, target }) {
+    if (key !== 'Enter' && key !== 'Escape') return;
     // Sheets and dialogs are drawn elsewhere in the page, but their keys bubble up to here.
     if (!panes.current.contains(target) || target.tagName === 'INPUT') return;
     const list = panes.current.querySelector('[role=group][tabindex="0"]');
@@ -124,7 +125,13 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   newTask: { marginRight: space.md },
   panes: { flex: 1, flexDirection: 'row', paddingTop: space.sm },
-  controls: { gap: space.sm, paddingHorizontal: space.gutter },
-  map: { marginBottom: space.gutter, borderRadius: radii.card, borderWidth: 1, borderColor: colors.border },
+  controls: { gap: space.sm, paddingBottom: space.sm, paddingHorizontal: space.gutter },
+  map: {
+    flex: 1,
+    marginBottom: space.gutter,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   heading: { minHeight: 48, paddingLeft: space.gutter, paddingRight: space.sm },
 });

@@ -3,6 +3,7 @@ import { estimateArrival, punctuality } from '../../../../domain/tracking/eta.js
 import { SILENCE_LABELS, isStale, silenceReason } from '../../../../domain/tracking/freshness.js';
 import { isActive, isOpen } from '../../../../domain/tasks/statuses.js';
 import { formatClock } from '../../../components/task/formatting';
+import { momentWords } from '../../../components/words';
 
 const MINUTE_MS = 60_000;
 
@@ -21,7 +22,7 @@ const line = (tone, icon, text) => ({ tone, icon, text });
 
 function whereabouts(task, row, now) {
   if (!task.seenAt && !isActive(task)) return line('neutral', 'eye-off-outline', 'Not yet seen');
-  if (!isActive(task)) return null;
+  if (!isActive(task)) return line('neutral', 'eye-outline', `Seen ${momentWords(task.seenAt)}`);
   if (isOnSite(task, row))
     return line('success', 'location-outline', `On site since ${formatClock(task.arrivedAt)}`);
   if (task.arrivedAt)

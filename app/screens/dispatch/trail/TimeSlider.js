@@ -4,8 +4,8 @@ import { colors, sizes } from '../../../constants/theme';
 export default function TimeSlider({ label, value, max, valueText, onChange }) {
   return (
     <Slider
-      aria-label={label}
-      aria-valuetext={valueText}
+      accessibilityLabel={label}
+      accessibilityValue={{ text: valueText }}
       tapToSeek
       step={1}
       value={value}
