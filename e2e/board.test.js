@@ -166,8 +166,8 @@ test('a position goes stale after ten minutes, and the trail replays with its st
   await driverRow.getByText(/\d+ s ago/).waitFor();
 
   await advanceClock(firm, 11 * MINUTE_MS);
-  // Any reply tells the app the server's time; a new vehicle makes it ask.
-  await firm.addVehicle();
+  // Coming to the front makes the app read the server's clock now, not at its next heartbeat.
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await driverRow.getByText('Stale · No contact').waitFor();
   await driverRow.getByText(/1[12] min ago/).waitFor();
   await driverRow.click();
