@@ -62,6 +62,14 @@ async function reencoded(sharp, bytes, format) {
   return { bytes: data, width: info.width, height: info.height };
 }
 
+// An interlaced image is decoded whole, at 300 MB for the largest, so those take turns.
+let lastTurn = Promise.resolve();
+function inTurn(work) {
+  const turn = lastTurn.then(work);
+  lastTurn = turn.catch(() => {});
+  return turn;
+}
+
 /**
  * Turns an upload into what is stored: `{format, bytes, thumb, width, height}`. Pixels that already conform are
  * never encoded again; making the thumbnail is what proves that all of them decode.
@@ -83,9 +91,10 @@ export async function takeInImage(upload) {
     );
   }
 
+  const reencode = () => reencoded(sharp, upload, format);
   const picture = pixelsConform(header)
     ? { bytes: bare, width: header.width, height: header.height }
-    : await reencoded(sharp, upload, format);
+    : await (header.isProgressive ? inTurn(reencode) : reencode());
   const thumb = await decoded(sharp, picture.bytes, (image) => image.resize(within(THUMB_SIDE)).toBuffer());
   return { ...picture, format, thumb };
 }
