@@ -1,0 +1,64 @@
+import { createWriteStream } from 'node:fs';
+import { rename } from 'node:fs/promises';
+import path from 'node:path';
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { createFileStore } from '../media/files.js';
+import { databaseOf, DUMP_NAMES } from './databases.js';
+import {
+  CHECKSUMS,
+  checksumOf,
+  COPIES_AT_ONCE,
+  fillEmptyFolder,
+  mediaNames,
+  readMedia,
+  sync,
+  syncFolders,
+  writeMedia,
+} from './folders.js';
+
+/** Files that a proof, task or message holds and the disk lacks. With PostgreSQL, a wrong DATA_DIR shows here. */
+async function lostMedia(database, dataDir) {
+  const files = createFileStore(dataDir);
+  const attached = await database.rows('select sha256, format from media where "unattachedSince" is null');
+  return attached
+    .filter((upload) => !files.has(upload))
+    .map((upload) => path.relative(dataDir, files.pathOf(upload)));
+}
+
+/**
+ * The database goes first. A file is on disk before its key is given out and never changes, so copying the
+ * media afterwards finds every file that the snapshot has acknowledged.
+ */
+export async function backUp(config, folder) {
+  const database = databaseOf(config);
+  const lost = await lostMedia(database, config.dataDir);
+  let copied = 0;
+
+  async function copy(name) {
+    // The sweep may have removed an abandoned upload since it was listed.
+    const file = await readMedia(config.dataDir, name);
+    if (!file) return '';
+    await writeMedia(folder, name, file.bytes);
+    copied += 1;
+    return `${file.checksum}  ${name}\n`;
+  }
+
+  async function* checksumLines() {
+    const name = DUMP_NAMES[database.kind];
+    const dump = path.join(folder, name);
+    await database.dump(dump);
+    await sync(dump);
+    yield `${await checksumOf(dump)}  ${name}\n`;
+    yield* Readable.from(mediaNames(config.dataDir)).map(copy, COPIES_AT_ONCE);
+  }
+
+  await fillEmptyFolder(folder, 'Give each backup a folder of its own.', async () => {
+    const unfinished = path.join(folder, 'UNFINISHED');
+    await pipeline(checksumLines, createWriteStream(unfinished, { flush: true }));
+    await syncFolders(folder);
+    await rename(unfinished, path.join(folder, CHECKSUMS));
+    await sync(folder);
+  });
+  return { copied, lost };
+}
