@@ -1,5 +1,6 @@
 import { createHmac } from 'node:crypto';
 import { createSigner, createVerifier } from 'fast-jwt';
+import { LRUCache } from 'lru-cache';
 import { DAY, MINUTE, SECOND } from '../clock.js';
 
 export const SIGN_IN_MS = 30 * DAY;
@@ -14,6 +15,7 @@ export async function createTokens({ db, clock }) {
   const sign = createSigner({ key, algorithm: 'HS256' });
   // Expiry is judged below, by the server's own clock.
   const verify = createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true });
+  const verified = new LRUCache({ max: 20_000, memoMethod: (token) => verify(token) });
 
   function issue(claims, lifeMs) {
     const iat = Math.floor(clock.now() / SECOND);
@@ -24,7 +26,7 @@ export async function createTokens({ db, clock }) {
 
   function read(token) {
     try {
-      const claims = verify(token);
+      const claims = verified.memo(token);
       return hasExpired(claims) ? null : claims;
     } catch {
       return null;

@@ -2,8 +2,8 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import { Refusal } from '../../domain/errors.js';
-import { makeScopePublic } from '../http/access.js';
 import { found } from '../http/errors.js';
+import { servePages } from './pages.js';
 
 const HASHED_NAME = /[.-][0-9a-f]{16,}[.@]/;
 const HIDDEN = { schema: { hide: true } };
@@ -11,7 +11,7 @@ const HIDDEN = { schema: { hide: true } };
 /** Serves the browser build under /app/. Any address there that names no file is one of the app's own. */
 export default async function browserApp(app) {
   const { webDir } = app.config;
-  makeScopePublic(app);
+  await servePages(app);
   await app.register(fastifyStatic, {
     root: webDir,
     serve: false,

@@ -2,9 +2,9 @@ import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
 import { ROLES } from '../../domain/access.js';
-import { makeScopePublic } from '../http/access.js';
 import * as replies from '../http/replies.js';
 import { version } from '../version.js';
+import { servePages } from './pages.js';
 
 function describeRoute({ schema = {}, url, route, ...document }) {
   const { config = {} } = route;
@@ -30,7 +30,7 @@ export async function addOpenApi(app) {
     transformObject: jsonSchemaTransformObject,
   });
   app.register(async (scope) => {
-    makeScopePublic(scope);
+    await servePages(scope);
     scope.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
     await scope.register(swaggerUi, { routePrefix: '/docs', theme: { title: 'Driver Dispatch API' } });
   });
