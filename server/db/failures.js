@@ -1,6 +1,6 @@
 // SQLite: busy, full, unwritable. PostgreSQL: connection, rollback, resource, shutdown and I/O classes.
 const OUTAGE_CODE =
-  /^(SQLITE_(BUSY|FULL|IOERR|CANTOPEN|READONLY|NOMEM)\w*|(08|40|53|57|58)\w{3}|25006|55000|3D000|E(CONN\w+|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|HOSTUNREACH|NETUNREACH|NOSPC|DQUOT|ROFS|IO))$/;
+  /^(SQLITE_(BUSY|FULL|IOERR|CANTOPEN|READONLY|NOMEM)\w*|(08|40|53|57|58)\w{3}|25006|55000|3D000|E(CONN\w+|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|HOSTUNREACH|NETUNREACH|NOSPC|DQUOT|ROFS|IO|FBIG|MFILE|NFILE|STALE))$/;
 // The pg driver gives no code to a connection that it lost.
 const OUTAGE_MESSAGE = /^(Connection terminated|timeout (expired|exceeded)|Client .* is not queryable)/;
 

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { CompiledQuery, SqliteDialect, SqliteDriver } from 'kysely';
 import { LRUCache } from 'lru-cache';
@@ -26,9 +27,20 @@ function withStatementCache(sqlite) {
   };
 }
 
-export function sqliteDialect({ dataDir, inMemory }) {
+/** On a new file that another process is opening too, SQLite refuses this at once instead of waiting. */
+async function switchToWriteAheadLog(sqlite, triesLeft = 200) {
+  try {
+    sqlite.pragma('journal_mode = WAL');
+  } catch (error) {
+    if (error.code !== 'SQLITE_BUSY' || triesLeft === 0) throw error;
+    await sleep(50);
+    await switchToWriteAheadLog(sqlite, triesLeft - 1);
+  }
+}
+
+export async function sqliteDialect({ dataDir, inMemory }) {
   const sqlite = new Database(inMemory ? ':memory:' : sqliteFile(dataDir), { timeout: 10_000 });
-  sqlite.pragma('journal_mode = WAL');
+  await switchToWriteAheadLog(sqlite);
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('temp_store = MEMORY');
   sqlite.pragma('cache_size = -32000');
@@ -38,7 +50,8 @@ export function sqliteDialect({ dataDir, inMemory }) {
 
 /** Claims the folder for one server. The system frees the lock when the process ends, even by `kill -9`. */
 export function claimDataFolder(dataDir) {
-  const lock = new Database(path.join(dataDir, 'serve.lock'), { timeout: 0 });
+  // With no wait at all, servers that start in the same instant can each turn the other away.
+  const lock = new Database(path.join(dataDir, 'serve.lock'), { timeout: 500 });
   try {
     lock.pragma('journal_mode = MEMORY');
     lock.exec('begin exclusive');

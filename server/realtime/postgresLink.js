@@ -1,10 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { Client } from '../db/postgres.js';
+import { Client, cutConnections } from '../db/postgres.js';
 
 // NOTIFY refuses 8,000 bytes. One transaction's notifications arrive together and in order.
 const PART_LENGTH = 7800;
 const RETRY_MS = 500;
+const BEAT_MS = 2000;
+const MISSED_BEATS = 4;
+
+/** A database that falls silent closes nothing, and TCP would let every write wait a quarter of an hour for it. */
+function watchForSilence(client) {
+  let missed = 0;
+  const answered = () => (missed = 0);
+  const timer = setInterval(() => {
+    if (missed === 0) client.query('select 1').then(answered, answered);
+    if (missed++ === MISSED_BEATS) cutConnections();
+  }, BEAT_MS).unref();
+  client.once('end', () => clearInterval(timer));
+}
 
 /** Passes bus events between the servers that share one PostgreSQL schema, through LISTEN and NOTIFY. */
 export async function openPostgresLink({ databaseUrl }, deliver, log) {
@@ -26,6 +39,7 @@ export async function openPostgresLink({ databaseUrl }, deliver, log) {
     parts = [];
     client = new Client({ connectionString: databaseUrl }).on('notification', receive);
     await client.connect();
+    watchForSilence(client);
     channel = (await client.query("select 'dispatch_' || md5(current_schema()) as name")).rows[0].name;
     await client.query(`listen ${channel}`);
     link.connected = true;
