@@ -15,12 +15,14 @@ import groupRoutes from './fleet/groupRoutes.js';
 import vehicleRoutes from './fleet/vehicleRoutes.js';
 import geocode from './geocode/plugin.js';
 import { PUBLIC, addAccessControl } from './http/access.js';
+import { addBodyLimits } from './http/bodyLimits.js';
 import { sendError } from './http/errors.js';
 import { addHeaders, stampTime } from './http/headers.js';
 import { addIdempotency } from './http/idempotency.js';
 import { addPeriodicJobs } from './http/jobs.js';
 import { loggerOptions } from './http/logging.js';
 import { addThrottles } from './http/throttle.js';
+import { SocketUpgradesOnly } from './http/upgrades.js';
 import { addZodSchemas } from './http/validation.js';
 import media from './media/plugin.js';
 import { createMessages } from './messages/messages.js';
@@ -81,7 +83,8 @@ async function addServices(app, config) {
 /** The whole server, not yet listening. `extend(app)` may add hooks and routes ahead of the features. */
 export async function buildApp(config, { https, extend } = {}) {
   const app = Fastify({
-    https,
+    http: { IncomingMessage: SocketUpgradesOnly },
+    https: https && { ...https, IncomingMessage: SocketUpgradesOnly },
     logger: loggerOptions(config),
     trustProxy: config.trustProxy,
     frameworkErrors: (error, request, reply) => sendError(error, request, stampTime(reply)),
@@ -101,6 +104,7 @@ export async function buildApp(config, { https, extend } = {}) {
   await addOpenApi(app);
   await extend?.(app);
   addAccessControl(app);
+  addBodyLimits(app);
 
   app.get(
     '/health',

@@ -23,16 +23,28 @@ export function addAccessControl(app) {
   app.decorateRequest('user', null);
   app.decorateRequest('signInId', null);
 
-  app.addHook('onRequest', async (request, reply) => {
-    const { config } = request.routeOptions;
-    if (config.public || request.is404) return;
-    const [, token] = /^Bearer +(\S+)$/i.exec(request.headers.authorization) ?? [];
-    const claims = app.tokens.readSignIn(token);
-    request.user = claims && (await app.signIns.userOf(claims.sid));
+  const assertRole = ({ user, routeOptions: { config } }) => {
+    if (!(config.roles ?? ROLES).includes(user.role)) throw new Refusal('forbidden');
+  };
+  async function identify(request, signInId) {
+    request.user = signInId && (await app.signIns.userOf(signInId));
     if (!request.user) throw new Refusal('unauthenticated');
-    request.signInId = claims.sid;
+    request.signInId = signInId;
+  }
+
+  app.addHook('onRequest', async (request, reply) => {
+    if (request.routeOptions.config.public || request.is404) return;
+    const [, token] = /^Bearer +(\S+)$/i.exec(request.headers.authorization) ?? [];
+    await identify(request, app.tokens.readSignIn(token)?.sid);
     app.contacts.touch(request.user.id);
     await perUser.count(request, reply);
-    if (!(config.roles ?? ROLES).includes(request.user.role)) throw new Refusal('forbidden');
+    assertRole(request);
+  });
+
+  // A body can take minutes to arrive, and its sender may lose their rights meanwhile.
+  app.addHook('preValidation', async (request) => {
+    if (!request.signInId || request.body === undefined) return;
+    await identify(request, request.signInId);
+    assertRole(request);
   });
 }

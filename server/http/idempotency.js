@@ -41,13 +41,14 @@ export function addIdempotency(app) {
   app.every(HOUR, () => forgetOldKeys(app));
 
   app.decorateReply('write', async function (job) {
-    const { headers, user, method, url } = this.request;
+    const { headers, user, method, params, routeOptions } = this.request;
     const key = headers['idempotency-key'];
     if (!key) return app.write(job);
     if (key.length > MAX_KEY_LENGTH) {
       throw new Refusal('validation', `An Idempotency-Key can be ${MAX_KEY_LENGTH} characters at most.`);
     }
-    const id = `${user.id} ${key} ${method} ${url.split('?')[0]}`;
+    // Not the URL itself: it has many spellings, and can be longer than an index entry.
+    const id = [user.id, key, method, routeOptions.url, ...Object.values(params)].join(' ');
     const { status, reply } = await app.write(async (trx) => {
       const { numAffectedRows } = await claim(trx, { id, now: app.clock.now() });
       if (!numAffectedRows) return (await recall(trx, { id })).rows[0];
