@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import addAccountCommands from './accounts/commands.js';
+import addBackupCommands from './backup/command.js';
 import { loadConfig } from './config.js';
 import addDemoCommand from './demo/command.js';
 import addGeocodeCommand from './geocode/command.js';
@@ -52,6 +53,7 @@ program
 addDemoCommand(program);
 addAccountCommands(program);
 addGeocodeCommand(program);
+addBackupCommands(program);
 
 try {
   await program.parseAsync();

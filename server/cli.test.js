@@ -7,16 +7,9 @@ import https from 'node:https';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { createClient } from './test/client.js';
-import { runCommand, spawnServer } from './test/command.js';
+import { assertCommandRefused, runCommand, spawnServer } from './test/command.js';
 import { PASSWORD } from './test/fixtures.js';
 import { createStorage } from './test/harness.js';
-
-async function assertRefused(args, env, sentence) {
-  const { code, stderr } = await runCommand(args, env);
-  assert.equal(code, 1);
-  assert.match(stderr, sentence);
-  assert.doesNotMatch(stderr, /\n\s+at /);
-}
 
 describe('the command line', () => {
   let storage, env, server, admin;
@@ -61,11 +54,15 @@ describe('the command line', () => {
 
   test('mistakes get a sentence and exit code 1', () =>
     Promise.all([
-      assertRefused(['serve'], env, /Another server is already using/),
-      assertRefused(['stand-in'], { PORT: new URL(server.url).port }, /already in use/),
-      assertRefused(['serve'], { ...env, PORT: 'eighty' }, /PORT must be a number/),
-      assertRefused(['invite', '--email', 'no@one.ie'], env, /No user has/),
-      assertRefused(['create-org', '--name', 'Two', '--admin-email', 'ann@acme.ie'], env, /already uses/),
+      assertCommandRefused(['serve'], env, /Another server is already using/),
+      assertCommandRefused(['stand-in'], { PORT: new URL(server.url).port }, /already in use/),
+      assertCommandRefused(['serve'], { ...env, PORT: 'eighty' }, /PORT must be a number/),
+      assertCommandRefused(['invite', '--email', 'no@one.ie'], env, /No user has/),
+      assertCommandRefused(
+        ['create-org', '--name', 'Two', '--admin-email', 'ann@acme.ie'],
+        env,
+        /already uses/,
+      ),
     ]));
 
   test('SIGTERM lets a request finish; the next start, on TLS, has its data', async () => {

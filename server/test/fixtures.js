@@ -16,10 +16,10 @@ export const taskDetails = (nowMs, fields) => ({
   ...fields,
 });
 
-/** A new organisation on a server that has the stand-in routes, made through the API. */
-export async function createOrg(server, { timeZone } = {}) {
+/** A new organisation, made through the stand-in routes, or that of an admin who is already `signedIn`. */
+export async function createOrg(server, { timeZone, signedIn } = {}) {
   const guest = createClient(server);
-  const admin = createClient(server, await guest.post('/stand-in/org', { timeZone }));
+  const admin = createClient(server, signedIn ?? (await guest.post('/stand-in/org', { timeZone })));
   let vehicle;
 
   async function addUser(role, fields) {

@@ -1,0 +1,241 @@
+import { randomUUID } from 'node:crypto';
+import { toIso } from '../clock.js';
+import { PASSWORD, taskDetails } from './fixtures.js';
+import { formWith, newPhoto, proofOf, upload } from './proofFixtures.js';
+import { PRIVATE } from './world.js';
+
+const unique = () => randomUUID().slice(0, 8);
+const now = ({ server }) => toIso(server.clock.now());
+const newGroup = ({ admin }) => admin.post('/groups', { name: unique() });
+const newVehicle = ({ admin }) => admin.post('/vehicles', { registration: unique(), label: 'Van' });
+const newUser = () => ({ email: `${unique()}@example.com`, displayName: 'Pat', role: 'driver' });
+const invitation = ({ admin }) => admin.post('/users', newUser());
+export const newFix = (world) => ({
+  lat: 53.123456,
+  lng: -6.654321,
+  accuracyM: 5,
+  speedKmh: 30,
+  at: now(world),
+});
+
+const onTask = (actions, more) => async (world) => {
+  const { id, version, attempt, steps } = await world.taskAfter(...actions);
+  return {
+    params: { id, stepId: steps[0].id },
+    body: { version, attempt, at: now(world), ...(await more?.(world)) },
+  };
+};
+const ofPodsTask = ({ pod }) => ({ params: { id: pod.taskId }, query: { limit: 5 } });
+const page = () => ({ query: { limit: 5, cursor: '' } });
+const filters = (world) => ({
+  query: {
+    ...page().query,
+    ...{ status: 'accepted,failed', priority: 'normal', q: PRIVATE, assigneeId: '', from: '', to: '' },
+    ...{ weekdays: '1,2,3,4,5,6,7', timeFrom: '00:00', timeTo: '23:59', timeZone: 'Europe/Dublin' },
+    ...{ near: `${newFix(world).lat},${newFix(world).lng}`, maxKm: 500, needsAction: '', outstanding: '' },
+  },
+});
+
+const SIGNED_IN = ['admin', 'dispatcher', 'driver', 'former', 'colleague', 'foreignAdmin', 'foreignDriver'];
+export const ANYONE = [...SIGNED_IN, 'signedOut', 'deactivated'];
+const DISPATCH = ['admin', 'dispatcher'];
+const READERS = [...DISPATCH, 'driver'];
+// These act on the caller's own organisation, whichever it is.
+const ANY_ADMIN = ['admin', 'foreignAdmin'];
+const ANY_DISPATCH = [...ANY_ADMIN, 'dispatcher'];
+const ANY_DRIVER = ['driver', 'former', 'colleague', 'foreignDriver'];
+
+/**
+ * Every route: who may succeed with it, and `async (world) => {params, query, body}` for a request that does.
+ * Kept apart from the routes' own declarations, so that the two check each other.
+ */
+export const ROUTES = {
+  'GET /': [ANYONE],
+  'GET /app': [ANYONE],
+  'GET /app/*': [ANYONE, () => ({ params: { '*': 'tasks' } })],
+  'GET /health': [ANYONE],
+  'GET /server-info': [ANYONE],
+  'GET /openapi.json': [ANYONE],
+  'GET /docs/': [ANYONE],
+  'GET /docs/json': [ANYONE],
+  'GET /docs/yaml': [ANYONE],
+  'GET /docs/static/index.html': [ANYONE],
+  'GET /docs/static/swagger-initializer.js': [ANYONE],
+  'GET /docs/static/*': [ANYONE, () => ({ params: { '*': 'index.css' } })],
+  'GET /basemap/shapes.json': [ANYONE],
+  'POST /setup': [
+    [],
+    ({ server }) => ({
+      body: {
+        ...newUser(),
+        setupToken: server.app.tokens.forSetup,
+        orgName: 'Two',
+        timeZone: 'UTC',
+        password: PASSWORD,
+      },
+    }),
+  ],
+  'POST /demo-requests': [
+    ANYONE,
+    () => ({ body: { name: 'Pat', company: 'Zed', fleetSize: 5, email: 'pat@example.com', country: 'IE' } }),
+  ],
+  'POST /auth/login': [
+    ANYONE,
+    ({ colleague }) => ({ body: { email: colleague.user.email, password: PASSWORD } }),
+  ],
+  'POST /auth/invite/preview': [
+    ANYONE,
+    async (world) => ({ body: { inviteToken: (await invitation(world)).inviteToken } }),
+  ],
+  'POST /auth/invite': [
+    ANYONE,
+    async (world) => ({ body: { inviteToken: (await invitation(world)).inviteToken, password: PASSWORD } }),
+  ],
+  'POST /auth/refresh': [SIGNED_IN],
+  'POST /auth/socket-token': [SIGNED_IN],
+  'POST /auth/logout': [SIGNED_IN],
+  'GET /me': [SIGNED_IN],
+  'PATCH /me': [SIGNED_IN, (world) => ({ body: { pushEnabled: true, at: now(world) } })],
+  'POST /me/password': [SIGNED_IN, () => ({ body: { currentPassword: PASSWORD, password: PASSWORD } })],
+  'PUT /me/location': [ANY_DRIVER, () => ({ body: { locationState: 'ok' } })],
+  'GET /org': [SIGNED_IN],
+  'PATCH /org': [ANY_ADMIN, () => ({ body: { name: 'Acme', timeZone: 'UTC', positionRetentionDays: 90 } })],
+  'GET /users': [ANY_DISPATCH, page],
+  'POST /users': [ANY_ADMIN, () => ({ body: { ...newUser(), groupIds: [] } })],
+  'PATCH /users/:id': [
+    ['admin'],
+    async (world) => ({
+      params: (await invitation(world)).user,
+      body: { displayName: 'Sam', role: 'dispatcher', active: true, groupIds: [(await newGroup(world)).id] },
+    }),
+  ],
+  'POST /users/:id/invite': [['admin'], ({ colleague }) => ({ params: colleague })],
+  'GET /users/:id/trail': [
+    DISPATCH,
+    ({ driver }) => ({ params: driver, query: { from: '', to: '', raw: true } }),
+  ],
+  'GET /groups': [SIGNED_IN, page],
+  'POST /groups': [ANY_ADMIN, () => ({ body: { name: unique() } })],
+  'PATCH /groups/:id': [
+    ['admin'],
+    async (world) => ({ params: await newGroup(world), body: { name: unique() } }),
+  ],
+  'DELETE /groups/:id': [['admin'], async (world) => ({ params: await newGroup(world) })],
+  'GET /vehicles': [SIGNED_IN, page],
+  'POST /vehicles': [ANY_ADMIN, () => ({ body: { registration: unique(), label: 'Van', active: true } })],
+  'PATCH /vehicles/:id': [
+    ['admin'],
+    async (world) => ({ params: await newVehicle(world), body: { registration: unique(), label: 'Lorry' } }),
+  ],
+  'GET /tasks': [SIGNED_IN, filters],
+  'GET /history': [SIGNED_IN, filters],
+  'GET /activity': [
+    ANY_DISPATCH,
+    ({ driver }) => ({ query: { ...page().query, actorId: driver.id, from: '', to: '' } }),
+  ],
+  'POST /tasks': [
+    ANY_DISPATCH,
+    ({ server, details }) => ({
+      body: taskDetails(server.clock.now(), {
+        ...details(),
+        title: 'New',
+        address: 'Here',
+        customerPhone: '1',
+        instructions: 'Knock',
+      }),
+    }),
+  ],
+  'GET /tasks/:id': [READERS, (world) => ({ ...ofPodsTask(world), query: { attempt: '' } })],
+  'GET /tasks/:id/events': [READERS, ofPodsTask],
+  'GET /tasks/:id/pods': [READERS, ofPodsTask],
+  'PATCH /tasks/:id': [
+    DISPATCH,
+    onTask([], ({ server, details }) => taskDetails(server.clock.now(), details())),
+  ],
+  'POST /tasks/:id/reassign': [
+    DISPATCH,
+    onTask([], ({ driver }) => ({ assigneeId: driver.id, note: 'Again' })),
+  ],
+  'POST /tasks/:id/withdraw': [DISPATCH, onTask([], () => ({ note: 'A mistake' }))],
+  'POST /tasks/:id/accept': [['driver'], onTask([])],
+  'POST /tasks/:id/reject': [['driver'], onTask([], () => ({ reason: 'other', note: 'Too far' }))],
+  'POST /tasks/:id/start': [
+    ['driver'],
+    onTask(['accept'], ({ driver }) => ({ vehicleId: driver.user.vehicleId })),
+  ],
+  'POST /tasks/:id/fail': [
+    ['driver'],
+    onTask(['accept', 'start'], async ({ driver }) => ({
+      reason: 'damaged',
+      photoKeys: [await upload(driver)],
+    })),
+  ],
+  'PUT /tasks/:id/steps/:stepId': [['driver'], onTask(['accept', 'start'], () => ({ done: true }))],
+  'POST /tasks/:id/costs': [
+    ['driver'],
+    onTask(['accept', 'start'], () => ({ id: unique(), label: 'Toll', amountMinor: 190, currency: 'EUR' })),
+  ],
+  'POST /tasks/seen': [ANY_DRIVER, ({ pod }) => ({ body: { ids: [pod.taskId] } })],
+  'GET /threads': [SIGNED_IN, page],
+  'GET /threads/:driverId/messages': [
+    READERS,
+    ({ driver }) => ({ ...page(), params: { driverId: driver.id } }),
+  ],
+  'POST /threads/:driverId/read': [READERS, ({ driver }) => ({ params: { driverId: driver.id } })],
+  'POST /messages': [
+    READERS,
+    ({ driver, pod }) => ({ body: { threadId: driver.id, text: 'Hi', taskId: pod.taskId } }),
+  ],
+  'POST /positions': [ANY_DRIVER, (world) => ({ body: { positions: [newFix(world)] } })],
+  'GET /positions': [ANY_DISPATCH],
+  'POST /media': [SIGNED_IN, async () => ({ body: formWith(await newPhoto()) })],
+  'GET /media/:key': [
+    READERS,
+    ({ pod }) => ({ params: { key: pod.photoKeys[0] }, query: { size: 'thumb' } }),
+  ],
+  // A former holder may send a proof too, but only of photos that they uploaded.
+  'POST /pods': [
+    ['driver'],
+    async (world) => {
+      const task = await world.taskAfter('accept', 'start');
+      const proof = await proofOf(world.driver, task, {
+        accuracyM: 5,
+        signerName: 'Pat',
+        note: 'At the door',
+      });
+      const photoDetails = [
+        { key: proof.photoKeys[0], takenAt: now(world), caption: 'Door', ...newFix(world) },
+      ];
+      const delivered = [{ stockLineId: task.stock[0].id, deliveredQty: 1, reason: 'Torn' }];
+      return {
+        body: {
+          ...proof,
+          photoDetails,
+          delivered,
+          doneSteps: [{ id: task.steps[0].id, doneAt: now(world) }],
+        },
+      };
+    },
+  ],
+  'GET /pods/:id': [READERS, ({ pod }) => ({ params: pod })],
+  'GET /pods/:id/pdf': [READERS, ({ pod }) => ({ params: pod })],
+  'POST /pods/:id/review': [
+    DISPATCH,
+    async ({ newPod }) => ({ params: await newPod(), body: { decision: 'accept' } }),
+  ],
+  'POST /pods/:id/additions': [
+    ['driver'],
+    (world) => ({ params: world.pod, body: { note: 'Left', at: now(world) } }),
+  ],
+  'GET /geocode': [ANY_DISPATCH, () => ({ query: { q: '1 Confi' } })],
+  'GET /basemap': [SIGNED_IN],
+};
+
+/** A request to `route` that succeeds for those who may make it, as `{method, url, params, query, body}`. */
+export async function sampleOf(route, world) {
+  const [method, url] = route.split(' ');
+  return { method, url, params: {}, query: {}, ...(await ROUTES[route][1]?.(world)) };
+}
+
+export const pathOf = ({ url, params, query }) =>
+  `${url.replace(/:(\w+)|\*/g, (star, name) => params[name ?? star])}?${new URLSearchParams(query)}`;

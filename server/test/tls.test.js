@@ -1,0 +1,116 @@
+import assert from 'node:assert/strict';
+import { execFileSync, spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { chmodSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import https from 'node:https';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { json } from 'node:stream/consumers';
+import { after, describe, test } from 'node:test';
+import WebSocket from 'ws';
+import { startServer } from '../serve.js';
+import { suiteServer } from './harness.js';
+import { eventually } from './mixedLoad.js';
+import { freePort } from './postgres.js';
+import { formWith, newPhoto } from './proofFixtures.js';
+
+const NEEDS_NGINX = { skip: Boolean(spawnSync('nginx', ['-v']).error) && 'nginx is not on the PATH' };
+
+describe('TLS', () => {
+  const home = mkdtempSync(path.join(tmpdir(), 'dispatch-tls-'));
+  after(() => rmSync(home, { recursive: true }));
+  const tls = { cert: path.join(home, 'fullchain.pem'), key: path.join(home, 'privkey.pem') };
+  const selfSigned = 'req -x509 -newkey rsa:2048 -nodes -subj /CN=test -addext subjectAltName=IP:127.0.0.1';
+  execFileSync('openssl', [...selfSigned.split(' '), '-out', tls.cert, '-keyout', tls.key], {
+    stdio: 'pipe',
+  });
+  const ca = readFileSync(tls.cert);
+  const server = suiteServer('SQLite', { rateLimits: true, trustProxy: '127.0.0.1' });
+
+  // The suite's server has the stand-in's routes, which refuse every proxy.
+  let admin;
+  async function serve(t, settings) {
+    admin ??= (await server.createOrg()).admin;
+    await server.close();
+    const { url, close } = await startServer({ ...server.config, ...settings });
+    t.after(close);
+    server.url = url;
+  }
+
+  async function post(url, body, headers) {
+    const encoded = body instanceof FormData ? new Response(body) : Response.json(body);
+    const options = { method: 'POST', ca, headers: { ...Object.fromEntries(encoded.headers), ...headers } };
+    const bytes = Buffer.from(await encoded.arrayBuffer());
+    const [response] = await once(https.request(url, options).end(bytes), 'response');
+    return { status: response.statusCode, body: await json(response) };
+  }
+
+  /** A socket, a link and an upload of the largest size. */
+  async function assertWorksAt(url) {
+    const { token } = admin;
+    const authorization = `Bearer ${token}`;
+    const socket = new WebSocket(`${url.replace('http', 'ws')}/ws?token=${token}`, { ca });
+    await once(socket, 'open');
+    const heard = once(socket, 'message');
+    const user = { email: `${new URL(url).port}@example.com`, displayName: 'Pat', role: 'driver' };
+    const { body } = await post(`${url}/users`, user, { authorization });
+    assert.ok(body.inviteUrl.startsWith(`${url}/app/invite?`), body.inviteUrl);
+    assert.equal(JSON.parse((await heard)[0]).type, 'directory.changed');
+    socket.close();
+    const largest = Buffer.concat([await newPhoto()], 15 * 1024 * 1024);
+    assert.equal((await post(`${url}/media`, formWith(largest), { authorization })).status, 201);
+  }
+
+  test('behind nginx, as docs/operations.md sets it up', NEEDS_NGINX, async (t) => {
+    await serve(t);
+    const port = await freePort();
+    const page = readFileSync(new URL('../../docs/operations.md', import.meta.url), 'utf8');
+    const site = /```nginx\n([^`]+)```/
+      .exec(page)[1]
+      .replace('443', `127.0.0.1:${port}`)
+      .replace('http://127.0.0.1:3000', server.url)
+      .replaceAll('/etc/letsencrypt/live/dispatch.example.com', home);
+    const scratch = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi'].map(
+      (use) => `${use}_temp_path ${use};`,
+    );
+    writeFileSync(
+      path.join(home, 'nginx.conf'),
+      `daemon off; pid pid; events {} http { ${scratch.join(' ')} ${site} }`,
+    );
+    // Started by root, its workers run as nobody.
+    chmodSync(home, 0o711);
+    const nginx = spawn('nginx', ['-p', home, '-c', 'nginx.conf', '-e', 'stderr'], {
+      stdio: ['ignore', 2, 2],
+    });
+    t.after(() => nginx.kill() && once(nginx, 'close'));
+    const url = `https://127.0.0.1:${port}`;
+    await eventually('nginx', () => post(`${url}/health`, {}).catch(() => null));
+    await assertWorksAt(url);
+
+    const guess = { email: 'nobody@example.com', password: 'guess' };
+    const statuses = [];
+    for (let count = 0; count < 11; count++) {
+      statuses.push(
+        (await post(`${url}/auth/login`, guess, { 'x-forwarded-for': `127.0.1.${count}` })).status,
+      );
+    }
+    assert.deepEqual(statuses.slice(-2), [401, 429], 'A caller chose its own address');
+  });
+
+  test('a trusted proxy’s callers are throttled by their own addresses', async (t) => {
+    await serve(t);
+    const guess = { email: 'someone@example.com', password: 'guess' };
+    const from = (address) => ['POST', '/auth/login', guess, { 'x-forwarded-for': address }];
+    for (let count = 0; count < 10; count++)
+      await server.guest.refused('unauthenticated', ...from('127.0.1.1'));
+    await server.guest.refused('rate_limited', ...from('127.0.1.2, 127.0.1.1'));
+    await server.guest.refused('unauthenticated', ...from('127.0.1.2'));
+  });
+
+  test('directly', async (t) => {
+    await serve(t, { tls });
+    await assertWorksAt(server.url);
+    const [page] = await once(https.get(`${server.url}/`, { ca }), 'response');
+    assert.match(page.resume().headers['strict-transport-security'], /max-age/);
+  });
+});
