@@ -1,0 +1,139 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { assertAccessible, button, eventually, moveTo, sees, seesNo } from './support/browser.js';
+import { DEPOT, north } from './support/firm.js';
+import { browserSuite } from './support/suite.js';
+
+const suite = browserSuite();
+const START = north(DEPOT, 2);
+const STEP_MS = 30_000;
+
+// Lets a test move the page's clock without touching its timers.
+function installMovableClock() {
+  const now = Date.now;
+  globalThis.aheadMs = 0;
+  Date.now = () => now() + globalThis.aheadMs;
+}
+
+async function scene({ sharing = true, accepted = true, ...options } = {}) {
+  const firm = await suite.firm();
+  const driver = await firm.addDriver('Alex Wheeler', { sharing });
+  const task = await firm.addTask({ assigneeId: driver.id });
+  if (accepted) await driver.act(task, 'accept');
+  const prepare = (page) => page.addInitScript(installMovableClock);
+  const phone = await suite.open(driver, { at: START, prepare, ...options });
+  let steps = 0;
+  return {
+    firm,
+    driver,
+    task,
+    phone,
+    row: async () => (await firm.admin.get('/positions')).items[0],
+    trail: () => firm.admin.get(`/users/${driver.id}/trail`),
+    /** Half a minute passes, for the phone and the server, and the driver is 100 m further north. */
+    async driveOn() {
+      await firm.anyone.post('/stand-in/clock', { advanceMs: STEP_MS });
+      await phone.evaluate((ms) => (globalThis.aheadMs += ms), STEP_MS);
+      await moveTo(phone, north(START, ++steps / 10));
+    },
+  };
+}
+
+const setOffline = (phone, offline) => phone.context().setOffline(offline);
+
+/** Drives on until the phone holds `count` fixes, each taken in before the clock moves again. */
+async function driveOffline({ phone, driveOn }, from, count) {
+  for (let held = from; held <= count; held += 1) {
+    await driveOn();
+    await phone.waitForFunction(
+      (least) =>
+        Object.keys(localStorage)
+          .filter((key) => key.includes('|positions:'))
+          .flatMap((key) => JSON.parse(localStorage[key])).length >= least,
+      held,
+      { polling: 5 },
+    );
+  }
+  await sees(phone, `${count} positions saved to send later`);
+}
+
+test('after a dead zone the newest of 240 fixes goes first, and the whole backlog follows', async () => {
+  const driving = await scene();
+  const { phone, row, trail } = driving;
+  await eventually(async () => assert.ok((await row()).at));
+  await phone.waitForFunction(() => !Object.keys(localStorage).some((key) => key.includes('|positions:')));
+  await setOffline(phone, true);
+  await driveOffline(driving, 1, 240);
+  await assertAccessible(phone);
+
+  const batches = [];
+  phone.on('requestfinished', (request) => {
+    if (request.url().endsWith('/positions')) batches.push(request.postDataJSON().positions);
+  });
+  await setOffline(phone, false);
+  await seesNo(phone, /positions saved/);
+  await eventually(() => assert.equal(batches.flat().length, 240));
+  const { items, distanceKm, gaps } = await trail();
+  assert.deepEqual([items.length, Math.round(distanceKm), gaps], [241, 24, []]);
+  assert.ok(batches[0].length < 10);
+  assert.deepEqual([batches[0][0].at, (await row()).at], Array(2).fill(items.at(-1).at));
+});
+
+test('one tap pauses sharing, the board says so, and nothing from the pause is stored', async () => {
+  const { firm, phone, row, trail, driveOn } = await scene();
+  const desk = await suite.open(firm.admin);
+  await desk
+    .getByText(/^Drivers/)
+    .first()
+    .click();
+  await eventually(async () => assert.ok((await row()).at));
+  await button(phone, 'Pause location sharing').click();
+  await sees(phone, 'Location not shared');
+  await sees(desk, /Sharing off/);
+
+  await driveOn();
+  await sees(phone, /2\.1 km/);
+  assert.equal((await trail()).items.length, 1);
+  await button(phone, 'Share location').click();
+  await eventually(async () => assert.equal((await trail()).items.length, 2));
+  await seesNo(desk, /Sharing off/);
+  assert.deepEqual(phone.problems, []);
+});
+
+test('with location denied the driver sees a banner and the board the reason, until it is allowed', async () => {
+  const { firm, phone, row } = await scene({ at: undefined });
+  const desk = await suite.open(firm.admin);
+  await desk
+    .getByText(/^Drivers/)
+    .first()
+    .click();
+  await sees(phone, 'Location permission is denied');
+  await sees(phone, 'Your location cannot be read');
+  await sees(desk, /Location permission denied/);
+  await assertAccessible(phone);
+
+  await moveTo(phone, START);
+  await phone.context().grantPermissions(['geolocation']);
+  await phone.reload();
+  await sees(phone, 'Sharing location');
+  await eventually(async () => assert.equal((await row()).locationState, 'ok'));
+});
+
+test('a shift that is accepted, shared and driven offline arrives whole', async () => {
+  const driving = await scene({ sharing: false, accepted: false });
+  const { firm, task, phone, trail } = driving;
+  await sees(phone, /2\.0 km/);
+  await phone.getByText('Harbour Bakery').first().click();
+  await button(phone, 'Accept').waitFor();
+  await setOffline(phone, true);
+  await button(phone, 'Accept').click();
+  await sees(phone, 'Share your location with dispatch?');
+  await assertAccessible(phone);
+  await button(phone, 'Turn on sharing').click();
+  await phone.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes('|positions:')));
+  await driveOffline(driving, 2, 10);
+
+  await setOffline(phone, false);
+  await eventually(async () => assert.equal((await trail()).items.length, 10));
+  assert.equal((await firm.admin.get(`/tasks/${task.id}`)).status, 'accepted');
+});
