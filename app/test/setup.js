@@ -15,9 +15,6 @@ for (const file of readdirSync(path.join(__dirname, 'doubles'))) {
 globalThis.WebSocket = PhoneWebSocket;
 globalThis.FormData = require('react-native/Libraries/Network/FormData').default;
 
-// React Native's preset has no layout, so a virtualised list would measure nothing and draw no rows.
-require('@shopify/flash-list/jestSetup');
-
 beforeEach(() => {
   radio.reset();
   loadedDoubles.forEach((double) => double.resetDouble?.());
