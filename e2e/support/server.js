@@ -7,8 +7,8 @@ import { ROOT } from '../../scripts/run.js';
  * Runs `driver-dispatch <command>` on a free port. Gives `{url, port, output(), stop(signal)}`.
  * To restart a `serve`, stop it and start another with the same DATA_DIR and PORT in `env`.
  */
-export async function startServer(command = 'stand-in', env = {}) {
-  const child = spawn(process.execPath, [path.join(ROOT, 'server/cli.js'), command], {
+export async function startServer(command = 'stand-in', env = {}, cli = path.join(ROOT, 'server/cli.js')) {
+  const child = spawn(process.execPath, [cli, command], {
     env: { ...process.env, PORT: '0', DATABASE_URL: '', ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
