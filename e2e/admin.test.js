@@ -33,7 +33,7 @@ test('an admin adds a vehicle and a group, invites a driver and sets the organis
   await button(page, 'Invite someone').click();
   await field(page, 'Name').fill('Sam Rivers');
   await field(page, 'E-mail').fill(`sam@${admin.orgId}.example`);
-  await page.getByRole('checkbox', { name: 'North side' }).click();
+  await page.getByRole('checkbox', { name: 'North side' }).press('Space');
   await assertAccessible(page);
   await button(page, 'Create invitation').click();
   await sees(page, 'No phone can reach this link');

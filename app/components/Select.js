@@ -23,7 +23,7 @@ function Wheel({ label, shown, enabled, children, ...picker }) {
 function Dropdown({ label, shown: _shown, ...picker }) {
   return (
     <Picker
-      aria-label={label}
+      accessibilityLabel={label}
       prompt={label}
       dropdownIconColor={colors.label}
       style={styles.dropdown}

@@ -1,15 +1,13 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { tray } from 'expo-notifications';
 import { Linking } from 'react-native';
 import { PASSWORD } from '../../e2e/support/firm';
 import { serverAddress } from '../screens/auth/serverAddress';
 import { currentAccount, useSession } from '../stores/session';
+import { choose, press, type } from './gestures';
 import { launchApp, newFirm, open, radio, setOnline } from './harness';
 
 const { serverUrl } = globalThis.host;
-
-const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-const type = async (label, words) => fireEvent.changeText(await screen.findByLabelText(label), words);
 
 test.each([
   [' Dispatch.Example.com/ ', 'https://dispatch.example.com'],
@@ -109,7 +107,7 @@ test('Settings picks an active vehicle, changes the password and warns of unsent
   await screen.findByText(/This phone blocks/);
 
   await screen.findByText('You need one to start a task.');
-  fireEvent(screen.getByLabelText('Vehicle'), 'valueChange', van.id);
+  await choose('Vehicle', van.id);
   await waitFor(async () => expect((await driver.get('/me')).vehicleId).toBe(van.id));
 
   await press('Change password');
@@ -123,7 +121,7 @@ test('Settings picks an active vehicle, changes the password and warns of unsent
   await screen.findByText(/Password changed/);
 
   await setOnline(false);
-  fireEvent(screen.getByLabelText('Notifications'), 'valueChange', false);
+  await choose('Notifications', false);
   await press('Sign out');
   await screen.findByText('1 action not sent yet');
   await press('Sign out anyway');
@@ -148,7 +146,7 @@ test('Admin invites with a QR code, keeps the last admin, and edits groups, vehi
   await press('Done');
 
   await press(admin.displayName);
-  fireEvent.press(await screen.findByRole('radio', { name: 'Driver' }));
+  await press('Driver', 'radio');
   await press('Save');
   await screen.findByText(/This is the last admin/);
   await press('Close');
@@ -162,7 +160,7 @@ test('Admin invites with a QR code, keeps the last admin, and edits groups, vehi
 
   await open('Admin', { section: 'vehicles' });
   await press('Blue van');
-  fireEvent(await screen.findByLabelText('Active'), 'valueChange', false);
+  await choose('Active', false);
   await press('Save');
   await screen.findByText('Inactive');
 

@@ -1,13 +1,13 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { disk } from 'expo-file-system';
 import { library } from 'expo-image-picker';
 import { tray } from 'expo-notifications';
 import { doorstep } from '../../e2e/support/doorstep';
 import { goBack } from '../navigation/routes';
+import { press, type } from './gestures';
 import { launchApp, newFirm, open, relaunchApp, setOnline } from './harness';
 
-const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-const write = async (words) => fireEvent.changeText(await screen.findByLabelText('Message'), words);
+const write = (words) => type('Message', words);
 const trayTitles = () => tray.shown.map(({ content }) => content.title);
 const caughtUp = (account) =>
   waitFor(async () => expect(await account.storage.get('announced')).not.toBeNull());
