@@ -90,12 +90,13 @@ test('one tap pauses sharing, the board says so, and nothing from the pause is s
   await button(phone, 'Pause location sharing').click();
   await sees(phone, 'Location not shared');
   await sees(desk, /Sharing off/);
+  const before = (await trail()).items.length;
 
   await driveOn();
   await sees(phone, /2\.1 km/);
-  assert.equal((await trail()).items.length, 1);
+  assert.equal((await trail()).items.length, before);
   await button(phone, 'Share location').click();
-  await eventually(async () => assert.equal((await trail()).items.length, 2));
+  await eventually(async () => assert.equal((await trail()).items.length, before + 1));
   await seesNo(desk, /Sharing off/);
   assert.deepEqual(phone.problems, []);
 });

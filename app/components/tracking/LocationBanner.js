@@ -3,7 +3,7 @@ import { requestLocation } from '../../services/location.service';
 import { useLocation } from '../../stores/location';
 import Notice from '../Notice';
 
-const WITHOUT = 'Tasks still work, but distances and sharing are off.';
+const WITHOUT = 'Tasks still work, but distances and tracking are off.';
 const IN_BROWSER = 'Allow location in this site’s settings, beside the address bar.';
 
 const BANNERS = {
