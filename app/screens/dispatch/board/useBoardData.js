@@ -1,6 +1,6 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { taskMatcher } from '../../../../domain/tasks/filters.js';
 import { STATUSES, isOpen } from '../../../../domain/tasks/statuses.js';
 import { punctuality } from '../../../../domain/tracking/eta.js';
@@ -21,15 +21,17 @@ const REVIEW_EVERY_MS = 1000;
 /** The ids among `items` for which `test(item, rows, now)` holds. The set changes only when its members do. */
 function useLiveIds(items, test) {
   const [ids, setIds] = useState(() => new Set());
+  const known = useRef(ids);
   useEffect(() => {
     let reviewedAt = 0;
     function review({ rows, now }) {
       if (Math.abs(now - reviewedAt) < REVIEW_EVERY_MS) return;
       reviewedAt = now;
       const found = items.filter((item) => test(item, rows, now)).map(({ id }) => id);
-      setIds((known) =>
-        known.size === found.length && found.every((id) => known.has(id)) ? known : new Set(found),
-      );
+      // Compared here: React would keep every updater that changed nothing, and the rows in its scope with it.
+      if (known.current.size === found.length && found.every((id) => known.current.has(id))) return;
+      known.current = new Set(found);
+      setIds(known.current);
     }
     review(usePositions.getState());
     return usePositions.subscribe(review);
