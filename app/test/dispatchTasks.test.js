@@ -1,0 +1,113 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { addressAfterPicking } from '../screens/dispatch/editor/taskForm';
+import { choose, press, type } from './gestures';
+import { launchApp, newFirm, radio } from './harness';
+
+const allTasks = async (firm) => (await firm.admin.get('/tasks')).items;
+
+test('a save whose reply is lost keeps the form, and saving again makes one task', async () => {
+  const firm = await newFirm();
+  const driver = await firm.addDriver();
+  await launchApp(firm.admin, 'TaskEditor');
+  await type('Title', 'Deliver flour');
+  await type('Customer', 'Harbour Bakery');
+  await type('Address', '43.7384, 7.4246');
+  await type('Address', '12 Quay Street');
+  await press('Keep the pin where it is');
+  await choose('Window start', new Date('2058-01-07T09:00:00Z'));
+  await choose('Window end', new Date('2058-01-07T08:00:00Z'));
+  await choose('Driver', driver.id);
+  await press('Save and assign');
+  await screen.findByText('The window cannot end before it starts.');
+
+  await choose('Window end', new Date('2058-01-07T09:00:00Z'));
+  radio.intercept = async (request, send) => {
+    const response = await send();
+    if (request.method === 'POST' && request.path === '/tasks') throw new Error('The reply was lost');
+    return response;
+  };
+  await press('Save and assign');
+  await screen.findByText(/Cannot reach the server/);
+  radio.intercept = null;
+  await press('Save and assign');
+  await screen.findByText('“Deliver flour” is saved.');
+  expect(await allTasks(firm)).toMatchObject([
+    { address: '12 Quay Street', lat: 43.7384, assigneeId: driver.id },
+  ]);
+});
+
+test('editing a live task keeps what its driver did meanwhile, and a duplicate starts afresh', async () => {
+  const firm = await newFirm();
+  const driver = await firm.addDriver();
+  const task = await firm.addTask({ assigneeId: driver.id, steps: [{ text: 'Ring' }] });
+  const { tasks } = await launchApp(firm.admin, 'TaskDetail', { taskId: task.id });
+  await press('Edit');
+  await type('Step 1', 'Ring twice');
+
+  await driver.act(task, 'accept');
+  await driver.put(`/tasks/${task.id}/steps/${task.steps[0].id}`, { done: true });
+  await driver.post(`/tasks/${task.id}/costs`, { label: 'Toll', amountMinor: 300, currency: 'EUR' });
+  await screen.findByText('Added by the driver: Toll, 3.00 EUR');
+  await press('Save changes');
+  await screen.findByText('1. Ring twice');
+  expect(tasks.find(task.id)).toMatchObject({ steps: [{ done: true }], costs: [{ label: 'Toll' }] });
+
+  await press('Duplicate');
+  await type('Address', '14 Quay Street');
+  await press('Save draft');
+  await screen.findByText(/The pin is still at “12 Quay Street”/);
+  await press('Keep the pin where it is');
+  await press('Save draft');
+  await waitFor(async () => expect(await allTasks(firm)).toHaveLength(2));
+  const copy = (await allTasks(firm)).find(({ id }) => id !== task.id);
+  expect(copy).toMatchObject({ status: 'draft', steps: [{ text: 'Ring twice', done: false }], costs: [] });
+});
+
+test('a task is reassigned to a group, then withdrawn, and an edit of it is discarded only after a question', async () => {
+  const firm = await newFirm();
+  const [driver, group] = await Promise.all([firm.addDriver(), firm.addGroup()]);
+  const task = await firm.addTask({ assigneeId: driver.id });
+  await launchApp(firm.admin, 'TaskDetail', { taskId: task.id });
+
+  await press('Reassign');
+  await press('Offer to a group', 'radio');
+  await choose('Group', group.id);
+  await screen.findByText(/This group has no drivers yet/);
+  await press('Reassign task');
+  await screen.findByText('Offered to');
+
+  await press('Withdraw');
+  await type('Note (optional)', 'Ordered twice');
+  await press('Withdraw task');
+  await screen.findByRole('button', { name: 'Send out' });
+  await screen.findByText('Ordered twice');
+
+  await press('Edit');
+  await type('Title', 'Not worth keeping');
+  await press('Back');
+  await press('Discard');
+  await screen.findByRole('button', { name: 'Send out' });
+  expect(await allTasks(firm)).toMatchObject([{ title: 'Deliver flour', status: 'draft' }]);
+});
+
+test('an expired task gets a new window as it is sent out again', async () => {
+  const firm = await newFirm();
+  const driver = await firm.addDriver();
+  const longAgo = '2020-01-06T09:00:00Z';
+  const task = await firm.addTask({ assigneeId: driver.id, windowStart: longAgo, windowEnd: longAgo });
+  await launchApp(firm.admin, 'TaskDetail', { taskId: task.id });
+  await press('Reassign');
+  await screen.findByText(/needs a new one/);
+  await choose('Driver', driver.id);
+  await press('Reassign task');
+  await screen.findByText('“Deliver flour” is assigned.');
+  expect(await allTasks(firm)).toMatchObject([{ status: 'assigned', attempt: 2 }]);
+});
+
+test.each([
+  ['12 quay st', '12 Quay Street, Galway', '12 Quay Street, Galway'],
+  ['zurich', 'Zürich, Switzerland', 'Zürich, Switzerland'],
+  ['Flat 3, 12 Quay Street', '12 Quay Street, Galway', 'Flat 3, 12 Quay Street'],
+])('picking a match for “%s” loses no typed word', (typed, address, expected) => {
+  expect(addressAfterPicking(typed, { address })).toBe(expected);
+});

@@ -1,0 +1,151 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
+import { openDirections } from '../device/directions';
+import { choose, press, type } from './gestures';
+import { launchApp, newFirm, open, radio, setOnline } from './harness';
+
+async function driverWithTask(fields, ...actions) {
+  const firm = await newFirm();
+  const driver = await firm.addDriver('Alex Wheeler', { sharing: true });
+  const task = await firm.addTask({ assigneeId: driver.id, ...fields });
+  for (const action of actions) await driver.act(task, action);
+  const serverHas = (expected) =>
+    waitFor(async () => expect(await firm.admin.get(`/tasks/${task.id}`)).toMatchObject(expected));
+  return { firm, driver, task, serverHas };
+}
+
+test('a driver accepts, starts, ticks a step and adds a cost, the last two offline', async () => {
+  const { driver, serverHas } = await driverWithTask({
+    steps: [{ text: 'Ring the bell' }],
+    stock: [{ sku: 'FL-25', description: 'Flour', expectedQty: 6 }],
+    costs: [{ label: 'Delivery', amountMinor: 1000, currency: 'EUR' }],
+  });
+  await launchApp(driver);
+  fireEvent.press(await screen.findByText('Deliver flour'));
+  await screen.findByText('× 6');
+  await press('Accept');
+  await press('Start');
+  await serverHas({ status: 'in_progress' });
+
+  await setOnline(false);
+  await press('1. Ring the bell', 'checkbox');
+  await press('Add cost');
+  await type('Label', 'Parking');
+  await type('Amount', '2,505');
+  await press('Save cost');
+  await screen.findByText(/EUR has 2 decimals/);
+  await type('Amount', '2,50');
+  await press('Save cost');
+  await screen.findByText('12.50 EUR');
+  expect(screen.getAllByLabelText('Waiting to send')).toHaveLength(3);
+
+  await setOnline(true);
+  await serverHas({ steps: [{ done: true }], costs: [{}, { amountMinor: 250, addedBy: driver.id }] });
+  await waitFor(() => expect(screen.queryAllByLabelText('Waiting to send')).toHaveLength(0));
+});
+
+test('a failed task stays in History as it stood, after it has gone to somebody else', async () => {
+  const { firm, driver, task, serverHas } = await driverWithTask({}, 'accept', 'start');
+  await launchApp(driver, 'TaskDetail', { taskId: task.id });
+  await press('Mark failed');
+  expect(screen.getByRole('button', { name: 'Mark task failed' })).toBeDisabled();
+  await choose('Reason', 'refused');
+  await press('Mark task failed');
+  await serverHas({ status: 'failed', failReason: 'refused' });
+
+  await firm.admin.act(task, 'reassign', { assigneeId: (await firm.addDriver('Ben Second')).id });
+  await screen.findByText('This task is no longer yours');
+  await open('History');
+  await type('Search history', 'nothing like it');
+  await screen.findByText('No tasks match');
+  await type('Search history', 'bakery');
+  fireEvent.press(await screen.findByText('Refused'));
+  await screen.findByText('Started');
+  expect(screen.queryByText('Reassigned')).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Navigate' })).toBeNull();
+});
+
+test('accepting a group task needs a connection and is never queued', async () => {
+  const firm = await newFirm();
+  const { id: groupId } = await firm.addGroup();
+  const driver = await firm.addDriver('Alex Wheeler', { groupIds: [groupId], sharing: true });
+  await firm.addTask({ groupId });
+  const { queue } = await launchApp(driver, 'GroupTasks');
+  await screen.findByText('Deliver flour');
+
+  await setOnline(false);
+  await press('Accept Deliver flour');
+  await screen.findByText(/needs a connection/);
+  expect(queue.actions()).toEqual([]);
+
+  await setOnline(true);
+  await press('Accept Deliver flour');
+  await screen.findByText('No tasks yet');
+});
+
+test('a time of day across midnight filters the list, and a wrong date range is explained', async () => {
+  const at = (hour) => new Date(2058, 0, 7, hour);
+  const windowAt = (hour) => ({ windowStart: at(hour).toISOString(), windowEnd: at(hour).toISOString() });
+  const { firm, driver } = await driverWithTask({ title: 'Night run', ...windowAt(23) });
+  await firm.addTask({ title: 'Noon run', assigneeId: driver.id, ...windowAt(12) });
+  await launchApp(driver);
+  await screen.findByText('Noon run');
+
+  await press('Filter');
+  await choose('Starts from', at(22));
+  await choose('Starts by', at(6));
+  await choose('First day', at(0));
+  await choose('Last day', at(-24));
+  await press('Show tasks');
+  await screen.findByText('The last day cannot be before the first.');
+  await choose('Last day', at(0));
+  await press('Show tasks');
+  await waitFor(() => expect(screen.queryByText('Noon run')).toBeNull());
+  expect(screen.getByText('Night run')).toBeOnTheScreen();
+
+  await press('Remove 22:00 – 06:00');
+  await screen.findByText('Noon run');
+});
+
+test('an action that the server refuses stays beside its task until it is dismissed', async () => {
+  const { firm, driver, task } = await driverWithTask({ steps: [{ text: 'Ring the bell' }] }, 'accept');
+  await launchApp(driver, 'TaskDetail', { taskId: task.id });
+  await screen.findByText('Created');
+  await setOnline(false);
+  await press('1. Ring the bell', 'checkbox');
+  await firm.admin.patch(`/tasks/${task.id}`, { version: task.version + 1, steps: [] });
+  await setOnline(true);
+
+  await screen.findByText('The dispatcher removed this step.');
+  await press('Dismiss');
+  await waitFor(() => expect(screen.queryByText('The dispatcher removed this step.')).toBeNull());
+});
+
+test('History that cannot be loaded says so, and loads on another try', async () => {
+  const { driver } = await driverWithTask();
+  await launchApp(driver);
+  radio.intercept = (request, send) =>
+    request.path === '/history' ? Promise.reject(new Error('lost')) : send();
+  await open('History');
+  await screen.findByText('No connection');
+  radio.intercept = null;
+  await press('Try again');
+  await screen.findByText('No finished tasks yet');
+});
+
+test('directions go to the pin, to the address when the pin is approximate, and to the web without a map app', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockReset().mockResolvedValue();
+  const task = { lat: 43.7, lng: 7.4, address: 'Flat 3 & 4, Galway' };
+  await openDirections(task);
+  openURL.mockRejectedValueOnce(new Error('No map app'));
+  await openDirections({ ...task, approximate: true });
+
+  expect(openURL.mock.calls[0][0]).toBe(
+    Platform.OS === 'ios'
+      ? 'https://maps.apple.com/?daddr=43.7,7.4&dirflg=d'
+      : 'google.navigation:q=43.7,7.4',
+  );
+  expect(openURL).toHaveBeenLastCalledWith(
+    'https://www.google.com/maps/dir/?api=1&destination=Flat%203%20%26%204%2C%20Galway',
+  );
+});

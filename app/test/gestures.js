@@ -1,0 +1,9 @@
+// What a thumb does, each once its target is on screen.
+import { fireEvent, screen } from '@testing-library/react-native';
+
+export const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+/** For a Select or a DateTimeField. */
+export const choose = async (label, value) =>
+  fireEvent(await screen.findByLabelText(label), 'valueChange', value);
