@@ -24,14 +24,12 @@ function Fact({ icon, label, style, children }) {
  * `distanceKm` is left out to show none, and null to show a dash. `children` are further lines, and
  * `footer` holds buttons, outside the part that opens the task.
  */
-function TaskCard({ task, distanceKm, onPress, selected, compact, footer, children }) {
+function TaskCard({ task, distanceKm, onPress, compact, footer, children }) {
   const progress = stepProgress(task);
   return (
     <Card
       testID="task-card"
       color={statusLooks[task.status].color}
-      panel={selected}
-      aria-current={selected || undefined}
       onPress={onPress && (() => onPress(task))}
       footer={footer}
     >
