@@ -23,6 +23,13 @@ export async function filePart(name) {
   return file.exists ? { uri: file.uri, name, type: file.type } : null;
 }
 
+export const keptFiles = async () =>
+  folder().exists
+    ? folder()
+        .list()
+        .map(({ name }) => name)
+    : [];
+
 export async function removeFile(name) {
   const file = stored(name);
   if (file.exists) file.delete();

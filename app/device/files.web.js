@@ -1,4 +1,4 @@
-import { createStore, del, get, set } from 'idb-keyval';
+import { createStore, del, get, keys, set } from 'idb-keyval';
 import { newId } from './ids';
 
 const store = createStore('driver-dispatch-files', 'unsent');
@@ -23,6 +23,8 @@ export async function filePart(name) {
   const blob = await get(name, store);
   return blob ? new File([blob], name, { type: blob.type }) : null;
 }
+
+export const keptFiles = () => keys(store);
 
 export async function removeFile(name) {
   await del(name, store);

@@ -3,6 +3,8 @@ import { filePart, removeFile } from '../device/files';
 import { ApiError } from './api';
 
 const STALLED_MS = 30_000;
+// Progress counts what the system has taken, and its buffer can hold a whole photo for a slow link to drain.
+const DRAINED_WITHIN_MS = 120_000;
 // Android stops timers in the background, so the request has a deadline of its own.
 const LONGEST_MS = 5 * 60_000;
 
@@ -11,7 +13,7 @@ export const uploadProgress = createStore(() => ({}));
 
 const underWay = new Map();
 const lastInLine = new WeakMap();
-const keyName = (file) => `upload:${file}`;
+export const keyName = (file) => `upload:${file}`;
 const report = (file, share) => uploadProgress.setState({ [file]: share });
 
 async function post(account, file) {
@@ -26,7 +28,7 @@ async function post(account, file) {
   function onUploadProgress({ progress = 0 }) {
     if (stalled.signal.aborted) return;
     clearTimeout(watchdog);
-    watchdog = setTimeout(() => stalled.abort(), STALLED_MS);
+    watchdog = setTimeout(() => stalled.abort(), progress < 1 ? STALLED_MS : DRAINED_WITHIN_MS);
     report(file, Math.min(progress, 0.99));
   }
 

@@ -15,6 +15,9 @@ class Entry {
   get uri() {
     return pathToFileURL(this.path).href;
   }
+  get name() {
+    return path.basename(this.path);
+  }
   get exists() {
     return fs.existsSync(this.path);
   }
@@ -26,6 +29,9 @@ class Entry {
 export class Directory extends Entry {
   create({ idempotent } = {}) {
     if (!(idempotent && this.exists)) fs.mkdirSync(this.path);
+  }
+  list() {
+    return fs.readdirSync(this.path).map((name) => new File(this, name));
   }
 }
 
