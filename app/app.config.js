@@ -1,3 +1,4 @@
+const { withEntitlementsPlist, withInfoPlist } = require('expo/config-plugins');
 const { version } = require('./package.json');
 
 const {
@@ -5,10 +6,24 @@ const {
   GOOGLE_MAPS_ANDROID_KEY,
   GOOGLE_MAPS_IOS_KEY,
   APP_ID = 'app.driverdispatch',
+  BUILD_NUMBER = '1',
 } = process.env;
 
 const CAMERA = 'The camera takes the photos that prove a delivery.';
 const LOCATION = 'Your position is shared with your dispatcher while you are on a task and sharing is on.';
+
+// expo-task-manager claims background fetch, and expo-notifications remote push. The app uses neither.
+function withoutUnusedCapabilities(config) {
+  const locationOnly = (mod) => ({
+    ...mod,
+    modResults: { ...mod.modResults, UIBackgroundModes: ['location'] },
+  });
+  const noPush = ({ modResults: { 'aps-environment': _, ...modResults }, ...mod }) => ({
+    ...mod,
+    modResults,
+  });
+  return withEntitlementsPlist(withInfoPlist(config, locationOnly), noPush);
+}
 
 module.exports = {
   name: 'Driver Dispatch',
@@ -18,9 +33,10 @@ module.exports = {
   icon: './assets/icon.png',
   userInterfaceStyle: 'dark',
   backgroundColor: '#000000',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: { bundleIdentifier: APP_ID, buildNumber: BUILD_NUMBER, supportsTablet: true },
   android: {
     package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#0B2633' },
     // A backup would carry one phone's unsent work onto another.
     allowBackup: false,
@@ -36,7 +52,17 @@ module.exports = {
   web: { favicon: './assets/favicon.png', output: 'single' },
   experiments: { baseUrl: '/app' },
   plugins: [
-    ['expo-camera', { cameraPermission: CAMERA, microphonePermission: false, recordAudioAndroid: false }],
+    // The first plugin has the last word.
+    withoutUnusedCapabilities,
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
     [
       'expo-image-picker',
       {
@@ -58,6 +84,10 @@ module.exports = {
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#FFC107' }],
     ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/adaptive-icon.png', imageWidth: 200, backgroundColor: '#000000' },
+    ],
     [
       'react-native-maps',
       { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_KEY },

@@ -31,9 +31,6 @@ test('the phone builds ask for exactly the permissions that the app uses', () =>
     'NSLocationWhenInUseUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ]);
-  // expo-task-manager adds `fetch` by itself; it asks the user for nothing.
-  assert.deepEqual(
-    ios.infoPlist.UIBackgroundModes.filter((mode) => mode !== 'fetch'),
-    ['location'],
-  );
+  assert.deepEqual(ios.infoPlist.UIBackgroundModes, ['location']);
+  assert.deepEqual(ios.entitlements, {});
 });
