@@ -22,7 +22,7 @@ export default function SessionProvider({ children }) {
 
   if (!ready) return null;
   return (
-    <AccountContext key={account?.userId} value={account}>
+    <AccountContext key={account && `${account.userId} ${account.role}`} value={account}>
       <QueryClientProvider client={account?.queryClient ?? signedOutQueries}>{children}</QueryClientProvider>
     </AccountContext>
   );

@@ -1,7 +1,7 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
-import { isDispatcher } from '../../domain/access';
+import QueryState from '../components/QueryState';
 import SharingOffer from '../components/tracking/SharingOffer';
 import { colors } from '../constants/theme';
 import DemoRequest from '../screens/auth/DemoRequest';
@@ -9,17 +9,10 @@ import Invite from '../screens/auth/Invite';
 import Setup from '../screens/auth/Setup';
 import SignIn from '../screens/auth/SignIn';
 import Welcome from '../screens/auth/Welcome';
-import TaskEditor from '../screens/dispatch/editor/TaskEditor';
-import Trail from '../screens/dispatch/Trail';
-import Thread from '../screens/messages/Thread';
-import ProofCapture from '../screens/proof/ProofCapture';
-import ProofView from '../screens/proof/ProofView';
-import Settings from '../screens/settings/Settings';
-import TaskDetail from '../screens/task/TaskDetail';
 import { useAccount, useSession } from '../stores/session';
-import HomeDrawer from './HomeDrawer';
 import { linking, prepareStartFor, takeStart } from './links';
 import { navigator } from './routes';
+import useSignedInScreens from './useSignedInScreens';
 
 const Stack = createNativeStackNavigator();
 
@@ -39,44 +32,27 @@ const documentTitle = {
 };
 
 // Each is [name, component, page title]; the first of a list is where its user starts.
-const INVITE = ['Invite', Invite, 'Invitation'];
 const SIGNED_OUT = [
   ['Welcome', Welcome, 'Welcome'],
   ['SignIn', SignIn, 'Sign in'],
   ['Setup', Setup, 'Set-up'],
   ['DemoRequest', DemoRequest, 'Request a demo'],
-  INVITE,
+  ['Invite', Invite, 'Invitation'],
 ];
-const SIGNED_IN = [
-  ['Home', HomeDrawer, 'Tasks'],
-  ['TaskDetail', TaskDetail, 'Task'],
-  ['ProofView', ProofView, 'Proof of delivery'],
-  ['Thread', Thread, 'Messages'],
-  INVITE,
-];
-const DRIVER = [
-  ...SIGNED_IN,
-  ['ProofCapture', ProofCapture, 'Complete task'],
-  ['SettingsForTask', Settings, 'Settings'],
-];
-const DISPATCHER = [...SIGNED_IN, ['TaskEditor', TaskEditor, 'Task editor'], ['Trail', Trail, 'Trail']];
-
-function screensFor(account) {
-  if (!account) return SIGNED_OUT;
-  return isDispatcher(account) ? DISPATCHER : DRIVER;
-}
 
 // Another task or thread is another screen, never the same one with its state left over.
 const subjectOf = ({ params = {} }) => params.driverId ?? params.taskId ?? params.copyOf ?? params.token;
 
 export default function RootNavigator() {
   const account = useAccount();
+  const signedIn = useSignedInScreens(account);
   const [start] = useState(takeStart);
   useEffect(
     () =>
       useSession.subscribe((now, before) => now.account !== before.account && prepareStartFor(now.account)),
     [],
   );
+  if (account && !signedIn.data) return <QueryState query={signedIn} />;
   return (
     <NavigationContainer
       ref={navigator}
@@ -86,7 +62,7 @@ export default function RootNavigator() {
       documentTitle={documentTitle}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {screensFor(account).map(([name, component, title]) => (
+        {(signedIn.data ?? SIGNED_OUT).map(([name, component, title]) => (
           <Stack.Screen key={name} name={name} component={component} getId={subjectOf} options={{ title }} />
         ))}
       </Stack.Navigator>

@@ -1,0 +1,26 @@
+import { isDispatcher } from '../../domain/access';
+import Invite from '../screens/auth/Invite';
+import TaskEditor from '../screens/dispatch/editor/TaskEditor';
+import Trail from '../screens/dispatch/Trail';
+import Thread from '../screens/messages/Thread';
+import ProofCapture from '../screens/proof/ProofCapture';
+import ProofView from '../screens/proof/ProofView';
+import Settings from '../screens/settings/Settings';
+import TaskDetail from '../screens/task/TaskDetail';
+import HomeDrawer from './HomeDrawer';
+
+const EVERYONE = [
+  ['Home', HomeDrawer, 'Tasks'],
+  ['TaskDetail', TaskDetail, 'Task'],
+  ['ProofView', ProofView, 'Proof of delivery'],
+  ['Thread', Thread, 'Messages'],
+  ['Invite', Invite, 'Invitation'],
+];
+const DRIVER = [
+  ...EVERYONE,
+  ['ProofCapture', ProofCapture, 'Complete task'],
+  ['SettingsForTask', Settings, 'Settings'],
+];
+const DISPATCHER = [...EVERYONE, ['TaskEditor', TaskEditor, 'Task editor'], ['Trail', Trail, 'Trail']];
+
+export const screensFor = (account) => (isDispatcher(account) ? DISPATCHER : DRIVER);
