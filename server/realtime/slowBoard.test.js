@@ -1,13 +1,11 @@
 import assert from 'node:assert/strict';
-import { describe, test } from 'node:test';
-import { useServer } from '../test/harness.js';
+import { test } from 'node:test';
+import { onBothDatabases } from '../test/harness.js';
 
 const MOST_EDITS = 2000;
 const steps = Array.from({ length: 100 }, () => ({ text: 'x'.repeat(500) }));
 
-describe('a board that stops reading', () => {
-  const server = useServer('SQLite');
-
+onBothDatabases('a board that stops reading', (server) => {
   test('is dropped before its backlog grows, and no other board is', async () => {
     const org = await server.createOrg();
     const dispatcher = org.admin;
