@@ -3,7 +3,7 @@ import { colors, radii, sizes, space, tones } from '../constants/theme';
 import Button from './Button';
 import IconDisc from './IconDisc';
 import Overlay from './Overlay';
-import Text from './Text';
+import CentredWords from './CentredWords';
 
 /** `confirm` is a Button's props. A null `cancelTitle` leaves only that button. */
 export default function Dialog({
@@ -29,14 +29,7 @@ export default function Dialog({
       >
         <View style={styles.heading}>
           <IconDisc name={icon ?? look.icon} size={64} color={look.text} ground={look.ground} />
-          <Text variant="section" center>
-            {title}
-          </Text>
-          {message ? (
-            <Text variant="secondary" center>
-              {message}
-            </Text>
-          ) : null}
+          <CentredWords title={title} detail={message} />
         </View>
         {children}
         <View style={styles.buttons}>

@@ -2,21 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import { colors, sizes, space } from '../constants/theme';
 import Button from './Button';
 import IconDisc from './IconDisc';
-import Text from './Text';
+import CentredWords from './CentredWords';
 
 /** `action` is a Button's props. */
 export default function EmptyState({ icon, title, hint, action, children }) {
   return (
     <View style={styles.empty}>
       <IconDisc name={icon} size={72} color={colors.label} ground={colors.card} />
-      <Text variant="section" center>
-        {title}
-      </Text>
-      {hint ? (
-        <Text variant="secondary" center>
-          {hint}
-        </Text>
-      ) : null}
+      <CentredWords title={title} detail={hint} />
       {action && <Button variant="secondary" style={styles.action} {...action} />}
       {children}
     </View>

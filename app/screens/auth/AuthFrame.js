@@ -2,7 +2,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import IconButton from '../../components/IconButton';
 import Logo from '../../components/Logo';
-import Text from '../../components/Text';
+import CentredWords from '../../components/CentredWords';
 import { colors, radii, sizes, space } from '../../constants/theme';
 import { goBack } from '../../navigation/routes';
 import TownPicture from './TownPicture';
@@ -28,14 +28,7 @@ export default function AuthFrame({ title, subtitle, front, children }) {
         </View>
         <View style={[styles.card, { paddingBottom: insets.bottom + space.xl }]}>
           <View style={styles.heading}>
-            <Text variant="title" center>
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="secondary" center>
-                {subtitle}
-              </Text>
-            ) : null}
+            <CentredWords variant="title" title={title} detail={subtitle} />
           </View>
           {children}
         </View>
