@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Circle, PROVIDER_GOOGLE, Polyline } from 'react-native-maps';
 import MapNotice from './MapNotice';
-import { WHOLE_WORLD, boundsOf, zoomOfSpan } from './geometry';
+import { WHOLE_WORLD, boundsOf, worldSize, zoomOfSpan } from './geometry';
 import SceneMarker, { coordinateOf, markerKey, placeOf } from './native/SceneMarker';
 import { darkStyle } from './native/darkStyle';
 
@@ -12,6 +12,7 @@ const MARGIN = 160;
 const GLIDE_STEP_MS = 50;
 const MOVE_MS = 350;
 const DOTS = [2, 10];
+const EQUATOR_M = 40_075_017;
 
 const hasGoogleKey = () => Boolean(Constants.expoConfig?.extra?.googleMaps?.[Platform.OS]);
 
@@ -21,6 +22,13 @@ export const canShowMap = () => hasGoogleKey() || Platform.OS === 'ios';
 function regionOf(view, size) {
   const [west, south, east, north] = boundsOf(view, size);
   return { ...coordinateOf(view), latitudeDelta: north - south, longitudeDelta: Math.min(east - west, 300) };
+}
+
+// Google's map on iOS measures dashes in metres, and makes an object of each.
+function dotsAt({ lat, zoom }) {
+  if (Platform.OS !== 'ios' || !hasGoogleKey()) return DOTS;
+  const metresPerPoint = (EQUATOR_M * Math.cos((lat * Math.PI) / 180)) / worldSize(zoom);
+  return DOTS.map((points) => points * Math.max(1, metresPerPoint));
 }
 
 function useFrame(scene, view, size) {
@@ -103,7 +111,7 @@ function PhoneMap({ scene, label, embedded, onReady, onResize, onViewChange, onP
             coordinates={line.points.map(coordinateOf)}
             strokeColor={line.color}
             strokeWidth={line.dashed ? 2 : 4}
-            lineDashPattern={line.dashed ? DOTS : undefined}
+            lineDashPattern={line.dashed ? dotsAt(view) : undefined}
           />
         ))}
         {measured && (
