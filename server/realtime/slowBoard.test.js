@@ -9,7 +9,7 @@ onBothDatabases('a board that stops reading', (server) => {
   test('is dropped before its backlog grows, and no other board is', async () => {
     const org = await server.createOrg();
     const dispatcher = org.admin;
-    let task = await org.taskFor(await org.addDriver(), { steps });
+    let task = await org.taskFor(await org.addDriver(), 'assigned', { steps });
     const [slow, quick] = [await dispatcher.socket(), await dispatcher.socket()];
     slow.raw.pause();
 
