@@ -14,8 +14,10 @@ export const isOfferedTo = (user, task) => task.status === 'offered' && inTaskGr
 export const lostOffer = (user, task) =>
   inTaskGroup(user, task) && task.assigneeId != null && !holdsTask(user, task);
 
+/** A task that is `takenBack` still names its last driver, who keeps only their History entry. */
 export const canReadTask = (user, task) =>
-  user.orgId === task.orgId && (isDispatcher(user) || holdsTask(user, task) || isOfferedTo(user, task));
+  user.orgId === task.orgId &&
+  (isDispatcher(user) || (holdsTask(user, task) && !task.takenBack) || isOfferedTo(user, task));
 
 export const canReadThread = (user, driver) =>
   user.orgId === driver.orgId && (isDispatcher(user) || user.id === driver.id);

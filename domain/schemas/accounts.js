@@ -36,7 +36,7 @@ export const settingsSchema = z
     vehicleId: id.nullable(),
     sharingLocation: flag('Location sharing'),
     pushEnabled: flag('Notifications'),
-    at: time('The time'),
+    at: time('The time').nullable(),
   })
   .partial();
 

@@ -36,14 +36,14 @@ export const list = (label, item, max) =>
 export const id = z.string({ error: 'An id is required.' }).regex(/^[\w.-]{1,128}$/, 'That is not an id.');
 
 /** An ISO 8601 time with any offset, given back in UTC with milliseconds. */
-export const time = (label) =>
-  z.iso
-    .datetime({
-      offset: true,
-      abort: true,
-      error: `${label} must be a date and time such as 2030-01-31T09:00:00Z.`,
-    })
+export function time(label) {
+  const error = `${label} must be a date and time such as 2030-01-31T09:00:00Z.`;
+  const iso = (precision) => z.iso.datetime({ offset: true, abort: true, precision, error });
+  // Java leaves the seconds out when they are zero.
+  return z
+    .union([iso(), iso(z.TimePrecision.Minute)], { error })
     .transform((value) => new Date(value).toISOString());
+}
 
 const degrees = (label, limit) => {
   const error = `${label} must be a number from -${limit} to ${limit}.`;

@@ -4,7 +4,7 @@ import { fieldRefusal, Refusal } from '../errors.js';
 import { hasOneCurrency, MIXED_CURRENCIES } from '../money.js';
 import { MAX_COSTS } from '../schemas/tasks.js';
 import { isAtSite } from '../tracking/arrival.js';
-import { ACTIVE_STATUSES, isOpen, OPEN_STATUSES, STATUS_LABELS, STATUSES } from './statuses.js';
+import { ACTIVE_STATUSES, isFinished, isOpen, OPEN_STATUSES, STATUS_LABELS, STATUSES } from './statuses.js';
 
 const NOT_COMPLETED = STATUSES.filter((status) => status !== 'completed');
 
@@ -93,6 +93,7 @@ export const acceptLateProof = (task, { driverId, vehicleId = null, ...proof }) 
     reasonNote: null,
     failPhotoKeys: [],
     withdrawnAt: null,
+    takenBack: false,
   });
 
 export const fail = (task, { reason, note = null, photoKeys = [], at }) =>
@@ -127,6 +128,7 @@ export const freshAttempt = (task) => ({
   arrivedAt: null,
   finishedAt: null,
   withdrawnAt: null,
+  takenBack: false,
   needsAction: awaitsReview(task),
   steps: task.steps.map((step) => ({ ...step, done: false, doneAt: null })),
   stock: task.stock.map((line) => ({ ...line, deliveredQty: null })),
@@ -145,13 +147,14 @@ export const withdraw = (task, { at }) =>
     ...(isOpen(task) && freshAttempt(task)),
     needsAction: awaitsReview(task),
     withdrawnAt: at,
+    takenBack: isFinished(task),
   });
 
 /** Its driver or group is gone: back to the dispatcher as a draft that needs action. */
 export const release = (task) => advance(task, 'release', { ...freshAttempt(task), needsAction: true });
 
 export function edit(task, changes) {
-  const edited = advance(task, 'edit', changes);
+  const edited = advance(task, 'edit', { ...changes, takenBack: isFinished(task) });
   // An arrival at the wrong address is no arrival at the corrected one.
   return isAtSite(edited, task) ? edited : { ...edited, arrivedAt: null };
 }
