@@ -2,6 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { AccountContext, restoreSession, useSession } from '../stores/session';
+import { sweepStrayFiles } from '../sync/uploadSweep';
 
 const signedOutQueries = new QueryClient({
   defaultOptions: { queries: { networkMode: 'always', retry: false }, mutations: { networkMode: 'always' } },
@@ -18,6 +19,10 @@ export default function SessionProvider({ children }) {
     const restore = () => restoreSession().catch(console.warn);
     restore();
     return AppState.addEventListener('change', restore).remove;
+  }, [ready]);
+
+  useEffect(() => {
+    if (ready) sweepStrayFiles().catch(console.warn);
   }, [ready]);
 
   if (!ready) return null;
