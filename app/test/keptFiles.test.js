@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { disk } from 'expo-file-system';
 import { keepFile, keptFiles } from '../device/files';
 import { createStorage } from '../sync/storage';
-import { keyName } from '../sync/uploads';
+import { keyName, uploadAhead } from '../sync/uploads';
 import { GRACE_MS, sweepStrayFiles } from '../sync/uploadSweep';
 
 const ana = createStorage('https://one.example|ana');
@@ -57,4 +57,23 @@ test('nothing goes when the storage cannot be read', async () => {
   AsyncStorage.multiGet.mockRejectedValueOnce(new Error('Row too big to fit into CursorWindow'));
   await expect(sweepAfter(GRACE_MS)).rejects.toThrow('CursorWindow');
   expect(await keptFiles()).toEqual([file]);
+});
+
+describe('a silent upload', () => {
+  beforeEach(() => jest.useFakeTimers({ doNotFake: ['Date'] }));
+  afterEach(() => jest.useRealTimers());
+
+  test.each([
+    ['is given up within a minute when part of it is unsent', 0.5, true],
+    ['is waited for longer once the system has taken all of it', 1, false],
+  ])('%s', async (_, progress, givenUp) => {
+    const file = await photo();
+    const { signal, onUploadProgress } = await new Promise((posted) => {
+      const post = (_path, _form, options) => new Promise(() => posted(options));
+      uploadAhead({ storage: ana, api: { post } }, file);
+    });
+    onUploadProgress({ progress });
+    jest.advanceTimersByTime(60_000);
+    expect(signal.aborted).toBe(givenUp);
+  });
 });
