@@ -28,6 +28,22 @@ onBothDatabases(
       }
     });
 
+    test('null stands for an optional field left out, except in a PATCH', async () => {
+      const org = await server.createOrg({ timeZone: null });
+      const driver = await org.addDriver({ groupIds: null });
+      const fields = {
+        assigneeId: driver.id,
+        priority: null,
+        stock: null,
+        steps: [{ id: null, text: 'Ring' }],
+      };
+      const { id, version, priority, stock } = await org.addTask(fields);
+      assert.deepEqual([priority, stock], ['normal', []]);
+      await org.admin.refused('validation', 'PATCH', `/tasks/${id}`, { version, title: null });
+      await driver.refused('validation', 'POST', `/tasks/${id}/accept`, { version: null });
+      await driver.post(`/tasks/${id}/accept`, { version, at: null, attempt: null });
+    });
+
     test('a browser on another origin may use every method', async () => {
       const asking = { origin: 'http://localhost:8081', 'access-control-request-method': 'PATCH' };
       const { status, headers } = await server.guest.request('OPTIONS', '/me', undefined, asking);

@@ -110,6 +110,7 @@ export const task = named('Task', {
   arrivedAt: maybeTime,
   finishedAt: maybeTime,
   withdrawnAt: maybeTime,
+  takenBack: flag,
   lastEvent: taskEvent,
 });
 

@@ -10,12 +10,27 @@ function refusalOf(issues) {
   return new Refusal('validation', Object.values(fields)[0], { fields });
 }
 
+/** Many clients write null for a field that they leave out. Only a null that the schema refuses is dropped. */
+function parseWithoutNulls(schema, body) {
+  const result = schema.safeParse(body);
+  let dropped = false;
+  for (const { path } of result.error?.issues ?? []) {
+    const parent = path.slice(0, -1).reduce((value, key) => value?.[key], body);
+    if (parent?.[path.at(-1)] === null) dropped = delete parent[path.at(-1)];
+  }
+  return dropped ? schema.safeParse(body) : result;
+}
+
+function parse({ schema, httpPart, method }, input) {
+  if (httpPart === 'querystring') return schema.safeParse(withoutBlanks(input));
+  // In a PATCH null asks to clear a field, so one that cannot be cleared must be refused.
+  return method === 'PATCH' ? schema.safeParse(input ?? {}) : parseWithoutNulls(schema, input ?? {});
+}
+
 /** Routes declare `schema: {body, querystring, params}` in zod. `response` schemas only document. */
 export function addZodSchemas(app) {
-  app.setValidatorCompiler(({ schema, httpPart }) => (input) => {
-    const { data, error } = schema.safeParse(
-      httpPart === 'querystring' ? withoutBlanks(input) : (input ?? {}),
-    );
+  app.setValidatorCompiler((part) => (input) => {
+    const { data, error } = parse(part, input);
     return error ? { error: refusalOf(error.issues) } : { value: data };
   });
   app.setSerializerCompiler(() => JSON.stringify);

@@ -13,7 +13,7 @@ const dueTasks = prepared((db, $) =>
 
 /** The drivers who may read a task, as an audience of the hub. */
 const driversOf = (task) => ({
-  userId: task.assigneeId,
+  userId: task.takenBack ? null : task.assigneeId,
   groupId: task.status === 'offered' ? task.groupId : null,
 });
 
@@ -64,6 +64,7 @@ export function createTaskStore(app) {
         assigneeId: before.assigneeId,
         groupId: before.groupId,
         attempt: before.attempt,
+        takenBack: before.takenBack,
       },
       event: events.length > 0 ? task.lastEvent : null,
     });

@@ -139,6 +139,32 @@ onBothDatabases('tasks', (server) => {
     assert.deepEqual((await other.get('/history')).items, []);
   });
 
+  test('editing or withdrawing a rejected or failed task takes it from its former driver', async () => {
+    const { org, admin, driver } = await team();
+    const edit = ({ id, version }) => admin.patch(`/tasks/${id}`, { version, title: 'Private' });
+    const withdraw = (task) => act(admin, task, 'withdraw', { note: 'Private' });
+    const rejected = await act(driver, await org.taskFor(driver), 'reject', { reason: 'out_of_area' });
+    const failed = await act(driver, await org.taskFor(driver, 'in_progress'), 'fail', { reason: 'refused' });
+    const phone = await driver.socket();
+    const changed = [await edit(rejected), await withdraw(failed)];
+    await edit(changed[1]);
+
+    assert.deepEqual(
+      await phone.received('task.updated'),
+      changed.map(({ id, revision }) => ({ id, revision, removed: true })),
+    );
+    assert.deepEqual((await driver.get('/tasks')).items, []);
+    assert.deepEqual((await driver.get('/history')).items, [failed, rejected]);
+    for (const stood of [rejected, failed]) {
+      const url = `/tasks/${stood.id}`;
+      for (const tail of ['', '/events']) await driver.refused('not_found', 'GET', url + tail);
+      await driver.refused('not_found', 'POST', `${url}/accept`, { version: 1 });
+      assert.deepEqual(await driver.get(`${url}?attempt=1`), stood);
+    }
+    const again = await act(admin, changed[0], 'reassign', { assigneeId: driver.id });
+    assert.deepEqual(await driver.get(`/tasks/${again.id}`), again);
+  });
+
   test('an edit keeps lines’ ids and progress, a driver’s costs, and what it does not name', async () => {
     const { org, admin, driver } = await team();
     const { id, version, steps, stock } = await org.taskFor(driver, 'accepted', {
