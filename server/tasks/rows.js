@@ -60,7 +60,7 @@ export const toTask = (row) => JSON.parse(row.task);
 export const readTask = async (db, id) => (await selectTask(db, { id })).rows.map(toTask)[0];
 export const readLockedTask = async (trx, id) => (await selectLockedTask(trx, { id })).rows.map(toTask)[0];
 
-const toRow = (task) => ({
+export const toRow = (task) => ({
   id: task.id,
   orgId: task.orgId,
   status: task.status,

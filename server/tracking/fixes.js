@@ -1,5 +1,5 @@
 import { prepared } from '../db/queries.js';
-import { bulkInsert } from './bulk.js';
+import { bulkInsert } from '../db/bulk.js';
 
 const COLUMNS = ['at', 'lat', 'lng', 'accuracyM', 'speedKmh'];
 

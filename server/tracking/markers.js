@@ -1,6 +1,6 @@
 import { advanceMarker, NO_MARKER } from '../../domain/tracking/marker.js';
 import { locked, prepared } from '../db/queries.js';
-import { bulkInsert, idList } from './bulk.js';
+import { bulkInsert, idList } from '../db/bulk.js';
 
 const excluded = (eb, columns) =>
   Object.fromEntries(columns.map((name) => [name, eb.ref(`excluded.${name}`)]));

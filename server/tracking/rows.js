@@ -2,7 +2,7 @@
 import { ACTIVE_STATUSES } from '../../domain/tasks/statuses.js';
 import { MINUTE, toIso } from '../clock.js';
 import { prepared } from '../db/queries.js';
-import { idList } from './bulk.js';
+import { idList } from '../db/bulk.js';
 import { toMarker } from './markers.js';
 
 const workingDrivers = (db) =>

@@ -4,7 +4,7 @@ import { wasOnShift } from '../../domain/tracking/shift.js';
 import { MINUTE, toMs } from '../clock.js';
 import { prepared } from '../db/queries.js';
 import { toTask } from '../tasks/rows.js';
-import { idList } from './bulk.js';
+import { idList } from '../db/bulk.js';
 
 const HELD = 50_000;
 // Bounds the life of a shift that was read in a transaction which then failed.

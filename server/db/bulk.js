@@ -1,6 +1,6 @@
 // Statements over many rows whose text does not depend on how many, so that each is compiled once.
 import { sql } from 'kysely';
-import { isPostgres, prepared } from '../db/queries.js';
+import { isPostgres, prepared } from './queries.js';
 
 const ROW_COUNTS = [256, 128, 64, 32, 16, 8, 4, 2, 1];
 
@@ -18,7 +18,8 @@ export function bulkInsert(table, columns, onConflict) {
       const rows = Array.from({ length: count }, (_, row) =>
         Object.fromEntries(columns.map((column, index) => [column, $[row * columns.length + index]])),
       );
-      return db.insertInto(table).values(rows).onConflict(onConflict);
+      const insert = db.insertInto(table).values(rows);
+      return onConflict ? insert.onConflict(onConflict) : insert;
     }),
   }));
 
