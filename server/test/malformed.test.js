@@ -251,13 +251,15 @@ function suite(server) {
     ];
     for (const [line, headers = '', body = ''] of requests) {
       for (const breakOff of [true, false]) {
-        const wire = connect(new URL(server.url).port, '127.0.0.1').on('error', () => {});
+        // Node never exits after resetting a socket that is already shutting down, so this one stays half open.
+        const address = { port: new URL(server.url).port, host: '127.0.0.1', allowHalfOpen: breakOff };
+        const wire = connect(address).on('error', () => {});
         await once(wire.resume(), 'connect');
         wire.write(`${line} HTTP/1.1\r\nHost: x\r\n${headers}\r\n${body}`, 'latin1');
         await world.admin.patch('/me', {});
         if (breakOff) wire.resetAndDestroy();
         else wire.end();
-        await eventually(`the end of ${line}`, () => wire.closed).finally(() => wire.resetAndDestroy());
+        await eventually(`the end of ${line}`, () => wire.closed).finally(() => wire.destroy());
       }
       await world.admin.patch('/me', {});
       assertNothingFailed(line);
