@@ -1,9 +1,10 @@
-import { canReadTask } from '../../domain/access.js';
+import { canReadTask, isDispatcher } from '../../domain/access.js';
+import { Refusal } from '../../domain/errors.js';
 import { additionSchema, podSchema, reviewSchema } from '../../domain/proofs/schemas.js';
 import { pageQuery } from '../../domain/schemas/fields.js';
 import { isFinished } from '../../domain/tasks/statuses.js';
 import { BY_ID, page } from '../db/paging.js';
-import { DISPATCHERS, DRIVERS } from '../http/access.js';
+import { DISPATCHERS } from '../http/access.js';
 import { found } from '../http/errors.js';
 import { pageOf } from '../http/replies.js';
 import { createFileStore } from '../media/files.js';
@@ -11,7 +12,7 @@ import { podReply } from './podReply.js';
 import { readPod, toPod } from './podStore.js';
 import { createProofs } from './proofs.js';
 import { createReceipts } from './receipt/receipts.js';
-import { attemptsHeld } from './taskAsSeen.js';
+import { attemptOf, attemptsHeld, everHeldTask } from './taskAsSeen.js';
 
 export default async function proofRoutes(app) {
   const { db, tasks } = app;
@@ -21,19 +22,26 @@ export default async function proofRoutes(app) {
 
   async function readablePod({ user, params }) {
     const pod = found(await readPod(db, user.orgId, params.id));
-    const readsTask = canReadTask(user, await tasks.find(pod.taskId));
-    found(readsTask || pod.driverId === user.id);
-    return { pod, readsTask };
+    const task = await tasks.find(pod.taskId);
+    found(canReadTask(user, task) || pod.driverId === user.id);
+    return { pod, task };
   }
 
-  const change = (url, config, status, schema, job) =>
-    app.post(url, { config, schema: { ...schema, response: { [status]: podReply } } }, (request, reply) =>
+  // A driver who is made a dispatcher may still have a proof on their phone.
+  const forAuthors = {
+    async onRequest({ user }) {
+      if (isDispatcher(user) && !(await everHeldTask(db, user.id))) throw new Refusal('forbidden');
+    },
+  };
+
+  const change = (url, access, status, schema, job) =>
+    app.post(url, { ...access, schema: { ...schema, response: { [status]: podReply } } }, (request, reply) =>
       reply.code(status).write((trx) => job(trx, request)),
     );
 
   change(
     '/pods',
-    DRIVERS,
+    forAuthors,
     201,
     { summary: 'Send a proof of delivery', body: podSchema },
     (trx, { user, body }) => proofs.submit(trx, user, body),
@@ -41,7 +49,7 @@ export default async function proofRoutes(app) {
 
   change(
     '/pods/:id/review',
-    DISPATCHERS,
+    { config: DISPATCHERS },
     200,
     { summary: 'Accept a proof under review, or set it aside', body: reviewSchema },
     (trx, { user, params, body }) => proofs.review(trx, user, params.id, body.decision),
@@ -49,7 +57,7 @@ export default async function proofRoutes(app) {
 
   change(
     '/pods/:id/additions',
-    DRIVERS,
+    forAuthors,
     201,
     { summary: 'Add a dated note or photo to one’s own proof', body: additionSchema },
     (trx, { user, params, body }) => proofs.add(trx, user, params.id, body),
@@ -81,8 +89,9 @@ export default async function proofRoutes(app) {
   );
 
   app.get('/pods/:id/pdf', { schema: { summary: 'A proof’s receipt, as a PDF' } }, async (request, reply) => {
-    const { pod, readsTask } = await readablePod(request);
-    const pdf = await receiptOf(pod, { orgId: request.user.orgId, wholeTimeline: readsTask });
+    const { pod, task } = await readablePod(request);
+    const lastSeen = canReadTask(request.user, task) ? null : await attemptOf(db, task, pod);
+    const pdf = await receiptOf(pod, { orgId: task.orgId, lastSeen });
     return reply
       .type('application/pdf')
       .header('content-disposition', `attachment; filename="proof-${pod.id}.pdf"`)

@@ -10,7 +10,7 @@ import { found } from '../http/errors.js';
 import { attachMedia, mediaMissing } from '../media/attachments.js';
 import { insertPod, podRowsOf, readPod, toPod, updatePod, withProofSummary } from './podStore.js';
 import { snapshot } from './snapshot.js';
-import { attemptsHeld, taskAsSeen } from './taskAsSeen.js';
+import { attemptOf, taskAsSeen } from './taskAsSeen.js';
 
 const MAX_ADDITIONS = 50;
 
@@ -24,7 +24,7 @@ const otherDriverOn = (task, pod) =>
 
 /** The task as its proof's author left it, completed. A line added since was not delivered. */
 async function completedBy(trx, task, pod, at) {
-  const stood = (await attemptsHeld(trx, task, pod.driverId)).find(({ attempt }) => attempt === pod.attempt);
+  const stood = await attemptOf(trx, task, pod);
   const delivered = [...task.stock.map(({ id }) => ({ stockLineId: id, deliveredQty: 0 })), ...pod.delivered];
   const ticks = new Map(pod.steps.map(({ id, done, doneAt }) => [id, { done, doneAt }]));
   return {

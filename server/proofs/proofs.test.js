@@ -5,6 +5,7 @@ import { HOUR, toIso, toMs } from '../clock.js';
 import { onBothDatabases } from '../test/harness.js';
 import { proofOf, upload } from '../test/proofFixtures.js';
 import { podReply } from './podReply.js';
+import { timelineOf } from './receipt/receipts.js';
 
 const GOODS = {
   steps: [{ text: 'Ring' }, { text: 'Unload' }],
@@ -258,6 +259,32 @@ onBothDatabases('proofs', (server) => {
     const { headers, body } = await admin.request('GET', `/pods/${pod.id}/pdf`);
     assert.equal(headers.get('content-type'), 'application/pdf');
     assert.ok(body.includes(await admin.get(`/media/${pod.photoKeys[0]}`)), 'the very photo is embedded');
+  });
+
+  test('a driver who was made a dispatcher still sends, and adds to, an unsent proof', async () => {
+    const driver = await org.addDriver();
+    const task = await org.taskFor(driver, 'in_progress');
+    await admin.patch(`/users/${driver.id}`, { role: 'dispatcher' });
+    const pod = await driver.post('/pods', await proofOf(driver, task));
+    assert.deepEqual([pod.state, pod.driverId], ['review', driver.id]);
+    await driver.post(`/pods/${pod.id}/additions`, { note: 'Left with the porter' });
+    await driver.refused('not_found', 'POST', '/pods', await proofOf(driver, await started()));
+    await decide(pod, 'accept');
+    assert.equal((await current(task)).status, 'completed');
+  });
+
+  test('a late proof and its receipt tell a former driver nothing that happened after their attempt', async () => {
+    const failed = await act(ann, await started(), 'fail', { reason: 'refused' });
+    server.clock.advance(1);
+    await edit(failed, { title: 'Not for Ann' });
+    await act(admin, failed, 'withdraw', { note: 'Not for Ann' });
+    const pod = await ann.post('/pods', await proofOf(ann, failed, { version: undefined }));
+    assert.equal(pod.task.title, failed.title);
+    await ann.get(`/pods/${pod.id}/pdf`);
+    assert.deepEqual(
+      (await timelineOf(server.app.db, pod, failed)).slice(-2).map(({ type }) => type),
+      ['failed', 'proof_review'],
+    );
   });
 
   test('a task that expired meanwhile is completed by accepting its proof', async () => {

@@ -8,10 +8,23 @@ import { assignmentsOf, toTask } from '../tasks/rows.js';
 /** The task at the end of each attempt that this driver held, or as it is now in the one they hold; latest first. */
 export async function attemptsHeld(db, task, driverId) {
   const held = (await assignmentsOf(db, task.id)).filter((row) => row.driverId === driverId);
-  return held.map((row) =>
-    row.attempt === task.attempt && task.assigneeId === driverId ? task : toTask(row),
-  );
+  const stillTheirs = task.assigneeId === driverId && !task.takenBack;
+  return held.map((row) => (stillTheirs && row.attempt === task.attempt ? task : toTask(row)));
 }
+
+/** The task as a Pod's author last had it in that Pod's attempt. */
+export const attemptOf = async (db, task, pod) =>
+  (await attemptsHeld(db, task, pod.driverId)).find(({ attempt }) => attempt === pod.attempt);
+
+export const everHeldTask = async (db, userId) =>
+  Boolean(
+    await db
+      .selectFrom('assignments')
+      .select('id')
+      .where('driverId', '=', userId)
+      .limit(1)
+      .executeTakeFirst(),
+  );
 
 function attemptOfProof(held, { attempt, version }) {
   const named = held.find((stood) => stood.attempt === attempt);

@@ -1,12 +1,14 @@
 import { orgRow } from '../../accounts/orgs.js';
 import { MINUTE, toMs } from '../../clock.js';
 
-async function timelineOf(db, pod, whole) {
+/** A driver who has lost the task gets their attempt up to `lastSeen`, the Task as they last had it, and their own acts. */
+export async function timelineOf(db, pod, lastSeen) {
+  const knownToAuthor = (eb) => eb('at', '<=', toMs(lastSeen.updatedAt)).or('actorId', '=', pod.driverId);
   const rows = await db
     .selectFrom('task_events')
     .select('event')
     .where('taskId', '=', pod.taskId)
-    .$if(!whole, (all) => all.where('attempt', '=', pod.attempt).where('at', '<=', toMs(pod.receivedAt)))
+    .$if(Boolean(lastSeen), (all) => all.where('attempt', '=', pod.attempt).where(knownToAuthor))
     .orderBy('at')
     .orderBy('id')
     .execute();
@@ -20,7 +22,7 @@ async function pathsOf(db, files, pod) {
 }
 
 /**
- * Gives `receiptOf(pod, {orgId, wholeTimeline})`. PDFs are drawn one at a time on a thread of their own, which
+ * Gives `receiptOf(pod, {orgId, lastSeen})`. PDFs are drawn one at a time on a thread of their own, which
  * starts with the first and ends when idle, so that live positions never wait for one.
  */
 export function createReceipts(app, files) {
@@ -34,11 +36,11 @@ export function createReceipts(app, files) {
     return new Piscina({ filename, minThreads: 0, maxThreads: 1, idleTimeout: MINUTE, recordTiming: false });
   };
 
-  return async function receiptOf(pod, { orgId, wholeTimeline }) {
+  return async function receiptOf(pod, { orgId, lastSeen }) {
     const receipt = {
       pod,
       org: await orgRow(db, orgId),
-      events: await timelineOf(db, pod, wholeTimeline),
+      events: await timelineOf(db, pod, lastSeen),
       files: await pathsOf(db, files, pod),
     };
     const bytes = await (await (pool ??= startPool())).run(receipt);
