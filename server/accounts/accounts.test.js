@@ -151,6 +151,19 @@ onBothDatabases('accounts', (server) => {
     ]);
   });
 
+  test('a driver who leaves a group is told that its offers are gone', async () => {
+    const org = await server.createOrg();
+    const [left, kept] = await Promise.all(
+      ['Left', 'Kept'].map((name) => org.admin.post('/groups', { name })),
+    );
+    const driver = await org.addDriver({ groupIds: [left.id, kept.id] });
+    const { id, revision } = await org.addTask({ groupId: left.id });
+    await org.addTask({ groupId: kept.id });
+    const socket = await driver.socket();
+    await org.admin.patch(`/users/${driver.id}`, { groupIds: [kept.id] });
+    assert.deepEqual(await socket.received('task.updated'), [{ id, revision, removed: true }]);
+  });
+
   test('a deleted group loses its members and offers; a retired vehicle leaves its drivers', async () => {
     const org = await server.createOrg();
     const group = await org.admin.post('/groups', { name: 'North' });

@@ -7,6 +7,8 @@ import { locked } from '../db/queries.js';
 import { ADMINS, DISPATCHERS } from '../http/access.js';
 import { found } from '../http/errors.js';
 import * as replies from '../http/replies.js';
+import { announce } from '../realtime/hub.js';
+import { toTask } from '../tasks/rows.js';
 import { invite } from './invitations.js';
 import { endSignIns } from './signIns.js';
 import { announceDirectory, insertUser, lockUser, recordSharing, toUser, updateUser } from './users.js';
@@ -34,6 +36,22 @@ async function assertAnotherAdmin(trx, { id, orgId }) {
   }
 }
 
+/** Tells a driver's sockets that the offers to the groups which they are leaving are no longer theirs to see. */
+async function removeOffers(trx, row, groupIds) {
+  const left = toUser(row).groupIds.filter((id) => !groupIds.includes(id));
+  if (left.length === 0) return;
+  const offers = await trx
+    .selectFrom('tasks')
+    .select('task')
+    .where('orgId', '=', row.orgId)
+    .where('status', '=', 'offered')
+    .where('groupId', 'in', left)
+    .execute();
+  for (const { id, revision } of offers.map(toTask)) {
+    announce(trx, { userId: row.id }, 'task.updated', { id, revision, removed: true });
+  }
+}
+
 export default async function userRoutes(app) {
   const { clock } = app;
 
@@ -48,6 +66,8 @@ export default async function userRoutes(app) {
       row.active && row.role === role && (changes.active === false || (changes.role ?? role) !== role);
     const columns = { ...changes };
     if (changes.groupIds) columns.groupIds = await checkedGroupIds(trx, row.orgId, changes.groupIds);
+    if (changes.groupIds && (changes.role ?? row.role) === 'driver')
+      await removeOffers(trx, row, changes.groupIds);
     if (loses('admin')) await assertAnotherAdmin(trx, row);
     if (changes.active === false) {
       columns.inviteHash = null;
