@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import net from 'node:net';
+import { text } from 'node:stream/consumers';
 import { after, before, describe, test } from 'node:test';
 import { HOUR } from '../clock.js';
 import { createClient } from '../test/client.js';
@@ -19,6 +21,20 @@ describe('the stand-in', () => {
   test('offers the demo’s sign-ins and refuses proxied requests', async () => {
     assert.deepEqual((await guest.get('/server-info')).demo, demo);
     await guest.refused('forbidden', 'POST', '/stand-in/org', {}, { 'x-forwarded-for': '127.0.0.1' });
+  });
+
+  test('a proxied socket is refused and closed', async () => {
+    const socket = net.connect(new URL(server.url).port, '127.0.0.1');
+    socket.setTimeout(10_000, () => socket.destroy(new Error('The connection stayed open')));
+    const head = [
+      'GET /ws HTTP/1.1',
+      'Host: x',
+      'Connection: Upgrade',
+      'Upgrade: websocket',
+      'Via: 1.1 proxy',
+    ];
+    socket.write(`${head.join('\r\n')}\r\n\r\n`);
+    assert.match(await text(socket), /^HTTP\/1.1 403/);
   });
 
   test('forces a conflict or a 401 on matching requests, so many times or until cleared', async () => {
