@@ -23,7 +23,7 @@ import { addPeriodicJobs } from './http/jobs.js';
 import { loggerOptions } from './http/logging.js';
 import { addThrottles } from './http/throttle.js';
 import { SocketUpgradesOnly } from './http/upgrades.js';
-import { addZodSchemas } from './http/validation.js';
+import { addRequestChecks, ZOD_SCHEMAS } from './http/validation.js';
 import media from './media/plugin.js';
 import { createMessages } from './messages/messages.js';
 import messageRoutes from './messages/routes.js';
@@ -67,6 +67,7 @@ async function addServices(app, config) {
   app.decorate('config', config);
   app.decorate('clock', config.clock ?? createClock());
   app.decorate('db', store.db);
+  app.decorate('longReads', store.longReads);
   app.decorate('write', store.write);
   app.decorate('bus', store.bus);
   addPeriodicJobs(app);
@@ -88,6 +89,7 @@ export async function buildApp(config, { https, extend } = {}) {
     logger: loggerOptions(config),
     trustProxy: config.trustProxy,
     frameworkErrors: (error, request, reply) => sendError(error, request, stampTime(reply)),
+    schemaController: ZOD_SCHEMAS,
     return503OnClosing: false,
     // Long enough for a photo over a poor mobile link.
     requestTimeout: 5 * MINUTE,
@@ -97,7 +99,7 @@ export async function buildApp(config, { https, extend } = {}) {
 
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(new Refusal('not_found'), request, reply));
-  addZodSchemas(app);
+  addRequestChecks(app);
   addIdempotency(app);
   await addHeaders(app);
   await addThrottles(app);

@@ -42,6 +42,8 @@ export async function sqliteDialect({ dataDir, inMemory }) {
   const sqlite = new Database(inMemory ? ':memory:' : sqliteFile(dataDir), { timeout: 10_000 });
   await switchToWriteAheadLog(sqlite);
   sqlite.pragma('synchronous = FULL');
+  // A moving fleet rewrites the same pages, one for each driver. A longer log copies them back less often.
+  sqlite.pragma('wal_autocheckpoint = 10000');
   sqlite.pragma('temp_store = MEMORY');
   sqlite.pragma('cache_size = -32000');
   const options = { database: withStatementCache(sqlite) };

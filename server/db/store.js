@@ -3,6 +3,7 @@ import { Kysely } from 'kysely';
 import { OperatorError } from '../operatorError.js';
 import { createBus } from '../realtime/bus.js';
 import { migrate } from './migrate.js';
+import { sqliteReaders } from './sqliteReaders.js';
 import { createWriter } from './writer.js';
 
 async function openDialect(config) {
@@ -10,8 +11,15 @@ async function openDialect(config) {
   return (await import('./sqlite.js')).sqliteDialect(config);
 }
 
+async function openLongReads(db, { databaseUrl, inMemory, dataDir }) {
+  if (databaseUrl || inMemory) return db;
+  const { sqliteFile } = await import('./sqlite.js');
+  return sqliteReaders(sqliteFile(dataDir));
+}
+
 /**
  * Opens and migrates the database: `db` for reads, `write` for changes and `bus` for their events.
+ * A read that may walk years of rows uses `longReads`, where it holds up nothing else.
  * On both databases times are epoch milliseconds, booleans 0 or 1, and JSON text.
  */
 export async function openStore(config, log = console) {
@@ -30,13 +38,16 @@ export async function openStore(config, log = console) {
   }
   const bus = await createBus(config, log);
   const { write, idle } = createWriter(db, bus);
+  const longReads = await openLongReads(db, config);
   return {
     db,
+    longReads,
     bus,
     write,
     async close() {
       await idle();
       await bus.close();
+      await longReads.destroy();
       await db.destroy();
     },
   };

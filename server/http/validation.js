@@ -27,13 +27,20 @@ function parse({ schema, httpPart, method }, input) {
   return method === 'PATCH' ? schema.safeParse(input ?? {}) : parseWithoutNulls(schema, input ?? {});
 }
 
-/** Routes declare `schema: {body, querystring, params}` in zod. `response` schemas only document. */
-export function addZodSchemas(app) {
-  app.setValidatorCompiler((part) => (input) => {
-    const { data, error } = parse(part, input);
-    return error ? { error: refusalOf(error.issues) } : { value: data };
-  });
-  app.setSerializerCompiler(() => JSON.stringify);
+const validatorFor = (part) => (input) => {
+  const { data, error } = parse(part, input);
+  return error ? { error: refusalOf(error.issues) } : { value: data };
+};
+
+/**
+ * Routes declare `schema: {body, querystring, params}` in zod. `response` schemas only document.
+ * Given as Fastify's `schemaController`, this spares it loading its own compilers.
+ */
+export const ZOD_SCHEMAS = {
+  compilersFactory: { buildValidator: () => validatorFor, buildSerializer: () => () => JSON.stringify },
+};
+
+export function addRequestChecks(app) {
   app.removeContentTypeParser('text/plain');
 
   app.addHook('preParsing', (request, _reply, payload, done) => {

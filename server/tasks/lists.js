@@ -4,9 +4,11 @@ import { taskMatcher } from '../../domain/tasks/filters.js';
 import { ACTIVE_STATUSES, FINISHED_STATUSES, OPEN_STATUSES, STATUSES } from '../../domain/tasks/statuses.js';
 import { orgRow } from '../accounts/orgs.js';
 import { toMs } from '../clock.js';
+import { idList } from '../db/bulk.js';
 import { afterCursor, cursorOf, ordered } from '../db/paging.js';
-import { commonFilters, searchCandidates } from './narrowing.js';
+import { commonFilters } from './narrowing.js';
 import { toTask } from './rows.js';
+import { searchCandidates } from './searchIndex.js';
 
 // A list is the union of branches, each a walk along one index in the list's order. That is why there is one
 // for each status: no planner has to choose, and a page costs the same at any size. A branch is a list of
@@ -113,7 +115,9 @@ export async function listTasks(db, list, user, { cursor, limit, ...filters }) {
   const org = await orgRow(db, user.orgId);
   const query = { timeZone: org.timeZone, ...filters };
   const candidates = await searchCandidates(db, org.id, query.q);
-  const branches = candidates ? [list.branchOfTasks(candidates)] : list.branches(user, query, org);
+  const branches = candidates
+    ? [list.branchOfTasks(idList(db, JSON.stringify(candidates)))]
+    : list.branches(user, query, org);
   if (candidates?.length === 0 || branches.length === 0) return { items: [], next: null };
 
   const matches = taskMatcher(query);

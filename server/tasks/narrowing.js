@@ -4,26 +4,9 @@ import { LRUCache } from 'lru-cache';
 import { searchWords } from '../../domain/text.js';
 import { DAY, MINUTE } from '../clock.js';
 
-// Up to this many matches are fetched by id; a commoner word fills a page sooner by walking the list in order.
-const FEW_MATCHES = 2000;
-const SHORTEST_INDEXED_WORD = 3;
 const SHORTEST_DEGREE_KM = 110;
 
 const likePattern = (word) => `%${word.replace(/[%\\]/g, '_')}%`;
-
-/** The ids of the tasks that may match a search, or null when the trigram index cannot make them few. */
-export async function searchCandidates(db, orgId, q = '') {
-  const words = searchWords(q).filter((word) => [...word].length >= SHORTEST_INDEXED_WORD);
-  if (words.length === 0) return null;
-  const rows = await db
-    .selectFrom('task_search')
-    .select('taskId')
-    .where((eb) => eb.and(words.map((word) => eb('text', 'like', likePattern(word)))))
-    .where('orgId', '=', orgId)
-    .limit(FEW_MATCHES + 1)
-    .execute();
-  return rows.length > FEW_MATCHES ? null : rows.map((row) => row.taskId);
-}
 
 function boundingBox(eb, { lat, lng }, maxKm) {
   const degrees = maxKm / SHORTEST_DEGREE_KM;

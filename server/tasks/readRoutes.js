@@ -26,7 +26,7 @@ const activityQuery = pageQuery.extend(
 const toEvent = (row) => JSON.parse(row.event);
 
 export default async function readRoutes(app) {
-  const { db, tasks } = app;
+  const { db, longReads, tasks } = app;
 
   /** The task now, or one attempt as it stood. A driver keeps only the attempts that they finished. */
   async function visibleTask({ user, params, query: { attempt } }) {
@@ -45,7 +45,7 @@ export default async function readRoutes(app) {
       { schema: { summary, querystring: taskQuerySchema, response: replies.pageOf(replies.task) } },
       async ({ user, query }) => {
         await tasks.expireDue();
-        return listTasks(db, list, user, { ...query, ...overrides });
+        return listTasks(longReads, list, user, { ...query, ...overrides });
       },
     );
   listRoute('/tasks', TASKS, 'Tasks by the start of their window');
@@ -98,7 +98,7 @@ export default async function readRoutes(app) {
     async ({ user, query }) => {
       await tasks.expireDue();
       const { actorId, from, to } = query;
-      const events = db
+      const events = longReads
         .selectFrom('task_events')
         .selectAll()
         .where('orgId', '=', user.orgId)

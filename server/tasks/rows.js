@@ -5,6 +5,7 @@ import { allows, EXPIRY_GRACE_MS } from '../../domain/tasks/transitions.js';
 import { toMs } from '../clock.js';
 import { rememberAddress } from '../geocode/places.js';
 import { locked, placeholdersFor, prepared } from '../db/queries.js';
+import { indexText } from './searchIndex.js';
 
 const LISTED = [
   'orgId',
@@ -27,9 +28,6 @@ const selectLockedTask = prepared((db, $) => locked(db, byId(db, $)));
 const insertTask = prepared((db) => db.insertInto('tasks').values(placeholdersFor(['id', ...TASK_COLUMNS])));
 const updateTask = prepared((db, $) =>
   db.updateTable('tasks').set(placeholdersFor(TASK_COLUMNS)).where('id', '=', $.id),
-);
-const insertSearchText = prepared((db, $) =>
-  db.insertInto('task_search').values({ text: $.searchText, taskId: $.id, orgId: $.orgId }),
 );
 const upsertAssignment = prepared((db) =>
   db
@@ -112,8 +110,7 @@ export async function writeTask(trx, before, task, now) {
   const row = toRow(task);
   const changed = (...fields) => fields.some((field) => before?.[field] !== task[field]);
   await (before ? updateTask : insertTask)(trx, row);
-  // Earlier texts stay in the index: History keeps tasks as they stood.
-  if (changed('title', 'customerName', 'address')) await insertSearchText(trx, row);
+  if (changed('title', 'customerName', 'address')) await indexText(trx, row);
   if (changed('address', 'lat', 'lng', 'approximate')) await rememberAddress(trx, task, now);
   if (changed('windowStart', 'windowEnd')) {
     await raiseLongestWindow(trx, { orgId: task.orgId, ms: row.windowEnd - row.windowStart });

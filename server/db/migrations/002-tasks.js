@@ -20,20 +20,15 @@ const listedTable = (db, name) =>
     .addColumn('lng', 'double precision', required)
     .addColumn('searchText', 'text', required);
 
-/** Each database's own trigram index, which answers `like '%word%'`. */
+/** Each database's own inverted index. tasks/searchIndex.js says what `runs` holds. */
 async function createSearchTable(db) {
-  if (!isPostgres(db)) {
-    await sql`create virtual table task_search
-      using fts5(text, "taskId" unindexed, "orgId" unindexed, tokenize = 'trigram', detail = none)`.execute(
-      db,
-    );
+  if (isPostgres(db)) {
+    await sql`create table task_search (runs integer[], "taskId" text collate "C", "orgId" text)`.execute(db);
+    await sql`create index on task_search using gin (runs)`.execute(db);
     return;
   }
-  await sql`create extension if not exists pg_trgm with schema public`.execute(db);
-  const { rows } = await sql`select extnamespace::regnamespace::text as home
-    from pg_extension where extname = 'pg_trgm'`.execute(db);
-  await sql`create table task_search (text text, "taskId" text collate "C", "orgId" text)`.execute(db);
-  await sql`create index on task_search using gin (text ${sql.raw(rows[0].home)}.gin_trgm_ops)`.execute(db);
+  await sql`create virtual table task_search using fts5(runs, "taskId" unindexed, "orgId" unindexed,
+    tokenize = 'ascii', detail = none, content = '', contentless_unindexed = 1)`.execute(db);
 }
 
 export async function up(db) {
@@ -74,6 +69,8 @@ export async function up(db) {
       'windowStart',
       'windowEnd',
       ...FILTERED,
+      // PostgreSQL limits the size of an index entry.
+      ...(isPostgres(db) ? [] : ['searchText']),
     ])
       .where(present('finishedAt'))
       .execute();
