@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, useState } from 'react';
-import { Keyboard, KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Platform, Pressable, StyleSheet } from 'react-native';
 import { colors } from '../constants/theme';
+import Layer from './Layer';
 
 const CoverBeneath = createContext(() => {});
 
@@ -19,10 +20,7 @@ export default function Overlay({ label, onClose, holdsInput, style, children })
     return () => coverBeneath(false);
   }, [coverBeneath]);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
+    <Layer
       aria-label={label}
       // A phone hides a covered modal from screen readers by itself; a browser does not.
       aria-hidden={covered && Platform.OS === 'web'}
@@ -32,7 +30,7 @@ export default function Overlay({ label, onClose, holdsInput, style, children })
         <TapOutside onClose={onClose} holdsInput={holdsInput} />
         <CoverBeneath value={setCovered}>{children}</CoverBeneath>
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -27,6 +27,9 @@ const theme = {
   },
 };
 
+// iOS 26 would go back on a swipe anywhere, such as a stroke of a signature or a drag of the map.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const documentTitle = {
   formatter: (options, route) => `${options?.title ?? route?.name ?? 'Welcome'} · Driver Dispatch`,
 };
@@ -61,7 +64,7 @@ export default function RootNavigator() {
       initialState={start}
       documentTitle={documentTitle}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {(signedIn.data ?? SIGNED_OUT).map(([name, component, title]) => (
           <Stack.Screen key={name} name={name} component={component} getId={subjectOf} options={{ title }} />
         ))}

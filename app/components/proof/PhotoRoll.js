@@ -104,7 +104,6 @@ export default function PhotoRoll({ roll, startInCamera = false }) {
         )}
       </Row>
       {!inCamera && <QualityWarning roll={roll} onRetake={retake} />}
-      {/* One modal for both views: iOS cannot present one while another is closing. */}
       {(inCamera || reviewIndex >= 0) && (
         <FullScreenModal label={reviewIndex >= 0 ? 'Photo' : 'Camera'} onClose={stepBack}>
           {reviewIndex >= 0 ? (

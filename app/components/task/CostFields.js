@@ -1,7 +1,14 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { parseAmount } from '../../../domain/money';
 import FormField from '../FormField';
 import Row from '../Row';
+
+// A phone's decimal keypad has no minus sign, and a cost may be a discount.
+const SIGNED_KEYPAD = Platform.select({
+  ios: { keyboardType: 'numbers-and-punctuation' },
+  android: { keyboardType: 'numeric' },
+  default: { inputMode: 'decimal' },
+});
 
 /** Typed fields as a cost line, with `error` in place of `amountMinor` if the amount cannot be read. */
 export function readCost({ amount, currency, ...line }) {
@@ -21,7 +28,7 @@ export default function CostFields({ control, path = '', title, currencyFixed })
     <>
       <FormField {...field('label', 'Label')} placeholder="Delivery, parking, toll" />
       <Row style={styles.money}>
-        <FormField {...field('amount', 'Amount')} inputMode="decimal" style={styles.amount} />
+        <FormField {...field('amount', 'Amount')} {...SIGNED_KEYPAD} style={styles.amount} />
         <FormField
           {...field('currency', 'Currency')}
           placeholder="EUR"
