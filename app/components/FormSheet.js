@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import Button from './Button';
-import Dialog from './Dialog';
 import { submitting } from './FormField';
 import Notice from './Notice';
 import Sheet from './Sheet';
+import useDiscardGuard from './useDiscardGuard';
 
 /** A react-hook-form form in a sheet. It asks before dropping what was typed. A `result` replaces the form. */
 export default function FormSheet({
@@ -17,8 +16,7 @@ export default function FormSheet({
   children,
 }) {
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
-  const [asking, setAsking] = useState(false);
-  const unsaved = isDirty && !result;
+  const { close, question } = useDiscardGuard(isDirty && !result, onClose);
   const footer = result ? (
     <Button variant="secondary" title="Done" onPress={onClose} />
   ) : (
@@ -28,22 +26,9 @@ export default function FormSheet({
     </>
   );
   return (
-    <Sheet
-      title={title}
-      footer={footer}
-      holdsInput={isDirty}
-      onClose={unsaved ? () => setAsking(true) : onClose}
-    >
+    <Sheet title={title} footer={footer} holdsInput={isDirty} onClose={close}>
       {result || children}
-      <Dialog
-        visible={asking}
-        tone="danger"
-        icon="trash-outline"
-        title="Discard your changes?"
-        confirm={{ title: 'Discard', onPress: onClose }}
-        cancelTitle="Keep editing"
-        onClose={() => setAsking(false)}
-      />
+      {question}
     </Sheet>
   );
 }

@@ -123,7 +123,7 @@ test('Settings picks an active vehicle, changes the password and warns of unsent
   await setOnline(false);
   await choose('Notifications', false);
   await press('Sign out');
-  await screen.findByText('1 action not sent yet');
+  await screen.findByText('1 item not sent yet');
   await press('Sign out anyway');
   await screen.findByText('Request a demo');
   expect(currentAccount()).toBeNull();

@@ -98,6 +98,9 @@ test('an expired task gets a new window as it is sent out again', async () => {
   await launchApp(firm.admin, 'TaskDetail', { taskId: task.id });
   await press('Reassign');
   await screen.findByText(/needs a new one/);
+  await type('Note (optional)', 'Second try');
+  await press('Close');
+  await press('Keep editing');
   await choose('Driver', driver.id);
   await press('Reassign task');
   await screen.findByText('“Deliver flour” is assigned.');

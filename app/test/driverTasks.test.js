@@ -50,8 +50,11 @@ test('a failed task stays in History as it stood, after it has gone to somebody 
   await press('Mark failed');
   expect(screen.getByRole('button', { name: 'Mark task failed' })).toBeDisabled();
   await choose('Reason', 'refused');
+  await type('Note (optional)', 'Wrong brand');
+  await press('Cancel');
+  await press('Keep editing');
   await press('Mark task failed');
-  await serverHas({ status: 'failed', failReason: 'refused' });
+  await serverHas({ status: 'failed', failReason: 'refused', reasonNote: 'Wrong brand' });
 
   await firm.admin.act(task, 'reassign', { assigneeId: (await firm.addDriver('Ben Second')).id });
   await screen.findByText('This task is no longer yours');
@@ -59,7 +62,7 @@ test('a failed task stays in History as it stood, after it has gone to somebody 
   await type('Search history', 'nothing like it');
   await screen.findByText('No tasks match');
   await type('Search history', 'bakery');
-  fireEvent.press(await screen.findByText('Refused'));
+  fireEvent.press(await screen.findByText('Refused: Wrong brand'));
   await screen.findByText('Started');
   expect(screen.queryByText('Reassigned')).toBeNull();
   expect(screen.queryByRole('button', { name: 'Navigate' })).toBeNull();

@@ -8,11 +8,13 @@ import FormField from '../../components/FormField';
 import Notice from '../../components/Notice';
 import Sheet from '../../components/Sheet';
 import { dispatcherSentence } from '../../components/task/conflict';
+import { uncompletedReason } from '../../components/task/outcome';
 import RecipientField, { NOBODY, recipientBody } from '../../components/task/RecipientField';
 import resolverOf from '../../components/task/resolverOf';
 import useHolderName from '../../components/task/useHolderName';
 import Text from '../../components/Text';
 import { showToast } from '../../components/toasts';
+import useDiscardGuard from '../../components/useDiscardGuard';
 import { useEditTask, useReassignTask } from '../../services/dispatch.service';
 import { serverNow } from '../../sync/clock';
 import { comingWindow, expiresAtOnce, readWindow } from './editor/taskForm';
@@ -36,7 +38,9 @@ function OpenReassignSheet({ task, onClose }) {
     resolver,
     defaultValues: { recipient: NOBODY, note: '', ...comingWindow(serverNow()) },
   });
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty, dirtyFields, isSubmitting } = form.formState;
+  const { close, question } = useDiscardGuard(dirtyFields.note, onClose);
+  const reason = uncompletedReason(task);
   const verb = task.status === 'draft' ? 'Send out' : 'Reassign';
 
   const submit = form.handleSubmit(async ({ body, times }) => {
@@ -60,12 +64,13 @@ function OpenReassignSheet({ task, onClose }) {
     </>
   );
   return (
-    <Sheet title={verb} holdsInput={isDirty} onClose={onClose} footer={footer}>
+    <Sheet title={verb} holdsInput={isDirty} onClose={close} footer={footer}>
       <Text variant="secondary">
         “{task.title}” for {task.customerName}.
         {isOpen(task) && task.assigneeId && ` ${holder} has it now, and is told by message when it moves.`}
         {task.steps.some((step) => step.done) && ' Its steps start afresh.'}
       </Text>
+      <Notice tone="neutral" icon="chatbox-ellipses-outline" title={reason && holder} message={reason} />
       <FormField control={form.control} name="recipient" as={RecipientField} />
       {needsWindow && (
         <>
@@ -74,6 +79,7 @@ function OpenReassignSheet({ task, onClose }) {
         </>
       )}
       <FormField control={form.control} name="note" label="Note (optional)" multiline />
+      {question}
     </Sheet>
   );
 }

@@ -2,13 +2,27 @@ import ConfirmDialog from '../../components/ConfirmDialog';
 import Notice from '../../components/Notice';
 import { countWords } from '../../components/words';
 import { signOut } from '../../services/auth.service';
+import { useUnfinishedProofs } from '../../services/proofsDraft.service';
 import { useActionControls, usePendingActions } from '../../services/queue.service';
+import { useLocation } from '../../stores/location';
 
 const MOST_NAMED = 5;
 
-export default function SignOutDialog({ onClose }) {
-  const unsent = usePendingActions();
+/** One line for each thing that only this device holds. Proofs come first, since the list is cut short. */
+function useUnsentWork() {
+  const drafts = useUnfinishedProofs();
+  const positions = useLocation((location) => location.waiting);
+  const actions = usePendingActions();
   const { labelOf } = useActionControls();
+  return [
+    ...drafts.map(({ task }) => `Unfinished proof for “${task.title}”`),
+    ...(positions > 0 ? [`Your route (${countWords(positions, 'position')})`] : []),
+    ...actions.map(labelOf),
+  ];
+}
+
+export default function SignOutDialog({ onClose }) {
+  const unsent = useUnsentWork();
   const waiting = unsent.length > 0;
   return (
     <ConfirmDialog
@@ -27,8 +41,8 @@ export default function SignOutDialog({ onClose }) {
         <Notice
           tone="warning"
           icon="time-outline"
-          title={`${countWords(unsent.length, 'action')} not sent yet`}
-          message={unsent.slice(0, MOST_NAMED).map(labelOf).join('\n')}
+          title={`${countWords(unsent.length, 'item')} not sent yet`}
+          message={unsent.slice(0, MOST_NAMED).join('\n')}
         />
       )}
     </ConfirmDialog>

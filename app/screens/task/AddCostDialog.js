@@ -6,6 +6,7 @@ import { submitting } from '../../components/FormField';
 import Notice from '../../components/Notice';
 import CostFields, { readCost } from '../../components/task/CostFields';
 import resolverOf from '../../components/task/resolverOf';
+import useDiscardGuard from '../../components/useDiscardGuard';
 import { useRememberCurrency, useUsualCurrency } from '../../services/currency.service';
 import { useTaskActions } from '../../services/taskActions.service';
 
@@ -26,7 +27,8 @@ export default function AddCostDialog({ task, onClose }) {
     values: { label: '', amount: '', currency: taskCurrency ?? usualCurrency },
     resetOptions: { keepDirtyValues: true },
   });
-  const { errors, isSubmitting } = form.formState;
+  const { errors, isDirty, isSubmitting } = form.formState;
+  const { close, question } = useDiscardGuard(isDirty, onClose);
 
   const submit = submitting(form, async (cost) => {
     await addCost(cost);
@@ -40,10 +42,11 @@ export default function AddCostDialog({ task, onClose }) {
       icon="receipt-outline"
       title="Add a cost"
       confirm={{ title: 'Save cost', loading: isSubmitting, onPress: submit }}
-      onClose={onClose}
+      onClose={close}
     >
       <CostFields control={form.control} currencyFixed={Boolean(taskCurrency)} />
       <Notice tone="danger" message={errors.root?.message} />
+      {question}
     </Dialog>
   );
 }

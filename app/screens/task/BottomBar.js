@@ -17,7 +17,10 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  main: { flexGrow: 1 },
+  // Beside the main button the other keeps its own width; wrapped by large text, it fills its line.
+  main: { flexGrow: 100 },
+  other: { flexGrow: 1 },
 });
 
 export const mainButton = styles.main;
+export const otherButton = styles.other;

@@ -8,14 +8,16 @@ import Field from '../../components/Field';
 import Notice from '../../components/Notice';
 import { dispatcherSentence } from '../../components/task/conflict';
 import { showToast } from '../../components/toasts';
+import useDiscardGuard from '../../components/useDiscardGuard';
 import { useWithdrawTask } from '../../services/dispatch.service';
 import ReassignSheet from '../dispatch/ReassignSheet';
-import BottomBar, { mainButton } from './BottomBar';
+import BottomBar, { mainButton, otherButton } from './BottomBar';
 
 function WithdrawDialog({ task, onClose }) {
   const withdraw = useWithdrawTask();
   const [note, setNote] = useState('');
   const { data, error } = withdrawSchema.safeParse({ version: task.version, note });
+  const { close, question } = useDiscardGuard(note.trim() !== '', onClose);
 
   function onSuccess() {
     showToast(`“${task.title}” is withdrawn.`, { tone: 'success' });
@@ -38,10 +40,11 @@ function WithdrawDialog({ task, onClose }) {
         loading: withdraw.isPending,
         onPress: () => withdraw.mutate({ id: task.id, ...data }, { onSuccess }),
       }}
-      onClose={onClose}
+      onClose={close}
     >
       <Field label="Note (optional)" value={note} onChange={setNote} error={error?.issues[0].message} />
       <Notice tone="danger" message={dispatcherSentence(withdraw.error)} />
+      {question}
     </Dialog>
   );
 }
@@ -53,7 +56,12 @@ export default function DispatcherActions({ task }) {
   return (
     <BottomBar>
       {!task.withdrawnAt && (
-        <Button variant="dangerOutline" title="Withdraw" onPress={() => setDialog('withdraw')} />
+        <Button
+          variant="dangerOutline"
+          title="Withdraw"
+          style={otherButton}
+          onPress={() => setDialog('withdraw')}
+        />
       )}
       <Button
         title={task.status === 'draft' ? 'Send out' : 'Reassign'}

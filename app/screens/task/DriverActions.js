@@ -9,7 +9,7 @@ import AcceptButton from '../../components/task/AcceptButton';
 import { showToast } from '../../components/toasts';
 import { goTo } from '../../navigation/routes';
 import { useTaskActions } from '../../services/taskActions.service';
-import BottomBar, { mainButton } from './BottomBar';
+import BottomBar, { mainButton, otherButton } from './BottomBar';
 import FailDialog from './FailDialog';
 import ReasonDialog from './ReasonDialog';
 
@@ -32,10 +32,20 @@ export default function DriverActions({ task }) {
   return (
     <BottomBar>
       {allows(task, 'reject') && (
-        <Button variant="dangerOutline" title="Reject" onPress={() => setDialog('reject')} />
+        <Button
+          variant="dangerOutline"
+          title="Reject"
+          style={otherButton}
+          onPress={() => setDialog('reject')}
+        />
       )}
       {allows(task, 'fail') && (
-        <Button variant="dangerOutline" title="Mark failed" onPress={() => setDialog('fail')} />
+        <Button
+          variant="dangerOutline"
+          title="Mark failed"
+          style={otherButton}
+          onPress={() => setDialog('fail')}
+        />
       )}
       {allows(task, 'accept') && <AcceptButton task={task} style={mainButton} />}
       {allows(task, 'start') && (
@@ -76,7 +86,7 @@ export default function DriverActions({ task }) {
         visible={dialog === 'vehicle'}
         icon="car-outline"
         title="Pick a vehicle first"
-        message="You cannot start a task without a vehicle. Pick yours in Settings and you come straight back here."
+        message="You cannot start a task without a vehicle. Pick yours in Settings; it is remembered for your next tasks."
         confirm={{ title: 'Open Settings', onPress: pickVehicle }}
         onClose={close}
       />

@@ -29,6 +29,7 @@ export default function FailDialog({ task, onClose }) {
       message="The task ends here and goes back to the dispatcher."
       confirmTitle="Mark task failed"
       onSubmit={(reason) => fail({ ...reason, photos }).then(onClose)}
+      hasPhotos={photos.length > 0}
       onClose={cancel}
     >
       <FailPhotos task={task} photos={photos} onChange={setPhotos} />

@@ -4,15 +4,27 @@ import Dialog from '../../components/Dialog';
 import Field from '../../components/Field';
 import Notice from '../../components/Notice';
 import Select from '../../components/Select';
+import useDiscardGuard from '../../components/useDiscardGuard';
 
 /** Asks why a task is rejected or failed. `onSubmit({reason, note})` may throw a sentence for the driver. */
-export default function ReasonDialog({ task, reasons, schema, confirmTitle, onSubmit, children, ...dialog }) {
+export default function ReasonDialog({
+  task,
+  reasons,
+  schema,
+  confirmTitle,
+  onSubmit,
+  onClose,
+  hasPhotos,
+  children,
+  ...dialog
+}) {
   const [reason, setReason] = useState(null);
   const [note, setNote] = useState('');
   const [sending, setSending] = useState(false);
   const [refusal, setRefusal] = useState(null);
   const { data, error } = schema.safeParse({ version: task.version, reason, note });
   const noteError = sentencesByField(error?.issues ?? []).note;
+  const { close, question } = useDiscardGuard(Boolean(note.trim() || hasPhotos), onClose);
   const needsText = reason === 'other';
 
   async function submit() {
@@ -30,6 +42,7 @@ export default function ReasonDialog({ task, reasons, schema, confirmTitle, onSu
       holdsInput
       tone="danger"
       confirm={{ title: confirmTitle, disabled: !data, loading: sending, onPress: submit }}
+      onClose={close}
       {...dialog}
     >
       <Select
@@ -49,6 +62,7 @@ export default function ReasonDialog({ task, reasons, schema, confirmTitle, onSu
       />
       {children}
       <Notice tone="danger" message={refusal} />
+      {question}
     </Dialog>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import Dialog from '../../../components/Dialog';
+import DiscardDialog from '../../../components/DiscardDialog';
 import useUnloadWarning from './useUnloadWarning';
 
 /** Asks before the screen is left while it holds `unsaved` text. */
@@ -15,16 +15,5 @@ export default function LeaveGuard({ unsaved }) {
     navigation.dispatch(leaving);
   }
 
-  return (
-    <Dialog
-      visible={Boolean(leaving)}
-      tone="danger"
-      icon="trash-outline"
-      title="Discard what you typed?"
-      message="It has not been saved."
-      confirm={{ title: 'Discard', onPress: discard }}
-      cancelTitle="Keep editing"
-      onClose={() => setLeaving(null)}
-    />
-  );
+  return <DiscardDialog visible={Boolean(leaving)} onDiscard={discard} onKeep={() => setLeaving(null)} />;
 }
