@@ -14,6 +14,7 @@ import { searchCandidates } from './searchIndex.js';
 // for each status: no planner has to choose, and a page costs the same at any size. A branch is a list of
 // conditions, each the arguments of a `where`; a false one is skipped.
 
+const MOST_ROWS_AT_ONCE = 1000;
 const NEEDS_ACTION = [sql`"needsAction" = 1`];
 const FINISHED = ['finishedAt', 'is not', null];
 
@@ -123,7 +124,7 @@ export async function listTasks(db, list, user, { cursor, limit, ...filters }) {
   const matches = taskMatcher(query);
   const items = [];
   let lastShown;
-  for (let after = cursor, count = limit + 1; ; count = Math.max(count, 500)) {
+  for (let after = cursor, count = limit + 1; ; count = Math.min(2 * count, MOST_ROWS_AT_ONCE)) {
     const rows = await nextRows(db, list, branches, query, after, count);
     for (const row of rows) {
       const task = toTask(row);

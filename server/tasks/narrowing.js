@@ -8,6 +8,9 @@ const SHORTEST_DEGREE_KM = 110;
 
 const likePattern = (word) => `%${word.replace(/[%\\]/g, '_')}%`;
 
+// Shown a bare `like`, PostgreSQL guesses that nothing matches, and reads the whole table instead of the list's index.
+const contains = (word) => sql`coalesce("searchText" like ${likePattern(word)}, false)`;
+
 function boundingBox(eb, { lat, lng }, maxKm) {
   const degrees = maxKm / SHORTEST_DEGREE_KM;
   const across = degrees / Math.cos((Math.min(90, Math.abs(lat) + degrees) * Math.PI) / 180);
@@ -52,7 +55,7 @@ function wallClockTest(eb, { weekdays, timeFrom = '00:00', timeTo = '23:59', tim
 /** The filters that `tasks` and `assignments` answer alike. */
 export const commonFilters = (query) => (eb) => {
   const { priority, q = '', near, maxKm, weekdays, timeFrom, timeTo } = query;
-  const tests = searchWords(q).map((word) => eb('searchText', 'like', likePattern(word)));
+  const tests = searchWords(q).map(contains);
   if (weekdays || timeFrom || timeTo) tests.unshift(wallClockTest(eb, query));
   if (priority) tests.push(eb('priority', 'in', priority));
   if (maxKm) tests.push(boundingBox(eb, near, maxKm));

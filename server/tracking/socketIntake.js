@@ -14,20 +14,25 @@ function readableTime(sent) {
 
 const acknowledge = (connection, ms) => connection.send('position.ack', { at: toIso(ms) });
 
+function reportsOf(batch) {
+  const reports = new Map();
+  for (const { connection, fix } of batch) {
+    const { user } = connection;
+    if (reports.has(user.id)) reports.get(user.id).fixes.push(fix);
+    else reports.set(user.id, { user, fixes: [fix] });
+  }
+  return [...reports.values()];
+}
+
 /** Takes the sockets' `position` frames, commits them together and acknowledges each afterwards. */
 export function takeSocketFixes(app, record) {
   const waiting = [];
 
   const commitSoon = paced(app, COMMIT_EVERY_MS, async () => {
-    const batch = waiting.splice(0, MOST_IN_A_COMMIT);
+    let batch;
+    // Taken only when the write has its turn, so that what arrives until then need not wait for the next.
+    await app.write((trx) => record(trx, reportsOf((batch ??= waiting.splice(0, MOST_IN_A_COMMIT)))));
     if (waiting.length > 0) commitSoon();
-    const reports = new Map();
-    for (const { connection, fix } of batch) {
-      const { user } = connection;
-      if (reports.has(user.id)) reports.get(user.id).fixes.push(fix);
-      else reports.set(user.id, { user, fixes: [fix] });
-    }
-    await app.write((trx) => record(trx, [...reports.values()]));
     for (const { connection, fix } of batch) acknowledge(connection, fix.at);
   });
 
