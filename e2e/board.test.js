@@ -96,6 +96,10 @@ test('no row moves under the pointer, and the keyboard alone works the list', as
   await detail.getByRole('heading', { name: 'Deliver flour' }).waitFor();
   for (const key of ['Enter', 'Tab', 'Enter']) await page.keyboard.press(key);
   await detail.getByRole('heading', { name: 'Activity' }).waitFor();
+
+  await row(page, 'Collect crates').click();
+  for (const key of ['ArrowDown', 'Enter']) await page.keyboard.press(key);
+  await detail.and(page.locator(':focus')).getByRole('heading', { name: 'Deliver flour' }).waitFor();
 });
 
 test('an open board says when the server is gone, and equals a fresh load once it is back', async (t) => {

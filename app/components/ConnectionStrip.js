@@ -29,7 +29,7 @@ export default function ConnectionStrip({ onlyWhenLost, style }) {
 const styles = StyleSheet.create({
   strip: {
     marginHorizontal: space.gutter,
-    marginBottom: space.xs,
+    marginBottom: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: 6,
     borderRadius: radii.control,

@@ -1,11 +1,12 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, space, tones } from '../constants/theme';
 import Button from './Button';
+import CentredWords from './CentredWords';
 import IconDisc from './IconDisc';
 import Overlay from './Overlay';
-import CentredWords from './CentredWords';
+import Row from './Row';
 
-/** `confirm` is a Button's props. A null `cancelTitle` leaves only that button. */
+/** `confirm` is a Button's props. A null `cancelTitle` leaves only that button. The buttons never scroll away. */
 export default function Dialog({
   visible = true,
   onClose,
@@ -22,21 +23,23 @@ export default function Dialog({
   const look = tones[tone];
   return (
     <Overlay holdsInput={holdsInput} label={title} onClose={onClose} style={styles.centred}>
-      <ScrollView
-        style={styles.dialog}
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-      >
-        <View style={styles.heading}>
-          <IconDisc name={icon ?? look.icon} size={64} color={look.text} ground={look.ground} />
-          <CentredWords title={title} detail={message} />
-        </View>
-        {children}
-        <View style={styles.buttons}>
-          {confirm && <Button variant={tone === 'danger' ? 'danger' : 'primary'} {...confirm} />}
-          {cancelTitle && <Button variant="secondary" title={cancelTitle} onPress={onClose} />}
-        </View>
-      </ScrollView>
+      <View style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          <View style={styles.heading}>
+            <IconDisc name={icon ?? look.icon} size={64} color={look.text} ground={look.ground} />
+            <CentredWords title={title} detail={message} />
+          </View>
+          {children}
+        </ScrollView>
+        <Row wrap style={styles.buttons}>
+          {cancelTitle && (
+            <Button variant="secondary" title={cancelTitle} style={styles.button} onPress={onClose} />
+          )}
+          {confirm && (
+            <Button variant={tone === 'danger' ? 'danger' : 'primary'} style={styles.button} {...confirm} />
+          )}
+        </Row>
+      </View>
     </Overlay>
   );
 }
@@ -44,7 +47,6 @@ export default function Dialog({
 const styles = StyleSheet.create({
   centred: { alignItems: 'center', justifyContent: 'center' },
   dialog: {
-    flexGrow: 0,
     width: '90%',
     maxWidth: sizes.form,
     maxHeight: '86%',
@@ -53,7 +55,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  content: { padding: space.xl, gap: space.lg },
+  content: { padding: space.gutter, paddingBottom: space.xs, gap: space.lg },
   heading: { alignItems: 'center', gap: space.md },
-  buttons: { gap: space.md, marginTop: space.xs },
+  buttons: { padding: space.gutter, paddingTop: space.md },
+  button: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -10,7 +10,7 @@ export function Loading() {
 export default function QueryState({ query, children }) {
   if (query.data !== undefined) return typeof children === 'function' ? children(query.data) : children;
   const action = { title: 'Try again', icon: 'refresh', onPress: () => query.refetch() };
-  if (query.isPaused || query.error?.transient) {
+  if (query.isPaused || query.failureReason?.transient || query.error?.transient) {
     const hint = 'Nothing is saved here yet. This loads when the server can be reached.';
     return <EmptyState icon="cloud-offline-outline" title="No connection" hint={hint} action={action} />;
   }

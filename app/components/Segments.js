@@ -36,9 +36,17 @@ export default function Segments({ label, options, value, onChange, style }) {
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderWidth: 1, borderColor: colors.border, borderRadius: radii.round },
+  // Large text wraps the segments onto further lines.
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: sizes.target / 2 + 1,
+  },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    maxWidth: '100%',
     minHeight: sizes.target,
     flexDirection: 'row',
     alignItems: 'center',

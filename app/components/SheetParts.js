@@ -31,7 +31,7 @@ export const sheetStyles = StyleSheet.create({
     borderColor: colors.accent,
   },
   titleRow: { paddingLeft: space.gutter, paddingRight: space.sm, paddingVertical: space.sm },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   body: { paddingHorizontal: space.gutter, paddingBottom: space.gutter, gap: space.lg },
   footer: {
     paddingHorizontal: space.gutter,

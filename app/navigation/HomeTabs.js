@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isDispatcher } from '../../domain/access';
 import Icon from '../components/Icon';
@@ -11,7 +12,8 @@ import MyTasks from '../screens/driver/MyTasks';
 import { useAccount } from '../stores/session';
 
 const Tabs = createBottomTabNavigator();
-const BAR_HEIGHT = 60;
+const ICON_ROOM = 44;
+const LABEL_HEIGHT = 16;
 
 const DRIVER_TABS = [
   { name: 'MyTasks', component: MyTasks, title: 'My tasks', icon: 'list-circle' },
@@ -26,6 +28,7 @@ export default function HomeTabs() {
   const dispatching = isDispatcher(useAccount());
   const oneBoard = useIsWide() && dispatching;
   const { bottom } = useSafeAreaInsets();
+  const height = ICON_ROOM + LABEL_HEIGHT * useWindowDimensions().fontScale + bottom;
   const tabs = dispatching ? DISPATCHER_TABS.slice(0, oneBoard ? 1 : undefined) : DRIVER_TABS;
   return (
     <Tabs.Navigator
@@ -34,9 +37,10 @@ export default function HomeTabs() {
         headerShown: false,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.secondary,
+        tabBarAllowFontScaling: true,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
-        tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: 2, backgroundColor: colors.tabBar },
+        tabBarLabelStyle: { fontFamily: fonts.bold, fontSize: 12, lineHeight: LABEL_HEIGHT },
+        tabBarStyle: { height, paddingTop: 2, backgroundColor: colors.tabBar },
       }}
     >
       {tabs.map(({ name, component, title, icon }) => (

@@ -91,7 +91,8 @@ export default function ProofRecord({ pod }) {
     <Section
       title="Proof of delivery"
       hint={[pod.driverName, pod.vehicle?.registration].filter(Boolean).join(' · ')}
-      trailing={<Pill label={STATE_LABELS[pod.state]} tone={STATE_TONES[pod.state]} />}
+      // Beside a completed task, "Accepted" would read as the task's status unless there was a review.
+      trailing={pod.reviewReason && <Pill label={STATE_LABELS[pod.state]} tone={STATE_TONES[pod.state]} />}
     >
       <ProofReview pod={pod} />
       {pod.flags.length > 0 && (

@@ -1,6 +1,7 @@
 import { DWELL_MS } from '../../../domain/tracking/arrival';
 import { SAMPLE_EVERY_MS } from '../../../domain/tracking/sampler';
 import { colors, statusLooks, tones } from '../../constants/theme';
+import { momentWords } from '../words';
 
 // A request on a slow connection can take this long without anybody having been offline.
 const LATE_AFTER_MS = 30_000;
@@ -46,3 +47,5 @@ export const eventColor = (event) => lookOf(event).color;
 /** It happened while the phone was offline, and reached the server later. */
 export const arrivedLate = ({ type, at, receivedAt }) =>
   Date.parse(receivedAt) - Date.parse(at) > (type === 'arrived' ? ARRIVAL_LATE_AFTER_MS : LATE_AFTER_MS);
+
+export const describeLateness = ({ receivedAt }) => `Done offline, received ${momentWords(receivedAt)}`;

@@ -44,7 +44,11 @@ function Strip({ onShift, tone, icon, title, detail }) {
         <Text variant="strong" role="status">
           {title}
         </Text>
-        {detail ? <Text variant="caption">{detail}</Text> : null}
+        {detail ? (
+          <Text variant="caption" maxFontSizeMultiplier={1.3}>
+            {detail}
+          </Text>
+        ) : null}
       </View>
       <Button
         compact

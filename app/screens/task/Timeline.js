@@ -4,7 +4,13 @@ import Notice from '../../components/Notice';
 import { Loading } from '../../components/QueryState';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
-import { arrivedLate, describeEvent, eventColor, eventIcon } from '../../components/task/events';
+import {
+  arrivedLate,
+  describeEvent,
+  describeLateness,
+  eventColor,
+  eventIcon,
+} from '../../components/task/events';
 import { formatMoment } from '../../components/task/formatting';
 import Text from '../../components/Text';
 import { colors, space } from '../../constants/theme';
@@ -23,7 +29,7 @@ function Entry({ event, last }) {
         {event.note ? <Text variant="secondary">{event.note}</Text> : null}
         {arrivedLate(event) && (
           <Text variant="caption" color={colors.accent}>
-            Happened offline; received {formatMoment(event.receivedAt)}
+            {describeLateness(event)}
           </Text>
         )}
       </View>

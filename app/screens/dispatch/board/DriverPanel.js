@@ -47,7 +47,7 @@ function Readings({ driver }) {
         />
       )}
       <Card panel>
-        <Row wrap gap={space.md}>
+        <Row wrap gap={space.md} style={styles.readings}>
           <LabelledValue label="Position" style={styles.reading}>
             <Text color={age && tones[tone].text}>{age ?? (driver.current ? 'None' : 'Off shift')}</Text>
           </LabelledValue>
@@ -144,7 +144,8 @@ export default function DriverPanel({ driver, onOpenTask }) {
 const styles = StyleSheet.create({
   heading: { paddingLeft: space.gutter, paddingRight: space.sm, paddingVertical: space.sm },
   body: { gap: space.md, paddingHorizontal: space.gutter, paddingBottom: space.gutter, paddingTop: space.xs },
-  reading: { flexGrow: 1, flexBasis: 88 },
-  vehicle: { flexGrow: 2, flexBasis: 150 },
+  readings: { alignItems: 'flex-start' },
+  reading: { flexGrow: 1, flexBasis: '40%' },
+  vehicle: { flexBasis: '100%' },
   reassign: { marginVertical: -space.md },
 });

@@ -4,7 +4,13 @@ import IconDisc from '../../../components/IconDisc';
 import Row from '../../../components/Row';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
-import { arrivedLate, describeEvent, eventColor, eventIcon } from '../../../components/task/events';
+import {
+  arrivedLate,
+  describeEvent,
+  describeLateness,
+  eventColor,
+  eventIcon,
+} from '../../../components/task/events';
 import { momentWords } from '../../../components/words';
 import { colors, radii, sizes, space } from '../../../constants/theme';
 import ToneLine from './ToneLine';
@@ -58,11 +64,7 @@ function EventRow({ event, anonymous, current, onPress }) {
       onPress={() => onPress(event)}
     >
       {arrivedLate(event) && (
-        <ToneLine
-          tone="warning"
-          icon="cloud-offline-outline"
-          text={`Done offline, received ${momentWords(event.receivedAt)}`}
-        />
+        <ToneLine tone="warning" icon="cloud-offline-outline" text={describeLateness(event)} />
       )}
     </TimelineRow>
   );

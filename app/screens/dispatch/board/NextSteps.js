@@ -6,6 +6,7 @@ import SettingsRow from '../../../components/SettingsRow';
 import Text from '../../../components/Text';
 import { space } from '../../../constants/theme';
 import { goTo } from '../../../navigation/routes';
+import { useBasemap } from '../../../services/basemap.service';
 import { useVehicles } from '../../../services/directory.service';
 import { useAccount } from '../../../stores/session';
 
@@ -16,6 +17,7 @@ const admin = (section) => () => goTo('Admin', { section });
 export default function NextSteps({ drivers }) {
   const account = useAccount();
   const vehicles = useVehicles().data;
+  const hasStreets = useBasemap()?.streets;
   if (!vehicles) return null;
   if (!isAdmin(account)) {
     return (
@@ -53,9 +55,13 @@ export default function NextSteps({ drivers }) {
       </SettingsGroup>
       <SettingsGroup title="On the server">
         <SettingsRow
-          icon="map-outline"
+          icon={tick(hasStreets, 'map-outline')}
           label="Add a street map"
-          hint="Start the server with BASEMAP set to a PMTiles file of your area, or to a tile URL."
+          hint={
+            hasStreets
+              ? 'Done'
+              : 'Start the server with BASEMAP set to a PMTiles file of your area, or to a tile URL.'
+          }
         />
         <SettingsRow
           icon="home-outline"

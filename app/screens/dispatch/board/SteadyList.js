@@ -74,6 +74,8 @@ export default function SteadyList({
     if (!(event.key in STEPS) || choices.length === 0) return;
     event.preventDefault();
     touch();
+    // A clicked row keeps the focus, and Enter would go back to it.
+    event.currentTarget.querySelector('[role=group]').focus();
     const from = choices.findIndex(({ id }) => id === selectedId);
     const next = choices[Math.max(0, Math.min(choices.length - 1, from + STEPS[event.key]))];
     onStep(next);

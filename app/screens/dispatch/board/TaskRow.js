@@ -87,5 +87,5 @@ export default memo(TaskRow);
 const styles = StyleSheet.create({
   row: { gap: space.xs, paddingLeft: space.lg, overflow: 'hidden', borderRadius: radii.control },
   stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 5 },
-  window: { maxWidth: '65%' },
+  window: { flexShrink: 0, maxWidth: '65%' },
 });
