@@ -17,6 +17,8 @@ export function connectLiveUpdates({ socket, queue, tasks, cache, queryClient })
   socket.on('task.updated', tasks.receiveSoon);
   socket.on('me.updated', receiveMe);
   socket.on('directory.changed', ({ kind }) => refetch(directoryKey(kind)));
+  // Requests can fail while the socket lives on, and then no reconnection would come to mend them.
+  socket.on('pong', cache.refetchFailed);
   socket.on('open', () => {
     queue.flush();
     cache.refetchAll();

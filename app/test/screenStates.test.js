@@ -1,32 +1,53 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { press } from './gestures';
 import { launchApp, newFirm, open, radio, setOnline } from './harness';
 
-test('a screen with nothing saved says that it is offline, then loads when the connection is back', async () => {
+const lose = () => Promise.reject(new Error('Network Error'));
+
+// Each is [route, its parameters, the request that it needs, what it shows once loaded].
+const SCREENS = [
+  ['History', () => undefined, /^\/history/, 'No finished tasks yet'],
+  ['Thread', ({ driver }) => ({ driverId: driver.id }), /\/messages$/, 'Write the first one below.'],
+  ['TaskDetail', ({ task }) => ({ taskId: task.id }), /^\/tasks\/./, 'Next year’s flour'],
+  ['TaskEditor', ({ task }) => ({ taskId: task.id }), /^\/tasks\/./, 'Window start'],
+  ['ProofView', ({ task }) => ({ taskId: task.id }), /^\/tasks\/./, 'No proof yet'],
+];
+
+async function boardWithLaterTask() {
   const firm = await newFirm();
   const driver = await firm.addDriver();
-  await launchApp(firm.admin);
-  for (const [route, params, loaded] of [
-    ['History', undefined, 'No finished tasks yet'],
-    ['Thread', { driverId: driver.id }, 'Write the first one below.'],
-  ]) {
+  const later = new Date(Date.now() + 365 * 86_400_000).toISOString();
+  const task = await firm.addTask({ title: 'Next year’s flour', windowStart: later, windowEnd: later });
+  return { admin: firm.admin, driver, task, account: await launchApp(firm.admin) };
+}
+
+describe.each(SCREENS)('%s', (route, paramsOf, needed, loaded) => {
+  test('says that it is offline, then why the server refused, then loads', async () => {
+    const world = await boardWithLaterTask();
     await setOnline(false);
-    await open(route, params);
+    await open(route, paramsOf(world));
     await screen.findByText('No connection');
+
+    const { serverUrl } = world.admin;
+    const headers = { authorization: `Bearer ${world.driver.token}` };
+    const refuse = () => globalThis.host.fetch(`${serverUrl}/users`, { headers });
+    radio.intercept = ({ path }, send) => (needed.test(path) ? refuse() : send());
     await setOnline(true);
-    await screen.findByText(loaded);
-  }
+    await screen.findByText('Your role may not do this.');
+
+    radio.intercept = null;
+    await press('Try again');
+    await screen.findAllByText(loaded);
+  });
 });
 
-test('a screen that the server refuses gives the reason and tries again', async () => {
-  const { admin } = await newFirm();
-  await launchApp(admin);
-  const headers = { authorization: `Bearer ${admin.token}` };
-  const notFound = () => globalThis.host.fetch(`${admin.serverUrl}/no-such-route`, { headers });
-  radio.intercept = ({ path }, send) => (path === '/history' ? notFound() : send());
+test('a list that gave up while the socket lived loads at the next heartbeat', async () => {
+  const { account } = await boardWithLaterTask();
+  radio.intercept = ({ path }, send) => (path === '/history' ? lose() : send());
   await open('History');
-  await screen.findByText('Could not load this');
+  await screen.findByText('No connection');
+  await waitFor(() => expect(account.queryClient.isFetching()).toBe(0));
   radio.intercept = null;
-  await press('Try again');
+  account.socket.connect();
   await screen.findByText('No finished tasks yet');
 });
