@@ -4,7 +4,7 @@ import { paced } from './paced.js';
 import { rowsOfDrivers, rowsWithoutFix } from './rows.js';
 import { driversConcerned } from './shifts.js';
 
-const SEND_EVERY_MS = 50;
+const SEND_EVERY_MS = 75;
 const CONTACT_EVERY_MS = 15 * SECOND;
 
 /**
