@@ -1,7 +1,7 @@
 // What a backup needs of each database. Nothing here migrates: a backup before an upgrade must change nothing.
 import { execFile } from 'node:child_process';
-import { existsSync } from 'node:fs';
-import { copyFile, rename } from 'node:fs/promises';
+import { existsSync, fdatasyncSync } from 'node:fs';
+import { copyFile, open, rename } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import Database from 'better-sqlite3';
 import { Client } from '../db/postgres.js';
@@ -11,13 +11,27 @@ import { sync } from './folders.js';
 
 export const DUMP_NAMES = { SQLite: 'dispatch.sqlite', PostgreSQL: 'dispatch.pgdump' };
 
+const PAGES_A_STEP = 500;
+
+async function copySnapshot(db, file) {
+  // Outside a read transaction, the copy would start again at each write and never end on a busy server.
+  db.exec('begin; select count(*) from sqlite_schema');
+  const copy = await open(file, 'wx');
+  // Synced in small steps: one large sync would hold up the server's own commits on the same disk.
+  function progress() {
+    fdatasyncSync(copy.fd);
+    return PAGES_A_STEP;
+  }
+  await db.backup(file, { progress }).finally(() => copy.close());
+}
+
 function sqlite({ dataDir }) {
   const live = sqliteFile(dataDir);
-  function withDatabase(work) {
+  async function withDatabase(work) {
     if (!existsSync(live)) throw new OperatorError(`There is no database in ${dataDir}. Check DATA_DIR.`);
     const db = new Database(live, { fileMustExist: true, timeout: 10_000 });
     try {
-      return work(db);
+      return await work(db);
     } finally {
       db.close();
     }
@@ -25,9 +39,8 @@ function sqlite({ dataDir }) {
 
   return {
     kind: 'SQLite',
-    rows: async (query) => withDatabase((db) => db.prepare(query).all()),
-    // One snapshot. SQLite's stepwise backup starts again at each write, and would never end on a busy server.
-    dump: async (file) => withDatabase((db) => db.prepare('vacuum into ?').run(file)),
+    rows: (query) => withDatabase((db) => db.prepare(query).all()),
+    dump: (file) => withDatabase((db) => copySnapshot(db, file)),
     isEmpty: async () => true,
     async load(file) {
       await copyFile(file, `${live}.partial`);

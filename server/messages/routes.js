@@ -70,7 +70,12 @@ export default async function messageRoutes(app) {
       },
     },
     async ({ user, query }) => {
-      const { items, next } = await page(threadsOf(db, user), query, LATEST_THREAD_FIRST, (row) => row);
+      const { items, next } = await page(
+        threadsOf(app.longReads, user),
+        query,
+        LATEST_THREAD_FIRST,
+        (row) => row,
+      );
       const lastIds = items.map((row) => row.lastId ?? '');
       const rows =
         items.length > 0
