@@ -61,6 +61,18 @@ export const taskDetailsSchema = z.object({
   costs: list('Costs', costSchema, MAX_COSTS).refine(hasOneCurrency, MIXED_CURRENCIES).optional(),
 });
 
+/** What a new task has for each detail that may be left out. */
+export const defaultDetails = () => ({
+  customerPhone: null,
+  approximate: false,
+  priority: 'normal',
+  instructions: '',
+  requiresSignature: false,
+  steps: [],
+  stock: [],
+  costs: [],
+});
+
 export const WINDOW_SENTENCE = 'The window cannot end before it starts.';
 export const windowInOrder = ({ windowStart, windowEnd }) =>
   !windowStart || !windowEnd || windowStart <= windowEnd;

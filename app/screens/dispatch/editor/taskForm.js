@@ -4,7 +4,12 @@ import { startOfHour } from 'date-fns/startOfHour';
 import { formatCoordinates, parseCoordinates } from '../../../../domain/coordinates';
 import { sentencesByField } from '../../../../domain/errors';
 import { amountText, hasOneCurrency, MIXED_CURRENCIES } from '../../../../domain/money';
-import { taskDetailsSchema, WINDOW_SENTENCE, windowInOrder } from '../../../../domain/schemas/tasks';
+import {
+  defaultDetails,
+  taskDetailsSchema,
+  WINDOW_SENTENCE,
+  windowInOrder,
+} from '../../../../domain/schemas/tasks';
 import { isDueToExpire } from '../../../../domain/tasks/transitions';
 import { foldText } from '../../../../domain/text';
 import { readCost } from '../../../components/task/CostFields';
@@ -18,20 +23,14 @@ export function comingWindow(now) {
 }
 
 export const blankValues = (now) => ({
+  ...defaultDetails(),
   title: '',
   customerName: '',
   customerPhone: '',
   address: '',
   coordinates: '',
   pinnedAddress: '',
-  approximate: false,
   ...comingWindow(now),
-  priority: 'normal',
-  instructions: '',
-  requiresSignature: false,
-  steps: [],
-  stock: [],
-  costs: [],
   recipient: NOBODY,
 });
 
