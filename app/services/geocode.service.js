@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useAccount } from '../stores/session';
 
 const MOST_SHOWN = 5;
@@ -7,6 +8,8 @@ const MOST_SHOWN = 5;
 export function useAddressSearch(text) {
   const { api } = useAccount();
   const q = text.trim();
+  // A blank search has the server load its index of towns before the first keystroke needs it.
+  useEffect(() => void api.get('/geocode').catch(() => {}), [api]);
   return useQuery({
     queryKey: ['geocode', q],
     queryFn: async ({ signal }) =>

@@ -14,8 +14,8 @@ const TOWN_RADIUS_KM = 5;
 /** The town that names a time zone stands in for where a new organisation works. */
 const zoneTowns = new LRUCache({
   max: 500,
-  async fetchMethod(timeZone) {
-    const [town] = timeZone.includes('/') ? await searchTowns(wordsOf(timeZone.split('/').at(-1))) : [];
+  memoMethod(timeZone, _stale, { context: townIndex }) {
+    const [town] = timeZone.includes('/') ? searchTowns(townIndex, wordsOf(timeZone.split('/').at(-1))) : [];
     return town?.named ? town : false;
   },
 });
@@ -44,14 +44,14 @@ async function searchAround(db, town) {
   return results.filter((result) => inTown(result) && distanceKm(result, town) < TOWN_RADIUS_KM);
 }
 
-async function search(db, org, words) {
-  const near = (await lastUsedPlace(db, org.id)) ?? (await zoneTowns.fetch(org.timeZone));
+async function search({ db, townIndex }, org, words) {
+  const near = (await lastUsedPlace(db, org.id)) ?? zoneTowns.memo(org.timeZone, { context: townIndex });
   const terms = termsOf(words);
-  const [own, imported, towns] = await Promise.all([
+  const [own, imported] = await Promise.all([
     searchOwnAddresses(db, org.id, terms, near),
     searchImportedAddresses(db, terms, near),
-    searchTowns(words, near),
   ]);
+  const towns = searchTowns(townIndex, words, near);
   const addresses = [...own, ...imported];
   const [town] = towns;
   if (town?.named && addresses.every(({ approximate }) => approximate)) {
@@ -70,12 +70,12 @@ async function search(db, org, words) {
 }
 
 /** Suggestions for what someone of `org` (`{id, timeZone}`) has typed so far, best first. */
-export async function geocode(db, org, typed) {
+export async function geocode(sources, org, typed) {
   const point = parseCoordinates(typed);
   if (point) return [{ address: formatCoordinates(point), ...point, approximate: false }];
   const words = wordsOf(typed).slice(0, MAX_WORDS);
   if (words.length === 0) return [];
-  return (await search(db, org, words))
+  return (await search(sources, org, words))
     .slice(0, MAX_RESULTS)
     .map(({ address, lat, lng, approximate }) => ({ address, lat, lng, approximate }));
 }

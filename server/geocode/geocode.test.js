@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
-import { writeFile } from 'node:fs/promises';
+import { mkdtemp, rm, stat, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { before, test } from 'node:test';
 import { runCommand } from '../test/command.js';
 import { onBothDatabases } from '../test/harness.js';
 import { importFile } from './importFile.js';
+import { openTownIndex } from './townIndex.js';
+import { searchTowns } from './towns.js';
 
 const { TEST_DATA_DIR } = process.env;
 
@@ -18,6 +21,19 @@ const FILE = `LON,LAT,NUMBER,STREET,CITY,POSTCODE
 -73.9800,40.7600,5,5th Avenue,New York,10003
 23.7300,37.9800,9,Οδός Ερμού,Αθήνα,
 `;
+
+test('the index of towns is made again when its file is spoilt, and then read from there', async (context) => {
+  const dataDir = await mkdtemp(path.join(tmpdir(), 'towns-'));
+  context.after(() => rm(dataDir, { recursive: true }));
+  const file = path.join(dataDir, 'towns.cache');
+  await writeFile(file, 'half a file');
+  const built = await openTownIndex(dataDir);
+  const { ino } = await stat(file);
+  const read = await openTownIndex(dataDir);
+  assert.equal((await stat(file)).ino, ino);
+  for (const index of [built, read])
+    assert.equal(searchTowns(index, ['vaduz'])[0].address, 'Vaduz, Liechtenstein');
+});
 
 onBothDatabases('address search', (server) => {
   let org, file;

@@ -38,6 +38,8 @@ export async function importFile(config, path) {
   }
 
   const added = await withStore(config, async (store) => {
+    // Streets land all over their index, so a server's large page cache would only fill up.
+    if (!isPostgres(store.db)) await sql`pragma cache_size = -4000`.execute(store.db);
     const stored = await importAddresses(store, file.addresses(), showProgress);
     // Until autovacuum comes round, PostgreSQL would plan searches as if these tables were empty.
     if (isPostgres(store.db)) await sql`vacuum analyze places, place_words, houses`.execute(store.db);

@@ -1,13 +1,13 @@
 import { createHash } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
+import { bulkInsert } from '../db/bulk.js';
 import { placeholdersFor, prepared } from '../db/queries.js';
 import { wordsOf } from './words.js';
 
 export const IMPORTED = '';
 
-// SQLite binds 32,766 values at most, and a server beside the import waits for each batch's lock.
+// A server beside the import waits for each batch's lock.
 const BATCH_ROWS = 500;
-const WORD_ROWS_AT_ONCE = 4000;
 
 /** A place's id follows from its words, so that storing it twice needs no look-up and changes nothing. */
 function identify(scope, text) {
@@ -16,29 +16,26 @@ function identify(scope, text) {
   return { id, words };
 }
 
+const ifNew = (conflict) => conflict.doNothing();
+
+function newRowsInto(table, columns) {
+  const insert = bulkInsert(table, columns, ifNew);
+  return (trx, rows) =>
+    insert(
+      trx,
+      rows.flatMap((row) => columns.map((column) => row[column])),
+    );
+}
+
+const PLACE_COLUMNS = ['id', 'scope', 'name', 'postcode', 'city', 'lat', 'lng', 'approximate', 'usedAt'];
+const insertPlaces = newRowsInto('places', PLACE_COLUMNS);
+const insertWords = newRowsInto('place_words', ['scope', 'word', 'placeId', 'words']);
+const insertHouses = newRowsInto('houses', ['placeId', 'numberKey', 'cell', 'number', 'lat', 'lng']);
+
 function wordRows(scope, { id, words }) {
   const distinct = [...new Set(words)];
   return distinct.map((word) => ({ scope, word, placeId: id, words: ` ${distinct.join(' ')} ` }));
 }
-
-async function insertNew(trx, table, rows) {
-  if (rows.length === 0) return 0;
-  const result = await trx
-    .insertInto(table)
-    .values(rows)
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirst();
-  return Number(result.numInsertedOrUpdatedRows);
-}
-
-const PLACE_COLUMNS = ['id', 'scope', 'name', 'postcode', 'city', 'lat', 'lng', 'approximate', 'usedAt'];
-
-const insertPlace = prepared((db) =>
-  db
-    .insertInto('places')
-    .values(placeholdersFor(PLACE_COLUMNS))
-    .onConflict((conflict) => conflict.doNothing()),
-);
 
 // A pin that someone placed is never replaced by a match on the town alone.
 const refreshPlace = prepared((db, $) =>
@@ -63,8 +60,7 @@ export async function rememberAddress(trx, { orgId, address, lat, lng, approxima
     approximate: approximate ? 1 : 0,
     usedAt: nowMs,
   };
-  const { numAffectedRows } = await insertPlace(trx, place);
-  if (numAffectedRows > 0) await insertNew(trx, 'place_words', wordRows(orgId, identity));
+  if ((await insertPlaces(trx, [place])) > 0) await insertWords(trx, wordRows(orgId, identity));
   else await refreshPlace(trx, place);
 }
 
@@ -103,9 +99,9 @@ export async function importAddresses({ write }, addresses, onProgress) {
     const { places, words, houses } = batch;
     batch = { places: [], words: [], houses: [] };
     added += await write(async (trx) => {
-      await insertNew(trx, 'places', places);
-      await insertNew(trx, 'place_words', words);
-      return insertNew(trx, 'houses', houses);
+      await insertPlaces(trx, places);
+      await insertWords(trx, words);
+      return insertHouses(trx, houses);
     });
     read += houses.length;
     onProgress?.(read);
@@ -115,7 +111,7 @@ export async function importAddresses({ write }, addresses, onProgress) {
     const { number = '', lat, lng } = address;
     const numberKey = wordsOf(number).join(' ');
     batch.houses.push({ placeId: streetId(address), numberKey, cell: cellOf(lat, lng), number, lat, lng });
-    if (batch.houses.length >= BATCH_ROWS || batch.words.length >= WORD_ROWS_AT_ONCE) await flush();
+    if (batch.houses.length >= BATCH_ROWS) await flush();
   }
   await flush();
   return added;

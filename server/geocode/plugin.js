@@ -3,6 +3,7 @@ import { text } from '../../domain/schemas/fields.js';
 import { orgRow } from '../accounts/orgs.js';
 import { DISPATCHERS } from '../http/access.js';
 import { geocode } from './geocode.js';
+import { loadTownIndex } from './townIndex.js';
 
 const suggestion = z.object({
   address: z.string(),
@@ -22,6 +23,10 @@ export default async function geocodeRoutes(app) {
         response: { 200: z.object({ items: z.array(suggestion) }) },
       },
     },
-    async ({ user, query }) => ({ items: await geocode(app.db, await orgRow(app.db, user.orgId), query.q) }),
+    async ({ user, query }) => {
+      // A blank search loads the index too: the editor sends one as it opens.
+      const sources = { db: app.db, townIndex: await loadTownIndex(app.config.dataDir) };
+      return { items: await geocode(sources, await orgRow(app.db, user.orgId), query.q) };
+    },
   );
 }

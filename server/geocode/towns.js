@@ -1,27 +1,9 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
 import { distanceKm } from '../../domain/distance.js';
 import { afterPrefix, isNumber, wordsOf } from './words.js';
 
 const TOWNS_PER_WORD = 300;
 const NEWLINE = 0x0a;
 const SPACE = 0x20;
-
-let loading;
-
-async function buildIndex() {
-  const [{ text, starts }] = await once(new Worker(new URL('./townIndex.js', import.meta.url)), 'message');
-  return { text: Buffer.from(text.buffer), starts };
-}
-
-/** Built on first use, once a process. */
-function loadIndex() {
-  loading ??= buildIndex().catch((error) => {
-    loading = undefined;
-    throw error;
-  });
-  return loading;
-}
 
 function firstAtOrAfter({ text, starts }, word) {
   let [low, high] = [0, starts.length];
@@ -86,8 +68,8 @@ function fit(town, words, near) {
  * World towns that fit the words, best first. `rest` holds the words that a town does not account for, and
  * `named` says that its whole name was typed.
  */
-export async function searchTowns(words, near) {
-  return candidates(await loadIndex(), words)
+export function searchTowns(index, words, near) {
+  return candidates(index, words)
     .map((town) => fit(town, words, near))
     .filter(Boolean)
     .sort((a, b) => a.rank - b.rank);
