@@ -10,6 +10,12 @@ export const idList = (db, json) =>
     ? sql`(select json_array_elements_text(${json}::json))`
     : sql`(select value from json_each(${json}))`;
 
+/** A test that an expression is one of many whole numbers. */
+export const isAmong = (db, expression, numbers) =>
+  isPostgres(db)
+    ? sql`${expression} = any(${`{${numbers}}`})`
+    : sql`${expression} in (select value from json_each(${JSON.stringify(numbers)}))`;
+
 /** Gives `insert(trx, values)`, which takes the columns of each row in turn and resolves to the rows written. */
 export function bulkInsert(table, columns, onConflict) {
   const statements = ROW_COUNTS.map((count) => ({

@@ -5,9 +5,13 @@ import { isPostgres } from './queries.js';
 
 const FOLDER = new URL('./migrations/', import.meta.url);
 
-/** Applies the files of `migrations/` that the database lacks, all or none, one process at a time. */
-export async function migrate(db) {
-  const known = (await readdir(FOLDER)).filter((name) => /^\d+.*\.js$/.test(name)).sort();
+/**
+ * Applies the files of `migrations/` that the database lacks, all or none, one process at a time.
+ * `upTo` stops at that number, to make the database of an earlier release.
+ */
+export async function migrate(db, { upTo = Infinity } = {}) {
+  const files = await readdir(FOLDER);
+  const known = files.filter((name) => name.endsWith('.js') && parseInt(name, 10) <= upTo).sort();
   await db.transaction().execute(async (trx) => {
     if (isPostgres(trx)) await sql`select pg_advisory_xact_lock(hashtext('driver-dispatch'))`.execute(trx);
     await trx.schema

@@ -12,7 +12,7 @@ const FITS = {
   string: (value) => typeof value === 'string' && !value.includes('\0'),
 };
 
-function readCursor(cursor, { keys }) {
+export function readCursor(cursor, { keys }) {
   const kinds = Object.values(keys);
   try {
     const values = JSON.parse(Buffer.from(cursor, 'base64url'));
@@ -22,6 +22,10 @@ function readCursor(cursor, { keys }) {
   }
   throw fieldRefusal('cursor', 'Pass the “next” of an earlier page as the cursor.');
 }
+
+/** Adds conditions, each the arguments of a `where`. A false one is skipped. */
+export const narrow = (query, conditions) =>
+  conditions.filter(Boolean).reduce((narrowed, condition) => narrowed.where(...condition), query);
 
 export const ordered = (query, { keys, direction }) =>
   Object.keys(keys).reduce((sorted, key) => sorted.orderBy(key, direction), query);

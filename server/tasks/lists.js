@@ -5,14 +5,17 @@ import { ACTIVE_STATUSES, FINISHED_STATUSES, OPEN_STATUSES, STATUSES } from '../
 import { orgRow } from '../accounts/orgs.js';
 import { toMs } from '../clock.js';
 import { idList } from '../db/bulk.js';
-import { afterCursor, cursorOf, ordered } from '../db/paging.js';
+import { afterCursor, cursorOf, narrow, ordered, readCursor } from '../db/paging.js';
+import { candidateSlots } from './history/candidates.js';
+import { finishedIn } from './history/slots.js';
+import { clausesOf } from './history/terms.js';
 import { commonFilters } from './narrowing.js';
 import { toTask } from './rows.js';
 import { searchCandidates } from './searchIndex.js';
 
 // A list is the union of branches, each a walk along one index in the list's order. That is why there is one
 // for each status: no planner has to choose, and a page costs the same at any size. A branch is a list of
-// conditions, each the arguments of a `where`; a false one is skipped.
+// conditions for `narrow`. A list's `stretches` are such unions, which follow one another in its order.
 
 const MOST_ROWS_AT_ONCE = 1000;
 const NEEDS_ACTION = [sql`"needsAction" = 1`];
@@ -24,10 +27,13 @@ const overlapping = ({ from, to }, org) => [
   from && ['windowEnd', '>=', toMs(from)],
 ];
 
-const finishedAround = ({ from, to }, beforeMs, afterMs) => [
-  from && ['finishedAt', '>=', toMs(from) - beforeMs],
-  to && ['finishedAt', '<=', toMs(to) + afterMs],
+const finishedBetween = (earliest, latest) => [
+  earliest > -Infinity && ['finishedAt', '>=', earliest],
+  latest < Infinity && ['finishedAt', '<=', latest],
 ];
+
+// The concatenation keeps the planner off the column's own index, which holds years of rows.
+const unindexed = (column) => sql`${sql.ref(column)} || ''`;
 
 /** On a working day's list, a task under way shows whatever its window, and an overdue one stays. */
 function datesFor(status, query, org) {
@@ -41,8 +47,7 @@ const listedDriver = (user, query) => (isDispatcher(user) ? query.assigneeId : u
 function taskBranches(user, query, org) {
   const driverId = listedDriver(user, query);
   const inOrg = ['orgId', '=', org.id];
-  // The concatenation keeps the planner off the driver's index, which holds all their years of tasks.
-  const amongFew = [inOrg, driverId && [sql`"assigneeId" || ''`, '=', driverId]];
+  const amongFew = [inOrg, driverId && [unindexed('assigneeId'), '=', driverId]];
   if (query.needsAction) return [[...amongFew, NEEDS_ACTION]];
 
   const statuses = STATUSES.filter((status) => query.status?.includes(status) ?? true);
@@ -52,46 +57,61 @@ function taskBranches(user, query, org) {
     ...statuses.map((status) => [driverId ? ['assigneeId', '=', driverId] : inOrg, ...withStatus(status)]),
     seesOffers && [inOrg, ['groupId', 'in', user.groupIds], ...withStatus('offered')],
     query.outstanding && [...amongFew, NEEDS_ACTION],
-    query.outstanding && query.from && [...amongFew, ...finishedAround(query, 0, 0)],
+    query.outstanding &&
+      query.from && [...amongFew, ...finishedBetween(toMs(query.from), toMs(query.to) ?? Infinity)],
   ].filter(Boolean);
 }
 
-function historyBranches(user, query, org) {
+async function* taskStretches(db, user, query, org) {
+  const candidates = await searchCandidates(db, org.id, query.q);
+  if (!candidates) yield taskBranches(user, query, org);
+  else if (candidates.length > 0) yield [[['id', 'in', idList(db, JSON.stringify(candidates))]]];
+}
+
+async function* historyStretches(db, user, query, org) {
   if (query.needsAction) {
-    const stillWaiting = (eb) =>
-      eb
-        .selectFrom('tasks')
-        .select('id')
-        .where('orgId', '=', org.id)
-        .where(...NEEDS_ACTION);
-    return [[['taskId', 'in', stillWaiting], FINISHED]];
+    const stillWaiting = narrow(db.selectFrom('tasks').select('id'), [['orgId', '=', org.id], NEEDS_ACTION]);
+    return yield [[['taskId', 'in', stillWaiting], FINISHED]];
   }
   const driverId = listedDriver(user, query);
-  return FINISHED_STATUSES.filter((status) => query.status?.includes(status) ?? true).map((status) => [
-    driverId ? ['driverId', '=', driverId] : ['orgId', '=', org.id],
-    ['status', '=', status],
-    FINISHED,
-    ...finishedAround(query, org.longestWindowMs + org.furthestFinishMs, org.furthestFinishMs),
+  const statuses = FINISHED_STATUSES.filter((status) => query.status?.includes(status) ?? true);
+  if (statuses.length === 0 || (query.assigneeId && query.assigneeId !== driverId)) return;
+  const earliest = (toMs(query.from) ?? -Infinity) - org.longestWindowMs - org.furthestFinishMs;
+  const [reached = Infinity] = query.cursor ? readCursor(query.cursor, HISTORY.order) : [];
+  const latest = Math.min(reached, (toMs(query.to) ?? Infinity) + org.furthestFinishMs);
+
+  const clauses = clausesOf(query, driverId);
+  const batches =
+    clauses.length > 0 &&
+    (await candidateSlots(db, org.id, clauses, { earliest, latest, size: 2 * query.limit }));
+  if (!batches) {
+    return yield statuses.map((status) => [
+      driverId ? ['driverId', '=', driverId] : ['orgId', '=', org.id],
+      ['status', '=', status],
+      FINISHED,
+      ...finishedBetween(earliest, latest),
+      ...overlapping(query, org),
+    ]);
+  }
+  const wanted = [
+    driverId && [unindexed('driverId'), '=', driverId],
+    query.status && [unindexed('status'), 'in', statuses],
     ...overlapping(query, org),
-  ]);
+  ];
+  for await (const slots of batches) yield [[...finishedIn(db, org.id, slots), ...wanted]];
 }
 
 export const TASKS = {
   table: 'tasks',
   order: { keys: { windowStart: 'number', id: 'string' }, direction: 'asc' },
-  branches: taskBranches,
-  branchOfTasks: (ids) => [['id', 'in', ids]],
+  stretches: taskStretches,
 };
 
 export const HISTORY = {
   table: 'assignments',
   order: { keys: { finishedAt: 'number', id: 'string' }, direction: 'desc' },
-  branches: historyBranches,
-  branchOfTasks: (ids) => [['taskId', 'in', ids], FINISHED],
+  stretches: historyStretches,
 };
-
-const narrow = (rows, branch) =>
-  branch.filter(Boolean).reduce((query, condition) => query.where(...condition), rows);
 
 /** The next rows of the union. One statement, so that a task that changes status meanwhile is in some branch. */
 function nextRows(db, { table, order }, branches, query, cursor, count) {
@@ -112,28 +132,31 @@ function nextRows(db, { table, order }, branches, query, cursor, count) {
 }
 
 /** One page of `TASKS` or `HISTORY`, as `{items, next}`. Weekdays fall back on the organisation's zone. */
-export async function listTasks(db, list, user, { cursor, limit, ...filters }) {
+export async function listTasks(db, list, user, filters) {
   const org = await orgRow(db, user.orgId);
   const query = { timeZone: org.timeZone, ...filters };
-  const candidates = await searchCandidates(db, org.id, query.q);
-  const branches = candidates
-    ? [list.branchOfTasks(idList(db, JSON.stringify(candidates)))]
-    : list.branches(user, query, org);
-  if (candidates?.length === 0 || branches.length === 0) return { items: [], next: null };
-
+  const { cursor, limit } = query;
   const matches = taskMatcher(query);
   const items = [];
   let lastShown;
-  for (let after = cursor, count = limit + 1; ; count = Math.min(2 * count, MOST_ROWS_AT_ONCE)) {
-    const rows = await nextRows(db, list, branches, query, after, count);
-    for (const row of rows) {
-      const task = toTask(row);
-      if (!canReadTask(user, task) || !matches(task)) continue;
-      if (items.length === limit) return { items, next: cursorOf(lastShown, list.order) };
-      items.push(task);
-      lastShown = row;
+  for await (const branches of list.stretches(db, user, query, org)) {
+    if (branches.length === 0) continue;
+    for (
+      let after = cursor, count = limit + 1 - items.length;
+      ;
+      count = Math.min(2 * count, MOST_ROWS_AT_ONCE)
+    ) {
+      const rows = await nextRows(db, list, branches, query, after, count);
+      for (const row of rows) {
+        const task = toTask(row);
+        if (!canReadTask(user, task) || !matches(task)) continue;
+        if (items.length === limit) return { items, next: cursorOf(lastShown, list.order) };
+        items.push(task);
+        lastShown = row;
+      }
+      if (rows.length < count) break;
+      after = cursorOf(rows.at(-1), list.order);
     }
-    if (rows.length < count) return { items, next: null };
-    after = cursorOf(rows.at(-1), list.order);
   }
+  return { items, next: null };
 }

@@ -5,6 +5,7 @@ import { allows, EXPIRY_GRACE_MS } from '../../domain/tasks/transitions.js';
 import { toMs } from '../clock.js';
 import { rememberAddress } from '../geocode/places.js';
 import { locked, placeholdersFor, prepared } from '../db/queries.js';
+import { addToBacklog } from './history/indexer.js';
 import { indexText } from './searchIndex.js';
 
 const LISTED = [
@@ -100,6 +101,7 @@ async function followAssignment(trx, before, task, row, now) {
   if (isFinished(task)) {
     // On a task that a late proof took from another driver, `acceptedAt` is that driver's.
     await writeAssignment(trx, task, row, { endedAt: row.finishedAt, ...(!same && { acceptedAt: null }) });
+    await addToBacklog(trx, row);
     await raiseFurthestFinish(trx, { orgId: task.orgId, ms: Math.abs(row.finishedAt - row.windowStart) });
   } else if (task.assigneeId && task.status !== 'in_progress') {
     await writeAssignment(trx, task, row, { task: null });

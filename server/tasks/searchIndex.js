@@ -23,11 +23,14 @@ function runsOf(text, shortest) {
   return [...runs];
 }
 
+export const runsOfText = (text) => runsOf(text, () => 1);
+export const runsOfSearch = (q = '') => runsOf(q, (word) => Math.min(word.length, LONGEST_RUN));
+
 // PostgreSQL reads this as an array, and SQLite's tokenizer as words.
 const asList = (runs) => `{${JSON.stringify(runs).slice(1, -1)}}`;
 
 export const searchRow = ({ id, orgId, searchText }) => ({
-  runs: asList(runsOf(searchText, () => 1)),
+  runs: asList(runsOfText(searchText)),
   taskId: id,
   orgId,
 });
@@ -36,12 +39,12 @@ const insert = prepared((db) =>
   db.insertInto('task_search').values(placeholdersFor(['runs', 'taskId', 'orgId'])),
 );
 
-/** Adds the text of a row of `tasks`. Earlier texts stay, since History keeps tasks as they stood. */
+/** Adds the text of a row of `tasks`. Its earlier texts stay, and only let too much through. */
 export const indexText = (trx, row) => insert(trx, searchRow(row));
 
 /** The ids of the tasks that may match a search, or null when they are not few. */
-export async function searchCandidates(db, orgId, q = '') {
-  const runs = runsOf(q, (word) => Math.min(word.length, LONGEST_RUN));
+export async function searchCandidates(db, orgId, q) {
+  const runs = runsOfSearch(q);
   if (runs.length === 0) return null;
   const rows = await db
     .selectFrom('task_search')

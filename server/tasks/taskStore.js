@@ -3,6 +3,7 @@ import { expire, EXPIRY_GRACE_MS, isDueToExpire, release } from '../../domain/ta
 import { MINUTE, toIso, toMs } from '../clock.js';
 import { newId } from '../db/ids.js';
 import { locked, prepared } from '../db/queries.js';
+import { keepHistoryIndexed } from './history/indexer.js';
 import { readLockedTask, readTask, toTask, writeEvent, writeTask } from './rows.js';
 
 const EXPIRY_BATCH = 200;
@@ -31,17 +32,18 @@ function relayToSockets({ bus, hub }) {
 export function createTaskStore(app) {
   const { clock } = app;
   relayToSockets(app);
+  keepHistoryIndexed(app);
 
   /**
    * Stores `after` in place of `before` (null for a new task), raises `revision` and tells every socket.
-   * Each of `events`, `{type, actor?, note?, at?}`, becomes a TaskEvent. Gives the stored Task.
+   * Each of `events`, `{type, actor?, note?, recipientName?, at?}`, becomes a TaskEvent. Gives the stored Task.
    */
   async function save(trx, before, after, ...events) {
     const nowMs = clock.now();
     const now = toIso(nowMs);
     const task = { ...after, revision: (before?.revision ?? 0) + 1, updatedAt: now };
     if (task.attempt > (before?.attempt ?? 0)) task.sentAt = now;
-    for (const { type, actor, note, at } of events) {
+    for (const { type, actor, note, recipientName, at } of events) {
       task.lastEvent = {
         id: newId(),
         taskId: task.id,
@@ -50,6 +52,7 @@ export function createTaskStore(app) {
         type,
         actorId: actor?.id ?? null,
         actorName: actor?.displayName ?? null,
+        ...(recipientName && { recipientName }),
         note: note ?? null,
         at: at ?? now,
         receivedAt: now,
