@@ -8,7 +8,7 @@ export const holdsTask = (user, task) => task.assigneeId === user.id;
 
 const inTaskGroup = (user, task) => task.groupId != null && user.groupIds.includes(task.groupId);
 
-export const isOfferedTo = (user, task) => task.status === 'offered' && inTaskGroup(user, task);
+const isOfferedTo = (user, task) => task.status === 'offered' && inTaskGroup(user, task);
 
 /** The task was offered to one of this driver's groups, and another member accepted it first. */
 export const lostOffer = (user, task) =>

@@ -1,4 +1,5 @@
 import { isDispatcher } from '../../domain/access.js';
+import { NOTICE_TITLES } from '../../domain/tasks/notices.js';
 import { createEmitter } from './emitter';
 import { isFromOwnSide } from './messageCache';
 
@@ -21,18 +22,11 @@ const messageNotice = ({ threadId, senderName, text }) => ({
   opens: ['Thread', { driverId: threadId }],
 });
 
-const MISSED_TITLES = {
-  assigned: 'New task',
-  offered: 'New group task',
-  reassigned: 'Task reassigned to you',
-  proof_review: 'Proof to review',
-};
-
 /** What is new about a task for this user, if anything, with a key that names it once. */
 function newsOfTask(task, account) {
   const news = (kind, count) => ({
     key: `${task.id}:${count}`,
-    notice: taskNotice({ kind, taskId: task.id, title: MISSED_TITLES[kind], body: task.title }),
+    notice: taskNotice({ kind, taskId: task.id, title: NOTICE_TITLES[kind], body: task.title }),
   });
   if (isDispatcher(account)) return task.proofsInReview > 0 && news('proof_review', task.proofCount);
   if (task.status === 'offered') return news('offered', task.attempt);

@@ -19,7 +19,7 @@ const byOrder = (a, b) => a.order - b.order;
  * A kind is `{lane(payload), send(action, account), label(payload)}`, and optionally
  * `apply(task, payload)` for its effect on the task `payload.taskId` while it waits,
  * `cleanUp(action, account)` for after it is delivered or dismissed, and
- * `precious` if it may never be dismissed. `send` must pass `action.id` as the idempotency key.
+ * `precious` if it may not be dismissed while its files exist. `send` must pass `action.id` as the idempotency key.
  *
  * An action is `{id, kind, payload, lane, order, createdAt, attempts, waited, problem?, refusal?}`.
  * Events: `change`, `delivered` (action, reply; awaited), `refused` (action, error), `dropped` (action, error).
@@ -41,6 +41,8 @@ export async function openQueue(account, kinds) {
     .sort(byOrder);
 
   const find = (id) => actions.find((action) => action.id === id);
+  const canDismiss = ({ kind, refusal }) =>
+    Boolean(refusal) && (!kinds[kind].precious || refusal.code === 'file_lost');
   const waitingIn = (lane) => actions.filter((action) => action.lane === lane && !action.refusal);
 
   function show(id, action) {
@@ -132,7 +134,7 @@ export async function openQueue(account, kinds) {
   return {
     on: events.on,
     kinds,
-    amend,
+    canDismiss,
     actions: () => actions,
 
     /** Shows the action at once and resolves when it is stored. If it cannot be stored, it is not queued. */
@@ -174,7 +176,7 @@ export async function openQueue(account, kinds) {
 
     async dismiss(id) {
       const action = find(id);
-      if (action?.refusal && !kinds[action.kind].precious) await remove(action);
+      if (action && canDismiss(action)) await remove(action);
     },
   };
 }

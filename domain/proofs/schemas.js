@@ -1,5 +1,15 @@
 import * as z from 'zod';
-import { choice, id, latitude, list, longitude, optionalText, time, wholeNumber } from '../schemas/fields.js';
+import {
+  choice,
+  counter,
+  id,
+  latitude,
+  list,
+  longitude,
+  optionalText,
+  time,
+  wholeNumber,
+} from '../schemas/fields.js';
 import { MAX_QUANTITY, MAX_STEPS, MAX_STOCK_LINES } from '../schemas/tasks.js';
 import { MAX_PHOTOS, PHOTO_SENTENCE } from './requirements.js';
 
@@ -11,7 +21,6 @@ export const PROOF_LIMITS = {
   quantity: MAX_QUANTITY,
 };
 
-const counter = (label) => wholeNumber(label, 0, 2 ** 31 - 1).nullish();
 const allDifferent = (values) => new Set(values).size === values.length;
 const note = optionalText('The note', PROOF_LIMITS.note);
 
@@ -47,8 +56,8 @@ export const podSchema = z.object({
   signerName: optionalText('The signer’s name', PROOF_LIMITS.signerName),
   ...fix,
   note,
-  attempt: counter('The attempt'),
-  version: counter('The version'),
+  attempt: counter('The attempt').nullish(),
+  version: counter('The version').nullish(),
   delivered: list('Stock lines', deliveredLine, MAX_STOCK_LINES)
     .refine((lines) => allDifferent(lines.map((line) => line.stockLineId)), 'List each stock line once.')
     .default([]),

@@ -25,6 +25,9 @@ export const wholeNumber = (label, min, max) => {
   return z.int({ error }).min(min, error).max(max, error);
 };
 
+/** A task's `version` or `attempt`, which has to fit a database integer. */
+export const counter = (label) => wholeNumber(label, 0, 2 ** 31 - 1);
+
 export const flag = (label) => z.boolean({ error: `${label} must be true or false.` });
 
 export const choice = (label, values) =>

@@ -4,6 +4,7 @@ import { FAIL_REASONS, REJECT_REASONS } from '../tasks/reasons.js';
 import { PRIORITIES } from '../tasks/statuses.js';
 import {
   choice,
+  counter,
   flag,
   id,
   latitude,
@@ -21,13 +22,13 @@ export const MAX_COSTS = 100;
 export const MAX_PHOTOS = 10;
 export const MAX_QUANTITY = 1_000_000_000;
 
-const version = wholeNumber('The version', 0, 2 ** 31 - 1);
-const attempt = wholeNumber('The attempt', 0, 2 ** 31 - 1);
+const version = counter('The version');
+const attempt = counter('The attempt');
 const note = optionalText('The note', 200);
 
-export const stepSchema = z.object({ id: id.optional(), text: text('A step', 1, 500) });
+const stepSchema = z.object({ id: id.optional(), text: text('A step', 1, 500) });
 
-export const stockLineSchema = z.object({
+const stockLineSchema = z.object({
   id: id.optional(),
   sku: text('SKU', 1, 64),
   description: text('Description', 0, 200),
@@ -35,7 +36,7 @@ export const stockLineSchema = z.object({
 });
 
 const CURRENCY_SENTENCE = 'Use an ISO 4217 currency code such as EUR.';
-export const costSchema = z.object({
+const costSchema = z.object({
   id: id.optional(),
   label: text('Label', 1, 120),
   amountMinor: wholeNumber('The amount in minor units', -MAX_AMOUNT_MINOR, MAX_AMOUNT_MINOR),

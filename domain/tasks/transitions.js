@@ -9,7 +9,7 @@ import { ACTIVE_STATUSES, isFinished, isOpen, OPEN_STATUSES, STATUS_LABELS, STAT
 const NOT_COMPLETED = STATUSES.filter((status) => status !== 'completed');
 
 /** The statuses that each action may start from, and how a refusal words it. */
-export const TRANSITIONS = {
+const TRANSITIONS = {
   accept: { from: ['assigned', 'offered'], verb: 'be accepted' },
   reject: { from: ['assigned'], verb: 'be rejected' },
   start: { from: ['accepted'], verb: 'be started' },
@@ -29,7 +29,7 @@ export const EXPIRY_GRACE_MS = 24 * 60 * 60 * 1000;
 
 export const allows = (task, action) => TRANSITIONS[action].from.includes(task.status);
 
-export function assertAllows(task, action) {
+function assertAllows(task, action) {
   if (allows(task, action)) return;
   const status = STATUS_LABELS[task.status].toLowerCase();
   throw new Refusal(

@@ -3,6 +3,7 @@ import { rename } from 'node:fs/promises';
 import path from 'node:path';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import { syncToDisk } from '../diskSync.js';
 import { createFileStore } from '../media/files.js';
 import { databaseOf, DUMP_NAMES } from './databases.js';
 import {
@@ -12,7 +13,6 @@ import {
   fillEmptyFolder,
   mediaNames,
   readMedia,
-  sync,
   syncFolders,
   writeMedia,
 } from './folders.js';
@@ -48,7 +48,7 @@ export async function backUp(config, folder) {
     const name = DUMP_NAMES[database.kind];
     const dump = path.join(folder, name);
     await database.dump(dump);
-    await sync(dump);
+    await syncToDisk(dump);
     yield `${await checksumOf(dump)}  ${name}\n`;
     yield* Readable.from(mediaNames(config.dataDir)).map(copy, COPIES_AT_ONCE);
   }
@@ -58,7 +58,7 @@ export async function backUp(config, folder) {
     await pipeline(checksumLines, createWriteStream(unfinished, { flush: true }));
     await syncFolders(folder);
     await rename(unfinished, path.join(folder, CHECKSUMS));
-    await sync(folder);
+    await syncToDisk(folder);
   });
   return { copied, lost };
 }

@@ -6,8 +6,8 @@ import { promisify } from 'node:util';
 import Database from 'better-sqlite3';
 import { Client } from '../db/postgres.js';
 import { sqliteFile } from '../db/sqlite.js';
+import { syncToDisk } from '../diskSync.js';
 import { OperatorError } from '../operatorError.js';
-import { sync } from './folders.js';
 
 export const DUMP_NAMES = { SQLite: 'dispatch.sqlite', PostgreSQL: 'dispatch.pgdump' };
 
@@ -44,9 +44,9 @@ function sqlite({ dataDir }) {
     isEmpty: async () => true,
     async load(file) {
       await copyFile(file, `${live}.partial`);
-      await sync(`${live}.partial`);
+      await syncToDisk(`${live}.partial`);
       await rename(`${live}.partial`, live);
-      await sync(dataDir);
+      await syncToDisk(dataDir);
     },
   };
 }

@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { mkdir, open, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { syncToDisk } from '../diskSync.js';
 import { OperatorError } from '../operatorError.js';
 
 /** Lists every file of a backup, as `sha256sum -c` reads it. It is written last: a backup without it is not one. */
@@ -13,13 +14,6 @@ export const ifMissing = (fallback) => (error) => {
   if (error.code !== 'ENOENT') throw error;
   return fallback;
 };
-
-export async function sync(fileOrFolder) {
-  // Windows cannot open a folder, nor sync a file that was opened to be read.
-  if (process.platform === 'win32') return;
-  const handle = await open(fileOrFolder, 'r');
-  await handle.sync().finally(() => handle.close());
-}
 
 export async function checksumOf(file) {
   const hash = createHash('sha256');
@@ -50,7 +44,7 @@ export async function writeMedia(folder, name, bytes) {
 export async function syncFolders(folder) {
   const media = path.join(folder, 'media');
   const parts = (await readdir(media)).map((part) => path.join(media, part));
-  for (const each of [...parts, media, folder]) await sync(each);
+  for (const each of [...parts, media, folder]) await syncToDisk(each);
 }
 
 // A freshly formatted disk holds this one folder.

@@ -1,21 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync, rmSync } from 'node:fs';
-import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { DAY } from '../clock.js';
-
-export const mediaFolder = (dataDir) => path.join(dataDir, 'media');
-
-async function syncFolder(folder) {
-  // Windows cannot open a folder, and its file system journals the rename.
-  if (process.platform === 'win32') return;
-  const handle = await open(folder, 'r');
-  await handle.sync().finally(() => handle.close());
-}
+import { syncToDisk } from '../diskSync.js';
 
 /** Images on disk, named by their SHA-256. A file appears under its name whole and synced, or not at all. */
 export function createFileStore(dataDir) {
-  const root = mediaFolder(dataDir);
+  const root = path.join(dataDir, 'media');
   // Beside the media folder, so that a backup copying that folder meets no half-written file.
   const incoming = path.join(dataDir, 'incoming');
   const madeFolders = new Set();
@@ -26,7 +18,7 @@ export function createFileStore(dataDir) {
   async function makeFolder(folder) {
     if (madeFolders.has(folder)) return;
     await Promise.all([folder, incoming].map((name) => mkdir(name, { recursive: true })));
-    await Promise.all([root, dataDir].map(syncFolder));
+    await Promise.all([root, dataDir].map(syncToDisk));
     madeFolders.add(folder);
   }
 
@@ -52,7 +44,7 @@ export function createFileStore(dataDir) {
         writeWhole(pathOf(image), image.bytes),
         writeWhole(pathOf(image, 'thumb'), image.thumb),
       ]);
-      await syncFolder(folder);
+      await syncToDisk(folder);
     },
 
     /** Synchronous, because it runs inside the transaction that locks the file's row. */

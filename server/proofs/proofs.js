@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { fieldRefusal, Refusal } from '../../domain/errors.js';
 import { REVIEW_REASON_LABELS, reviewReason, STATE_LABELS } from '../../domain/proofs/review.js';
+import { NOTICE_TITLES } from '../../domain/tasks/notices.js';
 import { isOpen } from '../../domain/tasks/statuses.js';
 import { acceptLateProof, complete } from '../../domain/tasks/transitions.js';
 import { toIso, toMs } from '../clock.js';
@@ -61,7 +62,7 @@ export function createProofs({ clock, messages, push, tasks }, files) {
     push.send(
       trx,
       { orgId, dispatchers: true },
-      { ...news, title: 'Proof to review', body: `${title} · ${pod.driverName}` },
+      { ...news, title: NOTICE_TITLES.proof_review, body: `${title} · ${pod.driverName}` },
     );
 
     const userId = otherDriverOn(task, pod);

@@ -1,3 +1,5 @@
+import { NOTICE_TITLES } from '../../domain/tasks/notices.js';
+
 /**
  * The server's side of PushService. With no vendor, a push is a `push` frame to the open apps of those who
  * have notifications on; an app that was closed catches up from its task list.
@@ -11,8 +13,6 @@ export function createPushService({ bus, hub }) {
   /** `to` is as for `announce`; `notification` is `{kind, taskId, title, body}`. Leaves after the commit. */
   const send = (trx, to, notification) => trx.publish('push', { to, notification });
 
-  const TITLES = { assigned: 'New task', offered: 'New group task', reassigned: 'Task reassigned to you' };
-
   return {
     send,
     taskSentOut(trx, task) {
@@ -24,7 +24,7 @@ export function createPushService({ bus, hub }) {
           kind,
           taskId: task.id,
           attempt: task.attempt,
-          title: TITLES[kind],
+          title: NOTICE_TITLES[kind],
           body: `${task.title} · ${task.address}`,
         },
       );

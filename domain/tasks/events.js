@@ -1,0 +1,12 @@
+const LABELS = {
+  released: 'Returned to the dispatcher',
+  proof_review: 'Proof received for review',
+  proof_added: 'Added to the proof',
+};
+
+// Most types are written to be read: `proof_set_aside` is "Proof set aside".
+const labelOf = (type) => LABELS[type] ?? type[0].toUpperCase() + type.slice(1).replaceAll('_', ' ');
+
+/** A TaskEvent in words, such as "Assigned to Ann". */
+export const describeEvent = ({ type, recipientName }) =>
+  [labelOf(type), recipientName].filter(Boolean).join(' to ');
