@@ -1,7 +1,8 @@
+import { MAX_AHEAD_MS } from '../tracking/fix.js';
 import { quantityDifferences } from './quantities.js';
 
-export const FAR_CAPTURE_M = 250;
-export const LATE_UPLOAD_MS = 15 * 60_000;
+const FAR_CAPTURE_M = 250;
+const LATE_UPLOAD_MS = 15 * 60_000;
 
 export const FLAG_LABELS = {
   poor_photo: 'Poor photo',
@@ -10,6 +11,7 @@ export const FLAG_LABELS = {
   short_delivery: 'Short delivery',
   over_delivery: 'Extra delivered',
   late_upload: 'Late upload',
+  clock_ahead: 'Dated in the future',
 };
 
 /** A vague fix gets the benefit of the doubt. `distanceM` is null without a fix or an exact address. */
@@ -19,6 +21,7 @@ export function isFarCapture({ distanceM, accuracyM }) {
 
 export function proofFlags(pod) {
   const differences = quantityDifferences(pod.delivered);
+  const isAhead = (time) => Date.parse(time) - Date.parse(pod.receivedAt) > MAX_AHEAD_MS;
   const raised = {
     poor_photo: pod.photos.some((photo) => photo.quality),
     far_capture: isFarCapture(pod),
@@ -26,6 +29,11 @@ export function proofFlags(pod) {
     short_delivery: differences.some((line) => line.difference < 0),
     over_delivery: differences.some((line) => line.difference > 0),
     late_upload: Date.parse(pod.receivedAt) - Date.parse(pod.capturedAt) > LATE_UPLOAD_MS,
+    clock_ahead: [
+      pod.capturedAt,
+      ...pod.photos.map((photo) => photo.takenAt),
+      ...pod.steps.map((step) => step.doneAt),
+    ].some(isAhead),
   };
   return Object.keys(FLAG_LABELS).filter((flag) => raised[flag]);
 }

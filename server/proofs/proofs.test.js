@@ -127,6 +127,22 @@ onBothDatabases('proofs', (server) => {
     assert.deepEqual([rough.distanceM, rough.flags], [null, []]);
   });
 
+  test('a time in the future is kept as sent, and flagged', async () => {
+    const ahead = toIso(server.clock.now() + HOUR);
+    const datings = [
+      () => ({ capturedAt: ahead }),
+      ({ photoKeys: [key] }) => ({ photoDetails: [{ key, takenAt: ahead }] }),
+      (_, task) => ({ doneSteps: [{ id: task.steps[0].id, doneAt: ahead }] }),
+    ];
+    for (const dated of datings) {
+      const task = await started();
+      const proof = await proofOf(ann, task);
+      const pod = await ann.post('/pods', { ...proof, ...dated(proof, task) });
+      assert.ok(JSON.stringify(pod).includes(ahead));
+      assert.deepEqual((await current(task)).proofFlags, ['clock_ahead']);
+    }
+  });
+
   test('after a reassignment it waits for review, everyone is told, and accepting it completes the task', async () => {
     const task = await started();
     const proof = await proofOf(ann, task, { doneSteps: [{ id: task.steps[1].id, doneAt: task.updatedAt }] });
