@@ -3,8 +3,11 @@ import { formatMoney, hasOneCurrency, totalCost } from '../../../domain/money.js
 import { FLAG_LABELS } from '../../../domain/proofs/flags.js';
 import { describeDifference } from '../../../domain/proofs/quantities.js';
 import { REVIEW_REASON_LABELS, STATE_LABELS } from '../../../domain/proofs/review.js';
-import { COLOURS, GUTTER, line, MARGIN, Sheet } from './sheet.js';
-import { describeDistance, describeEvent, describePlace, timeFormats } from './wording.js';
+import { describeDistance, describePlace } from '../../../domain/proofs/wording.js';
+import { describeEvent } from '../../../domain/tasks/events.js';
+import { vehicleName } from '../../../domain/vehicles.js';
+import { COLOURS, GUTTER, line, MARGIN, Sheet, warning } from './sheet.js';
+import { timeFormats } from './times.js';
 
 const STATE_COLOURS = { accepted: COLOURS.good, review: COLOURS.warning, set_aside: COLOURS.bad };
 const PHOTO_HEIGHT = { landscape: 182, portrait: 280 };
@@ -12,7 +15,6 @@ const SIGNATURE_HEIGHT = 84;
 const TIME_COLUMN = { title: 'Time', width: 172 };
 
 const fact = (label, ...lines) => ({ cell: [line(label.toUpperCase(), 'label'), ...lines] });
-const warning = (text) => line(text, 'small', { colour: COLOURS.warning });
 
 function framedPicture(sheet, file, height, background) {
   return {
@@ -67,11 +69,7 @@ function summary(sheet, { pod, times }) {
       line(task.address),
       line(task.customerPhone, 'small'),
     ),
-    fact(
-      'Driver',
-      line(pod.driverName, 'strong'),
-      vehicle && line([vehicle.registration, vehicle.label].filter(Boolean).join(' · ')),
-    ),
+    fact('Driver', line(pod.driverName, 'strong'), vehicle && line(vehicleName(vehicle))),
     fact(
       'Captured',
       line(times.moment(pod.capturedAt)),
@@ -178,10 +176,10 @@ function timeline(sheet, { events, times }) {
   sheet.section('Timeline');
   sheet.table(
     [TIME_COLUMN, { title: 'Event' }, { title: 'By', width: 130 }],
-    events.map(({ at, type, note, actorName }) => [
-      [line(times.moment(at))],
-      [line(describeEvent(type)), line(note, 'small')],
-      [line(actorName)],
+    events.map((event) => [
+      [line(times.moment(event.at))],
+      [line(describeEvent(event)), line(event.note, 'small')],
+      [line(event.actorName)],
     ]),
   );
 }

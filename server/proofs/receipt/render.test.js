@@ -1,10 +1,16 @@
 import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { newPhoto } from '../../test/proofFixtures.js';
 import { snapshot } from '../snapshot.js';
+import { printable } from './fonts.js';
 import renderReceipt from './render.js';
-import { timeFormats } from './wording.js';
+import { line, Sheet } from './sheet.js';
+import { timeFormats } from './times.js';
 
 const NEEDS_POPPLER = { skip: spawnSync('pdftotext', ['-v']).error && 'pdftotext is not installed' };
 const AT = '2027-07-01T09:41:07.000Z';
@@ -69,6 +75,7 @@ test('three scripts, long text and ten photos all reach the pages', NEEDS_POPPLE
     ...pod.note.split('\n'),
   ];
   for (const words of expected) assert.ok(text.includes(words), words);
+  assert.doesNotMatch(text, /cannot print/);
 
   const pages = text.split('\f').slice(0, -1);
   pages.forEach((page, index) => {
@@ -76,4 +83,30 @@ test('three scripts, long text and ten photos all reach the pages', NEEDS_POPPLE
     assert.ok(page.trim().split('\n').length > 2, 'no page holds only its footer');
     if (page.includes('sku-')) assert.match(page, /EXPECTED/);
   });
+});
+
+test('what cannot be drawn rightly is marked, never boxed or out of order', () => {
+  const shownAs = {
+    '王 小明 Ltd': '[…] Ltd',
+    'Mr राहुल शर्मा': 'Mr […]',
+    '12 شارع النيل, Cairo': '12 […], Cairo',
+    'شارع ١٢': '[…]',
+    'At the door 📦': 'At the door […]',
+    'محمد عبد الله': 'محمد عبد الله',
+  };
+  for (const [text, shown] of Object.entries(shownAs)) assert.equal(printable(text).shown, shown);
+});
+
+test('a Hebrew name reads from the right, and a Chinese one is attached whole', NEEDS_POPPLER, async (t) => {
+  const sheet = new Sheet({});
+  sheet.grid([{ cell: [line('דוד כהן'), line('王小明', 'strong')] }], 1, 0);
+  const pdf = await buffer(sheet.finish('Footer'));
+
+  const text = spawnSync('pdftotext', ['-', '-'], { input: pdf, encoding: 'utf8' }).stdout;
+  assert.match(text, /דוד כהן.*\[…\].*cannot print/su);
+
+  const folder = mkdtempSync(path.join(tmpdir(), 'receipt-'));
+  t.after(() => rmSync(folder, { recursive: true }));
+  spawnSync('pdfdetach', ['-saveall', '-o', folder, 'fd://0'], { input: pdf });
+  assert.equal(readFileSync(path.join(folder, 'full-text.txt'), 'utf8'), '王小明');
 });

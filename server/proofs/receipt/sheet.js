@@ -1,10 +1,5 @@
-import { createRequire } from 'node:module';
 import PDFDocument from 'pdfkit';
-
-const font = (name) => createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`);
-const REGULAR = font('DejaVuSansCondensed');
-const BOLD = font('DejaVuSansCondensed-Bold');
-const MONO = font('DejaVuSansMono');
+import { BOLD, LEFT_OUT, MONO, printable, REGULAR } from './fonts.js';
 
 export const COLOURS = {
   ink: '#14181C',
@@ -33,14 +28,19 @@ export const GUTTER = 18;
 const CELL_PADDING = 5;
 const HEADING_HEIGHT = 38;
 const UNBROKEN_TABLE_HEIGHT = 240;
+const ATTACHMENT = 'full-text.txt';
+const LEFT_OUT_WARNING = `${LEFT_OUT} marks characters that this receipt cannot print. The proof in the app has them, and so has the attached ${ATTACHMENT}.`;
 
 /** A run of text in one style. Line breaks are dropped, so that no cell can outgrow a page. */
 export const line = (text, style = 'body', options = {}) =>
   text == null || text === '' ? null : { text: String(text).replace(/\s+/g, ' '), style, ...options };
 
+export const warning = (text) => line(text, 'small', { colour: COLOURS.warning });
+
 /** A4 pages filled from the top, which break only between rows. A cell is a list of lines. */
 export class Sheet {
   #heading = null;
+  #incomplete = new Set();
 
   constructor(info) {
     this.doc = new PDFDocument({
@@ -65,16 +65,25 @@ export class Sheet {
   }
 
   heightOf(cell, width) {
-    return cell
-      .filter(Boolean)
-      .reduce((sum, { text, style }) => sum + this.use(style).heightOfString(text, { width }) + 1, 0);
+    return cell.filter(Boolean).reduce((sum, { text, style }) => {
+      const { shown, options } = printable(text);
+      return sum + this.use(style).heightOfString(shown, { width, ...options }) + 1;
+    }, 0);
+  }
+
+  /** Writes in the style in use, and gives the y beneath. */
+  #write(text, x, y, layout) {
+    const { shown, options } = printable(text);
+    if (shown !== text) this.#incomplete.add(text);
+    return this.doc.text(shown, x, y, { ...layout, ...options }).y;
   }
 
   /** Draws a cell and gives the y beneath it. */
   draw(cell, x, top, width, align) {
     let y = top;
     for (const { text, style, colour } of cell.filter(Boolean)) {
-      y = this.use(style, colour).text(text, x, y, { width, align, height: Infinity }).y + 1;
+      this.use(style, colour);
+      y = this.#write(text, x, y, { width, align, height: Infinity }) + 1;
     }
     return y;
   }
@@ -115,7 +124,8 @@ export class Sheet {
       .replace(/\r\n?/g, '\n')
       .replace(/\n\s*\n/g, '\n\n')
       .replace(/\t/g, ' ');
-    this.y = this.use('body').text(tidy, MARGIN, this.y, { width: this.width }).y;
+    this.use('body');
+    this.y = this.#write(tidy, MARGIN, this.y, { width: this.width });
   }
 
   /** Items side by side, `perRow` at a time. An item is `{cell, picture?: {height, draw(x, y, width)}}`. */
@@ -174,9 +184,12 @@ export class Sheet {
   /** Prints the footer on every page and ends the document. */
   finish(footer) {
     const { count } = this.doc.bufferedPageRange();
+    const fullText = [...this.#incomplete].join('\n');
+    if (fullText) this.doc.file(Buffer.from(fullText), { name: ATTACHMENT, type: 'text/plain' });
     for (let page = 0; page < count; page += 1) {
       this.doc.switchToPage(page);
       const y = this.doc.page.height - MARGIN + 4;
+      if (fullText) this.draw([warning(LEFT_OUT_WARNING)], MARGIN, y - 12, this.width);
       this.draw([line(footer, 'small')], MARGIN, y, this.width - 70);
       this.draw([line(`Page ${page + 1} of ${count}`, 'small')], MARGIN, y, this.width, 'right');
     }

@@ -1,5 +1,3 @@
-import { formatCoordinates } from '../../../domain/coordinates.js';
-
 /** Times in the organisation's zone, each with the offset in force at that moment. */
 export function timeFormats(timeZone) {
   const format = new Intl.DateTimeFormat('en-US', {
@@ -40,20 +38,3 @@ export function timeFormats(timeZone) {
     },
   };
 }
-
-export function describePlace({ lat, lng, accuracyM }) {
-  if (lat == null) return 'No location recorded';
-  const accuracy = accuracyM == null ? '' : ` (±${Math.round(accuracyM)} m)`;
-  return `${formatCoordinates({ lat, lng })}${accuracy}`;
-}
-
-export function describeDistance(metres) {
-  if (metres == null) return null;
-  return `${metres < 1000 ? `${metres} m` : `${(metres / 1000).toFixed(1)} km`} from the address`;
-}
-
-/** Event types are written to be read: `proof_set_aside` is "Proof set aside". */
-export const describeEvent = (type) =>
-  type === 'proof_review'
-    ? 'Proof received for review'
-    : type[0].toUpperCase() + type.slice(1).replaceAll('_', ' ');
