@@ -51,13 +51,14 @@ export function createApi({ serverUrl, getToken = () => null, onUnauthenticated,
     patch: (path, body, options) => request('patch', path, body, options),
     delete: (path, options) => request('delete', path, undefined, options),
 
-    /** Every item of a paged list. */
-    async getAll(path, { params, ...options } = {}) {
+    /** Every item of a paged list. `onPage(page)` hears of each page as it arrives. */
+    async getAll(path, { params, onPage, ...options } = {}) {
       const items = [];
       let cursor;
       do {
         const page = await get(path, { ...options, params: { ...params, limit: MAX_PAGE, cursor } });
         items.push(...page.items);
+        onPage?.(page);
         cursor = page.next;
       } while (cursor);
       return items;
