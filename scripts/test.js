@@ -59,11 +59,14 @@ const PARTS = {
 
 const chosen = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(PARTS);
 if (!chosen.every((name) => name in PARTS)) {
-  console.error(`The parts are: ${Object.keys(PARTS).join(', ')}.`);
-  process.exit(2);
+  console.error(`Usage: npm test [part...]\nThe parts are: ${Object.keys(PARTS).join(', ')}.`);
+  process.exit(chosen.includes('--help') ? 0 : 2);
 }
 
-await installIfMissing();
+await installIfMissing().catch(({ message }) => {
+  console.error(message);
+  process.exit(1);
+});
 const results = [];
 for (const name of chosen) {
   console.log(`\n== ${name} ==`);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import http from 'node:http';
 import https from 'node:https';
 import path from 'node:path';
@@ -57,6 +57,7 @@ describe('the command line', () => {
       assertCommandRefused(['serve'], env, /Another server is already using/),
       assertCommandRefused(['stand-in'], { PORT: new URL(server.url).port }, /already in use/),
       assertCommandRefused(['serve'], { ...env, PORT: 'eighty' }, /PORT must be a number/),
+      assertCommandRefused(['serve'], { ...env, TRUST_PROXY: 'yes' }, /TRUST_PROXY must be true/),
       assertCommandRefused(['invite', '--email', 'no@one.ie'], env, /No user has/),
       assertCommandRefused(
         ['create-org', '--name', 'Two', '--admin-email', 'ann@acme.ie'],
@@ -64,6 +65,16 @@ describe('the command line', () => {
         /already uses/,
       ),
     ]));
+
+  test('looking in the wrong DATA_DIR names it, and leaves no database there', async () => {
+    const DATA_DIR = path.join(env.DATA_DIR, 'mistyped');
+    const [listed] = await Promise.all([
+      runCommand(['demo-requests'], { DATA_DIR }),
+      assertCommandRefused(['invite', '--email', 'ann@acme.ie'], { DATA_DIR }, /No user has .*mistyped/),
+    ]);
+    assert.match(listed.stdout, /mistyped/);
+    assert.equal(existsSync(DATA_DIR), false);
+  });
 
   test('SIGTERM lets a request finish; the next start, on TLS, has its data', async () => {
     const socket = await admin.socket();

@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
@@ -5,6 +6,11 @@ import { OperatorError } from './operatorError.js';
 
 const PORT_RULE = 'must be a number from 0 to 65535';
 const LOG_LEVELS = ['silent', 'fatal', 'error', 'warn', 'info', 'debug', 'trace'];
+const NAMED_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
+
+const isRange = (text) => NAMED_RANGES.includes(text) || isIP(text.split('/')[0]) > 0;
+const namesProxies = (value) =>
+  /^(true|false|\d+)$/.test(value) || value.split(',').every((part) => isRange(part.trim()));
 
 function parseTrustProxy(value) {
   if (value === 'true' || value === 'false') return value === 'true';
@@ -23,7 +29,11 @@ const settings = z
     PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must start with http:// or https://' }).optional(),
     TLS_CERT: z.string().optional(),
     TLS_KEY: z.string().optional(),
-    TRUST_PROXY: z.string().transform(parseTrustProxy).default(false),
+    TRUST_PROXY: z
+      .string()
+      .refine(namesProxies, 'must be true, a number of hops, or IP addresses with commas between')
+      .transform(parseTrustProxy)
+      .default(false),
     BASEMAP: z.string().optional(),
     BASEMAP_ATTRIBUTION: z.string().optional(),
     LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('warn'),

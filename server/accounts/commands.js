@@ -1,8 +1,10 @@
+import { existsSync } from 'node:fs';
 import { Option } from 'commander';
 import { email, timeZone } from '../../domain/schemas/fields.js';
 import { orgSchema } from '../../domain/schemas/accounts.js';
 import { toIso } from '../clock.js';
 import { loadConfig, localUrl } from '../config.js';
+import { sqliteFile } from '../db/sqlite.js';
 import { withStore } from '../db/store.js';
 import { OperatorError } from '../operatorError.js';
 import { invite } from './invitations.js';
@@ -15,9 +17,13 @@ const checked = (flags, description, schema) =>
     return data;
   });
 
+// A shell seldom has the service's DATA_DIR. So each answer says where it looked, and a mere look leaves no
+// empty database behind, which `backup` would then copy without complaint.
+const placeOf = ({ databaseUrl, dataDir }) => (databaseUrl ? 'at DATABASE_URL' : `in ${dataDir}`);
+const hasDatabase = ({ databaseUrl, dataDir }) => Boolean(databaseUrl) || existsSync(sqliteFile(dataDir));
+
 /** Runs `job(trx, link)` as one write; `link` is what an invitation needs. */
-function writeInvitation(job) {
-  const config = loadConfig();
+function writeInvitation(config, job) {
   const link = { now: Date.now(), publicUrl: config.publicUrl ?? localUrl(config) };
   return withStore(config, (store) => store.write((trx) => job(trx, link)));
 }
@@ -26,20 +32,24 @@ const printLink = (address, { inviteUrl }) =>
   console.log(`Give ${address} this link. It works once, within 7 days:\n${inviteUrl}`);
 
 async function createOrgCommand({ name, adminEmail, timeZone: zone, json }) {
-  const created = await writeInvitation(async (trx, link) => {
+  const config = loadConfig();
+  const created = await writeInvitation(config, async (trx, link) => {
     const admin = { email: adminEmail, displayName: adminEmail.split('@')[0].slice(0, 80) };
     const { id, orgId } = await createOrg(trx, { name, timeZone: zone, admin }, link.now);
     return { orgId, ...(await invite(trx, id, link)) };
   });
   if (json) return console.log(JSON.stringify(created));
-  console.log(`Created ${name} (${created.orgId}).`);
+  console.log(`Created ${name} (${created.orgId}) ${placeOf(config)}.`);
   printLink(adminEmail, created);
 }
 
 async function inviteCommand({ email: address }) {
-  const invitation = await writeInvitation(async (trx, link) => {
+  const config = loadConfig();
+  const unknown = new OperatorError(`No user has the e-mail address ${address} ${placeOf(config)}.`);
+  if (!hasDatabase(config)) throw unknown;
+  const invitation = await writeInvitation(config, async (trx, link) => {
     const user = await trx.selectFrom('users').selectAll().where('email', '=', address).executeTakeFirst();
-    if (!user) throw new OperatorError(`No user has the e-mail address ${address}.`);
+    if (!user) throw unknown;
     if (!user.active)
       throw new OperatorError(`${address} is deactivated. An admin must reactivate them first.`);
     return invite(trx, user.id, link);
@@ -51,12 +61,12 @@ async function inviteCommand({ email: address }) {
 const printable = (value) => String(value).replace(/\p{Cc}/gu, ' ');
 
 async function demoRequestsCommand({ json }) {
-  const rows = await withStore(loadConfig(), ({ db }) =>
-    db.selectFrom('demo_requests').selectAll().orderBy('id').execute(),
-  );
+  const config = loadConfig();
+  const read = ({ db }) => db.selectFrom('demo_requests').selectAll().orderBy('id').execute();
+  const rows = hasDatabase(config) ? await withStore(config, read) : [];
   const requests = rows.map((row) => ({ ...row, createdAt: toIso(row.createdAt) }));
   if (json) return console.log(JSON.stringify(requests));
-  if (requests.length === 0) return console.log('No demo requests yet.');
+  if (requests.length === 0) return console.log(`No demo requests yet ${placeOf(config)}.`);
   const columns = ['createdAt', 'name', 'company', 'fleetSize', 'email', 'country'];
   console.log(columns.join('\t'));
   for (const request of requests) console.log(columns.map((column) => printable(request[column])).join('\t'));
