@@ -2,7 +2,7 @@ import { distanceM } from '../distance.js';
 import { believable } from './believable.js';
 import { STALE_AFTER_MS } from './freshness.js';
 
-export const SITE_RADIUS_M = 100;
+const SITE_RADIUS_M = 100;
 export const DWELL_MS = 60_000;
 // Wider than the way in, so that parking round the corner is not a departure.
 const DEPARTURE_RADIUS_M = 250;

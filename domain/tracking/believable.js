@@ -1,6 +1,6 @@
 import { distanceM } from '../distance.js';
 
-export const WORST_ACCURACY_M = 100;
+const WORST_ACCURACY_M = 100;
 export const TOP_SPEED_KMH = 250;
 // Two fixes a moment apart imply any speed at all from noise alone.
 const NOISE_M = 30;

@@ -1,10 +1,10 @@
 import { distanceM } from '../distance.js';
 
 export const SAMPLE_EVERY_MS = 30_000;
-export const SAMPLE_EVERY_M = 200;
+const SAMPLE_EVERY_M = 200;
 
 /** Whether `fix` is worth recording after `last`: every 30 s or 200 m, whichever comes first. */
-export function isSampleDue(last, fix) {
+function isSampleDue(last, fix) {
   if (!last) return true;
   // Measured both ways, so that a clock corrected backwards does not silence the phone.
   if (Math.abs(fix.at - last.at) >= SAMPLE_EVERY_MS) return true;

@@ -5,7 +5,7 @@ import { covers } from './shift.js';
 
 export const LONGEST_TRAIL_MS = 24 * 3_600_000;
 export const GAP_MS = 3 * 60_000;
-export const SHORTEST_STOP_MS = 3 * 60_000;
+const SHORTEST_STOP_MS = 3 * 60_000;
 const STOP_RADIUS_M = 50;
 // Keeps the work linear however densely a client sends.
 const STOP_SEARCH_STEP_MS = 10_000;

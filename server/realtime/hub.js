@@ -11,7 +11,7 @@ const NOBODY = new Set();
  */
 export const announce = (trx, to, type, data) => trx.publish('frame', { to, type, data });
 
-export const encodeFrame = (type, data) => Buffer.from(JSON.stringify({ type, data }));
+const encodeFrame = (type, data) => Buffer.from(JSON.stringify({ type, data }));
 
 /** One signed-in socket. `user` follows the user's changes. */
 export class Connection {

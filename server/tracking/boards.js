@@ -4,7 +4,8 @@ import { paced } from './paced.js';
 import { rowsOfDrivers, rowsWithoutFix } from './rows.js';
 import { driversConcerned } from './shifts.js';
 
-const SEND_EVERY_MS = 75;
+// Less than the time between commits of fixes, so that each commit goes out at once.
+const SEND_EVERY_MS = 50;
 const CONTACT_EVERY_MS = 15 * SECOND;
 
 /**

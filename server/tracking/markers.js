@@ -2,8 +2,17 @@ import { advanceMarker, NO_MARKER } from '../../domain/tracking/marker.js';
 import { locked, prepared } from '../db/queries.js';
 import { bulkInsert, idList } from '../db/bulk.js';
 
-const excluded = (eb, columns) =>
-  Object.fromEntries(columns.map((name) => [name, eb.ref(`excluded.${name}`)]));
+const COLUMNS = ['marker', 'fixAt', 'unfiled', 'newestAt'];
+
+const upsertOf = (columns) =>
+  bulkInsert('markers', ['userId', ...columns], (conflict) =>
+    conflict
+      .column('userId')
+      .doUpdateSet((eb) => Object.fromEntries(columns.map((name) => [name, eb.ref(`excluded.${name}`)]))),
+  );
+const upsertRows = upsertOf([...COLUMNS, 'heardAt']);
+const upsertStates = upsertOf(['locationState', 'locationStateAt']);
+const insertEmpty = bulkInsert('markers', ['userId'], (conflict) => conflict.doNothing());
 
 // The lock makes two servers take turns with a driver, always in the same order.
 const selectLocked = prepared((db, $) =>
@@ -11,24 +20,10 @@ const selectLocked = prepared((db, $) =>
     db,
     db
       .selectFrom('markers')
-      .select(['userId', 'marker'])
+      .select(['userId', ...COLUMNS])
       .where('userId', 'in', idList(db, $.ids))
       .orderBy('userId'),
   ),
-);
-
-const MARKER_COLUMNS = ['marker', 'fixAt', 'heardAt'];
-const upsertMarkers = bulkInsert('markers', ['userId', ...MARKER_COLUMNS], (conflict) =>
-  conflict
-    .column('userId')
-    .doUpdateSet((eb) => excluded(eb, MARKER_COLUMNS))
-    // A driver's very first fixes have no row to lock.
-    .whereRef('excluded.fixAt', '>=', 'markers.fixAt'),
-);
-
-const STATE_COLUMNS = ['locationState', 'locationStateAt'];
-const upsertStates = bulkInsert('markers', ['userId', ...STATE_COLUMNS], (conflict) =>
-  conflict.column('userId').doUpdateSet((eb) => excluded(eb, STATE_COLUMNS)),
 );
 
 export const toMarker = (json) => (json ? JSON.parse(json) : NO_MARKER);
@@ -40,20 +35,26 @@ export function publishChanged(trx, users) {
   if (users.length > 0) trx.publish('positions.changed', byOrg);
 }
 
-/** Moves the marker of each `{user, fixes}` by its fixes, which are in time order. */
-export async function moveMarkers(trx, reports, now) {
-  const { rows } = await selectLocked(trx, { ids: JSON.stringify(reports.map(({ user }) => user.id)) });
-  const stored = new Map(rows.map((row) => [row.userId, row.marker]));
+/** These distinct drivers' rows by their ids, locked until the commit. A driver with none gets one. */
+export async function lockMarkers(trx, userIds) {
+  const { rows } = await selectLocked(trx, { ids: JSON.stringify(userIds) });
+  if (rows.length === userIds.length) return new Map(rows.map((row) => [row.userId, row]));
+  await insertEmpty(trx, userIds.toSorted());
+  return lockMarkers(trx, userIds);
+}
+
+/** Advances the marker in `row` by fixes in time order, and says whether boards would see a difference. */
+export function moveMarker({ row, fixes }) {
+  const before = toMarker(row.marker);
+  const after = fixes.reduce(advanceMarker, before);
+  if (after !== before) Object.assign(row, { marker: JSON.stringify(after), fixAt: after.fix.at });
+  return after.fix !== before.fix;
+}
+
+export function saveMarkers(trx, rows, heardAt) {
   const values = [];
-  const moved = [];
-  for (const { user, fixes } of reports) {
-    const before = toMarker(stored.get(user.id));
-    const after = fixes.reduce(advanceMarker, before);
-    if (after !== before) values.push(user.id, JSON.stringify(after), after.fix.at, now);
-    if (after.fix !== before.fix) moved.push(user);
-  }
-  await upsertMarkers(trx, values);
-  publishChanged(trx, moved);
+  for (const row of rows) values.push(row.userId, row.marker, row.fixAt, row.unfiled, row.newestAt, heardAt);
+  return upsertRows(trx, values);
 }
 
 export async function saveLocationState(trx, user, locationState, now) {

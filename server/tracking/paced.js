@@ -9,8 +9,8 @@ export function paced(app, ms, job) {
   let running = null;
 
   async function run() {
-    // What else arrives in this turn of the event loop joins the first run.
-    await sleep(0);
+    // The other events of the same commit join the first run.
+    await Promise.resolve();
     while (wanted) {
       wanted = false;
       await Promise.all([sleep(ms), job().catch((err) => app.log.error({ err }, 'Tracking fell behind'))]);

@@ -1,7 +1,7 @@
 import { byTime } from '../../domain/tracking/fix.js';
 import { deservesLook, lookForArrival } from './arrivals.js';
-import { insertFixes } from './fixes.js';
-import { moveMarkers } from './markers.js';
+import { storeFixes } from './fixes.js';
+import { lockMarkers, moveMarker, publishChanged, saveMarkers } from './markers.js';
 import { holdOpenShifts, keepOnShift } from './shifts.js';
 
 /**
@@ -12,19 +12,19 @@ export function createRecorder(app) {
   const openShifts = holdOpenShifts(app.bus);
 
   return async function record(trx, sent) {
-    const shifts = await openShifts(
-      trx,
-      sent.map(({ user }) => user.id),
-    );
+    const userIds = sent.map(({ user }) => user.id);
+    const shifts = await openShifts(trx, userIds);
+    const rows = await lockMarkers(trx, userIds);
     const reports = [];
     for (const { user, fixes: unordered } of sent) {
       const fixes = await keepOnShift(trx, user.id, shifts.get(user.id), unordered.toSorted(byTime));
-      if (fixes.length > 0) reports.push({ user, fixes });
+      if (fixes.length > 0) reports.push({ user, row: rows.get(user.id), fixes });
     }
 
-    const stored = await insertFixes(trx, reports);
-    if (stored === 0) return 0;
-    await moveMarkers(trx, reports, app.clock.now());
+    const stored = await storeFixes(trx, reports);
+    const moved = stored > 0 ? reports.filter(moveMarker).map(({ user }) => user) : [];
+    await saveMarkers(trx, rows.values(), app.clock.now());
+    publishChanged(trx, moved);
     for (const report of reports) {
       for (const site of shifts.get(report.user.id).sites) {
         if (deservesLook(site, report.fixes)) await lookForArrival(app, trx, report, site);

@@ -1,5 +1,6 @@
 import { DAY } from '../clock.js';
-import { publishChanged } from './markers.js';
+import { fileFixes, unfiledFixes } from './fixes.js';
+import { lockMarkers, publishChanged } from './markers.js';
 
 const FIXES_IN_A_WRITE = 5000;
 
@@ -10,14 +11,15 @@ export const keptFrom = ({ positionRetentionDays: days }, now) => (days ? now - 
 async function forgetDriver(app, user, cutoff) {
   const own = (query) => query.where('userId', '=', user.id);
   const more = await app.write(async (trx) => {
+    const row = (await lockMarkers(trx, [user.id])).get(user.id);
+    await fileFixes(trx, [{ row, fixes: [] }]);
     const old = own(trx.selectFrom('positions')).select('at').where('at', '<', cutoff);
     const next = await old.orderBy('at').limit(1).offset(FIXES_IN_A_WRITE).executeTakeFirst();
     await own(trx.deleteFrom('positions'))
       .where('at', '<', next?.at ?? cutoff)
       .execute();
-    await own(trx.updateTable('markers').set({ marker: null, fixAt: 0 }))
-      .where('fixAt', '<', cutoff)
-      .execute();
+    const forgotten = row.fixAt < cutoff && { marker: null, fixAt: 0 };
+    await own(trx.updateTable('markers').set({ unfiled: row.unfiled, ...forgotten })).execute();
     publishChanged(trx, [user]);
     return Boolean(next);
   });
@@ -33,18 +35,22 @@ export async function forgetOldPositions(app) {
     .execute();
   for (const org of orgs) {
     const cutoff = keptFrom(org, app.clock.now());
-    const users = await app.db
+    const drivers = await app.longReads
       .selectFrom('users')
-      .select(['id', 'orgId'])
-      .where('orgId', '=', org.id)
-      .where((eb) =>
-        eb(
-          eb.selectFrom('positions').select(eb.fn.min('at').as('at')).whereRef('userId', '=', 'users.id'),
-          '<',
-          cutoff,
-        ),
+      .innerJoin('markers', 'markers.userId', 'users.id')
+      .select(['id', 'orgId', 'unfiled'])
+      .select((eb) =>
+        eb
+          .selectFrom('positions')
+          .select(eb.fn.min('at').as('at'))
+          .whereRef('positions.userId', '=', 'users.id')
+          .as('oldestFiledAt'),
       )
+      .where('orgId', '=', org.id)
       .execute();
-    for (const user of users) await forgetDriver(app, user, cutoff);
+    for (const driver of drivers) {
+      const oldestAt = driver.oldestFiledAt ?? unfiledFixes(driver)[0]?.at;
+      if (oldestAt < cutoff) await forgetDriver(app, driver, cutoff);
+    }
   }
 }

@@ -1,9 +1,10 @@
 // The rows of `GET /positions` and `position.update`. One query makes both, so a live board equals a fresh one.
 import { ACTIVE_STATUSES } from '../../domain/tasks/statuses.js';
-import { MINUTE, toIso } from '../clock.js';
+import { MINUTE } from '../clock.js';
 import { prepared } from '../db/queries.js';
 import { idList } from '../db/bulk.js';
 import { toMarker } from './markers.js';
+import { recentIso } from './recentIso.js';
 
 const workingDrivers = (db) =>
   db
@@ -47,12 +48,12 @@ function toRow({ contacts }, driver) {
   return {
     userId: driver.id,
     sharing,
-    lastContactAt: toIso(contacts.lastAt(driver.id, Math.max(driver.lastContactAt, driver.heardAt))),
+    lastContactAt: recentIso(contacts.lastAt(driver.id, Math.max(driver.lastContactAt, driver.heardAt))),
     lat: fix?.lat ?? null,
     lng: fix?.lng ?? null,
     accuracyM: fix?.accuracyM ?? null,
     speedKmh: fix?.speedKmh ?? null,
-    at: toIso(fix?.at),
+    at: recentIso(fix?.at),
     batteryPct: fix?.batteryPct ?? null,
     headingDeg: rounded(headingDeg),
     recentSpeedKmh: rounded(recentSpeedKmh),

@@ -1,8 +1,9 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { readFix } from '../../domain/tracking/fix.js';
-import { toIso } from '../clock.js';
 import { paced } from './paced.js';
+import { recentIso } from './recentIso.js';
 
-const COMMIT_EVERY_MS = 25;
+const COMMIT_EVERY_MS = 75;
 const MOST_IN_A_COMMIT = 5000;
 // Past this the database is stuck. A fix that is not acknowledged stays with its phone, which sends it again.
 const MOST_WAITING = 100_000;
@@ -12,7 +13,7 @@ function readableTime(sent) {
   return Number.isNaN(ms) ? null : ms;
 }
 
-const acknowledge = (connection, ms) => connection.send('position.ack', { at: toIso(ms) });
+const acknowledge = (connection, ms) => connection.send('position.ack', { at: recentIso(ms) });
 
 function reportsOf(batch) {
   const reports = new Map();
@@ -33,6 +34,8 @@ export function takeSocketFixes(app, record) {
     // Taken only when the write has its turn, so that what arrives until then need not wait for the next.
     await app.write((trx) => record(trx, reportsOf((batch ??= waiting.splice(0, MOST_IN_A_COMMIT)))));
     if (waiting.length > 0) commitSoon();
+    // The boards hear first.
+    await nextTurn();
     for (const { connection, fix } of batch) acknowledge(connection, fix.at);
   });
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import fc from 'fast-check';
 import { DEPOT, moved } from '../../domain/tracking/journeys.fixture.js';
 import { DAY, HOUR, MINUTE, SECOND, toIso } from '../clock.js';
 import { NEEDS_POSTGRES, onBothDatabases, suiteServer } from '../test/harness.js';
@@ -94,6 +95,39 @@ onBothDatabases('tracking', (server) => {
     }
     phone.send('position');
     assert.deepEqual(await phone.next('position.ack'), { at: null });
+  });
+
+  test('however fixes are batched, repeated and reordered, each is counted and kept once', async () => {
+    const second = fc.integer({ min: 1, max: 60 });
+    const inOrder = fc.uniqueArray(second, { minLength: 20 }).map((all) => all.toSorted((a, b) => a - b));
+    const batches = fc
+      .tuple(inOrder, fc.array(fc.tuple(fc.nat(40), fc.array(second, { maxLength: 3 })), { maxLength: 6 }))
+      .map(([live, strays]) =>
+        strays.reduce(
+          (all, [index, batch]) => all.toSpliced(index, 0, batch),
+          live.map((seconds) => [seconds]),
+        ),
+      );
+    const keepsEachOnce = fc.asyncProperty(batches, async (sent) => {
+      const { driver, fix, send, trail, time } = await beginShift(server);
+      const kept = new Set();
+      for (const batch of sent) {
+        const before = kept.size;
+        batch.forEach((seconds) => kept.add(seconds));
+        const { stored } = await send(...batch.map((seconds) => fix(seconds, seconds)));
+        assert.equal(stored, kept.size - before);
+      }
+      const expected = [...kept]
+        .sort((a, b) => a - b)
+        .map((seconds) => ({ ...fix(seconds, seconds), userId: driver.id, speedKmh: null }));
+      assert.deepEqual((await trail('raw=true')).items, expected);
+      for (const [from, to] of [expected.slice(-3, -1), [expected[1], expected.at(-1)]]) {
+        const part = expected.filter(({ at }) => at >= from.at && at <= to.at);
+        assert.deepEqual((await trail(`raw=true&from=${from.at}&to=${to.at}`)).items, part);
+      }
+      assert.deepEqual(times(await trail(`from=${time(61)}`)), []);
+    });
+    await fc.assert(keepsEachOnce, { seed: 8, numRuns: 6 });
   });
 
   test('a backlog is judged by its own times: a shift driven offline arrives whole, its pause does not', async () => {
@@ -218,6 +252,18 @@ onBothDatabases('tracking', (server) => {
     await forgetter.admin.patch('/org', { positionRetentionDays: null });
     assert.equal((await forgetter.trail(`from=${forgetter.time(0)}`)).items.length, 0);
     assert.equal((await keeper.trail(`from=${keeper.time(0)}`)).items.length, 1);
+  });
+
+  test('a retention period takes a driver’s old fixes, and leaves the newer ones and the marker', async () => {
+    const { admin, fix, send, row, trail, time } = await beginShift(server);
+    const seconds = Array.from({ length: 12 }, (_, index) => 1 + index * 180);
+    for (const each of seconds) await send(fix(each));
+    await admin.patch('/org', { positionRetentionDays: 1 });
+    server.clock.advance(DAY - 30 * MINUTE + 90 * SECOND);
+    await forgetOldPositions(server.app);
+    await admin.patch('/org', { positionRetentionDays: null });
+    assert.deepEqual(times(await trail(`from=${time(0)}`)), [time(1981)]);
+    assert.equal((await row()).at, time(1981));
   });
 });
 
