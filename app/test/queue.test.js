@@ -106,8 +106,7 @@ test('an action that cannot be stored is refused on the spot and never sent', as
   expect(radio.requests).toEqual([]);
 });
 
-test('on a shared phone, an unsent proof waits for its owner', async () => {
-  const { firm, driver, task, onServer, signInAgain, account } = await driverWithTask();
+async function deliverOffline(account, task) {
   radio.setOnline(false);
   await tap(task, 'accept');
   await tap(task, 'start');
@@ -119,6 +118,23 @@ test('on a shared phone, an unsent proof waits for its owner', async () => {
     .toBuffer();
   await draft.addPhoto(disk.writeToCache(shot, 'jpg').uri, { locating: Promise.resolve(null) });
   await draft.submit({ position: null });
+}
+
+test('a refused proof can be dismissed only when none of its photos is left', async () => {
+  const { task, account } = await driverWithTask();
+  await deliverOffline(account, task);
+  disk.documents().forEach((file) => file.delete());
+  await reconnect();
+
+  const [proof] = account.queue.actions();
+  expect(account.queue.canDismiss({ ...proof, refusal: { code: 'not_found' } })).toBe(false);
+  await account.queue.dismiss(proof.id);
+  expect([proof.kind, account.queue.actions()]).toEqual(['proof', []]);
+});
+
+test('on a shared phone, an unsent proof waits for its owner', async () => {
+  const { firm, driver, task, onServer, signInAgain, account } = await driverWithTask();
+  await deliverOffline(account, task);
   await account.cache.save();
   await signOut();
   expect(await account.storage.get('cache')).toBeNull();
