@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import { forgetFetched, showableUri } from '../device/filesFetched';
+import { showableUri } from '../device/filesFetched';
 import { useAccount } from '../stores/session';
 import { uploadProgress } from '../sync/uploads';
 
@@ -15,7 +15,6 @@ export function useMediaUri(mediaKey, { thumb }) {
   return useQuery({
     queryKey: ['media', mediaKey, Boolean(thumb)],
     queryFn() {
-      account.onClose(forgetFetched);
       const options = { ...DOWNLOAD, params: thumb ? { size: 'thumb' } : {} };
       // Image loaders go by the bytes, but iOS takes a name without an extension for a PNG and appends one.
       const name = `${key}${thumb ? '-thumb' : ''}.jpg`;

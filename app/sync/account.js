@@ -1,4 +1,5 @@
 import { jwtDecode } from 'jwt-decode';
+import { forgetFetched } from '../device/filesFetched';
 import { createApi } from './api';
 import { openCache } from './cache';
 import { createEmitter } from './emitter';
@@ -51,5 +52,6 @@ export async function openAccount({ serverUrl, token, onUnauthenticated }) {
     ...messageActions,
   });
   connectLiveUpdates(account);
+  account.onClose(forgetFetched);
   return account;
 }

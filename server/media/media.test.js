@@ -39,7 +39,7 @@ onBothDatabases('media', (server) => {
     const { body, headers } = await driver.request('GET', url);
     assert.ok(body.equals(photo));
     assert.equal(headers.get('content-type'), 'image/jpeg');
-    assert.match(headers.get('cache-control'), /^private/);
+    assert.equal(headers.get('cache-control'), 'private, no-store');
     assert.equal((await driver.request('GET', `${url}?size=thumb`)).status, 200);
     assert.equal(
       (await driver.request('GET', url, undefined, { 'if-none-match': headers.get('etag') })).status,

@@ -69,12 +69,8 @@ export default async function mediaRoutes(app) {
     async ({ user, params, query: { size }, headers }, reply) => {
       const upload = found(await readableUpload(app.db, user, params.key));
       const etag = `"${upload.sha256}${size === 'thumb' ? '-thumb' : ''}"`;
-      // Varying by token keeps the next user of this browser out of its cache.
-      const caching = {
-        etag,
-        'cache-control': 'private, max-age=31536000, immutable',
-        vary: 'Authorization',
-      };
+      // A browser's or phone's HTTP cache would keep the picture on a shared device after sign-out.
+      const caching = { etag, 'cache-control': 'private, no-store' };
       if (headers['if-none-match'] === etag) return reply.code(304).headers(caching).send();
       const bytes = await readFile(files.pathOf(upload, size)).catch((error) => {
         if (error.code !== 'ENOENT') throw error;
