@@ -60,7 +60,7 @@ test('Acceptance 2: rejection needs a reason', async () => {
   await assertAccessible(phone);
   await submit.click();
 
-  await button(phone, 'Back to my tasks').click();
+  await sees(phone, 'Task rejected');
   await button(phone, 'Open menu').click();
   await button(phone, 'History').click();
   const entry = cards(phone).filter({ hasText: 'Other: The bridge is closed' });

@@ -38,6 +38,30 @@ const onlyPod = ({ pods }) =>
     return all[0];
   });
 
+/** Each of `frames` is where the fingers are, as distances right of the middle of the page. */
+async function moveFingers(page, frames) {
+  const input = await page.context().newCDPSession(page);
+  const { width, height } = page.viewportSize();
+  for (const [index, offsets] of [...frames, []].entries()) {
+    await input.send('Input.dispatchTouchEvent', {
+      type: index === 0 ? 'touchStart' : offsets.length ? 'touchMove' : 'touchEnd',
+      touchPoints: offsets.map((offset, id) => ({ id, x: width / 2 + offset, y: height / 2 })),
+    });
+  }
+}
+
+const STRIDES = [20, 50, 80, 110, 140, 170];
+const swipeLeft = (page) =>
+  moveFingers(
+    page,
+    STRIDES.map((stride) => [-stride]),
+  );
+const spreadFingers = (page) =>
+  moveFingers(
+    page,
+    STRIDES.map((stride) => [-stride, stride]),
+  );
+
 const filesOnDevice = (page) =>
   page.evaluate(async () => {
     const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
@@ -116,7 +140,7 @@ test('a draft survives a reload, and a proof submitted offline survives another'
   assert.ok(await isInkOnWhite(job.admin, pod.signatureKey));
   await clock(page).waitFor({ state: 'detached' });
 
-  const desk = await suite.open(job.admin, { path: detailOf(job.task) });
+  const desk = await suite.open(job.admin, { path: detailOf(job.task), hasTouch: true });
   await sees(desk, '1 short');
   await button(desk, 'Open photo 1').click();
   await sees(desk, 'Photo 1 of 2');
@@ -125,6 +149,16 @@ test('a draft survives a reload, and a proof submitted offline survives another'
   await desk.keyboard.press('+');
   await sees(desk, '150%');
   await assertAccessible(desk);
+  await desk.keyboard.press('0');
+  await sees(desk, '100%');
+  await swipeLeft(desk);
+  await sees(desk, 'Photo 1 of 2');
+  await spreadFingers(desk);
+  await sees(desk, /^[2-6]\d\d%$/);
+  // Zoomed in, a swipe moves the picture and not the page.
+  await swipeLeft(desk);
+  await button(desk, 'Next photo').click();
+  await sees(desk, 'Photo 2 of 2');
   await desk.keyboard.press('Escape');
   await seesNo(desk, 'Photo 2 of 2');
 });
@@ -172,7 +206,7 @@ test('reassigned while offline: everyone is told, and accepting the proof comple
   await Promise.all([sees(desk, 'Bea Second'), button(beasPage, 'Accept').waitFor()]);
 
   await job.page.context().setOffline(false);
-  await sees(job.page, UNDER_REVIEW);
+  await Promise.all([sees(job.page, UNDER_REVIEW), sees(desk, 'Proof to review')]);
   await sees(beasPage, 'This may already be delivered');
   await button(job.page, 'View proof').click();
   await button(job.page, 'Open photo 1').waitFor();
@@ -251,14 +285,24 @@ test('two tabs share one draft, and submit it once', async () => {
   assert.equal((await onlyPod(job)).note, 'In the porch');
 });
 
-test('a failed task takes photos with the same camera', async () => {
+test('on a small phone, a failed task takes photos with the same camera, and messages show over it', async () => {
   const job = await startedTask(await suite.firm());
-  const page = await suite.open(job.driver, { path: detailOf(job.task) });
+  const page = await suite.open(job.driver, {
+    path: detailOf(job.task),
+    viewport: { width: 320, height: 640 },
+  });
   await button(page, 'Mark failed').click();
   await field(page, 'Reason').selectOption({ label: 'Customer absent' });
+  const [add, cancel] = await Promise.all(
+    ['Add photo', 'Cancel'].map((name) => button(page, name).boundingBox()),
+  );
+  assert.ok(add.y + add.height < cancel.y);
   await button(page, 'Add photo').click();
+  await job.admin.post('/messages', { threadId: job.driver.id, text: 'Try the side door' });
+  await sees(page.getByRole('dialog', { name: 'Camera' }), 'Try the side door');
   await takePhotos(page);
   await button(page, 'Mark task failed').click();
+  await page.getByTestId('task-card').click();
   await button(page, 'Open photo 1').waitFor();
   assert.equal(await job.status(), 'failed');
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { colors, radii } from '../constants/theme';
 import Text from './Text';
 
@@ -17,7 +17,7 @@ export default function Avatar({ name, size = 40, color = colors.accent }) {
       <Text
         variant="strong"
         allowFontScaling={false}
-        style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
+        style={{ fontSize: size * 0.32, lineHeight: size * 0.44 }}
       >
         {initialsOf(name)}
       </Text>
@@ -27,6 +27,8 @@ export default function Avatar({ name, size = 40, color = colors.accent }) {
 
 const styles = StyleSheet.create({
   ring: {
+    // A browser may enlarge the initials all the same; then the ring grows round them.
+    ...Platform.select({ web: { minWidth: 'min-content', minHeight: 'min-content', padding: 2 } }),
     borderRadius: radii.round,
     borderWidth: 2,
     backgroundColor: colors.banner,

@@ -3,6 +3,7 @@ import { colors, radii, sizes, space } from '../constants/theme';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
+import useRoom from './useRoom';
 
 const VARIANTS = {
   primary: { ground: colors.accent, edge: colors.accent, ink: colors.onAccent },
@@ -23,6 +24,7 @@ export default function Button({
   ...rest
 }) {
   const { ground, edge, ink } = VARIANTS[variant];
+  const { cramped } = useRoom();
   return (
     <Touchable
       aria-label={title}
@@ -31,6 +33,7 @@ export default function Button({
       style={[
         styles.button,
         compact && styles.compact,
+        (compact || cramped) && styles.snug,
         { backgroundColor: ground, borderColor: edge },
         style,
       ]}
@@ -47,6 +50,7 @@ export default function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.input,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -56,6 +60,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     borderWidth: 1,
   },
-  compact: { minHeight: sizes.target, paddingHorizontal: space.md },
+  compact: { minHeight: sizes.target },
+  snug: { paddingHorizontal: space.md },
   title: { flexShrink: 1 },
 });

@@ -2,10 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, space } from '../constants/theme';
 import Touchable from './Touchable';
 
-/** `footer` lies under a rule and outside the pressable part, so it may hold buttons. */
+/** `footer` lies under a rule and outside the pressable part, so it may hold buttons. `flush` is for rows that space themselves. */
 export default function Card({
   color = colors.border,
   panel,
+  flush,
   onPress,
   label,
   footer,
@@ -16,7 +17,7 @@ export default function Card({
   const Body = onPress ? Touchable : View;
   return (
     <View style={[styles.card, panel && styles.panel, { borderColor: color }, style]} {...rest}>
-      <Body {...(onPress && { onPress, 'aria-label': label })} style={styles.body}>
+      <Body {...(onPress && { onPress, 'aria-label': label })} style={[styles.body, flush && styles.flush]}>
         {children}
       </Body>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
@@ -28,6 +29,7 @@ const styles = StyleSheet.create({
   card: { backgroundColor: colors.card, borderRadius: radii.card, borderWidth: 1 },
   panel: { backgroundColor: colors.panel },
   body: { padding: space.lg, gap: space.md, borderRadius: radii.card },
+  flush: { paddingVertical: space.sm, gap: 0 },
   footer: {
     marginHorizontal: space.lg,
     paddingVertical: space.md,

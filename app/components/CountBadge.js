@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, fonts, radii, space } from '../constants/theme';
+import { colors, fonts, radii, space, textGrowth } from '../constants/theme';
 import Text from './Text';
 
 /** `label` says it aloud, unless its parent's label does. */
@@ -7,7 +7,7 @@ export default function CountBadge({ count, label, style }) {
   if (!count) return null;
   return (
     <View {...(label && { role: 'img', 'aria-label': label })} style={[styles.badge, style]}>
-      <Text variant="caption" maxFontSizeMultiplier={1.3} style={styles.count}>
+      <Text variant="caption" maxFontSizeMultiplier={textGrowth.pinned} style={styles.count}>
         {count > 99 ? '99+' : count}
       </Text>
     </View>

@@ -4,7 +4,9 @@ import Button from './Button';
 import CentredWords from './CentredWords';
 import IconDisc from './IconDisc';
 import Overlay from './Overlay';
+import Pinned from './Pinned';
 import Row from './Row';
+import useRoom from './useRoom';
 
 /** `confirm` is a Button's props. A null `cancelTitle` leaves only that button. The buttons never scroll away. */
 export default function Dialog({
@@ -19,6 +21,7 @@ export default function Dialog({
   cancelTitle = 'Cancel',
   children,
 }) {
+  const { low } = useRoom();
   if (!visible) return null;
   const look = tones[tone];
   return (
@@ -26,19 +29,19 @@ export default function Dialog({
       <View style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
           <View style={styles.heading}>
-            <IconDisc name={icon ?? look.icon} size={64} color={look.text} ground={look.ground} />
+            {!low && <IconDisc name={icon ?? look.icon} size={64} color={look.text} ground={look.ground} />}
             <CentredWords title={title} detail={message} />
           </View>
           {children}
         </ScrollView>
-        <Row wrap style={styles.buttons}>
+        <Pinned as={Row} wrap style={styles.buttons}>
           {cancelTitle && (
             <Button variant="secondary" title={cancelTitle} style={styles.button} onPress={onClose} />
           )}
           {confirm && (
             <Button variant={tone === 'danger' ? 'danger' : 'primary'} style={styles.button} {...confirm} />
           )}
-        </Row>
+        </Pinned>
       </View>
     </Overlay>
   );
@@ -47,16 +50,16 @@ export default function Dialog({
 const styles = StyleSheet.create({
   centred: { alignItems: 'center', justifyContent: 'center' },
   dialog: {
-    width: '90%',
+    width: '92%',
     maxWidth: sizes.form,
-    maxHeight: '86%',
+    maxHeight: '88%',
     backgroundColor: colors.card,
     borderRadius: radii.dialog,
     borderWidth: 1,
     borderColor: colors.border,
   },
-  content: { padding: space.gutter, paddingBottom: space.xs, gap: space.lg },
+  content: { padding: space.lg, paddingTop: space.gutter, paddingBottom: space.xs, gap: space.lg },
   heading: { alignItems: 'center', gap: space.md },
-  buttons: { padding: space.gutter, paddingTop: space.md },
-  button: { flexGrow: 1, maxWidth: '100%' },
+  buttons: { padding: space.lg, paddingTop: space.md },
+  button: { flexGrow: 1 },
 });

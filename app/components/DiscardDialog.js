@@ -1,6 +1,6 @@
 import Dialog from './Dialog';
 
-export default function DiscardDialog({ visible, onDiscard, onKeep }) {
+export default function DiscardDialog({ visible, onDiscard, onKeep, ...words }) {
   return (
     <Dialog
       visible={visible}
@@ -11,6 +11,7 @@ export default function DiscardDialog({ visible, onDiscard, onKeep }) {
       confirm={{ title: 'Discard', onPress: onDiscard }}
       cancelTitle="Keep editing"
       onClose={onKeep}
+      {...words}
     />
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { colors, sizes, space, type } from '../constants/theme';
 import FieldFrame from './FieldFrame';
 import IconButton from './IconButton';
+import { usePinnedGrowth } from './Pinned';
 
 /** `onChange` gets the text. Other props go to the TextInput. */
 export default function Field({
@@ -50,6 +51,7 @@ export default function Field({
         }}
         placeholderTextColor={colors.label}
         cursorColor={colors.accent}
+        maxFontSizeMultiplier={usePinnedGrowth()}
         keyboardAppearance="dark"
         {...(secret && { secureTextEntry: !revealed, autoCapitalize: 'none', autoCorrect: false })}
         style={[styles.input, input.multiline && styles.multiline, inputStyle]}

@@ -14,7 +14,7 @@ export default function FormField({ control, name, as: Input = Field, ...rest })
 }
 
 /** Puts an ApiError's sentences beside their fields. What fits no field goes to `formState.errors.root`. */
-export function showApiError(form, error) {
+function showApiError(form, error) {
   const sentences = Object.entries(error.fields ?? {});
   const placed = sentences.filter(([name]) => form.getValues(name) !== undefined);
   placed.forEach(([name, message], index) => form.setError(name, { message }, { shouldFocus: index === 0 }));

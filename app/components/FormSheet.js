@@ -26,7 +26,7 @@ export default function FormSheet({
     </>
   );
   return (
-    <Sheet title={title} footer={footer} holdsInput={isDirty} onClose={close}>
+    <Sheet key={Boolean(result)} title={title} footer={footer} holdsInput={isDirty} onClose={close}>
       {result || children}
       {question}
     </Sheet>

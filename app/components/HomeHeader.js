@@ -13,6 +13,7 @@ import RefusedActions from './RefusedActions';
 import Row from './Row';
 import Text from './Text';
 import useIsWide from './useIsWide';
+import useRoom from './useRoom';
 import { unreadLabel } from './words';
 
 function Shortcuts() {
@@ -42,13 +43,15 @@ export default function HomeHeader({ actions }) {
   const wide = useIsWide();
   const name = useMe().data?.displayName;
   const org = useOrg().data;
+  const { cramped } = useRoom();
+  const greeting = [!cramped && 'Hello', name?.split(' ')[0]].filter(Boolean).join(', ');
   return (
     <>
       <Row gap={0} style={styles.header}>
         <Avatar name={name} />
         <View style={styles.words}>
           <Text variant="section" aria-level={1} numberOfLines={1}>
-            {name ? `Hello, ${name.split(' ')[0]}` : 'Hello'}
+            {greeting || 'Hello'}
           </Text>
           <Text variant="caption" numberOfLines={1}>
             {org?.name ?? ' '}

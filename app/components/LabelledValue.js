@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../constants/theme';
 import IconDisc from './IconDisc';
 import Row from './Row';
+import Stretch from './Stretch';
 import Text from './Text';
 
 export default function LabelledValue({
@@ -17,12 +18,14 @@ export default function LabelledValue({
   return (
     <Row gap={space.md} style={[styles.row, style]}>
       {icon && <IconDisc name={icon} color={color} />}
-      <View style={styles.words}>
-        <Text variant="label">{label}</Text>
-        {value != null && <Text numberOfLines={numberOfLines}>{value}</Text>}
-        {children}
-      </View>
-      {trailing}
+      <Row wrap style={[styles.row, styles.words]}>
+        <Stretch>
+          <Text variant="label">{label}</Text>
+          {value != null && <Text numberOfLines={numberOfLines}>{value}</Text>}
+          {children}
+        </Stretch>
+        {trailing}
+      </Row>
     </Row>
   );
 }

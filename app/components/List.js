@@ -11,8 +11,8 @@ const Gap = () => <View style={styles.gap} />;
 
 export const REFRESH_HINT = inBrowser ? 'Press Refresh to check again.' : 'Pull down to refresh.';
 
-/** A FlashList with the gutter and gaps. `onRefresh` returns a promise, such as a query's `refetch`. */
-export default function List({ onRefresh, header, footer, empty, ...list }) {
+/** A FlashList with the gutter and gaps. `onRefresh` returns a promise, such as a query's `refetch`. `flush` drops the space above. */
+export default function List({ onRefresh, flush, header, footer, empty, ...list }) {
   const [refreshing, setRefreshing] = useState(false);
 
   async function refresh() {
@@ -50,7 +50,7 @@ export default function List({ onRefresh, header, footer, empty, ...list }) {
       // Left on, a row that arrives at the top would be pushed out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={flush ? styles.flush : styles.content}
       {...list}
     />
   );
@@ -58,6 +58,7 @@ export default function List({ onRefresh, header, footer, empty, ...list }) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.gutter, paddingVertical: space.md },
+  flush: { paddingHorizontal: space.gutter, paddingBottom: space.md },
   gap: { height: space.md },
   header: { gap: space.md, paddingBottom: space.md },
   footer: { gap: space.md, paddingTop: space.sm },

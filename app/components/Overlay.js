@@ -1,7 +1,9 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, Platform, Pressable, StyleSheet } from 'react-native';
-import { colors } from '../constants/theme';
+import { colors, space } from '../constants/theme';
 import Layer from './Layer';
+import { Unpinned } from './Pinned';
+import ToastHost from './ToastHost';
 
 const CoverBeneath = createContext(() => {});
 
@@ -28,8 +30,11 @@ export default function Overlay({ label, onClose, holdsInput, style, children })
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, style]}>
         <TapOutside onClose={onClose} holdsInput={holdsInput} />
-        <CoverBeneath value={setCovered}>{children}</CoverBeneath>
+        <CoverBeneath value={setCovered}>
+          <Unpinned>{children}</Unpinned>
+        </CoverBeneath>
       </KeyboardAvoidingView>
+      <ToastHost top={space.sm} />
     </Layer>
   );
 }

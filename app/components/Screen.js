@@ -6,6 +6,7 @@ import { goBack, isDrawerRoute, isTabRoute } from '../navigation/routes';
 import BackHeader from './BackHeader';
 import ConnectionStrip from './ConnectionStrip';
 import HomeHeader from './HomeHeader';
+import Pinned from './Pinned';
 import SharingIndicator from './tracking/SharingIndicator';
 import useIsWide from './useIsWide';
 
@@ -31,7 +32,7 @@ export default function Screen({
   const edges = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.page, edges]}>
-      <View style={column}>
+      <Pinned style={column}>
         {home ? (
           <HomeHeader actions={actions} />
         ) : (
@@ -45,7 +46,7 @@ export default function Screen({
           </>
         )}
         <SharingIndicator />
-      </View>
+      </Pinned>
       {scroll ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -59,7 +60,7 @@ export default function Screen({
       )}
       {footer ? (
         <View style={styles.footerRule}>
-          <View style={[column, styles.footer]}>{footer}</View>
+          <Pinned style={[column, styles.footer]}>{footer}</Pinned>
         </View>
       ) : null}
       {!home && <View style={{ height: insets.bottom }} />}

@@ -1,16 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../constants/theme';
 import Row from './Row';
+import Stretch from './Stretch';
 import Text from './Text';
 
-export default function Section({ title, hint, trailing, style, children }) {
+export default function Section({ title, hint, trailing, style, children, ...view }) {
   return (
-    <View style={[styles.section, style]}>
-      <Row spread>
-        <View style={styles.words}>
+    <View style={[styles.section, style]} {...view}>
+      <Row spread wrap>
+        <Stretch style={styles.words}>
           <Text variant="section">{title}</Text>
           {hint ? <Text variant="caption">{hint}</Text> : null}
-        </View>
+        </Stretch>
         {trailing}
       </Row>
       {children}
@@ -20,5 +21,5 @@ export default function Section({ title, hint, trailing, style, children }) {
 
 const styles = StyleSheet.create({
   section: { gap: space.md },
-  words: { flex: 1, gap: 2 },
+  words: { gap: 2 },
 });

@@ -69,5 +69,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.input,
     borderRadius: radii.control,
     borderWidth: 0,
+    ...Platform.select({ web: { textOverflow: 'ellipsis' } }),
   },
 });

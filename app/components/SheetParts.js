@@ -1,24 +1,25 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, space } from '../constants/theme';
 import IconButton from './IconButton';
+import Pinned from './Pinned';
 import Row from './Row';
 import Text from './Text';
 
 export function SheetTitle({ title, onClose }) {
   return (
-    <Row style={sheetStyles.titleRow}>
+    <Pinned as={Row} style={sheetStyles.titleRow}>
       <Text variant="section" style={sheetStyles.title}>
         {title}
       </Text>
       <IconButton icon="close" label="Close" onPress={onClose} />
-    </Row>
+    </Pinned>
   );
 }
 
 export function SheetFooter({ children }) {
   const { bottom } = useSafeAreaInsets();
-  return <View style={[sheetStyles.footer, { paddingBottom: bottom + space.md }]}>{children}</View>;
+  return <Pinned style={[sheetStyles.footer, { paddingBottom: bottom + space.md }]}>{children}</Pinned>;
 }
 
 export const sheetStyles = StyleSheet.create({

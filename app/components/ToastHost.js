@@ -1,16 +1,19 @@
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '../constants/theme';
 import IconButton from './IconButton';
 import Notice from './Notice';
-import { dismissToast, expireLater, useToasts } from './toasts';
+import Pinned from './Pinned';
+import { dismissToast, expireLater, hostToasts, useToasts } from './toasts';
 import Touchable from './Touchable';
+import useRoom from './useRoom';
 
 const HEADER_HEIGHT = 64;
 
-function Toast({ toast }) {
-  const { tone, icon, title, message, onPress } = toast;
+function Toast({ toast, tappable }) {
+  const { tone, icon, title, message } = toast;
+  const onPress = tappable && toast.onPress;
   useEffect(() => expireLater(toast), [toast]);
   const notice = (
     <Notice {...{ tone, icon, title, message }} style={[styles.raised, onPress && styles.closable]} />
@@ -39,15 +42,26 @@ function Toast({ toast }) {
   );
 }
 
-export default function ToastHost() {
-  const { toasts } = useToasts();
-  const { top } = useSafeAreaInsets();
+/**
+ * The app has one, and so has each Layer, which would hide or dim the app's: only the uppermost shows anything.
+ * Over a layer a toast only informs, since what it opens would lie beneath the layer.
+ */
+export default function ToastHost({ top = HEADER_HEIGHT }) {
+  const id = useId();
+  const { toasts, hosts } = useToasts();
+  const insets = useSafeAreaInsets();
+  const { low } = useRoom();
+  useEffect(() => hostToasts(id), [id]);
+  if (hosts.at(-1) !== id) return null;
+  const bare = hosts.length === 1;
+  // The others wait their turn where a stack of them would bury the screen.
+  const shown = bare && !low ? toasts : toasts.slice(-1);
   return (
-    <View style={[styles.host, { top: top + HEADER_HEIGHT }]}>
-      {toasts.map((toast) => (
-        <Toast key={toast.key} toast={toast} />
+    <Pinned style={[styles.host, { top: insets.top + top }]}>
+      {shown.map((toast) => (
+        <Toast key={toast.key} toast={toast} tappable={bare} />
       ))}
-    </View>
+    </Pinned>
   );
 }
 

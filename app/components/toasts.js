@@ -4,7 +4,13 @@ import { create } from 'zustand';
 const SHOWN_MS = 6000;
 const MOST_SHOWN = 3;
 
-export const useToasts = create(() => ({ toasts: [] }));
+export const useToasts = create(() => ({ toasts: [], hosts: [] }));
+
+/** Makes `id` the uppermost place for toasts, until the function that it returns is called. */
+export function hostToasts(id) {
+  useToasts.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
+  return () => useToasts.setState(({ hosts }) => ({ hosts: hosts.filter((other) => other !== id) }));
+}
 
 export function dismissToast(toast) {
   useToasts.setState(({ toasts }) => ({ toasts: toasts.filter((other) => other !== toast) }));

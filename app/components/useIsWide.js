@@ -2,5 +2,6 @@ import { useWindowDimensions } from 'react-native';
 import { sizes } from '../constants/theme';
 
 export default function useIsWide() {
-  return useWindowDimensions().width >= sizes.wide;
+  const { width, fontScale } = useWindowDimensions();
+  return width >= sizes.wide * Math.max(1, fontScale);
 }

@@ -42,13 +42,17 @@ export function useReviewProof(pod) {
 }
 
 export function useAdditions(pod) {
-  const { queue, userId } = useAccount();
-  const about = { podId: pod.id, taskId: pod.taskId, taskTitle: pod.task.title };
   return {
-    allowed: pod.driverId === userId,
+    allowed: pod.driverId === useAccount().userId,
     unsent: usePendingActions().filter(({ payload }) => payload.podId === pod.id),
-    add: ({ note, file }) => queue.add('proofAddition', { ...about, note, file, at: serverNowIso() }),
+    subject: { podId: pod.id, taskId: pod.taskId, taskTitle: pod.task.title },
   };
+}
+
+export function useAddToProof(subject) {
+  const { queue } = useAccount();
+  return ({ draftId, note, photos }) =>
+    queue.add('proofAddition', { ...subject, draftId, note, file: photos[0]?.file, at: serverNowIso() });
 }
 
 export function useReceipt(pod) {

@@ -42,7 +42,7 @@ export function driverActions(account, task) {
     reject: ({ reason, note }) => enqueue('reject', { reason, note }),
     start: () => enqueue('start', { vehicleId: chosenVehicle() }),
     /** `photos` are `{file}`s kept on the device. */
-    fail: ({ reason, note, photos = [] }) => enqueue('fail', { reason, note, photos }),
+    fail: ({ reason, note, photos = [], draftId }) => enqueue('fail', { reason, note, photos, draftId }),
     tickStep: (stepId, done) => enqueue('tickStep', { stepId, done }),
     addCost: ({ label, amountMinor, currency }) =>
       enqueue('addCost', { cost: { id: newId(), label, amountMinor, currency } }),

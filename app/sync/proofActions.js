@@ -1,7 +1,7 @@
 import { complete } from '../../domain/tasks/transitions.js';
 import { PROOF_LIMITS } from '../../domain/proofs/schemas.js';
 import { ApiError } from './api';
-import { proofShelves } from './proofShelves';
+import { proofShelves, releaseDraft } from './proofShelves';
 import { taskLane } from './taskActions';
 import { discardFiles, sendWithFiles, uploadFile } from './uploads';
 
@@ -24,7 +24,7 @@ const uploadIfUsable = (account, file) =>
     UNUSABLE_FILE.includes(error.code) ? null : Promise.reject(error),
   );
 
-export const filesOfProof = ({ photos, signatureFile }) =>
+const filesOfProof = ({ photos, signatureFile }) =>
   [...photos.map((photo) => photo.file), signatureFile].filter(Boolean);
 
 function podBody({ photos, signatureFile, draftId, taskTitle, note, ...fields }, keys) {
@@ -49,11 +49,8 @@ function podBody({ photos, signatureFile, draftId, taskTitle, note, ...fields },
 }
 
 async function sendProof({ id, payload }, account) {
-  const { drafts, reviews } = proofShelves(account);
-  await Promise.all([drafts.ready, reviews.ready]);
-  // An app killed in the middle of Submit leaves the draft behind, and its files are about to go.
-  if (drafts.get(payload.taskId)?.id === payload.draftId) await drafts.drop(payload.taskId);
-
+  const { reviews } = proofShelves(account);
+  await Promise.all([reviews.ready, releaseDraft(account, payload.draftId)]);
   const post = (keys) => account.api.post('/pods', podBody(payload, keys), { idempotencyKey: id });
   const pod = await sendWithFiles(account, filesOfProof(payload), post, uploadIfUsable);
   if (pod.state === 'review') await reviews.put(pod.taskId, { taskTitle: payload.taskTitle });
@@ -64,7 +61,8 @@ async function sendProof({ id, payload }, account) {
 const filesOfAddition = ({ file }) => (file ? [file] : []);
 
 async function sendAddition({ id, payload }, account) {
-  const { podId, note, at } = payload;
+  const { podId, draftId, note, at } = payload;
+  await releaseDraft(account, draftId);
   const post = ([photoKey]) =>
     account.api.post(`/pods/${podId}/additions`, { note, photoKey, at }, { idempotencyKey: id });
   const pod = await sendWithFiles(account, filesOfAddition(payload), post);

@@ -1,23 +1,16 @@
-// A proof while the driver is making it. The app may be killed at any await, so every step keeps one order:
-// a file is kept before the stored draft names it, and deleted only once the stored draft no longer does.
+// A proof while the driver is making it, stored at every change.
 import { deliveredLines, quantityDifferences } from '../../domain/proofs/quantities.js';
 import { missingFromProof } from '../../domain/proofs/requirements.js';
-import { fileUri, keepFile } from '../device/files';
 import { newId } from '../device/ids';
-import { storePhoto } from '../device/photos';
 import { isSignature } from '../device/signatureInk';
 import { serverNow, serverNowIso } from './clock';
-import { proofShelves } from './proofShelves';
-import { discardFiles, uploadAhead } from './uploads';
-
-export const NO_ROOM_FOR_PHOTO = 'This device has no room for that photo. Free some space and take it again.';
+import { draftPhotos } from './draftPhotos';
+import { discardDraft, proofShelves, releaseDraft, unsubmitted } from './proofShelves';
 
 const SIGNATURE_NOT_KEPT =
   'The signature could not be saved. Check that the device has free space, then submit again.';
 
 const RECENT_POSITION_MS = 120_000;
-
-const shrinkingByAccount = new WeakMap();
 
 const placeOf = (fix) => ({
   lat: fix?.lat ?? null,
@@ -42,32 +35,26 @@ function captureTime({ photos, strokes, signedAt }) {
   return times.sort().at(-1);
 }
 
-export const isSubmitted = (draft, actions) => actions.some(({ payload }) => payload.draftId === draft.id);
-
-/** What stands between a draft and Submit, as sentences by field or stock line id. */
+/** What stands between a draft and Submit, as sentences by field or stock line id, in the form's order. */
 export function missingFromDraft(draft) {
   const { task, photos, strokes, signerName } = draft;
   const signature = isSignature(strokes);
-  const missing = missingFromProof(task, { photoCount: photos.length, signature, signerName });
-  if (strokes.length > 0 && !signature) missing.signatureKey = 'Get a full signature: a dot is not enough';
-  for (const line of quantityDifferences(linesOf(draft))) {
-    if (!line.reason) missing[line.stockLineId] = 'Say why the quantity differs';
-  }
-  return missing;
+  const { photoKeys, ...signing } = missingFromProof(task, {
+    photoCount: photos.length,
+    signature,
+    signerName,
+  });
+  if (strokes.length > 0 && !signature) signing.signatureKey = 'Get a full signature: a dot is not enough';
+  const unexplained = quantityDifferences(linesOf(draft))
+    .filter(({ reason }) => !reason)
+    .map(({ stockLineId }) => [stockLineId, 'Say why the quantity differs']);
+  return { ...(photoKeys && { photoKeys }), ...Object.fromEntries(unexplained), ...signing };
 }
 
 /** Everything that can be done to the draft of one task. */
 export function draftEditor(account, taskId) {
   const { drafts } = proofShelves(account);
-  const shrinking = shrinkingByAccount.get(account) ?? new Map();
-  shrinkingByAccount.set(account, shrinking);
-
-  // A draft that the queue already holds counts as gone.
-  function current() {
-    const draft = drafts.get(taskId);
-    return draft && !isSubmitted(draft, account.queue.actions()) ? draft : null;
-  }
-  const photoById = (id) => current()?.photos.find((photo) => photo.id === id);
+  const current = () => unsubmitted(drafts.get(taskId), account.queue.actions());
 
   /** Resolves to whether the change is on the disk. */
   async function change(changesFor) {
@@ -76,33 +63,11 @@ export function draftEditor(account, taskId) {
     return drafts.put(taskId, { ...draft, ...changesFor(draft) });
   }
 
-  const updatePhoto = (id, changes) =>
-    change(({ photos }) => ({
-      photos: photos.map((photo) => (photo.id === id ? { ...photo, ...changes } : photo)),
-    }));
-
-  async function shrink({ id, file: original }) {
-    // If this fails, the original goes up instead and the server shrinks it.
-    const small = await storePhoto(await fileUri(original)).catch(() => null);
-    if (small && photoById(id)?.file !== original) return discardFiles(account, [small.file]);
-    const saved = small && (await updatePhoto(id, { ...small, original: false }));
-    if (photoById(id)) uploadAhead(account, photoById(id).file);
-    if (saved) await discardFiles(account, [original]);
-  }
-
-  function prepare(photo) {
-    if (!photo.original) return uploadAhead(account, photo.file);
-    if (shrinking.has(photo.id)) return;
-    // In turn: each decoded camera picture takes some 50 MB.
-    const turn = Promise.allSettled([...shrinking.values()]).then(() => shrink(photo));
-    shrinking.set(
-      photo.id,
-      turn.finally(() => shrinking.delete(photo.id)),
-    );
-  }
+  const roll = draftPhotos(account, { current, change });
 
   return {
-    updatePhoto,
+    photos: roll,
+    discard: () => discardDraft(account, drafts, taskId),
 
     /** Starts the draft, or shows it a newer task. Once signed, only the steps of the signer's task move on. */
     follow({ pendingActions, refusals, ...task }) {
@@ -118,9 +83,6 @@ export function draftEditor(account, taskId) {
       drafts.put(taskId, { ...(draft ?? blank), task });
     },
 
-    /** Picks up whatever a restart or a lost connection interrupted. */
-    resume: () => current()?.photos.forEach(prepare),
-
     update: (changes) =>
       change(() => ({ ...changes, ...(changes.strokes && { recounted: false, signedAt: serverNowIso() }) })),
 
@@ -132,41 +94,10 @@ export function draftEditor(account, taskId) {
         }),
       })),
 
-    /** Resolves once the picture is safe. Shrinking, judging, locating and uploading follow by themselves. */
+    /** The photo is safe before `locating` says where it was taken. */
     async addPhoto(picture, { replacedId, locating }) {
-      const takenAt = serverNowIso();
-      const file = await keepFile(picture, 'jpg').catch(() => Promise.reject(new Error(NO_ROOM_FOR_PHOTO)));
-      const replaced = photoById(replacedId);
-      const photo = {
-        id: newId(),
-        file,
-        original: true,
-        takenAt,
-        caption: replaced?.caption,
-        ...placeOf(null),
-      };
-      const saved = await change(({ photos }) => ({
-        photos: replaced ? photos.map((old) => (old === replaced ? photo : old)) : [...photos, photo],
-      }));
-      prepare(photo);
-      locating.then((fix) => account.closed || updatePhoto(photo.id, placeOf(fix)));
-      if (saved && replaced) discardFiles(account, [replaced.file]);
-    },
-
-    async removePhoto(id) {
-      const removed = photoById(id);
-      const saved = await change(({ photos }) => ({ photos: photos.filter((photo) => photo !== removed) }));
-      if (saved && removed) await discardFiles(account, [removed.file]);
-    },
-
-    async discard() {
-      const draft = current();
-      if (!draft) return;
-      await drafts.drop(taskId);
-      await discardFiles(
-        account,
-        draft.photos.map(({ file }) => file),
-      );
+      const id = await roll.add(picture, replacedId, placeOf(null));
+      locating.then((fix) => account.closed || roll.update(id, placeOf(fix)));
     },
 
     /** Hands the draft to the queue, which from then on owns its files. Needs no connection. */
@@ -174,7 +105,7 @@ export function draftEditor(account, taskId) {
       const signatureFile = isSignature(current().strokes)
         ? await storeSignature().catch(() => Promise.reject(new Error(SIGNATURE_NOT_KEPT)))
         : undefined;
-      await Promise.allSettled([...shrinking.values()]);
+      await roll.settled();
       const draft = current();
       if (!draft) return;
       const { task, photos, signerName, note } = draft;
@@ -197,7 +128,7 @@ export function draftEditor(account, taskId) {
         signerName,
         note,
       });
-      if (drafts.get(taskId)?.id === draft.id) await drafts.drop(taskId);
+      await releaseDraft(account, draft.id);
     },
   };
 }

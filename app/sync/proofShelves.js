@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { discardFiles } from './uploads';
 
 /**
  * An account's stored values under one prefix, held in memory and in step with other tabs.
@@ -42,13 +43,45 @@ function openShelf(account, prefix) {
 
 const opened = new WeakMap();
 
-/** By task id: `drafts` of proofs, and `reviews`, the proofs that went to review and the driver has yet to hear of. */
+/**
+ * By task id: `drafts` of proofs, and `reviews`, the proofs that went to review and the driver has yet to hear of.
+ * By `formName`: the drafts of other `forms` with photos.
+ */
 export function proofShelves(account) {
   if (!opened.has(account)) {
     opened.set(account, {
       drafts: openShelf(account, 'proofDraft:'),
+      forms: openShelf(account, 'formDraft:'),
       reviews: openShelf(account, 'proofReview:'),
     });
   }
   return opened.get(account);
+}
+
+/** The draft, or null: one that the queue already holds counts as gone. */
+export const unsubmitted = (draft, actions) =>
+  draft && !actions.some(({ payload }) => payload.draftId === draft.id) ? draft : null;
+
+/**
+ * Forgets a draft that the queue holds, and leaves its files. Its action calls this again before it is sent:
+ * an app killed in the middle of Submit leaves the draft behind, and its files are about to go.
+ */
+export async function releaseDraft(account, draftId) {
+  const { drafts, forms } = proofShelves(account);
+  for (const shelf of [drafts, forms]) {
+    await shelf.ready;
+    const [name] = Object.entries(shelf.store.getState().items).find(([, { id }]) => id === draftId) ?? [];
+    if (name) await shelf.drop(name);
+  }
+}
+
+/** Deletes a draft that the driver has given up, and then its photos. */
+export async function discardDraft(account, shelf, name) {
+  const draft = unsubmitted(shelf.get(name), account.queue.actions());
+  if (!draft) return;
+  await shelf.drop(name);
+  await discardFiles(
+    account,
+    draft.photos.map(({ file }) => file),
+  );
 }

@@ -1,4 +1,5 @@
 import { accept, addCost, allows, fail, reject, start, tickStep } from '../../domain/tasks/transitions.js';
+import { releaseDraft } from './proofShelves';
 import { TapAgain } from './queue';
 import { discardFiles, sendWithFiles } from './uploads';
 
@@ -50,8 +51,12 @@ export const taskActions = {
   start: statusChange(start, 'Start'),
   fail: {
     ...statusChange(fail, 'Mark failed'),
-    send: (action, account) =>
-      sendWithFiles(account, filesOf(action), (photoKeys) => sendStatus(action, account, { photoKeys })),
+    async send(action, account) {
+      await releaseDraft(account, action.payload.draftId);
+      return sendWithFiles(account, filesOf(action), (photoKeys) =>
+        sendStatus(action, account, { photoKeys }),
+      );
+    },
     cleanUp: (action, account) => discardFiles(account, filesOf(action)),
   },
   tickStep: {

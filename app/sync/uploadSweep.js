@@ -7,9 +7,9 @@ const STRAYS = 'strayFiles';
 export const GRACE_MS = 24 * 60 * 60 * 1000;
 
 /**
- * Deletes the kept files that nothing stored by any account names: those of an abandoned form, or of an app
- * killed between two steps. A form open in another tab holds its files in memory alone, and a file passes from
- * draft to queue in two writes, so a file goes only when two sweeps a day apart have both found it unnamed.
+ * Deletes the kept files that nothing stored by any account names: those of an app killed between two steps.
+ * Another tab may be between those steps now, and a file passes from draft to queue in two writes,
+ * so a file goes only when two sweeps a day apart have both found it unnamed.
  */
 export async function sweepStrayFiles() {
   const files = await keptFiles();

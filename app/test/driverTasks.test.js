@@ -14,8 +14,9 @@ async function driverWithTask(fields, ...actions) {
   return { firm, driver, task, serverHas };
 }
 
-test('a driver accepts, starts, ticks a step and adds a cost, the last two offline', async () => {
+test('a driver calls, accepts, starts, ticks a step and adds a cost, the last two offline', async () => {
   const { driver, serverHas } = await driverWithTask({
+    customerPhone: '+377 (93) 15-00-00',
     steps: [{ text: 'Ring the bell' }],
     stock: [{ sku: 'FL-25', description: 'Flour', expectedQty: 6 }],
     costs: [{ label: 'Delivery', amountMinor: 1000, currency: 'EUR' }],
@@ -23,6 +24,10 @@ test('a driver accepts, starts, ticks a step and adds a cost, the last two offli
   await launchApp(driver);
   fireEvent.press(await screen.findByText('Deliver flour'));
   await screen.findByText('× 6');
+  const openURL = jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('A tablet'));
+  await press('Call');
+  await screen.findByText('This device cannot make calls.');
+  expect(openURL).toHaveBeenLastCalledWith('tel:+37793150000');
   await press('Accept');
   await press('Start');
   await serverHas({ status: 'in_progress' });
@@ -55,6 +60,8 @@ test('a failed task stays in History as it stood, after it has gone to somebody 
   await press('Keep editing');
   await press('Mark task failed');
   await serverHas({ status: 'failed', failReason: 'refused', reasonNote: 'Wrong brand' });
+  await screen.findByText('Marked failed');
+  await open('TaskDetail', { taskId: task.id });
 
   await firm.admin.act(task, 'reassign', { assigneeId: (await firm.addDriver('Ben Second')).id });
   await screen.findByText('This task is no longer yours');

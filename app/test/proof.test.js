@@ -1,12 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { lens } from 'expo-camera';
-import { disk, File, resetDouble as wipeDisk } from 'expo-file-system';
+import { Directory, disk, File, Paths, resetDouble as wipeDisk } from 'expo-file-system';
 import { manipulator } from 'expo-image-manipulator';
 import { shareAsync } from 'expo-sharing';
 import { AppState, Linking } from 'react-native';
 import sharp from 'sharp';
 import { doorstep, FLOUR, isInkOnWhite, startedTask } from '../../e2e/support/doorstep';
+import { signOut } from '../services/auth.service';
 import { currentAccount } from '../stores/session';
+import { choose, type } from './gestures';
 import { launchApp, newFirm, open, radio, relaunchApp, setOnline } from './harness';
 
 const SCRIBBLE = [20, 60, 110, 170, 240].map((x, index) => [x, index % 2 ? 50 : 120]);
@@ -23,9 +25,21 @@ async function atTheDoor(fields) {
   return job;
 }
 
-async function shoot(count) {
+async function shoot(count, limit = 10) {
   await press('Take photo');
-  await screen.findAllByText(`${count} of 10`);
+  await screen.findAllByText(`${count} of ${limit}`);
+}
+
+async function photographInForm(limit) {
+  await press('Add photo');
+  await shoot(1, limit);
+  await press('Done');
+}
+
+async function restart() {
+  await currentAccount().cache.save();
+  await relaunchApp();
+  disk.purgeCache();
 }
 
 async function layOutPad(width) {
@@ -47,9 +61,13 @@ beforeEach(async () => {
   lens.picture = await doorstep().jpeg().toBuffer();
 });
 
-test('a signed proof goes from the camera to the server, and comes back as a PDF', async () => {
+test('a signed proof goes from the camera to the server, comes back as a PDF, and leaves at sign-out', async () => {
   lens.picture = await doorstep().withMetadata({ orientation: 6 }).jpeg().toBuffer();
-  const job = await atTheDoor({ requiresSignature: true, stock: [FLOUR] });
+  const job = await atTheDoor({
+    requiresSignature: true,
+    stock: [FLOUR],
+    steps: [{ text: 'Stack the sacks' }],
+  });
   await press('Flash off');
   fireEvent.press(screen.getByRole('switch', { name: 'Torch' }));
   fireEvent.press(screen.getByRole('radio', { name: 'Near' }));
@@ -71,9 +89,11 @@ test('a signed proof goes from the camera to the server, and comes back as a PDF
   expect(await sharp(new File(part.uri).path).metadata()).toMatchObject({ width: 1200, height: 1600 });
   expect(manipulator.held.size).toBe(0);
 
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Stack the sacks' }));
+  await screen.findByText('All ticked.');
   await press(`One less ${FLOUR.description}`);
   fireEvent(await layOutPad(350), 'stroke', [[100, 100]]);
-  await screen.findByText(/a dot is not enough.*Say why the quantity differs/);
+  await screen.findByText(/Say why the quantity differs.*a dot is not enough/);
   fireEvent.press(screen.getByRole('checkbox', { name: 'Damaged' }));
   await press('Clear signature');
   fireEvent(screen.getByTestId('signature-canvas'), 'stroke', SCRIBBLE);
@@ -92,6 +112,7 @@ test('a signed proof goes from the camera to the server, and comes back as a PDF
   expect(pod).toMatchObject({
     state: 'accepted',
     signerName: 'Zoë Frick',
+    steps: [{ done: true }],
     delivered: [{ deliveredQty: 3, reason: 'Damaged' }],
     photos: [{ width: 1200, height: 1600, quality: null }],
   });
@@ -104,6 +125,11 @@ test('a signed proof goes from the camera to the server, and comes back as a PDF
   expect(Buffer.from(await new File(shareAsync.mock.calls[0][0]).bytes()).toString('latin1', 0, 5)).toBe(
     '%PDF-',
   );
+
+  const cached = () => new Directory(Paths.cache, 'fetched');
+  await waitFor(() => expect(cached().list()).toHaveLength(3));
+  await act(signOut);
+  expect(cached().exists).toBe(false);
 });
 
 test('a photo outlives an app killed before it was shrunk, a purged cache and a second kill offline', async () => {
@@ -113,9 +139,7 @@ test('a photo outlives an app killed before it was shrunk, a purged cache and a 
   await shoot(1);
   await waitFor(() => expect(manipulator.held.size).toBe(1));
   manipulator.paused = null;
-  await currentAccount().cache.save();
-  await relaunchApp();
-  disk.purgeCache();
+  await restart();
 
   await press('Finish proof');
   await press('Submit proof');
@@ -175,7 +199,7 @@ test('a spoilt file does not hold back the rest of the proof', async () => {
   expect(note).toMatch(/1 of this proof’s pictures could not be read/);
 });
 
-test('a dark photo can be retaken, and a blurred one kept and captioned', async () => {
+test('a dark photo can be retaken, and a blurred one kept and captioned; an addition outlives a restart', async () => {
   const job = await atTheDoor();
   lens.picture = await doorstep().linear(0.1, 0).jpeg().toBuffer();
   await shoot(1);
@@ -195,6 +219,18 @@ test('a dark photo can be retaken, and a blurred one kept and captioned', async 
   const { photos, flags } = await delivered(job);
   expect(photos).toMatchObject([{ quality: 'blurred', caption: 'Behind the gate' }]);
   expect(flags).toContain('poor_photo');
+
+  await open('TaskDetail', { taskId: job.task.id });
+  await press('Add a photo or note');
+  await type('Note', 'A sharper one');
+  await photographInForm(1);
+  await restart();
+  await press('Finish');
+  await press('Add');
+  await waitFor(() => expect(screen.queryByText('Add to the proof')).toBeNull());
+  expect((await delivered(job)).additions).toMatchObject([
+    { note: 'A sharper one', photoKey: expect.any(String) },
+  ]);
 });
 
 test('a full device says so and loses nothing', async () => {
@@ -244,5 +280,51 @@ test('a draft outlives its task, and goes to review', async () => {
   await screen.findByText(/It is no longer assigned to you/);
   await press('Submit proof');
   await screen.findByText('Proof received, under review');
-  expect(await delivered(job)).toMatchObject({ state: 'review', reviewReason: 'reassigned' });
+  const pod = await delivered(job);
+  expect(pod).toMatchObject({ state: 'review', reviewReason: 'reassigned' });
+
+  await job.admin.post(`/pods/${pod.id}/review`, { decision: 'set_aside' });
+  await relaunchApp();
+  await screen.findByText('Proof set aside by the dispatcher');
+  await press('Dismiss');
+  await waitFor(() => expect(screen.queryByText('Proof set aside by the dispatcher')).toBeNull());
+});
+
+test('the Fail form outlives a restart, and is sent once though the app dies as it is queued', async () => {
+  const job = await startedTask(await newFirm());
+  await launchApp(job.driver, 'TaskDetail', { taskId: job.task.id });
+  await press('Mark failed');
+  await setOnline(false);
+  await choose('Reason', 'damaged');
+  await type('Note (optional)', 'Split sack');
+  await photographInForm();
+  await restart();
+
+  await press('Finish');
+  jest.spyOn(currentAccount().storage, 'remove').mockResolvedValue();
+  await press('Mark task failed');
+  await screen.findByText(/goes when you are back online/);
+  await restart();
+  await setOnline(true);
+  await waitFor(() => expect(disk.documents()).toEqual([]));
+  expect(screen.queryByText(/Not marked failed/)).toBeNull();
+  expect(await job.admin.get(`/tasks/${job.task.id}`)).toMatchObject({
+    failReason: 'damaged',
+    reasonNote: 'Split sack',
+    failPhotoKeys: [expect.any(String)],
+  });
+});
+
+test('the photos of a Fail form whose task is taken away stay until the driver discards them', async () => {
+  const job = await startedTask(await newFirm());
+  await launchApp(job.driver, 'TaskDetail', { taskId: job.task.id });
+  await press('Mark failed');
+  await photographInForm();
+  await job.admin.act(job.task, 'reassign', { assigneeId: (await job.firm.addDriver('Bea')).id });
+  await press('Back to tasks');
+  await press('View photos');
+  await press('Close photo');
+  await press('Dismiss');
+  await press('Discard');
+  await waitFor(() => expect(disk.documents()).toEqual([]));
 });

@@ -3,6 +3,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../constants/theme';
 import Layer from '../Layer';
+import Pinned from '../Pinned';
+import ToastHost from '../ToastHost';
 
 /** Covers everything, dialogs included. Back and Escape call `onClose`. */
 export default function FullScreenModal({ label, onClose, children }) {
@@ -11,10 +13,11 @@ export default function FullScreenModal({ label, onClose, children }) {
   return (
     <Layer aria-label={label} onRequestClose={onClose}>
       <GestureHandlerRootView style={[styles.page, edges]}>
-        <KeyboardAvoidingView behavior="padding" style={styles.page}>
+        <Pinned as={KeyboardAvoidingView} behavior="padding" style={styles.page}>
           {children}
-        </KeyboardAvoidingView>
+        </Pinned>
       </GestureHandlerRootView>
+      <ToastHost />
     </Layer>
   );
 }

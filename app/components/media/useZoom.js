@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
+import { clamp } from '../map/geometry';
 
 const WHOLE = { scale: 1, x: 0, y: 0 };
 const GREATEST_SCALE = 6;
 const TAP_SCALE = 2.5;
 const SWIPE_PX = 60;
-
-const clamp = (value, least, most) => Math.min(most, Math.max(least, value));
 
 /** Pinch, drag and double tap for a picture in a frame. A swipe while it is whole calls `onSwipe(±1)`. */
 export default function useZoom(onSwipe) {

@@ -1,42 +1,51 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
 import { additionSchema, PROOF_LIMITS } from '../../../domain/proofs/schemas';
-import { useFormRoll } from '../../services/proofsDraft.service';
+import { useFormDraft } from '../../services/formDraft.service';
+import { useAddToProof } from '../../services/proofs.service';
+import { formHasWork } from '../../sync/formDraft';
 import Dialog from '../Dialog';
 import Field from '../Field';
 import Notice from '../Notice';
+import useDiscardGuard from '../useDiscardGuard';
 import PhotoRoll from './PhotoRoll';
 
-/** Stays mounted while closed, so that a stray tap outside loses neither the words nor the photo. */
-export default function AdditionDialog({ visible, onAdd, onClose }) {
-  const [note, setNote] = useState('');
-  const [photos, setPhotos] = useState([]);
-  const roll = useFormRoll({ photos, limit: 1, onChange: setPhotos });
-  const file = photos[0]?.file;
+/** `subject` is `{podId, taskId, taskTitle}`. */
+export default function AdditionDialog({ subject, onClose }) {
+  const { loaded, draft, editor, roll } = useFormDraft(subject, 1);
+  const add = useAddToProof(subject);
+  const { note, photos } = draft;
+  const { close, question } = useDiscardGuard(formHasWork(draft), () => {
+    onClose();
+    editor.discard();
+  });
   const adding = useMutation({
     async mutationFn() {
-      const { error } = additionSchema.safeParse({ note, photoKey: file });
+      const { error } = additionSchema.safeParse({ note, photoKey: photos[0]?.file });
       if (error) throw new Error(error.issues[0].message);
-      await onAdd({ note, file });
+      await editor.submit((kept) => add({ ...kept, note }));
     },
-    onSuccess() {
-      setNote('');
-      setPhotos([]);
-      onClose();
-    },
+    onSuccess: onClose,
   });
   return (
     <Dialog
-      visible={visible}
+      holdsInput
+      visible={loaded}
       icon="add-circle-outline"
       title="Add to the proof"
       message="It is dated and kept beside the proof, which itself cannot change."
       confirm={{ title: 'Add', loading: adding.isPending, onPress: () => adding.mutate() }}
-      onClose={onClose}
+      onClose={close}
     >
-      <Field multiline label="Note" maxLength={PROOF_LIMITS.note} value={note} onChange={setNote} />
+      <Notice tone="danger" message={adding.error?.message ?? roll.warning} />
       <PhotoRoll roll={roll} />
-      <Notice tone="danger" message={adding.error?.message} />
+      <Field
+        multiline
+        label="Note"
+        maxLength={PROOF_LIMITS.note}
+        value={note}
+        onChange={(text) => editor.update({ note: text })}
+      />
+      {question}
     </Dialog>
   );
 }

@@ -69,13 +69,13 @@ export default function BurstCamera({ roll, retaking, onRetake, onReview, onDone
             }}
           />
         )}
-        <Row spread style={styles.top}>
+        <Row spread gap={space.xs} style={styles.top}>
           <RoundButton icon="close" label="Close camera" onPress={afterShot(onDone)} />
           <Row style={styles.count}>
             {onShift && (
               <Icon name="radio-outline" size={16} color={colors.success} label="Sharing location" />
             )}
-            <Text variant="strong" aria-live="polite">
+            <Text variant="strong" center aria-live="polite" style={styles.shrinks}>
               {retaking
                 ? `Retake photo ${photos.findIndex(({ id }) => id === retaking) + 1}`
                 : `${photos.length} of ${limit}`}
@@ -92,23 +92,31 @@ export default function BurstCamera({ roll, retaking, onRetake, onReview, onDone
         </View>
       </View>
 
-      <ScrollView
-        ref={strip}
-        horizontal
-        style={styles.strip}
-        contentContainerStyle={styles.thumbs}
-        onContentSizeChange={() => strip.current?.scrollToEnd()}
-      >
-        {photos.map((photo, index) => (
-          <PhotoThumb
-            key={photo.id}
-            photo={photo}
-            number={index + 1}
-            size={THUMB}
-            onPress={afterShot(() => onReview(photo.id))}
-          />
-        ))}
-      </ScrollView>
+      {photos.length === 0 ? (
+        <View style={[styles.strip, styles.subject]}>
+          <Text variant="secondary" center numberOfLines={2}>
+            {roll.subject}
+          </Text>
+        </View>
+      ) : (
+        <ScrollView
+          ref={strip}
+          horizontal
+          style={styles.strip}
+          contentContainerStyle={styles.thumbs}
+          onContentSizeChange={() => strip.current?.scrollToEnd()}
+        >
+          {photos.map((photo, index) => (
+            <PhotoThumb
+              key={photo.id}
+              photo={photo}
+              number={index + 1}
+              size={THUMB}
+              onPress={afterShot(() => onReview(photo.id))}
+            />
+          ))}
+        </ScrollView>
+      )}
       <Row style={styles.bottom}>
         <View style={styles.fill}>
           {features?.flip && (
@@ -138,12 +146,14 @@ const THUMB = 56;
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  shrinks: { flexShrink: 1 },
   problem: { flexGrow: 1, paddingTop: sizes.target },
-  top: { position: 'absolute', top: space.md, left: space.lg, right: space.lg },
+  top: { position: 'absolute', top: space.md, left: space.md, right: space.md },
   lights: { minWidth: sizes.target },
   count: {
+    flexShrink: 1,
     paddingVertical: space.sm,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.md,
     borderRadius: radii.pill,
     backgroundColor: colors.scrim,
   },
@@ -158,6 +168,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   strip: { flexGrow: 0, height: THUMB + space.md },
+  subject: { justifyContent: 'center', paddingHorizontal: space.lg },
   thumbs: { gap: space.sm, paddingTop: space.md, paddingHorizontal: space.lg },
   bottom: { width: '100%', maxWidth: sizes.form, alignSelf: 'center', padding: space.lg },
   done: { flex: 1, alignItems: 'flex-end' },

@@ -66,7 +66,7 @@ export function Shutter(button) {
 
 const styles = StyleSheet.create({
   round: { borderRadius: radii.round, backgroundColor: colors.scrim },
-  zoom: { alignSelf: 'center', width: sizes.target * 4.5, backgroundColor: colors.scrim },
+  zoom: { alignSelf: 'center', minWidth: sizes.target * 4.5, backgroundColor: colors.scrim },
   ring: { padding: space.xs, borderRadius: radii.round, borderWidth: 3, borderColor: colors.text },
   shutter: { width: 70, height: 70, borderRadius: radii.round, backgroundColor: colors.text },
 });

@@ -1,9 +1,9 @@
 import { distanceM } from '../../../domain/distance';
 import { isFarCapture } from '../../../domain/proofs/flags';
 import { REVIEW_REASON_LABELS } from '../../../domain/proofs/review';
+import { describeDistance } from '../../../domain/proofs/wording';
 import Notice from '../Notice';
 import OtherProofWarning from './OtherProofWarning';
-import { formatMetres } from './proofWords';
 
 const TASK_CHANGES = {
   ...REVIEW_REASON_LABELS,
@@ -14,7 +14,6 @@ const TASK_CHANGES = {
 
 /** What the driver should know before submitting. None of it blocks. */
 export default function DoorWarnings({ task, place, reviewAhead }) {
-  const unticked = task.steps.filter((step) => !step.done);
   const away = place && !task.approximate ? distanceM(place, task) : null;
   return (
     <>
@@ -26,19 +25,11 @@ export default function DoorWarnings({ task, place, reviewAhead }) {
         />
       )}
       {task.proofsInReview > 0 && <OtherProofWarning />}
-      {unticked.length > 0 && (
-        <Notice
-          tone="warning"
-          icon="list-outline"
-          title={unticked.length === 1 ? '1 step is not ticked' : `${unticked.length} steps are not ticked`}
-          message={unticked.length <= 3 && unticked.map((step) => step.text).join(' · ')}
-        />
-      )}
       {isFarCapture({ distanceM: away, accuracyM: place?.accuracyM }) && (
         <Notice
           tone="warning"
           icon="location-outline"
-          title={`${formatMetres(away)} from the address`}
+          title={describeDistance(away)}
           message="Check that this is the right door. You can still submit."
         />
       )}

@@ -37,5 +37,11 @@ export default function Gallery({ photos, name = 'Photo' }) {
 const styles = StyleSheet.create({
   gallery: { alignItems: 'flex-start' },
   tile: { width: '31%', maxWidth: 160, gap: space.xs },
-  thumb: { width: '100%', aspectRatio: 1, borderRadius: radii.control },
+  thumb: {
+    width: '100%',
+    aspectRatio: 1,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
 });

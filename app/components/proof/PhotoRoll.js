@@ -38,7 +38,7 @@ function PhotoReview({ roll, index, onShow, onRetake, onClose }) {
           onChange={(text) => roll.update(id, { caption: text })}
         />
       )}
-      <Row>
+      <Row wrap>
         <Button
           variant="dangerOutline"
           icon="trash-outline"
@@ -61,7 +61,7 @@ function PhotoReview({ roll, index, onShow, onRetake, onClose }) {
 /**
  * Thumbnails that open the camera and each photo, over whatever holds them.
  * `roll` is `{photos, limit, add(picture, replacedId), update(id, changes), remove(id)}`, and may have
- * `required`, `captioned` and a `warning` to show.
+ * `required`, `captioned`, and a `subject` and `warning` to show.
  */
 export default function PhotoRoll({ roll, startInCamera = false }) {
   const [inCamera, setInCamera] = useState(startInCamera);
@@ -132,9 +132,10 @@ export default function PhotoRoll({ roll, startInCamera = false }) {
 const TILE = 80;
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flexGrow: 1 },
   add: {
-    width: TILE,
+    minWidth: TILE,
+    paddingHorizontal: space.sm,
     minHeight: TILE,
     alignItems: 'center',
     justifyContent: 'center',

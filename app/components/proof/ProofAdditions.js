@@ -11,7 +11,7 @@ import Gallery from './Gallery';
 import { formatExactly } from './proofWords';
 
 export default function ProofAdditions({ pod }) {
-  const { allowed, unsent, add } = useAdditions(pod);
+  const { allowed, unsent, subject } = useAdditions(pod);
   const [adding, setAdding] = useState(false);
   return (
     <>
@@ -39,7 +39,7 @@ export default function ProofAdditions({ pod }) {
             title="Add a photo or note"
             onPress={() => setAdding(true)}
           />
-          <AdditionDialog visible={adding} onAdd={add} onClose={() => setAdding(false)} />
+          {adding && <AdditionDialog subject={subject} onClose={() => setAdding(false)} />}
         </>
       )}
     </>

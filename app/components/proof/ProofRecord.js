@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { FLAG_LABELS } from '../../../domain/proofs/flags';
 import { describeDifference, quantityDifferences } from '../../../domain/proofs/quantities';
 import { STATE_LABELS } from '../../../domain/proofs/review';
+import { describeDistance, describePlace } from '../../../domain/proofs/wording';
 import { colors, radii, space, statusLooks } from '../../constants/theme';
 import { PAD_ASPECT_RATIO } from '../../device/signatureInk';
 import { useReceipt } from '../../services/proofs.service';
@@ -18,7 +19,7 @@ import Text from '../Text';
 import Gallery from './Gallery';
 import ProofAdditions from './ProofAdditions';
 import ProofReview from './ProofReview';
-import { describePlace, formatExactly, formatMetres } from './proofWords';
+import { formatExactly } from './proofWords';
 
 const STATE_TONES = { accepted: 'success', review: 'warning', set_aside: 'neutral' };
 
@@ -46,7 +47,7 @@ function Quantities({ delivered }) {
 
 function Place({ pod }) {
   const located = pod.lat != null;
-  const distance = pod.distanceM == null ? null : `${formatMetres(pod.distanceM)} from the address`;
+  const distance = describeDistance(pod.distanceM);
   const pins = [
     {
       id: 'address',

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { describeDifference } from '../../../domain/proofs/quantities';
 import { PROOF_LIMITS } from '../../../domain/proofs/schemas';
 import { colors, space } from '../../constants/theme';
@@ -7,6 +7,7 @@ import Chip, { ChipRow } from '../Chip';
 import Field from '../Field';
 import IconButton from '../IconButton';
 import Row from '../Row';
+import Stretch from '../Stretch';
 import Text from '../Text';
 
 const USUAL_REASONS = {
@@ -18,6 +19,7 @@ const USUAL_REASONS = {
 export default function QuantityLine({ line, entry = {}, error, onChange }) {
   const { deliveredQty = line.expectedQty, reason = '' } = entry;
   const difference = deliveredQty - line.expectedQty;
+  const { fontScale } = useWindowDimensions();
   const name = line.description || line.sku;
 
   function setQuantity(quantity) {
@@ -30,12 +32,15 @@ export default function QuantityLine({ line, entry = {}, error, onChange }) {
   return (
     <Card color={difference ? colors.accent : undefined}>
       <Row wrap spread>
-        <View style={styles.name}>
+        <Stretch least={90} style={styles.name}>
           <Text variant="strong">{name}</Text>
-          <Text variant="caption" color={difference ? colors.accent : undefined}>
-            {`${line.expectedQty} expected${difference ? ` · ${describeDifference(difference)}` : ''}`}
-          </Text>
-        </View>
+          <Text variant="caption">{`${line.expectedQty} expected`}</Text>
+          {difference !== 0 && (
+            <Text variant="caption" color={colors.accent}>
+              {describeDifference(difference)}
+            </Text>
+          )}
+        </Stretch>
         <Row gap={2}>
           <IconButton
             variant="circled"
@@ -51,7 +56,7 @@ export default function QuantityLine({ line, entry = {}, error, onChange }) {
             selectTextOnFocus
             value={deliveredQty}
             onChange={(text) => setQuantity(Number(text.replace(/\D/g, '')))}
-            style={{ width: 36 + 10 * Math.max(2, String(deliveredQty).length) }}
+            style={{ width: 28 + 10 * fontScale * Math.max(2, String(deliveredQty).length) }}
             inputStyle={styles.quantity}
           />
           <IconButton
@@ -77,7 +82,7 @@ export default function QuantityLine({ line, entry = {}, error, onChange }) {
           <Field
             hideLabel
             label={`Reason: ${name}`}
-            placeholder="Or type the reason"
+            placeholder="Other reason"
             maxLength={PROOF_LIMITS.reason}
             value={reason}
             error={error}
@@ -90,7 +95,7 @@ export default function QuantityLine({ line, entry = {}, error, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  name: { flexGrow: 1, flexBasis: 110, gap: 2 },
+  name: { gap: 2 },
   quantity: { textAlign: 'center', paddingHorizontal: 0 },
   reason: { gap: space.xs },
 });

@@ -6,6 +6,7 @@ import { PAD_ASPECT_RATIO } from '../../device/signatureInk';
 import SignaturePad from '../../device/signaturePad';
 import Button from '../Button';
 import Field from '../Field';
+import Pinned from '../Pinned';
 import Section from '../Section';
 import Text from '../Text';
 
@@ -77,11 +78,11 @@ export default function SignatureBox({
           />
         )}
         {/* The error lies on the pad: a line that came and went would move the pad between two strokes. */}
-        <View style={styles.guide}>
+        <Pinned style={styles.guide}>
           <Text variant="caption" color={errors.signatureKey ? colors.dangerFill : colors.controlBorder}>
             {errors.signatureKey ?? 'Sign above the line'}
           </Text>
-        </View>
+        </Pinned>
       </View>
       <Field
         label="Signer’s name"

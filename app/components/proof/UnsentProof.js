@@ -7,8 +7,10 @@ import Section from '../Section';
 import PhotoThumb from './PhotoThumb';
 
 /** A submitted proof that only this device has so far. */
-export default function UnsentProof({ action: { id, payload, refusal, waited } }) {
-  const { retry } = useActionControls();
+export default function UnsentProof({ action }) {
+  const { id, payload, refusal, waited } = action;
+  const { retry, canDismiss, dismiss } = useActionControls();
+  const lost = canDismiss(action);
   const [shown, setShown] = useState(null);
   return (
     <Section title="Proof of delivery">
@@ -18,10 +20,14 @@ export default function UnsentProof({ action: { id, payload, refusal, waited } }
         title={refusal ? 'The server did not take this proof' : 'Saved on this device'}
         message={
           refusal
-            ? `${refusal.message} It is kept on this device.`
+            ? `${refusal.message}${lost ? '' : ' It is kept on this device.'}`
             : 'It goes as soon as there is a connection. You can drive on.'
         }
-        action={(refusal || waited) && { title: 'Send now', onPress: () => retry(id) }}
+        action={
+          lost
+            ? { title: 'Discard', onPress: () => dismiss(id) }
+            : (refusal || waited) && { title: 'Send now', onPress: () => retry(id) }
+        }
       />
       <Row wrap>
         {payload.photos.map((photo, index) => (

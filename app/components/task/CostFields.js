@@ -2,6 +2,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { parseAmount } from '../../../domain/money';
 import FormField from '../FormField';
 import Row from '../Row';
+import Stretch from '../Stretch';
 
 // A phone's decimal keypad has no minus sign, and a cost may be a discount.
 const SIGNED_KEYPAD = Platform.select({
@@ -26,18 +27,21 @@ export default function CostFields({ control, path = '', title, currencyFixed })
   });
   return (
     <>
-      <FormField {...field('label', 'Label')} placeholder="Delivery, parking, toll" />
-      <Row style={styles.money}>
-        <FormField {...field('amount', 'Amount')} {...SIGNED_KEYPAD} style={styles.amount} />
-        <FormField
-          {...field('currency', 'Currency')}
-          placeholder="EUR"
-          autoCapitalize="characters"
-          autoCorrect={false}
-          maxLength={3}
-          editable={!currencyFixed}
-          style={styles.currency}
-        />
+      <FormField {...field('label', 'Label')} placeholder="Parking, toll" />
+      <Row wrap style={styles.money}>
+        <Stretch style={styles.amount}>
+          <FormField {...field('amount', 'Amount')} {...SIGNED_KEYPAD} />
+        </Stretch>
+        <Stretch least={80}>
+          <FormField
+            {...field('currency', 'Currency')}
+            placeholder="EUR"
+            autoCapitalize="characters"
+            autoCorrect={false}
+            maxLength={3}
+            editable={!currencyFixed}
+          />
+        </Stretch>
       </Row>
     </>
   );
@@ -45,6 +49,5 @@ export default function CostFields({ control, path = '', title, currencyFixed })
 
 const styles = StyleSheet.create({
   money: { alignItems: 'flex-start' },
-  amount: { flex: 3 },
-  currency: { flex: 2 },
+  amount: { flexGrow: 2 },
 });

@@ -1,19 +1,15 @@
 import { Children } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
+import Row from '../Row';
+import Stretch from '../Stretch';
 
 /** Fields side by side where each has `least` pixels, and stacked where not. */
 export default function FieldPair({ least = 240, children }) {
   return (
-    <View style={styles.pair}>
+    <Row wrap gap={space.md} style={{ alignItems: 'stretch' }}>
       {Children.map(children, (field) => (
-        <View style={[styles.half, { flexBasis: least }]}>{field}</View>
+        <Stretch least={least}>{field}</Stretch>
       ))}
-    </View>
+    </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  half: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
-});

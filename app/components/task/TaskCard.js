@@ -6,6 +6,7 @@ import Icon from '../Icon';
 import LabelledValue from '../LabelledValue';
 import Row from '../Row';
 import Text from '../Text';
+import useRoom from '../useRoom';
 import { formatDistance, formatWindow, stepProgress } from './formatting';
 import TaskMarks from './TaskMarks';
 
@@ -26,6 +27,13 @@ function Fact({ icon, label, style, children }) {
  */
 function TaskCard({ task, distanceKm, onPress, compact, footer, children }) {
   const progress = stepProgress(task);
+  const { large } = useRoom();
+  const lines = (usual) => (large ? usual * 2 : usual);
+  const distance = distanceKm !== undefined && (
+    <Fact icon="navigate-outline" label="Distance" style={styles.distance}>
+      {formatDistance(distanceKm, task.approximate)}
+    </Fact>
+  );
   return (
     <Card
       testID="task-card"
@@ -35,34 +43,41 @@ function TaskCard({ task, distanceKm, onPress, compact, footer, children }) {
     >
       <Row spread style={styles.top}>
         <TaskMarks task={task} />
-        {distanceKm !== undefined && (
-          <Fact icon="navigate-outline" label="Distance" style={styles.distance}>
-            {formatDistance(distanceKm, task.approximate)}
-          </Fact>
-        )}
+        {!large && distance}
       </Row>
       {compact ? (
         <View style={styles.brief}>
-          <Text variant="strong" numberOfLines={1}>
+          <Text variant="strong" numberOfLines={lines(1)}>
             {task.title}
           </Text>
-          <Text variant="secondary" numberOfLines={2}>
+          <Text variant="secondary" numberOfLines={lines(2)}>
             {task.customerName} · {task.address}
           </Text>
         </View>
       ) : (
         <>
-          <Text variant="button" numberOfLines={2}>
+          <Text variant="button" numberOfLines={lines(2)}>
             {task.title}
           </Text>
-          <LabelledValue icon="person-outline" label="Customer" value={task.customerName} numberOfLines={1} />
-          <LabelledValue icon="location-outline" label="Address" value={task.address} numberOfLines={2} />
+          <LabelledValue
+            icon="person-outline"
+            label="Customer"
+            value={task.customerName}
+            numberOfLines={lines(1)}
+          />
+          <LabelledValue
+            icon="location-outline"
+            label="Address"
+            value={task.address}
+            numberOfLines={lines(2)}
+          />
         </>
       )}
       <Row spread wrap style={!compact && styles.ruled}>
         <Fact icon="calendar-outline" label="Time window">
           {formatWindow(task)}
         </Fact>
+        {large && distance}
         {progress && (
           <Fact icon="checkbox-outline" label="Steps done">
             {progress}

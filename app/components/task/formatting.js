@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { isSameYear } from 'date-fns/isSameYear';
+import { serverNow } from '../../sync/clock';
 
 const NEAR_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
@@ -9,7 +10,7 @@ const NEAR_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 export const formatClock = (time) => format(time, 'HH:mm');
 
 /** "Today", "Mon 11 Jan", or "11 Jan 2026" in another year. */
-export function formatDay(time, now = Date.now()) {
+export function formatDay(time, now = serverNow()) {
   const near = NEAR_DAYS[differenceInCalendarDays(time, now)];
   return near ?? format(time, isSameYear(time, now) ? 'EEE d MMM' : 'd MMM yyyy');
 }

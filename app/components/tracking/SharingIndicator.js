@@ -7,6 +7,7 @@ import Button from '../Button';
 import Icon from '../Icon';
 import Row from '../Row';
 import Text from '../Text';
+import useRoom from '../useRoom';
 import useSetSharing from './useSetSharing';
 
 function detailOf({ waiting, inBackground }) {
@@ -37,6 +38,9 @@ function describe(location) {
 function Strip({ onShift, tone, icon, title, detail }) {
   const setSharing = useSetSharing();
   const look = tones[tone];
+  // Large text on a small screen leaves room for the second line only when it warns.
+  const { low, large } = useRoom();
+  const terse = low && large && tone !== 'warning';
   return (
     <Row style={[styles.strip, { backgroundColor: look.ground }]}>
       <Icon name={icon} color={look.text} />
@@ -44,11 +48,7 @@ function Strip({ onShift, tone, icon, title, detail }) {
         <Text variant="strong" role="status">
           {title}
         </Text>
-        {detail ? (
-          <Text variant="caption" maxFontSizeMultiplier={1.3}>
-            {detail}
-          </Text>
-        ) : null}
+        {detail && !terse ? <Text variant="caption">{detail}</Text> : null}
       </View>
       <Button
         compact

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
 import { taskMatcher } from '../../../domain/tasks/filters';
 import EmptyState from '../../components/EmptyState';
 import List, { REFRESH_HINT } from '../../components/List';
@@ -10,7 +9,6 @@ import FilterSheet from '../../components/task/FilterSheet';
 import TaskCard from '../../components/task/TaskCard';
 import useTaskFiltering from '../../components/task/useTaskFiltering';
 import LocationBanner from '../../components/tracking/LocationBanner';
-import { space } from '../../constants/theme';
 import { goTo } from '../../navigation/routes';
 import { useOwnPosition } from '../../services/location.service';
 import { useDriverTasks } from '../../services/tasks.service';
@@ -39,15 +37,16 @@ export default function DriverList({ title, scope, pick, emptyHint, notices, car
 
   return (
     <Screen title={title} scroll={false}>
-      <FilterBar {...bar} style={styles.bar} />
       <QueryState query={all}>
         <List
           data={shown}
+          flush
           onRefresh={all.refetch}
           header={
             <>
               <LocationBanner />
               {notices}
+              <FilterBar {...bar} />
             </>
           }
           empty={empty}
@@ -65,7 +64,3 @@ export default function DriverList({ title, scope, pick, emptyHint, notices, car
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { paddingHorizontal: space.gutter },
-});

@@ -1,6 +1,7 @@
 import { isFinished } from '../../../domain/tasks/statuses';
 import ProofNotices from '../../components/proof/ProofNotices';
 import DriverList from './DriverList';
+import UnfinishedForms from './UnfinishedForms';
 
 const rank = (task) => (task.status === 'in_progress' ? 0 : 1 + Number(isFinished(task)));
 
@@ -14,7 +15,12 @@ export default function MyTasks() {
       scope="driver"
       pick={ownTasks}
       emptyHint="Tasks assigned to you appear here."
-      notices={<ProofNotices />}
+      notices={
+        <>
+          <ProofNotices />
+          <UnfinishedForms />
+        </>
+      }
     />
   );
 }

@@ -1,5 +1,8 @@
-import { OPEN_STATUSES } from '../../../domain/tasks/statuses';
+import { useState } from 'react';
+import { taskMatcher } from '../../../domain/tasks/filters';
+import { isFinished, OPEN_STATUSES } from '../../../domain/tasks/statuses';
 import EmptyState from '../../components/EmptyState';
+import Field from '../../components/Field';
 import ListCard from '../../components/ListCard';
 import QueryState from '../../components/QueryState';
 import Sheet from '../../components/Sheet';
@@ -7,19 +10,36 @@ import StatusPill from '../../components/task/StatusPill';
 import { useDriverTasks, useTaskList } from '../../services/tasks.service';
 import { useAccount } from '../../stores/session';
 
+const MOST_SHOWN = 20;
+
 export default function TaskLinkSheet({ driverId, onPick, onClose }) {
   const driving = useAccount().role === 'driver';
   const own = useDriverTasks();
   const theirs = useTaskList({ assigneeId: driverId, status: OPEN_STATUSES }, { enabled: !driving });
   const query = driving ? own : theirs;
-  const tasks = query.data?.filter((task) => task.assigneeId === driverId) ?? [];
+  const tasks = (query.data ?? [])
+    .filter((task) => task.assigneeId === driverId)
+    .sort((a, b) => isFinished(a) - isFinished(b));
+  const [q, setQ] = useState('');
+  const found = tasks.filter(taskMatcher({ q }));
   return (
     <Sheet title="Link a task" onClose={onClose}>
       <QueryState query={query}>
         {tasks.length === 0 && (
           <EmptyState icon="cube-outline" title="No open tasks" hint="There is nothing to link right now." />
         )}
-        {tasks.map((task) => (
+        {tasks.length > MOST_SHOWN && (
+          <Field
+            hideLabel
+            label="Search tasks"
+            placeholder="Search"
+            icon="search"
+            value={q}
+            onChange={setQ}
+            hint={`${Math.min(found.length, MOST_SHOWN)} of ${tasks.length} tasks shown`}
+          />
+        )}
+        {found.slice(0, MOST_SHOWN).map((task) => (
           <ListCard
             key={task.id}
             title={task.title}

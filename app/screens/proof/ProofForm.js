@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PROOF_LIMITS } from '../../../domain/proofs/schemas';
 import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
@@ -9,22 +9,26 @@ import { FieldError } from '../../components/FieldFrame';
 import IconButton from '../../components/IconButton';
 import Notice from '../../components/Notice';
 import DoorWarnings from '../../components/proof/DoorWarnings';
+import OpenSteps from '../../components/proof/OpenSteps';
 import PhotoRoll from '../../components/proof/PhotoRoll';
 import QuantityLine from '../../components/proof/QuantityLine';
 import SignatureBox from '../../components/proof/SignatureBox';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
+import useFinishTask from '../../components/task/useFinishTask';
 import Text from '../../components/Text';
 import { showToast } from '../../components/toasts';
-import { colors, sizes } from '../../constants/theme';
-import { goBack, goTo } from '../../navigation/routes';
+import { colors, sizes, space } from '../../constants/theme';
+import { goBack } from '../../navigation/routes';
 import { useOwnPosition } from '../../services/location.service';
 import { capturePoint, hasWork, missingFromDraft } from '../../sync/proofDraft';
 
 export const TITLE = 'Proof of delivery';
 
-export default function ProofForm({ draft, editor, roll, reviewAhead }) {
+export default function ProofForm({ draft, editor, roll, reviewAhead, tickable }) {
   const page = useRef(null);
+  const form = useRef(null);
+  const [parts] = useState(() => new Map());
   const pad = useRef(null);
   const [touchingPad, setTouchingPad] = useState(false);
   const [tried, setTried] = useState(false);
@@ -32,23 +36,25 @@ export default function ProofForm({ draft, editor, roll, reviewAhead }) {
   const { position } = useOwnPosition();
   const { task, photos, quantities, strokes, signerName, note } = draft;
 
+  const finish = useFinishTask(task);
+
   const missing = missingFromDraft(draft);
   const stillNeeded = [...new Set(Object.values(missing))].join(' · ');
   const errors = tried ? missing : {};
 
   const submitting = useMutation({
     mutationFn: () => editor.submit({ position, storeSignature: () => pad.current.store() }),
-    onSuccess() {
-      showToast(task.title, { tone: 'success', title: 'Proof submitted' });
-      goTo('MyTasks');
-    },
+    onSuccess: () => finish('Proof submitted', 'success'),
     onError: ({ message }) => showToast(message, { tone: 'danger', title: 'Not submitted' }),
   });
 
+  const part = (name) => ({ collapsable: false, ref: (view) => void parts.set(name, view) });
+
   function pointOutMissing() {
     setTried(true);
-    if (missing.photoKeys) page.current.scrollTo({ y: 0 });
-    else if (missing.signatureKey || missing.signerName) page.current.scrollToEnd();
+    const [first] = Object.keys(missing);
+    if (first === 'signerName') page.current.scrollToEnd();
+    else parts.get(first).measureLayout(form.current, (_x, y) => page.current.scrollTo({ y }));
   }
 
   function discard() {
@@ -87,59 +93,67 @@ export default function ProofForm({ draft, editor, roll, reviewAhead }) {
       scrollProps={{ ref: page, scrollEnabled: !touchingPad }}
       footer={footer}
     >
-      <View>
-        <Text variant="button">{task.customerName}</Text>
-        <Text variant="secondary">{task.address}</Text>
-      </View>
-      <DoorWarnings task={task} place={capturePoint(draft, position)} reviewAhead={reviewAhead} />
+      <View ref={form} collapsable={false} style={styles.form}>
+        <View>
+          <Text variant="button">{task.customerName}</Text>
+          <Text variant="secondary">{task.address}</Text>
+        </View>
+        <DoorWarnings task={task} place={capturePoint(draft, position)} reviewAhead={reviewAhead} />
 
-      <Section
-        title="Photos"
-        trailing={<Text variant="secondary">{`${photos.length} of ${roll.limit}`}</Text>}
-      >
-        <PhotoRoll roll={roll} startInCamera={photos.length === 0} />
-        <FieldError error={errors.photoKeys} />
-      </Section>
-
-      {task.stock.length > 0 && (
-        <Section title="Delivered">
-          {task.stock.map((line) => (
-            <QuantityLine
-              key={line.id}
-              line={line}
-              entry={quantities[line.id]}
-              error={errors[line.id]}
-              onChange={(entry) => editor.setQuantity(line.id, entry)}
-            />
-          ))}
-          {draft.recounted && (
-            <Notice
-              tone="warning"
-              message="A quantity changed after signing. Ask for a new signature if you can."
-            />
-          )}
+        <Section
+          {...part('photoKeys')}
+          title="Photos"
+          trailing={<Text variant="secondary">{`${photos.length} of ${roll.limit}`}</Text>}
+        >
+          <PhotoRoll roll={roll} startInCamera={photos.length === 0} />
+          <FieldError error={errors.photoKeys} />
         </Section>
-      )}
 
-      <Field
-        multiline
-        label="Note (optional)"
-        placeholder="Where you left it, or who took it"
-        maxLength={PROOF_LIMITS.note}
-        inputStyle={{ minHeight: sizes.target }}
-        value={note}
-        onChange={(text) => editor.update({ note: text })}
-      />
+        {tickable && <OpenSteps task={tickable} />}
 
-      <SignatureBox
-        padRef={pad}
-        required={task.requiresSignature}
-        strokes={strokes}
-        signerName={signerName}
-        errors={errors}
-        onChange={editor.update}
-        onTouching={setTouchingPad}
-      />
+        {task.stock.length > 0 && (
+          <Section title="Delivered">
+            {task.stock.map((line) => (
+              <View key={line.id} {...part(line.id)}>
+                <QuantityLine
+                  line={line}
+                  entry={quantities[line.id]}
+                  error={errors[line.id]}
+                  onChange={(entry) => editor.setQuantity(line.id, entry)}
+                />
+              </View>
+            ))}
+            {draft.recounted && (
+              <Notice
+                tone="warning"
+                message="A quantity changed after signing. Ask for a new signature if you can."
+              />
+            )}
+          </Section>
+        )}
+
+        <Field
+          multiline
+          label="Note (optional)"
+          placeholder="Where you left it, or who took it"
+          maxLength={PROOF_LIMITS.note}
+          inputStyle={{ minHeight: sizes.target }}
+          value={note}
+          onChange={(text) => editor.update({ note: text })}
+        />
+
+        <View {...part('signatureKey')}>
+          <SignatureBox
+            padRef={pad}
+            required={task.requiresSignature}
+            strokes={strokes}
+            signerName={signerName}
+            errors={errors}
+            onChange={editor.update}
+            onTouching={setTouchingPad}
+          />
+        </View>
+      </View>
 
       <Dialog
         visible={discarding}
@@ -153,3 +167,7 @@ export default function ProofForm({ draft, editor, roll, reviewAhead }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  form: { gap: space.gutter },
+});

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import Avatar from '../../components/Avatar';
 import Button from '../../components/Button';
-import Icon from '../../components/Icon';
 import Notice from '../../components/Notice';
 import QueryState from '../../components/QueryState';
 import Row from '../../components/Row';
@@ -10,10 +9,11 @@ import Screen from '../../components/Screen';
 import SettingsGroup from '../../components/SettingsGroup';
 import SettingsRow from '../../components/SettingsRow';
 import SwitchRow from '../../components/SwitchRow';
+import PendingMark from '../../components/task/PendingMark';
 import Text from '../../components/Text';
 import { showToast } from '../../components/toasts';
 import { ROLE_LABELS } from '../../constants/roles';
-import { colors, space } from '../../constants/theme';
+import { sizes, space } from '../../constants/theme';
 import { useChangeSettings, useMe } from '../../services/me.service';
 import { useNotificationsBlocked } from '../../services/push.service';
 import PasswordSheet from './PasswordSheet';
@@ -22,15 +22,17 @@ import VehiclePicker from './VehiclePicker';
 
 function Identity({ me }) {
   return (
-    <Row gap={space.lg}>
-      <Avatar name={me.displayName} size={64} />
-      <View style={styles.words}>
-        <Text variant="section">{me.displayName}</Text>
-        <Text variant="secondary">{me.email}</Text>
-        <Text variant="caption">{ROLE_LABELS[me.role]}</Text>
-      </View>
-      {me.pending && <Icon name="time-outline" color={colors.label} label="Waiting to send" />}
-    </Row>
+    <View style={styles.identity}>
+      <Row gap={space.md}>
+        <Avatar name={me.displayName} size={sizes.target} />
+        <View style={styles.words}>
+          <Text variant="section">{me.displayName}</Text>
+          <Text variant="caption">{ROLE_LABELS[me.role]}</Text>
+        </View>
+        {me.pending && <PendingMark />}
+      </Row>
+      <Text variant="secondary">{me.email}</Text>
+    </View>
   );
 }
 
@@ -92,7 +94,7 @@ export default function Settings({ route, navigation }) {
       <QueryState query={query}>
         {(me) => (
           <>
-            <Identity me={me} />
+            {!taskId && <Identity me={me} />}
             <Preferences me={me} forTask={Boolean(taskId)} />
           </>
         )}
@@ -108,5 +110,6 @@ export default function Settings({ route, navigation }) {
 }
 
 const styles = StyleSheet.create({
+  identity: { gap: space.sm },
   words: { flex: 1 },
 });

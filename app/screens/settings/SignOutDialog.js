@@ -2,22 +2,33 @@ import ConfirmDialog from '../../components/ConfirmDialog';
 import Notice from '../../components/Notice';
 import { countWords } from '../../components/words';
 import { signOut } from '../../services/auth.service';
+import { useUnfinishedForms } from '../../services/formDraft.service';
 import { useUnfinishedProofs } from '../../services/proofsDraft.service';
 import { useActionControls, usePendingActions } from '../../services/queue.service';
 import { useLocation } from '../../stores/location';
 
-const MOST_NAMED = 5;
+const MOST_NAMED = 4;
+
+const isProof = ({ kind }) => kind === 'proof';
+
+function listed(lines) {
+  const more = lines.length - MOST_NAMED;
+  return (more > 1 ? [...lines.slice(0, MOST_NAMED), `and ${more} more`] : lines).join('\n');
+}
 
 /** One line for each thing that only this device holds. Proofs come first, since the list is cut short. */
 function useUnsentWork() {
   const drafts = useUnfinishedProofs();
+  const forms = useUnfinishedForms();
   const positions = useLocation((location) => location.waiting);
   const actions = usePendingActions();
   const { labelOf } = useActionControls();
   return [
     ...drafts.map(({ task }) => `Unfinished proof for “${task.title}”`),
+    ...actions.filter(isProof).map(labelOf),
+    ...forms.map(({ subject }) => `Unfinished form for “${subject.taskTitle}”`),
+    ...actions.filter((action) => !isProof(action)).map(labelOf),
     ...(positions > 0 ? [`Your route (${countWords(positions, 'position')})`] : []),
-    ...actions.map(labelOf),
   ];
 }
 
@@ -42,7 +53,7 @@ export default function SignOutDialog({ onClose }) {
           tone="warning"
           icon="time-outline"
           title={`${countWords(unsent.length, 'item')} not sent yet`}
-          message={unsent.slice(0, MOST_NAMED).join('\n')}
+          message={listed(unsent)}
         />
       )}
     </ConfirmDialog>

@@ -1,7 +1,6 @@
+import { vehicleName } from '../../../domain/vehicles';
 import Select from '../../components/Select';
 import { useVehicles } from '../../services/directory.service';
-
-const nameOf = ({ registration, label }) => [registration, label].filter(Boolean).join(' · ');
 
 function hintFor({ data, error }, choices) {
   if (!data) return error?.message ?? 'Loading vehicles…';
@@ -18,7 +17,7 @@ export default function VehiclePicker({ value, onChange }) {
       label="Vehicle"
       icon="car-outline"
       placeholder="No vehicle"
-      options={choices.map((vehicle) => ({ value: vehicle.id, label: nameOf(vehicle) }))}
+      options={choices.map((vehicle) => ({ value: vehicle.id, label: vehicleName(vehicle) }))}
       value={choices.some(({ id }) => id === value) ? value : null}
       onChange={onChange}
       hint={hintFor(vehicles, choices)}

@@ -1,12 +1,13 @@
 import { StyleSheet } from 'react-native';
+import Pinned from '../../components/Pinned';
 import Row from '../../components/Row';
 import { colors, space } from '../../constants/theme';
 
 export default function BottomBar({ children }) {
   return (
-    <Row wrap style={styles.bar}>
+    <Pinned as={Row} wrap style={styles.bar}>
       {children}
-    </Row>
+    </Pinned>
   );
 }
 

@@ -1,22 +1,22 @@
 import { useState } from 'react';
-import { rejectSchema } from '../../../domain/schemas/tasks';
-import { REJECT_REASONS } from '../../../domain/tasks/reasons';
 import { isFinished } from '../../../domain/tasks/statuses';
 import { allows } from '../../../domain/tasks/transitions';
 import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
 import AcceptButton from '../../components/task/AcceptButton';
 import { showToast } from '../../components/toasts';
+import useRoom from '../../components/useRoom';
 import { goTo } from '../../navigation/routes';
 import { useTaskActions } from '../../services/taskActions.service';
 import BottomBar, { mainButton, otherButton } from './BottomBar';
 import FailDialog from './FailDialog';
-import ReasonDialog from './ReasonDialog';
+import RejectDialog from './RejectDialog';
 
 /** The driver's next step, and the way out of it. */
 export default function DriverActions({ task }) {
   const actions = useTaskActions(task);
   const [dialog, setDialog] = useState(null);
+  const { large } = useRoom();
   const close = () => setDialog(null);
 
   function startRefused(error) {
@@ -59,7 +59,7 @@ export default function DriverActions({ task }) {
       {allows(task, 'complete') && (
         <Button
           title="Complete"
-          icon="camera"
+          icon={!large && 'camera'}
           style={mainButton}
           onPress={() => goTo('ProofCapture', { taskId: task.id })}
         />
@@ -68,19 +68,7 @@ export default function DriverActions({ task }) {
         <Button title="Back to my tasks" style={mainButton} onPress={() => goTo('MyTasks')} />
       )}
 
-      {dialog === 'reject' && (
-        <ReasonDialog
-          task={task}
-          reasons={REJECT_REASONS}
-          schema={rejectSchema}
-          icon="close-circle-outline"
-          title="Reject this task?"
-          message="It goes back to the dispatcher with your reason."
-          confirmTitle="Reject task"
-          onSubmit={(reason) => actions.reject(reason).then(close)}
-          onClose={close}
-        />
-      )}
+      {dialog === 'reject' && <RejectDialog task={task} onClose={close} />}
       {dialog === 'fail' && <FailDialog task={task} onClose={close} />}
       <Dialog
         visible={dialog === 'vehicle'}

@@ -1,38 +1,34 @@
-import { useState } from 'react';
+import { MAX_PHOTOS } from '../../../domain/proofs/requirements';
 import { failSchema } from '../../../domain/schemas/tasks';
 import { FAIL_REASONS } from '../../../domain/tasks/reasons';
-import FailPhotos from '../../components/proof/FailPhotos';
+import Notice from '../../components/Notice';
+import PhotoRoll from '../../components/proof/PhotoRoll';
+import { useFormDraft } from '../../services/formDraft.service';
 import { useTaskActions } from '../../services/taskActions.service';
-import { useAccount } from '../../stores/session';
-import { discardFiles } from '../../sync/uploads';
 import ReasonDialog from './ReasonDialog';
 
 export default function FailDialog({ task, onClose }) {
-  const account = useAccount();
   const { fail } = useTaskActions(task);
-  const [photos, setPhotos] = useState([]);
-
-  function cancel() {
-    onClose();
-    discardFiles(
-      account,
-      photos.map((photo) => photo.file),
-    );
-  }
-
+  const subject = { taskId: task.id, taskTitle: task.title, attempt: task.attempt };
+  const { loaded, draft, editor, roll } = useFormDraft(subject, MAX_PHOTOS);
   return (
     <ReasonDialog
+      visible={loaded}
       task={task}
       reasons={FAIL_REASONS}
       schema={failSchema}
       title="Why did it fail?"
       message="The task ends here and goes back to the dispatcher."
       confirmTitle="Mark task failed"
-      onSubmit={(reason) => fail({ ...reason, photos }).then(onClose)}
-      hasPhotos={photos.length > 0}
-      onClose={cancel}
+      outcome="Marked failed"
+      values={draft}
+      onChange={editor.update}
+      onSubmit={(reason) => editor.submit((kept) => fail({ ...reason, ...kept }))}
+      onDiscard={editor.discard}
+      onClose={onClose}
     >
-      <FailPhotos task={task} photos={photos} onChange={setPhotos} />
+      <PhotoRoll roll={roll} />
+      <Notice tone="danger" message={roll.warning} />
     </ReasonDialog>
   );
 }

@@ -4,33 +4,46 @@ import Dialog from '../../components/Dialog';
 import Field from '../../components/Field';
 import Notice from '../../components/Notice';
 import Select from '../../components/Select';
+import useFinishTask from '../../components/task/useFinishTask';
 import useDiscardGuard from '../../components/useDiscardGuard';
+import { formHasWork } from '../../sync/formDraft';
 
-/** Asks why a task is rejected or failed. `onSubmit({reason, note})` may throw a sentence for the driver. */
+/**
+ * Asks why a task is rejected or failed; `values` is a form's draft. `onSubmit({reason, note})` may throw
+ * a sentence for the driver, and `outcome` is what they are told if it does not.
+ */
 export default function ReasonDialog({
   task,
   reasons,
   schema,
   confirmTitle,
+  outcome,
+  values,
+  onChange,
   onSubmit,
+  onDiscard,
   onClose,
-  hasPhotos,
   children,
   ...dialog
 }) {
-  const [reason, setReason] = useState(null);
-  const [note, setNote] = useState('');
+  const { reason, note } = values;
+  const finish = useFinishTask(task);
   const [sending, setSending] = useState(false);
   const [refusal, setRefusal] = useState(null);
   const { data, error } = schema.safeParse({ version: task.version, reason, note });
   const noteError = sentencesByField(error?.issues ?? []).note;
-  const { close, question } = useDiscardGuard(Boolean(note.trim() || hasPhotos), onClose);
+  const { close, question } = useDiscardGuard(formHasWork(values), () => {
+    onClose();
+    onDiscard?.();
+  });
   const needsText = reason === 'other';
 
   async function submit() {
     setSending(true);
     try {
       await onSubmit({ reason: data.reason, note: data.note });
+      onClose();
+      finish(outcome, 'neutral');
     } catch (failure) {
       setRefusal(failure.message);
     }
@@ -45,23 +58,23 @@ export default function ReasonDialog({
       onClose={close}
       {...dialog}
     >
+      <Notice tone="danger" message={refusal} />
       <Select
         label="Reason"
         placeholder="Choose a reason"
         options={Object.entries(reasons).map(([value, label]) => ({ value, label }))}
         value={reason}
-        onChange={setReason}
+        onChange={(chosen) => onChange({ reason: chosen })}
       />
+      {children}
       <Field
         label={needsText ? 'What happened' : 'Note (optional)'}
         multiline
         value={note}
-        onChange={setNote}
+        onChange={(text) => onChange({ note: text })}
         hint={needsText && '5–200 characters.'}
         error={note ? noteError : undefined}
       />
-      {children}
-      <Notice tone="danger" message={refusal} />
       {question}
     </Dialog>
   );

@@ -1,4 +1,5 @@
 import { distanceKm } from '../../../domain/distance';
+import { vehicleName } from '../../../domain/vehicles';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import LabelledValue from '../../components/LabelledValue';
@@ -50,11 +51,7 @@ export default function TaskFacts({ task, dispatching, readOnly }) {
         <LabelledValue icon="id-card-outline" label="Driver" value={holder} />
       )}
       {vehicle && !working && (
-        <LabelledValue
-          icon="car-outline"
-          label="Vehicle"
-          value={[vehicle.registration, vehicle.label].filter(Boolean).join(' · ')}
-        />
+        <LabelledValue icon="car-outline" label="Vehicle" value={vehicleName(vehicle)} />
       )}
     </Card>
   );

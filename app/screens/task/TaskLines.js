@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatMoney, totalCost } from '../../../domain/money';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -6,6 +6,7 @@ import Checkbox from '../../components/Checkbox';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
+import Stretch from '../../components/Stretch';
 import { formatClock, stepProgress } from '../../components/task/formatting';
 import PendingMark from '../../components/task/PendingMark';
 import Text from '../../components/Text';
@@ -15,11 +16,13 @@ function Line({ leading, title, hint, children }) {
   return (
     <Row gap={space.md}>
       {leading}
-      <View style={styles.words}>
-        <Text>{title}</Text>
-        {hint ? <Text variant="caption">{hint}</Text> : null}
-      </View>
-      {children}
+      <Row wrap style={styles.words}>
+        <Stretch least={80}>
+          <Text>{title}</Text>
+          {hint ? <Text variant="caption">{hint}</Text> : null}
+        </Stretch>
+        {children}
+      </Row>
     </Row>
   );
 }
@@ -54,12 +57,10 @@ export function Steps({ task, onTick, hint }) {
   if (task.steps.length === 0) return null;
   return (
     <Section title="Steps" hint={hint} trailing={<Text variant="secondary">{stepProgress(task)}</Text>}>
-      <Card>
-        <View style={onTick ? styles.checkboxes : styles.lines}>
-          {task.steps.map((step, index) => (
-            <Step key={step.id} task={task} step={step} number={index + 1} onTick={onTick} />
-          ))}
-        </View>
+      <Card flush={Boolean(onTick)}>
+        {task.steps.map((step, index) => (
+          <Step key={step.id} task={task} step={step} number={index + 1} onTick={onTick} />
+        ))}
       </Card>
     </Section>
   );
@@ -99,7 +100,7 @@ export function Costs({ task, onAdd }) {
       {costs.length > 0 && (
         <Card
           footer={
-            <Row spread>
+            <Row spread wrap>
               <Text variant="strong">Total</Text>
               <Text variant="strong">{formatMoney(totalCost(costs))}</Text>
             </Row>
@@ -119,6 +120,4 @@ export function Costs({ task, onAdd }) {
 
 const styles = StyleSheet.create({
   words: { flex: 1 },
-  lines: { gap: space.md },
-  checkboxes: { marginVertical: -space.sm },
 });

@@ -14,11 +14,11 @@ import { RefusedAction } from '../../components/RefusedActions';
 import Section from '../../components/Section';
 import { uncompletedReason } from '../../components/task/outcome';
 import TaskMarks from '../../components/task/TaskMarks';
+import useTickStep from '../../components/task/useTickStep';
 import Text from '../../components/Text';
-import { showToast } from '../../components/toasts';
+import useRoom from '../../components/useRoom';
 import { space, statusLooks } from '../../constants/theme';
 import { goHome, goTo } from '../../navigation/routes';
-import { useTaskActions } from '../../services/taskActions.service';
 import { useTask } from '../../services/tasks.service';
 import { useAccount } from '../../stores/session';
 import LiveLines from '../dispatch/LiveLines';
@@ -43,12 +43,12 @@ function Actions({ task, dispatching, readOnly }) {
 }
 
 function Body({ task, showMap, ...viewer }) {
-  const { tickStep } = useTaskActions(task);
+  const tick = useTickStep(task);
+  // On a small screen the map would push who, where and when out of sight.
+  const mapLast = useRoom().low;
   const [addingCost, setAddingCost] = useState(false);
   const working = !viewer.dispatching && !viewer.readOnly;
   const may = (action) => working && allows(task, action);
-  const tick = (step, done) =>
-    tickStep(step.id, done).catch((error) => showToast(error.message, { tone: 'danger' }));
   const pin = {
     id: task.id,
     lat: task.lat,
@@ -56,11 +56,12 @@ function Body({ task, showMap, ...viewer }) {
     color: statusLooks[task.status].color,
     label: task.address,
   };
+  const map = showMap && <TaskMap pins={[pin]} height={160} />;
 
   return (
     <>
       <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-        {showMap && <TaskMap pins={[pin]} height={160} />}
+        {!mapLast && map}
         <View style={styles.heading}>
           <TaskMarks task={task}>
             {task.priority === 'low' && <Pill label="Low priority" icon="flag-outline" />}
@@ -83,6 +84,7 @@ function Body({ task, showMap, ...viewer }) {
             <Text selectable>{task.instructions}</Text>
           </Section>
         ) : null}
+        {mapLast && map}
         <Steps
           task={task}
           onTick={may('tickStep') && tick}

@@ -1,16 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { describeEvent } from '../../../domain/tasks/events';
 import IconDisc from '../../components/IconDisc';
 import Notice from '../../components/Notice';
 import { Loading } from '../../components/QueryState';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
-import {
-  arrivedLate,
-  describeEvent,
-  describeLateness,
-  eventColor,
-  eventIcon,
-} from '../../components/task/events';
+import { arrivedLate, describeLateness, eventColor, eventIcon } from '../../components/task/events';
 import { formatMoment } from '../../components/task/formatting';
 import Text from '../../components/Text';
 import { colors, space } from '../../constants/theme';
