@@ -1,12 +1,9 @@
 import assert from 'node:assert/strict';
-import { execFileSync, spawnSync } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
 import { describe, test } from 'node:test';
 import { suiteServer } from './harness.js';
+import { NEEDS_POPPLER } from './poppler.js';
 import { formWith, newPhoto, proofOf } from './proofFixtures.js';
-
-const NEEDS_POPPLER = {
-  skip: Boolean(spawnSync('pdfinfo', ['-v']).error) && 'poppler-utils is not installed',
-};
 
 const ONE_LINE = '\\) >> /JS (x) <b>&amp; "%s" http://x.test';
 const MARKUP = `${ONE_LINE}\r\nX-Added: 1`;

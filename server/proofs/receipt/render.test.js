@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { test } from 'node:test';
+import { NEEDS_POPPLER } from '../../test/poppler.js';
 import { newPhoto } from '../../test/proofFixtures.js';
 import { snapshot } from '../snapshot.js';
 import { printable } from './fonts.js';
@@ -12,7 +13,6 @@ import renderReceipt from './render.js';
 import { line, Sheet } from './sheet.js';
 import { timeFormats } from './times.js';
 
-const NEEDS_POPPLER = { skip: spawnSync('pdftotext', ['-v']).error && 'pdftotext is not installed' };
 const AT = '2027-07-01T09:41:07.000Z';
 
 const times = (count, make) => Array.from({ length: count }, (_, index) => make(index + 1));
