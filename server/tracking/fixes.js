@@ -4,8 +4,9 @@ import { prepared } from '../db/queries.js';
 import { bulkInsert } from '../db/bulk.js';
 
 const COLUMNS = ['at', 'lat', 'lng', 'accuracyM', 'speedKmh'];
-// About eight fixes. With more, SQLite would spill the row onto a page of its own.
-const LONGEST_UNFILED = 500;
+// Five to ten fixes: with more, SQLite would spill the row onto a page of its own. The limit differs within
+// a commit, so that a fleet which reports in step is not all filed at once.
+const longestUnfiled = (placeInCommit) => 300 + (placeInCommit % 7) * 50;
 
 const insert = bulkInsert('positions', ['userId', ...COLUMNS], (conflict) => conflict.doNothing());
 
@@ -53,12 +54,12 @@ export async function fileFixes(trx, reports) {
 export async function storeFixes(trx, reports) {
   const toFile = [];
   let held = 0;
-  for (const report of reports) {
+  for (const [place, report] of reports.entries()) {
     const { row, fixes } = report;
     const allNew = fixes.every((fix, index) => fix.at > (fixes[index - 1]?.at ?? row.newestAt));
     const unfiled = allNew && row.unfiled + fixes.map(toLine).join('');
     row.newestAt = Math.max(row.newestAt, fixes.at(-1).at);
-    if (allNew && unfiled.length <= LONGEST_UNFILED) {
+    if (allNew && unfiled.length <= longestUnfiled(place)) {
       row.unfiled = unfiled;
       held += fixes.length;
     } else toFile.push(report);
