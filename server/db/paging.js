@@ -27,6 +27,9 @@ export function readCursor(cursor, { keys }) {
 export const narrow = (query, conditions) =>
   conditions.filter(Boolean).reduce((narrowed, condition) => narrowed.where(...condition), query);
 
+/** A text column's value, in a form that keeps the planner off the indexes that start with that column. */
+export const unindexed = (column) => sql`(${sql.ref(column)} || '')`;
+
 export const ordered = (query, { keys, direction }) =>
   Object.keys(keys).reduce((sorted, key) => sorted.orderBy(key, direction), query);
 

@@ -53,10 +53,14 @@ onBothDatabases('messages', (server) => {
     const org = await server.createOrg();
     const [driver, other] = [await org.addDriver(), await org.addDriver()];
     for (const stranger of [other, (await server.createOrg()).admin]) {
+      assert.deepEqual((await stranger.get(`/threads?driverId=${driver.id}`)).items, []);
       await stranger.refused('not_found', 'GET', `/threads/${driver.id}/messages`);
       await stranger.refused('not_found', 'POST', `/threads/${driver.id}/read`);
       await stranger.refused('not_found', 'POST', '/messages', { threadId: driver.id, text: 'Hi' });
     }
+    assert.deepEqual((await org.admin.get(`/threads?driverId=${driver.id}`)).items, [
+      { id: driver.id, driverId: driver.id, driverName: 'A driver', unread: 0, lastMessage: null },
+    ]);
     const task = await org.taskFor(driver);
     await other.refused('validation', 'POST', '/messages', {
       threadId: other.id,

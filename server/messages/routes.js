@@ -1,10 +1,11 @@
 import { canReadTask, canReadThread, isDispatcher } from '../../domain/access.js';
 import { fieldRefusal } from '../../domain/errors.js';
-import { pageQuery } from '../../domain/schemas/fields.js';
+import { id, pageQuery } from '../../domain/schemas/fields.js';
 import { messageSchema } from '../../domain/schemas/messages.js';
 import { lockUser } from '../accounts/users.js';
 import { toIso } from '../clock.js';
-import { page } from '../db/paging.js';
+import { idList } from '../db/bulk.js';
+import { narrow, page } from '../db/paging.js';
 import { found } from '../http/errors.js';
 import * as replies from '../http/replies.js';
 import { attachMedia } from '../media/attachments.js';
@@ -32,62 +33,69 @@ async function linkedTask(trx, user, taskId) {
   return toTask(held);
 }
 
-function threadsOf(db, user) {
+const threadOwners = (db, user, driverId) =>
+  narrow(db.selectFrom('users').select(['id', 'displayName', 'lastMessageAt']), [
+    ['orgId', '=', user.orgId],
+    ['role', '=', 'driver'],
+    ['active', '=', 1],
+    driverId && ['id', '=', driverId],
+    !isDispatcher(user) && ['id', '=', user.id],
+  ]);
+
+/** The last message of each of some threads, with the number that the user has `unread`. */
+function lastMessages(db, user, threadIds) {
   const readUpTo = (eb) =>
     eb
       .selectFrom('thread_reads')
       .select('thread_reads.position')
       .where('userId', '=', user.id)
       .whereRef('thread_reads.threadId', '=', 'users.id');
-  const inThread = (eb) => eb.selectFrom('messages').whereRef('messages.threadId', '=', 'users.id');
+  const unread = (eb) =>
+    eb
+      .selectFrom('messages')
+      .select(eb.fn.countAll().as('count'))
+      .whereRef('messages.threadId', '=', 'users.id')
+      .where('messages.position', '>', eb.fn.coalesce(readUpTo(eb), eb.lit(0)))
+      .where(fromOtherSide(user));
   return db
     .selectFrom('users')
-    .select(['id', 'displayName', 'lastMessageAt'])
-    .select((eb) => [
-      inThread(eb).select('messages.id').whereRef('position', '=', 'users.messageCount').as('lastId'),
-      inThread(eb)
-        .select(eb.fn.countAll().as('count'))
-        .where('position', '>', eb.fn.coalesce(readUpTo(eb), eb.lit(0)))
-        .where(fromOtherSide(user))
-        .as('unread'),
-    ])
-    .where('orgId', '=', user.orgId)
-    .where('role', '=', 'driver')
-    .where('active', '=', 1)
-    .$if(!isDispatcher(user), (query) => query.where('id', '=', user.id));
+    .innerJoin('messages as last', (join) =>
+      join.onRef('last.threadId', '=', 'users.id').onRef('last.position', '=', 'users.messageCount'),
+    )
+    .selectAll('last')
+    .select((eb) => unread(eb).as('unread'))
+    .where('users.id', 'in', idList(db, JSON.stringify(threadIds)))
+    .execute();
 }
 
 export default async function messageRoutes(app) {
-  const { db } = app;
+  const { db, longReads } = app;
 
   app.get(
     '/threads',
     {
       schema: {
         summary: 'Threads, the latest first',
-        querystring: pageQuery,
+        querystring: pageQuery.extend({ driverId: id.optional() }),
         response: replies.pageOf(replies.thread),
       },
     },
     async ({ user, query }) => {
-      const { items, next } = await page(
-        threadsOf(app.longReads, user),
-        query,
-        LATEST_THREAD_FIRST,
-        (row) => row,
+      const owners = threadOwners(longReads, user, query.driverId);
+      const { items, next } = await page(owners, query, LATEST_THREAD_FIRST, (row) => row);
+      const rows = await lastMessages(
+        longReads,
+        user,
+        items.map((owner) => owner.id),
       );
-      const lastIds = items.map((row) => row.lastId ?? '');
-      const rows =
-        items.length > 0
-          ? await db.selectFrom('messages').selectAll().where('id', 'in', lastIds).execute()
-          : [];
-      const lastMessages = new Map(rows.map((row) => [row.threadId, toMessage(row)]));
-      const toThread = ({ id, displayName, unread }) => ({
-        id,
-        driverId: id,
-        driverName: displayName,
-        unread,
-        lastMessage: lastMessages.get(id) ?? null,
+      const latest = new Map(
+        rows.map(({ unread, ...row }) => [row.threadId, { unread, lastMessage: toMessage(row) }]),
+      );
+      const toThread = (owner) => ({
+        id: owner.id,
+        driverId: owner.id,
+        driverName: owner.displayName,
+        ...(latest.get(owner.id) ?? { unread: 0, lastMessage: null }),
       });
       return { items: items.map(toThread), next };
     },

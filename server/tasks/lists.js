@@ -3,9 +3,9 @@ import { canReadTask, isDispatcher } from '../../domain/access.js';
 import { taskMatcher } from '../../domain/tasks/filters.js';
 import { ACTIVE_STATUSES, FINISHED_STATUSES, OPEN_STATUSES, STATUSES } from '../../domain/tasks/statuses.js';
 import { orgRow } from '../accounts/orgs.js';
-import { toMs } from '../clock.js';
+import { DAY, toMs } from '../clock.js';
 import { idList } from '../db/bulk.js';
-import { afterCursor, cursorOf, narrow, ordered, readCursor } from '../db/paging.js';
+import { afterCursor, cursorOf, narrow, ordered, readCursor, unindexed } from '../db/paging.js';
 import { candidateSlots } from './history/candidates.js';
 import { finishedIn } from './history/slots.js';
 import { clausesOf } from './history/terms.js';
@@ -18,6 +18,7 @@ import { searchCandidates } from './searchIndex.js';
 // conditions for `narrow`. A list's `stretches` are such unions, which follow one another in its order.
 
 const MOST_ROWS_AT_ONCE = 1000;
+const QUICK_TO_WALK_MS = 7 * DAY;
 const NEEDS_ACTION = [sql`"needsAction" = 1`];
 const FINISHED = ['finishedAt', 'is not', null];
 
@@ -31,9 +32,6 @@ const finishedBetween = (earliest, latest) => [
   earliest > -Infinity && ['finishedAt', '>=', earliest],
   latest < Infinity && ['finishedAt', '<=', latest],
 ];
-
-// The concatenation keeps the planner off the column's own index, which holds years of rows.
-const unindexed = (column) => sql`${sql.ref(column)} || ''`;
 
 /** On a working day's list, a task under way shows whatever its window, and an overdue one stays. */
 function datesFor(status, query, org) {
@@ -63,7 +61,8 @@ function taskBranches(user, query, org) {
 }
 
 async function* taskStretches(db, user, query, org) {
-  const candidates = await searchCandidates(db, org.id, query.q);
+  const isShort = query.from && query.to && toMs(query.to) - toMs(query.from) <= QUICK_TO_WALK_MS;
+  const candidates = !isShort && (await searchCandidates(db, org.id, query.q));
   if (!candidates) yield taskBranches(user, query, org);
   else if (candidates.length > 0) yield [[['id', 'in', idList(db, JSON.stringify(candidates))]]];
 }
@@ -131,7 +130,7 @@ function nextRows(db, { table, order }, branches, query, cursor, count) {
   ).execute();
 }
 
-/** One page of `TASKS` or `HISTORY`, as `{items, next}`. Weekdays fall back on the organisation's zone. */
+/** One page of `TASKS` or `HISTORY`, as `{items, next}`, each item as its stored JSON. Weekdays fall back on the organisation's zone. */
 export async function listTasks(db, list, user, filters) {
   const org = await orgRow(db, user.orgId);
   const query = { timeZone: org.timeZone, ...filters };
@@ -151,7 +150,7 @@ export async function listTasks(db, list, user, filters) {
         const task = toTask(row);
         if (!canReadTask(user, task) || !matches(task)) continue;
         if (items.length === limit) return { items, next: cursorOf(lastShown, list.order) };
-        items.push(task);
+        items.push(row.task);
         lastShown = row;
       }
       if (rows.length < count) break;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { canReadTask, isDispatcher } from '../../domain/access.js';
-import { id, pageQuery, time, wholeNumber } from '../../domain/schemas/fields.js';
+import { counter, id, pageQuery, time } from '../../domain/schemas/fields.js';
 import { taskQuerySchema } from '../../domain/schemas/taskQuery.js';
 import { toMs } from '../clock.js';
 import { BY_ID, page } from '../db/paging.js';
@@ -16,7 +16,7 @@ const NEWEST_FIRST = { ...OLDEST_FIRST, direction: 'desc' };
 const LAST_RECEIVED_FIRST = { ...BY_ID, direction: 'desc' };
 
 const attemptQuery = z.object({
-  attempt: z.preprocess(Number, wholeNumber('The attempt', 0, 2 ** 31 - 1)).optional(),
+  attempt: z.preprocess(Number, counter('The attempt')).optional(),
 });
 
 const activityQuery = pageQuery.extend(
@@ -43,9 +43,11 @@ export default async function readRoutes(app) {
     app.get(
       url,
       { schema: { summary, querystring: taskQuerySchema, response: replies.pageOf(replies.task) } },
-      async ({ user, query }) => {
+      async ({ user, query }, reply) => {
         await tasks.expireDue();
-        return listTasks(longReads, list, user, { ...query, ...overrides });
+        const { items, next } = await listTasks(longReads, list, user, { ...query, ...overrides });
+        reply.type('application/json; charset=utf-8');
+        return `{"items":[${items.join()}],"next":${JSON.stringify(next)}}`;
       },
     );
   listRoute('/tasks', TASKS, 'Tasks by the start of their window');

@@ -8,21 +8,27 @@ const STEP_MS = 14 * DAY;
 
 export const isSampled = (ms) => ms >= SAMPLED.from && ms <= SAMPLED.to;
 
-const zoneOffsets = new LRUCache({
+const formats = new LRUCache({
   max: 100,
-  memoMethod(timeZone) {
-    const format = new Intl.DateTimeFormat('en', { timeZone, timeZoneName: 'longOffset' });
+  memoMethod: (timeZone) => new Intl.DateTimeFormat('en', { timeZone, timeZoneName: 'longOffset' }),
+});
+
+const zoneOffsets = new LRUCache({
+  max: 10_000,
+  memoMethod(_key, _stale, { context: { timeZone, from, to } }) {
     const offsets = new Set();
-    for (let at = SAMPLED.from; at <= SAMPLED.to; at += STEP_MS) {
-      const [, sign = '+', hours = 0, minutes = 0] = /GMT(?:([+-])(\d+):(\d+))?/.exec(format.format(at));
+    for (let at = from; at < to + STEP_MS; at += STEP_MS) {
+      const shown = formats.memo(timeZone).format(Math.min(at, to));
+      const [, sign = '+', hours = 0, minutes = 0] = /GMT(?:([+-])(\d+):(\d+))?/.exec(shown);
       offsets.add(Number(`${sign}1`) * (hours * 60 + Number(minutes)) * MINUTE);
     }
     return [...offsets];
   },
 });
 
-/** Every offset from UTC, in milliseconds, that a zone uses over the sampled years. */
-export const offsetsOf = (timeZone) => zoneOffsets.memo(timeZone);
+/** Every offset from UTC, in milliseconds, that a zone uses between two times. */
+export const offsetsOf = (timeZone, { from, to } = SAMPLED) =>
+  zoneOffsets.memo(`${timeZone} ${from} ${to}`, { context: { timeZone, from, to } });
 
 /** A query's first and last minute of the day. The first is the later when they span midnight. */
 export const minutesOfDay = ({ timeFrom = '00:00', timeTo = '23:59' }) =>

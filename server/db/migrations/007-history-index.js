@@ -7,7 +7,7 @@ export async function up(db) {
   const key = keyText(db);
 
   // PostgreSQL's planner takes no statistics from a partial index, and without them reads the whole table.
-  await sql`create index assignments_slot on assignments ("orgId", ("finishedAt" / 32768))
+  await sql`create index assignments_slot on assignments (("orgId" || ''), ("finishedAt" / 32768))
     ${sql.raw(isPostgres(db) ? '' : 'where "finishedAt" is not null')}`.execute(db);
 
   await db.schema
@@ -32,6 +32,9 @@ export async function up(db) {
     select "orgId" || ' ' || cast(block as text), "orgId", block from (
       select distinct "orgId", "finishedAt" / 32768 / 65536 as block from assignments where "finishedAt" is not null
     ) as blocks`.execute(db);
+
+  // Unread messages are counted from this alone.
+  await index(db, 'messages', ['threadId', 'position', 'senderId']).execute();
 
   if (isPostgres(db)) {
     await sql`alter table history_terms alter column slots set storage external`.execute(db);

@@ -1,86 +1,121 @@
-// Finds the slots that may hold a match: those in which every clause has a term, and those not yet indexed.
+// Finds the slots that may hold a match: those in which the clauses have a term, and those not yet indexed.
+// Blocks are taken newest first, in groups that grow, so a page costs only as many as it takes to fill.
 import { sql } from 'kysely';
 import { isAmong } from '../../db/bulk.js';
 import { LONGEST_BACKLOG } from './indexer.js';
 import { addSlot, addStored, blockOf, emptySet, keepShared, sizeOf, slotAt, slotsIn } from './slots.js';
 import { EVERY_ENTRY } from './terms.js';
 
-// Reading this many slots' entries costs less than reading another clause.
-const FEW_SLOTS = 100;
 const FIRST_BLOCKS = 2;
-const GROWTH = 4;
 const MOST_BLOCKS = 64;
-
-const termsIn = (db, orgId, terms, blocks) =>
-  db
-    .selectFrom('history_terms')
-    .where('orgId', '=', orgId)
-    .where(isAmong(db, sql`term`, terms))
-    .where('block', '>=', Math.min(...blocks))
-    .where('block', '<=', Math.max(...blocks));
-
-async function rarestFirst(db, orgId, clauses, blocks) {
-  if (clauses.length === 1) return clauses;
-  const rows = await termsIn(db, orgId, clauses.flat(), blocks)
-    .select(['term', sql`sum(length(slots))`.as('bytes')])
-    .groupBy('term')
-    .execute();
-  const bytes = new Map(rows.map((row) => [row.term, row.bytes]));
-  const bytesOf = (clause) => clause.reduce((sum, term) => sum + (bytes.get(term) ?? 0), 0);
-  return clauses.toSorted((a, b) => bytesOf(a) - bytesOf(b));
-}
-
-/** A set for each block that may have a match. Clauses are read a few at a time, until few slots are left. */
-async function matchingSets(db, orgId, clauses, blocks) {
-  const sets = new Map(blocks.map((block) => [block, emptySet().fill(255)]));
-  const inClause = emptySet();
-  for (let first = 0, left = Infinity; first < clauses.length && left > FEW_SLOTS; first = 2 * first + 1) {
-    const some = clauses.slice(first, 2 * first + 1);
-    const rows = await termsIn(db, orgId, some.flat(), [...sets.keys()])
-      .select(['term', 'block', 'slots'])
-      .execute();
-    const stored = new Map(rows.map(({ term, block, slots }) => [term * 2 ** 16 + block, slots]));
-    left = 0;
-    for (const [block, set] of sets) {
-      for (const clause of some) {
-        inClause.fill(0);
-        for (const term of clause) addStored(inClause, stored.get(term * 2 ** 16 + block) ?? []);
-        keepShared(set, inClause);
-      }
-      const size = sizeOf(set);
-      if (size === 0) sets.delete(block);
-      left += size;
-    }
-  }
-  return sets;
-}
-
-async function* slotsOfBlocks(db, orgId, clauses, blocks, backlog) {
-  let inOrder;
-  for (let count = FIRST_BLOCKS; blocks.length > 0; count = Math.min(GROWTH * count, MOST_BLOCKS)) {
-    const some = blocks.splice(0, count);
-    inOrder ??= await rarestFirst(db, orgId, clauses, some);
-    const sets = await matchingSets(db, orgId, inOrder, some);
-    for (const { block, slot } of backlog.filter((row) => some.includes(row.block))) {
-      if (!sets.has(block)) sets.set(block, emptySet());
-      addSlot(sets.get(block), slot);
-    }
-    for (const block of some) if (sets.has(block)) yield slotsIn(sets.get(block), block);
-  }
-}
-
 const MOST_SLOTS_AT_ONCE = 1000;
+const GROWTH = 4;
+// Costs, as the bytes of index that take as long to read: a slot's entries, a row of the index, and a query.
+const SLOT_COST = 500;
+const ROW_COST = 200;
+const QUERY_COST = 40_000;
 
-async function* inGrowingBatches(lists, isWanted, size) {
-  let batch = [];
-  for await (const slots of lists) {
-    for (const slot of slots) {
-      if (!isWanted(slot) || batch.push(slot) < size) continue;
-      yield batch;
-      [batch, size] = [[], Math.min(GROWTH * size, MOST_SLOTS_AT_ONCE)];
+const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
+
+/** Reads clauses in some blocks, as `[{clause, rows, cost}]`, the cheapest first. */
+async function readClauses(db, orgId, clauses, blocks) {
+  const rows = await db
+    .selectFrom('history_terms')
+    .select(['term', 'block', 'slots'])
+    .where('orgId', '=', orgId)
+    .where(
+      isAmong(
+        db,
+        sql`term`,
+        clauses.flatMap(({ terms }) => terms),
+      ),
+    )
+    .where('block', '>=', Math.min(...blocks))
+    .where('block', '<=', Math.max(...blocks))
+    .execute();
+  const read = clauses.map((clause) => {
+    const wanted = new Set(clause.terms);
+    const own = rows.filter(({ term }) => wanted.has(term));
+    return { clause, rows: own, cost: sum(own.map(({ slots }) => ROW_COST + slots.length)) };
+  });
+  return read.sort((a, b) => a.cost - b.cost);
+}
+
+const inClause = emptySet();
+
+/** Leaves in each block's set the slots where a clause has a term, and drops the blocks where it has none. */
+function keepMatching(sets, { clause, rows }) {
+  for (const [block, set] of sets) {
+    const counts = clause.countsIn(block);
+    const own = rows.filter((row) => row.block === block && counts(row.term));
+    if (own.length === 0) {
+      sets.delete(block);
+      continue;
     }
+    inClause.fill(0);
+    for (const { slots } of own) addStored(inClause, slots);
+    keepShared(set, inClause);
   }
-  if (batch.length > 0) yield batch;
+}
+
+const wholeBlocks = (blocks) => new Map(blocks.map((block) => [block, emptySet().fill(255)]));
+
+/**
+ * Most clauses are not worth reading: they are broad, or say what another has said, as the runs of one word do.
+ * So all are tried on the fullest block, and only those that pay for themselves there are read for the others.
+ */
+async function narrowFurther(db, orgId, sets, clauses) {
+  const sizes = [...sets]
+    .map(([block, set]) => ({ block, size: sizeOf(set) }))
+    .sort((a, b) => b.size - a.size);
+  const slots = sum(sizes.map(({ size }) => size));
+  if (clauses.length === 0 || slots * SLOT_COST < 2 * QUERY_COST) return;
+
+  const { block, size } = sizes[0];
+  const trial = new Map([[block, sets.get(block)]]);
+  const savingOfSlot = (SLOT_COST * slots) / sizes.length / size;
+  let left = size;
+  const worthwhile = [];
+  for (const read of await readClauses(db, orgId, clauses, [block])) {
+    const before = left;
+    keepMatching(trial, read);
+    left = trial.size > 0 ? sizeOf(trial.get(block)) : 0;
+    if ((before - left) * savingOfSlot > read.cost) worthwhile.push(read.clause);
+  }
+  if (worthwhile.length === 0) return;
+  for (const read of await readClauses(db, orgId, worthwhile, [...sets.keys()])) keepMatching(sets, read);
+}
+
+/** Each group of blocks in turn, with a Map from block to the set of its slots that may match. */
+async function* matchingSets(db, orgId, clauses, blocks) {
+  let [leading, others] = [clauses, []];
+  for (let count = FIRST_BLOCKS; blocks.length > 0; count = Math.min(GROWTH * count, MOST_BLOCKS)) {
+    const group = blocks.splice(0, count);
+    const sets = wholeBlocks(group);
+    const reads = await readClauses(db, orgId, leading, group);
+    for (const read of reads) keepMatching(sets, read);
+    await narrowFurther(db, orgId, sets, others);
+    yield { group, sets };
+    // The first group shows which clause is the rarest.
+    leading = [reads[0].clause];
+    others = clauses.filter((clause) => clause !== leading[0]);
+  }
+}
+
+async function* inGrowingBatches(groups, backlog, isWanted, size) {
+  for await (const { group, sets } of groups) {
+    let batch = [];
+    for (const block of group) {
+      const set = sets.get(block) ?? emptySet();
+      for (const waiting of backlog) if (waiting.block === block) addSlot(set, waiting.slot);
+      for (const slot of slotsIn(set, block)) {
+        if (!isWanted(slot) || batch.push(slot) < size) continue;
+        yield batch;
+        [batch, size] = [[], Math.min(2 * size, MOST_SLOTS_AT_ONCE)];
+      }
+    }
+    if (batch.length > 0) yield batch;
+  }
 }
 
 /**
@@ -106,6 +141,6 @@ export async function candidateSlots(db, orgId, clauses, { earliest, latest, siz
   const blocks = [...new Set([...backlog, ...indexed].map(({ block }) => block))]
     .filter((block) => block >= blockOf(first) && block <= blockOf(last))
     .sort((a, b) => b - a);
-  const lists = slotsOfBlocks(db, orgId, clauses, blocks, backlog);
-  return inGrowingBatches(lists, (slot) => slot >= first && slot <= last, size);
+  const groups = matchingSets(db, orgId, clauses, blocks);
+  return inGrowingBatches(groups, backlog, (slot) => slot >= first && slot <= last, size);
 }

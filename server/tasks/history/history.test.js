@@ -17,7 +17,7 @@ import { toRow, writeTask } from '../rows.js';
 import { runsOfText, searchRow } from '../searchIndex.js';
 import { candidateSlots } from './candidates.js';
 import { indexHistory } from './indexer.js';
-import { addSlot, addStored, emptySet, SLOTS_A_BLOCK, slotsIn, toStored } from './slots.js';
+import { addSlot, addStored, blockOf, emptySet, slotAt, SLOTS_A_BLOCK, slotsIn, toStored } from './slots.js';
 import { clausesOf, termsOf } from './terms.js';
 
 const sample = (arbitrary, numRuns, seed = 7) => fc.sample(arbitrary, { seed, numRuns, unbiased: true });
@@ -102,8 +102,10 @@ test('an entry that matches a query has a term of each of its clauses', () => {
   for (const query of sample(anyQuery, 400)) {
     const [matches, clauses] = [taskMatcher(query), clausesOf(query, query.assigneeId)];
     for (const { task, terms } of entries) {
-      const passes = clauses.every((clause) => clause.some((term) => terms.has(term)));
-      if (!passes && matches(task)) assert.fail(JSON.stringify({ query, task }));
+      if (!matches(task)) continue;
+      const block = blockOf(slotAt(toMs(task.finishedAt)));
+      const holds = (clause) => clause.terms.filter((term) => terms.has(term)).some(clause.countsIn(block));
+      if (!clauses.every(holds)) assert.fail(JSON.stringify({ query, task }));
     }
   }
 });
@@ -150,7 +152,7 @@ async function everyPage(db, list, user, query) {
   let cursor;
   do {
     const page = await listTasks(db, list, user, { ...query, limit: 40, cursor });
-    items.push(...page.items);
+    items.push(...page.items.map((json) => JSON.parse(json)));
     cursor = page.next;
   } while (cursor);
   return items;

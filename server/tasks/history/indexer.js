@@ -63,7 +63,8 @@ async function addToTerms(trx, { orgId, block }, additions) {
   const stored = new Map(rows.map(({ term, slots }) => [term, slots]));
   const set = emptySet();
   const values = additions.flatMap(([term, lists]) => {
-    addStored(set.fill(0), stored.get(term) ?? []);
+    set.fill(0);
+    if (stored.has(term)) addStored(set, stored.get(term));
     for (const slots of lists) for (const slot of slots) addSlot(set, slot);
     return [orgId, term, block, toStored(set)];
   });
@@ -106,7 +107,7 @@ async function indexSlots({ longReads, write }, place, slots) {
       await write((trx) => addToTerms(trx, place, additions));
     gathering = createGathering();
   }
-  const entries = longReads.selectFrom('assignments').select(['finishedAt', ...TERM_COLUMNS]);
+  const entries = longReads.selectFrom('assignments').select(TERM_COLUMNS);
   for (const some of inChunks(slots, SLOTS_A_READ)) {
     for (const entry of await narrow(entries, finishedIn(longReads, place.orgId, some)).execute())
       gathering.add(entry);

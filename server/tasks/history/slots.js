@@ -2,6 +2,7 @@
 // A set of one block's slots is a bitmap, which is stored as a list of 16-bit numbers when that is shorter.
 import { sql } from 'kysely';
 import { isAmong } from '../../db/bulk.js';
+import { unindexed } from '../../db/paging.js';
 
 const SLOT_MS = 2 ** 15;
 export const SLOTS_A_BLOCK = 2 ** 16;
@@ -9,10 +10,11 @@ const BITMAP_BYTES = SLOTS_A_BLOCK / 8;
 
 export const slotAt = (ms) => Math.floor(ms / SLOT_MS);
 export const blockOf = (slot) => Math.floor(slot / SLOTS_A_BLOCK);
+export const blockStart = (block) => block * SLOTS_A_BLOCK * SLOT_MS;
 
 /** The conditions for the rows of `assignments` that finished in some slots, as the index `assignments_slot` needs them. */
 export const finishedIn = (db, orgId, slots) => [
-  ['orgId', '=', orgId],
+  [unindexed('orgId'), '=', orgId],
   ['finishedAt', 'is not', null],
   [isAmong(db, sql`("finishedAt" / ${sql.lit(SLOT_MS)})`, slots)],
 ];
