@@ -60,6 +60,7 @@ export const taskEvent = named('TaskEvent', {
   type: text,
   actorId: maybeText,
   actorName: maybeText,
+  recipientName: text.optional(),
   note: maybeText,
   at: time,
   receivedAt: time,

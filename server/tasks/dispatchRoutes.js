@@ -1,5 +1,6 @@
 import { fieldRefusal } from '../../domain/errors.js';
 import {
+  defaultDetails,
   newTaskSchema,
   reassignSchema,
   taskEditSchema,
@@ -18,28 +19,24 @@ import * as replies from '../http/replies.js';
 import { assertCurrent, readable } from './guards.js';
 import { withLines } from './lines.js';
 
-async function assertRecipient(trx, orgId, { assigneeId, groupId }) {
+/** The name of the driver or group, who must be able to take a task. */
+async function checkedRecipientName(trx, orgId, { assigneeId, groupId }) {
   if (assigneeId) {
     const row = await lockUser(trx, orgId, assigneeId);
     if (row?.role !== 'driver' || !row.active)
       throw fieldRefusal('assigneeId', 'Choose one of your active drivers.');
-  } else if (!(await lockGroup(trx, orgId, groupId))) {
-    throw fieldRefusal('groupId', 'Choose one of your groups.');
+    return row.displayName;
   }
+  const group = await lockGroup(trx, orgId, groupId);
+  if (!group) throw fieldRefusal('groupId', 'Choose one of your groups.');
+  return group.name;
 }
 
 function blankTask(creator, now) {
   const task = {
     id: newId(),
     orgId: creator.orgId,
-    customerPhone: null,
-    approximate: false,
-    priority: 'normal',
-    instructions: '',
-    requiresSignature: false,
-    steps: [],
-    stock: [],
-    costs: [],
+    ...defaultDetails(),
     proofCount: 0,
     proofsInReview: 0,
     proofFlags: [],
@@ -92,9 +89,9 @@ export default async function dispatchRoutes(app) {
         const draft = { ...blank, ...withLines(blank, details) };
         const created = { type: 'created', actor };
         if (!assigneeId && !groupId) return tasks.save(trx, null, { ...draft, version: 1 }, created);
-        await assertRecipient(trx, actor.orgId, { assigneeId, groupId });
+        const recipientName = await checkedRecipientName(trx, actor.orgId, { assigneeId, groupId });
         const sent = sendOut(draft, { assigneeId, groupId });
-        const task = await tasks.save(trx, null, sent, created, { type: sent.status, actor });
+        const task = await tasks.save(trx, null, sent, created, { type: sent.status, actor, recipientName });
         push.taskSentOut(trx, task);
         return task;
       }),
@@ -121,9 +118,9 @@ export default async function dispatchRoutes(app) {
     { summary: 'Send a task out to a driver or a group', body: reassignSchema },
     async (trx, before, actor, { note, ...recipient }) => {
       const sent = sendOut(before, recipient);
-      await assertRecipient(trx, actor.orgId, recipient);
+      const recipientName = await checkedRecipientName(trx, actor.orgId, recipient);
       const type = before.status === 'draft' ? sent.status : 'reassigned';
-      const task = await tasks.save(trx, before, sent, { type, actor, note });
+      const task = await tasks.save(trx, before, sent, { type, actor, note, recipientName });
       await tellFormerDriver(trx, before, task, actor, 'was reassigned');
       push.taskSentOut(trx, task);
       return task;

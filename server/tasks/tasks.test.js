@@ -101,6 +101,7 @@ onBothDatabases('tasks', (server) => {
     const [former, next] = [await driver.socket(), await other.socket()];
 
     const task = await act(admin, held, 'reassign', { assigneeId: other.id, note: 'Closer' });
+    assert.equal(task.lastEvent.recipientName, (await other.get('/me')).displayName);
     assert.deepEqual([task.attempt, task.vehicleId, task.steps[0].done], [2, null, false]);
     assert.equal((await next.next('push')).kind, 'reassigned');
     assert.equal((await former.next('task.updated')).removed, true);
