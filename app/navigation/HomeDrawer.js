@@ -1,44 +1,49 @@
-import { createDrawerNavigator } from '@react-navigation/drawer';
-import { isAdmin } from '../../domain/access';
+import { createDrawerNavigator, useDrawerStatus } from '@react-navigation/drawer';
+import { Platform } from 'react-native';
 import useIsWide from '../components/useIsWide';
 import { colors } from '../constants/theme';
-import Admin from '../screens/admin/Admin';
-import History from '../screens/history/History';
-import Messages from '../screens/messages/Messages';
-import Settings from '../screens/settings/Settings';
 import { useAccount } from '../stores/session';
-import HomeTabs from './HomeTabs';
 import Menu from './Menu';
+import { sectionsFor } from './sections';
 
 const Drawer = createDrawerNavigator();
 
+const SLIDING = {
+  drawerType: 'front',
+  overlayColor: colors.scrim,
+  drawerStyle: {
+    width: 280,
+    backgroundColor: colors.page,
+    borderTopLeftRadius: 0,
+    borderBottomLeftRadius: 0,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.accentRule,
+  },
+};
+// RailFrame has the menu then. The navigator stays, so that turning a tablet loses no screen.
+const ABSENT = { drawerType: 'permanent', drawerStyle: { width: 0, borderLeftWidth: 0 } };
+
+function DrawerMenu({ state, navigation }) {
+  // A browser's closed drawer is only off screen, where the Tab key would still find it.
+  const hidden = useDrawerStatus() === 'closed' && Platform.OS === 'web';
+  function choose(name) {
+    navigation.navigate(name);
+    navigation.closeDrawer();
+  }
+  return <Menu hidden={hidden} current={state.routes[state.index].name} onChoose={choose} />;
+}
+
 export default function HomeDrawer() {
   const wide = useIsWide();
-  const account = useAccount();
   return (
     <Drawer.Navigator
       backBehavior="history"
-      drawerContent={(drawer) => <Menu {...drawer} rail={wide} />}
-      screenOptions={{
-        headerShown: false,
-        drawerPosition: 'right',
-        drawerType: wide ? 'permanent' : 'front',
-        overlayColor: colors.scrim,
-        drawerStyle: {
-          width: wide ? 88 : 280,
-          backgroundColor: colors.page,
-          borderTopLeftRadius: 0,
-          borderBottomLeftRadius: 0,
-          borderLeftWidth: 1,
-          borderLeftColor: wide ? colors.border : colors.accentRule,
-        },
-      }}
+      drawerContent={(drawer) => (wide ? null : <DrawerMenu {...drawer} />)}
+      screenOptions={{ headerShown: false, drawerPosition: 'right', ...(wide ? ABSENT : SLIDING) }}
     >
-      <Drawer.Screen name="Tabs" component={HomeTabs} options={{ title: 'Tasks' }} />
-      <Drawer.Screen name="Messages" component={Messages} />
-      <Drawer.Screen name="History" component={History} />
-      <Drawer.Screen name="Settings" component={Settings} />
-      {isAdmin(account) && <Drawer.Screen name="Admin" component={Admin} />}
+      {sectionsFor(useAccount()).map(({ name, component, title }) => (
+        <Drawer.Screen key={name} name={name} component={component} options={{ title }} />
+      ))}
     </Drawer.Navigator>
   );
 }

@@ -9,6 +9,7 @@ import BoardMap from '../screens/dispatch/BoardMap';
 import BoardTasks from '../screens/dispatch/BoardTasks';
 import GroupTasks from '../screens/driver/GroupTasks';
 import MyTasks from '../screens/driver/MyTasks';
+import { useDriverTasks } from '../services/tasks.service';
 import { useAccount } from '../stores/session';
 
 const Tabs = createBottomTabNavigator();
@@ -30,6 +31,8 @@ export default function HomeTabs() {
   const { bottom } = useSafeAreaInsets();
   const height = ICON_ROOM + LABEL_HEIGHT * useWindowDimensions().fontScale + bottom;
   const tabs = dispatching ? DISPATCHER_TABS.slice(0, oneBoard ? 1 : undefined) : DRIVER_TABS;
+  const offers = useDriverTasks().data?.filter((task) => task.status === 'offered').length;
+  const badges = { GroupTasks: offers || undefined };
   return (
     <Tabs.Navigator
       tabBar={oneBoard ? () => null : undefined}
@@ -40,6 +43,7 @@ export default function HomeTabs() {
         tabBarAllowFontScaling: true,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontFamily: fonts.bold, fontSize: 12, lineHeight: LABEL_HEIGHT },
+        tabBarBadgeStyle: { fontFamily: fonts.bold, color: colors.onAccent, backgroundColor: colors.accent },
         tabBarStyle: { height, paddingTop: 2, backgroundColor: colors.tabBar },
       }}
     >
@@ -50,7 +54,8 @@ export default function HomeTabs() {
           component={component}
           options={{
             title,
-            tabBarAccessibilityLabel: title,
+            tabBarBadge: badges[name],
+            tabBarAccessibilityLabel: badges[name] ? `${title}, ${badges[name]} on offer` : title,
             tabBarIcon: ({ color, focused }) => (
               <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
             ),

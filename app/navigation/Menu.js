@@ -1,6 +1,5 @@
-import { useDrawerStatus } from '@react-navigation/drawer';
 import { useState } from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Avatar from '../components/Avatar';
 import CountBadge from '../components/CountBadge';
@@ -14,16 +13,10 @@ import { colors, radii, space } from '../constants/theme';
 import SignOutDialog from '../screens/settings/SignOutDialog';
 import { useMe } from '../services/me.service';
 import { useUnreadCount } from '../services/messages.service';
+import { useAccount } from '../stores/session';
+import { sectionsFor } from './sections';
 
-const ICONS = {
-  Tabs: 'grid-outline',
-  Messages: 'chatbubbles-outline',
-  History: 'time-outline',
-  Settings: 'settings-outline',
-  Admin: 'shield-checkmark-outline',
-};
-
-function MenuItem({
+function MenuLink({
   icon,
   title,
   count,
@@ -61,13 +54,12 @@ function Identity() {
   );
 }
 
-/** The drawer's content: a full menu on a phone, a narrow `rail` beside a wide screen. */
-export default function Menu({ state, descriptors, navigation, rail }) {
+/** A full menu in a phone's drawer, or a narrow `rail` beside a wide screen. */
+export default function Menu({ current, onChoose, rail, hidden }) {
+  const sections = sectionsFor(useAccount());
   const insets = useSafeAreaInsets();
   const unread = useUnreadCount();
   const [signingOut, setSigningOut] = useState(false);
-  // A browser's closed drawer is only off screen, where the Tab key would still find it.
-  const hidden = useDrawerStatus() === 'closed' && !rail && Platform.OS === 'web';
   return (
     <ScrollView
       role="navigation"
@@ -85,22 +77,17 @@ export default function Menu({ state, descriptors, navigation, rail }) {
       ) : (
         <Identity />
       )}
-      {state.routes.map(({ key, name }, index) => (
-        <MenuItem
-          key={key}
-          rail={rail}
-          icon={ICONS[name]}
-          title={descriptors[key].options.title ?? name}
+      {sections.map(({ name, icon, title }) => (
+        <MenuLink
+          key={name}
+          {...{ rail, icon, title }}
           count={name === 'Messages' ? unread : 0}
-          current={index === state.index}
-          onPress={() => {
-            navigation.navigate(name);
-            navigation.closeDrawer();
-          }}
+          current={name === current}
+          onPress={() => onChoose(name)}
         />
       ))}
       <View style={styles.grow} />
-      <MenuItem
+      <MenuLink
         rail={rail}
         icon="log-out-outline"
         title="Sign out"

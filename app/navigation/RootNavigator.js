@@ -10,6 +10,7 @@ import Setup from '../screens/auth/Setup';
 import SignIn from '../screens/auth/SignIn';
 import Welcome from '../screens/auth/Welcome';
 import { useAccount, useSession } from '../stores/session';
+import { followFocus } from './followFocus';
 import { linking, prepareStartFor, takeStart } from './links';
 import { navigator } from './routes';
 import useSignedInScreens from './useSignedInScreens';
@@ -56,6 +57,7 @@ export default function RootNavigator() {
     [],
   );
   if (account && !signedIn.data) return <QueryState query={signedIn} />;
+  const { screens, layout } = signedIn.data ?? { screens: SIGNED_OUT };
   return (
     <NavigationContainer
       ref={navigator}
@@ -63,9 +65,10 @@ export default function RootNavigator() {
       linking={linking}
       initialState={start}
       documentTitle={documentTitle}
+      onStateChange={followFocus}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-        {(signedIn.data ?? SIGNED_OUT).map(([name, component, title]) => (
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} layout={layout}>
+        {screens.map(([name, component, title]) => (
           <Stack.Screen key={name} name={name} component={component} getId={subjectOf} options={{ title }} />
         ))}
       </Stack.Navigator>

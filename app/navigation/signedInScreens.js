@@ -8,6 +8,7 @@ import ProofView from '../screens/proof/ProofView';
 import Settings from '../screens/settings/Settings';
 import TaskDetail from '../screens/task/TaskDetail';
 import HomeDrawer from './HomeDrawer';
+import RailFrame from './RailFrame';
 
 const EVERYONE = [
   ['Home', HomeDrawer, 'Tasks'],
@@ -23,4 +24,6 @@ const DRIVER = [
 ];
 const DISPATCHER = [...EVERYONE, ['TaskEditor', TaskEditor, 'Task editor'], ['Trail', Trail, 'Trail']];
 
-export const screensFor = (account) => (isDispatcher(account) ? DISPATCHER : DRIVER);
+const layout = ({ state, children }) => <RailFrame home={state.routes[0]}>{children}</RailFrame>;
+
+export const stackFor = (account) => ({ screens: isDispatcher(account) ? DISPATCHER : DRIVER, layout });

@@ -1,6 +1,6 @@
-import { screensFor } from './signedInScreens';
+import { stackFor } from './signedInScreens';
 
 /** Shaped like the browser's query. A phone has the screens at hand. */
 export default function useSignedInScreens(account) {
-  return { data: account && screensFor(account) };
+  return { data: account && stackFor(account) };
 }

@@ -4,7 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 export default function useSignedInScreens(account) {
   return useQuery({
     queryKey: ['screens'],
-    queryFn: async () => (await import('./signedInScreens')).screensFor(account),
+    queryFn: async () => (await import('./signedInScreens')).stackFor(account),
     enabled: Boolean(account),
     staleTime: 'static',
     structuralSharing: false,
