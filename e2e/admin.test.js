@@ -43,6 +43,18 @@ test('an admin adds a vehicle and a group, invites a driver and sets the organis
   await sees(page, 'Driver · North side');
   await assertAccessible(page);
 
+  await choose(page, 'Groups');
+  await button(page, 'Add a group').click();
+  await field(page, 'Group name').fill('Weekend');
+  await page.getByRole('checkbox', { name: 'Sam Rivers' }).click();
+  await button(page, 'Save').click();
+  await button(page, /Weekend.*1 driver/).waitFor();
+  await button(page, /North side.*1 driver/).click();
+  await page.getByRole('checkbox', { name: 'Sam Rivers', checked: true }).click();
+  await button(page, 'Save').click();
+  await button(page, /North side.*0 drivers/).waitFor();
+  await button(page, /Weekend.*1 driver/).waitFor();
+
   await choose(page, 'General');
   await button(page, /Time zone/).click();
   await field(page, 'Time zone').fill('Europe/Dublin');

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertAccessible, button, eventually, field, sees, seesNo } from './support/browser.js';
+import { AMBER, drawn } from './support/map.js';
 import { browserSuite } from './support/suite.js';
 
 const suite = browserSuite();
@@ -112,8 +113,8 @@ test('every field is checked and saved, and the next task of a batch needs only 
     await desk.keyboard.press('Enter');
     assert.equal(await field(desk, 'Address').inputValue(), '7 Sawmill Lane');
   });
-  await button(desk, 'Save and assign').click();
-  await sees(desk, '“Collect offcuts” is saved.');
+  await desk.keyboard.press('Control+Enter');
+  await sees(desk, '“Collect offcuts” is saved. 2 so far.');
   const next = await taskTitled(firm, 'offcuts');
   assert.deepEqual(pick(next, 'assigneeId', 'windowStart', 'steps'), [driver.id, task.windowStart, []]);
   assert.deepEqual(desk.problems, []);
@@ -135,13 +136,23 @@ test('a match on the town keeps the typed address and is approximate until the p
   await desk.goto(`editor/${draft.id}`);
   await desk.getByLabel('Map: Task location').click({ position: { x: 80, y: 60 } });
   await seesNo(desk, 'Approximate location');
+  const map = await desk.getByLabel('Map: Task location').boundingBox();
+  const pin = await drawn(desk, AMBER, ({ x }) => x < map.x + 100);
+  const tapped = await field(desk, 'Coordinates').inputValue();
+  await desk.mouse.move(pin.x, pin.top + 10);
+  await desk.mouse.down();
+  await desk.mouse.move(pin.x + 90, pin.top + 50, { steps: 4 });
+  await desk.mouse.up();
+  await drawn(desk, AMBER, ({ x, top }) => Math.hypot(x - pin.x - 90, top - pin.top - 40) < 3);
+  const dragged = await field(desk, 'Coordinates').inputValue();
+  assert.notEqual(dragged, tapped);
   await desk.getByRole('radio', { name: 'Offer to a group' }).click();
   await field(desk, 'Group').selectOption(group.id);
   await button(desk, 'Save and offer').click();
   await sees(desk, 'is saved.');
   const offered = await taskTitled(firm, 'lock');
   assert.deepEqual([offered.status, offered.approximate], ['offered', false]);
-  assert.notEqual(offered.lat, draft.lat);
+  assert.equal(`${offered.lat}, ${offered.lng}`, dragged);
 });
 
 test('a conflict keeps what was typed, and leaving asks first', async () => {
@@ -153,6 +164,8 @@ test('a conflict keeps what was typed, and leaving asks first', async () => {
   await field(desk, 'Instructions (optional)').fill('Mind the dog');
 
   await button(desk, 'Back').click();
+  await button(desk, 'Keep editing').click();
+  await button(desk, 'History').click();
   await button(desk, 'Keep editing').click();
   await desk.evaluate(() => globalThis.history.back());
   await button(desk, 'Keep editing').click();

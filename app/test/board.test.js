@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { Platform } from 'react-native';
 import { cameraMoves } from 'react-native-maps';
 import { DEPOT, north } from '../../e2e/support/firm';
+import { isWellInside, project, viewOf, worldSize } from '../components/map/geometry';
 import { glideTo, placeAlong } from '../components/map/glide';
 import { createScene } from '../components/map/scene';
 import * as formatting from '../components/task/formatting';
@@ -112,6 +113,8 @@ test('the Map tab moves a marker and leaves the view alone, until told to follow
 
   fireEvent.press(marker());
   for (const reading of ['31 km/h', '8 m', '64%', /White van/]) await screen.findByText(reading);
+  await press('button', 'Show more of the map');
+  await seesNo('31 km/h');
   await press('button', 'Follow Alex Wheeler');
   await report(1.4, 60);
   await waitFor(() => expect(cameraMoves.at(-1).latitude).toBe(north(DEPOT, 1.4).lat));
@@ -176,6 +179,21 @@ describe('on generated input', () => {
       expect(drawn.sort()).toEqual(drivers.map(({ id }) => id).sort());
       expect(items.at(-1)).toMatchObject({ kind: 'driver', id: 'driver 0', selected: true });
     }));
+
+  test('a fitted view leaves every place on the map and clear of its buttons', () => {
+    const side = fc.integer({ min: 270, max: 900 });
+    const buttons = fc.constantFrom({ width: 56, height: 200 }, { width: 104, height: 104 });
+    const sizes = fc.record({ width: side, height: side, buttons });
+    holds(places, sizes, (fixes, size) => {
+      const view = viewOf(fixes, size);
+      for (const fix of fixes) {
+        const offset = (axis) => (project(fix)[axis] - project(view)[axis]) * worldSize(view.zoom);
+        const leftOfButtons = size.width / 2 - offset('x') > size.buttons.width + 20;
+        expect(leftOfButtons || size.height / 2 + offset('y') > size.buttons.height + 40).toBe(true);
+        expect(isWellInside(fix, view, size)).toBe(true);
+      }
+    });
+  });
 
   test('held rows keep their places and take their newest content', () => {
     const rows = fc.uniqueArray(fc.record({ id: fc.nat(9), title: fc.string() }), {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addressAfterPicking } from '../screens/dispatch/editor/taskForm';
 import { choose, press, type } from './gestures';
 import { launchApp, newFirm, radio } from './harness';
@@ -103,8 +103,24 @@ test('an expired task gets a new window as it is sent out again', async () => {
   await press('Keep editing');
   await choose('Driver', driver.id);
   await press('Reassign task');
-  await screen.findByText('“Deliver flour” is assigned.');
+  await screen.findByText('“Deliver flour” is assigned to Alex Wheeler.');
+  await screen.findByText('Reassigned to Alex Wheeler');
   expect(await allTasks(firm)).toMatchObject([{ status: 'assigned', attempt: 2 }]);
+});
+
+test('in a large fleet the driver is found by typing', async () => {
+  const firm = await newFirm();
+  const invite = (displayName, index) =>
+    firm.admin.post('/users', { displayName, role: 'driver', email: `${index}@${firm.admin.orgId}.example` });
+  const [jose] = await Promise.all(['José Núñez', ...Array(50).fill('Other Driver')].map(invite));
+  const task = await firm.addTask();
+  await launchApp(firm.admin, 'TaskDetail', { taskId: task.id });
+  await press('Send out');
+  fireEvent.changeText(await screen.findByPlaceholderText('Type a name'), 'nunez jo');
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'José Núñez' }));
+  await press('Send out task');
+  await screen.findByText('“Deliver flour” is assigned to José Núñez.');
+  expect(await allTasks(firm)).toMatchObject([{ assigneeId: jose.user.id }]);
 });
 
 test.each([

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Circle, PROVIDER_GOOGLE, Polyline } from 'react-native-maps';
 import MapNotice from './MapNotice';
-import { WHOLE_WORLD, boundsOf, worldSize, zoomOfSpan } from './geometry';
+import { WHOLE_WORLD, boundsOf, metresPerPixel, zoomOfSpan } from './geometry';
 import SceneMarker, { coordinateOf, markerKey, placeOf } from './native/SceneMarker';
 import { darkStyle } from './native/darkStyle';
 
@@ -12,7 +12,6 @@ const MARGIN = 160;
 const GLIDE_STEP_MS = 50;
 const MOVE_MS = 350;
 const DOTS = [2, 10];
-const EQUATOR_M = 40_075_017;
 
 const hasGoogleKey = () => Boolean(Constants.expoConfig?.extra?.googleMaps?.[Platform.OS]);
 
@@ -25,10 +24,9 @@ function regionOf(view, size) {
 }
 
 // Google's map on iOS measures dashes in metres, and makes an object of each.
-function dotsAt({ lat, zoom }) {
+function dotsAt(view) {
   if (Platform.OS !== 'ios' || !hasGoogleKey()) return DOTS;
-  const metresPerPoint = (EQUATOR_M * Math.cos((lat * Math.PI) / 180)) / worldSize(zoom);
-  return DOTS.map((points) => points * Math.max(1, metresPerPoint));
+  return DOTS.map((points) => points * Math.max(1, metresPerPixel(view)));
 }
 
 function useFrame(scene, view, size) {

@@ -52,10 +52,7 @@ export default function MapSurface(props) {
         { lat: north, lng: east },
       ]);
     }
-    map.setBasemap(basemap).then(
-      () => setBasemapFailed(false),
-      () => setBasemapFailed(true),
-    );
+    map.setBasemap(basemap, (worked) => setBasemapFailed(!worked)).catch(() => setBasemapFailed(true));
   }, [map, basemap]);
 
   useEffect(() => {

@@ -1,6 +1,8 @@
 const TILE_SIZE = 256;
 const MAX_LATITUDE = 85.05;
-const FIT_MARGIN = 44;
+const EQUATOR_M = 40_075_017;
+// The room that a marker needs around its place. A pin stands above it, and a map's credit lies below.
+const REACH = { sideways: 24, upAndDown: 44 };
 
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 19;
@@ -10,6 +12,9 @@ export const WHOLE_WORLD = { lat: 25, lng: 10, zoom: MIN_ZOOM };
 export const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 
 export const worldSize = (zoom) => TILE_SIZE * 2 ** zoom;
+
+export const metresPerPixel = ({ lat, zoom }) =>
+  (EQUATOR_M * Math.cos((lat * Math.PI) / 180)) / worldSize(zoom);
 
 /** Web Mercator, with the world as a unit square. */
 export function project({ lat, lng }) {
@@ -32,15 +37,39 @@ export function extentOf(points) {
   return extent;
 }
 
-/** The closest view of a map of this size that shows every place. */
-export function viewOf(places, { width, height }, maxZoom = STREET_ZOOM) {
+export function middleOf(places) {
+  if (places.length === 0) return null;
+  const { left, right, top, bottom } = extentOf(places.map(project));
+  return unproject({ x: (left + right) / 2, y: (top + bottom) / 2 });
+}
+
+function pixelOf(place, view, { width, height }) {
+  const [point, centre] = [place, view].map(project);
+  const scale = worldSize(view.zoom);
+  return { x: width / 2 + (point.x - centre.x) * scale, y: height / 2 + (point.y - centre.y) * scale };
+}
+
+const isUnderButtons = ({ x, y }, { width, buttons }) =>
+  Boolean(buttons) && x > width - buttons.width - REACH.sideways + 1 && y < buttons.height + REACH.upAndDown;
+
+/** The closest view that shows every place on a map of this `size`, whose `buttons` may cover its top right corner. */
+export function viewOf(places, size, maxZoom = STREET_ZOOM) {
   const { left, top, right, bottom } = extentOf(places.map(project));
-  const room = (length) => Math.max(length - 2 * FIT_MARGIN, length / 3, 1);
-  const scale = Math.min(room(width) / (right - left), room(height) / (bottom - top));
-  return {
-    ...unproject({ x: (left + right) / 2, y: (top + bottom) / 2 }),
-    zoom: clamp(Math.floor(Math.log2(scale / TILE_SIZE)), MIN_ZOOM, maxZoom),
-  };
+  const room = (length, reach) => Math.max(length - 2 * reach, length / 3, 1);
+
+  function viewWithin(width) {
+    const scale = Math.min(
+      room(width, REACH.sideways) / (right - left),
+      room(size.height, REACH.upAndDown) / (bottom - top),
+    );
+    const zoom = clamp(Math.floor(Math.log2(scale / TILE_SIZE)), MIN_ZOOM, maxZoom);
+    const aside = (size.width - width) / 2 / worldSize(zoom);
+    return { ...unproject({ x: (left + right) / 2 + aside, y: (top + bottom) / 2 }), zoom };
+  }
+
+  const whole = viewWithin(size.width);
+  const hidesSome = places.some((place) => isUnderButtons(pixelOf(place, whole, size), size));
+  return hidesSome ? viewWithin(size.width - size.buttons.width) : whole;
 }
 
 /** `[west, south, east, north]` of a view, grown on every side by `margin` pixels. */
@@ -54,8 +83,13 @@ export function boundsOf(view, { width, height }, margin = 0) {
 }
 
 export function isWellInside(place, view, size) {
-  const [west, south, east, north] = boundsOf(view, size, -FIT_MARGIN + 1);
-  return place.lng >= west && place.lng <= east && place.lat >= south && place.lat <= north;
+  const pixel = pixelOf(place, view, size);
+  const within = (at, length, reach) => Math.min(at, length - at) > reach - 1;
+  return (
+    within(pixel.x, size.width, REACH.sideways) &&
+    within(pixel.y, size.height, REACH.upAndDown) &&
+    !isUnderButtons(pixel, size)
+  );
 }
 
 export const zoomOfSpan = (longitudeSpan, width) => Math.log2((360 * width) / (TILE_SIZE * longitudeSpan));

@@ -3,7 +3,7 @@ export const palette = {
   land: '#10161C',
   water: '#06243A',
   park: '#12291F',
-  grid: 'rgba(255, 255, 255, 0.04)',
+  grid: 'rgba(255, 255, 255, 0.06)',
   border: '#3A4A58',
   street: '#313F4C',
   streetEdge: '#0A0E12',

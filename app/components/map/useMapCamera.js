@@ -9,6 +9,8 @@ function createCamera() {
   let view = WHOLE_WORLD;
   let waiting = null;
   let moved = false;
+  let buttonsAt = () => null;
+  const frame = () => ({ ...size, buttons: buttonsAt(size.height) });
 
   function move(destination, glideMs) {
     waiting = surface && size ? null : destination;
@@ -20,19 +22,24 @@ function createCamera() {
   const resume = () => waiting && move(waiting, 0);
 
   return {
-    shows: (place) => moved && Boolean(size) && isWellInside(place, view, size),
-    fit: (places, maxZoom) => places.length > 0 && move(() => viewOf(places, size, maxZoom)),
-    centreOn: ({ lat, lng }) =>
-      move(() => ({ lat, lng, zoom: view.zoom < CLOSE_ENOUGH_ZOOM ? STREET_ZOOM - 1 : view.zoom })),
+    shows: (place) => moved && Boolean(size) && isWellInside(place, view, frame()),
+    fit: (places, maxZoom) => places.length > 0 && move(() => viewOf(places, frame(), maxZoom)),
+    /** Moves to the places, keeping the zoom if it shows streets and holds them all. */
+    centreOn: (...places) =>
+      move(() => viewOf(places, frame(), view.zoom < CLOSE_ENOUGH_ZOOM ? STREET_ZOOM - 1 : view.zoom)),
     panTo: ({ lat, lng }, glideMs) => move(() => ({ lat, lng, zoom: view.zoom }), glideMs),
     /** Zooms in on a crowd. False when its members stand too close together for that to help. */
     openCrowd({ members }) {
       if (Math.round(view.zoom) >= MAX_ZOOM - 1) return false;
-      const closer = viewOf(members, size, MAX_ZOOM);
+      const closer = viewOf(members, frame(), MAX_ZOOM);
       move(() => ({ ...closer, zoom: clamp(closer.zoom, Math.round(view.zoom) + 1, MAX_ZOOM - 1) }));
       return true;
     },
     zoomBy: (levels) => move(() => ({ ...view, zoom: clamp(view.zoom + levels, MIN_ZOOM, MAX_ZOOM) })),
+    /** `cornerAt(mapHeight)` is the `{width, height}` that the buttons cover. */
+    keepClearOfButtons(cornerAt) {
+      buttonsAt = cornerAt;
+    },
     surfaceProps: {
       onReady(readySurface) {
         surface = readySurface;

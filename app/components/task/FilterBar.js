@@ -27,14 +27,14 @@ function activeFilters(scope, filters, origin) {
   ].filter(({ label }) => label);
 }
 
-/** The button that opens the filter sheet, and the filters in force, each removed by a tap. */
+/** The filters in force, each removed by a tap. With `onOpen`, a button for the filter sheet leads them. */
 export default function FilterBar({ scope, origin, onOpen, style }) {
   const active = activeFilters(scope, useFilters(scope), origin);
   const remove = (names) =>
     setFilters(scope, Object.fromEntries(names.map((name) => [name, NO_FILTERS[name]])));
   return (
     <ChipRow label="Filters" style={style}>
-      <Chip icon="options-outline" label="Filter" onPress={onOpen} />
+      {onOpen && <Chip icon="options-outline" label="Filter" onPress={onOpen} />}
       {active.map(({ names, label }) => (
         <Chip key={names[0]} removable label={label} onPress={() => remove(names)} />
       ))}

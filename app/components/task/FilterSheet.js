@@ -1,16 +1,15 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { taskQuerySchema } from '../../../domain/schemas/taskQuery';
 import { NO_FILTERS, setFilters, useFilters } from '../../stores/filters';
 import Button from '../Button';
-import Chip, { ChipRow } from '../Chip';
+import ChipChoice from '../ChipChoice';
 import DateTimeField from '../DateTimeField';
 import Field from '../Field';
 import Row from '../Row';
 import Sheet from '../Sheet';
-import Text from '../Text';
 import FieldPair from './FieldPair';
 import { choicesFor } from './filterChoices';
 import { formatClock } from './formatting';
@@ -23,28 +22,7 @@ const TIME_FIELD_WIDTH = Platform.OS === 'ios' ? 280 : 160;
 
 function distanceHint(origin, originName) {
   if (origin) return `In a straight line from ${originName ?? 'you'}.`;
-  return `${originName ? 'Open the map' : 'Turn on location'} to filter by distance.`;
-}
-
-function Choices({ label, options, value, onChange }) {
-  if (options.length === 0) return null;
-  const toggle = (one) =>
-    onChange(value.includes(one) ? value.filter((other) => other !== one) : [...value, one]);
-  return (
-    <View>
-      <Text variant="label">{label}</Text>
-      <ChipRow label={label}>
-        {options.map((option) => (
-          <Chip
-            key={option.value}
-            label={option.label}
-            selected={value.includes(option.value)}
-            onPress={() => toggle(option.value)}
-          />
-        ))}
-      </ChipRow>
-    </View>
-  );
+  return originName ? 'There are no tasks to measure yet.' : 'Turn on location to filter by distance.';
 }
 
 function OpenFilterSheet({ scope, origin, originName, onClose }) {
@@ -96,7 +74,7 @@ function OpenFilterSheet({ scope, origin, originName, onClose }) {
   );
   return (
     <Sheet title="Filter tasks" holdsInput={draft !== applied} onClose={onClose} footer={footer}>
-      <Choices label="Weekday" options={choices.weekdays} {...bound('weekdays')} />
+      <ChipChoice label="Weekday" options={choices.weekdays} {...bound('weekdays')} />
       <Field
         label="Maximum distance (km)"
         icon="navigate-outline"
@@ -105,11 +83,12 @@ function OpenFilterSheet({ scope, origin, originName, onClose }) {
         editable={Boolean(origin)}
         aria-disabled={!origin}
         hint={distanceHint(origin, originName)}
+        onSubmitEditing={apply}
         {...bound('maxKm')}
         {...(!origin && { value: '' })}
       />
-      <Choices label="Status" options={choices.status} {...bound('status')} />
-      <Choices label="Priority" options={choices.priority} {...bound('priority')} />
+      <ChipChoice label="Status" options={choices.status} {...bound('status')} />
+      <ChipChoice label="Priority" options={choices.priority} {...bound('priority')} />
       <FieldPair least={200}>
         <DateTimeField label="First day" {...boundMoment('fromDay', DAY)} />
         <DateTimeField label="Last day" {...boundMoment('toDay', DAY)} />

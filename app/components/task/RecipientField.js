@@ -3,6 +3,7 @@ import { space } from '../../constants/theme';
 import { useGroups, useUsers } from '../../services/directory.service';
 import Segments from '../Segments';
 import Select from '../Select';
+import SearchedChoice from './SearchedChoice';
 
 /** `field` is the name under which the API takes `id`. */
 export const NOBODY = { field: 'assigneeId', id: null };
@@ -14,7 +15,10 @@ const KINDS = [
   { value: 'groupId', label: 'Offer to a group' },
 ];
 
-const byLabel = (a, b) => a.label.localeCompare(b.label);
+const SEARCH_FROM = 50;
+
+const { compare } = new Intl.Collator();
+const byLabel = (a, b) => compare(a.label, b.label);
 
 /** Who gets a task: a driver, or whichever member of a group accepts first. */
 export default function RecipientField({ value, onChange, error, placeholder }) {
@@ -38,6 +42,7 @@ export default function RecipientField({ value, onChange, error, placeholder }) 
       : `The first of its ${members} drivers to accept gets it.`;
   }
 
+  const Choice = options.length < SEARCH_FROM ? Select : SearchedChoice;
   return (
     <View style={styles.field}>
       <Segments
@@ -46,7 +51,8 @@ export default function RecipientField({ value, onChange, error, placeholder }) 
         value={value.field}
         onChange={(field) => field !== value.field && onChange({ field, id: null })}
       />
-      <Select
+      <Choice
+        key={value.field}
         label={toGroup ? 'Group' : 'Driver'}
         icon={toGroup ? 'people-outline' : 'person-outline'}
         options={options.sort(byLabel)}

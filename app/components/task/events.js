@@ -8,39 +8,33 @@ const LATE_AFTER_MS = 30_000;
 // An arrival is dated from the start of the dwell that proves it.
 const ARRIVAL_LATE_AFTER_MS = LATE_AFTER_MS + DWELL_MS + SAMPLE_EVERY_MS;
 
-const ofStatus = (label, status) => ({
-  label,
-  icon: statusLooks[status].icon,
-  color: statusLooks[status].text,
-});
-const plain = (label, icon, color = colors.secondary) => ({ label, icon, color });
+const ofStatus = (status) => ({ icon: statusLooks[status].icon, color: statusLooks[status].text });
+const plain = (icon, color = colors.secondary) => ({ icon, color });
 
 const EVENTS = {
-  created: plain('Created', 'add-circle-outline'),
-  assigned: ofStatus('Assigned', 'assigned'),
-  offered: ofStatus('Offered', 'offered'),
-  accepted: ofStatus('Accepted', 'accepted'),
-  rejected: ofStatus('Rejected', 'rejected'),
-  reassigned: plain('Reassigned', 'swap-horizontal-outline'),
-  started: ofStatus('Started', 'in_progress'),
-  arrived: plain('Arrived', 'location-outline'),
-  completed: ofStatus('Completed', 'completed'),
-  failed: ofStatus('Failed', 'failed'),
-  expired: ofStatus('Expired', 'expired'),
-  edited: plain('Edited', 'create-outline'),
-  withdrawn: plain('Withdrawn', 'archive-outline'),
-  released: plain('Returned to the dispatcher', 'arrow-undo-outline'),
-  proof_review: plain('Proof received for review', 'camera-outline', tones.warning.text),
-  proof_accepted: plain('Proof accepted', 'camera-outline', tones.success.text),
-  proof_set_aside: plain('Proof set aside', 'camera-outline'),
-  proof_added: plain('Added to the proof', 'camera-outline'),
+  created: plain('add-circle-outline'),
+  assigned: ofStatus('assigned'),
+  offered: ofStatus('offered'),
+  accepted: ofStatus('accepted'),
+  rejected: ofStatus('rejected'),
+  reassigned: plain('swap-horizontal-outline'),
+  started: ofStatus('in_progress'),
+  arrived: plain('location-outline'),
+  completed: ofStatus('completed'),
+  failed: ofStatus('failed'),
+  expired: ofStatus('expired'),
+  edited: plain('create-outline'),
+  withdrawn: plain('archive-outline'),
+  released: plain('arrow-undo-outline'),
+  proof_review: plain('camera-outline', tones.warning.text),
+  proof_accepted: plain('camera-outline', tones.success.text),
+  proof_set_aside: plain('camera-outline'),
+  proof_added: plain('camera-outline'),
 };
 
 // A newer server may know types that this app does not.
-const lookOf = ({ type }) =>
-  EVENTS[type] ?? plain(type[0].toUpperCase() + type.slice(1).replaceAll('_', ' '), 'ellipse-outline');
+const lookOf = ({ type }) => EVENTS[type] ?? plain('ellipse-outline');
 
-export const describeEvent = (event) => lookOf(event).label;
 export const eventIcon = (event) => lookOf(event).icon;
 export const eventColor = (event) => lookOf(event).color;
 

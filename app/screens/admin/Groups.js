@@ -1,35 +1,68 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { groupSchema } from '../../../domain/schemas/accounts';
 import Button from '../../components/Button';
+import ChipChoice from '../../components/ChipChoice';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import FormField from '../../components/FormField';
 import FormSheet from '../../components/FormSheet';
 import IconDisc from '../../components/IconDisc';
+import Text from '../../components/Text';
 import { countWords } from '../../components/words';
 import { useAdmin } from '../../services/admin.service';
 import { useGroups, useUsers } from '../../services/directory.service';
 import Register from './Register';
 
-function GroupSheet({ item: group, onClose }) {
+const MOST_LISTED = 50;
+
+const resolver = zodResolver(groupSchema, undefined, { raw: true });
+
+function GroupSheet({ item: group, autoFocus, onClose }) {
   const admin = useAdmin();
+  const drivers = (useUsers().data ?? []).filter((user) => user.role === 'driver' && user.active);
   const [deleting, setDeleting] = useState(false);
-  const form = useForm({ resolver: zodResolver(groupSchema), defaultValues: { name: group?.name ?? '' } });
+  // If a member could not be saved, saving again must not make a second group.
+  const savedId = useRef(group?.id);
+  const [membersBefore] = useState(() =>
+    drivers.filter(({ groupIds }) => groupIds.includes(group?.id)).map(({ id }) => id),
+  );
+  const form = useForm({ resolver, defaultValues: { name: group?.name ?? '', members: membersBefore } });
+
+  async function save({ name, members }) {
+    const { id: groupId } = await admin.saveGroup(savedId.current, { name });
+    savedId.current = groupId;
+    const changed = drivers.filter(({ id }) => members.includes(id) !== membersBefore.includes(id));
+    for (const { id, groupIds } of changed) {
+      const others = groupIds.filter((other) => other !== groupId);
+      await admin.changeUser(id, { groupIds: members.includes(id) ? [...others, groupId] : others });
+    }
+    onClose();
+  }
+
   return (
-    <FormSheet
-      form={form}
-      title={group ? 'Edit group' : 'New group'}
-      onSubmit={(values) => admin.saveGroup(group?.id, values).then(onClose)}
-      onClose={onClose}
-    >
+    <FormSheet form={form} title={group ? 'Edit group' : 'New group'} onSubmit={save} onClose={onClose}>
       <FormField
         control={form.control}
         name="name"
         label="Group name"
         icon="people-outline"
-        hint="To put a driver in it, open them under People."
+        autoFocus={autoFocus}
       />
+      {drivers.length > MOST_LISTED ? (
+        <Text variant="caption">To put a driver in it, open them under People.</Text>
+      ) : (
+        <FormField
+          control={form.control}
+          name="members"
+          as={ChipChoice}
+          label="Drivers"
+          options={drivers
+            .map(({ id, displayName }) => ({ value: id, label: displayName }))
+            .sort((a, b) => a.label.localeCompare(b.label))}
+          empty="None yet. Invite them under People."
+        />
+      )}
       {group && (
         <Button
           variant="dangerOutline"

@@ -10,12 +10,12 @@ import { colors, radii, space } from '../../constants/theme';
 
 const LOOPBACK = /^https?:\/\/(localhost|127(\.\d+){3}|0\.0\.0\.0|\[::1?\])[:/]/i;
 
-export default function Invitation({ link }) {
+export default function Invitation({ link, name }) {
   const [copied, setCopied] = useState(false);
   return (
     <>
       <Text variant="secondary">
-        Let them scan the code, or send them the link. It works once, for 7 days. No e-mail is sent.
+        Let {name} scan the code, or send them the link. It works once, for 7 days. No e-mail is sent.
       </Text>
       {LOOPBACK.test(link) && (
         <Notice

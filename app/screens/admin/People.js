@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { foldText, searchWords } from '../../../domain/text';
 import Avatar from '../../components/Avatar';
 import Field from '../../components/Field';
 import Pill from '../../components/Pill';
@@ -19,9 +20,9 @@ export default function People() {
   const users = useUsers();
   const groups = useGroups().data ?? [];
   const [search, setSearch] = useState('');
-  const sought = search.trim().toLowerCase();
+  const sought = searchWords(search);
   const found = users.data
-    ?.filter((user) => `${user.displayName} ${user.email}`.toLowerCase().includes(sought))
+    ?.filter((user) => sought.every((word) => foldText(`${user.displayName} ${user.email}`).includes(word)))
     .sort((a, b) => b.active - a.active || a.displayName.localeCompare(b.displayName));
 
   const describe = (user) => ({

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { newUserSchema, userChangeSchema } from '../../../domain/schemas/accounts';
-import Chip, { ChipRow } from '../../components/Chip';
+import ChipChoice from '../../components/ChipChoice';
 import EmailField from '../../components/EmailField';
 import FormField from '../../components/FormField';
 import FormSheet from '../../components/FormSheet';
@@ -32,25 +32,9 @@ function RoleChoice({ value, onChange }) {
   );
 }
 
-function GroupChoice({ value, onChange }) {
-  const groups = useGroups().data ?? [];
-  const toggle = (id) =>
-    onChange(value.includes(id) ? value.filter((other) => other !== id) : [...value, id]);
-  return (
-    <View>
-      <Text variant="label">Groups</Text>
-      {groups.length === 0 && <Text variant="secondary">None yet. Add them under Groups.</Text>}
-      <ChipRow label="Groups">
-        {groups.map(({ id, name }) => (
-          <Chip key={id} label={name} selected={value.includes(id)} onPress={() => toggle(id)} />
-        ))}
-      </ChipRow>
-    </View>
-  );
-}
-
-export default function PersonSheet({ item: user, onClose }) {
+export default function PersonSheet({ item: user, autoFocus, onClose }) {
   const admin = useAdmin();
+  const groups = useGroups().data ?? [];
   const [invitation, setInvitation] = useState(null);
   const form = useForm({
     resolver: zodResolver(user ? userChangeSchema : newUserSchema),
@@ -71,11 +55,13 @@ export default function PersonSheet({ item: user, onClose }) {
   return (
     <FormSheet
       form={form}
-      title={(invitation?.user ?? user)?.displayName ?? 'Invite someone'}
+      title={invitation ? 'Invitation' : (user?.displayName ?? 'Invite someone')}
       submitTitle={user ? 'Save' : 'Create invitation'}
       onSubmit={save}
       onClose={onClose}
-      result={invitation && <Invitation link={invitation.inviteUrl} />}
+      result={
+        invitation && <Invitation link={invitation.inviteUrl} name={(invitation.user ?? user).displayName} />
+      }
     >
       <FormField
         control={control}
@@ -83,10 +69,20 @@ export default function PersonSheet({ item: user, onClose }) {
         label="Name"
         icon="person-outline"
         autoCapitalize="words"
+        autoFocus={autoFocus}
       />
       {!user && <FormField control={control} name="email" as={EmailField} autoComplete="off" />}
       <FormField control={control} name="role" as={RoleChoice} />
-      {role === 'driver' && <FormField control={control} name="groupIds" as={GroupChoice} />}
+      {role === 'driver' && (
+        <FormField
+          control={control}
+          name="groupIds"
+          as={ChipChoice}
+          label="Groups"
+          options={groups.map(({ id, name }) => ({ value: id, label: name }))}
+          empty="None yet. Add them under Groups."
+        />
+      )}
       {user && <PersonAccess userId={user.id} onInvited={setInvitation} onDone={onClose} />}
     </FormSheet>
   );

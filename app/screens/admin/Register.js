@@ -5,11 +5,14 @@ import EmptyState from '../../components/EmptyState';
 import List from '../../components/List';
 import ListCard from '../../components/ListCard';
 import QueryState from '../../components/QueryState';
+import useIsWide from '../../components/useIsWide';
 import { space } from '../../constants/theme';
 
 /** One of the organisation's lists. `describe(item)` gives a ListCard's props; `Editor` gets an item, or none to add one. */
 export default function Register({ query, items = query.data, describe, header, empty, addTitle, Editor }) {
   const [editing, setEditing] = useState(null);
+  // At a desk typing can start at once; a phone's keyboard would hide half of the sheet.
+  const autoFocus = useIsWide() && !editing?.item;
   return (
     <>
       <View style={styles.list}>
@@ -24,7 +27,7 @@ export default function Register({ query, items = query.data, describe, header, 
         </QueryState>
       </View>
       <Button icon="add" title={addTitle} onPress={() => setEditing({})} style={styles.add} />
-      {editing && <Editor item={editing.item} onClose={() => setEditing(null)} />}
+      {editing && <Editor item={editing.item} autoFocus={autoFocus} onClose={() => setEditing(null)} />}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { vehicleSchema } from '../../../domain/schemas/accounts';
-import FormField from '../../components/FormField';
+import FormField, { submitting } from '../../components/FormField';
 import FormSheet from '../../components/FormSheet';
 import IconDisc from '../../components/IconDisc';
 import Pill from '../../components/Pill';
@@ -11,7 +11,7 @@ import { useAdmin } from '../../services/admin.service';
 import { useVehicles } from '../../services/directory.service';
 import Register from './Register';
 
-function VehicleSheet({ item: vehicle, onClose }) {
+function VehicleSheet({ item: vehicle, autoFocus, onClose }) {
   const admin = useAdmin();
   const { registration = '', label = '', active = true } = vehicle ?? {};
   const form = useForm({
@@ -19,13 +19,9 @@ function VehicleSheet({ item: vehicle, onClose }) {
     defaultValues: { registration, label, active },
   });
   const { control } = form;
+  const save = (values) => admin.saveVehicle(vehicle?.id, values).then(onClose);
   return (
-    <FormSheet
-      form={form}
-      title={vehicle ? 'Edit vehicle' : 'New vehicle'}
-      onSubmit={(values) => admin.saveVehicle(vehicle?.id, values).then(onClose)}
-      onClose={onClose}
-    >
+    <FormSheet form={form} title={vehicle ? 'Edit vehicle' : 'New vehicle'} onSubmit={save} onClose={onClose}>
       <FormField
         control={control}
         name="registration"
@@ -33,6 +29,7 @@ function VehicleSheet({ item: vehicle, onClose }) {
         icon="card-outline"
         autoCapitalize="characters"
         autoCorrect={false}
+        autoFocus={autoFocus}
       />
       <FormField
         control={control}
@@ -40,6 +37,7 @@ function VehicleSheet({ item: vehicle, onClose }) {
         label="Label"
         icon="car-outline"
         hint="What drivers call it, such as “Blue van”."
+        onSubmitEditing={submitting(form, save)}
       />
       {vehicle && (
         <FormField

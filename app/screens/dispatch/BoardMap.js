@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Chip from '../../components/Chip';
 import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
@@ -17,8 +17,11 @@ import DriverList from './board/DriverList';
 import DriverPanel, { DriverHeading } from './board/DriverPanel';
 import LiveMap from './board/LiveMap';
 import PaneSwitch from './board/PaneSwitch';
-import { COUNTERS } from './board/boardModel';
+import { COUNTERS, holderName } from './board/boardModel';
 import useBoardData from './board/useBoardData';
+
+// Any lower, for the text size, and the map and the panel take turns.
+const HEIGHT_FOR_BOTH = 600;
 
 const openTask = (task) => goTo('TaskDetail', { taskId: task.id });
 const openEventTask = (event) => goTo('TaskDetail', { taskId: event.taskId });
@@ -29,49 +32,63 @@ export default function BoardMap() {
   const taskId = useBoard((state) => state.taskId);
   const counter = useBoard((state) => COUNTERS.find(({ key }) => key === state.counter));
   const [pane, setPane] = useState('drivers');
-  const [unfolded, setUnfolded] = useState(false);
+  const { height, fontScale } = useWindowDimensions();
+  const low = height / fontScale < HEIGHT_FOR_BOTH;
   const mapped = canShowMap();
   const task = mapped && board.allTasks.find(({ id }) => id === taskId);
   const driver = board.selectedDriver;
-  const open = unfolded || !mapped;
+  const selectedId = task?.id ?? driver?.id;
+  const [listOpen, setListOpen] = useState(false);
+  // A selection opens its details where there is room for them beside the map.
+  const [turnedId, setTurnedId] = useState(null);
+  const open = !mapped || (selectedId ? low === (turnedId === selectedId) : listOpen);
+  const coversMap = mapped && open && low;
 
   const close = <IconButton icon="close" label="Close detail" onPress={closeSelection} />;
   const fold = mapped && (
     <IconButton
       icon={open ? 'chevron-down' : 'chevron-up'}
-      label={open ? 'Show more of the map' : 'Show the list'}
-      onPress={() => setUnfolded(!open)}
+      label={open ? 'Show more of the map' : `Show the ${selectedId ? 'details' : 'list'}`}
+      onPress={() =>
+        selectedId ? setTurnedId(turnedId === selectedId ? null : selectedId) : setListOpen(!open)
+      }
     />
   );
 
   function choosePane(chosen) {
     setPane(chosen);
-    setUnfolded(true);
+    setListOpen(true);
   }
 
   function panel() {
     if (task) {
       return (
         <>
-          <Row spread style={styles.taskHeading}>
-            <Text variant="label" numberOfLines={1} style={styles.fill}>
-              {board.names.get(task.assigneeId ?? task.groupId) ?? 'Nobody yet'}
+          <Row gap={0} style={styles.taskHeading}>
+            <Text variant={open ? 'label' : 'strong'} numberOfLines={1} style={styles.fill}>
+              {open ? holderName(task, board.names) : task.title}
             </Text>
+            {fold}
             {close}
           </Row>
-          <View style={styles.task}>
-            <TaskCard compact task={task} onPress={openTask}>
-              <LiveLines task={task} />
-            </TaskCard>
-          </View>
+          {open && (
+            <ScrollView contentContainerStyle={styles.task}>
+              <TaskCard compact task={task} onPress={openTask}>
+                <LiveLines task={task} />
+              </TaskCard>
+            </ScrollView>
+          )}
         </>
       );
     }
     if (driver) {
       return (
         <>
-          <DriverHeading driver={driver}>{close}</DriverHeading>
-          <DriverPanel key={driver.id} driver={driver} onOpenTask={openTask} />
+          <DriverHeading driver={driver}>
+            {fold}
+            {close}
+          </DriverHeading>
+          {open && <DriverPanel key={driver.id} driver={driver} onOpenTask={openTask} />}
         </>
       );
     }
@@ -95,26 +112,26 @@ export default function BoardMap() {
 
   return (
     <Screen title="Map" scroll={false} fullWidth>
-      <BoardSearch origin={board.origin} originName={board.originName} style={styles.search} />
-      <LiveMap board={board}>
-        {mapped && counter && (
-          <Chip
-            removable
-            label={counter.label}
-            style={styles.counter}
-            onPress={() => toggleCounter(counter.key)}
-          />
-        )}
-      </LiveMap>
-      <View style={[styles.panel, !task && (open || driver) && styles.fill]}>{panel()}</View>
+      {(!low || (open && !selectedId)) && <BoardSearch board={board} style={styles.search} />}
+      {mapped && counter && (
+        <Chip
+          removable
+          label={counter.label}
+          style={styles.counter}
+          onPress={() => toggleCounter(counter.key)}
+        />
+      )}
+      <LiveMap board={board} style={coversMap && styles.covered} />
+      <View style={[styles.panel, open && (low || !task) && styles.fill]}>{panel()}</View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  covered: { flex: 0, height: 0 },
   search: { paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: space.sm },
-  counter: { position: 'absolute', top: space.sm, left: space.gutter },
+  counter: { alignSelf: 'flex-start', marginLeft: space.gutter },
   panel: {
     borderWidth: 1,
     borderBottomWidth: 0,

@@ -1,7 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import useIsWide from '../../components/useIsWide';
+import useRoom from '../../components/useRoom';
 import { space } from '../../constants/theme';
 import { goTo } from '../../navigation/routes';
 import BoardSearch from './board/BoardSearch';
@@ -17,11 +18,18 @@ function TasksTab() {
   const newTask = (
     <IconButton variant="accent" icon="add" label="New task" onPress={() => goTo('TaskEditor')} />
   );
+  // With little height they scroll away with the list.
+  const { low } = useRoom();
+  const tools = (
+    <View style={low && styles.inList}>
+      <Counters board={board} />
+      <BoardSearch board={board} style={styles.search} />
+    </View>
+  );
   return (
     <Screen title="Tasks" scroll={false} actions={newTask}>
-      <Counters counted={board.counted} />
-      <BoardSearch origin={board.origin} originName={board.originName} style={styles.search} />
-      <TaskList board={board} onOpen={openTask} />
+      {!low && tools}
+      <TaskList board={board} onOpen={openTask} header={low && tools} />
     </Screen>
   );
 }
@@ -31,5 +39,6 @@ export default function BoardTasks() {
 }
 
 const styles = StyleSheet.create({
+  inList: { marginHorizontal: -space.gutter, marginTop: -space.md },
   search: { paddingHorizontal: space.gutter },
 });

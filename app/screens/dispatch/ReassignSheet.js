@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import { sentencesByField } from '../../../domain/errors';
 import { reassignSchema } from '../../../domain/schemas/tasks';
 import { isOpen } from '../../../domain/tasks/statuses';
@@ -19,6 +19,7 @@ import { useEditTask, useReassignTask } from '../../services/dispatch.service';
 import { serverNow } from '../../sync/clock';
 import { comingWindow, expiresAtOnce, readWindow } from './editor/taskForm';
 import WindowFields from './editor/WindowFields';
+import NearestDrivers from './NearestDrivers';
 
 const resolver = resolverOf((values) => {
   const body = { ...recipientBody(values.recipient), note: values.note };
@@ -27,6 +28,10 @@ const resolver = resolverOf((values) => {
   const { times, errors } = readWindow(values);
   return { data: { body, times }, errors: { ...errors, recipient: assigneeId, note } };
 });
+
+function announceSent({ title, status, lastEvent: { recipientName } }) {
+  showToast(`“${title}” is ${[status, recipientName].filter(Boolean).join(' to ')}.`, { tone: 'success' });
+}
 
 function OpenReassignSheet({ task, onClose }) {
   const edit = useEditTask();
@@ -39,6 +44,7 @@ function OpenReassignSheet({ task, onClose }) {
     defaultValues: { recipient: NOBODY, note: '', ...comingWindow(serverNow()) },
   });
   const { isDirty, dirtyFields, isSubmitting } = form.formState;
+  const { field: recipient } = useController({ control: form.control, name: 'recipient' });
   const { close, question } = useDiscardGuard(dirtyFields.note, onClose);
   const reason = uncompletedReason(task);
   const verb = task.status === 'draft' ? 'Send out' : 'Reassign';
@@ -49,11 +55,10 @@ function OpenReassignSheet({ task, onClose }) {
       const { version } = needsWindow
         ? await edit.mutateAsync({ id, version: task.version, ...times })
         : task;
-      await reassign.mutateAsync({ id, version, ...body });
+      announceSent(await reassign.mutateAsync({ id, version, ...body }));
     } catch (error) {
       return setRefusal(dispatcherSentence(error));
     }
-    showToast(`“${task.title}” is ${body.groupId ? 'offered' : 'assigned'}.`, { tone: 'success' });
     onClose();
   });
 
@@ -71,6 +76,11 @@ function OpenReassignSheet({ task, onClose }) {
         {task.steps.some((step) => step.done) && ' Its steps start afresh.'}
       </Text>
       <Notice tone="neutral" icon="chatbox-ellipses-outline" title={reason && holder} message={reason} />
+      <NearestDrivers
+        task={task}
+        chosenId={recipient.value.id}
+        onChoose={(id) => recipient.onChange({ field: 'assigneeId', id })}
+      />
       <FormField control={form.control} name="recipient" as={RecipientField} />
       {needsWindow && (
         <>

@@ -8,7 +8,7 @@ import Chip from '../../components/Chip';
 import DateTimeField from '../../components/DateTimeField';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
-import QueryState from '../../components/QueryState';
+import QueryState, { Loading } from '../../components/QueryState';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import { formatWindow } from '../../components/task/formatting';
@@ -58,7 +58,7 @@ function DriverTrail({ driverId, taskId, from, to }) {
   const name = useUsers().data?.find(({ id }) => id === driverId)?.displayName;
   const trail = useTrail(driverId, span);
   const activity = useDriverActivity(driverId, span);
-  const assigned = useTaskList({ assigneeId: driverId, ...span, outstanding: true }).data;
+  const assigned = useTaskList({ assigneeId: driverId, ...span, outstanding: true });
   const onlyTaskId = day ? null : taskId;
 
   useSocketEvent('task.updated', ({ lastEvent }) => lastEvent?.actorId === driverId && activity.refetch());
@@ -68,8 +68,8 @@ function DriverTrail({ driverId, taskId, from, to }) {
     [activity.data, onlyTaskId],
   );
   const tasks = useMemo(
-    () => (assigned ?? []).filter((task) => events.some((event) => event.taskId === task.id)),
-    [assigned, events],
+    () => (assigned.data ?? []).filter((task) => events.some((event) => event.taskId === task.id)),
+    [assigned.data, events],
   );
 
   return (
@@ -88,7 +88,10 @@ function DriverTrail({ driverId, taskId, from, to }) {
       </Row>
       <QueryState query={trail}>
         {(data) =>
-          data.items.length > 0 ? (
+          // The map opens once on the route and its tasks together.
+          activity.isLoading || assigned.isLoading ? (
+            <Loading />
+          ) : data.items.length > 0 ? (
             <Replay key={span.from} trail={data} events={events} tasks={tasks} name={name ?? ''} />
           ) : (
             <EmptyState

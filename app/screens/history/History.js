@@ -1,15 +1,13 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { isDispatcher } from '../../../domain/access';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
-import Field from '../../components/Field';
 import List from '../../components/List';
 import Notice from '../../components/Notice';
 import QueryState from '../../components/QueryState';
 import Screen from '../../components/Screen';
-import FilterBar from '../../components/task/FilterBar';
-import FilterSheet from '../../components/task/FilterSheet';
+import FilterSearch from '../../components/task/FilterSearch';
 import { formatMoment } from '../../components/task/formatting';
 import { uncompletedReason } from '../../components/task/outcome';
 import TaskCard from '../../components/task/TaskCard';
@@ -20,12 +18,11 @@ import { space, statusLooks } from '../../constants/theme';
 import { goTo } from '../../navigation/routes';
 import { useUsers } from '../../services/directory.service';
 import { useHistory } from '../../services/history.service';
-import { useOwnPosition } from '../../services/location.service';
-import { useBoard } from '../../stores/board';
-import { clearFilters } from '../../stores/filters';
+import { clearFilters, useFilters } from '../../stores/filters';
 import { useAccount } from '../../stores/session';
+import useOrigin from './useOrigin';
 
-const keyOf = ({ id, attempt }) => `${id} ${attempt}`;
+const keyOf = ({ id, attempt, assigneeId }) => `${id} ${attempt} ${assigneeId}`;
 const openEntry = ({ id, attempt }) => goTo('TaskDetail', { taskId: id, attempt });
 
 function Entry({ task, distanceKm }) {
@@ -43,15 +40,19 @@ function Entry({ task, distanceKm }) {
 
 export default function History() {
   const dispatching = isDispatcher(useAccount());
-  const mapCentre = useBoard((board) => board.mapCentre);
-  const { position } = useOwnPosition();
-  const { query, filtered, distanceTo, bar, sheet } = useTaskFiltering(
-    'history',
-    dispatching ? mapCentre : position,
-  );
+  const { origin, originName } = useOrigin(dispatching);
+  const filtering = useTaskFiltering('history', origin);
+  const { query, filtered, distanceTo } = filtering;
   const [typed, setTyped] = useState('');
   const q = useSettled(typed).trim();
   const history = useHistory({ ...query, q });
+
+  const list = useRef(null);
+  // Not `query`, which also changes as a driver moves.
+  const question = JSON.stringify([useFilters('history'), q]);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [question]);
 
   function showEverything() {
     setTyped('');
@@ -77,23 +78,18 @@ export default function History() {
 
   return (
     <Screen title="History" scroll={false}>
-      <View style={styles.tools}>
-        <Field
-          label="Search history"
-          hideLabel
-          icon="search-outline"
-          placeholder="Customer, address or title"
-          returnKeyType="search"
-          autoCorrect={false}
-          maxLength={200}
-          value={typed}
-          onChange={setTyped}
-        />
-        <FilterBar {...bar} />
-      </View>
+      <FilterSearch
+        {...{ filtering, originName }}
+        label="Search history"
+        placeholder="Customer, address, title"
+        value={typed}
+        onChange={setTyped}
+        style={styles.tools}
+      />
       <QueryState query={history}>
         {(entries) => (
           <List
+            ref={list}
             data={entries}
             keyExtractor={keyOf}
             renderItem={({ item }) => (
@@ -121,11 +117,10 @@ export default function History() {
           />
         )}
       </QueryState>
-      <FilterSheet {...sheet} originName={dispatching ? 'the centre of the board’s map' : undefined} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  tools: { paddingHorizontal: space.gutter, gap: space.xs },
+  tools: { paddingHorizontal: space.gutter, paddingBottom: space.xs },
 });

@@ -1,5 +1,6 @@
 import L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
+import { colors, fonts } from '../../../constants/theme';
 import { MAX_ZOOM, MIN_ZOOM } from '../geometry';
 import { palette } from '../palette';
 import { addSceneLayer, viewOfMap } from './sceneLayer';
@@ -13,6 +14,19 @@ const BASEMAP_LAYERS = {
   },
   geojson: async ({ url }) => shapesLayer(await (await fetch(url)).json()),
 };
+
+function addScale(map) {
+  const scale = L.control.scale({ imperial: false, maxWidth: 80 }).addTo(map);
+  Object.assign(scale.getContainer().firstChild.style, {
+    margin: '0 0 2px 8px',
+    background: colors.page,
+    borderColor: colors.label,
+    borderWidth: '1px',
+    color: colors.label,
+    font: `11px ${fonts.medium}`,
+    textShadow: 'none',
+  });
+}
 
 /** An invisible handle over a pin, which leaves mouse and touch dragging to Leaflet. */
 function addPinHandle(map, onMove) {
@@ -48,6 +62,7 @@ export function createMap(element, { scene, view, embedded, handlers }) {
   });
   element.style.background = palette.land;
   const layer = addSceneLayer(map, scene);
+  if (!embedded) addScale(map);
   let basemapLayer = null;
   let basemapTurn = 0;
 
@@ -77,11 +92,19 @@ export function createMap(element, { scene, view, embedded, handlers }) {
     setDraggablePin: addPinHandle(map, ({ lat, lng }, dropped) =>
       handlers()[dropped ? 'onMovePin' : 'onDragPin']({ lat, lng }),
     ),
-    async setBasemap(basemap) {
+    /** `onDrawn(worked)` follows each batch of tiles: it has not worked when every one of them failed. */
+    async setBasemap(basemap, onDrawn) {
       const turn = ++basemapTurn;
       const next = await BASEMAP_LAYERS[basemap.kind](basemap);
       if (turn !== basemapTurn) return;
       basemapLayer?.remove();
+      let [loaded, failed] = [0, 0];
+      next.on({
+        loading: () => ([loaded, failed] = [0, 0]),
+        tileload: () => loaded++,
+        tileerror: () => failed++,
+        load: () => onDrawn(loaded > 0 || failed === 0),
+      });
       basemapLayer = next.addTo(map);
     },
     remove() {

@@ -1,8 +1,7 @@
-import { project, worldSize } from '../geometry';
+import { clamp, metresPerPixel, project, worldSize } from '../geometry';
 import { palette } from '../palette';
 import { canvasFont, headingSprite, spriteOf } from './sprites';
 
-const EQUATOR_M = 40_075_017;
 const HIT_RADIUS = 22;
 const WIDEST_LABEL = 220;
 // How far above its place the body of each kind is.
@@ -20,19 +19,27 @@ function strokeLine(pen, line, toScreen) {
 }
 
 function fillAccuracy(pen, { item, x, y }, zoom) {
-  const pixelsPerMetre = worldSize(zoom) / (EQUATOR_M * Math.cos((item.lat * Math.PI) / 180));
   pen.beginPath();
-  pen.arc(x, y, item.accuracyM * pixelsPerMetre, 0, 2 * Math.PI);
+  pen.arc(x, y, item.accuracyM / metresPerPixel({ lat: item.lat, zoom }), 0, 2 * Math.PI);
   Object.assign(pen, { fillStyle: item.color, globalAlpha: 0.18 }).fill();
   pen.globalAlpha = 1;
 }
 
-function writeLabel(pen, { item, x, y }) {
+/** A name goes on the side away from the `other` end of the journey, so that it hides neither. */
+function labelOffset({ item, y }, other) {
+  if (item.kind === 'driver') return other && other.y - y > LIFT.pin ? -42 : 42;
+  return other && y - other.y > LIFT.pin ? 18 : item.selected ? -55 : -43;
+}
+
+function writeLabel(pen, spot, other) {
+  const { item } = spot;
   Object.assign(pen, { font: canvasFont(12), textAlign: 'center', textBaseline: 'middle' });
   const text = item.label.length > 34 ? `${item.label.slice(0, 33)}…` : item.label;
   const width = Math.min(pen.measureText(text).width, WIDEST_LABEL);
-  // A pin's name goes above it and a driver's below, so both can be read when the driver is there.
-  const middle = item.kind === 'driver' ? y + 42 : y - (item.selected ? 55 : 43);
+  const reach = width / 2 + 12;
+  const mapWidth = pen.canvas.width / window.devicePixelRatio;
+  const x = spot.x < 0 || spot.x > mapWidth ? spot.x : clamp(spot.x, reach, mapWidth - reach);
+  const middle = spot.y + labelOffset(spot, other);
   pen.beginPath();
   pen.roundRect(x - width / 2 - 9, middle - 11, width + 18, 22, 11);
   Object.assign(pen, { fillStyle: palette.paper }).fill();
@@ -65,7 +72,15 @@ export function paintFrame(pen, { items, lines }, { corner, zoom, isNamed }) {
   }
 
   pen.scale(ratio, ratio);
-  for (const spot of placed) if (spot.item.label && isNamed(spot.item)) writeLabel(pen, spot);
+  const named = placed.filter(({ item }) => item.label && isNamed(item));
+  const journey = lines.find((line) => line.fromDriverId);
+  const ends = journey ? [...named, ...placed.filter(({ item }) => item.id === journey.id)] : named;
+  for (const spot of named)
+    writeLabel(
+      pen,
+      spot,
+      ends.find(({ item }) => item.kind !== spot.item.kind),
+    );
   return placed;
 }
 

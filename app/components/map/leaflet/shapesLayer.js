@@ -8,6 +8,8 @@ const TILE = 256;
 const GRID = 64;
 const BLEED = 120;
 const NAMES_FROM_ZOOM = 14;
+// Outlines are a few kilometres out: any closer, and a harbour town would lie in the sea.
+const COASTS_UP_TO_ZOOM = 10;
 const NAME_FONT = `11px ${fonts.medium}, sans-serif`;
 
 function shapeOf({ geometry, properties }) {
@@ -78,10 +80,12 @@ export function shapesLayer({ features }) {
     Object.assign(pen, { lineCap: 'round', lineJoin: 'round' });
 
     if (isWorld) {
-      const land = outline('land');
-      Object.assign(pen, { fillStyle: palette.water }).fillRect(0, 0, TILE, TILE);
-      fill(land, palette.land);
-      stroke(land, palette.border, 1);
+      if (zoom <= COASTS_UP_TO_ZOOM) {
+        const land = outline('land');
+        Object.assign(pen, { fillStyle: palette.water }).fillRect(0, 0, TILE, TILE);
+        fill(land, palette.land);
+        stroke(land, palette.border, 1);
+      }
       // With no streets, the grid is what shows that the map has moved.
       return paintGrid(pen);
     }

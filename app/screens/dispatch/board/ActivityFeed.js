@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import EmptyState from '../../../components/EmptyState';
 import QueryState from '../../../components/QueryState';
 import { useActivity } from '../../../services/activity.service';
@@ -21,7 +21,9 @@ function withoutRepeats(events) {
   return events.filter(({ type, taskId, at }) => type !== 'created' || !sentOut.has(taskId + at));
 }
 
-function ActivityFeed({ onOpen }) {
+/** With `arrowKeys` the feed is one stop of the Tab key: the arrows pick a line, and Enter opens its task. */
+function ActivityFeed({ onOpen, arrowKeys }) {
+  const [pickedId, setPickedId] = useState(null);
   return (
     <QueryState query={useActivity()}>
       {(events) => (
@@ -30,7 +32,17 @@ function ActivityFeed({ onOpen }) {
           items={withoutRepeats(events)}
           question="activity"
           empty={EMPTY}
-          renderRow={(event) => <EventRow event={event} onPress={onOpen} />}
+          selectedId={pickedId}
+          onStep={arrowKeys ? ({ id }) => setPickedId(id) : undefined}
+          onEnter={onOpen}
+          renderRow={(event) => (
+            <EventRow
+              event={event}
+              current={event.id === pickedId}
+              tabIndex={arrowKeys ? -1 : undefined}
+              onPress={onOpen}
+            />
+          )}
         />
       )}
     </QueryState>

@@ -14,7 +14,7 @@ function Counter({ counter: { key, label, look, urgent }, count, chosen }) {
     <Touchable
       role="checkbox"
       aria-checked={chosen}
-      aria-label={`${label}, ${count}`}
+      aria-label={`${label}, ${count ?? 'loading'}`}
       onPress={() => toggleCounter(key)}
       style={[
         styles.counter,
@@ -25,7 +25,7 @@ function Counter({ counter: { key, label, look, urgent }, count, chosen }) {
       <Row gap={6}>
         <Icon name={look.icon} size={16} color={ink} />
         <Text color={chosen || alarming || !count ? ink : colors.text} style={styles.count}>
-          {count}
+          {count ?? '–'}
         </Text>
       </Row>
       <Text variant="caption" color={chosen ? ink : colors.secondary} numberOfLines={1}>
@@ -36,8 +36,10 @@ function Counter({ counter: { key, label, look, urgent }, count, chosen }) {
 }
 
 /** How many tasks stand where. Pressing a counter shows only those; pressing it again shows all. */
-export default function Counters({ counted }) {
+export default function Counters({ board: { counted, list } }) {
   const chosen = useBoard((board) => board.counter);
+  // "Needs action 0" must never be read from half a list.
+  const whole = list.data && !list.isPlaceholderData;
   return (
     <ScrollView
       horizontal
@@ -52,7 +54,7 @@ export default function Counters({ counted }) {
         <Counter
           key={counter.key}
           counter={counter}
-          count={counted[counter.key].length}
+          count={whole ? counted[counter.key].length : null}
           chosen={counter.key === chosen}
         />
       ))}

@@ -1,10 +1,12 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { allows } from '../../../../domain/tasks/transitions.js';
+import { vehicleName } from '../../../../domain/vehicles.js';
 import Avatar from '../../../components/Avatar';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import LabelledValue from '../../../components/LabelledValue';
+import List from '../../../components/List';
 import Notice from '../../../components/Notice';
 import Row from '../../../components/Row';
 import Text from '../../../components/Text';
@@ -17,6 +19,7 @@ import { workOf } from './DriverRow';
 import { driverSignal, formatAge } from './liveText';
 import { rowStyles } from './rowStyles';
 import useLive from './useLive';
+import useStackedRows from './useStackedRows';
 
 function readings(row, now) {
   const signal = driverSignal(row, now);
@@ -59,9 +62,7 @@ function Readings({ driver }) {
           ))}
           <LabelledValue
             label="Vehicle"
-            value={
-              vehicle ? [vehicle.registration, vehicle.label].filter(Boolean).join(' · ') : 'None picked'
-            }
+            value={vehicle ? vehicleName(vehicle) : 'None picked'}
             style={styles.vehicle}
           />
         </Row>
@@ -71,18 +72,19 @@ function Readings({ driver }) {
 }
 
 export function DriverHeading({ driver, children }) {
+  const stacked = useStackedRows();
   return (
     <Row gap={space.md} style={styles.heading}>
-      <Avatar name={driver.name} color={driver.color} />
+      {!stacked && <Avatar name={driver.name} color={driver.color} />}
       <View style={rowStyles.fills}>
-        <Text variant="section" numberOfLines={1}>
+        <Text variant={stacked ? 'strong' : 'section'} numberOfLines={1}>
           {driver.name}
         </Text>
         <Text variant="caption" numberOfLines={1}>
           {workOf(driver)}
         </Text>
       </View>
-      {children}
+      <Row gap={0}>{children}</Row>
     </Row>
   );
 }
@@ -92,50 +94,52 @@ export default function DriverPanel({ driver, onOpenTask }) {
   const [reassigningId, setReassigningId] = useState(null);
   const reassigning = driver.tasks.find(({ id }) => id === reassigningId);
   const driverId = driver.id;
-  const action = { variant: 'secondary', compact: true, style: rowStyles.fills };
+  const action = { variant: 'secondary', compact: true, style: styles.action };
+  const header = (
+    <>
+      <Row wrap>
+        <Button
+          {...action}
+          icon="chatbubble-outline"
+          title="Message"
+          onPress={() => goTo('Thread', { driverId })}
+        />
+        <Button
+          {...action}
+          icon="footsteps-outline"
+          title="Trail"
+          onPress={() => goTo('Trail', { driverId })}
+        />
+      </Row>
+      <Readings driver={driver} />
+      <Text variant="label">Tasks today · {driver.tasks.length}</Text>
+    </>
+  );
+  const card = ({ item: task }) => (
+    <TaskCard
+      compact
+      task={task}
+      onPress={onOpenTask}
+      footer={
+        allows(task, 'sendOut') && (
+          <Button
+            variant="link"
+            compact
+            icon="swap-horizontal"
+            title="Reassign"
+            aria-label={`Reassign ${task.title}`}
+            style={styles.reassign}
+            onPress={() => setReassigningId(task.id)}
+          />
+        )
+      }
+    >
+      <LiveLines task={task} />
+    </TaskCard>
+  );
   return (
     <>
-      <ScrollView contentContainerStyle={styles.body}>
-        <Row>
-          <Button
-            {...action}
-            icon="chatbubble-outline"
-            title="Message"
-            onPress={() => goTo('Thread', { driverId })}
-          />
-          <Button
-            {...action}
-            icon="footsteps-outline"
-            title="Trail"
-            onPress={() => goTo('Trail', { driverId })}
-          />
-        </Row>
-        <Readings driver={driver} />
-        <Text variant="label">Tasks today · {driver.tasks.length}</Text>
-        {driver.tasks.map((task) => (
-          <TaskCard
-            key={task.id}
-            compact
-            task={task}
-            onPress={onOpenTask}
-            footer={
-              allows(task, 'sendOut') && (
-                <Button
-                  variant="link"
-                  compact
-                  icon="swap-horizontal"
-                  title="Reassign"
-                  aria-label={`Reassign ${task.title}`}
-                  style={styles.reassign}
-                  onPress={() => setReassigningId(task.id)}
-                />
-              )
-            }
-          >
-            <LiveLines task={task} />
-          </TaskCard>
-        ))}
-      </ScrollView>
+      <List data={driver.tasks} header={header} renderItem={card} />
       {reassigning && <ReassignSheet task={reassigning} visible onClose={() => setReassigningId(null)} />}
     </>
   );
@@ -143,9 +147,9 @@ export default function DriverPanel({ driver, onOpenTask }) {
 
 const styles = StyleSheet.create({
   heading: { paddingLeft: space.gutter, paddingRight: space.sm, paddingVertical: space.sm },
-  body: { gap: space.md, paddingHorizontal: space.gutter, paddingBottom: space.gutter, paddingTop: space.xs },
+  action: { flexGrow: 1, minWidth: '45%' },
   readings: { alignItems: 'flex-start' },
-  reading: { flexGrow: 1, flexBasis: '40%' },
+  reading: { flexGrow: 1, minWidth: '45%' },
   vehicle: { flexBasis: '100%' },
   reassign: { marginVertical: -space.md },
 });

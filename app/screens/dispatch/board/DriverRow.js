@@ -12,6 +12,7 @@ import ToneLine from './ToneLine';
 import { driverSignal } from './liveText';
 import { rowStyles } from './rowStyles';
 import useLive from './useLive';
+import useStackedRows from './useStackedRows';
 
 export function workOf({ current, openCount, invited }) {
   if (current) return `${STATUS_LABELS[current.status]} · ${current.title}`;
@@ -21,6 +22,9 @@ export function workOf({ current, openCount, invited }) {
 
 function DriverRow({ driver, selected, onPress, tabIndex }) {
   const { tone, age, trouble } = useLive(driver.id, driverSignal);
+  const stacked = useStackedRows();
+  const leading = stacked ? rowStyles.wholeLine : rowStyles.fills;
+  const line = { wrap: stacked, style: styles.parts };
   return (
     <Touchable
       testID="driver-row"
@@ -29,10 +33,10 @@ function DriverRow({ driver, selected, onPress, tabIndex }) {
       onPress={() => onPress(driver)}
       style={[rowStyles.row, styles.row, selected && rowStyles.selected]}
     >
-      <Avatar name={driver.name} color={driver.color} />
+      {!stacked && <Avatar name={driver.name} color={driver.color} />}
       <View style={[rowStyles.fills, styles.lines]}>
-        <Row>
-          <Text variant="strong" numberOfLines={1} style={rowStyles.fills}>
+        <Row {...line}>
+          <Text variant="strong" numberOfLines={1} style={leading}>
             {driver.name}
           </Text>
           <Text variant="caption" color={tones[tone].text} style={styles.age}>
@@ -42,8 +46,8 @@ function DriverRow({ driver, selected, onPress, tabIndex }) {
         <Text variant="caption" color={colors.secondary} numberOfLines={1}>
           {workOf(driver)}
         </Text>
-        <Row>
-          <Row style={rowStyles.fills}>
+        <Row {...line}>
+          <Row wrap={stacked} style={[styles.parts, leading]}>
             {trouble ? (
               <ToneLine tone={tone} icon="cloud-offline-outline" text={trouble} />
             ) : (
@@ -62,5 +66,6 @@ export default memo(DriverRow);
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   lines: { gap: 2 },
+  parts: { rowGap: 2 },
   age: { fontVariant: ['tabular-nums'] },
 });

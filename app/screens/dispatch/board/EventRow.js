@@ -1,33 +1,30 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { describeEvent } from '../../../../domain/tasks/events.js';
 import IconDisc from '../../../components/IconDisc';
 import Row from '../../../components/Row';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
-import {
-  arrivedLate,
-  describeEvent,
-  describeLateness,
-  eventColor,
-  eventIcon,
-} from '../../../components/task/events';
+import { arrivedLate, describeLateness, eventColor, eventIcon } from '../../../components/task/events';
 import { momentWords } from '../../../components/words';
 import { colors, radii, sizes, space } from '../../../constants/theme';
 import ToneLine from './ToneLine';
 import { rowStyles } from './rowStyles';
+import useStackedRows from './useStackedRows';
 
 /** A line of a timeline: an icon, a `title`, its `time`, and `details` beneath. */
-export function TimelineRow({ icon, color, title, time, details, current, onPress, children }) {
+export function TimelineRow({ icon, color, title, time, details, current, children, ...touchable }) {
+  const stacked = useStackedRows();
   return (
     <Touchable
       aria-current={current || undefined}
-      onPress={onPress}
       style={[styles.row, current && styles.current]}
+      {...touchable}
     >
       <IconDisc name={icon} color={color} />
       <View style={rowStyles.fills}>
-        <Row style={styles.top}>
-          <Text variant="strong" numberOfLines={2} style={rowStyles.fills}>
+        <Row wrap={stacked} style={styles.top}>
+          <Text variant="strong" numberOfLines={2} style={stacked ? rowStyles.wholeLine : rowStyles.fills}>
             {title}
           </Text>
           <Text variant="caption" style={styles.time}>
@@ -46,22 +43,24 @@ export function TimelineRow({ icon, color, title, time, details, current, onPres
 }
 
 function whoDidWhat(event) {
-  if (!event.actorName) return describeEvent(event);
+  if (!event.actorName || event.recipientName) return describeEvent(event);
   return event.type === 'arrived'
     ? `${event.actorName} arrived`
     : `${describeEvent(event)} by ${event.actorName}`;
 }
 
-function EventRow({ event, anonymous, current, onPress }) {
+function EventRow({ event, anonymous, onPress, ...row }) {
   return (
     <TimelineRow
       icon={eventIcon(event)}
       color={eventColor(event)}
       title={anonymous ? describeEvent(event) : whoDidWhat(event)}
       time={momentWords(event.at)}
-      details={[event.taskTitle, event.note].filter(Boolean).join(' · ')}
-      current={current}
+      details={[event.taskTitle, event.recipientName && `by ${event.actorName}`, event.note]
+        .filter(Boolean)
+        .join(' · ')}
       onPress={() => onPress(event)}
+      {...row}
     >
       {arrivedLate(event) && (
         <ToneLine tone="warning" icon="cloud-offline-outline" text={describeLateness(event)} />
@@ -83,6 +82,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   current: { backgroundColor: colors.panel },
-  top: { alignItems: 'flex-start' },
+  top: { alignItems: 'flex-start', rowGap: 0 },
   time: { lineHeight: 20 },
 });

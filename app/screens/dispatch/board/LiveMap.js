@@ -96,6 +96,8 @@ export default function LiveMap({ board, style, children }) {
     board.selectedDriver ??
     (task && isOpen(task) ? board.allDrivers.find(({ id }) => id === task.assigneeId) : null);
   const driverId = driver?.id ?? null;
+  const goal = task ?? driver?.current;
+  const underWay = goal && isActive(goal) && goal.assigneeId === driverId;
   const locatable = usePositions(({ rows }) => Boolean(rows.get(driverId)?.at));
   const tasks = useMemo(() => including(board.tasks, task), [board.tasks, task]);
   const drivers = useMemo(() => including(board.drivers, driver), [board.drivers, driver]);
@@ -105,19 +107,22 @@ export default function LiveMap({ board, style, children }) {
   useDriverMarkers(scene, drivers);
   useFollowing(scene, camera, following ? driverId : null);
   useEffect(() => {
-    const goal = task ?? driver?.current;
-    const underWay = goal && isActive(goal) && goal.assigneeId === driver?.id;
     scene.setRoute(
-      underWay ? [{ ...pinOf(goal), points: [goal], fromDriverId: driver.id, dashed: true }] : [],
+      underWay ? [{ ...pinOf(goal), points: [goal], fromDriverId: driverId, dashed: true }] : [],
       [],
     );
-  }, [scene, driver, task]);
+  }, [scene, driverId, goal, underWay]);
 
   const revealSelection = useEffectEvent(() => {
-    const place = task ?? scene.glideOf(driverId)?.to;
-    if (!place || following || !useBoard.getState().pickedOn) return;
+    const { pickedOn } = useBoard.getState();
+    const whereabouts = scene.glideOf(driverId)?.to;
+    const place = task ?? whereabouts;
+    if (!place || following || !pickedOn) return;
     settled.current = true;
-    if (!camera.shows(place)) camera.centreOn(place);
+    // Picked from a list, a task under way comes with its driver, and a driver with their task.
+    const otherEnd = underWay && pickedOn === 'list' && (task ? whereabouts : goal);
+    const places = otherEnd ? [place, otherEnd] : [place];
+    if (!places.every(camera.shows)) camera.centreOn(...places);
   });
   useEffect(() => {
     revealSelection();
@@ -153,7 +158,8 @@ export default function LiveMap({ board, style, children }) {
         {...camera.surfaceProps}
         onViewChange={(view) => {
           camera.surfaceProps.onViewChange(view);
-          setMapCentre(view);
+          // The view that an empty map starts with is no place to measure from.
+          if (settled.current) setMapCentre(view);
         }}
         onResize={(layout) => {
           camera.surfaceProps.onResize(layout);

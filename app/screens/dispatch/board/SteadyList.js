@@ -35,7 +35,8 @@ function useAttention() {
 
 /**
  * A live list whose rows stay where they are while somebody is pointing at it. `items` may hold
- * `{id, heading, count}`. A new `question` lets go at once. With `onStep(item)` the arrow keys select.
+ * `{id, heading, count}`. A new `question` lets go at once. With `onStep(item)` the arrow keys select,
+ * and Enter then calls `onEnter(item)`.
  */
 export default function SteadyList({
   label,
@@ -46,6 +47,7 @@ export default function SteadyList({
   selectedId,
   revealSelected,
   onStep,
+  onEnter,
   ...list
 }) {
   const scroller = useRef(null);
@@ -71,12 +73,13 @@ export default function SteadyList({
 
   function step(event) {
     const choices = rows.filter((item) => !item.heading);
+    const from = choices.findIndex(({ id }) => id === selectedId);
+    if (event.key === 'Enter' && from >= 0) onEnter?.(choices[from]);
     if (!(event.key in STEPS) || choices.length === 0) return;
     event.preventDefault();
     touch();
     // A clicked row keeps the focus, and Enter would go back to it.
     event.currentTarget.querySelector('[role=group]').focus();
-    const from = choices.findIndex(({ id }) => id === selectedId);
     const next = choices[Math.max(0, Math.min(choices.length - 1, from + STEPS[event.key]))];
     onStep(next);
     reveal(rows.indexOf(next));

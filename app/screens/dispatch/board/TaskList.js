@@ -7,7 +7,7 @@ import { clearFilters } from '../../../stores/filters';
 import NextSteps from './NextSteps';
 import SteadyList from './SteadyList';
 import TaskRow from './TaskRow';
-import { taskListOf } from './boardModel';
+import { holderName, taskListOf } from './boardModel';
 
 function showAll() {
   clearFilters('board');
@@ -15,7 +15,7 @@ function showAll() {
 }
 
 /** `onOpen(task)` follows a press, where the task has no pane of its own to appear in. */
-export default function TaskList({ board, onOpen }) {
+export default function TaskList({ board, onOpen, header }) {
   const { list, tasks, allTasks, names, origin, byDistance, narrowed, question } = board;
   const taskId = useBoard((state) => state.taskId);
   const pickedOn = useBoard((state) => state.pickedOn);
@@ -46,7 +46,7 @@ export default function TaskList({ board, onOpen }) {
     <QueryState query={list}>
       <SteadyList
         label="Tasks"
-        {...{ items, question, empty }}
+        {...{ items, question, empty, header }}
         newestOf={(id) => allTasks.find((task) => task.id === id)}
         selectedId={taskId}
         revealSelected={pickedOn === 'map'}
@@ -54,7 +54,7 @@ export default function TaskList({ board, onOpen }) {
         renderRow={(task) => (
           <TaskRow
             task={task}
-            recipient={names.get(task.assigneeId ?? task.groupId)}
+            recipient={holderName(task, names)}
             distanceKm={byDistance ? distanceKm(origin, task) : undefined}
             selected={task.id === taskId}
             tabIndex={onOpen ? undefined : -1}

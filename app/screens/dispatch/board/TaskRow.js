@@ -13,6 +13,7 @@ import { colors, radii, space, statusLooks } from '../../../constants/theme';
 import Outlook from './Outlook';
 import ToneLine from './ToneLine';
 import { rowStyles } from './rowStyles';
+import useStackedRows from './useStackedRows';
 
 function Outcome({ task }) {
   const reason = uncompletedReason(task);
@@ -32,9 +33,11 @@ function Outcome({ task }) {
   );
 }
 
-/** A task in four lines of fixed height: what, where, who and when, and how it is going. */
+/** A task in four lines of fixed height, or more when stacked: what, where, who and when, and how it is going. */
 function TaskRow({ task, recipient, distanceKm, selected, onPress, tabIndex }) {
   const progress = task.acceptedAt && !isFinished(task) && stepProgress(task);
+  const stacked = useStackedRows();
+  const pill = <StatusPill status={task.status} />;
   return (
     <Touchable
       testID="task-card"
@@ -44,29 +47,30 @@ function TaskRow({ task, recipient, distanceKm, selected, onPress, tabIndex }) {
       style={[rowStyles.row, styles.row, selected && rowStyles.selected]}
     >
       <View style={[styles.stripe, { backgroundColor: statusLooks[task.status].color }]} />
+      {stacked && <Row>{pill}</Row>}
       <Row gap={6}>
         {task.priority === 'high' && (
           <Icon name="flag" size={14} color={colors.accent} label="High priority" />
         )}
-        <Text variant="strong" numberOfLines={1} style={rowStyles.fills}>
+        <Text variant="strong" numberOfLines={stacked ? 2 : 1} style={rowStyles.fills}>
           {task.title}
         </Text>
-        <StatusPill status={task.status} />
+        {!stacked && pill}
       </Row>
-      <Text variant="caption" color={colors.secondary} numberOfLines={1}>
+      <Text variant="caption" color={colors.secondary} numberOfLines={stacked ? 2 : 1}>
         {task.customerName} · {task.address}
       </Text>
-      <Row spread>
+      <Row spread wrap={stacked} style={styles.parts}>
         <ToneLine
-          icon={task.assigneeId || !recipient ? 'person-outline' : 'people-outline'}
-          text={recipient ?? 'Nobody yet'}
+          icon={task.assigneeId || !task.groupId ? 'person-outline' : 'people-outline'}
+          text={recipient}
         />
-        <Text variant="caption" numberOfLines={1} style={styles.window}>
+        <Text variant="caption" numberOfLines={1} style={!stacked && styles.window}>
           {formatWindow(task).replace('Today, ', '')}
         </Text>
       </Row>
-      <Row>
-        <Row style={rowStyles.fills}>
+      <Row wrap={stacked} style={styles.parts}>
+        <Row wrap={stacked} style={[styles.parts, stacked ? rowStyles.wholeLine : rowStyles.fills]}>
           <Outcome task={task} />
         </Row>
         {distanceKm !== undefined && (
@@ -75,7 +79,7 @@ function TaskRow({ task, recipient, distanceKm, selected, onPress, tabIndex }) {
         {progress ? (
           <ToneLine firm icon="checkbox-outline" text={progress} />
         ) : (
-          <Text variant="caption"> </Text>
+          !stacked && <Text variant="caption"> </Text>
         )}
       </Row>
     </Touchable>
@@ -87,5 +91,6 @@ export default memo(TaskRow);
 const styles = StyleSheet.create({
   row: { gap: space.xs, paddingLeft: space.lg, overflow: 'hidden', borderRadius: radii.control },
   stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 5 },
+  parts: { rowGap: space.xs },
   window: { flexShrink: 0, maxWidth: '65%' },
 });

@@ -1,5 +1,5 @@
-import { useRef } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { Platform, StyleSheet, View, useWindowDimensions } from 'react-native';
 import Button from '../../../components/Button';
 import IconButton from '../../../components/IconButton';
 import Row from '../../../components/Row';
@@ -60,7 +60,7 @@ function Detail({ taskId, driver }) {
   return (
     <>
       <PaneHeading title="Activity" />
-      <ActivityFeed onOpen={openEventTask} />
+      <ActivityFeed arrowKeys onOpen={openEventTask} />
     </>
   );
 }
@@ -70,15 +70,33 @@ export default function WideBoard() {
   const board = useBoardData();
   const pane = useBoard((state) => state.pane);
   const taskId = useBoard((state) => state.taskId);
-  const roomy = useWindowDimensions().width >= ROOMY;
+  const { width, fontScale } = useWindowDimensions();
+  const roomy = width >= ROOMY * fontScale;
   const panes = useRef(null);
   const detail = useRef(null);
+
+  const listElement = () => panes.current.querySelector('[role=group][tabindex="0"]');
+
+  // Whatever was pressed in the detail pane goes when the pane changes, and the keyboard must not go with it.
+  const shownId = taskId ?? board.selectedDriver?.id;
+  const shownBefore = useRef(shownId);
+  useEffect(() => {
+    const lostFocus = Platform.OS === 'web' && document.activeElement === document.body;
+    if (lostFocus && shownBefore.current !== shownId) (shownId ? detail.current : listElement())?.focus();
+    shownBefore.current = shownId;
+  }, [shownId]);
+
+  function leaveSearch(event) {
+    if (event.nativeEvent.key !== 'ArrowDown' || Platform.OS !== 'web') return;
+    event.preventDefault();
+    listElement()?.focus();
+  }
 
   function onKeyDown({ key, target }) {
     if (key !== 'Enter' && key !== 'Escape') return;
     // Sheets and dialogs are drawn elsewhere in the page, but their keys bubble up to here.
     if (!panes.current.contains(target) || target.tagName === 'INPUT') return;
-    const list = panes.current.querySelector('[role=group][tabindex="0"]');
+    const list = listElement();
     if (key === 'Enter' && target === list) detail.current.focus();
     if (key !== 'Escape') return;
     closeSelection();
@@ -90,11 +108,11 @@ export default function WideBoard() {
   );
   return (
     <Screen title="Board" scroll={false} fullWidth actions={newTask}>
-      <Counters counted={board.counted} />
+      <Counters board={board} />
       <View ref={panes} style={styles.panes} onKeyDown={onKeyDown}>
-        <View role="region" aria-label="Lists" style={{ width: roomy ? 380 : 320 }}>
+        <View role="region" aria-label="Lists" style={{ width: (roomy ? 380 : 320) * fontScale }}>
           <View style={styles.controls}>
-            <BoardSearch origin={board.origin} originName={board.originName} />
+            <BoardSearch board={board} onKeyPress={leaveSearch} blurOnSubmit={false} />
             <PaneSwitch
               panes={['tasks', 'drivers']}
               silentCount={board.silentIds.size}
@@ -112,7 +130,7 @@ export default function WideBoard() {
           role="region"
           aria-label="Detail"
           tabIndex={-1}
-          style={{ width: roomy ? 360 : 310 }}
+          style={{ width: (roomy ? 360 : 310) * fontScale }}
         >
           <Detail taskId={taskId} driver={board.selectedDriver} />
         </View>

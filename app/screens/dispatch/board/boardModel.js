@@ -63,6 +63,12 @@ export function describeDrivers(users, vehicles, tasks) {
     .sort(byName);
 }
 
+/** Who has a task. The tasks can arrive before the `names` do. */
+export function holderName({ assigneeId, groupId }, names) {
+  const id = assigneeId ?? groupId;
+  return id ? (names.get(id) ?? '…') : 'Nobody yet';
+}
+
 /** Remembers a text for as long as its object lives; folding thousands of them at each change would be felt. */
 function remembered(read) {
   const known = new WeakMap();

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { colors, radii, space } from '../../../constants/theme';
 
-/** The board's rows keep every line to one line, so that no update changes a row's height. */
+/** Unless stacked, the board's rows keep every line to one line, so that no update changes a row's height. */
 export const rowStyles = StyleSheet.create({
   row: {
     paddingHorizontal: space.md,
@@ -13,4 +13,5 @@ export const rowStyles = StyleSheet.create({
   },
   selected: { backgroundColor: colors.panel, borderColor: colors.text },
   fills: { flex: 1, minWidth: 0 },
+  wholeLine: { width: '100%' },
 });

@@ -1,19 +1,17 @@
-import { endOfDay } from 'date-fns/endOfDay';
-import { startOfDay } from 'date-fns/startOfDay';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { taskMatcher } from '../../../../domain/tasks/filters.js';
 import { STATUSES, isOpen } from '../../../../domain/tasks/statuses.js';
 import { punctuality } from '../../../../domain/tracking/eta.js';
 import { silenceReason } from '../../../../domain/tracking/freshness.js';
-import { extentOf, project, unproject } from '../../../components/map/geometry';
+import { middleOf } from '../../../components/map/geometry';
 import { useGroups, useUsers, useVehicles } from '../../../services/directory.service';
 import { usePositionFeed } from '../../../services/positions.service';
 import { useTaskList } from '../../../services/tasks.service';
 import { useBoard } from '../../../stores/board';
 import { NO_FILTERS, filtersToQuery, useFilters } from '../../../stores/filters';
 import { usePositions } from '../../../stores/positions';
-import { serverNow } from '../../../sync/clock';
 import { COUNTERS, describeDrivers, searchBoard } from './boardModel';
+import useToday from './useToday';
 
 const NONE = [];
 const REVIEW_EVERY_MS = 1000;
@@ -42,18 +40,6 @@ function useLiveIds(items, test) {
 const isBehind = (task, rows, now) => isOpen(task) && punctuality(task, rows.get(task.assigneeId), now);
 const isSilent = ({ id }, rows, now) => rows.has(id) && silenceReason(rows.get(id), now);
 
-function useToday() {
-  const dayStart = usePositions(() => startOfDay(serverNow()).getTime());
-  return useMemo(
-    () => ({
-      from: new Date(dayStart).toISOString(),
-      to: endOfDay(dayStart).toISOString(),
-      outstanding: true,
-    }),
-    [dayStart],
-  );
-}
-
 /** Today's tasks, which the drivers are described by, and the list to show: the same unless filters reach further. */
 function useLists({ fromDay, toDay, status }) {
   const todayQuery = useToday();
@@ -66,12 +52,6 @@ function useLists({ fromDay, toDay, status }) {
   const enabled = dated || status.length > 0;
   const other = useTaskList(wider, { enabled });
   return { today, list: enabled ? other : today };
-}
-
-function middleOf(places) {
-  if (places.length === 0) return null;
-  const { left, right, top, bottom } = extentOf(places.map(project));
-  return unproject({ x: (left + right) / 2, y: (top + bottom) / 2 });
 }
 
 /** Distance is from where the selected driver was when picked, so that their driving does not churn the list. */

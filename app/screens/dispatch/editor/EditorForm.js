@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { isOpen } from '../../../../domain/tasks/statuses';
 import Button from '../../../components/Button';
 import Checkbox from '../../../components/Checkbox';
@@ -18,6 +18,7 @@ import resolverOf from '../../../components/task/resolverOf';
 import Text from '../../../components/Text';
 import { showToast } from '../../../components/toasts';
 import useIsWide from '../../../components/useIsWide';
+import useRoom from '../../../components/useRoom';
 import { space } from '../../../constants/theme';
 import { goBack } from '../../../navigation/routes';
 import { serverNow } from '../../../sync/clock';
@@ -32,6 +33,8 @@ const resolver = resolverOf(readValues);
 
 const SEND_TITLES = { assigneeId: 'Save and assign', groupId: 'Save and offer' };
 
+const savedWords = ({ title }) => `“${title}” is saved.`;
+
 /** Edits `task`, or makes a new one without it. */
 export default function EditorForm({ title, initialValues, task }) {
   const form = useForm({ defaultValues: initialValues, resolver });
@@ -40,9 +43,12 @@ export default function EditorForm({ title, initialValues, task }) {
   const recipient = useWatch({ control, name: 'recipient' });
   const save = useTaskSaving(form, task);
   const wide = useIsWide();
+  const { cramped } = useRoom();
   const [finished, setFinished] = useState(false);
-  const [batchCount, setBatchCount] = useState(0);
+  const [batch, setBatch] = useState([]);
+  const batchCount = batch.length;
   const scroller = useRef(null);
+  const page = useRef(null);
   const unsent = !task || task.status === 'draft';
 
   useEffect(() => {
@@ -53,18 +59,35 @@ export default function EditorForm({ title, initialValues, task }) {
     if (batchCount > 0) scroller.current.scrollTo({ y: 0, animated: false });
   }, [batchCount]);
 
-  const saveThen = (next) =>
-    submitting(form, async (details) => {
-      const saved = await save(details);
-      showToast(`“${saved.title}” is saved.`, { tone: 'success' });
-      next();
-    });
-  const saveAndLeave = saveThen(() => setFinished(true));
-  const saveAndGoOn = saveThen(() => {
+  const scrollTo = (view) => view.measureLayout(page.current, (_x, y) => scroller.current?.scrollTo({ y }));
+
+  const saveAndLeave = submitting(form, async (details) => {
+    showToast(savedWords(await save(details)), { tone: 'success' });
+    setFinished(true);
+  });
+  // Said in the form, since a toast would lie over the next title.
+  const saveAndGoOn = submitting(form, async (details) => {
+    setBatch([...batch, await save(details)]);
     form.reset(followingValues(form.getValues(), serverNow()));
-    setBatchCount(batchCount + 1);
   });
 
+  // Captured, since a text field keeps its keys to itself.
+  function saveByKey(event) {
+    if (event.key !== 'Enter' || !(event.ctrlKey || event.metaKey)) return;
+    event.preventDefault();
+    event.stopPropagation();
+    if (!isSubmitting) (task ? saveAndLeave : saveAndGoOn)();
+  }
+
+  const another = !task && (
+    <Button
+      variant="secondary"
+      title={wide ? 'Save and add another' : 'Save and next'}
+      disabled={isSubmitting}
+      onPress={saveAndGoOn}
+      style={wide ? styles.wideButton : styles.button}
+    />
+  );
   const { root: refusal, ...fieldErrors } = errors;
   const draftTitle = recipient.id ? SEND_TITLES[recipient.field] : 'Save draft';
   const footer = (
@@ -72,15 +95,12 @@ export default function EditorForm({ title, initialValues, task }) {
       <Notice tone="danger" message={refusal?.message} />
       <FieldError error={Object.keys(fieldErrors).length > 0 && 'Check the marked fields.'} />
       <Row wrap style={styles.buttons}>
-        {!task && (
-          <Button
-            variant="secondary"
-            title={wide ? 'Save and add another' : 'Save and next'}
-            disabled={isSubmitting}
-            onPress={saveAndGoOn}
-            style={wide ? styles.wideButton : styles.button}
-          />
+        {wide && Platform.OS === 'web' && (
+          <Text variant="caption" style={styles.half}>
+            Ctrl+Enter saves{!task && ' and adds another'}.
+          </Text>
         )}
+        {!cramped && another}
         <Button
           title={unsent ? draftTitle : 'Save changes'}
           loading={isSubmitting}
@@ -94,8 +114,18 @@ export default function EditorForm({ title, initialValues, task }) {
   const column = [styles.column, wide && styles.half];
   return (
     <Screen title={title} fullWidth={wide} footer={footer} scrollProps={{ ref: scroller }}>
-      <View key={batchCount} style={[styles.page, styles.columns, wide && styles.sideBySide]}>
+      <View
+        key={batchCount}
+        ref={page}
+        collapsable={false}
+        onKeyDownCapture={saveByKey}
+        style={[styles.page, styles.columns, wide && styles.sideBySide]}
+      >
         <View style={column}>
+          <Notice
+            tone="success"
+            message={batchCount > 0 && `${savedWords(batch.at(-1))} ${batchCount} so far.`}
+          />
           {task && isOpen(task) && (
             <Notice message="This task is live. Drivers see your changes as soon as you save." />
           )}
@@ -124,7 +154,7 @@ export default function EditorForm({ title, initialValues, task }) {
                 autoComplete="off"
               />
             </FieldPair>
-            <PlaceFields form={form} />
+            <PlaceFields form={form} onReveal={wide ? undefined : scrollTo} />
             <FormField control={control} name="instructions" label="Instructions (optional)" multiline />
           </Section>
         </View>
@@ -156,6 +186,7 @@ export default function EditorForm({ title, initialValues, task }) {
             driverCosts={task?.costs.filter((cost) => cost.addedBy) ?? []}
             error={errors.costs?.message}
           />
+          {cramped && another}
         </View>
       </View>
       <LeaveGuard unsaved={isDirty && !finished} />

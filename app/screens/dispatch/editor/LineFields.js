@@ -10,12 +10,15 @@ import IconButton from '../../../components/IconButton';
 import Row from '../../../components/Row';
 import Section from '../../../components/Section';
 import CostFields, { readCost } from '../../../components/task/CostFields';
+import FieldPair from '../../../components/task/FieldPair';
 import Text from '../../../components/Text';
+import useRoom from '../../../components/useRoom';
 import { colors, space } from '../../../constants/theme';
 import { useUsualCurrency } from '../../../services/currency.service';
 
 // The button moves beneath the lines once there are some, so that it stays beside the last one typed.
 function Lines({ title, addTitle, count, most, onAdd, summary, children }) {
+  const beneath = useRoom().cramped || count > 0;
   const add = (
     <Button
       variant="secondary"
@@ -27,9 +30,9 @@ function Lines({ title, addTitle, count, most, onAdd, summary, children }) {
     />
   );
   return (
-    <Section title={title} trailing={count === 0 && add}>
+    <Section title={title} trailing={!beneath && add}>
       {children}
-      {count > 0 && (
+      {beneath && (
         <Row spread wrap>
           {add}
           {summary}
@@ -118,20 +121,10 @@ export function StockFields({ control }) {
         });
         return (
           <LineCard key={id} title={title} onRemove={() => remove(index)}>
-            <Row style={styles.top}>
-              <FormField
-                {...field('sku', 'SKU')}
-                autoCapitalize="characters"
-                autoCorrect={false}
-                style={styles.wide}
-              />
-              <FormField
-                {...field('expectedQty', 'Quantity')}
-                inputMode="numeric"
-                selectTextOnFocus
-                style={styles.narrow}
-              />
-            </Row>
+            <FieldPair least={100}>
+              <FormField {...field('sku', 'SKU')} autoCapitalize="characters" autoCorrect={false} />
+              <FormField {...field('expectedQty', 'Quantity')} inputMode="numeric" selectTextOnFocus />
+            </FieldPair>
             <FormField {...field('description', 'Description')} />
           </LineCard>
         );
@@ -184,6 +177,5 @@ export function CostLines({ form: { control, getValues }, driverCosts, error }) 
 const styles = StyleSheet.create({
   cardTitle: { marginVertical: -space.md, marginRight: -space.md },
   top: { alignItems: 'flex-start' },
-  wide: { flex: 3 },
-  narrow: { flex: 2 },
+  wide: { flex: 1 },
 });

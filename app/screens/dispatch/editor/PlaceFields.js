@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { formatCoordinates, parseCoordinates } from '../../../../domain/coordinates';
 import Field from '../../../components/Field';
 import TaskMap from '../../../components/map/TaskMap';
@@ -17,8 +18,11 @@ function useInput(control, name) {
   return { ref: field.ref, value: field.value, onChange: field.onChange, error: fieldState.error?.message };
 }
 
-/** The address as the driver reads it, and the pin: from a search match, pasted coordinates or a drag. */
-export default function PlaceFields({ form: { control, setValue, trigger } }) {
+/**
+ * The address as the driver reads it, and the pin: from a search match, pasted coordinates or a drag.
+ * `onReveal(view)` is asked to scroll the address to the top, so that its matches show above the keyboard.
+ */
+export default function PlaceFields({ form: { control, setValue, trigger }, onReveal }) {
   const address = useInput(control, 'address');
   const coordinates = useInput(control, 'coordinates');
   const approximate = useWatch({ control, name: 'approximate' });
@@ -27,6 +31,12 @@ export default function PlaceFields({ form: { control, setValue, trigger } }) {
   const searched = useSettled(searching ? address.value : '');
   const search = useAddressSearch(searched);
   const pin = parseCoordinates(coordinates.value);
+
+  const addressView = useRef(null);
+  const reveal = useEffectEvent(() => onReveal?.(addressView.current));
+  useEffect(() => {
+    if (searching) reveal();
+  }, [searching]);
 
   function settlePin(pinnedAddress = '') {
     setValue('pinnedAddress', pinnedAddress);
@@ -69,19 +79,21 @@ export default function PlaceFields({ form: { control, setValue, trigger } }) {
 
   return (
     <>
-      <Field
-        {...address}
-        label="Address"
-        icon="search-outline"
-        placeholder="Number, street and town"
-        autoComplete="off"
-        autoCorrect={false}
-        submitBehavior="submit"
-        blurOnSubmit={false}
-        onChange={typeAddress}
-        onKeyPress={moveHighlight}
-        onSubmitEditing={pickHighlighted}
-      />
+      <View ref={addressView} collapsable={false}>
+        <Field
+          {...address}
+          label="Address"
+          icon="search-outline"
+          placeholder="Number, street and town"
+          autoComplete="off"
+          autoCorrect={false}
+          submitBehavior="submit"
+          blurOnSubmit={false}
+          onChange={typeAddress}
+          onKeyPress={moveHighlight}
+          onSubmitEditing={pickHighlighted}
+        />
+      </View>
       {searching && (
         <AddressMatches
           search={search}
@@ -94,8 +106,11 @@ export default function PlaceFields({ form: { control, setValue, trigger } }) {
         {...coordinates}
         label="Coordinates"
         icon="pin-outline"
-        placeholder="From a match, or paste them"
-        hint={pin ? 'Drag the pin to adjust it.' : 'A map link works too.'}
+        hint={
+          pin
+            ? 'To adjust the pin, drag it or tap the map.'
+            : 'A match fills these in. Or paste them, or a map link.'
+        }
         autoCapitalize="none"
         autoCorrect={false}
         onChange={(text) => placePin(text)}

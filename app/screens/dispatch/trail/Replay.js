@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Card from '../../../components/Card';
 import LabelledValue from '../../../components/LabelledValue';
 import List from '../../../components/List';
@@ -13,6 +13,8 @@ import ReplayBar from './ReplayBar';
 import TrailMap from './TrailMap';
 import { prepareReplay } from './replay';
 import usePlayback from './usePlayback';
+
+const SIDE_WIDTH = 380;
 
 function Moment({ moment: { event, stop, gap }, ...row }) {
   if (event) return <EventRow anonymous event={event} {...row} />;
@@ -30,6 +32,7 @@ function Moment({ moment: { event, stop, gap }, ...row }) {
 /** A trail's map, totals, slider and timeline, all showing the same moment. */
 export default function Replay({ trail, events, tasks, name }) {
   const wide = useIsWide();
+  const { fontScale } = useWindowDimensions();
   const replay = useMemo(() => prepareReplay(trail, events), [trail, events]);
   const playback = usePlayback(replay);
   const list = useRef(null);
@@ -42,7 +45,7 @@ export default function Replay({ trail, events, tasks, name }) {
   const totals = (
     <Card panel>
       <Row spread wrap>
-        <LabelledValue label="Distance" value={formatDistance(trail.distanceKm)} style={styles.distance} />
+        <LabelledValue label="Distance" value={formatDistance(trail.distanceKm)} style={styles.total} />
         <LabelledValue label="Stops" value={replay.stops.length} style={styles.total} />
         <LabelledValue label="Gaps" value={replay.gaps.length} style={styles.total} />
       </Row>
@@ -55,7 +58,7 @@ export default function Replay({ trail, events, tasks, name }) {
         <TrailMap {...{ replay, tasks, name }} atMs={playback.atMs} style={wide && styles.framed} />
         <ReplayBar replay={replay} playback={playback} />
       </View>
-      <View style={wide ? styles.side : styles.fill}>
+      <View style={wide ? { width: SIDE_WIDTH * fontScale } : styles.fill}>
         <List
           ref={list}
           header={totals}
@@ -76,7 +79,5 @@ const styles = StyleSheet.create({
   stage: { flex: 1.4 },
   wideStage: { flex: 1, paddingLeft: space.gutter, paddingTop: space.md },
   framed: { borderRadius: radii.card, borderWidth: 1, borderColor: colors.border },
-  side: { width: 380 },
-  distance: { flex: 1.5 },
-  total: { flex: 1 },
+  total: { flexGrow: 1 },
 });

@@ -44,8 +44,9 @@ export default function TrailMap({ replay, tasks, name, atMs, style }) {
   useEffect(() => {
     const place = whereAt(replay, atMs);
     const statuses = statusesAt(replay, atMs);
-    const working = [...statuses.values()].includes('in_progress');
-    const color = statusLooks[working ? 'in_progress' : 'accepted'].color;
+    const held = [...statuses.values()];
+    const { color } =
+      statusLooks[['in_progress', 'accepted'].find((status) => held.includes(status)) ?? 'assigned'];
     const marker = place && {
       ...place,
       id: 'driver',
@@ -62,10 +63,10 @@ export default function TrailMap({ replay, tasks, name, atMs, style }) {
 
   useEffect(() => {
     const place = whereAt(replay, atMs);
-    if (!fitted.current) camera.fit(replay.fixes);
-    else if (place && atMs < replay.endMs && !camera.shows(place)) camera.centreOn(place, 0);
+    if (!fitted.current) camera.fit([...replay.fixes, ...tasks]);
+    else if (place && atMs < replay.endMs && !camera.shows(place)) camera.centreOn(place);
     fitted.current = true;
-  }, [camera, replay, atMs]);
+  }, [camera, replay, tasks, atMs]);
 
   return (
     <View style={[canShowMap() && styles.map, style]}>
