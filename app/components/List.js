@@ -4,6 +4,7 @@ import { Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { colors, space } from '../constants/theme';
 import Button from './Button';
 import { showToast } from './toasts';
+import WhileShown from './WhileShown';
 
 const inBrowser = Platform.OS === 'web';
 const idOf = (item) => item.id;
@@ -26,33 +27,35 @@ export default function List({ onRefresh, flush, header, footer, empty, ...list 
     <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={colors.accent} />
   );
   return (
-    <FlashList
-      keyExtractor={idOf}
-      ItemSeparatorComponent={Gap}
-      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-      ListEmptyComponent={empty}
-      ListFooterComponent={
-        <View style={styles.footer}>
-          {footer}
-          {onRefresh && inBrowser && (
-            <Button
-              variant="link"
-              compact
-              icon="refresh"
-              title="Refresh"
-              loading={refreshing}
-              onPress={refresh}
-            />
-          )}
-        </View>
-      }
-      refreshControl={pull || undefined}
-      // Left on, a row that arrives at the top would be pushed out of sight.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={flush ? styles.flush : styles.content}
-      {...list}
-    />
+    <WhileShown>
+      <FlashList
+        keyExtractor={idOf}
+        ItemSeparatorComponent={Gap}
+        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+        ListEmptyComponent={empty}
+        ListFooterComponent={
+          <View style={styles.footer}>
+            {footer}
+            {onRefresh && inBrowser && (
+              <Button
+                variant="link"
+                compact
+                icon="refresh"
+                title="Refresh"
+                loading={refreshing}
+                onPress={refresh}
+              />
+            )}
+          </View>
+        }
+        refreshControl={pull || undefined}
+        // Left on, a row that arrives at the top would be pushed out of sight.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={flush ? styles.flush : styles.content}
+        {...list}
+      />
+    </WhileShown>
   );
 }
 

@@ -1,5 +1,5 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { isOpen } from '../../domain/tasks/statuses.js';
 import { useAccount } from '../stores/session';
 import { KEPT_OFFLINE } from '../sync/cache';
@@ -9,7 +9,7 @@ import { taskKeys } from '../sync/taskCache';
 import { usePendingActions } from './queue.service';
 
 /** A driver's list has one key whatever the date, so that it still opens offline after midnight. */
-export const DRIVER_TASKS_KEY = taskKeys.list({});
+const DRIVER_TASKS_KEY = taskKeys.list({});
 
 const SEEN_AT_ONCE = 500;
 
@@ -27,9 +27,13 @@ const withData = ({ error, isPending, isError, isPlaceholderData, refetch }, dat
 
 // An unchanged task keeps its identity across refetches, so its row is not redrawn.
 function keepUnchanged(before, after) {
-  if (!before) return after;
+  if (!before || before === after) return after;
   const known = new Map(before.map((task) => [task.id, task]));
-  return after.map((task) => (known.get(task.id)?.revision === task.revision ? known.get(task.id) : task));
+  const kept = after.map((task) =>
+    known.get(task.id)?.revision === task.revision ? known.get(task.id) : task,
+  );
+  // A placeholder passes through here at every render, and a new array would cause the next.
+  return kept.length === before.length && kept.every((task, index) => task === before[index]) ? before : kept;
 }
 
 function useLiveList(options) {
@@ -43,13 +47,18 @@ function useLiveList(options) {
   );
 }
 
-/** Every task that matches `query` (see `taskMatcher`), by window, kept live. */
+/**
+ * Every task that matches `query` (see `taskMatcher`), by window, kept live. While it loads, the placeholder
+ * is the list that was shown before, or else its own first page.
+ */
 export function useTaskList(query, { enabled = true } = {}) {
   const { tasks } = useAccount();
+  const [firstPage, setFirstPage] = useState();
+  const onPage = ({ items, next }) => next && setFirstPage((shown) => shown ?? items);
   return useLiveList({
     queryKey: taskKeys.list(query),
-    queryFn: ({ signal }) => tasks.fetchList(query, signal),
-    placeholderData: keepPreviousData,
+    queryFn: ({ signal }) => tasks.fetchList(query, { signal, onPage }),
+    placeholderData: useCallback((before) => before ?? firstPage, [firstPage]),
     gcTime: 60_000,
     enabled,
   });
@@ -60,7 +69,7 @@ export function useDriverTasks() {
   const { tasks, role } = useAccount();
   const list = useLiveList({
     queryKey: DRIVER_TASKS_KEY,
-    queryFn: ({ signal }) => tasks.fetchList({ from: startOfToday(), outstanding: true }, signal),
+    queryFn: ({ signal }) => tasks.fetchList({ from: startOfToday(), outstanding: true }, { signal }),
     enabled: role === 'driver',
   });
   const { data } = list;

@@ -123,11 +123,15 @@ export function createTaskCache({ api, queryClient, onClose }) {
       timer = setTimeout(workIn, GATHER_MS);
     },
 
-    fetchList: (query, signal) =>
+    fetchList: (query, options) =>
       withEventsMeanwhile(
         // A task whose window is edited between two pages can appear on both.
         async () =>
-          mergeCopies([], await api.getAll('/tasks', { params: taskQueryParams(query), signal }), everyTask),
+          mergeCopies(
+            [],
+            await api.getAll('/tasks', { ...options, params: taskQueryParams(query) }),
+            everyTask,
+          ),
         taskMatcher(query),
       ),
 

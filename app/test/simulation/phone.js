@@ -37,7 +37,7 @@ export class SimulatedPhone {
     queryClient.setQueryData(ME_KEY, this.person.user);
     this.list = new QueryObserver(queryClient, {
       queryKey: taskKeys.list({}),
-      queryFn: ({ signal }) => account.tasks.fetchList({}, signal),
+      queryFn: ({ signal }) => account.tasks.fetchList({}, { signal }),
       meta: { persist: true },
     });
     account.onClose(this.list.subscribe(() => {}));
