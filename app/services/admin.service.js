@@ -3,27 +3,37 @@ import { useAccount } from '../stores/session';
 import { directoryKey } from '../sync/liveUpdates';
 import { useUsers } from './directory.service';
 
+const withItem = (items, item) =>
+  items.some(({ id }) => id === item.id)
+    ? items.map((known) => (known.id === item.id ? item : known))
+    : [...items, item];
+
 /** An admin's changes. Each needs a connection, and resolves to the server's reply. */
 export function useAdmin() {
   const { api, queryClient } = useAccount();
 
-  async function change(kind, request) {
+  // The reply shows at once: refetching a large firm's list takes several requests.
+  async function change(kind, request, apply) {
     const reply = await request;
-    await queryClient.invalidateQueries({ queryKey: directoryKey(kind) });
+    const queryKey = directoryKey(kind);
+    queryClient.setQueryData(queryKey, (before) => before && apply(before, reply));
+    queryClient.invalidateQueries({ queryKey });
     return reply;
   }
 
   const saveIn = (kind) => (id, values) =>
-    change(kind, id ? api.patch(`/${kind}/${id}`, values) : api.post(`/${kind}`, values));
+    change(kind, id ? api.patch(`/${kind}/${id}`, values) : api.post(`/${kind}`, values), withItem);
 
   return {
-    invite: (person) => change('users', api.post('/users', person)),
+    invite: (person) =>
+      change('users', api.post('/users', person), (users, { user }) => withItem(users, user)),
     reinvite: (id) => api.post(`/users/${id}/invite`),
     changeUser: saveIn('users'),
     saveGroup: saveIn('groups'),
-    deleteGroup: (id) => change('groups', api.delete(`/groups/${id}`)),
+    deleteGroup: (id) =>
+      change('groups', api.delete(`/groups/${id}`), (groups) => groups.filter((group) => group.id !== id)),
     saveVehicle: saveIn('vehicles'),
-    changeOrg: (values) => change('org', api.patch('/org', values)),
+    changeOrg: (values) => change('org', api.patch('/org', values), (_before, org) => org),
   };
 }
 

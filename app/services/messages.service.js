@@ -1,32 +1,33 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useMemo } from 'react';
 import { useAccount } from '../stores/session';
 import { KEPT_OFFLINE } from '../sync/cache';
-import { messagesKey, receiveMessage, refetchAfresh, THREADS_KEY } from '../sync/messageCache';
+import {
+  messagesKey,
+  receiveMessage,
+  refetchAfresh,
+  refetchThread,
+  THREADS_KEY,
+  threadsQuery,
+} from '../sync/messageCache';
+import { useInFront } from './appState.service';
 import { usePendingActions } from './queue.service';
 import { useConnection, useSocketEvent } from './socket.service';
 
 const PAGE_SIZE = 40;
 const pathOf = (threadId) => `/threads/${encodeURIComponent(threadId)}`;
 
-export function useThreads() {
-  const { api } = useAccount();
-  return useQuery({
-    queryKey: THREADS_KEY,
-    queryFn: ({ signal }) => api.getAll('/threads', { signal }),
-    ...KEPT_OFFLINE,
-  });
-}
+export const useThreads = () => useQuery(threadsQuery(useAccount()));
 
 export const useUnreadCount = () => (useThreads().data ?? []).reduce((sum, thread) => sum + thread.unread, 0);
 
 /** Keeps threads and their messages current. Mounted once for an account. */
 export function useLiveMessages() {
-  const { queryClient } = useAccount();
-  useSocketEvent('message.new', (message) => receiveMessage(queryClient, message));
+  const account = useAccount();
+  const { queryClient } = account;
+  useSocketEvent('message.new', (message) => receiveMessage(account, message));
   useSocketEvent('message.read', ({ threadId }) => refetchAfresh(queryClient, messagesKey(threadId)));
-  useSocketEvent('thread.read', () => refetchAfresh(queryClient, THREADS_KEY));
+  useSocketEvent('thread.read', ({ threadId }) => refetchThread(account, threadId));
   useSocketEvent(
     'directory.changed',
     ({ kind }) => kind === 'users' && refetchAfresh(queryClient, THREADS_KEY),
@@ -70,17 +71,9 @@ export function useMessages(threadId) {
   return { query, messages };
 }
 
-function onAppStateChange(redraw) {
-  const subscription = AppState.addEventListener('change', redraw);
-  return () => subscription.remove();
-}
-
-export const useInFront = () =>
-  useSyncExternalStore(onAppStateChange, () => AppState.currentState !== 'background');
-
 /** Marks the thread read while it is `onScreen` in front of the user. */
 export function useMarkRead(threadId, onScreen) {
-  const { api, queryClient } = useAccount();
+  const account = useAccount();
   const thread = useThreads().data?.find(({ id }) => id === threadId);
   const looking = useInFront() && onScreen;
   const { state: connection } = useConnection();
@@ -88,11 +81,11 @@ export function useMarkRead(threadId, onScreen) {
   useEffect(() => {
     if (!newestUnread || connection === 'offline') return;
     // If this is lost, the thread stays unread and the next connection sends it again.
-    api.post(`${pathOf(threadId)}/read`).then(
-      () => refetchAfresh(queryClient, THREADS_KEY),
+    account.api.post(`${pathOf(threadId)}/read`).then(
+      () => refetchThread(account, threadId),
       () => {},
     );
-  }, [api, queryClient, threadId, newestUnread, connection]);
+  }, [account, threadId, newestUnread, connection]);
 }
 
 /** A thread is named after its other side. */

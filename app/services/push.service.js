@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
 import { clearToasts, showToast } from '../components/toasts';
 import {
   askToNotify,
@@ -12,8 +11,9 @@ import {
 import { goToWhenReady, navigator } from '../navigation/routes';
 import { useAccount } from '../stores/session';
 import { createPushService } from '../sync/pushService';
+import { isInFront, useInFront } from './appState.service';
 import { useMe } from './me.service';
-import { useInFront, useLiveMessages } from './messages.service';
+import { useLiveMessages } from './messages.service';
 
 const BANNER_LENGTH = 120;
 
@@ -21,7 +21,7 @@ function alreadyReading({ kind, opens: [, params] }) {
   const route = navigator.isReady() && navigator.getCurrentRoute();
   const inThread =
     kind === 'message' && route?.name === 'Thread' && route.params.driverId === params.driverId;
-  return inThread && AppState.currentState !== 'background';
+  return inThread && isInFront();
 }
 
 const open = (opens) => goToWhenReady(...opens);

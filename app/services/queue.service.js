@@ -13,7 +13,7 @@ export function useActionControls() {
   const { queue } = useAccount();
   return {
     labelOf: ({ kind, payload }) => queue.kinds[kind].label(payload),
-    canDismiss: ({ kind, refusal }) => Boolean(refusal) && !queue.kinds[kind].precious,
+    canDismiss: queue.canDismiss,
     dismiss: queue.dismiss,
     retry: queue.retry,
   };

@@ -1,11 +1,11 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useState } from 'react';
 import { holdsTask } from '../../domain/access.js';
 import { isActive } from '../../domain/tasks/statuses.js';
 import { watchLocation } from '../device/location';
 import { canLocate, resetLocation, useLocation } from '../stores/location';
 import { useAccount } from '../stores/session';
 import { trackerOf } from '../sync/positionTracker';
+import { useInFront } from './appState.service';
 import { noteOwnPosition, refreshLocationAccess, requestLocation } from './location.service';
 import { useMe } from './me.service';
 import { useDriverTasks } from './tasks.service';
@@ -13,9 +13,6 @@ import { endShift, trackInBackground } from './trackingTask';
 
 // Location can be switched off from the status bar, and no event says so.
 const LOOK_AROUND_MS = 10_000;
-
-const onAppState = (listener) => AppState.addEventListener('change', listener).remove;
-const isInFront = () => AppState.currentState !== 'background';
 
 /** The driver's tracker once it is open, mirrored in the location store. Null for other roles. */
 function useTracker(account) {
@@ -101,7 +98,7 @@ function useDelivery({ queue, socket }, tracker, inFront) {
 export function useTracking() {
   const account = useAccount();
   const tracker = useTracker(account);
-  const inFront = useSyncExternalStore(onAppState, isInFront);
+  const inFront = useInFront();
   useShift(tracker, inFront);
   useReceiver(tracker, inFront);
   useDelivery(account, tracker, inFront);

@@ -15,7 +15,7 @@ export const messageActions = {
       const message = await sendWithFiles(account, filesOf(payload), ([photoKey]) =>
         account.api.post('/messages', { threadId, text, photoKey, taskId: task?.id }, { idempotencyKey: id }),
       );
-      receiveMessage(account.queryClient, message);
+      receiveMessage(account, message);
       return message;
     },
     cleanUp: ({ payload }, account) => discardFiles(account, filesOf(payload)),

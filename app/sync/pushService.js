@@ -1,7 +1,7 @@
 import { isDispatcher } from '../../domain/access.js';
 import { NOTICE_TITLES } from '../../domain/tasks/notices.js';
 import { createEmitter } from './emitter';
-import { isFromOwnSide } from './messageCache';
+import { isFromOwnSide, threadsQuery } from './messageCache';
 
 const STORED_AS = 'announced';
 
@@ -45,7 +45,7 @@ function summarised(notices, many, route) {
  * what the socket never delivered. A vendor's push would replace this file and keep its interface.
  */
 export function createPushService(account) {
-  const { api, socket, storage } = account;
+  const { api, queryClient, socket, storage } = account;
   const events = createEmitter();
   const raise = (notice) => events.emit(notice.kind === 'reassigned' ? 'reassigned' : 'other', notice);
   const known = new Set();
@@ -75,7 +75,10 @@ export function createPushService(account) {
     await restored;
     const knownBefore = [...known];
     const params = isDispatcher(account) ? { needsAction: true } : { status: 'assigned,offered' };
-    const [tasks, threads] = await Promise.all([api.getAll('/tasks', { params }), api.getAll('/threads')]);
+    const [tasks, threads] = await Promise.all([
+      api.getAll('/tasks', { params }),
+      queryClient.fetchQuery({ ...threadsQuery(account), staleTime: 0 }),
+    ]);
     const taskNews = tasks.map((task) => newsOfTask(task, account)).filter(Boolean);
     const threadNews = threads
       .filter(({ unread, lastMessage }) => unread > 0 && !isFromOwnSide(lastMessage, account))

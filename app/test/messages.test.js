@@ -4,6 +4,7 @@ import { library } from 'expo-image-picker';
 import { tray } from 'expo-notifications';
 import { doorstep } from '../../e2e/support/doorstep';
 import { goBack } from '../navigation/routes';
+import { THREADS_KEY } from '../sync/messageCache';
 import { press, type } from './gestures';
 import { launchApp, newFirm, open, relaunchApp, setOnline } from './harness';
 
@@ -48,11 +49,18 @@ test('a message written offline shows a clock, survives a restart, arrives once 
 });
 
 test('a dispatcher sees unread badges, and a message too long to send stays as a draft', async () => {
-  const { admin, driver } = await onShift();
-  await launchApp(admin, 'Messages');
-  await screen.findByText('No messages yet');
+  const { firm, admin, driver } = await onShift();
+  const other = await firm.addDriver('Bo Carter');
+  const { queryClient } = await launchApp(admin, 'Messages');
+  await screen.findAllByText('No messages yet');
+  await other.post('/messages', { threadId: other.id, text: 'On my way' });
+  await other.post('/messages', { threadId: other.id, text: 'Here' });
+  await screen.findByLabelText('2 unread');
   await driver.post('/messages', { threadId: driver.id, text: 'Running late' });
   await screen.findByLabelText('1 unread');
+  expect(queryClient.getQueryData(THREADS_KEY)).toEqual((await admin.get('/threads')).items);
+  await admin.post(`/threads/${other.id}/read`);
+  await waitFor(() => expect(screen.queryByLabelText('2 unread')).toBeNull());
 
   await press('Alex Wheeler');
   await waitFor(async () => expect((await admin.get('/threads')).items[0].unread).toBe(0));
@@ -98,14 +106,19 @@ test('push catches up on what was missed, once, and a tap that starts the app op
   expect(trayTitles()).not.toContain('New task');
 });
 
-test('with notifications off, news arrives in silence', async () => {
+test('with notifications off, news arrives in silence, and can be read in a dead zone', async () => {
   const { firm, admin, driver } = await onShift();
-  await launchApp({ ...driver, user: await driver.patch('/me', { pushEnabled: false }) });
+  const account = await launchApp({ ...driver, user: await driver.patch('/me', { pushEnabled: false }) });
   await firm.addTask({ assigneeId: driver.id });
   await admin.post('/messages', { threadId: driver.id, text: 'Call me' });
   await screen.findByRole('button', { name: 'Messages, 1 unread' });
   expect(tray.shown).toEqual([]);
   expect(screen.queryByText('Call me')).toBeNull();
+
+  await waitFor(() => expect(account.queryClient.isFetching()).toBe(0));
+  await setOnline(false);
+  await press('Messages, 1 unread');
+  await screen.findByText('Call me');
 });
 
 test('an action refused after its task has gone stays on the home screen until it is dismissed', async () => {
