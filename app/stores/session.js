@@ -72,8 +72,9 @@ export async function beginSession(serverUrl, { token, user }) {
 export async function endSession(account, { expired = false } = {}) {
   if (account.closed) return;
   const closing = account.close();
-  // Another browser tab may have signed somebody else in meanwhile.
-  if ((await savedSignIn())?.token === account.token) await deleteSecret(SECRET);
+  // Another browser tab may have renewed this sign-in's token, or signed somebody else in.
+  const saved = await savedSignIn();
+  if (saved && jwtDecode(saved.token).sid === jwtDecode(account.token).sid) await deleteSecret(SECRET);
   await account.cache.forget();
   if (currentAccount() === account) useSession.setState({ account: null, expired });
   await closing;

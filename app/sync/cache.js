@@ -52,13 +52,13 @@ function snapshot(client) {
 /** An account's react-query client, restored from the device and saved there as it changes. */
 export async function openCache(account) {
   const client = new QueryClient({ defaultOptions });
-  hydrate(client, (await account.storage.get('cache')) ?? {});
+  // A cache that cannot be read, or saved, costs a refetch and never data.
+  hydrate(client, (await account.storage.get('cache').catch(() => null)) ?? {});
   let timer = null;
 
   async function save() {
     clearTimeout(timer);
     timer = null;
-    // A cache that cannot be saved costs a refetch, never data.
     if (!account.closed) await account.storage.set('cache', snapshot(client)).catch(() => {});
   }
 

@@ -6,7 +6,7 @@ import { eventually } from '../../e2e/support/eventually';
 import { PASSWORD } from '../../e2e/support/firm';
 import { signOut } from '../services/auth.service';
 import { driverActions } from '../services/taskActions.service';
-import { currentAccount, restoreSession, useSession } from '../stores/session';
+import { currentAccount, endSession, renewSession, restoreSession, useSession } from '../stores/session';
 import { backoffMs } from '../sync/backoff';
 import { serverNow } from '../sync/clock';
 import { taskWithPending } from '../sync/overlay';
@@ -158,6 +158,25 @@ test('a 401 clears the token, and the work is sent after signing in again', asyn
   expect(keychain.items.size).toBe(0);
   await (await signInAgain()).queue.flush();
   expect((await onServer()).status).toBe('accepted');
+});
+
+test('a spoilt cache does not keep the app from opening with its unsent work', async () => {
+  const { task, account } = await driverWithTask();
+  radio.setOnline(false);
+  await tap(task, 'accept');
+  await killApp();
+  await AsyncStorage.setItem(`v1|${account.storage.scope}|cache`, '{"queries');
+  expect((await restoreSession()).queue.actions()).toHaveLength(1);
+});
+
+test('signing out drops a token that another tab has renewed', async () => {
+  const { driver, account } = await driverWithTask();
+  await driver.post('/stand-in/clock', { advanceMs: 1000 });
+  const { token } = await driver.post('/auth/refresh');
+  expect(token).not.toBe(account.token);
+  await renewSession({ ...account }, token);
+  await endSession(account);
+  expect(keychain.items.size).toBe(0);
 });
 
 test('a locked phone can read the sign-in, and a reinstalled app ignores it', async () => {
