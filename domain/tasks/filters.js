@@ -3,19 +3,9 @@ import { foldText, searchWords } from '../text.js';
 import { isActive, isOpen } from './statuses.js';
 
 const DAY_NUMBERS = { Mon: 1, Tue: 2, Wed: 3, Thu: 4, Fri: 5, Sat: 6, Sun: 7 };
-const twoDigits = (number) => String(number).padStart(2, '0');
 
 /** Reads an ISO time as `{weekday (1 is Monday), time ('08:30')}` in a zone, or in the device's without one. */
 export function wallClock(timeZone) {
-  if (!timeZone) {
-    return (iso) => {
-      const date = new Date(iso);
-      return {
-        weekday: date.getDay() || 7,
-        time: `${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`,
-      };
-    };
-  }
   const options = { timeZone, weekday: 'short', hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
   const format = new Intl.DateTimeFormat('en-GB', options);
   return (iso) => {
