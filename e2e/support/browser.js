@@ -4,7 +4,7 @@ import { chromium } from 'playwright-core';
 import { findChromium } from '../../scripts/chromium.js';
 import { eventually, PATIENCE_MS } from './eventually.js';
 
-export { eventually, PATIENCE_MS };
+export { eventually };
 
 export const PHONE = { width: 390, height: 844 };
 export const DESK = { width: 1440, height: 900 };
