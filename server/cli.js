@@ -5,6 +5,7 @@ import addBackupCommands from './backup/command.js';
 import { loadConfig } from './config.js';
 import addDemoCommand from './demo/command.js';
 import addGeocodeCommand from './geocode/command.js';
+import { describeFailure } from './operatorError.js';
 import { version } from './version.js';
 
 const SETTINGS = `
@@ -58,6 +59,6 @@ addBackupCommands(program);
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(process.env.LOG_LEVEL === 'debug' ? error : error.message);
+  console.error(process.env.LOG_LEVEL === 'debug' ? error : describeFailure(error));
   process.exit(1);
 }

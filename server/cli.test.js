@@ -59,6 +59,7 @@ describe('the command line', () => {
       assertCommandRefused(['serve'], { ...env, PORT: 'eighty' }, /PORT must be a number/),
       assertCommandRefused(['serve'], { ...env, TRUST_PROXY: 'yes' }, /TRUST_PROXY must be true/),
       assertCommandRefused(['invite', '--email', 'no@one.ie'], env, /No user has/),
+      assertCommandRefused(['backup', path.join(env.DATA_DIR, 'serve.lock')], env, /Cannot use .*serve.lock/),
       assertCommandRefused(
         ['create-org', '--name', 'Two', '--admin-email', 'ann@acme.ie'],
         env,
