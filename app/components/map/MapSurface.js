@@ -77,7 +77,8 @@ function PhoneMap({ scene, label, embedded, onReady, onResize, onViewChange, onP
   }
 
   function settle(region) {
-    if (!size || !(region.longitudeDelta > 0)) return;
+    // A map that a panel has squeezed to nothing has no region worth keeping.
+    if (!size?.height || !(region.longitudeDelta > 0)) return;
     const next = { ...placeOf(region), zoom: zoomOfSpan(region.longitudeDelta, size.width) };
     setView(next);
     onViewChange(next);

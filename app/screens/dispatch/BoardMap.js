@@ -112,7 +112,9 @@ export default function BoardMap() {
 
   return (
     <Screen title="Map" scroll={false} fullWidth>
-      {(!low || (open && !selectedId)) && <BoardSearch board={board} style={styles.search} />}
+      {(!low || board.narrowed || (open && !selectedId)) && (
+        <BoardSearch board={board} style={styles.search} />
+      )}
       {mapped && counter && (
         <Chip
           removable
