@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { button, PHONE, sees } from './support/browser.js';
+import { button, eventually, PHONE, sees } from './support/browser.js';
 import { browserSuite } from './support/suite.js';
 
 const TASKS = 60;
 const suite = browserSuite();
 
-test('a long list shows its first page early, and draws no more rows while it is covered', async () => {
+test('a long list shows its first page early, draws no more rows while it is covered, and wakes up to date', async () => {
   const firm = await suite.firm();
   const driver = await firm.addDriver();
   const add = (_, number) => firm.addTask({ assigneeId: driver.id, title: `Drop ${number}` });
@@ -35,5 +35,10 @@ test('a long list shows its first page early, and draws no more rows while it is
   assert.ok((await rows.count()) < TASKS / 2);
   await button(page, 'Back').click();
   await rows.filter({ hasText: 'Accepted' }).waitFor();
+
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await page.getByRole('textbox').fill('Drop 59');
+  await page.getByRole('tab', { name: 'Tasks' }).click();
+  await eventually(async () => assert.equal(await rows.count(), 1));
   assert.deepEqual(page.problems, []);
 });
