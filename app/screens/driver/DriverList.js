@@ -13,6 +13,7 @@ import { goTo } from '../../navigation/routes';
 import { useOwnPosition } from '../../services/location.service';
 import { useDriverTasks } from '../../services/tasks.service';
 import { clearFilters } from '../../stores/filters';
+import ThreadKeeper from '../messages/ThreadKeeper';
 
 const openTask = (task) => goTo('TaskDetail', { taskId: task.id });
 
@@ -61,6 +62,7 @@ export default function DriverList({ title, scope, pick, emptyHint, notices, car
         />
       </QueryState>
       <FilterSheet {...sheet} />
+      <ThreadKeeper />
     </Screen>
   );
 }
