@@ -16,6 +16,10 @@ const clock = (page) => page.getByRole('img', { name: 'Waiting to send' }).first
 const detailOf = (task) => `tasks/${task.id}`;
 const photosUploaded = (page, count) => button(page, `Photo ${count}, uploaded`).waitFor();
 
+// A first visit announces only what comes after it has caught up.
+const listening = (page) =>
+  page.waitForFunction(() => Object.keys(localStorage).some((key) => key.endsWith('|announced')));
+
 async function atTheDoor(fields, options) {
   const job = await startedTask(await suite.firm(), fields);
   const page = await suite.open(job.driver, { path: detailOf(job.task), ...options });
@@ -203,7 +207,7 @@ test('reassigned while offline: everyone is told, and accepting the proof comple
   const [desk, beasPage] = await Promise.all(
     [job.admin, bea].map((person) => suite.open(person, { path: detailOf(job.task) })),
   );
-  await Promise.all([sees(desk, 'Bea Second'), button(beasPage, 'Accept').waitFor()]);
+  await Promise.all([sees(desk, 'Bea Second'), listening(desk), button(beasPage, 'Accept').waitFor()]);
 
   await job.page.context().setOffline(false);
   await Promise.all([sees(job.page, UNDER_REVIEW), sees(desk, 'Proof to review')]);
@@ -298,6 +302,7 @@ test('on a small phone, a failed task takes photos with the same camera, and mes
   );
   assert.ok(add.y + add.height < cancel.y);
   await button(page, 'Add photo').click();
+  await listening(page);
   await job.admin.post('/messages', { threadId: job.driver.id, text: 'Try the side door' });
   await sees(page.getByRole('dialog', { name: 'Camera' }), 'Try the side door');
   await takePhotos(page);

@@ -7,7 +7,7 @@ const Growth = createContext(undefined);
 /** The most that text may grow here, if there is a limit. */
 export const usePinnedGrowth = () => useContext(Growth);
 
-/** For a dialog or sheet, which is a page of its own even when a pinned part opens it. */
+/** Lifts the limit for what scrolls by itself, such as a dialog that a pinned part opens. */
 export const Unpinned = ({ children }) => <Growth value={undefined}>{children}</Growth>;
 
 /** A View that stays put while the page scrolls. Its text grows only so far, or it would leave the page no room. */

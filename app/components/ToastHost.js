@@ -11,10 +11,11 @@ import useRoom from './useRoom';
 
 const HEADER_HEIGHT = 64;
 
-function Toast({ toast, tappable }) {
+function Toast({ toast, shown, tappable }) {
   const { tone, icon, title, message } = toast;
   const onPress = tappable && toast.onPress;
   useEffect(() => expireLater(toast), [toast]);
+  if (!shown) return null;
   const notice = (
     <Notice {...{ tone, icon, title, message }} style={[styles.raised, onPress && styles.closable]} />
   );
@@ -54,12 +55,12 @@ export default function ToastHost({ top = HEADER_HEIGHT }) {
   useEffect(() => hostToasts(id), [id]);
   if (hosts.at(-1) !== id) return null;
   const bare = hosts.length === 1;
-  // The others wait their turn where a stack of them would bury the screen.
-  const shown = bare && !low ? toasts : toasts.slice(-1);
+  // Where a stack of them would bury the screen, one shows: the newest, unless another tells of a failure.
+  const only = (low || !bare) && (toasts.findLast(({ tone }) => tone === 'danger') ?? toasts.at(-1));
   return (
     <Pinned style={[styles.host, { top: insets.top + top }]}>
-      {shown.map((toast) => (
-        <Toast key={toast.key} toast={toast} tappable={bare} />
+      {toasts.map((toast) => (
+        <Toast key={toast.key} toast={toast} shown={!only || toast === only} tappable={bare} />
       ))}
     </Pinned>
   );

@@ -1,11 +1,12 @@
 import { useCallback, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, sizes, space } from '../../constants/theme';
 import { Viewfinder } from '../../device/camera';
 import { useLocation } from '../../stores/location';
 import Button from '../Button';
 import Icon from '../Icon';
 import Notice from '../Notice';
+import { Unpinned } from '../Pinned';
 import Row from '../Row';
 import Text from '../Text';
 import { LightButtons, RoundButton, Shutter, STARTING_LENS, ZoomPicker } from './CameraControls';
@@ -26,6 +27,9 @@ export default function BurstCamera({ roll, retaking, onRetake, onReview, onDone
   const [shooting, setShooting] = useState(false);
   const [error, setError] = useState(null);
   const onShift = useLocation((location) => location.onShift);
+  const { width, height } = useWindowDimensions();
+  const sideways = width > height;
+  const layout = sideways ? beside : beneath;
   const { photos, limit } = roll;
   const full = photos.length >= limit && !retaking;
 
@@ -45,6 +49,12 @@ export default function BurstCamera({ roll, retaking, onRetake, onReview, onDone
     setShooting(false);
   }
 
+  const subject = photos.length === 0 && roll.subject && (
+    <Text variant="secondary" center numberOfLines={2} style={sideways && styles.plate}>
+      {roll.subject}
+    </Text>
+  );
+
   // Unmounting the camera in the middle of a shot would lose that shot.
   const afterShot = (leave) => async () => {
     await lastShot.current;
@@ -52,11 +62,13 @@ export default function BurstCamera({ roll, retaking, onRetake, onReview, onDone
   };
 
   return (
-    <View style={styles.fill}>
+    <View style={[styles.fill, layout.camera]}>
       <View style={styles.fill}>
         {problem ? (
           <ScrollView contentContainerStyle={styles.problem}>
-            <CameraProblem kind={problem} required={roll.required && photos.length === 0} onRetry={retry} />
+            <Unpinned>
+              <CameraProblem kind={problem} required={roll.required && photos.length === 0} onRetry={retry} />
+            </Unpinned>
           </ScrollView>
         ) : (
           <Viewfinder
@@ -71,7 +83,7 @@ export default function BurstCamera({ roll, retaking, onRetake, onReview, onDone
         )}
         <Row spread gap={space.xs} style={styles.top}>
           <RoundButton icon="close" label="Close camera" onPress={afterShot(onDone)} />
-          <Row style={styles.count}>
+          <Row style={[styles.plate, styles.shrinks]}>
             {onShift && (
               <Icon name="radio-outline" size={16} color={colors.success} label="Sharing location" />
             )}
@@ -88,22 +100,19 @@ export default function BurstCamera({ roll, retaking, onRetake, onReview, onDone
         <View style={styles.messages}>
           <Notice tone="danger" message={error ?? roll.warning} />
           {!retaking && <QualityWarning roll={roll} onRetake={onRetake} />}
+          {sideways && !problem && subject}
           {features?.zoom && <ZoomPicker lens={lens} onChange={changeLens} />}
         </View>
       </View>
 
-      {photos.length === 0 ? (
-        <View style={[styles.strip, styles.subject]}>
-          <Text variant="secondary" center numberOfLines={2}>
-            {roll.subject}
-          </Text>
-        </View>
+      {photos.length === 0 && !sideways ? (
+        <View style={[layout.strip, styles.subject]}>{subject}</View>
       ) : (
         <ScrollView
           ref={strip}
-          horizontal
-          style={styles.strip}
-          contentContainerStyle={styles.thumbs}
+          horizontal={!sideways}
+          style={layout.strip}
+          contentContainerStyle={layout.thumbs}
           onContentSizeChange={() => strip.current?.scrollToEnd()}
         >
           {photos.map((photo, index) => (
@@ -117,7 +126,7 @@ export default function BurstCamera({ roll, retaking, onRetake, onReview, onDone
           ))}
         </ScrollView>
       )}
-      <Row style={styles.bottom}>
+      <Row style={layout.controls}>
         <View style={styles.fill}>
           {features?.flip && (
             <RoundButton
@@ -134,7 +143,7 @@ export default function BurstCamera({ roll, retaking, onRetake, onReview, onDone
             lastShot.current = shoot();
           }}
         />
-        <View style={styles.done}>
+        <View style={layout.done}>
           {(photos.length > 0 || shooting) && <Button title="Done" onPress={afterShot(onDone)} />}
         </View>
       </Row>
@@ -150,8 +159,9 @@ const styles = StyleSheet.create({
   problem: { flexGrow: 1, paddingTop: sizes.target },
   top: { position: 'absolute', top: space.md, left: space.md, right: space.md },
   lights: { minWidth: sizes.target },
-  count: {
-    flexShrink: 1,
+  plate: {
+    alignSelf: 'center',
+    overflow: 'hidden',
     paddingVertical: space.sm,
     paddingHorizontal: space.md,
     borderRadius: radii.pill,
@@ -167,9 +177,21 @@ const styles = StyleSheet.create({
     padding: space.md,
     pointerEvents: 'box-none',
   },
-  strip: { flexGrow: 0, height: THUMB + space.md },
   subject: { justifyContent: 'center', paddingHorizontal: space.lg },
+});
+
+// The thumbnails and the shutter take the long side's spare room, whichever way the screen is held.
+const beneath = StyleSheet.create({
+  strip: { flexGrow: 0, height: THUMB + space.md },
   thumbs: { gap: space.sm, paddingTop: space.md, paddingHorizontal: space.lg },
-  bottom: { width: '100%', maxWidth: sizes.form, alignSelf: 'center', padding: space.lg },
+  controls: { width: '100%', maxWidth: sizes.form, alignSelf: 'center', padding: space.lg },
   done: { flex: 1, alignItems: 'flex-end' },
+});
+
+const beside = StyleSheet.create({
+  camera: { flexDirection: 'row' },
+  strip: { flexGrow: 0, width: THUMB + space.md },
+  thumbs: { gap: space.sm, paddingLeft: space.md, paddingVertical: space.lg },
+  controls: { flexDirection: 'column', padding: space.lg },
+  done: { flex: 1, justifyContent: 'flex-end' },
 });

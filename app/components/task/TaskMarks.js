@@ -13,11 +13,11 @@ export default function TaskMarks({ task, children }) {
   return (
     <Row wrap style={styles.marks}>
       <StatusPill status={task.status} />
+      {task.pending ? <PendingMark /> : null}
       {task.priority === 'high' && <Pill label="High priority" look={HIGH} />}
       {task.withdrawnAt && <Pill label="Withdrawn" icon="archive-outline" />}
       {task.refusals?.length > 0 && <Pill label="Not sent" icon="warning-outline" tone="danger" />}
       {children}
-      {task.pending ? <PendingMark /> : null}
     </Row>
   );
 }
