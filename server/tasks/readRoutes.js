@@ -25,6 +25,18 @@ const activityQuery = pageQuery.extend(
 
 const toEvent = (row) => JSON.parse(row.event);
 
+/** A page of stored JSON. Joined as one string, a single wide letter would make all of it slow to encode. */
+function pageBytes({ items, next }) {
+  const parts = [
+    '{"items":[',
+    ...items.flatMap((json) => [',', json]).slice(1),
+    `],"next":${JSON.stringify(next)}}`,
+  ];
+  const bytes = Buffer.allocUnsafe(parts.reduce((length, part) => length + Buffer.byteLength(part), 0));
+  parts.reduce((at, part) => at + bytes.write(part, at), 0);
+  return bytes;
+}
+
 export default async function readRoutes(app) {
   const { db, longReads, tasks } = app;
 
@@ -45,9 +57,9 @@ export default async function readRoutes(app) {
       { schema: { summary, querystring: taskQuerySchema, response: replies.pageOf(replies.task) } },
       async ({ user, query }, reply) => {
         await tasks.expireDue();
-        const { items, next } = await listTasks(longReads, list, user, { ...query, ...overrides });
+        const listed = await listTasks(longReads, list, user, { ...query, ...overrides });
         reply.type('application/json; charset=utf-8');
-        return `{"items":[${items.join()}],"next":${JSON.stringify(next)}}`;
+        return pageBytes(listed);
       },
     );
   listRoute('/tasks', TASKS, 'Tasks by the start of their window');
