@@ -43,7 +43,12 @@ export default function HomeTabs() {
         tabBarAllowFontScaling: true,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontFamily: fonts.bold, fontSize: 12, lineHeight: LABEL_HEIGHT },
-        tabBarBadgeStyle: { fontFamily: fonts.bold, color: colors.onAccent, backgroundColor: colors.accent },
+        tabBarBadgeStyle: {
+          end: -12,
+          fontFamily: fonts.bold,
+          color: colors.onAccent,
+          backgroundColor: colors.accent,
+        },
         tabBarStyle: { height, paddingTop: 2, backgroundColor: colors.tabBar },
       }}
     >

@@ -50,26 +50,35 @@ function pixelOf(place, view, { width, height }) {
 }
 
 const isUnderButtons = ({ x, y }, { width, buttons }) =>
-  Boolean(buttons) && x > width - buttons.width - REACH.sideways + 1 && y < buttons.height + REACH.upAndDown;
+  Boolean(buttons) &&
+  x > width - buttons.width - REACH.sideways + 1 &&
+  y < buttons.height + REACH.upAndDown - 1;
 
 /** The closest view that shows every place on a map of this `size`, whose `buttons` may cover its top right corner. */
 export function viewOf(places, size, maxZoom = STREET_ZOOM) {
   const { left, top, right, bottom } = extentOf(places.map(project));
   const room = (length, reach) => Math.max(length - 2 * reach, length / 3, 1);
 
-  function viewWithin(width) {
+  // Of an area in the map's bottom left corner.
+  function viewWithin(width, height) {
     const scale = Math.min(
       room(width, REACH.sideways) / (right - left),
-      room(size.height, REACH.upAndDown) / (bottom - top),
+      room(height, REACH.upAndDown) / (bottom - top),
     );
     const zoom = clamp(Math.floor(Math.log2(scale / TILE_SIZE)), MIN_ZOOM, maxZoom);
-    const aside = (size.width - width) / 2 / worldSize(zoom);
-    return { ...unproject({ x: (left + right) / 2 + aside, y: (top + bottom) / 2 }), zoom };
+    const shift = (spare) => spare / 2 / worldSize(zoom);
+    const x = (left + right) / 2 + shift(size.width - width);
+    return { ...unproject({ x, y: (top + bottom) / 2 - shift(size.height - height) }), zoom };
   }
 
-  const whole = viewWithin(size.width);
-  const hidesSome = places.some((place) => isUnderButtons(pixelOf(place, whole, size), size));
-  return hidesSome ? viewWithin(size.width - size.buttons.width) : whole;
+  const { width, height, buttons } = size;
+  const whole = viewWithin(width, height);
+  if (!places.some((place) => isUnderButtons(pixelOf(place, whole, size), size))) return whole;
+  const beside = viewWithin(width - buttons.width, height);
+  const below = viewWithin(width, height - buttons.height);
+  return below.zoom > beside.zoom && places.every((place) => isWellInside(place, below, size))
+    ? below
+    : beside;
 }
 
 /** `[west, south, east, north]` of a view, grown on every side by `margin` pixels. */

@@ -73,14 +73,8 @@ export function paintFrame(pen, { items, lines }, { corner, zoom, isNamed }) {
 
   pen.scale(ratio, ratio);
   const named = placed.filter(({ item }) => item.label && isNamed(item));
-  const journey = lines.find((line) => line.fromDriverId);
-  const ends = journey ? [...named, ...placed.filter(({ item }) => item.id === journey.id)] : named;
-  for (const spot of named)
-    writeLabel(
-      pen,
-      spot,
-      ends.find(({ item }) => item.kind !== spot.item.kind),
-    );
+  const otherThan = (spot) => named.find(({ item }) => item.kind !== spot.item.kind);
+  for (const spot of named) writeLabel(pen, spot, otherThan(spot));
   return placed;
 }
 

@@ -94,7 +94,11 @@ export default function DriverPanel({ driver, onOpenTask }) {
   const [reassigningId, setReassigningId] = useState(null);
   const reassigning = driver.tasks.find(({ id }) => id === reassigningId);
   const driverId = driver.id;
-  const action = { variant: 'secondary', compact: true, style: styles.action };
+  const action = {
+    variant: 'secondary',
+    compact: true,
+    style: useStackedRows() ? rowStyles.wholeLine : rowStyles.fills,
+  };
   const header = (
     <>
       <Row wrap>
@@ -147,9 +151,8 @@ export default function DriverPanel({ driver, onOpenTask }) {
 
 const styles = StyleSheet.create({
   heading: { paddingLeft: space.gutter, paddingRight: space.sm, paddingVertical: space.sm },
-  action: { flexGrow: 1, minWidth: '45%' },
   readings: { alignItems: 'flex-start' },
-  reading: { flexGrow: 1, minWidth: '45%' },
+  reading: { flexGrow: 1, flexBasis: '40%' },
   vehicle: { flexBasis: '100%' },
   reassign: { marginVertical: -space.md },
 });

@@ -48,7 +48,8 @@ function markerOf(driver, row, now) {
   };
 }
 
-const including = (items, extra) => (extra && !items.includes(extra) ? [...items, extra] : items);
+const including = (items, extra) =>
+  extra && !items.some(({ id }) => id === extra.id) ? [...items, extra] : items;
 
 /** Positions go from the store straight to the scene, with no React render between. */
 function useDriverMarkers(scene, drivers) {
@@ -99,11 +100,13 @@ export default function LiveMap({ board, style, children }) {
   const goal = task ?? driver?.current;
   const underWay = goal && isActive(goal) && goal.assigneeId === driverId;
   const locatable = usePositions(({ rows }) => Boolean(rows.get(driverId)?.at));
-  const tasks = useMemo(() => including(board.tasks, task), [board.tasks, task]);
+  const tasks = useMemo(() => including(board.tasks, goal), [board.tasks, goal]);
   const drivers = useMemo(() => including(board.drivers, driver), [board.drivers, driver]);
 
   useEffect(() => scene.setPins(tasks.map(pinOf)), [scene, tasks]);
-  useEffect(() => scene.select(taskId, driverId), [scene, taskId, driverId]);
+  // A selected driver's destination stands out too, or it could hide in a crowd or behind another pin.
+  const pinId = underWay ? goal.id : taskId;
+  useEffect(() => scene.select(pinId, driverId), [scene, pinId, driverId]);
   useDriverMarkers(scene, drivers);
   useFollowing(scene, camera, following ? driverId : null);
   useEffect(() => {
