@@ -9,7 +9,6 @@ import { EVERY_ENTRY } from './terms.js';
 const FIRST_BLOCKS = 2;
 const MOST_BLOCKS = 64;
 const MOST_SLOTS_AT_ONCE = 1000;
-const GROWTH = 4;
 // Costs, as the bytes of index that take as long to read: a slot's entries, a row of the index, and a query.
 const SLOT_COST = 500;
 const ROW_COST = 200;
@@ -87,15 +86,17 @@ async function narrowFurther(db, orgId, sets, clauses) {
 }
 
 /** Each group of blocks in turn, with a Map from block to the set of its slots that may match. */
-async function* matchingSets(db, orgId, clauses, blocks) {
+async function* matchingSets(db, orgId, clauses, blocks, wantedSlots) {
   let [leading, others] = [clauses, []];
-  for (let count = FIRST_BLOCKS; blocks.length > 0; count = Math.min(GROWTH * count, MOST_BLOCKS)) {
+  for (let count = FIRST_BLOCKS; blocks.length > 0;) {
     const group = blocks.splice(0, count);
     const sets = wholeBlocks(group);
     const reads = await readClauses(db, orgId, leading, group);
     for (const read of reads) keepMatching(sets, read);
     await narrowFurther(db, orgId, sets, others);
+    const slotsABlock = sum([...sets.values()].map(sizeOf)) / count;
     yield { group, sets };
+    count = Math.min(Math.max(4 * count, Math.ceil(wantedSlots / slotsABlock)), MOST_BLOCKS);
     // The first group shows which clause is the rarest.
     leading = [reads[0].clause];
     others = clauses.filter((clause) => clause !== leading[0]);
@@ -141,6 +142,6 @@ export async function candidateSlots(db, orgId, clauses, { earliest, latest, siz
   const blocks = [...new Set([...backlog, ...indexed].map(({ block }) => block))]
     .filter((block) => block >= blockOf(first) && block <= blockOf(last))
     .sort((a, b) => b - a);
-  const groups = matchingSets(db, orgId, clauses, blocks);
+  const groups = matchingSets(db, orgId, clauses, blocks, size);
   return inGrowingBatches(groups, backlog, (slot) => slot >= first && slot <= last, size);
 }
