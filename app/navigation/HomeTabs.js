@@ -60,7 +60,7 @@ export default function HomeTabs() {
           options={{
             title,
             tabBarBadge: badges[name],
-            tabBarAccessibilityLabel: badges[name] ? `${title}, ${badges[name]} on offer` : title,
+            tabBarAccessibilityLabel: badges[name] ? `${badges[name]} ${title} on offer` : title,
             tabBarIcon: ({ color, focused }) => (
               <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
             ),
