@@ -4,7 +4,7 @@ import { colors, fonts } from '../../../constants/theme';
 import { MAX_ZOOM, MIN_ZOOM } from '../geometry';
 import { palette } from '../palette';
 import { addSceneLayer, viewOfMap } from './sceneLayer';
-import { shapesLayer } from './shapesLayer';
+import { loadShapes, shapesLayer } from './shapesLayer';
 
 const BASEMAP_LAYERS = {
   tiles: async ({ url }) => L.tileLayer(url, { maxZoom: MAX_ZOOM, referrerPolicy: 'origin' }),
@@ -12,7 +12,7 @@ const BASEMAP_LAYERS = {
     const { leafletLayer } = await import('protomaps-leaflet');
     return leafletLayer({ url, flavor: 'dark', maxDataZoom: maxZoom });
   },
-  geojson: async ({ url }) => shapesLayer(await (await fetch(url)).json()),
+  geojson: async ({ url }) => shapesLayer(await loadShapes(url)),
 };
 
 function addScale(map) {

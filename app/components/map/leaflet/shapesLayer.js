@@ -20,6 +20,20 @@ function shapeOf({ geometry, properties }) {
   return { kind: isStreet ? 'street' : properties.kind, name: properties.name, rings, ...extentOf(rings[0]) };
 }
 
+// Every task and editor has a map of its own, and reading the shapes again would be felt at each.
+const shapesByUrl = new Map();
+
+export function loadShapes(url) {
+  if (!shapesByUrl.has(url)) {
+    const loading = fetch(url)
+      .then((reply) => reply.json())
+      .then(({ features }) => features.map(shapeOf));
+    loading.catch(() => shapesByUrl.delete(url));
+    shapesByUrl.set(url, loading);
+  }
+  return shapesByUrl.get(url);
+}
+
 function paintGrid(pen) {
   pen.fillStyle = palette.grid;
   for (let at = 0; at < TILE; at += GRID) {
@@ -38,9 +52,8 @@ function paintName(pen, { name, x, y, angle }) {
   pen.restore();
 }
 
-/** GeoJSON as canvas tiles, each drawn once: countries (`kind: land`), or a town's streets, parks and water. */
-export function shapesLayer({ features }) {
-  const shapes = features.map(shapeOf);
+/** Shapes as canvas tiles, each drawn once: countries (`kind: land`), or a town's streets, parks and water. */
+export function shapesLayer(shapes) {
   const isWorld = shapes.some(({ kind }) => kind === 'land');
   const namedStreets = shapes.filter(({ kind, name }) => kind === 'street' && name);
   const namesByZoom = new Map();
