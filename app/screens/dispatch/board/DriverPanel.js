@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { allows } from '../../../../domain/tasks/transitions.js';
 import { vehicleName } from '../../../../domain/vehicles.js';
 import Avatar from '../../../components/Avatar';
@@ -21,6 +21,8 @@ import { rowStyles } from './rowStyles';
 import useLive from './useLive';
 import useStackedRows from './useStackedRows';
 
+const READING_WIDTH = 105;
+
 function readings(row, now) {
   const signal = driverSignal(row, now);
   const facts = [
@@ -40,6 +42,7 @@ function readings(row, now) {
 function Readings({ driver }) {
   const { tone, age, trouble, contact, facts } = useLive(driver.id, readings);
   const { vehicle } = driver;
+  const reading = { flexGrow: 1, flexShrink: 1, flexBasis: READING_WIDTH * useWindowDimensions().fontScale };
   return (
     <>
       {trouble && (
@@ -51,14 +54,12 @@ function Readings({ driver }) {
       )}
       <Card panel>
         <Row wrap gap={space.md} style={styles.readings}>
-          <LabelledValue label="Position" style={styles.reading}>
+          <LabelledValue label="Position" style={reading}>
             <Text color={age && tones[tone].text}>{age ?? (driver.current ? 'None' : 'Off shift')}</Text>
           </LabelledValue>
-          {trouble && contact && (
-            <LabelledValue label="Last contact" value={contact} style={styles.reading} />
-          )}
+          {trouble && contact && <LabelledValue label="Last contact" value={contact} style={reading} />}
           {facts.map(([label, value]) => (
-            <LabelledValue key={label} label={label} value={value} style={styles.reading} />
+            <LabelledValue key={label} label={label} value={value} style={reading} />
           ))}
           <LabelledValue
             label="Vehicle"
@@ -152,7 +153,6 @@ export default function DriverPanel({ driver, onOpenTask }) {
 const styles = StyleSheet.create({
   heading: { paddingLeft: space.gutter, paddingRight: space.sm, paddingVertical: space.sm },
   readings: { alignItems: 'flex-start' },
-  reading: { flexGrow: 1, flexBasis: '40%' },
   vehicle: { flexBasis: '100%' },
   reassign: { marginVertical: -space.md },
 });
