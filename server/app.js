@@ -16,6 +16,7 @@ import vehicleRoutes from './fleet/vehicleRoutes.js';
 import geocode from './geocode/plugin.js';
 import { PUBLIC, addAccessControl } from './http/access.js';
 import { addBodyLimits } from './http/bodyLimits.js';
+import { addCompression } from './http/compression.js';
 import { sendError } from './http/errors.js';
 import { addHeaders, stampTime } from './http/headers.js';
 import { addIdempotency } from './http/idempotency.js';
@@ -102,6 +103,7 @@ export async function buildApp(config, { https, extend } = {}) {
   addRequestChecks(app);
   addIdempotency(app);
   await addHeaders(app);
+  await addCompression(app);
   await addThrottles(app);
   await addOpenApi(app);
   await extend?.(app);

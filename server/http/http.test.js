@@ -28,6 +28,21 @@ onBothDatabases(
       }
     });
 
+    test('a long list is gzipped for a client that asks, and reads the same', async () => {
+      const org = await server.createOrg();
+      for (let count = 0; count < 3; count++) await org.addTask({ instructions: 'Ring twice. '.repeat(150) });
+      const read = (encoding) =>
+        fetch(`${server.url}/tasks`, {
+          headers: { authorization: `Bearer ${org.admin.token}`, 'accept-encoding': encoding },
+        });
+      const [packed, plain] = [await read('gzip, br'), await read('identity')];
+      assert.deepEqual(
+        [packed, plain].map(({ headers }) => headers.get('content-encoding')),
+        ['gzip', null],
+      );
+      assert.deepEqual(await packed.json(), await plain.json());
+    });
+
     test('null stands for an optional field left out, except in a PATCH', async () => {
       const org = await server.createOrg({ timeZone: null });
       const driver = await org.addDriver({ groupIds: null });
