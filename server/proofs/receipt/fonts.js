@@ -13,7 +13,7 @@ const FACES = [REGULAR, BOLD].map((file) => openSync(file));
 const UNSEEN = /[\s\p{Default_Ignorable_Code_Point}]/u;
 const RIGHT_TO_LEFT = /[\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Nko}]/u;
 const IN_ONE_DIRECTION =
-  /^(?!.*\p{N})([\p{sc=Arabic}\p{M}\p{Cf}\s.,،'’-]+|[\p{sc=Hebrew}\p{M}\p{Cf}\s.,'"’-]+)$/su;
+  /^(?!.*\p{N})([\p{scx=Arabic}\p{M}\p{Cf}\s.,!?:;/'"’-]+|[\p{scx=Hebrew}\p{M}\p{Cf}\s.,!?:;/'"’-]+)$/su;
 const HOLES = /\0(\s*\0|[\p{M}\p{Cf}])*/gu;
 
 const hasGlyph = (character) =>

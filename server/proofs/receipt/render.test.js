@@ -97,6 +97,11 @@ test('what cannot be drawn rightly is marked, never boxed or out of order', () =
   for (const [text, shown] of Object.entries(shownAs)) assert.equal(printable(text).shown, shown);
 });
 
+test('punctuation does not cost a right-to-left note its words', () => {
+  for (const note of ['تم التسليم!', 'هل وصل؟', 'مـحمد', 'נמסר: כן!'])
+    assert.equal(printable(note).shown, note);
+});
+
 test('a Hebrew name reads from the right, and a Chinese one is attached whole', NEEDS_POPPLER, async (t) => {
   const sheet = new Sheet({});
   sheet.grid([{ cell: [line('דוד כהן'), line('王小明', 'strong')] }], 1, 0);
