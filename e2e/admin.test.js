@@ -55,6 +55,20 @@ test('an admin adds a vehicle and a group, invites a driver and sets the organis
   await button(page, /North side.*0 drivers/).waitFor();
   await button(page, /Weekend.*1 driver/).waitFor();
 
+  // The driver is saved but the reply is lost. Unticking them and saving again must undo that.
+  await button(page, /North side.*0 drivers/).click();
+  await page.getByRole('checkbox', { name: 'Sam Rivers' }).click();
+  const loseReply = (route) => route.fetch().then(() => route.abort());
+  await page.route('**/users/*', loseReply, { times: 1 });
+  await button(page, 'Save').click();
+  await page.getByRole('dialog').getByRole('alert').waitFor();
+  await page.getByRole('checkbox', { name: 'Sam Rivers', checked: true }).click();
+  await button(page, 'Save').click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  const sam = (await admin.get('/users')).items.find(({ role }) => role === 'driver');
+  assert.equal(sam.groupIds.length, 1);
+  assert.match(page.problems.pop(), /ERR_FAILED/);
+
   await choose(page, 'General');
   await button(page, /Time zone/).click();
   await field(page, 'Time zone').fill('Europe/Dublin');

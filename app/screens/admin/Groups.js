@@ -27,13 +27,18 @@ function GroupSheet({ item: group, autoFocus, onClose }) {
   const [membersBefore] = useState(() =>
     drivers.filter(({ groupIds }) => groupIds.includes(group?.id)).map(({ id }) => id),
   );
+  // Those whom a failed save may have changed already.
+  const attempted = useRef(new Set());
   const form = useForm({ resolver, defaultValues: { name: group?.name ?? '', members: membersBefore } });
 
   async function save({ name, members }) {
     const { id: groupId } = await admin.saveGroup(savedId.current, { name });
     savedId.current = groupId;
-    const changed = drivers.filter(({ id }) => members.includes(id) !== membersBefore.includes(id));
+    const changed = drivers.filter(
+      ({ id }) => attempted.current.has(id) || members.includes(id) !== membersBefore.includes(id),
+    );
     for (const { id, groupIds } of changed) {
+      attempted.current.add(id);
       const others = groupIds.filter((other) => other !== groupId);
       await admin.changeUser(id, { groupIds: members.includes(id) ? [...others, groupId] : others });
     }
