@@ -9,6 +9,7 @@ import Notice from '../Notice';
 import { Unpinned } from '../Pinned';
 import Row from '../Row';
 import Text from '../Text';
+import useWindowHeight from '../useWindowHeight';
 import { LightButtons, RoundButton, Shutter, STARTING_LENS, ZoomPicker } from './CameraControls';
 import CameraProblem from './CameraProblem';
 import PhotoThumb from './PhotoThumb';
@@ -27,8 +28,8 @@ export default function BurstCamera({ roll, retaking, onRetake, onReview, onDone
   const [shooting, setShooting] = useState(false);
   const [error, setError] = useState(null);
   const onShift = useLocation((location) => location.onShift);
-  const { width, height } = useWindowDimensions();
-  const sideways = width > height;
+  const height = useWindowHeight();
+  const sideways = useWindowDimensions().width > height;
   const layout = sideways ? beside : beneath;
   const { photos, limit } = roll;
   const full = photos.length >= limit && !retaking;

@@ -7,6 +7,7 @@ import Screen from '../../components/Screen';
 import { canShowMap } from '../../components/map/MapSurface';
 import TaskCard from '../../components/task/TaskCard';
 import Text from '../../components/Text';
+import useWindowHeight from '../../components/useWindowHeight';
 import { colors, radii, space } from '../../constants/theme';
 import { goTo } from '../../navigation/routes';
 import { closeSelection, toggleCounter, useBoard } from '../../stores/board';
@@ -32,7 +33,8 @@ export default function BoardMap() {
   const taskId = useBoard((state) => state.taskId);
   const counter = useBoard((state) => COUNTERS.find(({ key }) => key === state.counter));
   const [pane, setPane] = useState('drivers');
-  const { height, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const height = useWindowHeight();
   const low = height / fontScale < HEIGHT_FOR_BOTH;
   const mapped = canShowMap();
   const task = mapped && board.allTasks.find(({ id }) => id === taskId);

@@ -89,7 +89,7 @@ function DriverTrail({ driverId, taskId, from, to }) {
       <QueryState query={trail}>
         {(data) =>
           // The map opens once on the route and its tasks together.
-          activity.isLoading || assigned.isLoading ? (
+          activity.isLoading || assigned.isPending ? (
             <Loading />
           ) : data.items.length > 0 ? (
             <Replay key={span.from} trail={data} events={events} tasks={tasks} name={name ?? ''} />

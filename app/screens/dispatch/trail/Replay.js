@@ -15,6 +15,7 @@ import { prepareReplay } from './replay';
 import usePlayback from './usePlayback';
 
 const SIDE_WIDTH = 380;
+const TOTAL_WIDTH = 72;
 
 function Moment({ moment: { event, stop, gap }, ...row }) {
   if (event) return <EventRow anonymous event={event} {...row} />;
@@ -42,12 +43,13 @@ export default function Replay({ trail, events, tasks, name }) {
     if (playback.playing && current >= 0) list.current?.scrollToIndex({ index: current, viewPosition: 0.5 });
   }, [current, playback.playing]);
 
+  const total = { flexGrow: 1, flexBasis: TOTAL_WIDTH * fontScale };
   const totals = (
     <Card panel>
       <Row spread wrap>
-        <LabelledValue label="Distance" value={formatDistance(trail.distanceKm)} style={styles.total} />
-        <LabelledValue label="Stops" value={replay.stops.length} style={styles.total} />
-        <LabelledValue label="Gaps" value={replay.gaps.length} style={styles.total} />
+        <LabelledValue label="Distance" value={formatDistance(trail.distanceKm)} style={total} />
+        <LabelledValue label="Stops" value={replay.stops.length} style={total} />
+        <LabelledValue label="Gaps" value={replay.gaps.length} style={total} />
       </Row>
     </Card>
   );
@@ -79,5 +81,4 @@ const styles = StyleSheet.create({
   stage: { flex: 1.4 },
   wideStage: { flex: 1, paddingLeft: space.gutter, paddingTop: space.md },
   framed: { borderRadius: radii.card, borderWidth: 1, borderColor: colors.border },
-  total: { flexGrow: 1 },
 });
