@@ -13,8 +13,9 @@ const clone = path.join(scratch, 'clone');
 
 async function assertServesApp(url) {
   const page = await (await fetch(url)).text();
-  const script = await (await fetch(url + page.match(/src="(\/app\/[^"]+\.js)"/)[1])).text();
-  const [font] = script.match(/\/app\/assets\/[^"]+\.ttf/);
+  const sources = [...page.matchAll(/src="(\/app\/[^"]+\.js)"/g)];
+  const scripts = await Promise.all(sources.map(async ([, source]) => (await fetch(url + source)).text()));
+  const [font] = scripts.join().match(/\/app\/assets\/[^"]+\.ttf/);
   assert.equal((await fetch(url + font)).status, 200);
 }
 
