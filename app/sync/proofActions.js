@@ -1,4 +1,5 @@
 import { complete } from '../../domain/tasks/transitions.js';
+import { REVIEW_REASON_LABELS } from '../../domain/proofs/review.js';
 import { PROOF_LIMITS } from '../../domain/proofs/schemas.js';
 import { ApiError } from './api';
 import { proofShelves, releaseDraft } from './proofShelves';
@@ -37,14 +38,20 @@ function podBody({ photos, signatureFile, draftId, taskTitle, note, ...fields },
       410,
     );
   }
-  const spoilt = keys.filter((key) => !key).length;
-  const remark = spoilt > 0 && `${spoilt} of this proof’s pictures could not be read on the driver’s device.`;
+  const signatureKey = keys[photos.length];
+  const signatureLost = Boolean(signatureFile) && !signatureKey;
+  const spoilt = photos.length - photoDetails.length;
+  const remarks = [
+    spoilt > 0 && `${spoilt} of this proof’s photos could not be read on the driver’s device.`,
+    signatureLost && `${REVIEW_REASON_LABELS.signature_lost}.`,
+  ];
   return {
     ...fields,
     photoDetails,
     photoKeys: photoDetails.map(({ key }) => key),
-    signatureKey: keys[photos.length],
-    note: [note, remark].filter(Boolean).join('\n').slice(0, PROOF_LIMITS.note),
+    signatureKey,
+    ...(signatureLost && { signatureLost }),
+    note: [note, ...remarks].filter(Boolean).join('\n').slice(0, PROOF_LIMITS.note),
   };
 }
 

@@ -196,7 +196,34 @@ test('a spoilt file does not hold back the rest of the proof', async () => {
   await setOnline(true);
   const { photos, note } = await delivered(job);
   expect(photos).toHaveLength(1);
-  expect(note).toMatch(/1 of this proof’s pictures could not be read/);
+  expect(note).toMatch(/1 of this proof’s photos could not be read/);
+});
+
+test('a proof whose required signature is lost still reaches the dispatcher, for review', async () => {
+  const job = await atTheDoor({ requiresSignature: true });
+  await setOnline(false);
+  await shoot(1);
+  await press('Done');
+  fireEvent(await layOutPad(350), 'stroke', SCRIBBLE);
+  await button('Clear signature');
+  fireEvent.changeText(screen.getByLabelText('Signer’s name'), 'Zoë Frick');
+  await press('Submit proof');
+  fireEvent(await screen.findByTestId('signature-ink'), 'load');
+  await screen.findByText('Proof submitted');
+  disk
+    .documents()
+    .find(({ uri }) => uri.endsWith('.png'))
+    .delete();
+
+  await setOnline(true);
+  await screen.findByText('Proof received, under review');
+  expect(await delivered(job)).toMatchObject({
+    reviewReason: 'signature_lost',
+    signatureKey: null,
+    signerName: 'Zoë Frick',
+    photos: [{ width: 1600 }],
+    note: expect.stringMatching(/^The signature could not be read/),
+  });
 });
 
 test('a dark photo can be retaken, and a blurred one kept and captioned; an addition outlives a restart', async () => {

@@ -12,6 +12,7 @@ export const REVIEW_REASON_LABELS = {
   not_in_progress: 'The task was not in progress',
   stock_edited: 'The stock was edited after the driver last saw it',
   signature_edited: 'The signature rule was edited after the driver last saw it',
+  signature_lost: 'The signature could not be read on the driver’s device',
 };
 
 const stockTerms = (task) =>

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import {
   choice,
   counter,
+  flag,
   id,
   latitude,
   list,
@@ -53,6 +54,7 @@ export const podSchema = z.object({
     .refine(allDifferent, 'List each photo once.'),
   capturedAt: time('The time of capture'),
   signatureKey: id.nullish(),
+  signatureLost: flag('“Signature lost”').nullish(),
   signerName: optionalText('The signer’s name', PROOF_LIMITS.signerName),
   ...fix,
   note,

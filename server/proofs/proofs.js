@@ -107,7 +107,9 @@ export function createProofs({ clock, messages, push, tasks }, files) {
         driver,
         vehicle: await findVehicle(trx, task.orgId, seen.vehicleId ?? driver.vehicleId),
         uploads: await attach(trx, driver, task, [...proof.photoKeys, proof.signatureKey].filter(Boolean)),
-        reviewReason: reviewReason(task, { ...seen, attempt: proof.attempt ?? seen.attempt }, driver.id),
+        reviewReason:
+          reviewReason(task, { ...seen, attempt: proof.attempt ?? seen.attempt }, driver.id) ??
+          (seen.requiresSignature && !proof.signatureKey ? 'signature_lost' : null),
         receivedAt: toIso(clock.now()),
       });
       await insertPod(trx, pod, task.orgId, fingerprint);

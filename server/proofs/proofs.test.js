@@ -238,6 +238,24 @@ onBothDatabases('proofs', (server) => {
     await ann.refused('validation', 'POST', '/pods', await proofOf(ann, task));
   });
 
+  test('a required signature that was lost takes a dispatcher’s decision, and an optional one does not', async () => {
+    const lost = { signatureKey: null, signatureLost: true, signerName: 'Zoë' };
+    const task = await started({ requiresSignature: true });
+    await ann.refused(
+      'validation',
+      'POST',
+      '/pods',
+      await proofOf(ann, task, { ...lost, signatureLost: false }),
+    );
+    const pod = await ann.post('/pods', await proofOf(ann, task, lost));
+    assert.deepEqual([pod.state, pod.reviewReason], ['review', 'signature_lost']);
+    assert.equal((await current(task)).status, 'in_progress');
+    await decide(pod, 'accept');
+    assert.equal((await current(task)).status, 'completed');
+
+    assert.equal((await ann.post('/pods', await proofOf(ann, await started(), lost))).state, 'accepted');
+  });
+
   test('a proof accepted on a completed task is only attached', async () => {
     const task = await started();
     await act(admin, task, 'reassign', { assigneeId: bob.id });

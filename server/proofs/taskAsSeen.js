@@ -34,7 +34,7 @@ function attemptOfProof(held, { attempt, version }) {
 function misfits(task, proof) {
   const fields = missingFromProof(task, {
     photoCount: proof.photoKeys.length,
-    signature: proof.signatureKey,
+    signature: proof.signatureKey ?? proof.signatureLost,
     signerName: proof.signerName,
   });
   if (!proof.delivered.every(({ stockLineId }) => task.stock.some(({ id }) => id === stockLineId))) {

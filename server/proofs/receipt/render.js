@@ -111,7 +111,7 @@ function costs(sheet, { pod }) {
 function signature(sheet, { pod, files, times }) {
   if (!pod.signatureKey && !pod.signerName) return;
   sheet.section('Received by');
-  const signed = pod.signatureKey ? `Signed ${times.moment(pod.capturedAt)}` : 'No signature taken';
+  const signed = pod.signatureKey ? `Signed ${times.moment(pod.capturedAt)}` : 'No signature on record';
   const picture = pod.signatureKey && framedPicture(sheet, files[pod.signatureKey], SIGNATURE_HEIGHT, '#FFF');
   sheet.grid([{ picture, cell: [line(pod.signerName, 'strong'), line(signed, 'small')] }], 2, 0);
 }
