@@ -46,9 +46,10 @@ async function listFilesInWorker(name, built) {
   await fs.writeFile(worker, `self.BUILD = ${JSON.stringify(build)};\n${await fs.readFile(worker)}`);
 }
 
-const sources = await hashOfSources();
-if (!existsSync(STAMP) || (await fs.readFile(STAMP, 'utf8')) !== sources) {
-  console.log('Building the browser app. This takes up to a minute.');
+export async function buildWebIfStale() {
+  const sources = await hashOfSources();
+  if (existsSync(STAMP) && (await fs.readFile(STAMP, 'utf8')) === sources) return;
+  console.log('Building the browser app. The first time takes a minute or two.');
   await expo(['export', '--platform', 'web', '--output-dir', WEB_DIR]);
   const built = await fs.readdir(WEB_DIR, { recursive: true });
   await listFilesInWorker(sources, built);

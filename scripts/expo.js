@@ -1,11 +1,11 @@
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import { ROOT, run } from './run.js';
+import { ROOMY_HEAP, ROOT, run } from './run.js';
 
 const APP = path.join(ROOT, 'app');
 
 export const expo = (args) =>
   run(process.execPath, [createRequire(`${APP}/`).resolve('expo/bin/cli'), ...args], {
     cwd: APP,
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...ROOMY_HEAP, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });

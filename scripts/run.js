@@ -4,6 +4,9 @@ import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 
+// Babel and ESLint make garbage fast, and collect it less often with more room.
+export const ROOMY_HEAP = { NODE_OPTIONS: `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}` };
+
 /** Runs a program with its output on ours, and throws if it fails. */
 export async function run(program, args, { cwd = ROOT, env, stdio = 'inherit' } = {}) {
   // On Windows, npm and npx are batch files, which only a shell can start.
@@ -11,4 +14,10 @@ export async function run(program, args, { cwd = ROOT, env, stdio = 'inherit' } 
   const child = spawn(program, args, { cwd, env: { ...process.env, ...env }, stdio, shell });
   const [code] = await once(child, 'exit');
   if (code !== 0) throw new Error(`\`${program} ${args.slice(0, 3).join(' ')}\` failed.`);
+}
+
+/** Like Promise.all, but a failure leaves no other program running. */
+export async function allEnded(runs) {
+  await Promise.allSettled(runs);
+  await Promise.all(runs);
 }

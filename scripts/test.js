@@ -2,8 +2,10 @@
 import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { availableParallelism, tmpdir } from 'node:os';
 import path from 'node:path';
+import { buildWebIfStale } from './build-web.js';
+import { expo } from './expo.js';
 import { installIfMissing } from './install.js';
-import { ROOT, run } from './run.js';
+import { allEnded, ROOMY_HEAP, ROOT, run } from './run.js';
 
 const testsIn = (...folders) =>
   folders.flatMap((folder) =>
@@ -30,29 +32,32 @@ async function withPostgres(work) {
   console.log(`${missing}, so its tests were skipped.`);
 }
 
+function exportBundle(platform) {
+  const output = mkdtempSync(path.join(tmpdir(), 'dispatch-bundle-'));
+  // Hermes' compiler ships no Linux build for Arm.
+  const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+  return expo(['export', '--platform', platform, '--output-dir', output, ...bytecode]).finally(() =>
+    rmSync(output, { recursive: true, force: true }),
+  );
+}
+
 const PARTS = {
-  async lint() {
-    await run('npx', ['eslint', '--max-warnings=0', '.']);
-    await run('npx', ['prettier', '--check', '--log-level=warn', '**/*.js']);
-  },
+  lint: () =>
+    allEnded([
+      run('npx', ['eslint', '--max-warnings=0', '.'], { env: ROOMY_HEAP }),
+      run('npx', ['prettier', '--check', '--log-level=warn', '**/*.js']),
+    ]),
 
   server: () => withPostgres((env) => nodeTests(testsIn('domain', 'server'), CORES, env)),
 
-  phone: () => run('npx', ['jest', `--maxWorkers=${CORES}`], { cwd: path.join(ROOT, 'app') }),
+  phone: () =>
+    run('npx', ['jest', `--maxWorkers=${CORES}`], { cwd: path.join(ROOT, 'app'), env: ROOMY_HEAP }),
 
-  async bundles() {
-    const { expo } = await import('./expo.js');
-    const output = mkdtempSync(path.join(tmpdir(), 'dispatch-bundles-'));
-    // Hermes' compiler ships no Linux build for Arm.
-    const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-    await expo(['export', '-p', 'ios', '-p', 'android', '--output-dir', output, ...bytecode]).finally(() =>
-      rmSync(output, { recursive: true, force: true }),
-    );
-  },
+  bundles: () => allEnded(['ios', 'android'].map(exportBundle)),
 
   async browser() {
     await (await import('./chromium.js')).installChromiumIfMissing();
-    await import('./build-web.js');
+    await buildWebIfStale();
     await nodeTests(testsIn('e2e'), Math.max(2, CORES - 1));
   },
 };
@@ -63,10 +68,12 @@ if (!chosen.every((name) => name in PARTS)) {
   process.exit(chosen.includes('--help') ? 0 : 2);
 }
 
-await installIfMissing().catch(({ message }) => {
-  console.error(message);
-  process.exit(1);
-});
+await installIfMissing(ROOT, chosen.includes('browser') ? buildWebIfStale : undefined).catch(
+  ({ message }) => {
+    console.error(message);
+    process.exit(1);
+  },
+);
 const results = [];
 for (const name of chosen) {
   console.log(`\n== ${name} ==`);

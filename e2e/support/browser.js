@@ -9,7 +9,27 @@ export { eventually };
 export const PHONE = { width: 390, height: 844 };
 export const DESK = { width: 1440, height: 900 };
 
-const FLAGS = ['--use-fake-device-for-media-stream', '--disable-quic'];
+// The address bar's pop-ups cost a second of processor time for each context.
+const UNSEEN_UI = ['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup'];
+// Our list replaces Playwright's, so it repeats those that call other hosts or change what a test sees.
+const OFF_IN_PLAYWRIGHT = [
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+const FLAGS = [
+  '--use-fake-device-for-media-stream',
+  '--disable-quic',
+  `--disable-features=${[...UNSEEN_UI, ...OFF_IN_PLAYWRIGHT].join()}`,
+];
 
 export const launchBrowser = (args = []) =>
   chromium.launch({ executablePath: findChromium(), args: [...FLAGS, ...args] });
