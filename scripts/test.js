@@ -50,8 +50,7 @@ const PARTS = {
 
   server: () => withPostgres((env) => nodeTests(testsIn('domain', 'server'), CORES, env)),
 
-  phone: () =>
-    run('npx', ['jest', `--maxWorkers=${CORES}`], { cwd: path.join(ROOT, 'app'), env: ROOMY_HEAP }),
+  phone: () => run('npx', ['jest', `--maxWorkers=${CORES}`], { cwd: path.join(ROOT, 'app') }),
 
   bundles: () => allEnded(['ios', 'android'].map(exportBundle)),
 
