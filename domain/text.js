@@ -9,3 +9,9 @@ export const foldText = (text) =>
     .replace(/[ßæœøłđıς]/g, (letter) => LETTERS_WITHOUT_DECOMPOSITION[letter]);
 
 export const searchWords = (typed) => foldText(typed).split(/\s+/).filter(Boolean);
+
+/** At most `most` characters, and never half of one. */
+export function shorten(text, most) {
+  const characters = [...text];
+  return characters.length > most ? `${characters.slice(0, most - 1).join('')}…` : text;
+}

@@ -62,10 +62,15 @@ test('every field is checked and saved, and the next task of a batch needs only 
   await sees(desk, 'JPY has no decimals.');
   await sees(desk, 'All costs of a task must be in one currency.');
   await assertAccessible(desk);
-  await field(desk, 'Cost 2 currency').fill('EUR');
+  await field(desk, 'Cost 1 currency').fill('JPY');
+  await seesNo(desk, 'All costs of a task must be in one currency.');
+  await fill(desk, { 'Cost 1 currency': 'eur', 'Cost 2 currency': 'EUR' });
   await sees(desk, 'Total 16.00 EUR');
+  await seesNo(desk, 'JPY has no decimals.');
+  await seesNo(desk, 'Check the marked fields.');
   await button(desk, 'Save and add another').click();
   await sees(desk, '“Deliver oak planks” is saved.');
+  await sees(desk, 'Kept for the next: time window, driver, high priority, signature required.');
 
   const task = await taskTitled(firm, 'oak');
   const pick = (line, ...names) => names.map((name) => line[name]);

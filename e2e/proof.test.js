@@ -212,6 +212,7 @@ test('reassigned while offline: everyone is told, and accepting the proof comple
   await job.page.context().setOffline(false);
   await Promise.all([sees(job.page, UNDER_REVIEW), sees(desk, 'Proof to review')]);
   await sees(beasPage, 'This may already be delivered');
+  await sees(beasPage, 'May be delivered');
   await button(job.page, 'View proof').click();
   await button(job.page, 'Open photo 1').waitFor();
   assert.equal(await job.status(), 'assigned');

@@ -1,12 +1,15 @@
 import { useController } from 'react-hook-form';
 import Field from './Field';
 
-/** Binds any input of the kit (`as`, a Field by default) to a react-hook-form field. */
-export default function FormField({ control, name, as: Input = Field, ...rest }) {
+/**
+ * Binds any input of the kit (`as`, a Field by default) to a react-hook-form field.
+ * `affects` names the fields whose errors a change to this one may mend.
+ */
+export default function FormField({ control, name, affects, as: Input = Field, ...rest }) {
   const {
     field: { value, onChange, ref },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps: affects } });
   // With the ref, a refused submit focuses the first bad text field and so scrolls to it.
   return (
     <Input value={value} onChange={onChange} error={fieldState.error?.message} inputRef={ref} {...rest} />

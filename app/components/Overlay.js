@@ -1,6 +1,6 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, Platform, Pressable, StyleSheet } from 'react-native';
-import { colors, space } from '../constants/theme';
+import { colors } from '../constants/theme';
 import Layer from './Layer';
 import { Unpinned } from './Pinned';
 import ToastHost from './ToastHost';
@@ -34,7 +34,7 @@ export default function Overlay({ label, onClose, holdsInput, style, children })
           <Unpinned>{children}</Unpinned>
         </CoverBeneath>
       </KeyboardAvoidingView>
-      <ToastHost top={space.sm} />
+      <ToastHost overTitle />
     </Layer>
   );
 }

@@ -47,18 +47,20 @@ function Toast({ toast, shown, tappable }) {
  * The app has one, and so has each Layer, which would hide or dim the app's: only the uppermost shows anything.
  * Over a layer a toast only informs, since what it opens would lie beneath the layer.
  */
-export default function ToastHost({ top = HEADER_HEIGHT }) {
+export default function ToastHost({ overTitle }) {
   const id = useId();
-  const { toasts, hosts } = useToasts();
+  const { toasts: all, hosts } = useToasts();
   const insets = useSafeAreaInsets();
   const { low } = useRoom();
   useEffect(() => hostToasts(id), [id]);
   if (hosts.at(-1) !== id) return null;
   const bare = hosts.length === 1;
+  // In a low window news would cover a dialog's title or a sheet's close button, so it waits.
+  const toasts = low && overTitle ? all.filter(({ onPress }) => !onPress) : all;
   // Where a stack of them would bury the screen, one shows: the newest, unless another tells of a failure.
   const only = (low || !bare) && (toasts.findLast(({ tone }) => tone === 'danger') ?? toasts.at(-1));
   return (
-    <Pinned style={[styles.host, { top: insets.top + top }]}>
+    <Pinned style={[styles.host, { top: insets.top + (overTitle ? space.sm : HEADER_HEIGHT) }]}>
       {toasts.map((toast) => (
         <Toast key={toast.key} toast={toast} shown={!only || toast === only} tappable={bare} />
       ))}

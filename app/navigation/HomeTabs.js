@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isDispatcher } from '../../domain/access';
 import Icon from '../components/Icon';
 import useIsWide from '../components/useIsWide';
-import { colors, fonts } from '../constants/theme';
+import { colors, fonts, textGrowth } from '../constants/theme';
 import BoardMap from '../screens/dispatch/BoardMap';
 import BoardTasks from '../screens/dispatch/BoardTasks';
 import GroupTasks from '../screens/driver/GroupTasks';
@@ -15,6 +15,7 @@ import { useAccount } from '../stores/session';
 const Tabs = createBottomTabNavigator();
 const ICON_ROOM = 44;
 const LABEL_HEIGHT = 16;
+const BADGE_SIZE = 18;
 
 const DRIVER_TABS = [
   { name: 'MyTasks', component: MyTasks, title: 'My tasks', icon: 'list-circle' },
@@ -25,11 +26,28 @@ const DISPATCHER_TABS = [
   { name: 'BoardMap', component: BoardMap, title: 'Map', icon: 'map' },
 ];
 
+/** The library scales a badge's digits with the user's text size, but not the badge. */
+function badgeStyle(fontScale) {
+  const size = BADGE_SIZE * Math.min(fontScale, textGrowth.pinned);
+  return {
+    end: -12,
+    height: size,
+    minWidth: size,
+    borderRadius: size / 2,
+    fontSize: (0.7 * size) / fontScale,
+    lineHeight: size / fontScale,
+    fontFamily: fonts.bold,
+    color: colors.onAccent,
+    backgroundColor: colors.accent,
+  };
+}
+
 export default function HomeTabs() {
   const dispatching = isDispatcher(useAccount());
   const oneBoard = useIsWide() && dispatching;
   const { bottom } = useSafeAreaInsets();
-  const height = ICON_ROOM + LABEL_HEIGHT * useWindowDimensions().fontScale + bottom;
+  const { fontScale } = useWindowDimensions();
+  const height = ICON_ROOM + LABEL_HEIGHT * fontScale + bottom;
   const tabs = dispatching ? DISPATCHER_TABS.slice(0, oneBoard ? 1 : undefined) : DRIVER_TABS;
   const offers = useDriverTasks().data?.filter((task) => task.status === 'offered').length;
   const badges = { GroupTasks: offers || undefined };
@@ -43,12 +61,7 @@ export default function HomeTabs() {
         tabBarAllowFontScaling: true,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontFamily: fonts.bold, fontSize: 12, lineHeight: LABEL_HEIGHT },
-        tabBarBadgeStyle: {
-          end: -12,
-          fontFamily: fonts.bold,
-          color: colors.onAccent,
-          backgroundColor: colors.accent,
-        },
+        tabBarBadgeStyle: badgeStyle(fontScale),
         tabBarStyle: { height, paddingTop: 2, backgroundColor: colors.tabBar },
       }}
     >

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
+import { shorten } from '../../domain/text.js';
 import { clearToasts, showToast } from '../components/toasts';
 import {
   askToNotify,
@@ -35,7 +36,7 @@ export function usePushNotifications() {
   const announce = useEffectEvent((notice) => {
     if (wanted === false || alreadyReading(notice)) return;
     const { kind, title, body, opens } = notice;
-    showToast(body.length > BANNER_LENGTH ? `${body.slice(0, BANNER_LENGTH)}…` : body, {
+    showToast(shorten(body, BANNER_LENGTH), {
       title,
       icon: kind === 'message' ? 'chatbubble-outline' : 'notifications-outline',
       onPress: () => open(opens),

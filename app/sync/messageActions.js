@@ -1,3 +1,4 @@
+import { shorten } from '../../domain/text.js';
 import { receiveMessage } from './messageCache';
 import { discardFiles, sendWithFiles } from './uploads';
 
@@ -8,8 +9,7 @@ export const messageActions = {
   /** The payload is `{threadId, text, file?, task?: {id, title}}`. */
   message: {
     lane: ({ threadId }) => `thread:${threadId}`,
-    label: ({ text }) =>
-      `The message “${text.length > LABEL_LENGTH ? `${text.slice(0, LABEL_LENGTH)}…` : text}”`,
+    label: ({ text }) => `The message “${shorten(text, LABEL_LENGTH)}”`,
     async send({ id, payload }, account) {
       const { threadId, text, task } = payload;
       const message = await sendWithFiles(account, filesOf(payload), ([photoKey]) =>

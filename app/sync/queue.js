@@ -18,6 +18,7 @@ const byOrder = (a, b) => a.order - b.order;
  *
  * A kind is `{lane(payload), send(action, account), label(payload)}`, and optionally
  * `apply(task, payload)` for its effect on the task `payload.taskId` while it waits,
+ * `explain(error)` to word a refusal,
  * `cleanUp(action, account)` for after it is delivered or dismissed, and
  * `precious` if it may not be dismissed while its files exist. `send` must pass `action.id` as the idempotency key.
  *
@@ -74,7 +75,8 @@ export async function openQueue(account, kinds) {
         await remove(action);
         events.emit('dropped', action, error);
       } else if (error instanceof ApiError && !error.transient) {
-        await amend(action.id, { problem: null, refusal: { code: error.code, message: error.message } });
+        const message = kinds[action.kind].explain?.(error) ?? error.message;
+        await amend(action.id, { problem: null, refusal: { code: error.code, message } });
         events.emit('refused', action, error);
       } else {
         throw error;

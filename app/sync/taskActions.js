@@ -1,3 +1,4 @@
+import { ERRORS } from '../../domain/errors.js';
 import { accept, addCost, allows, fail, reject, start, tickStep } from '../../domain/tasks/transitions.js';
 import { releaseDraft } from './proofShelves';
 import { TapAgain } from './queue';
@@ -36,8 +37,15 @@ function sendStatus(action, account, more) {
   );
 }
 
+// To a driver the server denies that a task exists once it is no longer theirs.
+const explain = ({ message }) =>
+  message === ERRORS.not_found.message
+    ? 'The task was reassigned or withdrawn before this arrived.'
+    : message;
+
 const statusChange = (apply, verb) => ({
   lane: taskLane,
+  explain,
   label: ({ taskTitle }) => `${verb} “${taskTitle}”`,
   apply,
   send: sendStatus,
@@ -61,6 +69,7 @@ export const taskActions = {
   },
   tickStep: {
     lane: taskLane,
+    explain,
     label: ({ taskTitle }) => `A step of “${taskTitle}”`,
     apply: tickStep,
     send: ({ id, payload: { taskId, stepId, done, attempt, at } }, { api }) =>
@@ -68,6 +77,7 @@ export const taskActions = {
   },
   addCost: {
     lane: taskLane,
+    explain,
     label: ({ cost, taskTitle }) => `The cost “${cost.label}” on “${taskTitle}”`,
     apply: (task, { cost, driverId }) => addCost(task, { ...cost, taskId: task.id, addedBy: driverId }),
     send: ({ id, payload: { taskId, cost, attempt, at } }, { api }) =>

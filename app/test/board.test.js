@@ -9,6 +9,7 @@ import { glideTo, placeAlong } from '../components/map/glide';
 import { createScene } from '../components/map/scene';
 import * as formatting from '../components/task/formatting';
 import { inHeldOrder } from '../screens/dispatch/board/steadyOrder';
+import { prepareReplay, statusesAt } from '../screens/dispatch/trail/replay';
 import { selectDriver, setMapCentre } from '../stores/board';
 import { clearFilters, setFilters } from '../stores/filters';
 import { launchApp, newFirm, open, setOnline } from './harness';
@@ -193,6 +194,20 @@ describe('on generated input', () => {
         expect(isWellInside(fix, view, size)).toBe(true);
       }
     });
+  });
+
+  test('on a trail, a proof that was accepted later completes its task, and one set aside does not', () => {
+    const events = ['accepted late', 'set aside'].flatMap((taskId) =>
+      ['proof_review', 'started'].map((type, age) => ({ taskId, type, at: new Date(9 - age).toISOString() })),
+    );
+    const replay = prepareReplay({ items: [], gaps: [], stops: [] }, events);
+    const tasks = [
+      { id: 'accepted late', status: 'completed' },
+      { id: 'set aside', status: 'in_progress' },
+    ];
+    const statuses = (atMs) => tasks.map(({ id }) => statusesAt(replay, tasks, atMs).get(id));
+    expect(statuses(8)).toEqual(['in_progress', 'in_progress']);
+    expect(statuses(9)).toEqual(['completed', 'in_progress']);
   });
 
   test('held rows keep their places and take their newest content', () => {

@@ -159,3 +159,20 @@ test('directions go to the pin, to the address when the pin is approximate, and 
     'https://www.google.com/maps/dir/?api=1&destination=Flat%203%20%26%204%2C%20Galway',
   );
 });
+
+test('a double tap on Accept neither takes the next offer nor starts the task', async () => {
+  const firm = await newFirm();
+  const { id: groupId } = await firm.addGroup();
+  const driver = await firm.addDriver('Alex Wheeler', { groupIds: [groupId], sharing: true });
+  await Promise.all(['First offer', 'Second offer'].map((title) => firm.addTask({ title, groupId })));
+  const own = await firm.addTask({ assigneeId: driver.id });
+  await launchApp(driver, 'GroupTasks');
+  const guarded = async (tapped, next) => {
+    await press(tapped);
+    await screen.findByRole('button', { name: next, disabled: true });
+    await screen.findByRole('button', { name: next, disabled: false });
+  };
+  await guarded('Accept First offer', 'Accept Second offer');
+  await open('TaskDetail', { taskId: own.id });
+  await guarded('Accept', 'Start');
+});

@@ -2,7 +2,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 export const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 /** For a Select or a DateTimeField. */
 export const choose = async (label, value) =>

@@ -2,7 +2,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { disk } from 'expo-file-system';
 import { library } from 'expo-image-picker';
 import { tray } from 'expo-notifications';
+import { Dimensions } from 'react-native';
 import { doorstep } from '../../e2e/support/doorstep';
+import { useToasts } from '../components/toasts';
 import { goBack } from '../navigation/routes';
 import { THREADS_KEY } from '../sync/messageCache';
 import { press, type } from './gestures';
@@ -134,6 +136,22 @@ test('an action refused after its task has gone stays on the home screen until i
 
   await screen.findByText('No tasks yet');
   await screen.findByText('Not sent: Accept “Deliver flour”');
+  await screen.findByText('The task was reassigned or withdrawn before this arrived.');
   await press('Dismiss');
   await waitFor(() => expect(screen.queryByText(/^Not sent/)).toBeNull());
+});
+
+test('on a small phone, news waits for a dialog to close', async () => {
+  const { firm, admin, driver } = await onShift();
+  const task = await firm.addTask({ assigneeId: driver.id });
+  Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale: 1 } });
+  await launchApp(driver, 'TaskDetail', { taskId: task.id });
+  await press('Reject');
+  await admin.post('/messages', { threadId: driver.id, text: 'Call me' });
+  await waitFor(() =>
+    expect(useToasts.getState().toasts).toContainEqual(expect.objectContaining({ message: 'Call me' })),
+  );
+  await expect(screen.findByText('Call me', {}, { timeout: 300 })).rejects.toThrow();
+  await press('Cancel');
+  await screen.findByText('Call me');
 });

@@ -17,12 +17,12 @@ export function readCost({ amount, currency, ...line }) {
   return { ...line, currency: code, ...parseAmount(amount, code) };
 }
 
-/** The fields of one cost. In a list, `path` leads their names and `title` tells them apart when spoken. */
-export default function CostFields({ control, path = '', title, currencyFixed }) {
+/** The fields of one cost. In a `list`, `row` says which and `title` tells them apart when spoken. */
+export default function CostFields({ control, list, row, title, currencyFixed }) {
   const field = (name, label) => ({
     control,
     label,
-    name: path + name,
+    name: list ? `${list}.${row}.${name}` : name,
     'aria-label': title ? `${title} ${label.toLowerCase()}` : label,
   });
   return (
@@ -35,6 +35,7 @@ export default function CostFields({ control, path = '', title, currencyFixed })
         <Stretch least={80}>
           <FormField
             {...field('currency', 'Currency')}
+            affects={list ?? 'amount'}
             placeholder="EUR"
             autoCapitalize="characters"
             autoCorrect={false}

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { isOpen } from '../../../domain/tasks/statuses';
 import { colors } from '../../constants/theme';
 import Pill from '../Pill';
 import Row from '../Row';
@@ -15,6 +16,9 @@ export default function TaskMarks({ task, children }) {
       <StatusPill status={task.status} />
       {task.pending ? <PendingMark /> : null}
       {task.priority === 'high' && <Pill label="High priority" look={HIGH} />}
+      {task.proofsInReview > 0 && isOpen(task) && (
+        <Pill label="May be delivered" icon="images-outline" tone="warning" />
+      )}
       {task.withdrawnAt && <Pill label="Withdrawn" icon="archive-outline" />}
       {task.refusals?.length > 0 && <Pill label="Not sent" icon="warning-outline" tone="danger" />}
       {children}

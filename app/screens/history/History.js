@@ -11,7 +11,7 @@ import FilterSearch from '../../components/task/FilterSearch';
 import { formatMoment } from '../../components/task/formatting';
 import { uncompletedReason } from '../../components/task/outcome';
 import TaskCard from '../../components/task/TaskCard';
-import useSettled from '../../components/task/useSettled';
+import useSettled from '../../components/useSettled';
 import useTaskFiltering from '../../components/task/useTaskFiltering';
 import Text from '../../components/Text';
 import { space, statusLooks } from '../../constants/theme';

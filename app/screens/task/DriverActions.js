@@ -6,6 +6,7 @@ import Dialog from '../../components/Dialog';
 import AcceptButton from '../../components/task/AcceptButton';
 import { showToast } from '../../components/toasts';
 import useRoom from '../../components/useRoom';
+import { useJustChanged } from '../../components/useSettled';
 import { goTo } from '../../navigation/routes';
 import { useTaskActions } from '../../services/taskActions.service';
 import BottomBar, { mainButton, otherButton } from './BottomBar';
@@ -17,6 +18,7 @@ export default function DriverActions({ task }) {
   const actions = useTaskActions(task);
   const [dialog, setDialog] = useState(null);
   const { large } = useRoom();
+  const justAccepted = useJustChanged(task.status);
   const close = () => setDialog(null);
 
   function startRefused(error) {
@@ -52,6 +54,7 @@ export default function DriverActions({ task }) {
         <Button
           title="Start"
           icon="play"
+          disabled={justAccepted}
           style={mainButton}
           onPress={() => actions.start().catch(startRefused)}
         />

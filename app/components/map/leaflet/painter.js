@@ -1,9 +1,10 @@
+import { shorten } from '../../../../domain/text.js';
 import { clamp, metresPerPixel, project, worldSize } from '../geometry';
 import { palette } from '../palette';
 import { canvasFont, headingSprite, spriteOf } from './sprites';
 
 const HIT_RADIUS = 22;
-const WIDEST_LABEL = 220;
+const WIDEST_LABEL = 250;
 // How far above its place the body of each kind is.
 const LIFT = { pin: 18, pinCrowd: 20 };
 
@@ -34,7 +35,7 @@ function labelOffset({ item, y }, other) {
 function writeLabel(pen, spot, other) {
   const { item } = spot;
   Object.assign(pen, { font: canvasFont(12), textAlign: 'center', textBaseline: 'middle' });
-  const text = item.label.length > 34 ? `${item.label.slice(0, 33)}…` : item.label;
+  const text = shorten(item.label, 38);
   const width = Math.min(pen.measureText(text).width, WIDEST_LABEL);
   const reach = width / 2 + 12;
   const mapWidth = pen.canvas.width / window.devicePixelRatio;

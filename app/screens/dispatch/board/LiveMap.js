@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isActive, isOpen } from '../../../../domain/tasks/statuses.js';
+import { shorten } from '../../../../domain/text.js';
 import { isStale } from '../../../../domain/tracking/freshness.js';
 import { initialsOf } from '../../../components/Avatar';
 import IconButton from '../../../components/IconButton';
@@ -23,6 +24,8 @@ import { formatAge } from './liveText';
 
 // A lone first task leaves room around it for its driver.
 const OPENING_ZOOM = 14;
+// Leaves room for the position's age in a map label.
+const LONGEST_NAME = 20;
 
 export const pinOf = ({ id, lat, lng, status, title }) => ({
   id,
@@ -41,7 +44,7 @@ function markerOf(driver, row, now) {
     atMs: Date.parse(row.at),
     color: driver.color,
     initials: driver.initials,
-    label: `${driver.name} · ${formatAge(row.at, now)}`,
+    label: `${driver.shortName} · ${formatAge(row.at, now)}`,
     headingDeg: stale || row.speedKmh === 0 ? null : row.headingDeg,
     accuracyM: row.accuracyM,
     stale,
@@ -54,7 +57,11 @@ const including = (items, extra) =>
 /** Positions go from the store straight to the scene, with no React render between. */
 function useDriverMarkers(scene, drivers) {
   useEffect(() => {
-    const named = drivers.map((driver) => ({ ...driver, initials: initialsOf(driver.name) }));
+    const named = drivers.map((driver) => ({
+      ...driver,
+      initials: initialsOf(driver.name),
+      shortName: shorten(driver.name, LONGEST_NAME),
+    }));
     function update({ rows, now }) {
       const placed = named.filter(({ id }) => rows.get(id)?.at);
       scene.setDrivers(

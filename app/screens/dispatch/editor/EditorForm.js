@@ -7,6 +7,7 @@ import Checkbox from '../../../components/Checkbox';
 import { FieldError } from '../../../components/FieldFrame';
 import FormField, { submitting } from '../../../components/FormField';
 import Notice from '../../../components/Notice';
+import Pinned from '../../../components/Pinned';
 import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
@@ -34,6 +35,18 @@ const resolver = resolverOf(readValues);
 const SEND_TITLES = { assigneeId: 'Save and assign', groupId: 'Save and offer' };
 
 const savedWords = ({ title }) => `“${title}” is saved.`;
+
+/** What carries over may lie below the fold. */
+function keptWords({ assigneeId, groupId, priority, requiresSignature }) {
+  const kept = [
+    'time window',
+    assigneeId && 'driver',
+    groupId && 'group',
+    priority !== 'normal' && `${priority} priority`,
+    requiresSignature && 'signature required',
+  ];
+  return `Kept for the next: ${kept.filter(Boolean).join(', ')}.`;
+}
 
 /** Edits `task`, or makes a new one without it. */
 export default function EditorForm({ title, initialValues, task }) {
@@ -90,6 +103,16 @@ export default function EditorForm({ title, initialValues, task }) {
   );
   const { root: refusal, ...fieldErrors } = errors;
   const draftTitle = recipient.id ? SEND_TITLES[recipient.field] : 'Save draft';
+  const last = (
+    <Button
+      title={unsent ? draftTitle : 'Save changes'}
+      loading={isSubmitting}
+      onPress={saveAndLeave}
+      style={wide ? styles.wideButton : styles.button}
+    />
+  );
+  // A cramped footer holds one button: in a batch, the one that goes on.
+  const [atHand, atFormEnd] = cramped && batchCount > 0 ? [another, last] : [last, cramped && another];
   const footer = (
     <View style={[styles.page, styles.footer]}>
       <Notice tone="danger" message={refusal?.message} />
@@ -101,12 +124,7 @@ export default function EditorForm({ title, initialValues, task }) {
           </Text>
         )}
         {!cramped && another}
-        <Button
-          title={unsent ? draftTitle : 'Save changes'}
-          loading={isSubmitting}
-          onPress={saveAndLeave}
-          style={wide ? styles.wideButton : styles.button}
-        />
+        {atHand}
       </Row>
     </View>
   );
@@ -122,9 +140,12 @@ export default function EditorForm({ title, initialValues, task }) {
         style={[styles.page, styles.columns, wide && styles.sideBySide]}
       >
         <View style={column}>
-          <Notice
+          <Pinned
+            as={Notice}
             tone="success"
-            message={batchCount > 0 && `${savedWords(batch.at(-1))} ${batchCount} so far.`}
+            message={
+              batchCount > 0 && `${savedWords(batch.at(-1))} ${batchCount} so far. ${keptWords(batch.at(-1))}`
+            }
           />
           {task && isOpen(task) && (
             <Notice message="This task is live. Drivers see your changes as soon as you save." />
@@ -186,7 +207,7 @@ export default function EditorForm({ title, initialValues, task }) {
             driverCosts={task?.costs.filter((cost) => cost.addedBy) ?? []}
             error={errors.costs?.message}
           />
-          {cramped && another}
+          {atFormEnd}
         </View>
       </View>
       <LeaveGuard unsaved={isDirty && !finished} />

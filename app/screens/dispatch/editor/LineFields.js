@@ -160,7 +160,7 @@ export function CostLines({ form: { control, getValues }, driverCosts, error }) 
     >
       {fields.map(({ id }, index) => (
         <LineCard key={id} title={`Cost ${index + 1}`} onRemove={() => remove(index)}>
-          <CostFields control={control} path={`costs.${index}.`} title={`Cost ${index + 1}`} />
+          <CostFields control={control} list="costs" row={index} title={`Cost ${index + 1}`} />
         </LineCard>
       ))}
       {driverCosts.map((cost) => (

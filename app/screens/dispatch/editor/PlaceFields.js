@@ -5,7 +5,7 @@ import { formatCoordinates, parseCoordinates } from '../../../../domain/coordina
 import Field from '../../../components/Field';
 import TaskMap from '../../../components/map/TaskMap';
 import Notice from '../../../components/Notice';
-import useSettled from '../../../components/task/useSettled';
+import useSettled from '../../../components/useSettled';
 import { colors } from '../../../constants/theme';
 import { useAddressSearch } from '../../../services/geocode.service';
 import AddressMatches from './AddressMatches';

@@ -9,7 +9,11 @@ import { expiresAtOnce } from './taskForm';
 /** Moving the start moves the end with it, so the window keeps its length. */
 export default function WindowFields({ form }) {
   const { control } = form;
-  const { field: start, fieldState } = useController({ control, name: 'windowStart' });
+  const { field: start, fieldState } = useController({
+    control,
+    name: 'windowStart',
+    rules: { deps: 'windowEnd' },
+  });
   const end = useWatch({ control, name: 'windowEnd' });
   const lastStart = useRef(null);
 

@@ -43,7 +43,7 @@ export default function TrailMap({ replay, tasks, name, atMs, style }) {
 
   useEffect(() => {
     const place = whereAt(replay, atMs);
-    const statuses = statusesAt(replay, atMs);
+    const statuses = statusesAt(replay, tasks, atMs);
     const held = [...statuses.values()];
     const { color } =
       statusLooks[['in_progress', 'accepted'].find((status) => held.includes(status)) ?? 'assigned'];

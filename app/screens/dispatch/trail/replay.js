@@ -54,10 +54,16 @@ export function whereAt({ fixes, gaps }, atMs) {
 }
 
 /** Each task's status at that time, by id, as far as the driver's own events tell. */
-export function statusesAt({ timeline }, atMs) {
+export function statusesAt({ timeline }, tasks, atMs) {
+  // A proof that was accepted later completes its task by the dispatcher's event, not the driver's.
+  const endedByProof = ({ type, taskId }) =>
+    type === 'proof_review' &&
+    tasks.some(({ id, status }) => id === taskId && status === 'completed') &&
+    !timeline.some(({ event }) => event?.taskId === taskId && event.type === 'completed');
   const statuses = new Map();
   for (const { event, atMs: eventMs } of timeline) {
-    if (eventMs <= atMs && STATUS_AFTER[event?.type]) statuses.set(event.taskId, STATUS_AFTER[event.type]);
+    const status = event && (endedByProof(event) ? 'completed' : STATUS_AFTER[event.type]);
+    if (status && eventMs <= atMs) statuses.set(event.taskId, status);
   }
   return statuses;
 }
