@@ -14,13 +14,16 @@ export const taskKeys = {
   history: ['history'],
 };
 
+// Copies that may predate their task's removal, and so are never added to a list.
+const possiblyOld = new WeakSet();
+
 /** The list with `copies` (Tasks, or `{id, revision, removed}`) worked in; the same list if none is news. */
 function mergeCopies(list, copies, matches) {
   const byId = new Map(list.map((task) => [task.id, task]));
   let changed = false;
   for (const copy of copies) {
     const known = byId.get(copy.id);
-    if (known && known.revision > copy.revision) continue;
+    if (known ? known.revision > copy.revision : possiblyOld.has(copy)) continue;
     if (copy.removed || !matches(copy)) {
       changed = byId.delete(copy.id) || changed;
     } else if (known?.revision !== copy.revision) {
@@ -66,10 +69,12 @@ export function createTaskCache({ api, queryClient, onClose }) {
       const [, part, id] = query.queryKey;
       if (!byId.has(id)) continue;
       const { data } = query.state;
-      if (part === 'one')
-        replaceData(query, mergeCopies(data ? [data] : [], [byId.get(id)], everyTask)[0] ?? null);
-      if (part === 'events' && !byId.get(id).removed)
-        queryClient.invalidateQueries({ queryKey: query.queryKey });
+      const { removed } = byId.get(id);
+      if (part === 'one') {
+        const [task] = mergeCopies(data ? [data] : [], copies, (copy) => copy.id === id);
+        replaceData(query, task ?? (removed ? null : data));
+      }
+      if (part === 'events' && !removed) queryClient.invalidateQueries({ queryKey: query.queryKey });
     }
     if (copies.some((copy) => copy.removed || isFinished(copy))) {
       queryClient.invalidateQueries({ queryKey: taskKeys.history });
@@ -112,7 +117,8 @@ export function createTaskCache({ api, queryClient, onClose }) {
 
     /** The same for a reply that may be old, such as a repeat: it never brings back a task that has gone. */
     refresh(task) {
-      if (find(task.id) || queryClient.getQueryData(taskKeys.one(task.id))) receive(task);
+      possiblyOld.add(task);
+      receive(task);
     },
 
     /** For the socket: the first copy shows at once, and a burst behind it redraws once. */

@@ -13,6 +13,7 @@ import { taskWithPending } from '../sync/overlay';
 import { draftEditor } from '../sync/proofDraft';
 import { proofShelves } from '../sync/proofShelves';
 import { RETRY } from '../sync/queue';
+import { taskKeys } from '../sync/taskCache';
 import { killApp, newFirm, signIn, wipePhone } from './phone';
 import { radio } from './radio';
 
@@ -197,4 +198,16 @@ test('a phone whose clock is off stamps actions with the server’s time, after 
   await restoreSession();
   expect(Math.abs(serverNow() - Date.parse(now))).toBeLessThan(60_000);
   expect((await onServer()).status).toBe('accepted');
+});
+
+test('a repeated reply that arrives during a refetch does not bring back a task that has gone', async () => {
+  const { firm, task, account } = await driverWithTask();
+  const { queryClient, socket, tasks } = account;
+  socket.stop();
+  queryClient.setQueryData(taskKeys.list({}), [task]);
+  await firm.admin.act(task, 'withdraw');
+
+  const refetching = tasks.fetchList({});
+  tasks.refresh(task);
+  expect(await refetching).toEqual([]);
 });
