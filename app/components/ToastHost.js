@@ -14,7 +14,9 @@ const HEADER_HEIGHT = 64;
 function Toast({ toast, shown, tappable }) {
   const { tone, icon, title, message } = toast;
   const onPress = tappable && toast.onPress;
-  useEffect(() => expireLater(toast), [toast]);
+  // News that another toast hides gets its turn.
+  const ageing = shown || !toast.onPress;
+  useEffect(() => (ageing ? expireLater(toast) : undefined), [toast, ageing]);
   if (!shown) return null;
   const notice = (
     <Notice {...{ tone, icon, title, message }} style={[styles.raised, onPress && styles.closable]} />

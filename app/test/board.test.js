@@ -197,17 +197,18 @@ describe('on generated input', () => {
   });
 
   test('on a trail, a proof that was accepted later completes its task, and one set aside does not', () => {
-    const events = ['accepted late', 'set aside'].flatMap((taskId) =>
+    const events = ['accepted late', 'set aside', 'proved again'].flatMap((taskId) =>
       ['proof_review', 'started'].map((type, age) => ({ taskId, type, at: new Date(9 - age).toISOString() })),
     );
     const replay = prepareReplay({ items: [], gaps: [], stops: [] }, events);
     const tasks = [
-      { id: 'accepted late', status: 'completed' },
-      { id: 'set aside', status: 'in_progress' },
+      { id: 'accepted late', status: 'completed', proofCount: 1 },
+      { id: 'set aside', status: 'in_progress', proofCount: 1 },
+      { id: 'proved again', status: 'completed', proofCount: 2 },
     ];
     const statuses = (atMs) => tasks.map(({ id }) => statusesAt(replay, tasks, atMs).get(id));
-    expect(statuses(8)).toEqual(['in_progress', 'in_progress']);
-    expect(statuses(9)).toEqual(['completed', 'in_progress']);
+    expect(statuses(8)).toEqual(['in_progress', 'in_progress', 'in_progress']);
+    expect(statuses(9)).toEqual(['completed', 'in_progress', 'in_progress']);
   });
 
   test('held rows keep their places and take their newest content', () => {

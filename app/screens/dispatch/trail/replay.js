@@ -58,8 +58,7 @@ export function statusesAt({ timeline }, tasks, atMs) {
   // A proof that was accepted later completes its task by the dispatcher's event, not the driver's.
   const endedByProof = ({ type, taskId }) =>
     type === 'proof_review' &&
-    tasks.some(({ id, status }) => id === taskId && status === 'completed') &&
-    !timeline.some(({ event }) => event?.taskId === taskId && event.type === 'completed');
+    tasks.some(({ id, status, proofCount }) => id === taskId && status === 'completed' && proofCount === 1);
   const statuses = new Map();
   for (const { event, atMs: eventMs } of timeline) {
     const status = event && (endedByProof(event) ? 'completed' : STATUS_AFTER[event.type]);
