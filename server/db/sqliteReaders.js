@@ -1,4 +1,4 @@
-import { DummyDriver, Kysely, SqliteDialect } from 'kysely';
+import { DummyDriver, Kysely, SqliteDialect } from './kysely.js';
 
 const THREADS = 2;
 
