@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import ToastHost from './components/ToastHost';
+import ToastHost from './components/overlays/ToastHost';
 import { useAppFonts } from './constants/fonts';
 import LiveProvider from './context/LiveProvider';
 import SessionProvider from './context/SessionProvider';

@@ -4,7 +4,7 @@ import addAccountCommands from './accounts/commands.js';
 import addBackupCommands from './backup/command.js';
 import { loadConfig } from './config.js';
 import addDemoCommand from './demo/command.js';
-import addGeocodeCommand from './geocode/command.js';
+import addGeocodeCommand from './places/addresses/command.js';
 import { describeFailure } from './operatorError.js';
 import { version } from './version.js';
 

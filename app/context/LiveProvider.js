@@ -1,16 +1,16 @@
 import { jwtDecode } from 'jwt-decode';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { showToast } from '../components/toasts';
-import { onNetworkChange } from '../device/network';
-import { prepareOfflineStart } from '../device/offlineStart';
+import { showToast } from '../stores/toasts';
+import { onNetworkChange } from '../device/network/network';
+import { prepareOfflineStart } from '../device/network/offlineStart';
 import { useMe } from '../services/me.service';
 import { usePushNotifications } from '../services/push.service';
 import { useConnection, useSocketEvent } from '../services/socket.service';
 import { useReportSeen } from '../services/tasks.service';
 import { useTracking } from '../services/tracking.service';
 import { renewSession, useAccount } from '../stores/session';
-import { serverNow } from '../sync/clock';
+import { serverNow } from '../sync/core/clock';
 
 const RENEW_AFTER_MS = 24 * 60 * 60 * 1000;
 

@@ -2,7 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { AccountContext, restoreSession, useSession } from '../stores/session';
-import { sweepStrayFiles } from '../sync/uploadSweep';
+import { sweepStrayFiles } from '../sync/core/uploadSweep';
 
 const signedOutQueries = new QueryClient({
   defaultOptions: { queries: { networkMode: 'always', retry: false }, mutations: { networkMode: 'always' } },

@@ -1,6 +1,6 @@
 import { createDrawerNavigator, useDrawerStatus } from '@react-navigation/drawer';
 import { Platform } from 'react-native';
-import useIsWide from '../components/useIsWide';
+import useIsWide from '../components/ui/useIsWide';
 import { colors } from '../constants/theme';
 import { useAccount } from '../stores/session';
 import Menu from './Menu';

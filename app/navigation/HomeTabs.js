@@ -1,14 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { isDispatcher } from '../../domain/access';
-import Icon from '../components/Icon';
-import useIsWide from '../components/useIsWide';
+import { isDispatcher } from '../../domain/accounts/access';
+import Icon from '../components/ui/Icon';
+import useIsWide from '../components/ui/useIsWide';
 import { colors, fonts, textGrowth } from '../constants/theme';
-import BoardMap from '../screens/dispatch/BoardMap';
-import BoardTasks from '../screens/dispatch/BoardTasks';
-import GroupTasks from '../screens/driver/GroupTasks';
-import MyTasks from '../screens/driver/MyTasks';
+import BoardMap from '../screens/tracking/board/BoardMap';
+import BoardTasks from '../screens/tracking/board/BoardTasks';
+import GroupTasks from '../screens/tasks/driver/GroupTasks';
+import MyTasks from '../screens/tasks/driver/MyTasks';
 import { useDriverTasks } from '../services/tasks.service';
 import { useAccount } from '../stores/session';
 

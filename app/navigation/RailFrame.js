@@ -1,9 +1,9 @@
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import useIsWide from '../components/useIsWide';
+import useIsWide from '../components/ui/useIsWide';
 import { colors } from '../constants/theme';
 import Menu from './Menu';
-import { goTo } from './routes';
+import { goTo } from '../services/navigation.service';
 
 const RAIL_WIDTH = 88;
 

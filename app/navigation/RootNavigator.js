@@ -1,18 +1,18 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
-import QueryState from '../components/QueryState';
+import QueryState from '../components/ui/QueryState';
 import SharingOffer from '../components/tracking/SharingOffer';
 import { colors } from '../constants/theme';
-import DemoRequest from '../screens/auth/DemoRequest';
-import Invite from '../screens/auth/Invite';
-import Setup from '../screens/auth/Setup';
-import SignIn from '../screens/auth/SignIn';
-import Welcome from '../screens/auth/Welcome';
+import DemoRequest from '../screens/accounts/signedOut/DemoRequest';
+import Invite from '../screens/accounts/signedOut/Invite';
+import Setup from '../screens/accounts/signedOut/Setup';
+import SignIn from '../screens/accounts/signedOut/SignIn';
+import Welcome from '../screens/accounts/signedOut/Welcome';
 import { useAccount, useSession } from '../stores/session';
 import { followFocus } from './followFocus';
 import { linking, prepareStartFor, takeStart } from './links';
-import { navigator } from './routes';
+import { navigator } from '../services/navigation.service';
 import useSignedInScreens from './useSignedInScreens';
 
 const Stack = createNativeStackNavigator();

@@ -1,4 +1,4 @@
-import { navigator } from './routes';
+import { navigator } from '../services/navigation.service';
 
 // By route. Text fields are left out: a phone would raise its keyboard.
 const lastFocused = new Map();

@@ -1,8 +1,7 @@
 import { getStateFromPath } from '@react-navigation/native';
 import { Platform } from 'react-native';
+import { APP_SCHEME } from '../constants/links';
 import { currentAccount } from '../stores/session';
-
-export const APP_SCHEME = 'driverdispatch://';
 
 const config = {
   path: Platform.OS === 'web' ? 'app' : undefined,

@@ -1,8 +1,8 @@
-import { isAdmin } from '../../domain/access';
-import Admin from '../screens/admin/Admin';
-import History from '../screens/history/History';
+import { isAdmin } from '../../domain/accounts/access';
+import Admin from '../screens/accounts/admin/Admin';
+import History from '../screens/tasks/history/History';
 import Messages from '../screens/messages/Messages';
-import Settings from '../screens/settings/Settings';
+import Settings from '../screens/accounts/settings/Settings';
 import HomeTabs from './HomeTabs';
 
 const EVERYONE = [

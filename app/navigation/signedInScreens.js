@@ -1,12 +1,12 @@
-import { isDispatcher } from '../../domain/access';
-import Invite from '../screens/auth/Invite';
-import TaskEditor from '../screens/dispatch/editor/TaskEditor';
-import Trail from '../screens/dispatch/Trail';
+import { isDispatcher } from '../../domain/accounts/access';
+import Invite from '../screens/accounts/signedOut/Invite';
+import TaskEditor from '../screens/tasks/editor/TaskEditor';
+import Trail from '../screens/tracking/trail/Trail';
 import Thread from '../screens/messages/Thread';
-import ProofCapture from '../screens/proof/ProofCapture';
-import ProofView from '../screens/proof/ProofView';
-import Settings from '../screens/settings/Settings';
-import TaskDetail from '../screens/task/TaskDetail';
+import ProofCapture from '../screens/proofs/ProofCapture';
+import ProofView from '../screens/proofs/ProofView';
+import Settings from '../screens/accounts/settings/Settings';
+import TaskDetail from '../screens/tasks/detail/TaskDetail';
 import HomeDrawer from './HomeDrawer';
 import RailFrame from './RailFrame';
 

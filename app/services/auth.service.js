@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { beginSession, currentAccount, endSession, useSession } from '../stores/session';
-import { createApi } from '../sync/api';
+import { createApi } from '../sync/core/api';
 
 /** The API for someone who is signed out. */
 export const publicApi = (serverUrl = useSession.getState().serverUrl) => createApi({ serverUrl });

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
-import { isDispatcher } from '../../domain/access.js';
+import { isDispatcher } from '../../domain/accounts/access.js';
 import { useAccount } from '../stores/session';
-import { KEPT_OFFLINE } from '../sync/cache';
+import { KEPT_OFFLINE } from '../sync/core/cache';
 import { directoryKey } from '../sync/liveUpdates';
 
 // Each is a react-query result, refetched when the server announces a change.

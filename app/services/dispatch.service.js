@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { newId } from '../device/ids';
+import { newId } from '../device/storage/ids';
 import { useAccount } from '../stores/session';
 import { useRememberCurrency } from './currency.service';
 

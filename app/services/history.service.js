@@ -1,8 +1,8 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { taskQueryParams } from '../../domain/schemas/taskQuery.js';
+import { taskQueryParams } from '../../domain/tasks/query.js';
 import { useAccount } from '../stores/session';
-import { KEPT_OFFLINE } from '../sync/cache';
-import { taskKeys } from '../sync/taskCache';
+import { KEPT_OFFLINE } from '../sync/core/cache';
+import { taskKeys } from '../sync/tasks/cache';
 
 const PAGE = 50;
 

@@ -1,10 +1,10 @@
 import { useShallow } from 'zustand/react/shallow';
-import { distanceM } from '../../domain/distance.js';
+import { distanceM } from '../../domain/places/distance.js';
 import { isAccurate } from '../../domain/tracking/believable.js';
-import { askForLocation, readLocationAccess, watchLocation } from '../device/location';
+import { askForLocation, readLocationAccess, watchLocation } from '../device/location/location';
 import { canLocate, useLocation } from '../stores/location';
-import { serverNow } from '../sync/clock';
-import { stamp } from '../sync/positionTracker';
+import { serverNow } from '../sync/core/clock';
+import { stamp } from '../sync/tracking/tracker';
 
 // Distances are shown to 0.1 km, so a smaller move is not worth redrawing every card.
 const REDRAW_AFTER_M = 25;

@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { useAccount } from '../stores/session';
-import { KEPT_OFFLINE } from '../sync/cache';
-import { serverNowIso } from '../sync/clock';
+import { KEPT_OFFLINE } from '../sync/core/cache';
+import { serverNowIso } from '../sync/core/clock';
 import { ME_KEY } from '../sync/liveUpdates';
-import { userWithPending } from '../sync/overlay';
+import { userWithPending } from '../sync/tasks/overlay';
 import { usePendingActions } from './queue.service';
 
 /** The query for the signed-in User; its `data` has queued settings laid over it. */

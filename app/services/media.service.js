@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import { showableUri } from '../device/filesFetched';
+import { showableUri } from '../device/files/fetched';
 import { useAccount } from '../stores/session';
-import { uploadProgress } from '../sync/uploads';
+import { uploadProgress } from '../sync/core/uploads';
 
 export const DOWNLOAD = { responseType: 'arraybuffer', timeout: 120_000 };
 

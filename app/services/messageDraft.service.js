@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
-import { messageSchema } from '../../domain/schemas/messages.js';
-import { pickImage, recoverPickedImage } from '../device/imagePicker';
-import { storePhoto } from '../device/photos';
+import { messageSchema } from '../../domain/messages/schemas.js';
+import { pickImage, recoverPickedImage } from '../device/camera/imagePicker';
+import { storePhoto } from '../device/camera/photos';
 import { useAccount } from '../stores/session';
-import { discardFiles } from '../sync/uploads';
+import { discardFiles } from '../sync/core/uploads';
 
 const EMPTY = { text: '', file: null, task: null };
 const NOT_A_PHOTO = 'That file could not be read as a photo. Pick another.';

@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useAccount } from '../stores/session';
-import { KEPT_OFFLINE } from '../sync/cache';
+import { KEPT_OFFLINE } from '../sync/core/cache';
 import {
   messagesKey,
   receiveMessage,
@@ -9,7 +9,7 @@ import {
   refetchThread,
   THREADS_KEY,
   threadsQuery,
-} from '../sync/messageCache';
+} from '../sync/messages/cache';
 import { useInFront } from './appState.service';
 import { usePendingActions } from './queue.service';
 import { useConnection, useSocketEvent } from './socket.service';

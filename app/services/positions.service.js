@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import { isDispatcher } from '../../domain/access.js';
+import { isDispatcher } from '../../domain/accounts/access.js';
 import { changePositions, clearPositions, replacePositions, tickPositions } from '../stores/positions';
 import { useAccount } from '../stores/session';
-import { serverNow } from '../sync/clock';
+import { serverNow } from '../sync/core/clock';
 
 const TICK_MS = 1000;
 const RETRY_MS = 5000;

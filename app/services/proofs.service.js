@@ -1,12 +1,12 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { format } from 'date-fns/format';
 import { useStore } from 'zustand';
-import { HAND_OVER, handOverPdf } from '../device/share';
+import { HAND_OVER, handOverPdf } from '../device/files/share';
 import { useAccount } from '../stores/session';
-import { KEPT_OFFLINE } from '../sync/cache';
-import { serverNowIso } from '../sync/clock';
-import { proofsKey, receivePod } from '../sync/proofActions';
-import { proofShelves } from '../sync/proofShelves';
+import { KEPT_OFFLINE } from '../sync/core/cache';
+import { serverNowIso } from '../sync/core/clock';
+import { proofsKey, receivePod } from '../sync/proofs/actions';
+import { storedDrafts } from '../sync/proofs/storedDrafts';
 import { DOWNLOAD } from './media.service';
 import { usePendingActions } from './queue.service';
 
@@ -29,7 +29,7 @@ export const useUnsentProofs = () => usePendingActions().filter(({ kind }) => ki
 
 /** `{[taskId]: {taskTitle}}` for this driver's proofs that went to review, until each is dismissed. */
 export function useReviewNotices() {
-  const { reviews } = proofShelves(useAccount());
+  const { reviews } = storedDrafts(useAccount());
   return { notices: useStore(reviews.store).items, dismiss: reviews.drop };
 }
 

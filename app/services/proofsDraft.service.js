@@ -3,10 +3,10 @@ import { useStore } from 'zustand';
 import { MAX_PHOTOS } from '../../domain/proofs/requirements.js';
 import { reviewReason } from '../../domain/proofs/review.js';
 import { allows } from '../../domain/tasks/transitions.js';
-import { isSignature } from '../device/signatureInk';
+import { isSignature } from '../device/signature/ink';
 import { useAccount } from '../stores/session';
-import { draftEditor, hasWork } from '../sync/proofDraft';
-import { proofShelves, unsubmitted } from '../sync/proofShelves';
+import { draftEditor, hasWork } from '../sync/proofs/proofDraft';
+import { storedDrafts, unsubmitted } from '../sync/proofs/storedDrafts';
 import { captureFix } from './location.service';
 import { usePendingActions } from './queue.service';
 import { useConnection } from './socket.service';
@@ -17,7 +17,7 @@ export const NOT_SAVED =
 
 /** Drafts with something in them, whether or not their tasks are still this driver's. */
 export function useUnfinishedProofs() {
-  const { items } = useStore(proofShelves(useAccount()).drafts.store);
+  const { items } = useStore(storedDrafts(useAccount()).drafts.store);
   const actions = usePendingActions();
   return Object.values(items).filter((draft) => unsubmitted(draft, actions) && hasWork(draft));
 }
@@ -25,7 +25,7 @@ export function useUnfinishedProofs() {
 /** A task's draft, begun if the task can be completed. It outlives the task: `live.data` may be null. */
 export function useProofDraft(taskId) {
   const account = useAccount();
-  const { drafts } = proofShelves(account);
+  const { drafts } = storedDrafts(account);
   const { loaded, items, unsaved } = useStore(drafts.store);
   const actions = usePendingActions();
   const live = useTask(taskId);

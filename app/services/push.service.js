@@ -1,17 +1,17 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { shorten } from '../../domain/text.js';
-import { clearToasts, showToast } from '../components/toasts';
+import { clearToasts, showToast } from '../stores/toasts';
 import {
   askToNotify,
   clearNotifications,
   notificationsBlocked,
   notify,
   onNotificationTap,
-} from '../device/notifications';
-import { goToWhenReady, navigator } from '../navigation/routes';
+} from '../device/notifications/notifications';
+import { goToWhenReady, navigator } from './navigation.service';
 import { useAccount } from '../stores/session';
-import { createPushService } from '../sync/pushService';
+import { createPushService } from '../sync/push/pushService';
 import { isInFront, useInFront } from './appState.service';
 import { useMe } from './me.service';
 import { useLiveMessages } from './messages.service';

@@ -1,8 +1,8 @@
-import { newId } from '../device/ids';
+import { newId } from '../device/storage/ids';
 import { useAccount } from '../stores/session';
-import { serverNowIso } from '../sync/clock';
+import { serverNowIso } from '../sync/core/clock';
 import { ME_KEY } from '../sync/liveUpdates';
-import { taskWithPending, userWithPending } from '../sync/overlay';
+import { taskWithPending, userWithPending } from '../sync/tasks/overlay';
 
 const NEEDS_CONNECTION = 'Accepting a group task needs a connection. Try again when you are online.';
 

@@ -2,10 +2,10 @@ import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { isOpen } from '../../domain/tasks/statuses.js';
 import { useAccount } from '../stores/session';
-import { KEPT_OFFLINE } from '../sync/cache';
-import { serverNow } from '../sync/clock';
-import { tasksWithPending, taskWithPending } from '../sync/overlay';
-import { taskKeys } from '../sync/taskCache';
+import { KEPT_OFFLINE } from '../sync/core/cache';
+import { serverNow } from '../sync/core/clock';
+import { tasksWithPending, taskWithPending } from '../sync/tasks/overlay';
+import { taskKeys } from '../sync/tasks/cache';
 import { usePendingActions } from './queue.service';
 
 /** A driver's list has one key whatever the date, so that it still opens offline after midnight. */

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
-import { holdsTask } from '../../domain/access.js';
+import { holdsTask } from '../../domain/accounts/access.js';
 import { isActive } from '../../domain/tasks/statuses.js';
-import { watchLocation } from '../device/location';
+import { watchLocation } from '../device/location/location';
 import { canLocate, resetLocation, useLocation } from '../stores/location';
 import { useAccount } from '../stores/session';
-import { trackerOf } from '../sync/positionTracker';
+import { trackerOf } from '../sync/tracking/tracker';
 import { useInFront } from './appState.service';
 import { noteOwnPosition, refreshLocationAccess, requestLocation } from './location.service';
 import { useMe } from './me.service';

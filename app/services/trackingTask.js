@@ -5,11 +5,11 @@ import {
   startBackgroundLocation,
   stopBackgroundLocation,
   tracksInBackground,
-} from '../device/backgroundLocation';
-import { readLocationAccess } from '../device/location';
+} from '../device/location/background';
+import { readLocationAccess } from '../device/location/location';
 import { useLocation } from '../stores/location';
 import { restoreSession, useSession } from '../stores/session';
-import { trackerOf } from '../sync/positionTracker';
+import { trackerOf } from '../sync/tracking/tracker';
 
 const QUEUE_PATIENCE_MS = 4000;
 

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { serverNow } from '../sync/clock';
+import { serverNow } from '../sync/core/clock';
 
 const empty = () => ({ rows: new Map(), now: serverNow() });
 

@@ -1,12 +1,12 @@
 import { jwtDecode } from 'jwt-decode';
 import { createContext, useContext } from 'react';
 import { create } from 'zustand';
-import { defaultServerUrl } from '../device/defaultServer';
-import { deleteSecret, readSecret, writeSecret } from '../device/secrets';
+import { defaultServerUrl } from '../device/network/defaultServer';
+import { deleteSecret, readSecret, writeSecret } from '../device/storage/secrets';
 import { openAccount } from '../sync/account';
-import { restoreClock } from '../sync/clock';
+import { restoreClock } from '../sync/core/clock';
 import { ME_KEY } from '../sync/liveUpdates';
-import { deviceStorage } from '../sync/storage';
+import { deviceStorage } from '../sync/core/storage';
 
 const SECRET = 'sign-in';
 

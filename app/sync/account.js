@@ -1,17 +1,17 @@
 import { jwtDecode } from 'jwt-decode';
-import { forgetFetched } from '../device/filesFetched';
-import { createApi } from './api';
-import { openCache } from './cache';
-import { createEmitter } from './emitter';
+import { forgetFetched } from '../device/files/fetched';
+import { createApi } from './core/api';
+import { openCache } from './core/cache';
+import { createEmitter } from './core/emitter';
 import { connectLiveUpdates } from './liveUpdates';
-import { messageActions } from './messageActions';
-import { proofActions } from './proofActions';
-import { openQueue } from './queue';
-import { settingsActions } from './settingsActions';
-import { createSocket } from './socket';
-import { createStorage } from './storage';
-import { taskActions } from './taskActions';
-import { createTaskCache } from './taskCache';
+import { messageActions } from './messages/actions';
+import { proofActions } from './proofs/actions';
+import { openQueue } from './core/queue';
+import { settingsActions } from './accounts/actions';
+import { createSocket } from './core/socket';
+import { createStorage } from './core/storage';
+import { taskActions } from './tasks/actions';
+import { createTaskCache } from './tasks/cache';
 
 /**
  * Everything that belongs to one user of one server. Its requests carry only that user's token and stop

@@ -1,5 +1,5 @@
-import { taskKeys } from './taskCache';
-import { taskActions } from './taskActions';
+import { taskKeys } from './tasks/cache';
+import { taskActions } from './tasks/actions';
 
 export const ME_KEY = ['me'];
 export const directoryKey = (kind) => ['directory', kind];

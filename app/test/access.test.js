@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { tray } from 'expo-notifications';
 import { Linking } from 'react-native';
 import { PASSWORD } from '../../e2e/support/firm';
-import { serverAddress } from '../screens/auth/serverAddress';
+import { serverAddress } from '../screens/accounts/signedOut/serverAddress';
 import { currentAccount, useSession } from '../stores/session';
 import { choose, press, type } from './gestures';
 import { launchApp, newFirm, open, radio, setOnline } from './harness';

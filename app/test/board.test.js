@@ -4,12 +4,12 @@ import fc from 'fast-check';
 import { Platform } from 'react-native';
 import { cameraMoves } from 'react-native-maps';
 import { DEPOT, north } from '../../e2e/support/firm';
-import { isWellInside, project, viewOf, worldSize } from '../components/map/geometry';
-import { glideTo, placeAlong } from '../components/map/glide';
-import { createScene } from '../components/map/scene';
-import * as formatting from '../components/task/formatting';
-import { inHeldOrder } from '../screens/dispatch/board/steadyOrder';
-import { prepareReplay, statusesAt } from '../screens/dispatch/trail/replay';
+import { isWellInside, project, viewOf, worldSize } from '../components/places/geometry';
+import { glideTo, placeAlong } from '../components/places/glide';
+import { createScene } from '../components/places/scene';
+import * as formatting from '../components/tasks/formatting';
+import { inHeldOrder } from '../screens/tracking/board/steadyOrder';
+import { prepareReplay, statusesAt } from '../screens/tracking/trail/replay';
 import { selectDriver, setMapCentre } from '../stores/board';
 import { clearFilters, setFilters } from '../stores/filters';
 import { launchApp, newFirm, open, setOnline } from './harness';
@@ -169,7 +169,7 @@ describe('on generated input', () => {
       });
     }));
 
-  test('every driver is drawn once, alone or in a crowd, and the selected one alone', () =>
+  test('every driver is drawn once, alone or in a cluster, and the selected one alone', () =>
     holds(places, fc.integer({ min: 2, max: 19 }), (fixes, zoom) => {
       const scene = createScene();
       const drivers = fixes.map((fix, index) => ({ ...fix, id: `driver ${index}`, color: 'blue' }));

@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { addressAfterPicking } from '../screens/dispatch/editor/taskForm';
+import { addressAfterPicking } from '../screens/tasks/editor/taskForm';
 import { choose, press, type } from './gestures';
 import { launchApp, newFirm, radio } from './harness';
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import { openDirections } from '../device/directions';
+import { openDirections } from '../device/otherApps/otherApps';
 import { choose, press, type } from './gestures';
 import { launchApp, newFirm, open, radio, setOnline } from './harness';
 

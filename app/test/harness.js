@@ -2,8 +2,8 @@
 import { act, cleanup, configure, render, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import App from '../App';
-import { clearToasts } from '../components/toasts';
-import { goTo } from '../navigation/routes';
+import { clearToasts } from '../stores/toasts';
+import { goTo } from '../services/navigation.service';
 import { chooseServer, currentAccount } from '../stores/session';
 import { killApp, signIn, wipePhone } from './phone';
 import { radio } from './radio';

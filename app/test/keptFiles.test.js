@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { disk } from 'expo-file-system';
-import { keepFile, keptFiles } from '../device/files';
-import { createStorage } from '../sync/storage';
-import { keyName, uploadAhead } from '../sync/uploads';
-import { GRACE_MS, sweepStrayFiles } from '../sync/uploadSweep';
+import { keepFile, keptFiles } from '../device/files/files';
+import { createStorage } from '../sync/core/storage';
+import { keyName, uploadAhead } from '../sync/core/uploads';
+import { GRACE_MS, sweepStrayFiles } from '../sync/core/uploadSweep';
 
 const ana = createStorage('https://one.example|ana');
 const ben = createStorage('https://two.example|ben');

@@ -4,9 +4,9 @@ import { library } from 'expo-image-picker';
 import { tray } from 'expo-notifications';
 import { Dimensions } from 'react-native';
 import { doorstep } from '../../e2e/support/doorstep';
-import { useToasts } from '../components/toasts';
-import { goBack } from '../navigation/routes';
-import { THREADS_KEY } from '../sync/messageCache';
+import { useToasts } from '../stores/toasts';
+import { goBack } from '../services/navigation.service';
+import { THREADS_KEY } from '../sync/messages/cache';
 import { press, type } from './gestures';
 import { launchApp, newFirm, open, relaunchApp, setOnline } from './harness';
 

@@ -2,7 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createFirm } from '../../e2e/support/firm';
 import { beginSession, currentAccount, useSession } from '../stores/session';
-import { restoreClock } from '../sync/clock';
+import { restoreClock } from '../sync/core/clock';
 
 const { serverUrl, fetch } = globalThis.host;
 

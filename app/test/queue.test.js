@@ -7,13 +7,13 @@ import { PASSWORD } from '../../e2e/support/firm';
 import { signOut } from '../services/auth.service';
 import { driverActions } from '../services/taskActions.service';
 import { currentAccount, endSession, renewSession, restoreSession, useSession } from '../stores/session';
-import { backoffMs } from '../sync/backoff';
-import { serverNow } from '../sync/clock';
-import { taskWithPending } from '../sync/overlay';
-import { draftEditor } from '../sync/proofDraft';
-import { proofShelves } from '../sync/proofShelves';
-import { RETRY } from '../sync/queue';
-import { taskKeys } from '../sync/taskCache';
+import { backoffMs } from '../sync/core/backoff';
+import { serverNow } from '../sync/core/clock';
+import { taskWithPending } from '../sync/tasks/overlay';
+import { draftEditor } from '../sync/proofs/proofDraft';
+import { storedDrafts } from '../sync/proofs/storedDrafts';
+import { RETRY } from '../sync/core/queue';
+import { taskKeys } from '../sync/tasks/cache';
 import { killApp, newFirm, signIn, wipePhone } from './phone';
 import { radio } from './radio';
 
@@ -111,7 +111,7 @@ async function deliverOffline(account, task) {
   radio.setOnline(false);
   await tap(task, 'accept');
   await tap(task, 'start');
-  await proofShelves(account).drafts.ready;
+  await storedDrafts(account).drafts.ready;
   const draft = draftEditor(account, task.id);
   draft.follow(shown(task));
   const shot = await sharp({ create: { width: 64, height: 48, channels: 3, background: '#888' } })

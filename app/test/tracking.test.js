@@ -7,8 +7,8 @@ import { DEPOT, north } from '../../e2e/support/firm';
 import { signOut } from '../services/auth.service';
 import { captureFix } from '../services/location.service';
 import { currentAccount } from '../stores/session';
-import { CAPACITY, openPositionBuffer } from '../sync/positionBuffer';
-import { createStorage } from '../sync/storage';
+import { CAPACITY, openPositionBuffer } from '../sync/tracking/buffer';
+import { createStorage } from '../sync/core/storage';
 import { launchApp, newFirm, open, radio, setOnline } from './harness';
 import { killApp, signIn } from './phone';
 

@@ -1,4 +1,4 @@
-export { MAX_PHOTOS } from '../schemas/tasks.js';
+export { MAX_PHOTOS } from '../tasks/schemas.js';
 
 export const PHOTO_SENTENCE = 'Take at least one photo';
 

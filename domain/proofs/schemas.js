@@ -10,8 +10,8 @@ import {
   optionalText,
   time,
   wholeNumber,
-} from '../schemas/fields.js';
-import { MAX_QUANTITY, MAX_STEPS, MAX_STOCK_LINES } from '../schemas/tasks.js';
+} from '../fields.js';
+import { MAX_QUANTITY, MAX_STEPS, MAX_STOCK_LINES } from '../tasks/schemas.js';
 import { MAX_PHOTOS, PHOTO_SENTENCE } from './requirements.js';
 
 export const PROOF_LIMITS = {

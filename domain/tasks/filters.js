@@ -1,4 +1,4 @@
-import { distanceKm } from '../distance.js';
+import { distanceKm } from '../places/distance.js';
 import { foldText, searchWords } from '../text.js';
 import { isActive, isOpen } from './statuses.js';
 

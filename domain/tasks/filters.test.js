@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { check, draftTask } from '../rules.fixture.js';
-import { taskQueryParams, taskQuerySchema } from '../schemas/taskQuery.js';
+import { taskQueryParams, taskQuerySchema } from './query.js';
 import { taskMatcher, wallClock } from './filters.js';
 
 const matches = (query, fields) => taskMatcher(query)(draftTask(fields));

@@ -2,7 +2,7 @@
 // the result (and raises `revision`); the app lays the same result over its cache while an action is queued.
 import { fieldRefusal, Refusal } from '../errors.js';
 import { hasOneCurrency, MIXED_CURRENCIES } from '../money.js';
-import { MAX_COSTS } from '../schemas/tasks.js';
+import { MAX_COSTS } from './schemas.js';
 import { isAtSite } from '../tracking/arrival.js';
 import { ACTIVE_STATUSES, isFinished, isOpen, OPEN_STATUSES, STATUS_LABELS, STATUSES } from './statuses.js';
 

@@ -1,4 +1,4 @@
-import { distanceM } from '../distance.js';
+import { distanceM } from '../places/distance.js';
 import { believable } from './believable.js';
 import { STALE_AFTER_MS } from './freshness.js';
 

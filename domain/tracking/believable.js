@@ -1,4 +1,4 @@
-import { distanceM } from '../distance.js';
+import { distanceM } from '../places/distance.js';
 
 const WORST_ACCURACY_M = 100;
 export const TOP_SPEED_KMH = 250;

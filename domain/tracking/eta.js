@@ -1,4 +1,4 @@
-import { distanceKm } from '../distance.js';
+import { distanceKm } from '../places/distance.js';
 import { isActive, isOpen } from '../tasks/statuses.js';
 import { isOnSite } from './arrival.js';
 import { isStale } from './freshness.js';

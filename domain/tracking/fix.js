@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { choice, latitude, list, longitude } from '../schemas/fields.js';
+import { choice, latitude, list, longitude } from '../fields.js';
 
 export const MAX_BATCH = 1000;
 export const MAX_AHEAD_MS = 2 * 60_000;

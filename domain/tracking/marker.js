@@ -1,4 +1,4 @@
-import { distanceM } from '../distance.js';
+import { distanceM } from '../places/distance.js';
 import { judge, NO_BELIEF, speedKmhBetween, TOP_SPEED_KMH } from './believable.js';
 import { GAP_MS } from './trail.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { distanceM } from '../distance.js';
+import { distanceM } from '../places/distance.js';
 import { believable } from './believable.js';
 import { readFix } from './fix.js';
 import {

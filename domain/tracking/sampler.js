@@ -1,4 +1,4 @@
-import { distanceM } from '../distance.js';
+import { distanceM } from '../places/distance.js';
 
 export const SAMPLE_EVERY_MS = 30_000;
 const SAMPLE_EVERY_M = 200;

@@ -3,7 +3,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { distanceKm, distanceM } from '../distance.js';
+import { distanceKm, distanceM } from '../places/distance.js';
 import {
   badFixes,
   between,

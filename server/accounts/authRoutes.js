@@ -4,7 +4,7 @@ import {
   invitePreviewSchema,
   setupSchema,
   signInSchema,
-} from '../../domain/schemas/accounts.js';
+} from '../../domain/accounts/schemas.js';
 import { MINUTE } from '../clock.js';
 import { locked } from '../db/queries.js';
 import { PUBLIC } from '../http/access.js';

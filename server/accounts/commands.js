@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { Option } from 'commander';
-import { email, timeZone } from '../../domain/schemas/fields.js';
-import { orgSchema } from '../../domain/schemas/accounts.js';
+import { email, timeZone } from '../../domain/fields.js';
+import { orgSchema } from '../../domain/accounts/schemas.js';
 import { toIso } from '../clock.js';
 import { loadConfig, localUrl } from '../config.js';
 import { sqliteFile } from '../db/sqlite.js';

@@ -1,5 +1,5 @@
 import { fieldRefusal } from '../../domain/errors.js';
-import { passwordChangeSchema, settingsSchema } from '../../domain/schemas/accounts.js';
+import { passwordChangeSchema, settingsSchema } from '../../domain/accounts/schemas.js';
 import { MINUTE, toIso, toMs } from '../clock.js';
 import { findVehicle } from '../fleet/vehicles.js';
 import * as replies from '../http/replies.js';

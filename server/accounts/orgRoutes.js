@@ -1,4 +1,4 @@
-import { demoRequestSchema, orgChangeSchema } from '../../domain/schemas/accounts.js';
+import { demoRequestSchema, orgChangeSchema } from '../../domain/accounts/schemas.js';
 import { HOUR } from '../clock.js';
 import { newId } from '../db/ids.js';
 import { ADMINS, PUBLIC } from '../http/access.js';

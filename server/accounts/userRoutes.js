@@ -1,6 +1,6 @@
 import { fieldRefusal, Refusal } from '../../domain/errors.js';
-import { newUserSchema, userChangeSchema } from '../../domain/schemas/accounts.js';
-import { pageQuery } from '../../domain/schemas/fields.js';
+import { newUserSchema, userChangeSchema } from '../../domain/accounts/schemas.js';
+import { pageQuery } from '../../domain/fields.js';
 import { OPEN_STATUSES } from '../../domain/tasks/statuses.js';
 import { BY_ID, page } from '../db/paging.js';
 import { locked } from '../db/queries.js';

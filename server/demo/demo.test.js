@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { distanceM } from '../../domain/distance.js';
+import { distanceM } from '../../domain/places/distance.js';
 import { createChance } from './chance.js';
 import { clientFor } from './client.js';
 import { startDemo } from './demo.js';

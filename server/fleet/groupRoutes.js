@@ -1,5 +1,5 @@
-import { groupSchema } from '../../domain/schemas/accounts.js';
-import { pageQuery } from '../../domain/schemas/fields.js';
+import { groupSchema } from '../../domain/fleet/schemas.js';
+import { pageQuery } from '../../domain/fields.js';
 import { announceDirectory, asDuplicate, updateUser } from '../accounts/users.js';
 import { newId } from '../db/ids.js';
 import { BY_ID, page } from '../db/paging.js';

@@ -1,4 +1,4 @@
-import { DISPATCH_ROLES, ROLES } from '../../domain/access.js';
+import { DISPATCH_ROLES, ROLES } from '../../domain/accounts/access.js';
 import { Refusal } from '../../domain/errors.js';
 import { MINUTE } from '../clock.js';
 

@@ -1,6 +1,6 @@
 // What routes answer, for the OpenAPI document. Replies are not checked against these at run time; tests do that.
 import { z } from 'zod';
-import { ROLES } from '../../domain/access.js';
+import { ROLES } from '../../domain/accounts/access.js';
 import { ERRORS } from '../../domain/errors.js';
 import { PRIORITIES, STATUSES } from '../../domain/tasks/statuses.js';
 

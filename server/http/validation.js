@@ -1,5 +1,5 @@
 import { Refusal, sentencesByField } from '../../domain/errors.js';
-import { id } from '../../domain/schemas/fields.js';
+import { id } from '../../domain/fields.js';
 
 const withoutBlanks = (query) =>
   Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));

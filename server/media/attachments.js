@@ -1,4 +1,4 @@
-import { canReadTask, canReadThread } from '../../domain/access.js';
+import { canReadTask, canReadThread } from '../../domain/accounts/access.js';
 import { Refusal } from '../../domain/errors.js';
 import { prepared } from '../db/queries.js';
 import { readTask } from '../tasks/rows.js';

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import multipart from '@fastify/multipart';
 import { z } from 'zod';
 import { fieldRefusal, Refusal } from '../../domain/errors.js';
-import { choice } from '../../domain/schemas/fields.js';
+import { choice } from '../../domain/fields.js';
 import { HOUR } from '../clock.js';
 import { found } from '../http/errors.js';
 import { readableUpload } from './attachments.js';

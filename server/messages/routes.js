@@ -1,7 +1,7 @@
-import { canReadTask, canReadThread, isDispatcher } from '../../domain/access.js';
+import { canReadTask, canReadThread, isDispatcher } from '../../domain/accounts/access.js';
 import { fieldRefusal } from '../../domain/errors.js';
-import { id, pageQuery } from '../../domain/schemas/fields.js';
-import { messageSchema } from '../../domain/schemas/messages.js';
+import { id, pageQuery } from '../../domain/fields.js';
+import { messageSchema } from '../../domain/messages/schemas.js';
 import { lockUser } from '../accounts/users.js';
 import { toIso } from '../clock.js';
 import { idList } from '../db/bulk.js';

@@ -1,7 +1,7 @@
-import { canReadTask, isDispatcher } from '../../domain/access.js';
+import { canReadTask, isDispatcher } from '../../domain/accounts/access.js';
 import { Refusal } from '../../domain/errors.js';
 import { additionSchema, podSchema, reviewSchema } from '../../domain/proofs/schemas.js';
-import { pageQuery } from '../../domain/schemas/fields.js';
+import { pageQuery } from '../../domain/fields.js';
 import { isFinished } from '../../domain/tasks/statuses.js';
 import { BY_ID, page } from '../db/paging.js';
 import { DISPATCHERS } from '../http/access.js';

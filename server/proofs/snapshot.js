@@ -1,4 +1,4 @@
-import { distanceM } from '../../domain/distance.js';
+import { distanceM } from '../../domain/places/distance.js';
 import { proofFlags } from '../../domain/proofs/flags.js';
 import { deliveredLines } from '../../domain/proofs/quantities.js';
 import { newId } from '../db/ids.js';

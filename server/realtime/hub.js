@@ -1,4 +1,4 @@
-import { isDispatcher } from '../../domain/access.js';
+import { isDispatcher } from '../../domain/accounts/access.js';
 
 // A client this far behind is dropped: it reconnects and refetches.
 const MAX_UNSENT_BYTES = 8 * 1024 * 1024;

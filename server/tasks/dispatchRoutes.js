@@ -7,7 +7,7 @@ import {
   WINDOW_SENTENCE,
   windowInOrder,
   withdrawSchema,
-} from '../../domain/schemas/tasks.js';
+} from '../../domain/tasks/schemas.js';
 import { isOpen } from '../../domain/tasks/statuses.js';
 import { edit, freshAttempt, sendOut, withdraw } from '../../domain/tasks/transitions.js';
 import { lockUser } from '../accounts/users.js';

@@ -1,6 +1,6 @@
-import { canReadTask, holdsTask, lostOffer } from '../../domain/access.js';
+import { canReadTask, holdsTask, lostOffer } from '../../domain/accounts/access.js';
 import { fieldRefusal, Refusal } from '../../domain/errors.js';
-import * as schemas from '../../domain/schemas/tasks.js';
+import * as schemas from '../../domain/tasks/schemas.js';
 import { reasonText } from '../../domain/tasks/reasons.js';
 import { isOpen } from '../../domain/tasks/statuses.js';
 import { accept, addCost, fail, reject, start, tickStep } from '../../domain/tasks/transitions.js';

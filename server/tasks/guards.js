@@ -1,4 +1,4 @@
-import { canReadTask } from '../../domain/access.js';
+import { canReadTask } from '../../domain/accounts/access.js';
 import { Refusal } from '../../domain/errors.js';
 import { found } from '../http/errors.js';
 

@@ -1,4 +1,4 @@
-import { canReadTask, isDispatcher } from '../../domain/access.js';
+import { canReadTask, isDispatcher } from '../../domain/accounts/access.js';
 import { taskMatcher } from '../../domain/tasks/filters.js';
 import { ACTIVE_STATUSES, FINISHED_STATUSES, OPEN_STATUSES, STATUSES } from '../../domain/tasks/statuses.js';
 import { orgRow } from '../accounts/orgs.js';

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { canReadTask } from '../../domain/access.js';
-import { taskQueryParams } from '../../domain/schemas/taskQuery.js';
+import { canReadTask } from '../../domain/accounts/access.js';
+import { taskQueryParams } from '../../domain/tasks/query.js';
 import { byWindow, taskMatcher } from '../../domain/tasks/filters.js';
 import { isFinished, PRIORITIES, STATUSES } from '../../domain/tasks/statuses.js';
 import { DAY, HOUR, MINUTE, toIso } from '../clock.js';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { canReadTask, isDispatcher } from '../../domain/access.js';
-import { counter, id, pageQuery, time } from '../../domain/schemas/fields.js';
-import { taskQuerySchema } from '../../domain/schemas/taskQuery.js';
+import { canReadTask, isDispatcher } from '../../domain/accounts/access.js';
+import { counter, id, pageQuery, time } from '../../domain/fields.js';
+import { taskQuerySchema } from '../../domain/tasks/query.js';
 import { toMs } from '../clock.js';
 import { BY_ID, page } from '../db/paging.js';
 import { DISPATCHERS } from '../http/access.js';

@@ -3,7 +3,7 @@ import { taskSearchText } from '../../domain/tasks/filters.js';
 import { isFinished, isOpen } from '../../domain/tasks/statuses.js';
 import { allows, EXPIRY_GRACE_MS } from '../../domain/tasks/transitions.js';
 import { toMs } from '../clock.js';
-import { rememberAddress } from '../geocode/places.js';
+import { rememberAddress } from '../places/addresses/places.js';
 import { locked, placeholdersFor, prepared } from '../db/queries.js';
 import { addToBacklog } from './history/indexer.js';
 import { indexText } from './searchIndex.js';

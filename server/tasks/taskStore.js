@@ -1,4 +1,4 @@
-import { canReadTask } from '../../domain/access.js';
+import { canReadTask } from '../../domain/accounts/access.js';
 import { expire, EXPIRY_GRACE_MS, isDueToExpire, release } from '../../domain/tasks/transitions.js';
 import { MINUTE, toIso, toMs } from '../clock.js';
 import { newId } from '../db/ids.js';

@@ -5,7 +5,7 @@ import http from 'node:http';
 import { json } from 'node:stream/consumers';
 import { after, before, describe, test } from 'node:test';
 import sharp from 'sharp';
-import { MAX_COSTS, MAX_STEPS, MAX_STOCK_LINES } from '../../domain/schemas/tasks.js';
+import { MAX_COSTS, MAX_STEPS, MAX_STOCK_LINES } from '../../domain/tasks/schemas.js';
 import { MAX_BATCH } from '../../domain/tracking/fix.js';
 import { ON_LINUX, spawnServer } from './command.js';
 import { PASSWORD, taskDetails } from './fixtures.js';

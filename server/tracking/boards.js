@@ -1,4 +1,4 @@
-import { isDispatcher } from '../../domain/access.js';
+import { isDispatcher } from '../../domain/accounts/access.js';
 import { SECOND } from '../clock.js';
 import { paced } from './paced.js';
 import { rowsOfDrivers, rowsWithoutFix } from './rows.js';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { time } from '../../domain/schemas/fields.js';
+import { time } from '../../domain/fields.js';
 import { locationReportSchema, positionBatchSchema, readFix } from '../../domain/tracking/fix.js';
 import { DISPATCHERS, DRIVERS } from '../http/access.js';
 import { saveLocationState } from './markers.js';

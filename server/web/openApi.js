@@ -1,7 +1,7 @@
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
-import { ROLES } from '../../domain/access.js';
+import { ROLES } from '../../domain/accounts/access.js';
 import * as replies from '../http/replies.js';
 import { version } from '../version.js';
 import { servePages } from './pages.js';

@@ -2,9 +2,9 @@ import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../constants/theme';
-import Layer from '../Layer';
-import Pinned from '../Pinned';
-import ToastHost from '../ToastHost';
+import Layer from '../overlays/Layer';
+import Pinned from '../ui/Pinned';
+import ToastHost from '../overlays/ToastHost';
 
 /** Covers everything, dialogs included. Back and Escape call `onClose`. */
 export default function FullScreenModal({ label, onClose, children }) {

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { fileUri } from '../../device/files';
+import { fileUri } from '../../device/files/files';
 import Picture from './Picture';
 
 /** A picture that is kept on this device. When `file` changes, the old one stays until the new one is found. */

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { sizes, space } from '../../constants/theme';
-import IconButton from '../IconButton';
-import Row from '../Row';
-import Text from '../Text';
+import IconButton from '../ui/IconButton';
+import Row from '../ui/Row';
+import Text from '../ui/Text';
 import LocalImage from './LocalImage';
 import RemoteImage from './RemoteImage';
 import useZoom from './useZoom';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import Text from '../Text';
+import Text from '../ui/Text';
 import FullScreenModal from './FullScreenModal';
 import PhotoPager from './PhotoPager';
 

@@ -1,6 +1,6 @@
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/theme';
-import Icon from '../Icon';
+import Icon from '../ui/Icon';
 
 /** The frame that local and remote images share: the picture, a spinner, or a sign that it cannot be had. */
 export default function Picture({ uri, unavailable, label = 'Photo', resizeMode = 'cover', style }) {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { clamp } from '../map/geometry';
+import { clamp } from '../places/geometry';
 
 const WHOLE = { scale: 1, x: 0, y: 0 };
 const GREATEST_SCALE = 6;

@@ -1,7 +1,7 @@
-import { openLocationSettings } from '../../device/location';
+import { openLocationSettings } from '../../device/location/location';
 import { requestLocation } from '../../services/location.service';
 import { useLocation } from '../../stores/location';
-import Notice from '../Notice';
+import Notice from '../ui/Notice';
 
 const WITHOUT = 'Tasks still work, but distances and tracking are off.';
 const IN_BROWSER = 'Allow location in this site’s settings, beside the address bar.';

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { tracksInBackground } from '../../device/backgroundLocation';
+import { tracksInBackground } from '../../device/location/background';
 import { radii, space, tones } from '../../constants/theme';
 import { useLocation } from '../../stores/location';
-import Button from '../Button';
-import Icon from '../Icon';
-import Row from '../Row';
-import Text from '../Text';
-import useRoom from '../useRoom';
+import Button from '../ui/Button';
+import Icon from '../ui/Icon';
+import Row from '../ui/Row';
+import Text from '../ui/Text';
+import useRoom from '../ui/useRoom';
 import useSetSharing from './useSetSharing';
 
 function detailOf({ waiting, inBackground }) {

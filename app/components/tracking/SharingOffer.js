@@ -3,7 +3,7 @@ import { isActive } from '../../../domain/tasks/statuses.js';
 import { useMe } from '../../services/me.service';
 import { useDriverTasks } from '../../services/tasks.service';
 import { useAccount } from '../../stores/session';
-import Dialog from '../Dialog';
+import Dialog from '../overlays/Dialog';
 import useSetSharing from './useSetSharing';
 
 const ANSWERED = 'sharingOfferAnswered';

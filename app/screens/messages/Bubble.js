@@ -1,18 +1,18 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Button from '../../components/Button';
-import Chip from '../../components/Chip';
-import Icon from '../../components/Icon';
+import Button from '../../components/ui/Button';
+import Chip from '../../components/ui/Chip';
+import Icon from '../../components/ui/Icon';
 import LocalImage from '../../components/media/LocalImage';
 import PhotoViewer from '../../components/media/PhotoViewer';
 import RemoteImage from '../../components/media/RemoteImage';
-import Row from '../../components/Row';
-import Text from '../../components/Text';
-import Touchable from '../../components/Touchable';
-import { momentWords } from '../../components/words';
+import Row from '../../components/ui/Row';
+import Text from '../../components/ui/Text';
+import Touchable from '../../components/ui/Touchable';
+import { momentWords } from '../../components/ui/words';
 import { colors, radii, space } from '../../constants/theme';
-import { goTo } from '../../navigation/routes';
-import { isFromOwnSide } from '../../sync/messageCache';
+import { goTo } from '../../services/navigation.service';
+import { isFromOwnSide } from '../../sync/messages/cache';
 import { useActionControls } from '../../services/queue.service';
 import { useAccount } from '../../stores/session';
 

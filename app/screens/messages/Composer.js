@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import Chip from '../../components/Chip';
-import Field from '../../components/Field';
-import { FieldError } from '../../components/FieldFrame';
-import IconButton from '../../components/IconButton';
+import Chip from '../../components/ui/Chip';
+import Field from '../../components/forms/Field';
+import { FieldError } from '../../components/forms/FieldFrame';
+import IconButton from '../../components/ui/IconButton';
 import LocalImage from '../../components/media/LocalImage';
-import Row from '../../components/Row';
+import Row from '../../components/ui/Row';
 import { radii, sizes, space } from '../../constants/theme';
 import { useMessageDraft } from '../../services/messageDraft.service';
 import { useTask } from '../../services/tasks.service';

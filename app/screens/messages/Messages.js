@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
-import { isAdmin } from '../../../domain/access';
-import Avatar from '../../components/Avatar';
-import CountBadge from '../../components/CountBadge';
-import EmptyState from '../../components/EmptyState';
-import List from '../../components/List';
-import ListCard from '../../components/ListCard';
-import QueryState from '../../components/QueryState';
-import Screen from '../../components/Screen';
-import Text from '../../components/Text';
-import { momentWords } from '../../components/words';
+import { isAdmin } from '../../../domain/accounts/access';
+import Avatar from '../../components/ui/Avatar';
+import CountBadge from '../../components/ui/CountBadge';
+import EmptyState from '../../components/ui/EmptyState';
+import List from '../../components/ui/List';
+import ListCard from '../../components/ui/ListCard';
+import QueryState from '../../components/ui/QueryState';
+import Screen from '../../components/frame/Screen';
+import Text from '../../components/ui/Text';
+import { momentWords } from '../../components/ui/words';
 import { colors, space } from '../../constants/theme';
-import { goTo } from '../../navigation/routes';
+import { goTo } from '../../services/navigation.service';
 import { threadTitle, useThreads } from '../../services/messages.service';
 import { useAccount } from '../../stores/session';
 

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { taskMatcher } from '../../../domain/tasks/filters';
 import { isFinished, OPEN_STATUSES } from '../../../domain/tasks/statuses';
-import EmptyState from '../../components/EmptyState';
-import Field from '../../components/Field';
-import ListCard from '../../components/ListCard';
-import QueryState from '../../components/QueryState';
-import Sheet from '../../components/Sheet';
-import StatusPill from '../../components/task/StatusPill';
+import EmptyState from '../../components/ui/EmptyState';
+import Field from '../../components/forms/Field';
+import ListCard from '../../components/ui/ListCard';
+import QueryState from '../../components/ui/QueryState';
+import Sheet from '../../components/overlays/Sheet';
+import StatusPill from '../../components/tasks/StatusPill';
 import { useDriverTasks, useTaskList } from '../../services/tasks.service';
 import { useAccount } from '../../stores/session';
 

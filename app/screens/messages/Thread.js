@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
-import QueryState, { Loading } from '../../components/QueryState';
-import Screen from '../../components/Screen';
+import Button from '../../components/ui/Button';
+import EmptyState from '../../components/ui/EmptyState';
+import QueryState, { Loading } from '../../components/ui/QueryState';
+import Screen from '../../components/frame/Screen';
 import { space } from '../../constants/theme';
 import { threadTitle, useMarkRead, useMessages, useThreads } from '../../services/messages.service';
 import { useAccount } from '../../stores/session';

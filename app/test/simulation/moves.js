@@ -2,12 +2,12 @@
 import { disk } from 'expo-file-system';
 import { Refusal } from '../../../domain/errors';
 import { isOpen } from '../../../domain/tasks/statuses';
-import { keepFile } from '../../device/files';
-import { newId } from '../../device/ids';
+import { keepFile } from '../../device/files/files';
+import { newId } from '../../device/storage/ids';
 import { driverActions } from '../../services/taskActions.service';
-import { ApiError } from '../../sync/api';
-import { draftEditor } from '../../sync/proofDraft';
-import { proofShelves } from '../../sync/proofShelves';
+import { ApiError } from '../../sync/core/api';
+import { draftEditor } from '../../sync/proofs/proofDraft';
+import { storedDrafts } from '../../sync/proofs/storedDrafts';
 
 const STOCK = [{ sku: 'FLOUR', description: 'Flour', expectedQty: 4 }];
 
@@ -17,7 +17,7 @@ export function unlessRefused(error) {
 }
 
 async function submitProof(account, task, { chance, shot }) {
-  await proofShelves(account).drafts.ready;
+  await storedDrafts(account).drafts.ready;
   const draft = draftEditor(account, task.id);
   draft.follow(task);
   for (let count = chance.between(1, 2); count > 0; count -= 1) {

@@ -2,8 +2,8 @@ import { QueryObserver } from '@tanstack/react-query';
 import { apiClient, PASSWORD } from '../../../e2e/support/firm';
 import { openAccount } from '../../sync/account';
 import { ME_KEY } from '../../sync/liveUpdates';
-import { tasksWithPending } from '../../sync/overlay';
-import { taskKeys } from '../../sync/taskCache';
+import { tasksWithPending } from '../../sync/tasks/overlay';
+import { taskKeys } from '../../sync/tasks/cache';
 
 const { serverUrl, fetch } = globalThis.host;
 

@@ -5,7 +5,7 @@ import { describeDifference } from '../../../domain/proofs/quantities.js';
 import { REVIEW_REASON_LABELS, STATE_LABELS } from '../../../domain/proofs/review.js';
 import { describeDistance, describePlace } from '../../../domain/proofs/wording.js';
 import { describeEvent } from '../../../domain/tasks/events.js';
-import { vehicleName } from '../../../domain/vehicles.js';
+import { vehicleName } from '../../../domain/fleet/vehicles.js';
 import { COLOURS, GUTTER, line, MARGIN, Sheet, warning } from './sheet.js';
 import { timeFormats } from './times.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
-import { canReadTask } from '../../../domain/access.js';
+import { canReadTask } from '../../../domain/accounts/access.js';
 import { taskMatcher, taskSearchText } from '../../../domain/tasks/filters.js';
 import { FINISHED_STATUSES, PRIORITIES } from '../../../domain/tasks/statuses.js';
 import { DAY, HOUR, MINUTE, SECOND, toIso, toMs } from '../../clock.js';

@@ -2,7 +2,7 @@
 // A clause has `terms`, of which every entry that matches a query has at least one. In a block, only those count
 // that its `countsIn(block)` accepts.
 // Terms are stored, so a change to them needs a migration that puts every block back in the backlog.
-import { distanceKm } from '../../../domain/distance.js';
+import { distanceKm } from '../../../domain/places/distance.js';
 import { DAY, HOUR, MINUTE, toMs } from '../../clock.js';
 import { boundingBox } from '../area.js';
 import { runsOfSearch } from '../searchIndex.js';

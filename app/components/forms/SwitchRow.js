@@ -1,0 +1,46 @@
+import { Platform, Pressable, StyleSheet, Switch, View } from 'react-native';
+import { colors, sizes, space } from '../../constants/theme';
+import Icon from '../ui/Icon';
+import Text from '../ui/Text';
+import useRoom from '../ui/useRoom';
+
+const browserThumb = Platform.OS === 'web' && { activeThumbColor: colors.text };
+
+export default function SwitchRow({ icon, label, hint, value, onChange, disabled }) {
+  // In large text the hint needs the whole width.
+  const { large } = useRoom();
+  const explanation = hint ? <Text variant="caption">{hint}</Text> : null;
+  return (
+    <View>
+      <View style={styles.row}>
+        {icon && !large && <Icon name={icon} color={colors.accent} />}
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => !disabled && onChange(!value)}
+          style={styles.words}
+        >
+          <Text variant="strong">{label}</Text>
+          {!large && explanation}
+        </Pressable>
+        <Switch
+          aria-label={label}
+          value={Boolean(value)}
+          onValueChange={onChange}
+          disabled={disabled}
+          trackColor={{ false: colors.controlBorder, true: colors.accent }}
+          ios_backgroundColor={colors.controlBorder}
+          thumbColor={colors.text}
+          {...browserThumb}
+        />
+      </View>
+      {large && explanation && <View style={styles.below}>{explanation}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  below: { paddingBottom: space.md },
+  words: { flex: 1, minHeight: sizes.target, justifyContent: 'center', gap: 2, paddingVertical: space.md },
+});

@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, space, tones } from '../../constants/theme';
+import { usePendingActions } from '../../services/queue.service';
+import { useConnection } from '../../services/socket.service';
+import Row from '../ui/Row';
+import Text from '../ui/Text';
+import { momentWords } from '../ui/words';
+
+const DOTS = { online: colors.success, connecting: colors.label, offline: tones.danger.color };
+
+export default function ConnectionStrip({ onlyWhenLost, style }) {
+  const { state, since } = useConnection();
+  const waiting = usePendingActions().filter((action) => action.waited && !action.refusal).length;
+  const lost = state === 'offline';
+  if (onlyWhenLost && !lost) return null;
+  const words = lost
+    ? `Offline since ${momentWords(since)}`
+    : { online: 'Connected', connecting: 'Connecting…' }[state];
+  return (
+    <Row role="status" aria-live="polite" style={[styles.strip, lost && styles.lost, style]}>
+      <View style={[styles.dot, { backgroundColor: DOTS[state] }]} />
+      <Text variant="caption" color={lost ? colors.text : colors.secondary} style={styles.words}>
+        {waiting > 0 ? `${words} · ${waiting} to send` : words}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    marginHorizontal: space.gutter,
+    marginBottom: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.card,
+    backgroundColor: colors.input,
+  },
+  lost: { borderColor: tones.danger.color, backgroundColor: tones.danger.ground },
+  dot: { width: 8, height: 8, borderRadius: radii.round },
+  words: { flexShrink: 1 },
+});

@@ -1,0 +1,115 @@
+import { clusterMembers } from './clusters';
+import { glideTo, placeAlong } from './glide';
+
+// Clusters that re-formed with every fix would flicker.
+const REGROUP_MS = 2000;
+
+/** The members of one kind, grouped into clusters. The selected one always stands alone. */
+function createLayer(kind) {
+  let byId = new Map();
+  let selectedId = null;
+  let grouping = null;
+  let movedSinceGrouping = false;
+
+  return {
+    get: (id) => byId.get(id),
+    all: () => [...byId.values()],
+    awaitsRegrouping: () => movedSinceGrouping,
+    set(members, { onlyMoved }) {
+      const sameMembers = members.length === byId.size && members.every(({ id }) => byId.has(id));
+      byId = new Map(members.map((member) => [member.id, member]));
+      if (onlyMoved && sameMembers) movedSinceGrouping = true;
+      else grouping = null;
+    },
+    select(id) {
+      if (id !== selectedId) grouping = null;
+      selectedId = id;
+    },
+    within(bounds, zoom, now) {
+      if (grouping?.zoom !== zoom || (movedSinceGrouping && now - grouping.at >= REGROUP_MS)) {
+        const others = this.all().filter(({ id }) => id !== selectedId);
+        grouping = { zoom, at: now, search: clusterMembers(others, zoom) };
+        movedSinceGrouping = false;
+      }
+      const { clusters, loneIds } = grouping.search(bounds);
+      return {
+        clusters: clusters.map((cluster) => ({ ...cluster, kind: `${kind}Cluster`, of: kind })),
+        lone: loneIds.map((id) => ({ ...byId.get(id), kind })),
+        selected: byId.has(selectedId) ? [{ ...byId.get(selectedId), kind, selected: true }] : [],
+      };
+    },
+  };
+}
+
+/**
+ * Everything on a map, apart from how it is drawn. Both renderers ask it for a frame.
+ *
+ * pin: `{id, lat, lng, color, label}`
+ * driver: a pin with `initials, atMs?, headingDeg?, accuracyM?, stale?`
+ * line: `{id, points, color, dashed?}`, which with `fromDriverId` starts at that marker
+ * stop: `{id, lat, lng, label}`
+ */
+export function createScene() {
+  const layers = { pin: createLayer('pin'), driver: createLayer('driver') };
+  const listeners = new Set();
+  let glides = new Map();
+  let route = { lines: [], stops: [] };
+  const changed = () => listeners.forEach((listener) => listener());
+
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    setPins(pins) {
+      layers.pin.set(pins, { onlyMoved: false });
+      changed();
+    },
+    setDrivers(drivers, now) {
+      glides = new Map(drivers.map((driver) => [driver.id, glideTo(glides.get(driver.id), driver, now)]));
+      layers.driver.set(drivers, { onlyMoved: true });
+      changed();
+    },
+    setRoute(lines, stops) {
+      route = { lines, stops };
+      changed();
+    },
+    select(pinId, driverId) {
+      layers.pin.select(pinId);
+      layers.driver.select(driverId);
+      changed();
+    },
+    glideOf: (driverId) => glides.get(driverId),
+    places: () => [
+      ...layers.pin.all(),
+      ...layers.driver.all(),
+      ...route.lines.flatMap((line) => line.points),
+    ],
+
+    /** Items come bottom first. `redrawInMs` says when the frame goes out of date by itself, if it does. */
+    frame(bounds, zoom, now) {
+      const pins = layers.pin.within(bounds, Math.round(zoom), now);
+      const drivers = layers.driver.within(bounds, Math.round(zoom), now);
+      let redrawInMs = layers.driver.awaitsRegrouping() ? REGROUP_MS : null;
+      const gliding = (driver) => {
+        const glide = glides.get(driver.id);
+        if (now < glide.endsAt) redrawInMs = 0;
+        return Object.assign(driver, placeAlong(glide, now));
+      };
+      const items = [
+        ...pins.lone.sort((a, b) => b.lat - a.lat),
+        ...pins.clusters,
+        ...route.stops.map((stop) => ({ ...stop, kind: 'stop' })),
+        ...drivers.clusters,
+        ...drivers.lone.map(gliding),
+        ...pins.selected,
+        ...drivers.selected.map(gliding),
+      ];
+      const lines = route.lines.map((line) => {
+        const glide = glides.get(line.fromDriverId);
+        return glide ? { ...line, points: [placeAlong(glide, now), ...line.points] } : line;
+      });
+      return { items, lines: lines.filter(({ points }) => points.length > 1), redrawInMs };
+    },
+  };
+}

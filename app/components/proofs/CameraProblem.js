@@ -1,0 +1,36 @@
+import { useEffect } from 'react';
+import { onCameraChance, openCameraSettings } from '../../device/camera/camera';
+import Button from '../ui/Button';
+import EmptyState from '../ui/EmptyState';
+
+const WHY = 'Proof of delivery needs a photo from the camera, so it cannot be submitted without one.';
+const HOW_TO_ALLOW = openCameraSettings
+  ? 'Allow the camera in Settings, then come back.'
+  : 'Allow the camera in this site’s settings, at the left of the address bar.';
+
+const PROBLEMS = {
+  denied: { title: 'Camera access is off', remedy: HOW_TO_ALLOW },
+  missing: { title: 'No camera found', remedy: 'Connect a camera, or use a phone.' },
+  busy: { title: 'The camera will not start', remedy: 'Close any other app that is using it.' },
+  insecure: {
+    title: 'The camera needs a secure address',
+    remedy: 'Browsers allow it only over HTTPS. Ask your admin for an https:// address.',
+  },
+};
+
+/** Says why there is no picture, and calls `onRetry` as soon as that may have changed. */
+export default function CameraProblem({ kind, required, onRetry }) {
+  useEffect(() => onCameraChance(onRetry), [onRetry]);
+  const { title, remedy } = PROBLEMS[kind];
+  const settings = openCameraSettings && { title: 'Open settings', onPress: openCameraSettings };
+  return (
+    <EmptyState
+      icon="videocam-off-outline"
+      title={title}
+      hint={required ? `${WHY} ${remedy}` : remedy}
+      action={settings && { ...settings, variant: 'primary', icon: 'settings-outline' }}
+    >
+      <Button variant="secondary" icon="refresh" title="Try again" onPress={onRetry} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,148 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { PROOF_LIMITS } from '../../../domain/proofs/schemas';
+import { colors, radii, space } from '../../constants/theme';
+import Button from '../ui/Button';
+import Field from '../forms/Field';
+import Icon from '../ui/Icon';
+import FullScreenModal from '../media/FullScreenModal';
+import PhotoPager from '../media/PhotoPager';
+import Row from '../ui/Row';
+import Text from '../ui/Text';
+import Touchable from '../ui/Touchable';
+import BurstCamera from './BurstCamera';
+import PhotoThumb from './PhotoThumb';
+import QualityWarning from './QualityWarning';
+
+function PhotoReview({ roll, index, onShow, onRetake, onClose }) {
+  const { id, caption } = roll.photos[index];
+  function remove() {
+    onClose();
+    roll.remove(id);
+  }
+  return (
+    <PhotoPager
+      photos={roll.photos}
+      index={index}
+      onIndex={(next) => onShow(roll.photos[next].id)}
+      onClose={onClose}
+    >
+      {roll.captioned && (
+        <Field
+          hideLabel
+          label="Caption"
+          placeholder="Add a caption"
+          icon="text-outline"
+          maxLength={PROOF_LIMITS.caption}
+          value={caption}
+          onChange={(text) => roll.update(id, { caption: text })}
+        />
+      )}
+      <Row wrap>
+        <Button
+          variant="dangerOutline"
+          icon="trash-outline"
+          title="Remove"
+          style={styles.fill}
+          onPress={remove}
+        />
+        <Button
+          variant="secondary"
+          icon="camera-outline"
+          title="Retake"
+          style={styles.fill}
+          onPress={() => onRetake(id)}
+        />
+      </Row>
+    </PhotoPager>
+  );
+}
+
+/**
+ * Thumbnails that open the camera and each photo, over whatever holds them.
+ * `roll` is `{photos, limit, add(picture, replacedId), update(id, changes), remove(id)}`, and may have
+ * `required`, `captioned`, and a `subject` and `warning` to show.
+ */
+export default function PhotoRoll({ roll, startInCamera = false }) {
+  const [inCamera, setInCamera] = useState(startInCamera);
+  const [reviewing, setReviewing] = useState(null);
+  const [retaking, setRetaking] = useState(null);
+  const reviewIndex = roll.photos.findIndex(({ id }) => id === reviewing);
+
+  function retake(id) {
+    setRetaking(id);
+    if (!id) return;
+    setReviewing(null);
+    setInCamera(true);
+  }
+
+  function stepBack() {
+    setRetaking(null);
+    if (reviewIndex >= 0) setReviewing(null);
+    else setInCamera(false);
+  }
+
+  return (
+    <>
+      <Row wrap>
+        {roll.photos.map((photo, index) => (
+          <PhotoThumb
+            key={photo.id}
+            photo={photo}
+            number={index + 1}
+            size={TILE}
+            onPress={() => setReviewing(photo.id)}
+          />
+        ))}
+        {roll.photos.length < roll.limit && (
+          <Touchable aria-label="Add photo" style={styles.add} onPress={() => setInCamera(true)}>
+            <Icon name="camera" size={26} color={colors.accent} />
+            <Text variant="caption" color={colors.text} center>
+              Add photo
+            </Text>
+          </Touchable>
+        )}
+      </Row>
+      {!inCamera && <QualityWarning roll={roll} onRetake={retake} />}
+      {(inCamera || reviewIndex >= 0) && (
+        <FullScreenModal label={reviewIndex >= 0 ? 'Photo' : 'Camera'} onClose={stepBack}>
+          {reviewIndex >= 0 ? (
+            <PhotoReview
+              roll={roll}
+              index={reviewIndex}
+              onShow={setReviewing}
+              onRetake={retake}
+              onClose={stepBack}
+            />
+          ) : (
+            <BurstCamera
+              roll={roll}
+              retaking={retaking}
+              onRetake={retake}
+              onReview={setReviewing}
+              onDone={stepBack}
+            />
+          )}
+        </FullScreenModal>
+      )}
+    </>
+  );
+}
+
+const TILE = 80;
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+  add: {
+    minWidth: TILE,
+    paddingHorizontal: space.sm,
+    minHeight: TILE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.accent,
+  },
+});

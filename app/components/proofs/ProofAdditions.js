@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { radii, space } from '../../constants/theme';
+import { useAdditions } from '../../services/proofs.service';
+import Button from '../ui/Button';
+import LabelledValue from '../ui/LabelledValue';
+import LocalImage from '../media/LocalImage';
+import Text from '../ui/Text';
+import AdditionDialog from './AdditionDialog';
+import Gallery from './Gallery';
+import { formatExactly } from './proofWords';
+
+export default function ProofAdditions({ pod }) {
+  const { allowed, unsent, subject } = useAdditions(pod);
+  const [adding, setAdding] = useState(false);
+  return (
+    <>
+      {pod.additions.map(({ id, note, photoKey, at }) => (
+        <LabelledValue key={id} icon="add" label={`Added ${formatExactly(at)}`} value={note}>
+          {photoKey && <Gallery name="Added photo" photos={[{ mediaKey: photoKey }]} />}
+        </LabelledValue>
+      ))}
+      {unsent.map(({ id, refusal, payload: { note, file } }) => (
+        <LabelledValue
+          key={id}
+          icon="time-outline"
+          label={refusal ? 'Addition not sent' : 'Addition waiting to be sent'}
+          value={note || null}
+        >
+          {file && <LocalImage file={file} label="Unsent photo" style={styles.thumb} />}
+          {refusal && <Text variant="caption">{refusal.message}</Text>}
+        </LabelledValue>
+      ))}
+      {allowed && (
+        <>
+          <Button
+            variant="secondary"
+            icon="add"
+            title="Add a photo or note"
+            onPress={() => setAdding(true)}
+          />
+          {adding && <AdditionDialog subject={subject} onClose={() => setAdding(false)} />}
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumb: { width: 80, height: 80, marginTop: space.xs, borderRadius: radii.control },
+});

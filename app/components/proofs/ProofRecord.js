@@ -1,0 +1,149 @@
+import { StyleSheet } from 'react-native';
+import { FLAG_LABELS } from '../../../domain/proofs/flags';
+import { describeDifference, quantityDifferences } from '../../../domain/proofs/quantities';
+import { STATE_LABELS } from '../../../domain/proofs/review';
+import { describeDistance, describePlace } from '../../../domain/proofs/wording';
+import { colors, radii, space, statusLooks } from '../../constants/theme';
+import { PAD_ASPECT_RATIO } from '../../device/signature/ink';
+import { useReceipt } from '../../services/proofs.service';
+import Button from '../ui/Button';
+import Icon from '../ui/Icon';
+import LabelledValue from '../ui/LabelledValue';
+import TaskMap from '../places/TaskMap';
+import RemoteImage from '../media/RemoteImage';
+import Notice from '../ui/Notice';
+import Pill from '../ui/Pill';
+import Row from '../ui/Row';
+import Section from '../ui/Section';
+import Text from '../ui/Text';
+import Gallery from './Gallery';
+import ProofAdditions from './ProofAdditions';
+import ProofReview from './ProofReview';
+import { formatExactly } from './proofWords';
+
+const STATE_TONES = { accepted: 'success', review: 'warning', set_aside: 'neutral' };
+
+function Quantities({ delivered }) {
+  const differences = quantityDifferences(delivered);
+  if (delivered.length === 0) return null;
+  return (
+    <LabelledValue
+      icon="cube-outline"
+      label="Quantities"
+      value={differences.length ? null : 'All as expected'}
+    >
+      {differences.map(({ stockLineId, description, sku, deliveredQty, expectedQty, difference, reason }) => (
+        <Text key={stockLineId}>
+          {`${description || sku}: ${deliveredQty} of ${expectedQty}, `}
+          <Text variant="strong" color={colors.accent}>
+            {describeDifference(difference)}
+          </Text>
+          {reason ? ` · ${reason}` : ''}
+        </Text>
+      ))}
+    </LabelledValue>
+  );
+}
+
+function Place({ pod }) {
+  const located = pod.lat != null;
+  const distance = describeDistance(pod.distanceM);
+  const pins = [
+    {
+      id: 'address',
+      label: 'Address',
+      lat: pod.task.lat,
+      lng: pod.task.lng,
+      color: statusLooks.assigned.color,
+    },
+    { id: 'capture', label: 'Captured here', lat: pod.lat, lng: pod.lng, color: statusLooks.completed.color },
+  ];
+  return (
+    <>
+      <LabelledValue icon="location-outline" label="Place" value={distance}>
+        <Text variant={distance ? 'caption' : 'body'}>{describePlace(pod)}</Text>
+      </LabelledValue>
+      {located && (
+        <>
+          <TaskMap pins={pins} height={180} />
+          <Row wrap gap={space.lg}>
+            {pins.map(({ id, label, color }) => (
+              <Row key={id} gap={space.xs}>
+                <Icon name="location" size={16} color={color} />
+                <Text variant="caption">{label}</Text>
+              </Row>
+            ))}
+          </Row>
+        </>
+      )}
+    </>
+  );
+}
+
+/** One proof as the server holds it, the same for the dispatcher and its author. */
+export default function ProofRecord({ pod }) {
+  const receipt = useReceipt(pod);
+  const photos = pod.photos.map((photo) => ({
+    ...photo,
+    mediaKey: photo.key,
+    detail: `${formatExactly(photo.takenAt ?? pod.capturedAt)} · ${describePlace(photo)}`,
+  }));
+  return (
+    <Section
+      title="Proof of delivery"
+      hint={[pod.driverName, pod.vehicle?.registration].filter(Boolean).join(' · ')}
+      // Beside a completed task, "Accepted" would read as the task's status unless there was a review.
+      trailing={pod.reviewReason && <Pill label={STATE_LABELS[pod.state]} tone={STATE_TONES[pod.state]} />}
+    >
+      <ProofReview pod={pod} />
+      {pod.flags.length > 0 && (
+        <Row wrap>
+          {pod.flags.map((flag) => (
+            <Pill key={flag} tone="warning" icon="flag-outline" label={FLAG_LABELS[flag]} />
+          ))}
+        </Row>
+      )}
+      <Gallery photos={photos} />
+      {pod.signatureKey && (
+        <RemoteImage
+          mediaKey={pod.signatureKey}
+          label="Signature"
+          resizeMode="contain"
+          style={styles.signature}
+        />
+      )}
+      {pod.signerName && (
+        <LabelledValue
+          icon="create-outline"
+          label={pod.signatureKey ? 'Signed by' : 'Received by'}
+          value={pod.signerName}
+        />
+      )}
+      <Quantities delivered={pod.delivered} />
+      {pod.note && <LabelledValue icon="document-text-outline" label="Driver’s note" value={pod.note} />}
+      <LabelledValue icon="time-outline" label="Captured" value={formatExactly(pod.capturedAt)}>
+        <Text variant="caption">{`Received ${formatExactly(pod.receivedAt)}`}</Text>
+      </LabelledValue>
+      <Place pod={pod} />
+      <ProofAdditions pod={pod} />
+      <Notice tone="danger" message={receipt.error?.message} />
+      <Button
+        variant="secondary"
+        icon={receipt.icon}
+        title={`${receipt.verb} PDF receipt`}
+        loading={receipt.isPending}
+        onPress={() => receipt.mutate()}
+      />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  signature: {
+    width: '100%',
+    maxWidth: 280,
+    aspectRatio: PAD_ASPECT_RATIO,
+    borderRadius: radii.control,
+    backgroundColor: colors.paper,
+  },
+});

@@ -1,0 +1,31 @@
+import { StyleSheet } from 'react-native';
+import { isOpen } from '../../../domain/tasks/statuses';
+import { colors } from '../../constants/theme';
+import Pill from '../ui/Pill';
+import Row from '../ui/Row';
+import PendingMark from './PendingMark';
+import StatusPill from './StatusPill';
+
+// Not amber, which means “in progress”.
+const HIGH = { color: colors.text, text: colors.text, icon: 'flag' };
+
+/** A task's status, with whatever else about it should be seen at a glance. */
+export default function TaskMarks({ task, children }) {
+  return (
+    <Row wrap style={styles.marks}>
+      <StatusPill status={task.status} />
+      {task.pending ? <PendingMark /> : null}
+      {task.priority === 'high' && <Pill label="High priority" look={HIGH} />}
+      {task.proofsInReview > 0 && isOpen(task) && (
+        <Pill label="May be delivered" icon="images-outline" tone="warning" />
+      )}
+      {task.withdrawnAt && <Pill label="Withdrawn" icon="archive-outline" />}
+      {task.refusals?.length > 0 && <Pill label="Not sent" icon="warning-outline" tone="danger" />}
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  marks: { flexShrink: 1 },
+});

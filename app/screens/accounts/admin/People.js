@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { foldText, searchWords } from '../../../../domain/text';
+import Avatar from '../../../components/ui/Avatar';
+import Field from '../../../components/forms/Field';
+import Pill from '../../../components/ui/Pill';
+import { ROLE_LABELS } from '../../../constants/roles';
+import { colors } from '../../../constants/theme';
+import { useGroups, useUsers } from '../../../services/directory.service';
+import PersonSheet from './PersonSheet';
+import Register from '../../../components/accounts/Register';
+
+const SEARCH_FROM = 8;
+
+function standing(user) {
+  if (!user.active) return <Pill label="Deactivated" />;
+  return user.invited && <Pill label="Invited" tone="warning" />;
+}
+
+export default function People() {
+  const users = useUsers();
+  const groups = useGroups().data ?? [];
+  const [search, setSearch] = useState('');
+  const sought = searchWords(search);
+  const found = users.data
+    ?.filter((user) => sought.every((word) => foldText(`${user.displayName} ${user.email}`).includes(word)))
+    .sort((a, b) => b.active - a.active || a.displayName.localeCompare(b.displayName));
+
+  const describe = (user) => ({
+    leading: <Avatar name={user.displayName} color={user.active ? colors.accent : colors.controlBorder} />,
+    title: user.displayName,
+    detail: [
+      ROLE_LABELS[user.role],
+      ...groups.filter(({ id }) => user.groupIds.includes(id)).map(({ name }) => name),
+    ].join(' · '),
+    trailing: standing(user),
+  });
+
+  return (
+    <Register
+      query={users}
+      items={found}
+      describe={describe}
+      header={
+        users.data?.length >= SEARCH_FROM && (
+          <Field
+            label="Search people"
+            hideLabel
+            icon="search"
+            placeholder="Name or e-mail"
+            value={search}
+            onChange={setSearch}
+          />
+        )
+      }
+      empty={{ icon: 'search', title: 'Nobody matches', hint: 'Try part of a name or an e-mail address.' }}
+      addTitle="Invite someone"
+      Editor={PersonSheet}
+    />
+  );
+}

@@ -1,0 +1,114 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { groupSchema } from '../../../domain/fleet/schemas';
+import Button from '../../components/ui/Button';
+import ChipChoice from '../../components/forms/ChipChoice';
+import ConfirmDialog from '../../components/overlays/ConfirmDialog';
+import FormField from '../../components/forms/FormField';
+import FormSheet from '../../components/forms/FormSheet';
+import IconDisc from '../../components/ui/IconDisc';
+import Text from '../../components/ui/Text';
+import { countWords } from '../../components/ui/words';
+import { useAdmin } from '../../services/admin.service';
+import { useGroups, useUsers } from '../../services/directory.service';
+import Register from '../../components/accounts/Register';
+
+const MOST_LISTED = 50;
+
+const resolver = zodResolver(groupSchema, undefined, { raw: true });
+
+function GroupSheet({ item: group, autoFocus, onClose }) {
+  const admin = useAdmin();
+  const drivers = (useUsers().data ?? []).filter((user) => user.role === 'driver' && user.active);
+  const [deleting, setDeleting] = useState(false);
+  // If a member could not be saved, saving again must not make a second group.
+  const savedId = useRef(group?.id);
+  const [membersBefore] = useState(() =>
+    drivers.filter(({ groupIds }) => groupIds.includes(group?.id)).map(({ id }) => id),
+  );
+  // Those whom a failed save may have changed already.
+  const attempted = useRef(new Set());
+  const form = useForm({ resolver, defaultValues: { name: group?.name ?? '', members: membersBefore } });
+
+  async function save({ name, members }) {
+    const { id: groupId } = await admin.saveGroup(savedId.current, { name });
+    savedId.current = groupId;
+    const changed = drivers.filter(
+      ({ id }) => attempted.current.has(id) || members.includes(id) !== membersBefore.includes(id),
+    );
+    for (const { id, groupIds } of changed) {
+      attempted.current.add(id);
+      const others = groupIds.filter((other) => other !== groupId);
+      await admin.changeUser(id, { groupIds: members.includes(id) ? [...others, groupId] : others });
+    }
+    onClose();
+  }
+
+  return (
+    <FormSheet form={form} title={group ? 'Edit group' : 'New group'} onSubmit={save} onClose={onClose}>
+      <FormField
+        control={form.control}
+        name="name"
+        label="Group name"
+        icon="people-outline"
+        autoFocus={autoFocus}
+      />
+      {drivers.length > MOST_LISTED ? (
+        <Text variant="caption">To put a driver in it, open them under People.</Text>
+      ) : (
+        <FormField
+          control={form.control}
+          name="members"
+          as={ChipChoice}
+          label="Drivers"
+          options={drivers
+            .map(({ id, displayName }) => ({ value: id, label: displayName }))
+            .sort((a, b) => a.label.localeCompare(b.label))}
+          empty="None yet. Invite them under People."
+        />
+      )}
+      {group && (
+        <Button
+          variant="dangerOutline"
+          icon="trash-outline"
+          title="Delete group"
+          onPress={() => setDeleting(true)}
+        />
+      )}
+      {deleting && (
+        <ConfirmDialog
+          icon="trash-outline"
+          title={`Delete ${group.name}?`}
+          message="Tasks on offer to it return to Needs action. Its drivers keep their own tasks."
+          confirmTitle="Delete"
+          onConfirm={() => admin.deleteGroup(group.id).then(onClose)}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+    </FormSheet>
+  );
+}
+
+export default function Groups() {
+  const groups = useGroups();
+  const users = useUsers().data ?? [];
+  const describe = ({ id, name }) => ({
+    leading: <IconDisc name="people-outline" size={40} />,
+    title: name,
+    detail: countWords(users.filter((user) => user.active && user.groupIds.includes(id)).length, 'driver'),
+  });
+  return (
+    <Register
+      query={groups}
+      describe={describe}
+      empty={{
+        icon: 'people-outline',
+        title: 'No groups yet',
+        hint: 'Offer a task to a group, and the first of its drivers to accept gets it.',
+      }}
+      addTitle="Add a group"
+      Editor={GroupSheet}
+    />
+  );
+}

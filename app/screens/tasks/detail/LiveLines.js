@@ -1,0 +1,19 @@
+import Pill from '../../../components/ui/Pill';
+import Row from '../../../components/ui/Row';
+import { usePositionFeed } from '../../../services/positions.service';
+import { taskOutlook } from '../../tracking/board/liveText';
+import useLive from '../../tracking/board/useLive';
+
+/** For a dispatcher: whether an open task has been seen, when its driver should arrive, and whether that is late. */
+export default function LiveLines({ task }) {
+  usePositionFeed();
+  const lines = useLive(task.assigneeId, (row, now) => taskOutlook(task, row, now));
+  if (lines.length === 0) return null;
+  return (
+    <Row wrap>
+      {lines.map(({ tone, icon, text }) => (
+        <Pill key={icon} tone={tone} icon={icon} label={text} />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,137 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { isDispatcher } from '../../../../domain/accounts/access';
+import { isOpen } from '../../../../domain/tasks/statuses';
+import { allows } from '../../../../domain/tasks/transitions';
+import Button from '../../../components/ui/Button';
+import EmptyState from '../../../components/ui/EmptyState';
+import TaskMap from '../../../components/places/TaskMap';
+import Notice from '../../../components/ui/Notice';
+import Pill from '../../../components/ui/Pill';
+import ProofSection from '../../../components/proofs/ProofSection';
+import QueryState from '../../../components/ui/QueryState';
+import { RefusedAction } from '../../../components/frame/RefusedActions';
+import Section from '../../../components/ui/Section';
+import { uncompletedReason } from '../../../components/tasks/outcome';
+import TaskMarks from '../../../components/tasks/TaskMarks';
+import useTickStep from '../../../components/tasks/useTickStep';
+import Text from '../../../components/ui/Text';
+import useRoom from '../../../components/ui/useRoom';
+import { space, statusLooks } from '../../../constants/theme';
+import { goHome, goTo } from '../../../services/navigation.service';
+import { useTask } from '../../../services/tasks.service';
+import { useAccount } from '../../../stores/session';
+import LiveLines from './LiveLines';
+import AddCostDialog from './AddCostDialog';
+import BottomBar, { mainButton } from './BottomBar';
+import DispatcherActions from './DispatcherActions';
+import DriverActions from './DriverActions';
+import TaskFacts from './TaskFacts';
+import { Costs, Steps, Stock } from './TaskLines';
+import TaskShortcuts from './TaskShortcuts';
+import Timeline from './Timeline';
+
+function Actions({ task, dispatching, readOnly }) {
+  if (!readOnly) return dispatching ? <DispatcherActions task={task} /> : <DriverActions task={task} />;
+  if (!dispatching || task.status === 'completed') return null;
+  const open = () => goTo('TaskDetail', { taskId: task.id });
+  return (
+    <BottomBar>
+      <Button variant="secondary" title="Open the task as it is now" style={mainButton} onPress={open} />
+    </BottomBar>
+  );
+}
+
+function Body({ task, showMap, ...viewer }) {
+  const tick = useTickStep(task);
+  // On a small screen the map would push who, where and when out of sight.
+  const mapLast = useRoom().low;
+  const [addingCost, setAddingCost] = useState(false);
+  const working = !viewer.dispatching && !viewer.readOnly;
+  const may = (action) => working && allows(task, action);
+  const pin = {
+    id: task.id,
+    lat: task.lat,
+    lng: task.lng,
+    color: statusLooks[task.status].color,
+    label: task.address,
+  };
+  const map = showMap && <TaskMap pins={[pin]} height={160} />;
+
+  return (
+    <>
+      <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        {!mapLast && map}
+        <View style={styles.heading}>
+          <TaskMarks task={task}>
+            {task.priority === 'low' && <Pill label="Low priority" icon="flag-outline" />}
+            {task.requiresSignature && <Pill label="Signature required" icon="pencil-outline" />}
+          </TaskMarks>
+          <Text variant="title" aria-level={2}>
+            {task.title}
+          </Text>
+          {viewer.dispatching && !viewer.readOnly && <LiveLines task={task} />}
+        </View>
+        {task.refusals?.map((action) => (
+          <RefusedAction key={action.id} action={action} />
+        ))}
+        <Notice tone={task.status === 'expired' ? 'neutral' : 'danger'} message={uncompletedReason(task)} />
+        <TaskShortcuts task={task} {...viewer} />
+        <ProofSection task={task} />
+        <TaskFacts task={task} {...viewer} />
+        {task.instructions ? (
+          <Section title="Instructions">
+            <Text selectable>{task.instructions}</Text>
+          </Section>
+        ) : null}
+        {mapLast && map}
+        <Steps
+          task={task}
+          onTick={may('tickStep') && tick}
+          hint={working && isOpen(task) && !may('tickStep') && 'Accept the task to tick them off.'}
+        />
+        <Stock task={task} />
+        <Costs task={task} onAdd={may('addCost') && (() => setAddingCost(true))} />
+        <Timeline taskId={task.id} attempt={viewer.readOnly ? task.attempt : undefined} />
+      </ScrollView>
+      <Actions task={task} {...viewer} />
+      {addingCost && <AddCostDialog task={task} onClose={() => setAddingCost(false)} />}
+    </>
+  );
+}
+
+function Gone({ dispatching }) {
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <EmptyState
+        icon="swap-horizontal-outline"
+        title={dispatching ? 'Task not found' : 'This task is no longer yours'}
+        hint={
+          dispatching ? 'Check the link.' : 'It was reassigned or withdrawn, or another driver accepted it.'
+        }
+        action={{ title: 'Back to tasks', onPress: goHome }}
+      />
+    </ScrollView>
+  );
+}
+
+/** A task's detail and actions without a screen around them. With `attempt`: read-only, as it stood then. */
+export default function TaskPanel({ taskId, attempt, showMap = true }) {
+  const query = useTask(taskId, { attempt });
+  const viewer = { dispatching: isDispatcher(useAccount()), readOnly: attempt !== undefined };
+  return (
+    <View style={styles.panel}>
+      <QueryState query={query}>
+        {(task) =>
+          task ? <Body key={taskId} task={task} showMap={showMap} {...viewer} /> : <Gone {...viewer} />
+        }
+      </QueryState>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flex: 1 },
+  content: { padding: space.gutter, paddingTop: space.sm, gap: space.gutter },
+  heading: { gap: space.sm },
+});

@@ -1,0 +1,76 @@
+import { StyleSheet } from 'react-native';
+import { allows } from '../../../../domain/tasks/transitions';
+import IconDisc from '../../../components/ui/IconDisc';
+import Row from '../../../components/ui/Row';
+import Text from '../../../components/ui/Text';
+import { showToast } from '../../../stores/toasts';
+import Touchable from '../../../components/ui/Touchable';
+import { colors, sizes, space } from '../../../constants/theme';
+import { callNumber, openDirections } from '../../../device/otherApps/otherApps';
+import { goTo } from '../../../services/navigation.service';
+
+const orSay = (sentence) => () => showToast(sentence, { tone: 'danger' });
+
+function shortcutsFor(task, { dispatching, readOnly }) {
+  const { id: taskId, assigneeId: driverId, customerPhone, acceptedAt, finishedAt } = task;
+  return [
+    {
+      title: 'Navigate',
+      icon: 'navigate',
+      shown: !dispatching && !readOnly,
+      onPress: () => openDirections(task).catch(orSay('No app on this device can show directions.')),
+    },
+    {
+      title: 'Call',
+      icon: 'call',
+      shown: customerPhone && !readOnly,
+      onPress: () => callNumber(customerPhone).catch(orSay('This device cannot make calls.')),
+    },
+    {
+      title: 'Message',
+      icon: 'chatbubble',
+      shown: driverId && !readOnly,
+      onPress: () => goTo('Thread', { driverId, taskId }),
+    },
+    {
+      title: 'Route driven',
+      icon: 'trail-sign',
+      shown: dispatching && acceptedAt && finishedAt,
+      onPress: () => goTo('Trail', { driverId, taskId, from: acceptedAt, to: finishedAt }),
+    },
+    {
+      title: 'Edit',
+      icon: 'create',
+      shown: dispatching && !readOnly && allows(task, 'edit'),
+      onPress: () => goTo('TaskEditor', { taskId }),
+    },
+    {
+      title: 'Duplicate',
+      icon: 'copy',
+      shown: dispatching,
+      onPress: () => goTo('TaskEditor', { copyOf: taskId }),
+    },
+  ].filter(({ shown }) => shown);
+}
+
+export default function TaskShortcuts({ task, ...viewer }) {
+  const shortcuts = shortcutsFor(task, viewer);
+  if (shortcuts.length === 0) return null;
+  return (
+    <Row wrap gap={space.xs} style={styles.row}>
+      {shortcuts.map(({ icon, title, onPress }) => (
+        <Touchable key={title} aria-label={title} onPress={onPress} style={styles.shortcut}>
+          <IconDisc name={icon} size={sizes.target} ground={colors.accentFaint} />
+          <Text variant="caption" color={colors.text}>
+            {title}
+          </Text>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'space-around' },
+  shortcut: { alignItems: 'center', gap: space.xs, minWidth: 56 },
+});

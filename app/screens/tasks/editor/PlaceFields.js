@@ -1,0 +1,133 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { formatCoordinates, parseCoordinates } from '../../../../domain/places/coordinates';
+import Field from '../../../components/forms/Field';
+import TaskMap from '../../../components/places/TaskMap';
+import Notice from '../../../components/ui/Notice';
+import useSettled from '../../../components/ui/useSettled';
+import { colors } from '../../../constants/theme';
+import { useAddressSearch } from '../../../services/geocode.service';
+import AddressMatches from './AddressMatches';
+import { addressAfterPicking } from './taskForm';
+
+const ARROW_STEPS = { ArrowDown: 1, ArrowUp: -1 };
+
+function useInput(control, name) {
+  const { field, fieldState } = useController({ control, name });
+  return { ref: field.ref, value: field.value, onChange: field.onChange, error: fieldState.error?.message };
+}
+
+/**
+ * The address as the driver reads it, and the pin: from a search match, pasted coordinates or a drag.
+ * `onReveal(view)` is asked to scroll the address to the top, so that its matches show above the keyboard.
+ */
+export default function PlaceFields({ form: { control, setValue, trigger }, onReveal }) {
+  const address = useInput(control, 'address');
+  const coordinates = useInput(control, 'coordinates');
+  const approximate = useWatch({ control, name: 'approximate' });
+  const [searching, setSearching] = useState(false);
+  const [highlighted, setHighlighted] = useState(0);
+  const searched = useSettled(searching ? address.value : '');
+  const search = useAddressSearch(searched);
+  const pin = parseCoordinates(coordinates.value);
+
+  const addressView = useRef(null);
+  const reveal = useEffectEvent(() => onReveal?.(addressView.current));
+  useEffect(() => {
+    if (searching) reveal();
+  }, [searching]);
+
+  function settlePin(pinnedAddress = '') {
+    setValue('pinnedAddress', pinnedAddress);
+    if (address.error) trigger('address');
+    setSearching(false);
+  }
+
+  function placePin(text, { approximate: rough = false, pinnedAddress } = {}) {
+    setValue('approximate', rough, { shouldDirty: true });
+    coordinates.onChange(text);
+    if (parseCoordinates(text)) settlePin(pinnedAddress);
+  }
+
+  function typeAddress(text) {
+    address.onChange(text);
+    setHighlighted(0);
+    setSearching(text.trim().length > 1);
+    const pasted = parseCoordinates(text);
+    if (pasted) placePin(formatCoordinates(pasted));
+  }
+
+  function pick(match) {
+    const pinnedAddress = addressAfterPicking(address.value, match);
+    address.onChange(pinnedAddress);
+    placePin(formatCoordinates(match), { approximate: match.approximate, pinnedAddress });
+  }
+
+  function moveHighlight(event) {
+    const step = ARROW_STEPS[event.nativeEvent.key];
+    if (!step || !search.data?.length) return;
+    event.preventDefault();
+    setHighlighted((highlighted + step + search.data.length) % search.data.length);
+  }
+
+  function pickHighlighted() {
+    // Matches for text typed earlier stay on show while the next ones load; Enter must not take those.
+    const current = searching && searched === address.value && !search.isPlaceholderData;
+    if (current && search.data?.[highlighted]) pick(search.data[highlighted]);
+  }
+
+  return (
+    <>
+      <View ref={addressView} collapsable={false}>
+        <Field
+          {...address}
+          label="Address"
+          icon="search-outline"
+          placeholder="Number, street and town"
+          autoComplete="off"
+          autoCorrect={false}
+          submitBehavior="submit"
+          blurOnSubmit={false}
+          onChange={typeAddress}
+          onKeyPress={moveHighlight}
+          onSubmitEditing={pickHighlighted}
+        />
+      </View>
+      {searching && (
+        <AddressMatches
+          search={search}
+          highlighted={highlighted}
+          onPick={pick}
+          onKeepPin={pin && (() => settlePin())}
+        />
+      )}
+      <Field
+        {...coordinates}
+        label="Coordinates"
+        icon="pin-outline"
+        hint={
+          pin
+            ? 'To adjust the pin, drag it or tap the map.'
+            : 'A match fills these in. Or paste them, or a map link.'
+        }
+        autoCapitalize="none"
+        autoCorrect={false}
+        onChange={(text) => placePin(text)}
+      />
+      {approximate && (
+        <Notice
+          tone="warning"
+          title="Approximate location"
+          message="The pin is not on the address itself, so there will be no ETA and the driver navigates by the address text. Drag the pin to the door if you know it."
+        />
+      )}
+      {pin && (
+        <TaskMap
+          pins={[{ id: 'task', label: 'Task location', color: colors.accent, ...pin }]}
+          onMovePin={(moved) => placePin(formatCoordinates(moved))}
+        />
+      )}
+    </>
+  );
+}

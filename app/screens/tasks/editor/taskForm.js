@@ -1,0 +1,180 @@
+// The editor's fields hold text as typed. This turns a task into such values, and values into a request.
+import { addHours } from 'date-fns/addHours';
+import { startOfHour } from 'date-fns/startOfHour';
+import { formatCoordinates, parseCoordinates } from '../../../../domain/places/coordinates';
+import { sentencesByField } from '../../../../domain/errors';
+import { amountText, hasOneCurrency, MIXED_CURRENCIES } from '../../../../domain/money';
+import {
+  defaultDetails,
+  taskDetailsSchema,
+  WINDOW_SENTENCE,
+  windowInOrder,
+} from '../../../../domain/tasks/schemas';
+import { isDueToExpire } from '../../../../domain/tasks/transitions';
+import { foldText } from '../../../../domain/text';
+import { readCost } from '../../../components/tasks/CostFields';
+import { NOBODY } from '../../../components/tasks/RecipientField';
+
+const NO_PIN = 'Pick a match for the address, or paste coordinates such as 53.34981, -6.26031.';
+
+export function comingWindow(now) {
+  const start = addHours(startOfHour(now), 1);
+  return { windowStart: start, windowEnd: addHours(start, 2) };
+}
+
+export const blankValues = (now) => ({
+  ...defaultDetails(),
+  title: '',
+  customerName: '',
+  customerPhone: '',
+  address: '',
+  coordinates: '',
+  pinnedAddress: '',
+  ...comingWindow(now),
+  recipient: NOBODY,
+});
+
+/** A driver's own costs are not the dispatcher's to edit or copy; the server keeps them through an edit. */
+export const valuesOf = (task) => ({
+  title: task.title,
+  customerName: task.customerName,
+  customerPhone: task.customerPhone ?? '',
+  address: task.address,
+  coordinates: formatCoordinates(task),
+  pinnedAddress: task.address,
+  approximate: task.approximate,
+  windowStart: new Date(task.windowStart),
+  windowEnd: new Date(task.windowEnd),
+  priority: task.priority,
+  instructions: task.instructions,
+  requiresSignature: task.requiresSignature,
+  steps: task.steps.map(({ id, text }) => ({ id, text })),
+  stock: task.stock.map(({ id, sku, description, expectedQty }) => ({
+    id,
+    sku,
+    description,
+    expectedQty: String(expectedQty),
+  })),
+  costs: task.costs
+    .filter((cost) => !cost.addedBy)
+    .map(({ id, label, amountMinor, currency }) => ({
+      id,
+      label,
+      amount: amountText(amountMinor, currency),
+      currency,
+    })),
+  recipient: NOBODY,
+});
+
+/** A copy moves a window that is already over. */
+export function copiedValues(task, now) {
+  const values = valuesOf(task);
+  const withoutIds = (lines) => lines.map(({ id, ...line }) => line);
+  return {
+    ...values,
+    ...(Date.parse(task.windowEnd) < now && comingWindow(now)),
+    steps: withoutIds(values.steps),
+    stock: withoutIds(values.stock),
+    costs: withoutIds(values.costs),
+  };
+}
+
+/** The next task of a batch keeps the window, priority, signature rule and recipient. */
+export const followingValues = ({ windowStart, windowEnd, priority, requiresSignature, recipient }, now) => ({
+  ...blankValues(now),
+  windowStart,
+  windowEnd,
+  priority,
+  requiresSignature,
+  recipient,
+});
+
+const differ = (a, b) => JSON.stringify(a) !== JSON.stringify(b);
+const changedFields = (before, after) =>
+  Object.fromEntries(Object.entries(after).filter(([name, value]) => differ(value, before[name])));
+
+/** After a conflict: what was typed stays, and untouched fields follow the newer task. */
+export const rebasedValues = (typed, older, newer) => ({
+  ...valuesOf(newer),
+  ...changedFields(valuesOf(older), typed),
+});
+
+const wordsOf = (text) =>
+  foldText(text)
+    .split(/[\s,.]+/)
+    .filter(Boolean);
+
+/** A match replaces the typed address only when it completes it, so "Flat 3" is never lost. */
+export function addressAfterPicking(typed, match) {
+  const matched = wordsOf(match.address);
+  const completes = wordsOf(typed).every((word) => matched.some((other) => other.startsWith(word)));
+  return completes ? match.address : typed;
+}
+
+// Adding a flat number is harmless; changing a word may mean another place, and the driver follows the pin.
+const leftPinBehind = ({ address, pinnedAddress }) =>
+  wordsOf(pinnedAddress).some((word) => !wordsOf(address).includes(word));
+
+const BLANK_WITHOUT = { steps: ['text'], stock: ['sku', 'description'], costs: ['label', 'amount'] };
+
+// A line that was added and left empty is skipped; `row` remembers where the others stand in the form.
+const filledLines = (values, list) =>
+  values[list]
+    .map((line, row) => ({ ...line, row }))
+    .filter((line) => BLANK_WITHOUT[list].some((name) => line[name].trim()));
+
+export function readWindow({ windowStart, windowEnd }) {
+  const times = { windowStart: windowStart?.toISOString(), windowEnd: windowEnd?.toISOString() };
+  const errors = {};
+  if (!windowStart) errors.windowStart = 'Choose the day and time that the window starts.';
+  if (!windowEnd) errors.windowEnd = 'Choose the day and time that the window ends.';
+  if (!windowInOrder(times)) errors.windowEnd = WINDOW_SENTENCE;
+  return { times, errors };
+}
+
+/** Whether a task with this window would expire the moment it is sent out. */
+export const expiresAtOnce = (windowEnd, now) => isDueToExpire({ status: 'assigned', windowEnd }, now);
+
+/** Gives the task's details as `data`, and in `errors` a sentence for each field that is wrong. */
+export function readValues(values) {
+  const pin = parseCoordinates(values.coordinates);
+  const window = readWindow(values);
+  const typed = {
+    ...values,
+    ...(pin ?? { lat: 0, lng: 0 }),
+    ...window.times,
+    steps: filledLines(values, 'steps'),
+    stock: filledLines(values, 'stock').map((line) => ({
+      ...line,
+      expectedQty: line.expectedQty.trim() ? Number(line.expectedQty) : NaN,
+    })),
+    costs: filledLines(values, 'costs').map(readCost),
+  };
+  const result = taskDetailsSchema.safeParse(typed);
+  const issues = (result.error?.issues ?? [])
+    .filter(({ message }) => message !== MIXED_CURRENCIES)
+    .map(({ path: [name, index, field], message }) => ({
+      path: field ? [name, typed[name][index].row, field.replace('amountMinor', 'amount')] : [name],
+      message,
+    }));
+
+  const errors = { ...sentencesByField(issues), ...window.errors };
+  if (!pin) errors.coordinates = NO_PIN;
+  if (pin && leftPinBehind(values)) {
+    errors.address ??= `The pin is still at “${values.pinnedAddress}”. Pick a match, or keep the pin.`;
+  }
+
+  for (const cost of typed.costs) {
+    if (cost.error) errors[`costs.${cost.row}.amount`] = cost.error;
+    if (!hasOneCurrency([typed.costs[0], cost])) errors[`costs.${cost.row}.currency`] ??= MIXED_CURRENCIES;
+  }
+  return { data: result.data, errors };
+}
+
+const detailsOf = (task) => readValues(valuesOf(task)).data;
+
+/** The fields of `details` that differ from the task, so that an edit overwrites nothing else. */
+export const changesTo = (task, details) => changedFields(detailsOf(task), details);
+
+/** Whether a dispatcher edited the task between two copies of it, as against a driver moving it on. */
+export const wasEdited = (older, newer) => differ(valuesOf(older), valuesOf(newer));

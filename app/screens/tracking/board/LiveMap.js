@@ -1,0 +1,202 @@
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { isActive, isOpen } from '../../../../domain/tasks/statuses.js';
+import { shorten } from '../../../../domain/text.js';
+import { isStale } from '../../../../domain/tracking/freshness.js';
+import { initialsOf } from '../../../components/ui/Avatar';
+import IconButton from '../../../components/ui/IconButton';
+import MapButtons from '../../../components/places/MapButtons';
+import MapSurface, { canShowMap } from '../../../components/places/MapSurface';
+import { palette } from '../../../components/places/palette';
+import { createScene } from '../../../components/places/scene';
+import { useMapCamera } from '../../../components/places/useMapCamera';
+import { statusLooks } from '../../../constants/theme';
+import {
+  requestFit,
+  selectDriver,
+  selectTask,
+  setFollowing,
+  setMapCentre,
+  useBoard,
+} from '../../../stores/board';
+import { usePositions } from '../../../stores/positions';
+import { formatAge } from './liveText';
+
+// A lone first task leaves room around it for its driver.
+const OPENING_ZOOM = 14;
+// Leaves room for the position's age in a map label.
+const LONGEST_NAME = 20;
+
+export const pinOf = ({ id, lat, lng, status, title }) => ({
+  id,
+  lat,
+  lng,
+  color: statusLooks[status].color,
+  label: title,
+});
+
+function markerOf(driver, row, now) {
+  const stale = isStale(row, now);
+  return {
+    id: driver.id,
+    lat: row.lat,
+    lng: row.lng,
+    atMs: Date.parse(row.at),
+    color: driver.color,
+    initials: driver.initials,
+    label: `${driver.shortName} · ${formatAge(row.at, now)}`,
+    headingDeg: stale || row.speedKmh === 0 ? null : row.headingDeg,
+    accuracyM: row.accuracyM,
+    stale,
+  };
+}
+
+const including = (items, extra) =>
+  extra && !items.some(({ id }) => id === extra.id) ? [...items, extra] : items;
+
+/** Positions go from the store straight to the scene, with no React render between. */
+function useDriverMarkers(scene, drivers) {
+  useEffect(() => {
+    const named = drivers.map((driver) => ({
+      ...driver,
+      initials: initialsOf(driver.name),
+      shortName: shorten(driver.name, LONGEST_NAME),
+    }));
+    function update({ rows, now }) {
+      const placed = named.filter(({ id }) => rows.get(id)?.at);
+      scene.setDrivers(
+        placed.map((driver) => markerOf(driver, rows.get(driver.id), now)),
+        performance.now(),
+      );
+    }
+    update(usePositions.getState());
+    return usePositions.subscribe(update);
+  }, [scene, drivers]);
+}
+
+/** Closes in on the driver once, then keeps pace with their marker at whatever zoom is chosen. */
+function useFollowing(scene, camera, driverId) {
+  useEffect(() => {
+    let place = scene.glideOf(driverId)?.to;
+    if (place) camera.centreOn(place);
+    return scene.subscribe(() => {
+      const glide = scene.glideOf(driverId);
+      if (!glide || glide.to === place) return;
+      place = glide.to;
+      const glideMs = glide.endsAt - performance.now();
+      camera.panTo(place, glideMs > 0 ? glideMs : undefined);
+    });
+  }, [scene, camera, driverId]);
+}
+
+/** The board's map. Only the dispatcher moves its view: by hand, by selecting, by following or by fitting. */
+export default function LiveMap({ board, style, children }) {
+  const [scene] = useState(createScene);
+  const camera = useMapCamera();
+  const settled = useRef(false);
+  const [height, setHeight] = useState(0);
+  const taskId = useBoard((state) => state.taskId);
+  const following = useBoard((state) => state.following);
+  const fitRequests = useBoard((state) => state.fitRequests);
+
+  const task = board.allTasks.find(({ id }) => id === taskId);
+  const driver =
+    board.selectedDriver ??
+    (task && isOpen(task) ? board.allDrivers.find(({ id }) => id === task.assigneeId) : null);
+  const driverId = driver?.id ?? null;
+  const goal = task ?? driver?.current;
+  const underWay = goal && isActive(goal) && goal.assigneeId === driverId;
+  const locatable = usePositions(({ rows }) => Boolean(rows.get(driverId)?.at));
+  const tasks = useMemo(() => including(board.tasks, goal), [board.tasks, goal]);
+  const drivers = useMemo(() => including(board.drivers, driver), [board.drivers, driver]);
+
+  useEffect(() => scene.setPins(tasks.map(pinOf)), [scene, tasks]);
+  // A selected driver's destination stands out too, or it could hide in a cluster or behind another pin.
+  const pinId = underWay ? goal.id : taskId;
+  useEffect(() => scene.select(pinId, driverId), [scene, pinId, driverId]);
+  useDriverMarkers(scene, drivers);
+  useFollowing(scene, camera, following ? driverId : null);
+  useEffect(() => {
+    scene.setRoute(
+      underWay ? [{ ...pinOf(goal), points: [goal], fromDriverId: driverId, dashed: true }] : [],
+      [],
+    );
+  }, [scene, driverId, goal, underWay]);
+
+  const revealSelection = useEffectEvent(() => {
+    const { pickedOn } = useBoard.getState();
+    const whereabouts = scene.glideOf(driverId)?.to;
+    const place = task ?? whereabouts;
+    if (!place || following || !pickedOn) return;
+    settled.current = true;
+    // Picked from a list, a task under way comes with its driver, and a driver with their task.
+    const otherEnd = underWay && pickedOn === 'list' && (task ? whereabouts : goal);
+    const places = otherEnd ? [place, otherEnd] : [place];
+    if (!places.every(camera.shows)) camera.centreOn(...places);
+  });
+  useEffect(() => {
+    revealSelection();
+    // On a phone the panel that opens for a selection can cover it.
+  }, [taskId, board.selectedDriver?.id, height]);
+
+  useEffect(() => {
+    if (settled.current || !board.loaded || scene.places().length === 0) return;
+    settled.current = true;
+    camera.fit(scene.places(), OPENING_ZOOM);
+  }, [scene, camera, board.loaded, tasks, drivers]);
+
+  useEffect(() => {
+    if (fitRequests > 0) camera.fit(scene.places());
+  }, [scene, camera, fitRequests]);
+
+  function press(item) {
+    if (!item) return;
+    if (item.members && camera.openCluster(item)) return setFollowing(false);
+    // Where several share one spot, each press goes on to the next of them.
+    const chosenId = item.of === 'pin' ? taskId : driverId;
+    const ids = item.members?.map(({ id }) => id).sort() ?? [item.id];
+    const id = ids.find((one) => one > chosenId) ?? ids[0];
+    if ((item.of ?? item.kind) === 'driver') selectDriver(id, 'map');
+    else selectTask(id, 'map', { keepDriver: board.byDistance });
+  }
+
+  return (
+    <View style={[canShowMap() && styles.map, style]}>
+      <MapSurface
+        scene={scene}
+        label="Map of drivers and tasks"
+        {...camera.surfaceProps}
+        onViewChange={(view) => {
+          camera.surfaceProps.onViewChange(view);
+          // The view that an empty map starts with is no place to measure from.
+          if (settled.current) setMapCentre(view);
+        }}
+        onResize={(layout) => {
+          camera.surfaceProps.onResize(layout);
+          if (layout.height > 0) setHeight(layout.height);
+        }}
+        onPan={() => {
+          settled.current = true;
+          if (following) setFollowing(false);
+        }}
+        onPress={press}
+      />
+      <MapButtons camera={camera}>
+        <IconButton variant="circled" icon="scan-outline" label="Fit all" onPress={requestFit} />
+        {locatable && (
+          <IconButton
+            variant={following ? 'accent' : 'circled'}
+            icon="locate"
+            label={`${following ? 'Stop following' : 'Follow'} ${driver.name}`}
+            onPress={() => setFollowing(!following)}
+          />
+        )}
+      </MapButtons>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, overflow: 'hidden', backgroundColor: palette.land },
+});

@@ -1,0 +1,129 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { taskMatcher } from '../../../../domain/tasks/filters.js';
+import { STATUSES, isOpen } from '../../../../domain/tasks/statuses.js';
+import { punctuality } from '../../../../domain/tracking/eta.js';
+import { silenceReason } from '../../../../domain/tracking/freshness.js';
+import { middleOf } from '../../../components/places/geometry';
+import { useGroups, useUsers, useVehicles } from '../../../services/directory.service';
+import { usePositionFeed } from '../../../services/positions.service';
+import { useTaskList } from '../../../services/tasks.service';
+import { useBoard } from '../../../stores/board';
+import { NO_FILTERS, filtersToQuery, useFilters } from '../../../stores/filters';
+import { usePositions } from '../../../stores/positions';
+import { COUNTERS, describeDrivers, searchBoard } from './boardModel';
+import useToday from './useToday';
+
+const NONE = [];
+const REVIEW_EVERY_MS = 1000;
+
+/** The ids among `items` for which `test(item, rows, now)` holds. The set changes only when its members do. */
+function useLiveIds(items, test) {
+  const [ids, setIds] = useState(() => new Set());
+  const known = useRef(ids);
+  useEffect(() => {
+    let reviewedAt = 0;
+    function review({ rows, now }) {
+      if (Math.abs(now - reviewedAt) < REVIEW_EVERY_MS) return;
+      reviewedAt = now;
+      const found = items.filter((item) => test(item, rows, now)).map(({ id }) => id);
+      // Compared here: React would keep every updater that changed nothing, and the rows in its scope with it.
+      if (known.current.size === found.length && found.every((id) => known.current.has(id))) return;
+      known.current = new Set(found);
+      setIds(known.current);
+    }
+    review(usePositions.getState());
+    return usePositions.subscribe(review);
+  }, [items, test]);
+  return ids;
+}
+
+const isBehind = (task, rows, now) => isOpen(task) && punctuality(task, rows.get(task.assigneeId), now);
+const isSilent = ({ id }, rows, now) => rows.has(id) && silenceReason(rows.get(id), now);
+
+/** Today's tasks, which the drivers are described by, and the list to show: the same unless filters reach further. */
+function useLists({ fromDay, toDay, status }) {
+  const todayQuery = useToday();
+  const today = useTaskList(todayQuery);
+  const dated = Boolean(fromDay || toDay);
+  // Withdrawn tasks come only when a status is asked for.
+  const wider = dated
+    ? filtersToQuery({ ...NO_FILTERS, fromDay, toDay })
+    : { ...todayQuery, status: STATUSES };
+  const enabled = dated || status.length > 0;
+  const other = useTaskList(wider, { enabled });
+  return { today, list: enabled ? other : today };
+}
+
+/** Distance is from where the selected driver was when picked, so that their driving does not churn the list. */
+function useOrigin(driver, tasks, inUse) {
+  const driverId = driver?.id;
+  const pickedAt = useMemo(() => usePositions.getState().rows.get(driverId), [driverId]);
+  const centre = useBoard((board) => (inUse ? board.mapCentre : null));
+  const middle = useMemo(() => middleOf(tasks), [tasks]);
+  if (pickedAt?.at) return { origin: pickedAt, originName: driver.name };
+  return { origin: centre ?? middle, originName: 'the map’s centre' };
+}
+
+/** Everything that the board shows, after its filters, search and counter. Positions alone never redraw it. */
+export default function useBoardData() {
+  const filters = useFilters('board');
+  const search = useBoard((board) => board.search);
+  const counter = useBoard((board) => board.counter);
+  const driverId = useBoard((board) => board.driverId);
+  const feed = usePositionFeed();
+  const { today, list } = useLists(filters);
+  const users = useUsers();
+  const vehicles = useVehicles().data ?? NONE;
+  const groups = useGroups().data ?? NONE;
+  const people = users.data ?? NONE;
+  const allTasks = list.data ?? NONE;
+
+  const allDrivers = useMemo(
+    () => describeDrivers(people, vehicles, today.data ?? NONE),
+    [people, vehicles, today.data],
+  );
+  const names = useMemo(
+    () =>
+      new Map([
+        ...people.map((user) => [user.id, user.displayName]),
+        ...groups.map(({ id, name }) => [id, name]),
+      ]),
+    [people, groups],
+  );
+  const selectedDriver = allDrivers.find(({ id }) => id === driverId) ?? null;
+  const { origin, originName } = useOrigin(selectedDriver, allTasks, Boolean(filters.maxKm));
+
+  const found = useMemo(
+    () => searchBoard(search, allTasks.filter(taskMatcher(filtersToQuery(filters, origin))), allDrivers),
+    [search, allTasks, filters, origin, allDrivers],
+  );
+  const behindIds = useLiveIds(allTasks, isBehind);
+  const silentIds = useLiveIds(allDrivers, isSilent);
+  const counted = useMemo(
+    () =>
+      Object.fromEntries(
+        COUNTERS.map(({ key, test }) => [key, found.tasks.filter((task) => test(task, behindIds))]),
+      ),
+    [found.tasks, behindIds],
+  );
+
+  return {
+    list,
+    users,
+    loaded: Boolean(list.data && users.data) && !feed.isPending,
+    allTasks,
+    allDrivers,
+    tasks: counter ? counted[counter] : found.tasks,
+    drivers: found.drivers,
+    counted,
+    silentIds,
+    names,
+    selectedDriver,
+    origin,
+    originName,
+    byDistance: Boolean(filters.maxKm && origin),
+    /** Changes when the dispatcher, and not the world, has changed what is listed. */
+    filterKey: JSON.stringify([search, counter, filters, list.isPlaceholderData]),
+    narrowed: Boolean(search.trim() || counter || Object.keys(filtersToQuery(filters, origin)).length),
+  };
+}

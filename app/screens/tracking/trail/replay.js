@@ -1,0 +1,68 @@
+import { bearingDeg } from '../../../../domain/tracking/marker.js';
+import { between } from '../../../components/places/geometry';
+
+const STATUS_AFTER = {
+  accepted: 'accepted',
+  started: 'in_progress',
+  completed: 'completed',
+  rejected: 'rejected',
+  failed: 'failed',
+};
+
+const timed = (span) => ({ ...span, from: Date.parse(span.from), to: Date.parse(span.to) });
+
+/** A trail and its TaskEvents, with times as numbers, as the unbroken `stretches` and one `timeline`. */
+export function prepareReplay(trail, events) {
+  const fixes = trail.items.map((fix) => ({ ...fix, atMs: Date.parse(fix.at) }));
+  const gaps = trail.gaps.map(timed);
+  const stops = trail.stops.map((stop, index) => ({
+    ...timed(stop),
+    id: `stop ${index}`,
+    label: `${index + 1}`,
+  }));
+  const gapEnds = new Set(gaps.map(({ to }) => to));
+  const stretches = [];
+  for (const fix of fixes) {
+    if (stretches.length === 0 || gapEnds.has(fix.atMs)) stretches.push([]);
+    stretches.at(-1).push(fix);
+  }
+  const timeline = [
+    ...events.map((event) => ({ id: event.id, atMs: Date.parse(event.at), event })).reverse(),
+    ...stops.map((stop) => ({ id: stop.id, atMs: stop.from, stop })),
+    ...gaps.map((gap) => ({ id: `gap ${gap.from}`, atMs: gap.from + 1, gap })),
+  ].sort((a, b) => a.atMs - b.atMs);
+  const times = [fixes[0], fixes.at(-1), timeline[0], timeline.at(-1)]
+    .filter(Boolean)
+    .map(({ atMs }) => atMs);
+  return { fixes, stretches, stops, gaps, timeline, startMs: Math.min(...times), endMs: Math.max(...times) };
+}
+
+/** Where the driver was. In a gap nobody knows, so that is the last fix before it, marked `inGap`. */
+export function whereAt({ fixes, gaps }, atMs) {
+  const index = fixes.findLastIndex((fix) => fix.atMs <= atMs);
+  if (index < 0) return null;
+  const [fix, next] = [fixes[index], fixes[index + 1]];
+  const inGap = gaps.some(({ from, to }) => from < atMs && atMs < to);
+  if (!next || gaps.some(({ from }) => from === fix.atMs)) return { ...fix, inGap };
+  const moving = next.lat !== fix.lat || next.lng !== fix.lng;
+  return {
+    ...fix,
+    ...between(fix, next, (atMs - fix.atMs) / (next.atMs - fix.atMs)),
+    headingDeg: moving && fix.speedKmh !== 0 ? bearingDeg(fix, next) : null,
+    inGap,
+  };
+}
+
+/** Each task's status at that time, by id, as far as the driver's own events tell. */
+export function statusesAt({ timeline }, tasks, atMs) {
+  // A proof that was accepted later completes its task by the dispatcher's event, not the driver's.
+  const endedByProof = ({ type, taskId }) =>
+    type === 'proof_review' &&
+    tasks.some(({ id, status, proofCount }) => id === taskId && status === 'completed' && proofCount === 1);
+  const statuses = new Map();
+  for (const { event, atMs: eventMs } of timeline) {
+    const status = event && (endedByProof(event) ? 'completed' : STATUS_AFTER[event.type]);
+    if (status && eventMs <= atMs) statuses.set(event.taskId, status);
+  }
+  return statuses;
+}

@@ -1,0 +1,95 @@
+import { complete } from '../../../domain/tasks/transitions.js';
+import { REVIEW_REASON_LABELS } from '../../../domain/proofs/review.js';
+import { PROOF_LIMITS } from '../../../domain/proofs/schemas.js';
+import { ApiError } from '../core/api';
+import { storedDrafts, releaseDraft } from './storedDrafts';
+import { taskLane } from '../tasks/actions';
+import { discardFiles, sendWithFiles, uploadFile } from '../core/uploads';
+
+export const proofsKey = (taskId) => ['proofs', taskId];
+
+/** Puts a Pod that the server has just sent into every cached list of its task's proofs. */
+export function receivePod({ queryClient }, pod) {
+  queryClient.setQueriesData({ queryKey: proofsKey(pod.taskId) }, (pods = []) =>
+    pods.some(({ id }) => id === pod.id)
+      ? pods.map((old) => (old.id === pod.id ? pod : old))
+      : [...pods, pod],
+  );
+}
+
+const UNUSABLE_FILE = ['file_lost', 'unsupported_media', 'too_large', 'validation'];
+
+// One spoilt file must not hold back the rest of a proof for ever.
+const uploadIfUsable = (account, file) =>
+  uploadFile(account, file).catch((error) =>
+    UNUSABLE_FILE.includes(error.code) ? null : Promise.reject(error),
+  );
+
+const filesOfProof = ({ photos, signatureFile }) =>
+  [...photos.map((photo) => photo.file), signatureFile].filter(Boolean);
+
+function podBody({ photos, signatureFile, draftId, taskTitle, note, ...fields }, keys) {
+  const photoDetails = photos
+    .map(({ file, ...details }, index) => ({ ...details, key: keys[index] }))
+    .filter(({ key }) => key);
+  if (photoDetails.length === 0) {
+    throw new ApiError(
+      { code: 'file_lost', message: 'None of its photos can be read. Take them again.' },
+      410,
+    );
+  }
+  const signatureKey = keys[photos.length];
+  const signatureLost = Boolean(signatureFile) && !signatureKey;
+  const spoilt = photos.length - photoDetails.length;
+  const remarks = [
+    spoilt > 0 && `${spoilt} of this proof’s photos could not be read on the driver’s device.`,
+    signatureLost && `${REVIEW_REASON_LABELS.signature_lost}.`,
+  ];
+  return {
+    ...fields,
+    photoDetails,
+    photoKeys: photoDetails.map(({ key }) => key),
+    signatureKey,
+    ...(signatureLost && { signatureLost }),
+    note: [note, ...remarks].filter(Boolean).join('\n').slice(0, PROOF_LIMITS.note),
+  };
+}
+
+async function sendProof({ id, payload }, account) {
+  const { reviews } = storedDrafts(account);
+  await Promise.all([reviews.ready, releaseDraft(account, payload.draftId)]);
+  const post = (keys) => account.api.post('/pods', podBody(payload, keys), { idempotencyKey: id });
+  const pod = await sendWithFiles(account, filesOfProof(payload), post, uploadIfUsable);
+  if (pod.state === 'review') await reviews.put(pod.taskId, { taskTitle: payload.taskTitle });
+  receivePod(account, pod);
+  return pod;
+}
+
+const filesOfAddition = ({ file }) => (file ? [file] : []);
+
+async function sendAddition({ id, payload }, account) {
+  const { podId, draftId, note, at } = payload;
+  await releaseDraft(account, draftId);
+  const post = ([photoKey]) =>
+    account.api.post(`/pods/${podId}/additions`, { note, photoKey, at }, { idempotencyKey: id });
+  const pod = await sendWithFiles(account, filesOfAddition(payload), post);
+  receivePod(account, pod);
+  return pod;
+}
+
+export const proofActions = {
+  proof: {
+    keptUntilDelivered: true,
+    lane: taskLane,
+    label: ({ taskTitle }) => `The proof for “${taskTitle}”`,
+    apply: (task, { delivered, capturedAt }) => complete(task, { delivered, at: capturedAt }),
+    send: sendProof,
+    cleanUp: ({ payload }, account) => discardFiles(account, filesOfProof(payload)),
+  },
+  proofAddition: {
+    lane: ({ podId }) => `proof:${podId}`,
+    label: ({ taskTitle }) => `An addition to the proof for “${taskTitle}”`,
+    send: sendAddition,
+    cleanUp: ({ payload }, account) => discardFiles(account, filesOfAddition(payload)),
+  },
+};

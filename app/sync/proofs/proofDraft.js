@@ -1,0 +1,134 @@
+// A proof while the driver is making it, stored at every change.
+import { deliveredLines, quantityDifferences } from '../../../domain/proofs/quantities.js';
+import { missingFromProof } from '../../../domain/proofs/requirements.js';
+import { newId } from '../../device/storage/ids';
+import { isSignature } from '../../device/signature/ink';
+import { serverNow, serverNowIso } from '../core/clock';
+import { draftPhotos } from './draftPhotos';
+import { discardDraft, storedDrafts, releaseDraft, unsubmitted } from './storedDrafts';
+
+const SIGNATURE_NOT_KEPT =
+  'The signature could not be saved. Check that the device has free space, then submit again.';
+
+const RECENT_POSITION_MS = 120_000;
+
+const placeOf = (fix) => ({
+  lat: fix?.lat ?? null,
+  lng: fix?.lng ?? null,
+  accuracyM: fix?.accuracyM ?? null,
+});
+
+const linesOf = ({ task, quantities }) => deliveredLines(task.stock, Object.values(quantities));
+
+export const hasWork = ({ photos, strokes, quantities, signerName, note }) =>
+  Boolean(photos.length || strokes.length || Object.keys(quantities).length || signerName || note);
+
+/** Where the goods were photographed, if that is known: the driver may press Submit back in the van. */
+export function capturePoint({ photos }, position) {
+  const recent = position && serverNow() - position.at <= RECENT_POSITION_MS ? position : null;
+  return photos.findLast(({ lat }) => lat !== null) ?? recent;
+}
+
+/** When the last photo or the signature was taken, however much later Submit is pressed. */
+function captureTime({ photos, strokes, signedAt }) {
+  const times = photos.map(({ takenAt }) => takenAt).concat(isSignature(strokes) ? signedAt : []);
+  return times.sort().at(-1);
+}
+
+/** What stands between a draft and Submit, as sentences by field or stock line id, in the form's order. */
+export function missingFromDraft(draft) {
+  const { task, photos, strokes, signerName } = draft;
+  const signature = isSignature(strokes);
+  const { photoKeys, ...signing } = missingFromProof(task, {
+    photoCount: photos.length,
+    signature,
+    signerName,
+  });
+  if (strokes.length > 0 && !signature) signing.signatureKey = 'Get a full signature: a dot is not enough';
+  const unexplained = quantityDifferences(linesOf(draft))
+    .filter(({ reason }) => !reason)
+    .map(({ stockLineId }) => [stockLineId, 'Say why the quantity differs']);
+  return { ...(photoKeys && { photoKeys }), ...Object.fromEntries(unexplained), ...signing };
+}
+
+/** Everything that can be done to the draft of one task. */
+export function draftEditor(account, taskId) {
+  const { drafts } = storedDrafts(account);
+  const current = () => unsubmitted(drafts.get(taskId), account.queue.actions());
+
+  /** Resolves to whether the change is on the disk. */
+  async function change(changesFor) {
+    const draft = current();
+    if (!draft) return false;
+    return drafts.put(taskId, { ...draft, ...changesFor(draft) });
+  }
+
+  const roll = draftPhotos(account, { current, change });
+
+  return {
+    photos: roll,
+    discard: () => discardDraft(account, drafts, taskId),
+
+    /** Starts the draft, or shows it a newer task. Once signed, only the steps of the signer's task move on. */
+    follow({ pendingActions, refusals, ...task }) {
+      const draft = drafts.get(taskId);
+      // One that is being submitted must not be written over: the queue may yet fail to store it.
+      if (draft && !current()) return;
+      if (draft && isSignature(draft.strokes)) {
+        if (task.attempt === draft.task.attempt)
+          change(() => ({ task: { ...draft.task, steps: task.steps } }));
+        return;
+      }
+      const blank = { id: newId(), photos: [], quantities: {}, strokes: [], signerName: '', note: '' };
+      drafts.put(taskId, { ...(draft ?? blank), task });
+    },
+
+    update: (changes) =>
+      change(() => ({ ...changes, ...(changes.strokes && { recounted: false, signedAt: serverNowIso() }) })),
+
+    setQuantity: (stockLineId, entry) =>
+      change(({ quantities, strokes }) => ({
+        quantities: { ...quantities, [stockLineId]: { ...entry, stockLineId } },
+        ...(entry.deliveredQty !== quantities[stockLineId]?.deliveredQty && {
+          recounted: isSignature(strokes),
+        }),
+      })),
+
+    /** The photo is safe before `locating` says where it was taken. */
+    async addPhoto(picture, { replacedId, locating }) {
+      const id = await roll.add(picture, replacedId, placeOf(null));
+      locating.then((fix) => account.closed || roll.update(id, placeOf(fix)));
+    },
+
+    /** Hands the draft to the queue, which from then on owns its files. Needs no connection. */
+    async submit({ storeSignature, position }) {
+      const signatureFile = isSignature(current().strokes)
+        ? await storeSignature().catch(() => Promise.reject(new Error(SIGNATURE_NOT_KEPT)))
+        : undefined;
+      await roll.settled();
+      const draft = current();
+      if (!draft) return;
+      const { task, photos, signerName, note } = draft;
+      await account.queue.add('proof', {
+        draftId: draft.id,
+        taskId,
+        taskTitle: task.title,
+        attempt: task.attempt,
+        version: task.confirmedVersion ?? task.version,
+        capturedAt: captureTime(draft),
+        ...placeOf(capturePoint(draft, position)),
+        photos: photos.map(({ id, original, kept, ...photo }) => photo),
+        delivered: linesOf(draft).map(({ stockLineId, deliveredQty, reason }) => ({
+          stockLineId,
+          deliveredQty,
+          reason,
+        })),
+        doneSteps: task.steps.filter(({ done }) => done).map(({ id, doneAt }) => ({ id, doneAt })),
+        signatureFile,
+        signerName,
+        note,
+      });
+      await releaseDraft(account, draft.id);
+    },
+  };
+}

@@ -1,0 +1,115 @@
+import { isDispatcher } from '../../../domain/accounts/access.js';
+import { NOTICE_TITLES } from '../../../domain/tasks/notices.js';
+import { createEmitter } from '../core/emitter';
+import { isFromOwnSide, threadsQuery } from '../messages/cache';
+
+const STORED_AS = 'announced';
+
+// A notice is `{kind, topic, title, body, opens: [route, params]}`.
+const taskNotice = ({ kind, taskId, title, body }) => ({
+  kind,
+  topic: `task:${taskId}`,
+  title,
+  body,
+  opens: ['TaskDetail', { taskId }],
+});
+
+const messageNotice = ({ threadId, senderName, text }) => ({
+  kind: 'message',
+  topic: `thread:${threadId}`,
+  title: `Message from ${senderName}`,
+  body: text,
+  opens: ['Thread', { driverId: threadId }],
+});
+
+/** What is new about a task for this user, if anything, with a key that names it once. */
+function newsOfTask(task, account) {
+  const news = (kind, count) => ({
+    key: `${task.id}:${count}`,
+    notice: taskNotice({ kind, taskId: task.id, title: NOTICE_TITLES[kind], body: task.title }),
+  });
+  if (isDispatcher(account)) return task.proofsInReview > 0 && news('proof_review', task.proofCount);
+  if (task.status === 'offered') return news('offered', task.attempt);
+  const kind = task.lastEvent?.type === 'reassigned' ? 'reassigned' : 'assigned';
+  return task.status === 'assigned' && news(kind, task.attempt);
+}
+
+function summarised(notices, many, route) {
+  if (notices.length <= 1) return notices;
+  const title = `${notices.length} ${many}`;
+  return [{ kind: 'summary', topic: route, title, body: 'Since you were last connected.', opens: [route] }];
+}
+
+/**
+ * Push with no vendor: notices come over the socket while the app runs, and each connection catches up on
+ * what the socket never delivered. A vendor's push would replace this file and keep its interface.
+ */
+export function createPushService(account) {
+  const { api, queryClient, socket, storage } = account;
+  const events = createEmitter();
+  const raise = (notice) => events.emit(notice.kind === 'reassigned' ? 'reassigned' : 'other', notice);
+  const known = new Set();
+  // Nothing was missed on a device that has never listened.
+  let listenedBefore = false;
+  const restored = storage.get(STORED_AS).then((keys) => {
+    listenedBefore = keys !== null;
+    keys?.forEach((key) => known.add(key));
+  });
+
+  // If this is lost, the worst that follows is a repeated notice.
+  const save = () => restored.then(() => storage.set(STORED_AS, [...known])).catch(() => {});
+
+  function remember(key) {
+    if (!key || known.has(key)) return;
+    known.add(key);
+    save();
+  }
+
+  function hearMessage(message) {
+    if (isFromOwnSide(message, account)) return;
+    remember(message.id);
+    raise(messageNotice(message));
+  }
+
+  async function catchUp() {
+    await restored;
+    const knownBefore = [...known];
+    const params = isDispatcher(account) ? { needsAction: true } : { status: 'assigned,offered' };
+    const [tasks, threads] = await Promise.all([
+      api.getAll('/tasks', { params }),
+      queryClient.fetchQuery({ ...threadsQuery(account), staleTime: 0 }),
+    ]);
+    const taskNews = tasks.map((task) => newsOfTask(task, account)).filter(Boolean);
+    const threadNews = threads
+      .filter(({ unread, lastMessage }) => unread > 0 && !isFromOwnSide(lastMessage, account))
+      .map(({ lastMessage }) => ({ key: lastMessage.id, notice: messageNotice(lastMessage) }));
+    const missed = (news) =>
+      news.filter(({ key }) => listenedBefore && !known.has(key)).map(({ notice }) => notice);
+
+    summarised(missed(taskNews), isDispatcher(account) ? 'proofs to review' : 'new tasks', 'Tabs').forEach(
+      raise,
+    );
+    summarised(missed(threadNews), 'drivers have written', 'Messages').forEach(raise);
+    knownBefore.forEach((key) => known.delete(key));
+    [...taskNews, ...threadNews].forEach(({ key }) => known.add(key));
+    listenedBefore = true;
+    await save();
+  }
+
+  return {
+    /** Starts listening, and gives the function that stops it. */
+    register() {
+      const stops = [
+        socket.on('push', (push) => raise(taskNotice(push))),
+        socket.on('task.updated', (task) => remember(newsOfTask(task, account).key)),
+        socket.on('message.new', hearMessage),
+        // A catch-up that fails is made again at the next connection.
+        socket.on('open', () => catchUp().catch(() => {})),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+    onReassigned: (handler) => events.on('reassigned', handler),
+    /** New tasks, proofs to review and messages. */
+    onOtherNews: (handler) => events.on('other', handler),
+  };
+}

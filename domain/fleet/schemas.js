@@ -1,0 +1,11 @@
+import * as z from 'zod';
+import { flag, text } from '../fields.js';
+
+export const groupSchema = z.object({ name: text('Group name', 2, 40) });
+
+export const vehicleSchema = z.object({
+  registration: text('Registration', 2, 12),
+  label: text('Label', 0, 60),
+  active: flag('Active').optional(),
+});
+export const vehicleChangeSchema = vehicleSchema.partial();

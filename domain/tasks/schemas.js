@@ -1,0 +1,127 @@
+import * as z from 'zod';
+import { hasOneCurrency, isCurrency, MAX_AMOUNT_MINOR, MIXED_CURRENCIES } from '../money.js';
+import { FAIL_REASONS, REJECT_REASONS } from './reasons.js';
+import { PRIORITIES } from './statuses.js';
+import {
+  choice,
+  counter,
+  flag,
+  id,
+  latitude,
+  list,
+  longitude,
+  optionalText,
+  text,
+  time,
+  wholeNumber,
+} from '../fields.js';
+
+export const MAX_STEPS = 100;
+export const MAX_STOCK_LINES = 200;
+export const MAX_COSTS = 100;
+export const MAX_PHOTOS = 10;
+export const MAX_QUANTITY = 1_000_000_000;
+
+const version = counter('The version');
+const attempt = counter('The attempt');
+const note = optionalText('The note', 200);
+
+const stepSchema = z.object({ id: id.optional(), text: text('A step', 1, 500) });
+
+const stockLineSchema = z.object({
+  id: id.optional(),
+  sku: text('SKU', 1, 64),
+  description: text('Description', 0, 200),
+  expectedQty: wholeNumber('Quantity', 0, MAX_QUANTITY),
+});
+
+const CURRENCY_SENTENCE = 'Use an ISO 4217 currency code such as EUR.';
+const costSchema = z.object({
+  id: id.optional(),
+  label: text('Label', 1, 120),
+  amountMinor: wholeNumber('The amount in minor units', -MAX_AMOUNT_MINOR, MAX_AMOUNT_MINOR),
+  currency: z.string({ error: CURRENCY_SENTENCE }).trim().toUpperCase().refine(isCurrency, CURRENCY_SENTENCE),
+});
+
+/** What a dispatcher writes about a task, apart from who gets it. */
+export const taskDetailsSchema = z.object({
+  title: text('Title', 3, 80),
+  customerName: text('Customer', 1, 120),
+  customerPhone: optionalText('Phone', 40),
+  address: text('Address', 1, 300),
+  lat: latitude,
+  lng: longitude,
+  approximate: flag('Approximate').optional(),
+  windowStart: time('The start'),
+  windowEnd: time('The end'),
+  priority: choice('Priority', PRIORITIES).optional(),
+  instructions: text('Instructions', 0, 2000).optional(),
+  requiresSignature: flag('Signature required').optional(),
+  steps: list('Steps', stepSchema, MAX_STEPS).optional(),
+  stock: list('Stock lines', stockLineSchema, MAX_STOCK_LINES).optional(),
+  costs: list('Costs', costSchema, MAX_COSTS).refine(hasOneCurrency, MIXED_CURRENCIES).optional(),
+});
+
+/** What a new task has for each detail that may be left out. */
+export const defaultDetails = () => ({
+  customerPhone: null,
+  approximate: false,
+  priority: 'normal',
+  instructions: '',
+  requiresSignature: false,
+  steps: [],
+  stock: [],
+  costs: [],
+});
+
+export const WINDOW_SENTENCE = 'The window cannot end before it starts.';
+export const windowInOrder = ({ windowStart, windowEnd }) =>
+  !windowStart || !windowEnd || windowStart <= windowEnd;
+const windowRule = { path: ['windowEnd'], error: WINDOW_SENTENCE };
+
+const recipient = { assigneeId: id.nullish(), groupId: id.nullish() };
+const notBoth = ({ assigneeId, groupId }) => !(assigneeId && groupId);
+const notBothRule = { path: ['assigneeId'], error: 'Choose a driver or a group, not both.' };
+
+export const newTaskSchema = taskDetailsSchema
+  .extend(recipient)
+  .refine(windowInOrder, windowRule)
+  .refine(notBoth, notBothRule);
+
+const throughReassign = z.never({ error: 'Change who has a task with reassign.' }).optional();
+
+export const taskEditSchema = taskDetailsSchema
+  .partial()
+  .extend({ version, assigneeId: throughReassign, groupId: throughReassign })
+  .refine(windowInOrder, windowRule);
+
+export const reassignSchema = z
+  .object({ version, ...recipient, note })
+  .refine(notBoth, notBothRule)
+  .refine(({ assigneeId, groupId }) => Boolean(assigneeId || groupId), {
+    path: ['assigneeId'],
+    error: 'Choose a driver or a group.',
+  });
+
+export const withdrawSchema = z.object({ version, note });
+
+const driverWrite = z.object({ attempt: attempt.optional(), at: time('The time').optional() });
+
+export const acceptSchema = driverWrite.extend({ version });
+export const startSchema = acceptSchema.extend({ vehicleId: id.nullish() });
+
+const OTHER_SENTENCE = 'Describe the reason in 5–200 characters.';
+const withReason = (reasons, more) =>
+  acceptSchema
+    .extend({ reason: choice('The reason', Object.keys(reasons)), note, ...more })
+    .refine(({ reason, note }) => reason !== 'other' || note?.length >= 5, {
+      path: ['note'],
+      error: OTHER_SENTENCE,
+    });
+
+export const rejectSchema = withReason(REJECT_REASONS);
+export const failSchema = withReason(FAIL_REASONS, { photoKeys: list('Photos', id, MAX_PHOTOS).optional() });
+
+export const stepTickSchema = driverWrite.extend({ done: flag('Done') });
+export const driverCostSchema = costSchema.extend(driverWrite.shape);
+export const seenSchema = z.object({ ids: list('Tasks', id, 500) });

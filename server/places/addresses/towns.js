@@ -1,0 +1,76 @@
+import { distanceKm } from '../../../domain/places/distance.js';
+import { afterPrefix, isNumber, wordsOf } from './words.js';
+
+const TOWNS_PER_WORD = 300;
+const NEWLINE = 0x0a;
+const SPACE = 0x20;
+
+function firstAtOrAfter({ text, starts }, word) {
+  let [low, high] = [0, starts.length];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    let end = starts[middle];
+    while (text[end] > SPACE) end += 1;
+    if (text.toString('utf8', starts[middle], end) < word) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+function candidates(index, words) {
+  const { text, starts } = index;
+  const lineStarts = new Set();
+  words.forEach((word, position) => {
+    if (isNumber(word)) return;
+    const first = firstAtOrAfter(index, word);
+    const after = firstAtOrAfter(index, position === words.length - 1 ? afterPrefix(word) : `${word} `);
+    for (const start of starts.subarray(first, Math.min(after, first + TOWNS_PER_WORD))) {
+      lineStarts.add(text.lastIndexOf(NEWLINE, start) + 1);
+    }
+  });
+  return [...lineStarts].map((start) => {
+    const [name, address, lat, lng, prominence] = text
+      .toString('utf8', start, text.indexOf(NEWLINE, start))
+      .split('\t');
+    return {
+      name: name.split(' '),
+      address,
+      lat: Number(lat),
+      lng: Number(lng),
+      prominence: Number(prominence),
+    };
+  });
+}
+
+/** How well a town fits the query, or null. It fits when its name is there, or when nothing else is. */
+function fit(town, words, near) {
+  const last = words.at(-1);
+  const isTyped = (word) => words.includes(word) || word.startsWith(last);
+  const untyped = town.name.filter((word) => !isTyped(word)).length;
+  if (untyped > 0 && words.length > town.name.length) return null;
+
+  const label = wordsOf(town.address);
+  const explains = (word) => label.some((own) => own === word || (word === last && own.startsWith(last)));
+  const rest = words.filter((word) => !explains(word));
+  const named = town.name.every((word) => words.includes(word));
+  if (rest.length > 0 && (untyped > 0 || (!named && last.length < 3))) return null;
+
+  // In an address the town comes after the street, which is often named after another town.
+  const wordsAfter = words.slice(words.findLastIndex(explains) + 1).filter((word) => !isNumber(word)).length;
+  const remoteness = near ? Math.log2(10 + distanceKm(near, town)) : 0;
+  const outsideName = words.filter((word) => !town.name.some((own) => own.startsWith(word))).length;
+  const unfinished = named ? 0 : 8 + 3 * untyped + 12 * outsideName;
+  const rank = 12 * rest.length + 6 * wordsAfter + unfinished + remoteness - town.prominence;
+  return { ...town, approximate: true, rest, named, rank };
+}
+
+/**
+ * World towns that fit the words, best first. `rest` holds the words that a town does not account for, and
+ * `named` says that its whole name was typed.
+ */
+export function searchTowns(index, words, near) {
+  return candidates(index, words)
+    .map((town) => fit(town, words, near))
+    .filter(Boolean)
+    .sort((a, b) => a.rank - b.rank);
+}
