@@ -35,14 +35,6 @@ export default [
   },
   { files: ['app/public/*.js'], languageOptions: { globals: globals.serviceworker } },
   { files: ['app/test/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
-  {
-    rules: {
-      'no-restricted-syntax': [
-        'error',
-        { selector: 'ImportDeclaration[source.value="kysely"]', message: 'Import server/db/kysely.js.' },
-      ],
-    },
-  },
   forbid(['domain/**'], '/(app|server)/|^node:|^react', 'domain/ runs on both sides and imports neither.'),
   forbid(['server/**'], '/app/', 'The server never imports the app.'),
   forbid(['server/db/**'], '/app/|/(routes|plugin)\\.js$', 'db/ lies beneath routes.'),

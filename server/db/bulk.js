@@ -1,6 +1,6 @@
 // Statements over many rows whose text does not depend on how many, so that each is compiled once.
+import { sql } from 'kysely';
 import { isPostgres, prepared } from './queries.js';
-import { sql } from './kysely.js';
 
 const ROW_COUNTS = [256, 128, 64, 32, 16, 8, 4, 2, 1];
 

@@ -1,6 +1,6 @@
 import { readdir } from 'node:fs/promises';
+import { sql } from 'kysely';
 import { OperatorError } from '../operatorError.js';
-import { sql } from './kysely.js';
 import { isPostgres } from './queries.js';
 
 const FOLDER = new URL('./migrations/', import.meta.url);

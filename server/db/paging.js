@@ -1,5 +1,5 @@
+import { sql } from 'kysely';
 import { fieldRefusal } from '../../domain/errors.js';
-import { sql } from './kysely.js';
 
 // An order is `{keys: {column: 'number' | 'string'}, direction}`, and its keys together are unique.
 export const BY_ID = { keys: { id: 'string' }, direction: 'asc' };

@@ -1,5 +1,5 @@
+import { PostgresDialect } from 'kysely';
 import pg from 'pg';
-import { PostgresDialect } from './kysely.js';
 import { statementNames } from './queries.js';
 
 // Times and counts are bigint, and all of them fit a JavaScript number.

@@ -1,4 +1,4 @@
-import { PostgresAdapter, sql } from './kysely.js';
+import { PostgresAdapter, sql } from 'kysely';
 
 export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
 

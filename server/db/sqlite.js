@@ -1,9 +1,9 @@
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
+import { CompiledQuery, SqliteDialect, SqliteDriver } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { OperatorError } from '../operatorError.js';
-import { CompiledQuery, SqliteDialect, SqliteDriver } from './kysely.js';
 
 export const sqliteFile = (dataDir) => path.join(dataDir, 'dispatch.sqlite');
 

@@ -1,4 +1,4 @@
-import { DummyDriver, Kysely, SqliteDialect } from './kysely.js';
+import { DummyDriver, Kysely, SqliteDialect } from 'kysely';
 
 const THREADS = 2;
 

@@ -1,7 +1,7 @@
 import { mkdir } from 'node:fs/promises';
+import { Kysely } from 'kysely';
 import { OperatorError } from '../operatorError.js';
 import { createBus } from '../realtime/bus.js';
-import { Kysely } from './kysely.js';
 import { migrate } from './migrate.js';
 import { sqliteReaders } from './sqliteReaders.js';
 import { createWriter } from './writer.js';

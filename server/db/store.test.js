@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { sql } from 'kysely';
 import { loadConfig } from '../config.js';
 import { createStorage, NEEDS_POSTGRES, onBothDatabases, suiteServer } from '../test/harness.js';
-import { sql } from './kysely.js';
 import { openStore } from './store.js';
 
 onBothDatabases('the store', (server) => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { Client, cutConnections } from '../db/postgres.js';
-import { sql } from '../db/kysely.js';
 
 // NOTIFY refuses 8,000 bytes. One transaction's notifications arrive together and in order.
 const PART_LENGTH = 7800;

@@ -1,10 +1,10 @@
+import { sql } from 'kysely';
 import { canReadTask, isDispatcher } from '../../domain/accounts/access.js';
 import { taskMatcher } from '../../domain/tasks/filters.js';
 import { ACTIVE_STATUSES, FINISHED_STATUSES, OPEN_STATUSES, STATUSES } from '../../domain/tasks/statuses.js';
 import { orgRow } from '../accounts/orgs.js';
 import { DAY, toMs } from '../clock.js';
 import { idList } from '../db/bulk.js';
-import { sql } from '../db/kysely.js';
 import { afterCursor, cursorOf, narrow, ordered, readCursor, unindexed } from '../db/paging.js';
 import { candidateSlots } from './history/candidates.js';
 import { finishedIn } from './history/slots.js';

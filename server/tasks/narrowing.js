@@ -1,7 +1,7 @@
 // SQL that narrows a list before domain/tasks/filters.js decides. Each test may let too much through, never too little.
+import { sql } from 'kysely';
 import { searchWords } from '../../domain/text.js';
 import { DAY, MINUTE } from '../clock.js';
-import { sql } from '../db/kysely.js';
 import { boundingBox } from './area.js';
 import { minutesOfDay, offsetsOf, SAMPLED } from './zones.js';
 

@@ -1,7 +1,7 @@
 // Finds tasks by any part of a word. A text is indexed under each of its runs of one to three letters, as numbers,
 // so that both databases treat every script, and the shortest search, alike. It may let too much through.
+import { sql } from 'kysely';
 import { searchWords } from '../../domain/text.js';
-import { sql } from '../db/kysely.js';
 import { isPostgres, placeholdersFor, prepared } from '../db/queries.js';
 
 const LONGEST_RUN = 3;

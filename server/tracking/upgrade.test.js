@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { Kysely } from 'kysely';
 import { DEPOT } from '../../domain/tracking/journeys.fixture.js';
 import { advanceMarker, NO_MARKER } from '../../domain/tracking/marker.js';
 import { loadConfig } from '../config.js';
-import { Kysely } from '../db/kysely.js';
 import { migrate } from '../db/migrate.js';
 import { postgresDialect } from '../db/postgres.js';
 import { sqliteDialect } from '../db/sqlite.js';

@@ -1,5 +1,5 @@
+import { sql } from 'kysely';
 import { index, required, tableWithId, zero } from '../columns.js';
-import { sql } from '../kysely.js';
 import { isPostgres, keyText } from '../queries.js';
 
 // These ride along in the indexes that lists walk, so that a rare match costs no reads of the table.

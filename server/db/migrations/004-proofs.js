@@ -1,5 +1,5 @@
+import { sql } from 'kysely';
 import { index, required, tableWithId, zero } from '../columns.js';
-import { sql } from '../kysely.js';
 import { keyText } from '../queries.js';
 
 export async function up(db) {

@@ -1,5 +1,5 @@
+import { sql } from 'kysely';
 import { index, required } from '../columns.js';
-import { sql } from '../kysely.js';
 import { isPostgres, keyText } from '../queries.js';
 
 export async function up(db) {

@@ -1,5 +1,5 @@
+import { sql } from 'kysely';
 import { index, required, tableWithId } from '../columns.js';
-import { sql } from '../kysely.js';
 import { isPostgres, keyText } from '../queries.js';
 
 // tasks/history/ says what slots, blocks and terms are.

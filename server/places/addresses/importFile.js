@@ -1,5 +1,5 @@
+import { sql } from 'kysely';
 import { isPostgres } from '../../db/queries.js';
-import { sql } from '../../db/kysely.js';
 import { withStore } from '../../db/store.js';
 import { OperatorError } from '../../operatorError.js';
 import { openAddressFile } from './addressFile.js';

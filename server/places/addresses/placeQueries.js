@@ -1,5 +1,5 @@
+import { sql } from 'kysely';
 import { prepared } from '../../db/queries.js';
-import { sql } from '../../db/kysely.js';
 import { afterPrefix } from './words.js';
 
 // These caps bound a keystroke's cost. A search that hits one is too vague yet, and the next word narrows it.

@@ -1,7 +1,7 @@
 // Finds the slots that may hold a match: those in which the clauses have a term, and those not yet indexed.
 // Blocks are taken newest first, in groups that grow, so a page costs only as many as it takes to fill.
+import { sql } from 'kysely';
 import { isAmong } from '../../db/bulk.js';
-import { sql } from '../../db/kysely.js';
 import { LONGEST_BACKLOG } from './indexer.js';
 import { addSlot, addStored, blockOf, emptySet, keepShared, sizeOf, slotAt, slotsIn } from './slots.js';
 import { EVERY_ENTRY } from './terms.js';

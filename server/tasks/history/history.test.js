@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
+import { Kysely } from 'kysely';
 import { canReadTask } from '../../../domain/accounts/access.js';
 import { taskMatcher, taskSearchText } from '../../../domain/tasks/filters.js';
 import { FINISHED_STATUSES, PRIORITIES } from '../../../domain/tasks/statuses.js';
 import { DAY, HOUR, MINUTE, SECOND, toIso, toMs } from '../../clock.js';
 import { loadConfig } from '../../config.js';
-import { Kysely } from '../../db/kysely.js';
 import { migrate } from '../../db/migrate.js';
 import { postgresDialect } from '../../db/postgres.js';
 import { sqliteDialect } from '../../db/sqlite.js';

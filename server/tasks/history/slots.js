@@ -1,7 +1,7 @@
 // History is indexed by when an attempt finished. A slot is about 33 seconds, and a block about 25 days of slots.
 // A set of one block's slots is a bitmap, which is stored as a list of 16-bit numbers when that is shorter.
+import { sql } from 'kysely';
 import { isAmong } from '../../db/bulk.js';
-import { sql } from '../../db/kysely.js';
 import { unindexed } from '../../db/paging.js';
 
 const SLOT_MS = 2 ** 15;
