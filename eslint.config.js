@@ -35,6 +35,19 @@ export default [
   },
   { files: ['app/public/*.js'], languageOptions: { globals: globals.serviceworker } },
   { files: ['app/test/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
+  {
+    files: ['server/**'],
+    ignores: ['server/tasks/{commands.js,commands/*,rows.js}', 'server/db/migrations/*', '**/*.test.js'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          'ImportSpecifier[imported.name=/^(saveTask|writeTask|writeEvent)$/]',
+          'CallExpression[callee.property.name=/^(insertInto|updateTable|deleteFrom)$/][arguments.0.value=/^(tasks|task_events|task_edits|assignments)$/]',
+        ].map((selector) => ({ selector, message: 'Change a task through server/tasks/commands.js.' })),
+      ],
+    },
+  },
   forbid(['domain/**'], '/(app|server)/|^node:|^react', 'domain/ runs on both sides and imports neither.'),
   forbid(['server/**'], '/app/', 'The server never imports the app.'),
   forbid(['server/db/**'], '/app/|/(routes|plugin)\\.js$', 'db/ lies beneath routes.'),

@@ -9,7 +9,7 @@ import { createSignIns } from './accounts/signIns.js';
 import { createTokens } from './accounts/tokens.js';
 import userRoutes from './accounts/userRoutes.js';
 import basemap from './places/map/plugin.js';
-import { createClock, MINUTE } from './clock.js';
+import { MINUTE } from './clock.js';
 import { openStore } from './db/store.js';
 import groupRoutes from './fleet/groupRoutes.js';
 import vehicleRoutes from './fleet/vehicleRoutes.js';
@@ -26,16 +26,12 @@ import { addThrottles } from './http/throttle.js';
 import { SocketUpgradesOnly } from './http/upgrades.js';
 import { addRequestChecks, ZOD_SCHEMAS } from './http/validation.js';
 import media from './media/plugin.js';
-import { createMessages } from './messages/messages.js';
 import messageRoutes from './messages/routes.js';
-import proofs from './proofs/plugin.js';
-import { createPushService } from './push/pushService.js';
+import proofRoutes from './proofs/routes.js';
+import pushService from './push/pushService.js';
 import { createHub } from './realtime/hub.js';
 import socketRoute from './realtime/socketRoute.js';
-import dispatchRoutes from './tasks/dispatchRoutes.js';
-import driverRoutes from './tasks/driverRoutes.js';
-import readRoutes from './tasks/readRoutes.js';
-import { createTaskStore } from './tasks/taskStore.js';
+import taskRoutes from './tasks/routes.js';
 import tracking from './tracking/plugin.js';
 import browserApp from './web/browserApp.js';
 import { addOpenApi } from './web/openApi.js';
@@ -48,13 +44,12 @@ const FEATURES = [
   orgRoutes,
   groupRoutes,
   vehicleRoutes,
-  readRoutes,
-  dispatchRoutes,
-  driverRoutes,
+  taskRoutes,
   messageRoutes,
+  pushService,
   tracking,
   media,
-  proofs,
+  proofRoutes,
   geocode,
   basemap,
   browserApp,
@@ -66,7 +61,7 @@ async function addServices(app, config) {
   // Close hooks run last to first, so the store outlives everything that uses it.
   app.addHook('onClose', store.close);
   app.decorate('config', config);
-  app.decorate('clock', config.clock ?? createClock());
+  app.decorate('clock', store.clock);
   app.decorate('db', store.db);
   app.decorate('longReads', store.longReads);
   app.decorate('write', store.write);
@@ -77,9 +72,6 @@ async function addServices(app, config) {
   app.decorate('tokens', await createTokens(app));
   app.decorate('signIns', createSignIns(app));
   app.decorate('contacts', createContacts(app));
-  app.decorate('push', createPushService(app));
-  app.decorate('messages', createMessages(app));
-  app.decorate('tasks', createTaskStore(app));
 }
 
 /** The whole server, not yet listening. `extend(app)` may add hooks and routes ahead of the features. */

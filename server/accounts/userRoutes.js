@@ -1,14 +1,15 @@
 import { fieldRefusal, Refusal } from '../../domain/errors.js';
 import { newUserSchema, userChangeSchema } from '../../domain/accounts/schemas.js';
 import { pageQuery } from '../../domain/fields.js';
-import { OPEN_STATUSES } from '../../domain/tasks/statuses.js';
 import { BY_ID, page } from '../db/paging.js';
 import { locked } from '../db/queries.js';
 import { ADMINS, DISPATCHERS } from '../http/access.js';
 import { found } from '../http/errors.js';
 import * as replies from '../http/replies.js';
 import { announce } from '../realtime/hub.js';
-import { toTask } from '../tasks/rows.js';
+import { releaseTasks } from '../tasks/commands.js';
+import { removal } from '../tasks/frames.js';
+import { offersTo, toTask } from '../tasks/rows.js';
 import { invite } from './invitations.js';
 import { endSignIns } from './signIns.js';
 import { announceDirectory, insertUser, lockUser, recordSharing, toUser, updateUser } from './users.js';
@@ -40,16 +41,8 @@ async function assertAnotherAdmin(trx, { id, orgId }) {
 async function removeOffers(trx, row, groupIds) {
   const left = toUser(row).groupIds.filter((id) => !groupIds.includes(id));
   if (left.length === 0) return;
-  const offers = await trx
-    .selectFrom('tasks')
-    .select('task')
-    .where('orgId', '=', row.orgId)
-    .where('status', '=', 'offered')
-    .where('groupId', 'in', left)
-    .execute();
-  for (const { id, revision } of offers.map(toTask)) {
-    announce(trx, { userId: row.id }, 'task.updated', { id, revision, removed: true });
-  }
+  for (const offer of await offersTo(trx, row.orgId, left).execute())
+    announce(trx, { userId: row.id }, 'task.updated', removal(toTask(offer)));
 }
 
 export default async function userRoutes(app) {
@@ -76,14 +69,8 @@ export default async function userRoutes(app) {
     if (loses('driver')) {
       columns.sharingLocation = false;
       await recordSharing(trx, row, false, now, now);
-      await app.tasks.release(
-        trx,
-        (tasks) => tasks.where('assigneeId', '=', row.id).where('status', 'in', OPEN_STATUSES),
-        {
-          actor,
-          note: `${row.displayName} is no longer an active driver.`,
-        },
-      );
+      const note = `${row.displayName} is no longer an active driver.`;
+      await releaseTasks(trx, actor, { assigneeId: row.id, note });
     }
     announceDirectory(trx, row.orgId, 'users');
     return updateUser(trx, row.id, columns, now);

@@ -1,21 +1,12 @@
 import { mkdir } from 'node:fs/promises';
 import { Kysely } from 'kysely';
+import { createClock } from '../clock.js';
 import { OperatorError } from '../operatorError.js';
 import { createBus } from '../realtime/bus.js';
 import { migrate } from './migrate.js';
+import { sqliteDialect, sqliteFile } from './sqlite.js';
 import { sqliteReaders } from './sqliteReaders.js';
 import { createWriter } from './writer.js';
-
-async function openDialect(config) {
-  if (config.databaseUrl) return (await import('./postgres.js')).postgresDialect(config);
-  return (await import('./sqlite.js')).sqliteDialect(config);
-}
-
-async function openLongReads(db, { databaseUrl, inMemory, dataDir }) {
-  if (databaseUrl || inMemory) return db;
-  const { sqliteFile } = await import('./sqlite.js');
-  return sqliteReaders(sqliteFile(dataDir));
-}
 
 /**
  * Opens and migrates the database: `db` for reads, `write` for changes and `bus` for their events.
@@ -26,7 +17,8 @@ export async function openStore(config, log = console) {
   let db;
   try {
     await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
-    db = new Kysely({ dialect: await openDialect(config) });
+    const dialect = config.databaseUrl ? (await import('./postgres.js')).postgresDialect : sqliteDialect;
+    db = new Kysely({ dialect: await dialect(config) });
     await migrate(db);
   } catch (error) {
     await db?.destroy();
@@ -37,12 +29,14 @@ export async function openStore(config, log = console) {
     });
   }
   const bus = await createBus(config, log);
-  const { write, idle } = createWriter(db, bus);
-  const longReads = await openLongReads(db, config);
+  const clock = config.clock ?? createClock();
+  const { write, idle } = createWriter(db, bus, clock);
+  const longReads = config.databaseUrl || config.inMemory ? db : sqliteReaders(sqliteFile(config.dataDir));
   return {
     db,
     longReads,
     bus,
+    clock,
     write,
     async close() {
       await idle();

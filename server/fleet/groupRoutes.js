@@ -7,6 +7,7 @@ import { locked } from '../db/queries.js';
 import { ADMINS } from '../http/access.js';
 import { found } from '../http/errors.js';
 import * as replies from '../http/replies.js';
+import { releaseTasks } from '../tasks/commands.js';
 import { lockGroup, toGroup } from './groups.js';
 
 const duplicate = asDuplicate('name', 'A group with this name already exists.');
@@ -82,9 +83,7 @@ export default async function groupRoutes(app) {
     ({ user, params: { id } }, reply) =>
       reply.write(async (trx) => {
         const group = found(await lockGroup(trx, user.orgId, id));
-        const offers = (tasks) =>
-          tasks.where('orgId', '=', user.orgId).where('status', '=', 'offered').where('groupId', '=', id);
-        await app.tasks.release(trx, offers, { actor: user, note: `The group ${group.name} was deleted.` });
+        await releaseTasks(trx, user, { groupId: id, note: `The group ${group.name} was deleted.` });
         await removeMembers(trx, group);
         await trx.deleteFrom('groups').where('id', '=', id).execute();
         announceDirectory(trx, user.orgId, 'groups');

@@ -8,6 +8,10 @@ export const DRIVERS = { roles: ['driver'] };
 export const DISPATCHERS = { roles: DISPATCH_ROLES };
 export const ADMINS = { roles: ['admin'] };
 
+export function assertRole(principal, { roles = ROLES }) {
+  if (!roles.includes(principal.role)) throw new Refusal('forbidden');
+}
+
 /** Opens every route that a library's plugin goes on to add in this scope. */
 export function makeScopePublic(scope) {
   scope.addHook('onRoute', (route) => {
@@ -23,9 +27,6 @@ export function addAccessControl(app) {
   app.decorateRequest('user', null);
   app.decorateRequest('signInId', null);
 
-  const assertRole = ({ user, routeOptions: { config } }) => {
-    if (!(config.roles ?? ROLES).includes(user.role)) throw new Refusal('forbidden');
-  };
   async function identify(request, signInId) {
     request.user = signInId && (await app.signIns.userOf(signInId));
     if (!request.user) throw new Refusal('unauthenticated');
@@ -38,13 +39,13 @@ export function addAccessControl(app) {
     await identify(request, app.tokens.readSignIn(token)?.sid);
     app.contacts.touch(request.user.id);
     await perUser.count(request, reply);
-    assertRole(request);
+    assertRole(request.user, request.routeOptions.config);
   });
 
   // A body can take minutes to arrive, and its sender may lose their rights meanwhile.
   app.addHook('preValidation', async (request) => {
     if (!request.signInId || request.body === undefined) return;
     await identify(request, request.signInId);
-    assertRole(request);
+    assertRole(request.user, request.routeOptions.config);
   });
 }

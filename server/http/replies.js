@@ -68,7 +68,8 @@ export const taskEvent = named('TaskEvent', {
 
 const lines = (shape) => z.array(z.object({ id: text, taskId: text, ...shape }));
 
-export const task = named('Task', {
+/** A field of a task reaches drivers only if it is named here: see tasks/views.js. */
+export const driverTask = z.object({
   id: text,
   orgId: text,
   title: text,
@@ -114,6 +115,9 @@ export const task = named('Task', {
   takenBack: flag,
   lastEvent: taskEvent,
 });
+
+/** What dispatchers are shown. A field that is theirs alone goes here. */
+export const task = named('Task', { ...driverTask.shape });
 
 export const message = named('Message', {
   id: text,

@@ -27,8 +27,8 @@ export const everHeldTask = async (db, userId) =>
   );
 
 function attemptOfProof(held, { attempt, version }) {
-  const named = held.find((stood) => stood.attempt === attempt);
-  return named ?? held.findLast((stood) => stood.version >= (version ?? Infinity)) ?? held[0];
+  const named = held.find((task) => task.attempt === attempt);
+  return named ?? held.findLast((task) => task.version >= (version ?? Infinity)) ?? held[0];
 }
 
 function misfits(task, proof) {
@@ -47,30 +47,30 @@ function misfits(task, proof) {
  * The wordings that the signer may have seen, the likeliest first. A `version` names one. The others are tried
  * only when the client was behind, so that a miscounted or absent version never costs a proof.
  */
-async function possibleWordings(trx, task, stood, { version, capturedAt }) {
-  if (version === task.version && stood === task) return [task];
+async function possibleWordings(trx, task, lastHeld, { version, capturedAt }) {
+  if (version === task.version && lastHeld === task) return [task];
   const edits = await trx
     .selectFrom('task_edits')
     .selectAll()
     .where('taskId', '=', task.id)
-    .where('version', '<', stood.version)
+    .where('version', '<', lastHeld.version)
     .orderBy('version', 'desc')
     .execute();
-  if (version == null) return [stood, ...edits.filter(({ at }) => at > toMs(capturedAt)).map(toTask)];
+  if (version == null) return [lastHeld, ...edits.filter(({ at }) => at > toMs(capturedAt)).map(toTask)];
   const named = edits.findLast((edit) => edit.version >= version);
-  return [named ? toTask(named) : stood, stood, ...edits.map(toTask)];
+  return [named ? toTask(named) : lastHeld, lastHeld, ...edits.map(toTask)];
 }
 
 /** An earlier wording, with what the driver went on to do. */
-function withProgress(wording, stood) {
-  const ticks = new Map(stood.steps.map(({ id, done, doneAt }) => [id, { done, doneAt }]));
-  const addedSince = stood.costs.filter(
+function withProgress(wording, lastHeld) {
+  const ticks = new Map(lastHeld.steps.map(({ id, done, doneAt }) => [id, { done, doneAt }]));
+  const addedSince = lastHeld.costs.filter(
     ({ id, addedBy }) => addedBy && !wording.costs.some((cost) => cost.id === id),
   );
   return {
     ...wording,
-    attempt: stood.attempt,
-    vehicleId: stood.vehicleId,
+    attempt: lastHeld.attempt,
+    vehicleId: lastHeld.vehicleId,
     steps: wording.steps.map((step) => ({ ...step, ...ticks.get(step.id) })),
     costs: [...wording.costs, ...addedSince],
   };
@@ -78,10 +78,10 @@ function withProgress(wording, stood) {
 
 /** Refuses a driver who never held the task, and a proof that never fitted it. */
 export async function taskAsSeen(trx, task, driverId, proof) {
-  const stood = found(attemptOfProof(await attemptsHeld(trx, task, driverId), proof));
-  const wordings = await possibleWordings(trx, task, stood, proof);
+  const lastHeld = found(attemptOfProof(await attemptsHeld(trx, task, driverId), proof));
+  const wordings = await possibleWordings(trx, task, lastHeld, proof);
   const fitting = wordings.find((wording) => Object.keys(misfits(wording, proof)).length === 0);
-  if (fitting) return withProgress(fitting, stood);
+  if (fitting) return withProgress(fitting, lastHeld);
   const fields = misfits(wordings[0], proof);
   throw new Refusal('validation', Object.values(fields)[0], { fields });
 }

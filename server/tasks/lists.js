@@ -12,6 +12,7 @@ import { clausesOf } from './history/terms.js';
 import { commonFilters } from './narrowing.js';
 import { toTask } from './rows.js';
 import { searchCandidates } from './searchIndex.js';
+import { taskView } from './views.js';
 
 // A list is the union of branches, each a walk along one index in the list's order. That is why there is one
 // for each status: no planner has to choose, and a page costs the same at any size. A branch is a list of
@@ -130,7 +131,7 @@ function nextRows(db, { table, order }, branches, query, cursor, count) {
   ).execute();
 }
 
-/** One page of `TASKS` or `HISTORY`, as `{items, next}`, each item as its stored JSON. Weekdays fall back on the organisation's zone. */
+/** One page of `TASKS` or `HISTORY`, as `{items, next}`, in the user's view. Weekdays fall back on the organisation's zone. */
 export async function listTasks(db, list, user, filters) {
   const org = await orgRow(db, user.orgId);
   const query = { timeZone: org.timeZone, ...filters };
@@ -150,7 +151,7 @@ export async function listTasks(db, list, user, filters) {
         const task = toTask(row);
         if (!canReadTask(user, task) || !matches(task)) continue;
         if (items.length === limit) return { items, next: cursorOf(lastShown, list.order) };
-        items.push(row.task);
+        items.push(taskView(user, task));
         lastShown = row;
       }
       if (rows.length < count) break;

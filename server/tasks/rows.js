@@ -55,9 +55,15 @@ const raiseOrgBound = (column) =>
 const raiseLongestWindow = raiseOrgBound('longestWindowMs');
 const raiseFurthestFinish = raiseOrgBound('furthestFinishMs');
 
+/** The one reader of a stored Task, from `tasks`, `assignments` or `task_edits`. Give a new field its default here. */
 export const toTask = (row) => JSON.parse(row.task);
 export const readTask = async (db, id) => (await selectTask(db, { id })).rows.map(toTask)[0];
 export const readLockedTask = async (trx, id) => (await selectLockedTask(trx, { id })).rows.map(toTask)[0];
+
+export const tasksWithStatus = (db, statuses) =>
+  db.selectFrom('tasks').select('task').where('status', 'in', statuses);
+export const offersTo = (db, orgId, groupIds) =>
+  tasksWithStatus(db, ['offered']).where('orgId', '=', orgId).where('groupId', 'in', groupIds);
 
 export const toRow = (task) => ({
   id: task.id,

@@ -1,7 +1,7 @@
-import { isActive } from '../../domain/tasks/statuses.js';
 import { DWELL_MS, findArrival, isAtSite } from '../../domain/tracking/arrival.js';
 import { STALE_AFTER_MS } from '../../domain/tracking/freshness.js';
-import { SECOND, toIso, toMs } from '../clock.js';
+import { SECOND } from '../clock.js';
+import { recordArrival } from '../tasks/commands.js';
 import { fixesBetween } from './fixes.js';
 
 // The furthest that the other end of a dwell can lie from one of its fixes.
@@ -13,14 +13,9 @@ export const deservesLook = (site, fixes) =>
   fixes.some((fix) => isAtSite(site, fix) && !(Math.abs(fix.at - site.lookedAt) < LOOK_EVERY_MS));
 
 /** Judges from the stored fixes, so that backlogs, restarts and other servers' fixes all count. */
-export async function lookForArrival(app, trx, { user, fixes }, site) {
+export async function lookForArrival(trx, { user, fixes }, site) {
   const near = fixes.filter((fix) => isAtSite(site, fix));
   site.lookedAt = near.at(-1).at;
   const around = await fixesBetween(trx, user.id, near[0].at - REACH_MS, site.lookedAt + REACH_MS);
-  if (findArrival(site, around) === null) return;
-
-  const task = await app.tasks.lock(trx, site.id);
-  if (!isActive(task) || task.assigneeId !== user.id || task.arrivedAt) return;
-  const at = toIso(findArrival(task, around, toMs(task.acceptedAt)));
-  if (at) await app.tasks.save(trx, task, { ...task, arrivedAt: at }, { type: 'arrived', actor: user, at });
+  if (findArrival(site, around) !== null) await recordArrival(trx, user, { taskId: site.id, fixes: around });
 }

@@ -27,7 +27,7 @@ export function createRecorder(app) {
     publishChanged(trx, moved);
     for (const report of reports) {
       for (const site of shifts.get(report.user.id).sites) {
-        if (deservesLook(site, report.fixes)) await lookForArrival(app, trx, report, site);
+        if (deservesLook(site, report.fixes)) await lookForArrival(trx, report, site);
       }
     }
     return stored;

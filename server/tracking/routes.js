@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { time } from '../../domain/fields.js';
 import { locationReportSchema, positionBatchSchema, readFix } from '../../domain/tracking/fix.js';
 import { DISPATCHERS, DRIVERS } from '../http/access.js';
+import { expireDue } from '../tasks/commands.js';
 import { saveLocationState } from './markers.js';
 import * as replies from './replies.js';
 import { rowsOfOrg } from './rows.js';
@@ -50,7 +51,7 @@ export function addTrackingRoutes(app, record) {
     '/positions',
     route(DISPATCHERS, 'Where each driver with an active task is', replies.rows),
     async ({ user }) => {
-      await app.tasks.expireDue();
+      await expireDue(app);
       return { items: await rowsOfOrg(app, user.orgId) };
     },
   );

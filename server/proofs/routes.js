@@ -5,63 +5,52 @@ import { pageQuery } from '../../domain/fields.js';
 import { isFinished } from '../../domain/tasks/statuses.js';
 import { BY_ID, page } from '../db/paging.js';
 import { DISPATCHERS } from '../http/access.js';
+import { commandRoutes } from '../http/commandRoutes.js';
 import { found } from '../http/errors.js';
 import { pageOf } from '../http/replies.js';
 import { createFileStore } from '../media/files.js';
+import { findTask } from '../tasks/queries.js';
+import { createProofCommands } from './commands.js';
 import { podReply } from './podReply.js';
-import { readPod, toPod } from './podStore.js';
-import { createProofs } from './proofs.js';
+import { readPod, toPod } from './queries.js';
 import { createReceipts } from './receipt/receipts.js';
 import { attemptOf, attemptsHeld, everHeldTask } from './taskAsSeen.js';
 
 export default async function proofRoutes(app) {
-  const { db, tasks } = app;
+  const { db } = app;
   const files = createFileStore(app.config.dataDir);
-  const proofs = createProofs(app, files);
+  const commands = createProofCommands(files);
   const receiptOf = createReceipts(app, files);
 
   async function readablePod({ user, params }) {
     const pod = found(await readPod(db, user.orgId, params.id));
-    const task = await tasks.find(pod.taskId);
+    const task = await findTask(app, pod.taskId);
     found(canReadTask(user, task) || pod.driverId === user.id);
     return { pod, task };
   }
 
   // A driver who is made a dispatcher may still have a proof on their phone.
-  const forAuthors = {
-    async onRequest({ user }) {
-      if (isDispatcher(user) && !(await everHeldTask(db, user.id))) throw new Refusal('forbidden');
-    },
-  };
+  async function onlyAuthors({ user }) {
+    if (isDispatcher(user) && !(await everHeldTask(db, user.id))) throw new Refusal('forbidden');
+  }
 
-  const change = (url, access, status, schema, job) =>
-    app.post(url, { ...access, schema: { ...schema, response: { [status]: podReply } } }, (request, reply) =>
-      reply.code(status).write((trx) => job(trx, request)),
-    );
-
-  change(
-    '/pods',
-    forAuthors,
-    201,
-    { summary: 'Send a proof of delivery', body: podSchema },
-    (trx, { user, body }) => proofs.submit(trx, user, body),
-  );
-
-  change(
-    '/pods/:id/review',
-    { config: DISPATCHERS },
-    200,
-    { summary: 'Accept a proof under review, or set it aside', body: reviewSchema },
-    (trx, { user, params, body }) => proofs.review(trx, user, params.id, body.decision),
-  );
-
-  change(
-    '/pods/:id/additions',
-    forAuthors,
-    201,
-    { summary: 'Add a dated note or photo to one’s own proof', body: additionSchema },
-    (trx, { user, params, body }) => proofs.add(trx, user, params.id, body),
-  );
+  const ofPod = { idName: 'podId', result: podReply };
+  const author = commandRoutes(app, { ...ofPod, onRequest: onlyAuthors });
+  const dispatcher = commandRoutes(app, { ...ofPod, config: DISPATCHERS });
+  author('POST /pods', commands.submit, {
+    summary: 'Send a proof of delivery',
+    body: podSchema,
+    status: 201,
+  });
+  dispatcher('POST /pods/:id/review', commands.review, {
+    summary: 'Accept a proof under review, or set it aside',
+    body: reviewSchema,
+  });
+  author('POST /pods/:id/additions', commands.add, {
+    summary: 'Add a dated note or photo to one’s own proof',
+    body: additionSchema,
+    status: 201,
+  });
 
   app.get(
     '/tasks/:id/pods',
@@ -73,7 +62,7 @@ export default async function proofRoutes(app) {
       },
     },
     async ({ user, params, query }) => {
-      const task = found(await tasks.find(params.id));
+      const task = found(await findTask(app, params.id));
       const all = db.selectFrom('pods').select(['id', 'pod']).where('taskId', '=', task.id);
       if (canReadTask(user, task)) return page(all, query, BY_ID, toPod);
       const own = await page(all.where('driverId', '=', user.id), query, BY_ID, toPod);

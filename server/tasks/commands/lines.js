@@ -1,7 +1,7 @@
 // Steps, stock lines and costs as a dispatcher sends them, merged with what the task already holds.
-import { fieldRefusal } from '../../domain/errors.js';
-import { hasOneCurrency, MIXED_CURRENCIES } from '../../domain/money.js';
-import { newId } from '../db/ids.js';
+import { fieldRefusal } from '../../../domain/errors.js';
+import { hasOneCurrency, MIXED_CURRENCIES } from '../../../domain/money.js';
+import { newId } from '../../db/ids.js';
 
 /** A line keeps its id and its progress if it names that id or, naming none, still reads the same. */
 function merge(taskId, existing, given, { sameBy, fresh }) {

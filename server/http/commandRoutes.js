@@ -1,0 +1,20 @@
+/**
+ * Gives `route('POST /tasks/:id/start', command, {summary, body, status})`, which adds a route that runs
+ * `command(trx, user, input)` as one write and replies with its result, whose schema is `result`.
+ * `input` is the parsed body with the path's parameters, where `:id` is called `idName`.
+ */
+export const commandRoutes =
+  (app, { idName, result, ...options }) =>
+  (route, command, { status = 200, ...schema }) => {
+    const [method, url] = route.split(' ');
+    app.route({
+      ...options,
+      method,
+      url,
+      schema: { ...(result && { response: { [status]: result } }), ...schema },
+      handler({ user, params: { id, ...params }, body }, reply) {
+        const input = { ...(schema.body && body), ...params, ...(id && { [idName]: id }) };
+        return reply.code(status).write((trx) => command(trx, user, input));
+      },
+    });
+  };

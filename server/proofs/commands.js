@@ -1,0 +1,159 @@
+import { createHash } from 'node:crypto';
+import { fieldRefusal, Refusal } from '../../domain/errors.js';
+import { reviewReason, STATE_LABELS } from '../../domain/proofs/review.js';
+import { NOTICE_TITLES } from '../../domain/tasks/notices.js';
+import { isOpen } from '../../domain/tasks/statuses.js';
+import { toIso, toMs } from '../clock.js';
+import { newId } from '../db/ids.js';
+import { placeholdersFor, prepared } from '../db/queries.js';
+import { findVehicle } from '../fleet/vehicles.js';
+import { assertRole, DISPATCHERS } from '../http/access.js';
+import { found } from '../http/errors.js';
+import { attachMedia, mediaMissing } from '../media/attachments.js';
+import { postMessage } from '../messages/commands.js';
+import { sendPush } from '../push/pushService.js';
+import { applyProof, applyProofAddition, applyProofReview, lockTask } from '../tasks/commands.js';
+import { podRowsOf, readPod, toPod } from './queries.js';
+import { snapshot } from './snapshot.js';
+import { taskAsSeen } from './taskAsSeen.js';
+
+const MAX_ADDITIONS = 50;
+
+const insertPod = prepared((db) =>
+  db.insertInto('pods').values(placeholdersFor(['id', 'orgId', 'taskId', 'driverId', 'fingerprint', 'pod'])),
+);
+
+const updatePod = (trx, pod) =>
+  trx
+    .updateTable('pods')
+    .set({ pod: JSON.stringify(pod) })
+    .where('id', '=', pod.id)
+    .execute();
+
+const fingerprintOf = (driver, proof) =>
+  createHash('sha256')
+    .update(JSON.stringify([driver.id, proof]))
+    .digest('base64url');
+
+const otherDriverOn = (task, pod) =>
+  isOpen(task) && task.assigneeId !== pod.driverId ? task.assigneeId : null;
+
+async function lockPod(trx, user, id) {
+  const { taskId } = found(await readPod(trx, user.orgId, id));
+  const task = await lockTask(trx, taskId);
+  return { task, pod: await readPod(trx, user.orgId, id) };
+}
+
+async function announceReview(trx, task, pod, driver) {
+  const { orgId, id: taskId, title } = task;
+  const news = { kind: 'proof_review', taskId };
+  sendPush(
+    trx,
+    { orgId, dispatchers: true },
+    { ...news, title: NOTICE_TITLES.proof_review, body: `${title} · ${pod.driverName}` },
+  );
+
+  const userId = otherDriverOn(task, pod);
+  const groupId = task.status === 'offered' ? task.groupId : null;
+  if (!userId && !groupId) return;
+  const text = `${pod.driverName} has sent a proof of delivery for “${title}”. Check with the dispatcher before you deliver.`;
+  sendPush(trx, { orgId, userId, groupId }, { ...news, title: 'This may be delivered already', body: text });
+  if (userId) await postMessage(trx, { sender: driver, threadId: userId, text, task });
+}
+
+async function announceDecision(trx, before, pod, sender) {
+  const tell = (threadId, text) =>
+    postMessage(trx, { sender, threadId, text, task: { id: pod.taskId, title: pod.task.title } });
+  await tell(
+    pod.driverId,
+    `Your proof for “${pod.task.title}” was ${STATE_LABELS[pod.state].toLowerCase()}.`,
+  );
+  const other = otherDriverOn(before, pod);
+  if (!other) return;
+  const outcome =
+    pod.state === 'accepted'
+      ? `“${before.title}” was already delivered by ${pod.driverName}. Do not deliver it again.`
+      : `The earlier proof for “${before.title}” was set aside. The task is still yours.`;
+  await postMessage(trx, { sender, threadId: other, text: outcome, task: before });
+}
+
+/** Everything that changes a proof. Each runs inside a write and holds the task's lock. */
+export function createProofCommands(files) {
+  /** The phone discards its copy on our reply, so a key whose file has gone from the disk counts as missing. */
+  async function attach(trx, actor, task, keys) {
+    const uploads = await attachMedia(trx, { actor, keys, taskId: task.id });
+    const lost = keys.filter((key) => !files.has(uploads.get(key)));
+    if (lost.length > 0) throw mediaMissing(lost);
+    return uploads;
+  }
+
+  return {
+    async submit(trx, driver, proof) {
+      const task = found(await lockTask(trx, proof.taskId));
+      const fingerprint = fingerprintOf(driver, proof);
+      const repeat = (await podRowsOf(trx, task.id)).find((row) => row.fingerprint === fingerprint);
+      if (repeat) return toPod(repeat);
+
+      const seen = await taskAsSeen(trx, task, driver.id, proof);
+      const pod = snapshot({
+        proof,
+        seen,
+        driver,
+        vehicle: await findVehicle(trx, task.orgId, seen.vehicleId ?? driver.vehicleId),
+        uploads: await attach(trx, driver, task, [...proof.photoKeys, proof.signatureKey].filter(Boolean)),
+        reviewReason:
+          reviewReason(task, { ...seen, attempt: proof.attempt ?? seen.attempt }, driver.id) ??
+          (seen.requiresSignature && !proof.signatureKey ? 'signature_lost' : null),
+        receivedAt: toIso(trx.now()),
+      });
+      await insertPod(trx, { ...pod, orgId: task.orgId, fingerprint, pod: JSON.stringify(pod) });
+      await applyProof(trx, driver, { podId: pod.id });
+      if (pod.reviewReason) await announceReview(trx, task, pod, driver);
+      return pod;
+    },
+
+    async review(trx, actor, { podId, decision }) {
+      assertRole(actor, DISPATCHERS);
+      const { task, pod: waiting } = await lockPod(trx, actor, podId);
+      if (waiting.state !== 'review') {
+        throw new Refusal(
+          'invalid_transition',
+          `This proof is already ${STATE_LABELS[waiting.state].toLowerCase()}.`,
+        );
+      }
+      const pod = {
+        ...waiting,
+        state: decision === 'accept' ? 'accepted' : 'set_aside',
+        reviewedAt: toIso(trx.now()),
+        reviewedBy: actor.id,
+        reviewedByName: actor.displayName,
+      };
+      await updatePod(trx, pod);
+      await applyProofReview(trx, actor, { podId });
+      await announceDecision(trx, task, pod, actor);
+      return pod;
+    },
+
+    async add(trx, actor, { podId, note = null, photoKey = null, at }) {
+      const { task, pod: before } = await lockPod(trx, actor, podId);
+      found(before.driverId === actor.id);
+      if (before.additions.length >= MAX_ADDITIONS) {
+        throw fieldRefusal('note', `A proof can have ${MAX_ADDITIONS} additions at most.`);
+      }
+      const upload = photoKey && (await attach(trx, actor, task, [photoKey])).get(photoKey);
+      const now = trx.now();
+      const addition = {
+        id: newId(),
+        note,
+        photoKey,
+        sha256: upload?.sha256 ?? null,
+        at: toIso(Math.min(now, Math.max(toMs(at) ?? now, toMs(before.capturedAt)))),
+        receivedAt: toIso(now),
+      };
+      const pod = { ...before, additions: [...before.additions, addition] };
+      await updatePod(trx, pod);
+      await applyProofAddition(trx, actor, { podId });
+      return pod;
+    },
+  };
+}

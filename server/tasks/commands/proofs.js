@@ -1,0 +1,70 @@
+// What a stored proof, its review and its additions do to its task. server/proofs/commands.js stores them.
+import { needsActionAnyway, REVIEW_REASON_LABELS } from '../../../domain/proofs/review.js';
+import { acceptLateProof, complete } from '../../../domain/tasks/transitions.js';
+import { assertRole, DISPATCHERS } from '../../http/access.js';
+import { found } from '../../http/errors.js';
+import { podRowsOf, readPod, toPod } from '../../proofs/queries.js';
+import { attemptOf } from '../../proofs/taskAsSeen.js';
+import { lockTask } from './expiry.js';
+import { clampAt, saveTask } from './save.js';
+
+/** Saves the task with the summary of its proofs that lists show. */
+async function saveWithProofs(trx, before, task, ...events) {
+  const pods = (await podRowsOf(trx, task.id)).map(toPod);
+  const proofsInReview = pods.filter(({ state }) => state === 'review').length;
+  const summary = {
+    proofCount: pods.length,
+    proofsInReview,
+    proofFlags: [...new Set(pods.flatMap(({ state, flags }) => (state === 'set_aside' ? [] : flags)))],
+    needsAction: proofsInReview > 0 || needsActionAnyway(task),
+  };
+  await saveTask(trx, before, { ...task, ...summary }, ...events);
+}
+
+/** The task as its proof's author left it, completed. A line added since was not delivered. */
+async function completedBy(trx, task, pod, at) {
+  const attempt = await attemptOf(trx, task, pod);
+  const delivered = [...task.stock.map(({ id }) => ({ stockLineId: id, deliveredQty: 0 })), ...pod.delivered];
+  const ticks = new Map(pod.steps.map(({ id, done, doneAt }) => [id, { done, doneAt }]));
+  return {
+    ...acceptLateProof(task, { driverId: pod.driverId, vehicleId: pod.vehicle?.id, delivered, at }),
+    acceptedAt: attempt.acceptedAt,
+    startedAt: attempt.startedAt,
+    arrivedAt: attempt.arrivedAt,
+    steps: task.steps.map((step) => ({ ...step, done: false, doneAt: null, ...ticks.get(step.id) })),
+  };
+}
+
+/** A Pod and its locked task, if the Pod's field `actedAs` names the actor. */
+async function podAndTask(trx, actor, podId, actedAs) {
+  const pod = await readPod(trx, actor.orgId, podId);
+  found(pod?.[actedAs] === actor.id);
+  return { pod, task: await lockTask(trx, pod.taskId) };
+}
+
+export async function applyProof(trx, actor, { podId }) {
+  const { pod, task } = await podAndTask(trx, actor, podId, 'driverId');
+  if (pod.reviewReason) {
+    const note = REVIEW_REASON_LABELS[pod.reviewReason];
+    return saveWithProofs(trx, task, task, { type: 'proof_review', actor, note });
+  }
+  const at = clampAt(task, pod.capturedAt, trx.now());
+  const completed = complete(task, { delivered: pod.delivered, at });
+  return saveWithProofs(trx, task, completed, { type: 'completed', actor, at });
+}
+
+export async function applyProofReview(trx, actor, { podId }) {
+  assertRole(actor, DISPATCHERS);
+  const { pod, task } = await podAndTask(trx, actor, podId, 'reviewedBy');
+  const at = pod.reviewedAt;
+  const decided = { type: `proof_${pod.state}`, actor, at };
+  if (pod.state !== 'accepted' || task.status === 'completed')
+    return saveWithProofs(trx, task, task, decided);
+  const completed = { type: 'completed', actor, at, note: `Delivered by ${pod.driverName}` };
+  return saveWithProofs(trx, task, await completedBy(trx, task, pod, at), decided, completed);
+}
+
+export async function applyProofAddition(trx, actor, { podId }) {
+  const { pod, task } = await podAndTask(trx, actor, podId, 'driverId');
+  return saveWithProofs(trx, task, task, { type: 'proof_added', actor, at: pod.additions.at(-1).at });
+}

@@ -1,0 +1,57 @@
+import { canReadTask, isDispatcher } from '../../domain/accounts/access.js';
+import { isDueToExpire } from '../../domain/tasks/transitions.js';
+import { toMs } from '../clock.js';
+import { BY_ID, page } from '../db/paging.js';
+import { found } from '../http/errors.js';
+import { expireDue, lockTask } from './commands.js';
+import { readable } from './guards.js';
+import { assignmentsOf, readTask, toTask } from './rows.js';
+import { taskView } from './views.js';
+
+const OLDEST_FIRST = { keys: { at: 'number', id: 'string' }, direction: 'asc' };
+const NEWEST_FIRST = { ...OLDEST_FIRST, direction: 'desc' };
+const LAST_RECEIVED_FIRST = { ...BY_ID, direction: 'desc' };
+
+const toEvent = (row) => JSON.parse(row.event);
+
+/** The stored Task, of any organisation, as it is now; or undefined. Not for use inside a write. */
+export async function findTask({ db, clock, write }, id) {
+  const task = await readTask(db, id);
+  return task && isDueToExpire(task, clock.now()) ? write((trx) => lockTask(trx, id)) : task;
+}
+
+/** The user's view of the task now, or at the end of one attempt. A driver keeps only the attempts that they finished. */
+export async function visibleTask(app, user, id, { attempt }) {
+  const task = found(await findTask(app, id));
+  if (attempt === undefined) return taskView(user, readable(user, task));
+  const ended = (await assignmentsOf(app.db, task.id))
+    .filter((row) => row.attempt === attempt && row.task && (row.finishedAt || isDispatcher(user)))
+    .map(toTask)
+    .find((atEnd) => canReadTask(user, atEnd));
+  return taskView(user, ended ?? readable(user, task.attempt === attempt && task));
+}
+
+export async function listEvents(app, user, taskId, query) {
+  const task = await visibleTask(app, user, taskId, query);
+  const events = app.db
+    .selectFrom('task_events')
+    .selectAll()
+    .where('taskId', '=', task.id)
+    .$if(query.attempt !== undefined, (all) =>
+      all.where('attempt', '=', task.attempt).where('at', '<=', toMs(task.updatedAt)),
+    );
+  return page(events, query, OLDEST_FIRST, toEvent);
+}
+
+export async function listActivity(app, user, query) {
+  await expireDue(app);
+  const { actorId, from, to } = query;
+  const events = app.longReads
+    .selectFrom('task_events')
+    .selectAll()
+    .where('orgId', '=', user.orgId)
+    .$if(Boolean(actorId), (all) => all.where('actorId', '=', actorId))
+    .$if(Boolean(from), (all) => all.where('at', '>=', toMs(from)))
+    .$if(Boolean(to), (all) => all.where('at', '<=', toMs(to)));
+  return page(events, query, actorId ? NEWEST_FIRST : LAST_RECEIVED_FIRST, toEvent);
+}

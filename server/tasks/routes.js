@@ -1,0 +1,126 @@
+import { z } from 'zod';
+import { counter, id, pageQuery, time } from '../../domain/fields.js';
+import { taskQuerySchema } from '../../domain/tasks/query.js';
+import * as schemas from '../../domain/tasks/schemas.js';
+import { MINUTE } from '../clock.js';
+import { DISPATCHERS, DRIVERS } from '../http/access.js';
+import { commandRoutes } from '../http/commandRoutes.js';
+import * as replies from '../http/replies.js';
+import * as commands from './commands.js';
+import { sendTaskFrames } from './frames.js';
+import { keepHistoryIndexed } from './history/indexer.js';
+import { HISTORY, listTasks, TASKS } from './lists.js';
+import { listActivity, listEvents, visibleTask } from './queries.js';
+
+const attemptQuery = z.object({
+  attempt: z.preprocess(Number, counter('The attempt')).optional(),
+});
+
+const activityQuery = pageQuery.extend(
+  z.object({ actorId: id, from: time('From'), to: time('To') }).partial().shape,
+);
+
+function addChanges(app) {
+  const dispatcher = commandRoutes(app, { config: DISPATCHERS, idName: 'taskId', result: replies.task });
+  dispatcher('POST /tasks', commands.createTask, {
+    summary: 'Create a draft, or assign or offer a task',
+    body: schemas.newTaskSchema,
+    status: 201,
+  });
+  dispatcher('PATCH /tasks/:id', commands.editTask, { summary: 'Edit a task', body: schemas.taskEditSchema });
+  dispatcher('POST /tasks/:id/reassign', commands.reassignTask, {
+    summary: 'Send a task out to a driver or a group',
+    body: schemas.reassignSchema,
+  });
+  dispatcher('POST /tasks/:id/withdraw', commands.withdrawTask, {
+    summary: 'Take a task from drivers and off the board',
+    body: schemas.withdrawSchema,
+  });
+
+  const driver = commandRoutes(app, { config: DRIVERS, idName: 'taskId', result: replies.task });
+  driver('POST /tasks/:id/accept', commands.acceptTask, {
+    summary: 'Accept an assigned or offered task',
+    body: schemas.acceptSchema,
+  });
+  driver('POST /tasks/:id/reject', commands.rejectTask, {
+    summary: 'Reject with a reason',
+    body: schemas.rejectSchema,
+  });
+  driver('POST /tasks/:id/start', commands.startTask, {
+    summary: 'Start, with the given vehicle or the one in settings',
+    body: schemas.startSchema,
+  });
+  driver('POST /tasks/:id/fail', commands.failTask, {
+    summary: 'Mark failed, with a reason',
+    body: schemas.failSchema,
+  });
+  driver('PUT /tasks/:id/steps/:stepId', commands.tickTaskStep, {
+    summary: 'Tick or untick a step',
+    body: schemas.stepTickSchema,
+  });
+  driver('POST /tasks/:id/costs', commands.addTaskCost, {
+    summary: 'Record a cost',
+    body: schemas.driverCostSchema,
+    status: 201,
+  });
+  commandRoutes(app, { config: DRIVERS })('POST /tasks/seen', commands.markSeen, {
+    summary: 'Say that these tasks reached the driver’s app',
+    body: schemas.seenSchema,
+  });
+}
+
+export default async function taskRoutes(app) {
+  sendTaskFrames(app);
+  keepHistoryIndexed(app);
+  app.every(MINUTE, () => commands.expireDue(app));
+  addChanges(app);
+
+  const listRoute = (url, list, summary, overrides) =>
+    app.get(
+      url,
+      { schema: { summary, querystring: taskQuerySchema, response: replies.pageOf(replies.task) } },
+      async ({ user, query }) => {
+        await commands.expireDue(app);
+        return listTasks(app.longReads, list, user, { ...query, ...overrides });
+      },
+    );
+  listRoute('/tasks', TASKS, 'Tasks by the start of their window');
+  listRoute('/history', HISTORY, 'Finished attempts, newest first', { outstanding: false });
+
+  app.get(
+    '/tasks/:id',
+    {
+      schema: {
+        summary: 'A task, or one of its attempts',
+        querystring: attemptQuery,
+        response: { 200: replies.task },
+      },
+    },
+    ({ user, params, query }) => visibleTask(app, user, params.id, query),
+  );
+
+  app.get(
+    '/tasks/:id/events',
+    {
+      schema: {
+        summary: 'A task’s events, oldest first',
+        querystring: pageQuery.extend(attemptQuery.shape),
+        response: replies.pageOf(replies.taskEvent),
+      },
+    },
+    ({ user, params, query }) => listEvents(app, user, params.id, query),
+  );
+
+  app.get(
+    '/activity',
+    {
+      config: DISPATCHERS,
+      schema: {
+        summary: 'The organisation’s task events, the last received first',
+        querystring: activityQuery,
+        response: replies.pageOf(replies.taskEvent),
+      },
+    },
+    ({ user, query }) => listActivity(app, user, query),
+  );
+}

@@ -1,0 +1,25 @@
+import * as replies from '../http/replies.js';
+
+/** Gives a function that copies, at every depth, only the fields that a schema names. */
+function copierOf(schema) {
+  const { shape, element, innerType } = schema.def;
+  if (innerType) return copierOf(innerType);
+  if (element) {
+    const copy = copierOf(element);
+    return (list) => list && list.map(copy);
+  }
+  if (!shape) return (value) => value;
+  const fields = Object.entries(shape).map(([name, field]) => ({ name, copy: copierOf(field) }));
+  return (source) => {
+    if (!source) return source;
+    const view = {};
+    for (const { name, copy } of fields) if (name in source) view[name] = copy(source[name]);
+    return view;
+  };
+}
+
+const forDispatchers = copierOf(replies.task);
+const VIEWS = { driver: copierOf(replies.driverTask), dispatcher: forDispatchers, admin: forDispatchers };
+
+/** What a reader is shown of a task. No task leaves the server any other way. */
+export const taskView = ({ role }, task) => VIEWS[role](task);
