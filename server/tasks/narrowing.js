@@ -1,14 +1,11 @@
 // SQL that narrows a list before domain/tasks/filters.js decides. Each test may let too much through, never too little.
-import { sql } from 'kysely';
+import { expressionBuilder, sql } from 'kysely';
 import { searchWords } from '../../domain/text.js';
 import { DAY, MINUTE } from '../clock.js';
 import { boundingBox } from './area.js';
 import { minutesOfDay, offsetsOf, SAMPLED } from './zones.js';
 
 const likePattern = (word) => `%${word.replace(/[%\\]/g, '_')}%`;
-
-// Shown a bare `like`, PostgreSQL guesses that nothing matches, and reads the whole table instead of the list's index.
-const contains = (word) => sql`coalesce("searchText" like ${likePattern(word)}, false)`;
 
 const SHORTEST_RADIAN_KM = 6370;
 
@@ -43,12 +40,15 @@ function wallClockTest(eb, query) {
   return eb.or([...offsetsOf(timeZone).map(atOffset), unsampled]);
 }
 
-/** The filters that `tasks` and `assignments` answer alike. */
-export const commonFilters = (query) => (eb) => {
+/** The filters that `tasks`, `assignments` and `task_search` answer alike, the quickest first. */
+export function detailFilters(table, query) {
   const { priority, q = '', near, maxKm, weekdays, timeFrom, timeTo } = query;
-  const tests = searchWords(q).map(contains);
-  if (weekdays || timeFrom || timeTo) tests.unshift(wallClockTest(eb, query));
-  if (priority) tests.push(eb('priority', 'in', priority));
-  if (maxKm) tests.push(distanceTest(eb, near, maxKm));
-  return eb.and(tests);
-};
+  const eb = expressionBuilder();
+  const tests = [
+    priority && eb('priority', 'in', priority),
+    ...searchWords(q).map((word) => eb(`${table}.searchText`, 'like', likePattern(word))),
+    maxKm && distanceTest(eb, near, maxKm),
+    (weekdays || timeFrom || timeTo) && wallClockTest(eb, query),
+  ];
+  return eb.and(tests.filter(Boolean));
+}

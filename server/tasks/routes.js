@@ -8,7 +8,6 @@ import { commandRoutes } from '../http/commandRoutes.js';
 import * as replies from '../http/replies.js';
 import * as commands from './commands.js';
 import { sendTaskFrames } from './frames.js';
-import { keepHistoryIndexed } from './history/indexer.js';
 import { HISTORY, listTasks, TASKS } from './lists.js';
 import { listActivity, listEvents, visibleTask } from './queries.js';
 
@@ -71,7 +70,6 @@ function addChanges(app) {
 
 export default async function taskRoutes(app) {
   sendTaskFrames(app);
-  keepHistoryIndexed(app);
   app.every(MINUTE, () => commands.expireDue(app));
   addChanges(app);
 

@@ -5,8 +5,7 @@ import { allows, EXPIRY_GRACE_MS } from '../../domain/tasks/transitions.js';
 import { toMs } from '../clock.js';
 import { rememberAddress } from '../places/addresses/places.js';
 import { locked, placeholdersFor, prepared } from '../db/queries.js';
-import { addToBacklog } from './history/indexer.js';
-import { indexText } from './searchIndex.js';
+import { indexTask } from './searchIndex.js';
 
 const LISTED = [
   'orgId',
@@ -48,12 +47,6 @@ const insertEvent = prepared((db) =>
     .insertInto('task_events')
     .values(placeholdersFor(['id', 'orgId', 'taskId', 'attempt', 'type', 'actorId', 'at', 'event'])),
 );
-const raiseOrgBound = (column) =>
-  prepared((db, $) =>
-    db.updateTable('orgs').set(column, $.ms).where('id', '=', $.orgId).where(column, '<', $.ms),
-  );
-const raiseLongestWindow = raiseOrgBound('longestWindowMs');
-const raiseFurthestFinish = raiseOrgBound('furthestFinishMs');
 
 /** The one reader of a stored Task, from `tasks`, `assignments` or `task_edits`. Give a new field its default here. */
 export const toTask = (row) => JSON.parse(row.task);
@@ -107,8 +100,6 @@ async function followAssignment(trx, before, task, row, now) {
   if (isFinished(task)) {
     // On a task that a late proof took from another driver, `acceptedAt` is that driver's.
     await writeAssignment(trx, task, row, { endedAt: row.finishedAt, ...(!same && { acceptedAt: null }) });
-    await addToBacklog(trx, row);
-    await raiseFurthestFinish(trx, { orgId: task.orgId, ms: Math.abs(row.finishedAt - row.windowStart) });
   } else if (task.assigneeId && task.status !== 'in_progress') {
     await writeAssignment(trx, task, row, { task: null });
   }
@@ -118,11 +109,8 @@ export async function writeTask(trx, before, task, now) {
   const row = toRow(task);
   const changed = (...fields) => fields.some((field) => before?.[field] !== task[field]);
   await (before ? updateTask : insertTask)(trx, row);
-  if (changed('title', 'customerName', 'address')) await indexText(trx, row);
+  await indexTask(trx, before, task);
   if (changed('address', 'lat', 'lng', 'approximate')) await rememberAddress(trx, task, now);
-  if (changed('windowStart', 'windowEnd')) {
-    await raiseLongestWindow(trx, { orgId: task.orgId, ms: row.windowEnd - row.windowStart });
-  }
   await followAssignment(trx, before, task, row, now);
 }
 

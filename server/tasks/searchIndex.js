@@ -1,56 +1,66 @@
-// Finds tasks by any part of a word. A text is indexed under each of its runs of one to three letters, as numbers,
-// so that both databases treat every script, and the shortest search, alike. It may let too much through.
+// `task_search` finds tasks by text, priority, place and time of day, for the task list and History alike.
+// It has a row for each version of those details, since a History entry keeps the ones that it ended with.
 import { sql } from 'kysely';
+import { taskSearchText } from '../../domain/tasks/filters.js';
+import { PRIORITIES } from '../../domain/tasks/statuses.js';
 import { searchWords } from '../../domain/text.js';
+import { toMs } from '../clock.js';
+import { isAmong } from '../db/bulk.js';
+import { narrow } from '../db/paging.js';
 import { isPostgres, placeholdersFor, prepared } from '../db/queries.js';
+import { detailFilters } from './narrowing.js';
+import { utcMinutesOf } from './zones.js';
 
-const LONGEST_RUN = 3;
-// Up to this many matches are fetched by id; a commoner word fills a page sooner by walking the list in order.
-const FEW_MATCHES = 2000;
+// Up to this many matches are fetched by id; with more, walking the list in order fills a page sooner.
+export const FEW_MATCHES = 2000;
+const UNSAMPLED_MINUTE = -1;
+const COLUMNS = ['taskId', 'orgId', 'priority', 'windowStart', 'lat', 'lng', 'searchText'];
 
-/** The distinct runs in a text's words. `shortest(word)` is the length below which they are left out. */
-function runsOf(text, shortest) {
-  const runs = new Set();
-  for (const word of searchWords(text)) {
-    for (let start = 0; start < word.length; start++) {
-      let run = 0;
-      for (let length = 1; length <= LONGEST_RUN && start + length <= word.length; length++) {
-        run = (run * 1021 + word.charCodeAt(start + length - 1)) % 2 ** 31;
-        if (length >= shortest(word)) runs.add(run);
-      }
-    }
-  }
-  return [...runs];
-}
+const insert = prepared((db) => db.insertInto('task_search').values(placeholdersFor(COLUMNS)));
 
-export const runsOfText = (text) => runsOf(text, () => 1);
-export const runsOfSearch = (q = '') => runsOf(q, (word) => Math.min(word.length, LONGEST_RUN));
-
-// PostgreSQL reads this as an array, and SQLite's tokenizer as words.
-const asList = (runs) => `{${JSON.stringify(runs).slice(1, -1)}}`;
-
-export const searchRow = ({ id, orgId, searchText }) => ({
-  runs: asList(runsOfText(searchText)),
-  taskId: id,
-  orgId,
+const searchRow = (task) => ({
+  taskId: task.id,
+  orgId: task.orgId,
+  priority: task.priority,
+  windowStart: toMs(task.windowStart),
+  lat: task.lat,
+  lng: task.lng,
+  searchText: taskSearchText(task),
 });
 
-const insert = prepared((db) =>
-  db.insertInto('task_search').values(placeholdersFor(['runs', 'taskId', 'orgId'])),
-);
+/** Adds a task's details, unless they are as `before`. So a change of status writes nothing. */
+export async function indexTask(trx, before, task) {
+  const [old, row] = [before && searchRow(before), searchRow(task)];
+  if (COLUMNS.some((column) => old?.[column] !== row[column])) await insert(trx, row);
+}
 
-/** Adds the text of a row of `tasks`. Its earlier texts stay, and only let too much through. */
-export const indexText = (trx, row) => insert(trx, searchRow(row));
+function trigramsOf(word) {
+  const letters = [...word];
+  return letters.slice(2).map((_, at) => letters.slice(at, at + 3).join(''));
+}
 
-/** The ids of the tasks that may match a search, or null when they are not few. */
-export async function searchCandidates(db, orgId, q) {
-  const runs = runsOfSearch(q);
-  if (runs.length === 0) return null;
-  const rows = await db
-    .selectFrom('task_search')
+/** PostgreSQL turns to its trigrams for any `like`. SQLite has to be asked, and a cross join makes it start there. */
+function rowsToSearch(db, q = '') {
+  const trigrams = searchWords(q).flatMap(trigramsOf);
+  if (isPostgres(db) || trigrams.length === 0) return db.selectFrom('task_search');
+  return db
+    .selectFrom('task_trigrams')
+    .crossJoin('task_search')
+    .whereRef('task_search.id', '=', 'task_trigrams.rowid')
+    .where('task_trigrams', 'match', trigrams.map((each) => `"${each.replaceAll('"', '""')}"`).join(' '));
+}
+
+/** The ids of the tasks whose details may match a query, now or in History; or null when they are not few. */
+export async function searchCandidates(db, orgId, query) {
+  const { q, priority, maxKm, timeFrom, timeTo, weekdays } = query;
+  if (!(q || priority || maxKm || timeFrom || timeTo || weekdays)) return null;
+  const rows = await narrow(rowsToSearch(db, q), [
+    ['orgId', '=', orgId],
+    (timeFrom || timeTo) && [isAmong(db, sql.ref('startMinute'), [UNSAMPLED_MINUTE, ...utcMinutesOf(query)])],
+    // Both indexes begin with the priority.
+    [detailFilters('task_search', { ...query, priority: priority ?? PRIORITIES })],
+  ])
     .select('taskId')
-    .where(isPostgres(db) ? sql`runs @> ${asList(runs)}` : sql`task_search match ${runs.join(' ')}`)
-    .where('orgId', '=', orgId)
     .limit(FEW_MATCHES + 1)
     .execute();
   return rows.length > FEW_MATCHES ? null : rows.map((row) => row.taskId);

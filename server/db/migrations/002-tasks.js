@@ -20,7 +20,7 @@ const listedTable = (db, name) =>
     .addColumn('lng', 'double precision', required)
     .addColumn('searchText', 'text', required);
 
-/** Each database's own inverted index. tasks/searchIndex.js says what `runs` holds. */
+/** Each database's own inverted index. Migration 009 replaces it. */
 async function createSearchTable(db) {
   if (isPostgres(db)) {
     await sql`create table task_search (runs integer[], "taskId" text collate "C", "orgId" text)`.execute(db);

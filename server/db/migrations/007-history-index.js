@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { index, required, tableWithId } from '../columns.js';
 import { isPostgres, keyText } from '../queries.js';
 
-// tasks/history/ says what slots, blocks and terms are.
+// Migration 009 drops all of this but the index of messages.
 export async function up(db) {
   const key = keyText(db);
 
