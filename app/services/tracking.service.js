@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
-import { holdsTask } from '../../domain/accounts/access.js';
-import { isActive } from '../../domain/tasks/statuses.js';
+import { isOnShift, openPeriods } from '../../domain/tracking/shift.js';
 import { watchLocation } from '../device/location/location';
 import { canLocate, resetLocation, useLocation } from '../stores/location';
 import { useAccount } from '../stores/session';
@@ -34,12 +33,13 @@ function useTracker(account) {
 function useShift(tracker, inFront) {
   const { data: me } = useMe();
   const { data: tasks } = useDriverTasks();
-  const working = me && tasks?.some((task) => isActive(task) && holdsTask(me, task));
-  // Undefined until both are known; meanwhile the stored shift stands.
-  const onShift = me?.sharingLocation && working;
+  // Undefined until enough is known; meanwhile the stored shift stands.
+  const periods = me && (tasks || !me.sharingLocation) ? openPeriods(me, tasks ?? []) : undefined;
+  const onShift = periods && isOnShift(periods);
+  const working = periods?.working.length > 0;
   useEffect(() => {
     if (!tracker || onShift === undefined) return;
-    useLocation.setState({ working: Boolean(working) });
+    useLocation.setState({ working });
     if (!onShift) endShift(tracker);
     else if (inFront) tracker.setOnShift(true);
   }, [tracker, onShift, working, inFront]);

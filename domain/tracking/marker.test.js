@@ -20,7 +20,7 @@ import {
 } from './journeys.fixture.js';
 import { advanceMarker, NO_MARKER } from './marker.js';
 import { sample } from './sampler.js';
-import { wasOnShift } from './shift.js';
+import { isOnShift, openPeriods } from './shift.js';
 
 const markerOf = (fixes, from = NO_MARKER) => fixes.reduce(advanceMarker, from);
 const shuffled = (fixes) => fc.shuffledSubarray(fixes, { minLength: fixes.length });
@@ -128,7 +128,16 @@ test('a shift is where sharing and work overlap', () => {
     .map(([from, length]) => ({ from, to: from + length }));
   check(period, period, between(0, 100), (sharing, working, at) => {
     const inside = at >= Math.max(sharing.from, working.from) && at <= Math.min(sharing.to, working.to);
-    assert.equal(wasOnShift({ sharing: [sharing], working: [working] }, at), inside);
+    assert.equal(isOnShift({ sharing: [sharing], working: [working] }, at), inside);
   });
-  assert.ok(wasOnShift({ sharing: [{ from: 1, to: null }], working: [{ from: 2, to: null }] }, START));
+  assert.ok(isOnShift({ sharing: [{ from: 1, to: null }], working: [{ from: 2, to: null }] }, START));
+});
+
+test('a driver is on shift now only while sharing, with a task of their own under way', () => {
+  const task = { assigneeId: 'ann', status: 'accepted', acceptedAt: new Date(START).toISOString() };
+  const onShift = (sharingLocation, ...tasks) =>
+    isOnShift(openPeriods({ id: 'ann', sharingLocation }, tasks));
+  assert.equal(onShift(true, task), true);
+  assert.equal(onShift(false, task), false);
+  assert.equal(onShift(true, { ...task, assigneeId: 'bo' }, { ...task, status: 'completed' }), false);
 });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { time } from '../../domain/fields.js';
 import { locationReportSchema, positionBatchSchema, readFix } from '../../domain/tracking/fix.js';
+import { isOnShift } from '../../domain/tracking/shift.js';
 import { DISPATCHERS, DRIVERS } from '../http/access.js';
 import { expireDue } from '../tasks/commands.js';
 import { saveLocationState } from './markers.js';
@@ -43,7 +44,7 @@ export function addTrackingRoutes(app, record) {
       reply.write(async (trx) => {
         await saveLocationState(trx, user, body.locationState, app.clock.now());
         const shifts = await readOpenShifts(trx, [user.id]);
-        return { onShift: shifts.get(user.id).since < Infinity };
+        return { onShift: isOnShift(shifts.get(user.id)) };
       }),
   );
 

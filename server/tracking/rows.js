@@ -1,10 +1,9 @@
 // The rows of `GET /positions` and `position.update`. One query makes both, so a live board equals a fresh one.
-import { ACTIVE_STATUSES } from '../../domain/tasks/statuses.js';
-import { MINUTE } from '../clock.js';
+import { MINUTE, toIso } from '../clock.js';
 import { prepared } from '../db/queries.js';
 import { idList } from '../db/bulk.js';
 import { toMarker } from './markers.js';
-import { recentIso } from './recentIso.js';
+import { activeTasks } from './shifts.js';
 
 const workingDrivers = (db) =>
   db
@@ -19,13 +18,8 @@ const workingDrivers = (db) =>
       'locationState',
       'locationStateAt',
     ])
-    .where(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('tasks')
-          .select('assigneeId')
-          .whereRef('assigneeId', '=', 'users.id')
-          .where('status', 'in', ACTIVE_STATUSES),
-      ),
+    .where(({ exists }) =>
+      exists(activeTasks(db).clearSelect().select('assigneeId').whereRef('assigneeId', '=', 'users.id')),
     );
 
 const selectOfOrg = prepared((db, $) => workingDrivers(db).where('orgId', '=', $.orgId).orderBy('id'));
@@ -48,12 +42,12 @@ function toRow({ contacts }, driver) {
   return {
     userId: driver.id,
     sharing,
-    lastContactAt: recentIso(contacts.lastAt(driver.id, Math.max(driver.lastContactAt, driver.heardAt))),
+    lastContactAt: toIso(contacts.lastAt(driver.id, Math.max(driver.lastContactAt, driver.heardAt))),
     lat: fix?.lat ?? null,
     lng: fix?.lng ?? null,
     accuracyM: fix?.accuracyM ?? null,
     speedKmh: fix?.speedKmh ?? null,
-    at: recentIso(fix?.at),
+    at: toIso(fix?.at),
     batteryPct: fix?.batteryPct ?? null,
     headingDeg: rounded(headingDeg),
     recentSpeedKmh: rounded(recentSpeedKmh),

@@ -1,9 +1,9 @@
 import { LRUCache } from 'lru-cache';
 import { ACTIVE_STATUSES, isActive } from '../../domain/tasks/statuses.js';
-import { wasOnShift } from '../../domain/tracking/shift.js';
-import { MINUTE, toMs } from '../clock.js';
+import { isOnShift, openPeriods } from '../../domain/tracking/shift.js';
+import { MINUTE } from '../clock.js';
 import { prepared } from '../db/queries.js';
-import { toTask } from '../tasks/rows.js';
+import { tasksWithStatus, toTask } from '../tasks/rows.js';
 import { idList } from '../db/bulk.js';
 
 const HELD = 50_000;
@@ -18,13 +18,8 @@ const selectOpenSharing = prepared((db, $) =>
     .where('endedAt', 'is', null),
 );
 
-const selectActiveTasks = prepared((db, $) =>
-  db
-    .selectFrom('tasks')
-    .select('task')
-    .where('assigneeId', 'in', idList(db, $.ids))
-    .where('status', 'in', ACTIVE_STATUSES),
-);
+export const activeTasks = (db) => tasksWithStatus(db, ACTIVE_STATUSES);
+const selectActiveTasks = prepared((db, $) => activeTasks(db).where('assigneeId', 'in', idList(db, $.ids)));
 
 const periodsIn = (table, owner, start) =>
   prepared((db, $) => {
@@ -39,23 +34,26 @@ const periodsIn = (table, owner, start) =>
 const selectSharing = periodsIn('sharing_periods', 'userId', 'startedAt');
 const selectWorking = periodsIn('assignments', 'driverId', 'acceptedAt');
 
+const sitesAhead = (tasks) =>
+  tasks.filter((task) => !task.arrivedAt && !task.approximate).map(({ id, lat, lng }) => ({ id, lat, lng }));
+
 /** The drivers whom a change to a task puts to work, keeps at work or takes off it. */
 export const driversConcerned = ({ task, before }) =>
   [before, task].filter((side) => side && isActive(side)).map((side) => side.assigneeId);
 
-/** The open shift of each of these drivers: `since` (Infinity off shift) and the `sites` still to arrive at. */
+/** Each of these drivers' open periods, as `isOnShift` takes them, with the `sites` still to arrive at. */
 export async function readOpenShifts(db, userIds) {
   const ids = JSON.stringify(userIds);
   const sharing = (await selectOpenSharing(db, { ids })).rows;
   const sharingSince = new Map(sharing.map((period) => [period.userId, period.startedAt]));
-  const shifts = new Map(userIds.map((id) => [id, { since: Infinity, sites: [] }]));
-  for (const task of (await selectActiveTasks(db, { ids })).rows.map(toTask)) {
-    const shift = shifts.get(task.assigneeId);
-    const since = Math.max(toMs(task.acceptedAt), sharingSince.get(task.assigneeId) ?? Infinity);
-    shift.since = Math.min(shift.since, since);
-    if (!task.arrivedAt && !task.approximate) shift.sites.push({ id: task.id, lat: task.lat, lng: task.lng });
-  }
-  return shifts;
+  const tasksOf = new Map(userIds.map((id) => [id, []]));
+  for (const task of (await selectActiveTasks(db, { ids })).rows.map(toTask))
+    tasksOf.get(task.assigneeId).push(task);
+  const shiftOf = (id) => ({
+    ...openPeriods({ id, sharingLocation: sharingSince.has(id) }, tasksOf.get(id), sharingSince.get(id)),
+    sites: sitesAhead(tasksOf.get(id)),
+  });
+  return new Map(userIds.map((id) => [id, shiftOf(id)]));
 }
 
 /**
@@ -63,11 +61,11 @@ export async function readOpenShifts(db, userIds) {
  * it may belong to a shift that has ended, or to one that another server has just begun.
  */
 export async function keepOnShift(db, userId, openShift, fixes) {
-  if (fixes[0].at >= openShift.since) return fixes;
+  if (isOnShift(openShift, fixes[0].at)) return fixes;
   const span = { userId, from: fixes[0].at, to: fixes.at(-1).at };
   const sharing = (await selectSharing(db, span)).rows;
   const working = (await selectWorking(db, span)).rows;
-  return fixes.filter((fix) => wasOnShift({ sharing, working }, fix.at));
+  return fixes.filter((fix) => isOnShift({ sharing, working }, fix.at));
 }
 
 /** Gives `readOpenShifts` with a memory, which the bus keeps right. */

@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { readFix } from '../../domain/tracking/fix.js';
+import { toIso } from '../clock.js';
 import { paced } from './paced.js';
-import { recentIso } from './recentIso.js';
 
 const COMMIT_EVERY_MS = 75;
 const MOST_IN_A_COMMIT = 5000;
@@ -13,7 +13,7 @@ function readableTime(sent) {
   return Number.isNaN(ms) ? null : ms;
 }
 
-const acknowledge = (connection, ms) => connection.send('position.ack', { at: recentIso(ms) });
+const acknowledge = (connection, ms) => connection.send('position.ack', { at: toIso(ms) });
 
 function reportsOf(batch) {
   const reports = new Map();
