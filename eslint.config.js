@@ -8,6 +8,21 @@ const forbid = (files, folders, message) => ({
   rules: { 'no-restricted-imports': ['error', { patterns: [{ regex: folders, message }] }] },
 });
 
+// Each may import only those after it.
+const APP_LAYERS = [
+  'context',
+  'navigation',
+  'screens',
+  'components',
+  'services',
+  'stores',
+  'sync',
+  'device',
+  'constants',
+];
+const above = (layer) =>
+  `\\./(${['server', 'App', ...APP_LAYERS.slice(0, APP_LAYERS.indexOf(layer))].join('|')})(/|$)`;
+
 export default [
   { ignores: ['web/', 'data/', '.cache/', '**/.expo/', 'app/android/', 'app/ios/'] },
   js.configs.recommended,
@@ -52,11 +67,13 @@ export default [
   forbid(['server/**'], '/app/', 'The server never imports the app.'),
   forbid(['server/db/**'], '/app/|/(routes|plugin)\\.js$', 'db/ lies beneath routes.'),
   forbid(['app/**'], '/server/', 'The app never imports the server.'),
-  forbid(['app/services/**', 'app/stores/**'], '/(server|screens)/', 'Services lie beneath screens.'),
-  forbid(['app/device/**'], '/(server|screens|services|stores)/', 'device/ lies beneath services.'),
+  ...APP_LAYERS.map((layer) =>
+    forbid([`app/${layer}/**`], above(layer), `Imports run down only: ${APP_LAYERS.join(' > ')}.`),
+  ),
+  forbid(['app/sync/**'], `${above('sync')}|^react$`, 'sync/ lies beneath stores/ and holds no React.'),
   forbid(
-    ['app/sync/**'],
-    '/(server|screens|components|services|stores)/|^react$',
-    'sync/ lies beneath services and holds no React.',
+    ['app/sync/core/**'],
+    `${above('sync')}|^react$|^\\.\\./\\w`,
+    'sync/core/ knows no feature, screen or React.',
   ),
 ];
