@@ -6,6 +6,7 @@ import ToastHost from './components/overlays/ToastHost';
 import { useAppFonts } from './constants/fonts';
 import LiveProvider from './context/LiveProvider';
 import SessionProvider from './context/SessionProvider';
+import ErrorBoundary from './navigation/ErrorBoundary';
 import RootNavigator from './navigation/RootNavigator';
 
 export default function App() {
@@ -13,9 +14,14 @@ export default function App() {
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
-        <SessionProvider>
-          <LiveProvider>{fontsReady && <RootNavigator />}</LiveProvider>
-        </SessionProvider>
+        <ErrorBoundary>
+          <SessionProvider>
+            <LiveProvider>
+              {/* A screen's fault leaves the socket and tracking running. */}
+              <ErrorBoundary>{fontsReady && <RootNavigator />}</ErrorBoundary>
+            </LiveProvider>
+          </SessionProvider>
+        </ErrorBoundary>
         <ToastHost />
         <StatusBar style="light" />
       </SafeAreaProvider>

@@ -9,7 +9,7 @@ const newestFirst = (a, b) => (a.receivedAt + a.id < b.receivedAt + b.id ? 1 : -
 
 /** The organisation's latest TaskEvents, newest first and kept live. */
 export function useActivity() {
-  const { api, queryClient } = useAccount();
+  const { api, live } = useAccount();
   const query = useQuery({
     queryKey: FEED_KEY,
     queryFn: async ({ signal }) =>
@@ -18,19 +18,13 @@ export function useActivity() {
     staleTime: 0,
   });
 
-  useSocketEvent('task.updated', async ({ lastEvent }) => {
-    if (!lastEvent) return;
-    // A reply that is on its way may not hold this event.
-    await queryClient
-      .getQueryCache()
-      .find({ queryKey: FEED_KEY })
-      ?.promise?.catch(() => {});
-    queryClient.setQueryData(FEED_KEY, (events) =>
-      !events || events.some(({ id }) => id === lastEvent.id)
-        ? undefined
+  useSocketEvent('task.updated', ({ lastEvent }) =>
+    live.patch(FEED_KEY, (events) =>
+      !lastEvent || events.some(({ id }) => id === lastEvent.id)
+        ? events
         : [lastEvent, ...events].sort(newestFirst).slice(0, FEED_LENGTH),
-    );
-  });
+    ),
+  );
   return query;
 }
 

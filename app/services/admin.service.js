@@ -1,23 +1,18 @@
 import { useEffect } from 'react';
 import { useAccount } from '../stores/session';
-import { directoryKey } from '../sync/liveUpdates';
+import { directoryKey } from '../sync/accounts/cache';
+import { withItem } from '../sync/core/liveQueries';
 import { useUsers } from './directory.service';
-
-const withItem = (items, item) =>
-  items.some(({ id }) => id === item.id)
-    ? items.map((known) => (known.id === item.id ? item : known))
-    : [...items, item];
 
 /** An admin's changes. Each needs a connection, and resolves to the server's reply. */
 export function useAdmin() {
-  const { api, queryClient } = useAccount();
+  const { api, live } = useAccount();
 
   // The reply shows at once: refetching a large firm's list takes several requests.
   async function change(kind, request, apply) {
     const reply = await request;
-    const queryKey = directoryKey(kind);
-    queryClient.setQueryData(queryKey, (before) => before && apply(before, reply));
-    queryClient.invalidateQueries({ queryKey });
+    live.patch(directoryKey(kind), (before) => apply(before, reply));
+    live.refetch(directoryKey(kind));
     return reply;
   }
 

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { isDispatcher } from '../../domain/accounts/access.js';
 import { useAccount } from '../stores/session';
 import { KEPT_OFFLINE } from '../sync/core/cache';
-import { directoryKey } from '../sync/liveUpdates';
+import { directoryKey } from '../sync/accounts/cache';
 
 // Each is a react-query result, refetched when the server announces a change.
 function useDirectory(kind, method, enabled = true) {

@@ -3,7 +3,7 @@ import { useCallback, useMemo } from 'react';
 import { useAccount } from '../stores/session';
 import { KEPT_OFFLINE } from '../sync/core/cache';
 import { serverNowIso } from '../sync/core/clock';
-import { ME_KEY } from '../sync/liveUpdates';
+import { ME_KEY } from '../sync/accounts/cache';
 import { userWithPending } from '../sync/tasks/overlay';
 import { usePendingActions } from './queue.service';
 

@@ -2,17 +2,10 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useAccount } from '../stores/session';
 import { KEPT_OFFLINE } from '../sync/core/cache';
-import {
-  messagesKey,
-  receiveMessage,
-  refetchAfresh,
-  refetchThread,
-  THREADS_KEY,
-  threadsQuery,
-} from '../sync/messages/cache';
+import { messagesKey, refetchThread, threadsQuery } from '../sync/messages/cache';
 import { useInFront } from './appState.service';
 import { usePendingActions } from './queue.service';
-import { useConnection, useSocketEvent } from './socket.service';
+import { useConnection } from './socket.service';
 
 const PAGE_SIZE = 40;
 const pathOf = (threadId) => `/threads/${encodeURIComponent(threadId)}`;
@@ -20,19 +13,6 @@ const pathOf = (threadId) => `/threads/${encodeURIComponent(threadId)}`;
 export const useThreads = () => useQuery(threadsQuery(useAccount()));
 
 export const useUnreadCount = () => (useThreads().data ?? []).reduce((sum, thread) => sum + thread.unread, 0);
-
-/** Keeps threads and their messages current. Mounted once for an account. */
-export function useLiveMessages() {
-  const account = useAccount();
-  const { queryClient } = account;
-  useSocketEvent('message.new', (message) => receiveMessage(account, message));
-  useSocketEvent('message.read', ({ threadId }) => refetchAfresh(queryClient, messagesKey(threadId)));
-  useSocketEvent('thread.read', ({ threadId }) => refetchThread(account, threadId));
-  useSocketEvent(
-    'directory.changed',
-    ({ kind }) => kind === 'users' && refetchAfresh(queryClient, THREADS_KEY),
-  );
-}
 
 const asMessage = (action, senderId) => ({
   id: action.id,

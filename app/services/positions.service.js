@@ -1,52 +1,50 @@
 import { useQuery } from '@tanstack/react-query';
 import { isDispatcher } from '../../domain/accounts/access.js';
-import { changePositions, clearPositions, replacePositions, tickPositions } from '../stores/positions';
+import { clearPositions, showPositions, tickPositions } from '../stores/positions';
 import { useAccount } from '../stores/session';
 import { serverNow } from '../sync/core/clock';
 
 const TICK_MS = 1000;
 const RETRY_MS = 5000;
 const TRAIL_REFRESH_MS = 30_000;
-const feeds = new WeakMap();
+const POSITIONS_KEY = ['positions'];
+const followed = new WeakSet();
 
-/** Feeds the store until the account closes. Gives the function that loads it afresh. */
-function openFeed({ api, socket, onClose }) {
-  const loadsUnderWay = new Set();
+function withChanges(rows, changes) {
+  const next = new Map(rows);
+  for (const row of changes) {
+    if (row.removed) next.delete(row.userId);
+    else next.set(row.userId, row);
+  }
+  return next;
+}
+
+/** Feeds the store until the account closes. */
+function followPositions({ socket, live, queryClient, onClose }) {
   const ticker = setInterval(tickPositions, TICK_MS);
   tickPositions();
-  socket.on('position.update', (data) => {
-    const changes = [data].flat();
-    changePositions(changes);
-    for (const meanwhile of loadsUnderWay) meanwhile.push(changes);
+  socket.on('position.update', (changes) => live.patch(POSITIONS_KEY, (rows) => withChanges(rows, changes)));
+  queryClient.getQueryCache().subscribe(({ action, query }) => {
+    if (action?.type === 'success' && query.queryKey[0] === POSITIONS_KEY[0]) showPositions(query.state.data);
   });
   onClose(() => {
     clearInterval(ticker);
     clearPositions();
   });
-
-  return async function load(signal) {
-    // What arrives while the request is under way may be newer than its reply.
-    const meanwhile = [];
-    loadsUnderWay.add(meanwhile);
-    try {
-      const { items } = await api.get('/positions', { signal });
-      if (!signal.aborted) replacePositions(items.concat(...meanwhile));
-      return true;
-    } finally {
-      loadsUnderWay.delete(meanwhile);
-    }
-  };
 }
 
-/** Keeps the positions store live. Like every query it is refetched at a reconnection, which drops what has gone. */
+/** Keeps the positions store live. Its `data` says only that they have loaded, so that a fix redraws no caller. */
 export function usePositionFeed() {
   const account = useAccount();
   return useQuery({
-    queryKey: ['positions'],
-    queryFn({ signal }) {
-      if (!feeds.has(account)) feeds.set(account, openFeed(account));
-      return feeds.get(account)(signal);
+    queryKey: POSITIONS_KEY,
+    async queryFn({ signal }) {
+      if (!followed.has(account)) followPositions(account);
+      followed.add(account);
+      return withChanges([], (await account.api.get('/positions', { signal })).items);
     },
+    select: Boolean,
+    gcTime: Infinity,
     staleTime: Infinity,
     refetchInterval: ({ state }) => Boolean(state.error) && RETRY_MS,
     enabled: isDispatcher(account),

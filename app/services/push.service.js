@@ -14,7 +14,6 @@ import { useAccount } from '../stores/session';
 import { createPushService } from '../sync/push/pushService';
 import { isInFront, useInFront } from './appState.service';
 import { useMe } from './me.service';
-import { useLiveMessages } from './messages.service';
 
 const BANNER_LENGTH = 120;
 
@@ -31,7 +30,6 @@ const open = (opens) => goToWhenReady(...opens);
 export function usePushNotifications() {
   const account = useAccount();
   const wanted = useMe().data?.pushEnabled;
-  useLiveMessages();
 
   const announce = useEffectEvent((notice) => {
     if (wanted === false || alreadyReading(notice)) return;

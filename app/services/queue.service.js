@@ -10,11 +10,6 @@ export function usePendingActions() {
 
 /** What a screen can say about, and do with, a pending or refused action. */
 export function useActionControls() {
-  const { queue } = useAccount();
-  return {
-    labelOf: ({ kind, payload }) => queue.kinds[kind].label(payload),
-    canDismiss: queue.canDismiss,
-    dismiss: queue.dismiss,
-    retry: queue.retry,
-  };
+  const { labelOf, canDismiss, canRetry, dismiss, retry } = useAccount().queue;
+  return { labelOf, canDismiss, canRetry, dismiss, retry };
 }

@@ -1,7 +1,7 @@
 import { newId } from '../device/storage/ids';
 import { useAccount } from '../stores/session';
 import { serverNowIso } from '../sync/core/clock';
-import { ME_KEY } from '../sync/liveUpdates';
+import { ME_KEY } from '../sync/accounts/cache';
 import { taskWithPending, userWithPending } from '../sync/tasks/overlay';
 
 const NEEDS_CONNECTION = 'Accepting a group task needs a connection. Try again when you are online.';

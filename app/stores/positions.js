@@ -9,16 +9,6 @@ const empty = () => ({ rows: new Map(), now: serverNow() });
  */
 export const usePositions = create(empty);
 
-function withChanges(rows, changes) {
-  const next = new Map(rows);
-  for (const row of changes) {
-    if (row.removed) next.delete(row.userId);
-    else next.set(row.userId, row);
-  }
-  return { rows: next, now: serverNow() };
-}
-
-export const changePositions = (changes) => usePositions.setState(({ rows }) => withChanges(rows, changes));
-export const replacePositions = (changes) => usePositions.setState(withChanges([], changes));
+export const showPositions = (rows) => usePositions.setState({ rows, now: serverNow() });
 export const tickPositions = () => usePositions.setState({ now: serverNow() });
 export const clearPositions = () => usePositions.setState(empty());

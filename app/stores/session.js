@@ -5,7 +5,7 @@ import { defaultServerUrl } from '../device/network/defaultServer';
 import { deleteSecret, readSecret, writeSecret } from '../device/storage/secrets';
 import { openAccount } from '../sync/account';
 import { restoreClock } from '../sync/core/clock';
-import { ME_KEY } from '../sync/liveUpdates';
+import { ME_KEY } from '../sync/accounts/cache';
 import { deviceStorage } from '../sync/core/storage';
 
 const SECRET = 'sign-in';

@@ -3,7 +3,9 @@ import { forgetFetched } from '../device/files/fetched';
 import { createApi } from './core/api';
 import { openCache } from './core/cache';
 import { createEmitter } from './core/emitter';
-import { connectLiveUpdates } from './liveUpdates';
+import { createLiveQueries } from './core/liveQueries';
+import { followAccounts } from './accounts/cache';
+import { followMessages } from './messages/cache';
 import { messageActions } from './messages/actions';
 import { proofActions } from './proofs/actions';
 import { openQueue } from './core/queue';
@@ -11,7 +13,7 @@ import { settingsActions } from './accounts/actions';
 import { createSocket } from './core/socket';
 import { createStorage } from './core/storage';
 import { taskActions } from './tasks/actions';
-import { createTaskCache } from './tasks/cache';
+import { createTaskCache, followTasks } from './tasks/cache';
 
 /**
  * Everything that belongs to one user of one server. Its requests carry only that user's token and stop
@@ -44,6 +46,7 @@ export async function openAccount({ serverUrl, token, onUnauthenticated }) {
   account.socket = createSocket(account);
   account.cache = await openCache(account);
   account.queryClient = account.cache.client;
+  account.live = createLiveQueries(account.queryClient, account.socket);
   account.tasks = createTaskCache(account);
   account.queue = await openQueue(account, {
     ...taskActions,
@@ -51,7 +54,8 @@ export async function openAccount({ serverUrl, token, onUnauthenticated }) {
     ...proofActions,
     ...messageActions,
   });
-  connectLiveUpdates(account);
+  for (const follow of [followAccounts, followTasks, followMessages]) follow(account);
+  account.socket.on('open', account.queue.flush);
   account.onClose(forgetFetched);
   return account;
 }

@@ -207,7 +207,11 @@ test('a repeated reply that arrives during a refetch does not bring back a task 
   queryClient.setQueryData(taskKeys.list({}), [task]);
   await firm.admin.act(task, 'withdraw');
 
-  const refetching = tasks.fetchList({});
+  const refetching = queryClient.fetchQuery({
+    queryKey: taskKeys.list({}),
+    queryFn: () => tasks.fetchList({}),
+    staleTime: 0,
+  });
   tasks.refresh(task);
   expect(await refetching).toEqual([]);
 });

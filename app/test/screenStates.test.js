@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { driverActions } from '../services/taskActions.service';
 import { press } from './gestures';
-import { launchApp, newFirm, open, radio, setOnline } from './harness';
+import { launchApp, newFirm, open, radio, relaunchApp, setOnline } from './harness';
 
 const lose = () => Promise.reject(new Error('Network Error'));
 
@@ -50,4 +51,73 @@ test('a list that gave up while the socket lived loads at the next heartbeat', a
   radio.intercept = null;
   account.socket.connect();
   await screen.findByText('No finished tasks yet');
+});
+
+test('news that overtakes a first reply is not lost under it', async () => {
+  const { account, admin, driver, task } = await boardWithLaterTask();
+  const heldReplies = [];
+  radio.intercept = async ({ path }, send) => {
+    const reply = await send();
+    if (/\/(messages|events)$/.test(path)) await new Promise((release) => heldReplies.push(release));
+    return reply;
+  };
+  await open('TaskDetail', { taskId: task.id });
+  await waitFor(() => expect(heldReplies).toHaveLength(1));
+  await open('Thread', { driverId: driver.id });
+  await waitFor(() => expect(heldReplies).toHaveLength(2));
+  radio.intercept = null;
+
+  const heard = new Promise((resolve) => account.socket.on('message.new', resolve));
+  await admin.act(task, 'withdraw', { note: 'Ordered twice' });
+  await driver.post('/messages', { threadId: driver.id, text: 'Gate is locked' });
+  await heard;
+  heldReplies.forEach((release) => release());
+  await screen.findByText('Gate is locked');
+  await press('Back');
+  await waitFor(() => expect(screen.getByLabelText('Timeline')).toHaveTextContent(/Ordered twice/));
+});
+
+async function driverAtWork() {
+  const firm = await newFirm();
+  const driver = await firm.addDriver();
+  const task = await firm.addTask({ title: 'Flour', assigneeId: driver.id });
+  const account = await launchApp(driver);
+  await screen.findByText('Flour');
+  const isAccepted = async () => expect((await driver.get(`/tasks/${task.id}`)).status).toBe('accepted');
+  return { task, account, isAccepted };
+}
+
+test('a queued action of an unknown kind is kept and listed, and holds nothing up', async () => {
+  const { task, account, isAccepted } = await driverAtWork();
+  const stored = {
+    id: 'x',
+    kind: 'teleport',
+    lane: `task:${task.id}`,
+    order: 1,
+    payload: { taskId: task.id },
+  };
+  await account.storage.set('action:x', stored);
+
+  const reopened = await relaunchApp();
+  await screen.findByText('Not sent: An action that this app does not know');
+  await screen.findByText('Flour');
+  await act(() => driverActions(reopened, task).accept());
+  await waitFor(isAccepted);
+  expect(await reopened.storage.get('action:x')).toEqual(stored);
+});
+
+test('a screen that cannot be drawn offers a restart, and unsent work goes on meanwhile', async () => {
+  const { task, account, isAccepted } = await driverAtWork();
+  await setOnline(false);
+  await act(() => driverActions(account, task).accept());
+  const quiet = jest.spyOn(console, 'error').mockImplementation(() => {});
+  await act(async () => account.tasks.receive({ ...task, id: 'spoilt', title: { not: 'text' } }));
+  await screen.findByText('Something went wrong');
+  quiet.mockRestore();
+
+  await setOnline(true);
+  await waitFor(isAccepted);
+  await waitFor(() => expect(account.socket.status().state).toBe('online'));
+  await press('Restart');
+  await screen.findByText('Flour');
 });

@@ -7,7 +7,7 @@ import Notice from '../ui/Notice';
 import Sheet from '../overlays/Sheet';
 
 export function RefusedAction({ action }) {
-  const { labelOf, canDismiss, dismiss, retry } = useActionControls();
+  const { labelOf, canDismiss, canRetry, dismiss, retry } = useActionControls();
   return (
     <Notice
       tone="danger"
@@ -15,7 +15,7 @@ export function RefusedAction({ action }) {
       message={action.refusal.message}
       {...(canDismiss(action)
         ? { onDismiss: () => dismiss(action.id) }
-        : { action: { title: 'Try again', onPress: () => retry(action.id) } })}
+        : canRetry(action) && { action: { title: 'Try again', onPress: () => retry(action.id) } })}
     />
   );
 }

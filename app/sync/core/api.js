@@ -7,9 +7,9 @@ const UNREACHABLE = 'Cannot reach the server. Check your connection and try agai
 
 /** The API's error, or `unreachable`. `transient` means that the same request may succeed later. */
 export class ApiError extends Error {
-  constructor({ code, message, fields, task }, status) {
+  constructor({ message, ...details }, status) {
     super(message);
-    Object.assign(this, { code, fields, task, status });
+    Object.assign(this, details, { status });
     this.transient = status === undefined || status >= 500 || [401, 408, 429].includes(status);
   }
 }
@@ -39,8 +39,8 @@ export function createApi({ serverUrl, getToken = () => null, onUnauthenticated,
 
     if (response.status < 300) return response.data;
     if (response.status === 401) onUnauthenticated?.();
-    const { code = 'refused', message = 'The server refused the request.', fields, task } = response.data;
-    throw new ApiError({ code, message, fields, task }, response.status);
+    const refusal = { code: 'refused', message: 'The server refused the request.', ...response.data };
+    throw new ApiError(refusal, response.status);
   }
 
   const get = (path, options) => request('get', path, undefined, options);

@@ -72,23 +72,5 @@ export async function openCache(account) {
     client.clear();
   });
 
-  return {
-    client,
-    save,
-    forget: () => account.storage.remove('cache'),
-
-    /** Tries again whatever is on screen and gave up on a bad network. */
-    refetchFailed: () =>
-      client.refetchQueries(
-        { type: 'active', predicate: ({ state }) => Boolean(state.error?.transient) },
-        { cancelRefetch: false },
-      ),
-
-    /** Refetches everything that can change. A request already under way may predate the gap, so it restarts. */
-    async refetchAll() {
-      const changeable = { predicate: (query) => query.options.staleTime !== 'static' };
-      await client.cancelQueries(changeable);
-      await client.invalidateQueries(changeable);
-    },
-  };
+  return { client, save, forget: () => account.storage.remove('cache') };
 }

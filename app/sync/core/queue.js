@@ -11,6 +11,12 @@ const PREFIX = 'action:';
 /** Thrown by a kind's `send` to drop its action and tell the user, who is still looking, why. */
 export class TapAgain extends Error {}
 
+// Never stored, so that the release which knows the kind sends the action.
+const UNKNOWN_KIND = {
+  code: 'unknown_kind',
+  message: 'Another version of the app made it. It stays on this device: update the app to send it.',
+};
+
 const byOrder = (a, b) => a.order - b.order;
 
 /**
@@ -32,18 +38,25 @@ export async function openQueue(account, kinds) {
   const drains = new Map();
   const retryTimers = new Map();
 
+  const admit = (action) =>
+    action && !Object.hasOwn(kinds, action.kind)
+      ? { ...action, payload: action.payload ?? {}, refusal: UNKNOWN_KIND }
+      : action;
+
   // Each action has a key of its own, so two browser tabs never overwrite each other's work.
   let actions = (await storage.entries(PREFIX))
     .map(([, action]) => ({
       ...action,
       waited: true,
-      refusal: kinds[action.kind].keptUntilDelivered ? null : action.refusal,
+      refusal: kinds[action.kind]?.keptUntilDelivered ? null : action.refusal,
     }))
+    .map(admit)
     .sort(byOrder);
 
   const find = (id) => actions.find((action) => action.id === id);
-  const canDismiss = ({ kind, refusal }) =>
-    Boolean(refusal) && (!kinds[kind].keptUntilDelivered || refusal.code === 'file_lost');
+  const canRetry = ({ refusal }) => Boolean(refusal) && refusal !== UNKNOWN_KIND;
+  const canDismiss = (action) =>
+    canRetry(action) && (!kinds[action.kind].keptUntilDelivered || action.refusal.code === 'file_lost');
   const waitingIn = (lane) => actions.filter((action) => action.lane === lane && !action.refusal);
 
   function show(id, action) {
@@ -67,6 +80,8 @@ export async function openQueue(account, kinds) {
     try {
       const reply = await kinds[action.kind].send(action, account);
       await Promise.all(events.emit('delivered', action, reply));
+      // Saved before the action goes, or an app killed now would reopen without the action's effect.
+      await account.cache.save();
       // After a sign-out the next sign-in may already hold this action; it gets the same reply again.
       if (!account.closed) await remove(find(action.id) ?? action);
     } catch (error) {
@@ -124,7 +139,7 @@ export async function openQueue(account, kinds) {
   }
 
   const stopWatching = storage.watch(PREFIX, (name, action) => {
-    show(name.slice(PREFIX.length), action);
+    show(name.slice(PREFIX.length), admit(action));
     // Waits its turn behind the other tab, and takes over if that one is closed.
     if (action) drain(action.lane);
   });
@@ -137,6 +152,8 @@ export async function openQueue(account, kinds) {
     on: events.on,
     kinds,
     canDismiss,
+    canRetry,
+    labelOf: ({ kind, payload }) => kinds[kind]?.label(payload) ?? 'An action that this app does not know',
     actions: () => actions,
 
     /** Shows the action at once and resolves when it is stored. If it cannot be stored, it is not queued. */

@@ -2,6 +2,7 @@ import { complete } from '../../../domain/tasks/transitions.js';
 import { REVIEW_REASON_LABELS } from '../../../domain/proofs/review.js';
 import { PROOF_LIMITS } from '../../../domain/proofs/schemas.js';
 import { ApiError } from '../core/api';
+import { withItem } from '../core/liveQueries';
 import { storedDrafts, releaseDraft } from './storedDrafts';
 import { taskLane } from '../tasks/actions';
 import { discardFiles, sendWithFiles, uploadFile } from '../core/uploads';
@@ -9,13 +10,7 @@ import { discardFiles, sendWithFiles, uploadFile } from '../core/uploads';
 export const proofsKey = (taskId) => ['proofs', taskId];
 
 /** Puts a Pod that the server has just sent into every cached list of its task's proofs. */
-export function receivePod({ queryClient }, pod) {
-  queryClient.setQueriesData({ queryKey: proofsKey(pod.taskId) }, (pods = []) =>
-    pods.some(({ id }) => id === pod.id)
-      ? pods.map((old) => (old.id === pod.id ? pod : old))
-      : [...pods, pod],
-  );
-}
+export const receivePod = ({ live }, pod) => live.patch(proofsKey(pod.taskId), (pods) => withItem(pods, pod));
 
 const UNUSABLE_FILE = ['file_lost', 'unsupported_media', 'too_large', 'validation'];
 

@@ -9,6 +9,7 @@ export const taskKeys = {
   all: ['tasks'],
   lists: ['tasks', 'list'],
   list: (query) => ['tasks', 'list', query],
+  ones: ['tasks', 'one'],
   one: (id) => ['tasks', 'one', id],
   events: (id) => ['tasks', 'events', id],
   history: ['history'],
@@ -37,48 +38,27 @@ function mergeCopies(list, copies, matches) {
 const everyTask = () => true;
 
 /** Keeps every cached task and task list current, in whatever order copies and replies arrive. */
-export function createTaskCache({ api, queryClient, onClose }) {
+export function createTaskCache({ api, live, queryClient, onClose }) {
   const revisions = new Map();
-  const fetchesUnderWay = new Set();
   let gathered = [];
   let timer = null;
   onClose(() => clearTimeout(timer));
-
-  const cachedLists = () => queryClient.getQueryCache().findAll({ queryKey: taskKeys.lists });
-
-  function replaceData(query, data) {
-    const { isInvalidated, data: before } = query.state;
-    if (data === before) return;
-    queryClient.setQueryData(query.queryKey, data);
-    // One patched row does not make up for the events that the query missed.
-    if (isInvalidated) query.invalidate();
-  }
 
   function workIn() {
     const copies = gathered;
     gathered = [];
     clearTimeout(timer);
     timer = null;
-    for (const meanwhile of fetchesUnderWay) meanwhile.push(...copies);
-    for (const list of cachedLists()) {
-      const { data } = list.state;
-      if (data) replaceData(list, mergeCopies(data, copies, taskMatcher(list.queryKey[2])));
-    }
-    const byId = new Map(copies.map((copy) => [copy.id, copy]));
-    for (const query of queryClient.getQueryCache().findAll({ queryKey: taskKeys.all })) {
-      const [, part, id] = query.queryKey;
-      if (!byId.has(id)) continue;
-      const { data } = query.state;
-      const { removed } = byId.get(id);
-      if (part === 'one') {
-        const [task] = mergeCopies(data ? [data] : [], copies, (copy) => copy.id === id);
-        replaceData(query, task ?? (removed ? null : data));
-      }
-      if (part === 'events' && !removed) queryClient.invalidateQueries({ queryKey: query.queryKey });
-    }
-    if (copies.some((copy) => copy.removed || isFinished(copy))) {
-      queryClient.invalidateQueries({ queryKey: taskKeys.history });
-    }
+    if (copies.length === 0) return;
+    live.patch(taskKeys.lists, (list, [, , query]) => mergeCopies(list, copies, taskMatcher(query)));
+    const latest = new Map(copies.map((copy) => [copy.id, copy]));
+    live.patch(taskKeys.ones, (known, [, , id]) =>
+      latest.has(id)
+        ? (mergeCopies(known ? [known] : [], copies, (copy) => copy.id === id)[0] ?? null)
+        : known,
+    );
+    for (const { id, removed } of latest.values()) if (!removed) live.refetch(taskKeys.events(id));
+    if (copies.some((copy) => copy.removed || isFinished(copy))) live.refetch(taskKeys.history);
   }
 
   function gather(copy) {
@@ -89,20 +69,10 @@ export function createTaskCache({ api, queryClient, onClose }) {
     gathered.push(copy);
   }
 
-  /** Events that arrive while a request is under way may be newer than its reply. */
-  async function withEventsMeanwhile(load, matches) {
-    const meanwhile = [];
-    fetchesUnderWay.add(meanwhile);
-    try {
-      return mergeCopies(await load(), meanwhile, matches);
-    } finally {
-      fetchesUnderWay.delete(meanwhile);
-    }
-  }
-
   const find = (id) =>
-    cachedLists()
-      .map((list) => list.state.data?.find((task) => task.id === id))
+    queryClient
+      .getQueriesData({ queryKey: taskKeys.lists })
+      .map(([, list]) => list?.find((task) => task.id === id))
       .find(Boolean);
 
   function receive(copy) {
@@ -129,26 +99,28 @@ export function createTaskCache({ api, queryClient, onClose }) {
       timer = setTimeout(workIn, GATHER_MS);
     },
 
-    fetchList: (query, options) =>
-      withEventsMeanwhile(
-        // A task whose window is edited between two pages can appear on both.
-        async () =>
-          mergeCopies(
-            [],
-            await api.getAll('/tasks', { ...options, params: taskQueryParams(query) }),
-            everyTask,
-          ),
-        taskMatcher(query),
-      ),
+    async fetchList(query, options) {
+      const listed = await api.getAll('/tasks', { ...options, params: taskQueryParams(query) });
+      // A task whose window is edited between two pages can appear on both.
+      return mergeCopies([], listed, everyTask);
+    },
 
     /** The Task, or null if this user may not see it. */
-    async fetchOne(id, signal) {
-      const load = () =>
-        api.get(`/tasks/${encodeURIComponent(id)}`, { signal }).then(
-          (task) => [task],
-          (error) => (error.code === 'not_found' ? [] : Promise.reject(error)),
-        );
-      return (await withEventsMeanwhile(load, (task) => task.id === id))[0] ?? null;
-    },
+    fetchOne: (id, signal) =>
+      api
+        .get(`/tasks/${encodeURIComponent(id)}`, { signal })
+        .catch((error) => (error.code === 'not_found' ? null : Promise.reject(error))),
   };
+}
+
+export function followTasks({ socket, queue, tasks, live }) {
+  socket.on('task.updated', tasks.receiveSoon);
+  queue.on('refused', () => live.refetch(taskKeys.all));
+  queue.on('delivered', async ({ kind, payload }, reply) => {
+    if (!queue.kinds[kind].apply) return;
+    // A proof's reply is not the Task that it changed.
+    const task = reply.id === payload.taskId ? reply : await tasks.fetchOne(payload.taskId);
+    if (task) tasks.refresh(task);
+    else live.refetch(taskKeys.all);
+  });
 }

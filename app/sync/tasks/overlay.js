@@ -17,7 +17,7 @@ function applyIfLegal(task, { kind, payload }, kinds) {
  * `confirmedVersion`, the server's version beneath them. Any other task is given back as it is.
  */
 export function taskWithPending(task, actions, kinds) {
-  const own = actions.filter(({ kind, payload }) => payload.taskId === task.id && kinds[kind].apply);
+  const own = actions.filter(({ kind, payload }) => payload.taskId === task.id && kinds[kind]?.apply);
   if (own.length === 0) return task;
   const pendingActions = own.filter((action) => !action.refusal);
   return {

@@ -1,7 +1,7 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { apiClient, PASSWORD } from '../../../e2e/support/firm';
 import { openAccount } from '../../sync/account';
-import { ME_KEY } from '../../sync/liveUpdates';
+import { ME_KEY } from '../../sync/accounts/cache';
 import { tasksWithPending } from '../../sync/tasks/overlay';
 import { taskKeys } from '../../sync/tasks/cache';
 
