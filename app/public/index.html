@@ -19,6 +19,9 @@
       }
       #root {
         display: flex;
+        /* A phone ignores the body's overflow, and widens the page to fit what is off screen, such as the closed drawer. */
+        position: relative;
+        overflow: hidden;
       }
       * {
         scrollbar-width: thin;
