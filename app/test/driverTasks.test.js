@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { openDirections } from '../device/otherApps/otherApps';
-import { choose, press, type } from './gestures';
+import { choose, press, touch, type } from './gestures';
 import { launchApp, newFirm, open, radio, setOnline } from './harness';
 
 async function driverWithTask(fields, ...actions) {
@@ -160,19 +160,33 @@ test('directions go to the pin, to the address when the pin is approximate, and 
   );
 });
 
-test('a double tap on Accept neither takes the next offer nor starts the task', async () => {
+test('an offer that has just slid under the thumb takes no tap', async () => {
   const firm = await newFirm();
   const { id: groupId } = await firm.addGroup();
   const driver = await firm.addDriver('Alex Wheeler', { groupIds: [groupId], sharing: true });
   await Promise.all(['First offer', 'Second offer'].map((title) => firm.addTask({ title, groupId })));
-  const own = await firm.addTask({ assigneeId: driver.id });
   await launchApp(driver, 'GroupTasks');
-  const guarded = async (tapped, next) => {
-    await press(tapped);
-    await screen.findByRole('button', { name: next, disabled: true });
-    await screen.findByRole('button', { name: next, disabled: false });
-  };
-  await guarded('Accept First offer', 'Accept Second offer');
-  await open('TaskDetail', { taskId: own.id });
-  await guarded('Accept', 'Start');
+  await press('Accept First offer');
+  for (const disabled of [true, false])
+    await screen.findByRole('button', { name: 'Accept Second offer', disabled });
+});
+
+test('a double tap does not reach the button that takes the first one’s place, and quick ticks all count', async () => {
+  const { driver, task, serverHas } = await driverWithTask({ steps: [{ text: 'Ring' }, { text: 'Unload' }] });
+  const { queue } = await launchApp(driver, 'TaskDetail', { taskId: task.id });
+  const queued = jest.spyOn(queue, 'add');
+  await touch('Accept', { timestamp: 0 });
+  await touch('Start', { timestamp: 200, pageY: 810 });
+  await serverHas({ status: 'accepted' });
+  await touch('Start', { timestamp: 700 });
+  await touch('Complete', { timestamp: 900 });
+  await touch('Pause location sharing', { timestamp: 2000 });
+  await touch('Share location', { timestamp: 2200 });
+  expect(queued.mock.calls.map(([kind]) => kind)).toEqual(['accept', 'start', 'settings']);
+  expect(screen.queryByText('Proof of delivery')).toBeNull();
+
+  await touch(/Ring/, { timestamp: 3000 }, 'checkbox');
+  for (const timestamp of [3100, 3200, 3300]) await touch(/Unload/, { timestamp, pageY: 848 }, 'checkbox');
+  expect(queued).toHaveBeenCalledTimes(7);
+  await serverHas({ steps: [{ done: true }, { done: true }] });
 });

@@ -7,3 +7,8 @@ export const type = async (label, text) => fireEvent.changeText(await screen.fin
 /** For a Select or a DateTimeField. */
 export const choose = async (label, value) =>
   fireEvent(await screen.findByLabelText(label), 'valueChange', value);
+/** A tap with its own `timestamp`, and at one spot unless `pageY` says otherwise. */
+export const touch = async (name, touched, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }), {
+    nativeEvent: { pageX: 300, pageY: 800, ...touched },
+  });

@@ -3,14 +3,15 @@ import { Keyboard, KeyboardAvoidingView, Platform, Pressable, StyleSheet } from 
 import { colors } from '../../constants/theme';
 import Layer from './Layer';
 import { Unpinned } from '../ui/Pinned';
+import useOwnTaps from '../ui/useOwnTaps';
 import ToastHost from './ToastHost';
 
 const CoverBeneath = createContext(() => {});
 
 /** Over something that `holdsInput`, a tap outside only puts the keyboard away. */
 export function TapOutside({ onClose, holdsInput }) {
-  const onPress = holdsInput ? Keyboard.dismiss : onClose;
-  return <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={StyleSheet.absoluteFill} />;
+  const taps = useOwnTaps(holdsInput ? Keyboard.dismiss : onClose);
+  return <Pressable accessible={false} tabIndex={-1} {...taps} style={StyleSheet.absoluteFill} />;
 }
 
 /** The scrim under a dialog or sheet. Back, Escape and a tap outside call `onClose`. */

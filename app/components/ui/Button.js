@@ -28,6 +28,7 @@ export default function Button({
   return (
     <Touchable
       aria-label={title}
+      meaning={title}
       aria-busy={loading}
       disabled={Boolean(disabled || loading)}
       style={[

@@ -1,12 +1,14 @@
 import { Pressable, StyleSheet } from 'react-native';
+import useOwnTaps from './useOwnTaps';
 
-/** Whatever can be tapped: a button by default, dimmed while pressed or disabled. */
-export default function Touchable({ style, disabled, ...rest }) {
+/** Whatever can be tapped: a button by default, dimmed while pressed or disabled. For `meaning`, see useOwnTaps. */
+export default function Touchable({ style, disabled, onPress, meaning, ...rest }) {
+  const taps = useOwnTaps(onPress, meaning);
   // In a browser Pressable answers the space bar only on a button, but checkboxes and radios must too.
   function toggleOnSpace(event) {
     if (event.key !== ' ') return;
     event.preventDefault();
-    rest.onPress();
+    onPress();
   }
   return (
     <Pressable
@@ -19,6 +21,7 @@ export default function Touchable({ style, disabled, ...rest }) {
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
+      {...taps}
       {...rest}
     />
   );

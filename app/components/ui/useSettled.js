@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
+import { DOUBLE_TAP_MS } from './useOwnTaps';
 
 const TYPING_PAUSE_MS = 200;
-const DOUBLE_TAP_MS = 600;
 
 /** A value as it stood at its last pause: typed text, for searches that go to the server. */
 export default function useSettled(value, pauseMs = TYPING_PAUSE_MS) {

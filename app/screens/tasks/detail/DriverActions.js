@@ -6,7 +6,6 @@ import Dialog from '../../../components/overlays/Dialog';
 import AcceptButton from '../../../components/tasks/AcceptButton';
 import { showToast } from '../../../stores/toasts';
 import useRoom from '../../../components/ui/useRoom';
-import { useJustChanged } from '../../../components/ui/useSettled';
 import { goTo } from '../../../services/navigation.service';
 import { useTaskActions } from '../../../services/taskActions.service';
 import BottomBar, { mainButton, otherButton } from './BottomBar';
@@ -18,7 +17,6 @@ export default function DriverActions({ task }) {
   const actions = useTaskActions(task);
   const [dialog, setDialog] = useState(null);
   const { large } = useRoom();
-  const justAccepted = useJustChanged(task.status);
   const close = () => setDialog(null);
 
   function startRefused(error) {
@@ -54,7 +52,6 @@ export default function DriverActions({ task }) {
         <Button
           title="Start"
           icon="play"
-          disabled={justAccepted}
           style={mainButton}
           onPress={() => actions.start().catch(startRefused)}
         />
