@@ -8,12 +8,9 @@ import { createPasswords } from './accounts/passwords.js';
 import { createSignIns } from './accounts/signIns.js';
 import { createTokens } from './accounts/tokens.js';
 import userRoutes from './accounts/userRoutes.js';
-import basemap from './places/map/plugin.js';
 import { MINUTE } from './clock.js';
 import { openStore } from './db/store.js';
-import groupRoutes from './fleet/groupRoutes.js';
-import vehicleRoutes from './fleet/vehicleRoutes.js';
-import geocode from './places/addresses/plugin.js';
+import fleetRoutes from './fleet/routes.js';
 import { PUBLIC, addAccessControl } from './http/access.js';
 import { addBodyLimits } from './http/bodyLimits.js';
 import { addCompression } from './http/compression.js';
@@ -25,8 +22,10 @@ import { loggerOptions } from './http/logging.js';
 import { addThrottles } from './http/throttle.js';
 import { SocketUpgradesOnly } from './http/upgrades.js';
 import { addRequestChecks, ZOD_SCHEMAS } from './http/validation.js';
-import media from './media/plugin.js';
+import mediaRoutes from './media/routes.js';
 import messageRoutes from './messages/routes.js';
+import geocodeRoutes from './places/addresses/routes.js';
+import mapRoutes from './places/map/routes.js';
 import proofRoutes from './proofs/routes.js';
 import pushService from './push/pushService.js';
 import { createHub } from './realtime/hub.js';
@@ -42,16 +41,15 @@ const FEATURES = [
   meRoutes,
   userRoutes,
   orgRoutes,
-  groupRoutes,
-  vehicleRoutes,
+  fleetRoutes,
   taskRoutes,
   messageRoutes,
   pushService,
   tracking,
-  media,
+  mediaRoutes,
   proofRoutes,
-  geocode,
-  basemap,
+  geocodeRoutes,
+  mapRoutes,
   browserApp,
 ];
 

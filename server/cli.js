@@ -1,10 +1,10 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
-import addAccountCommands from './accounts/commands.js';
-import addBackupCommands from './backup/command.js';
+import addAccountCommands from './accounts/cli.js';
+import addBackupCommands from './backup/cli.js';
 import { loadConfig } from './config.js';
-import addDemoCommand from './demo/command.js';
-import addGeocodeCommand from './places/addresses/command.js';
+import addDemoCommand from './demo/cli.js';
+import addGeocodeCommand from './places/addresses/cli.js';
 import { describeFailure } from './operatorError.js';
 import { version } from './version.js';
 

@@ -1,98 +1,98 @@
-import { existsSync } from 'node:fs';
-import { Option } from 'commander';
-import { email, timeZone } from '../../domain/fields.js';
-import { orgSchema } from '../../domain/accounts/schemas.js';
-import { toIso } from '../clock.js';
-import { loadConfig, localUrl } from '../config.js';
-import { sqliteFile } from '../db/sqlite.js';
-import { withStore } from '../db/store.js';
-import { OperatorError } from '../operatorError.js';
+import { fieldRefusal, Refusal } from '../../domain/errors.js';
+import { toMs } from '../clock.js';
+import { locked } from '../db/queries.js';
+import { findVehicle } from '../fleet/queries.js';
+import { found } from '../http/errors.js';
+import { announce } from '../realtime/hub.js';
+import { releaseTasks } from '../tasks/commands.js';
+import { removal } from '../tasks/frames.js';
+import { offersTo, toTask } from '../tasks/rows.js';
 import { invite } from './invitations.js';
-import { createOrg } from './orgs.js';
+import { orgRow, toOrg } from './orgs.js';
+import { endSignIns } from './signIns.js';
+import { announceDirectory, insertUser, lockUser, recordSharing, toUser, updateUser } from './users.js';
 
-const checked = (flags, description, schema) =>
-  new Option(flags, description).argParser((value) => {
-    const { data, error } = schema.safeParse(value);
-    if (error) throw new OperatorError(`${flags.split(' ')[0]}: ${error.issues[0].message}`);
-    return data;
-  });
-
-// A shell seldom has the service's DATA_DIR. So each answer says where it looked, and a mere look leaves no
-// empty database behind, which `backup` would then copy without complaint.
-const placeOf = ({ databaseUrl, dataDir }) => (databaseUrl ? 'at DATABASE_URL' : `in ${dataDir}`);
-const hasDatabase = ({ databaseUrl, dataDir }) => Boolean(databaseUrl) || existsSync(sqliteFile(dataDir));
-
-/** Runs `job(trx, link)` as one write; `link` is what an invitation needs. */
-function writeInvitation(config, job) {
-  const link = { now: Date.now(), publicUrl: config.publicUrl ?? localUrl(config) };
-  return withStore(config, (store) => store.write((trx) => job(trx, link)));
+async function checkedGroupIds(trx, orgId, given) {
+  const ids = [...new Set(given)];
+  if (ids.length === 0) return ids;
+  const query = trx.selectFrom('groups').select('id').where('orgId', '=', orgId).where('id', 'in', ids);
+  if ((await locked(trx, query).execute()).length < ids.length) {
+    throw fieldRefusal('groupIds', 'Choose among your organisation’s groups.');
+  }
+  return ids;
 }
 
-const printLink = (address, { inviteUrl }) =>
-  console.log(`Give ${address} this link. It works once, within 7 days:\n${inviteUrl}`);
-
-async function createOrgCommand({ name, adminEmail, timeZone: zone, json }) {
-  const config = loadConfig();
-  const created = await writeInvitation(config, async (trx, link) => {
-    const admin = { email: adminEmail, displayName: adminEmail.split('@')[0].slice(0, 80) };
-    const { id, orgId } = await createOrg(trx, { name, timeZone: zone, admin }, link.now);
-    return { orgId, ...(await invite(trx, id, link)) };
-  });
-  if (json) return console.log(JSON.stringify(created));
-  console.log(`Created ${name} (${created.orgId}) ${placeOf(config)}.`);
-  printLink(adminEmail, created);
+async function assertAnotherAdmin(trx, { id, orgId }) {
+  const query = trx
+    .selectFrom('users')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where('role', '=', 'admin')
+    .where('active', '=', 1)
+    .where('id', '!=', id);
+  if ((await locked(trx, query).execute()).length === 0) {
+    throw new Refusal('invalid_transition', 'This is the last admin. Make someone else an admin first.');
+  }
 }
 
-async function inviteCommand({ email: address }) {
-  const config = loadConfig();
-  const unknown = new OperatorError(`No user has the e-mail address ${address} ${placeOf(config)}.`);
-  if (!hasDatabase(config)) throw unknown;
-  const invitation = await writeInvitation(config, async (trx, link) => {
-    const user = await trx.selectFrom('users').selectAll().where('email', '=', address).executeTakeFirst();
-    if (!user) throw unknown;
-    if (!user.active)
-      throw new OperatorError(`${address} is deactivated. An admin must reactivate them first.`);
-    return invite(trx, user.id, link);
-  });
-  printLink(address, invitation);
+/** Tells a driver's sockets that the offers to the groups which they are leaving are no longer theirs to see. */
+async function removeOffers(trx, row, groupIds) {
+  const left = toUser(row).groupIds.filter((id) => !groupIds.includes(id));
+  if (left.length === 0) return;
+  for (const offer of await offersTo(trx, row.orgId, left).execute())
+    announce(trx, { userId: row.id }, 'task.updated', removal(toTask(offer)));
 }
 
-// Strangers write these fields, and a terminal would obey their control characters.
-const printable = (value) => String(value).replace(/\p{Cc}/gu, ' ');
-
-async function demoRequestsCommand({ json }) {
-  const config = loadConfig();
-  const read = ({ db }) => db.selectFrom('demo_requests').selectAll().orderBy('id').execute();
-  const rows = hasDatabase(config) ? await withStore(config, read) : [];
-  const requests = rows.map((row) => ({ ...row, createdAt: toIso(row.createdAt) }));
-  if (json) return console.log(JSON.stringify(requests));
-  if (requests.length === 0) return console.log(`No demo requests yet ${placeOf(config)}.`);
-  const columns = ['createdAt', 'name', 'company', 'fleetSize', 'email', 'country'];
-  console.log(columns.join('\t'));
-  for (const request of requests) console.log(columns.map((column) => printable(request[column])).join('\t'));
+export async function inviteUser(trx, { orgId }, { publicUrl, ...fields }) {
+  const groupIds = await checkedGroupIds(trx, orgId, fields.groupIds);
+  const user = await insertUser(trx, { ...fields, orgId, groupIds }, trx.now());
+  return { user, ...(await invite(trx, user.id, publicUrl)) };
 }
 
-export default function addCommands(program) {
-  program
-    .command('create-org')
-    .description('create an organisation and print its admin’s invitation')
-    .addOption(
-      checked('--name <name>', 'the organisation’s name', orgSchema.shape.name).makeOptionMandatory(),
-    )
-    .addOption(checked('--admin-email <email>', 'its first admin', email).makeOptionMandatory())
-    .addOption(checked('--time-zone <zone>', 'such as Europe/Dublin', timeZone).default('UTC'))
-    .option('--json', 'print only {orgId, inviteToken, inviteUrl}')
-    .action(createOrgCommand);
+export async function inviteAgain(trx, { orgId }, { id, publicUrl }) {
+  const row = found(await lockUser(trx, orgId, id));
+  if (!row.active) throw new Refusal('invalid_transition', 'Reactivate this user before inviting them.');
+  return { user: toUser(row), ...(await invite(trx, id, publicUrl)) };
+}
 
-  program
-    .command('invite')
-    .description('print a fresh link for a locked-out user')
-    .addOption(checked('--email <email>', 'the user’s e-mail address', email).makeOptionMandatory())
-    .action(inviteCommand);
+export async function changeUser(trx, actor, { id, ...changes }) {
+  const row = found(await lockUser(trx, actor.orgId, id));
+  const now = trx.now();
+  const loses = (role) =>
+    row.active && row.role === role && (changes.active === false || (changes.role ?? role) !== role);
+  const columns = { ...changes };
+  if (changes.groupIds) columns.groupIds = await checkedGroupIds(trx, row.orgId, changes.groupIds);
+  if (changes.groupIds && (changes.role ?? row.role) === 'driver')
+    await removeOffers(trx, row, changes.groupIds);
+  if (loses('admin')) await assertAnotherAdmin(trx, row);
+  if (changes.active === false) {
+    columns.inviteHash = null;
+    await endSignIns(trx, (all) => all.where('userId', '=', row.id));
+  }
+  if (loses('driver')) {
+    columns.sharingLocation = false;
+    await recordSharing(trx, row, false, now, now);
+    const note = `${row.displayName} is no longer an active driver.`;
+    await releaseTasks(trx, actor, { assigneeId: row.id, note });
+  }
+  announceDirectory(trx, row.orgId, 'users');
+  return updateUser(trx, row.id, columns, now);
+}
 
-  program
-    .command('demo-requests')
-    .description('list the requests for a demo, oldest first')
-    .option('--json', 'print them as JSON')
-    .action(demoRequestsCommand);
+export async function changeSettings(trx, user, { at, ...changes }) {
+  if (changes.vehicleId && !(await findVehicle(trx, user.orgId, changes.vehicleId))?.active) {
+    throw fieldRefusal('vehicleId', 'Choose one of your organisation’s active vehicles.');
+  }
+  const row = await lockUser(trx, user.orgId, user.id);
+  const sharing = changes.sharingLocation ?? Boolean(row.sharingLocation);
+  const now = trx.now();
+  return updateUser(trx, user.id, changes, await recordSharing(trx, row, sharing, toMs(at) ?? now, now));
+}
+
+export async function changeOrg(trx, user, changes) {
+  if (Object.keys(changes).length > 0) {
+    await trx.updateTable('orgs').set(changes).where('id', '=', user.orgId).execute();
+    announceDirectory(trx, user.orgId, 'org');
+  }
+  return toOrg(await orgRow(trx, user.orgId));
 }

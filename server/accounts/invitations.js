@@ -8,11 +8,11 @@ const INVITATION_MS = 7 * DAY;
 export const digest = (token) => createHash('sha256').update(token).digest('base64url');
 
 /** A single-use link that replaces the user's earlier one. Only its hash is stored. */
-export async function invite(trx, userId, { now, publicUrl }) {
+export async function invite(trx, userId, publicUrl) {
   const inviteToken = randomBytes(24).toString('base64url');
   await trx
     .updateTable('users')
-    .set({ inviteHash: digest(inviteToken), inviteExpiresAt: now + INVITATION_MS })
+    .set({ inviteHash: digest(inviteToken), inviteExpiresAt: trx.now() + INVITATION_MS })
     .where('id', '=', userId)
     .execute();
   return { inviteToken, inviteUrl: `${publicUrl}/app/invite?token=${inviteToken}` };

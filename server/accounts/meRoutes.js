@@ -1,10 +1,11 @@
 import { fieldRefusal } from '../../domain/errors.js';
 import { passwordChangeSchema, settingsSchema } from '../../domain/accounts/schemas.js';
-import { MINUTE, toIso, toMs } from '../clock.js';
-import { findVehicle } from '../fleet/vehicles.js';
+import { MINUTE, toIso } from '../clock.js';
+import { commandRoutes } from '../http/commandRoutes.js';
 import * as replies from '../http/replies.js';
+import { changeSettings } from './commands.js';
 import { endSignIns } from './signIns.js';
-import { lockUser, recordSharing, updateUser } from './users.js';
+import { updateUser } from './users.js';
 
 export default async function meRoutes(app) {
   const { clock, passwords } = app;
@@ -19,31 +20,10 @@ export default async function meRoutes(app) {
     }),
   );
 
-  app.patch(
-    '/me',
-    {
-      schema: {
-        summary: 'Change the caller’s settings',
-        body: settingsSchema,
-        response: { 200: replies.user },
-      },
-    },
-    ({ user, body: { at, ...changes } }, reply) =>
-      reply.write(async (trx) => {
-        if (changes.vehicleId && !(await findVehicle(trx, user.orgId, changes.vehicleId))?.active) {
-          throw fieldRefusal('vehicleId', 'Choose one of your organisation’s active vehicles.');
-        }
-        const row = await lockUser(trx, user.orgId, user.id);
-        const sharing = changes.sharingLocation ?? Boolean(row.sharingLocation);
-        const now = clock.now();
-        return updateUser(
-          trx,
-          user.id,
-          changes,
-          await recordSharing(trx, row, sharing, toMs(at) ?? now, now),
-        );
-      }),
-  );
+  commandRoutes(app, { result: replies.user })('PATCH /me', changeSettings, {
+    summary: 'Change the caller’s settings',
+    body: settingsSchema,
+  });
 
   app.post(
     '/me/password',

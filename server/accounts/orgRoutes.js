@@ -2,9 +2,10 @@ import { demoRequestSchema, orgChangeSchema } from '../../domain/accounts/schema
 import { HOUR } from '../clock.js';
 import { newId } from '../db/ids.js';
 import { ADMINS, PUBLIC } from '../http/access.js';
+import { commandRoutes } from '../http/commandRoutes.js';
 import * as replies from '../http/replies.js';
+import { changeOrg } from './commands.js';
 import { orgRow, toOrg } from './orgs.js';
-import { announceDirectory } from './users.js';
 
 export default async function orgRoutes(app) {
   const demoRequests = app.throttle({ max: 10, timeWindow: HOUR });
@@ -15,21 +16,10 @@ export default async function orgRoutes(app) {
     async ({ user }) => toOrg(await orgRow(app.db, user.orgId)),
   );
 
-  app.patch(
-    '/org',
-    {
-      config: ADMINS,
-      schema: { summary: 'Change the organisation', body: orgChangeSchema, response: { 200: replies.org } },
-    },
-    ({ user, body }, reply) =>
-      reply.write(async (trx) => {
-        if (Object.keys(body).length > 0) {
-          await trx.updateTable('orgs').set(body).where('id', '=', user.orgId).execute();
-          announceDirectory(trx, user.orgId, 'org');
-        }
-        return toOrg(await orgRow(trx, user.orgId));
-      }),
-  );
+  commandRoutes(app, { config: ADMINS, result: replies.org })('PATCH /org', changeOrg, {
+    summary: 'Change the organisation',
+    body: orgChangeSchema,
+  });
 
   app.post(
     '/demo-requests',

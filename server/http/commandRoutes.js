@@ -4,7 +4,7 @@
  * `input` is the parsed body with the path's parameters, where `:id` is called `idName`.
  */
 export const commandRoutes =
-  (app, { idName, result, ...options }) =>
+  (app, { idName = 'id', result, ...options } = {}) =>
   (route, command, { status = 200, ...schema }) => {
     const [method, url] = route.split(' ');
     app.route({

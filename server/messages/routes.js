@@ -39,5 +39,5 @@ export default async function messageRoutes(app) {
         .write((trx) => sendMessage(trx, user, { ...body, clientId: headers['idempotency-key'] })),
   );
 
-  commandRoutes(app, {})('POST /threads/:driverId/read', markThreadRead, { summary: 'Mark a thread read' });
+  commandRoutes(app)('POST /threads/:driverId/read', markThreadRead, { summary: 'Mark a thread read' });
 }

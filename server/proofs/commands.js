@@ -6,7 +6,7 @@ import { isOpen } from '../../domain/tasks/statuses.js';
 import { toIso, toMs } from '../clock.js';
 import { newId } from '../db/ids.js';
 import { placeholdersFor, prepared } from '../db/queries.js';
-import { findVehicle } from '../fleet/vehicles.js';
+import { findVehicle } from '../fleet/queries.js';
 import { assertRole, DISPATCHERS } from '../http/access.js';
 import { found } from '../http/errors.js';
 import { attachMedia, mediaMissing } from '../media/attachments.js';

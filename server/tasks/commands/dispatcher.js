@@ -6,7 +6,7 @@ import { lockUser } from '../../accounts/users.js';
 import { toIso } from '../../clock.js';
 import { newId } from '../../db/ids.js';
 import { locked } from '../../db/queries.js';
-import { lockGroup } from '../../fleet/groups.js';
+import { lockGroup } from '../../fleet/queries.js';
 import { ADMINS, assertRole, DISPATCHERS } from '../../http/access.js';
 import { postMessage } from '../../messages/commands.js';
 import { pushTaskSentOut } from '../../push/pushService.js';

@@ -7,7 +7,7 @@ import { findArrival } from '../../../domain/tracking/arrival.js';
 import { lockUser, toUser } from '../../accounts/users.js';
 import { toIso, toMs } from '../../clock.js';
 import { newId } from '../../db/ids.js';
-import { findVehicle } from '../../fleet/vehicles.js';
+import { findVehicle } from '../../fleet/queries.js';
 import { assertRole, DRIVERS } from '../../http/access.js';
 import { attachMedia } from '../../media/attachments.js';
 import { changeable, readable } from '../guards.js';
