@@ -21,6 +21,10 @@ describe('two servers on one PostgreSQL', NEEDS_POSTGRES, () => {
     await phone.next('push');
     await org.admin.post('/messages', { threadId: driver.id, text: 'Hello' });
     await phone.next('message.new');
+    const newsOn = async (each) =>
+      (await driver.on(each).post('/positions?news=true', { positions: [] })).news;
+    assert.match(await newsOn(peer), /^\S+$/);
+    assert.equal(await newsOn(peer), await newsOn(server));
     await driver.post('/auth/logout');
     assert.equal(await phone.closed, 4401);
     await driver.on(peer).refused('unauthenticated', 'GET', '/me');

@@ -8,7 +8,7 @@ const place = { lat: z.number(), lng: z.number() };
 const period = z.object({ from: time, to: time });
 const ofDriver = z.object({ userId: z.string(), accuracyM: reading, speedKmh: reading });
 
-export const tally = z.object({ stored: z.int(), ignored: z.int() });
+export const tally = z.object({ stored: z.int(), ignored: z.int(), news: z.string().optional() });
 export const shift = z.object({ onShift: z.boolean() });
 
 export const rows = z.object({

@@ -3,12 +3,15 @@ import { time } from '../../domain/fields.js';
 import { locationReportSchema, positionBatchSchema, readFix } from '../../domain/tracking/fix.js';
 import { isOnShift } from '../../domain/tracking/shift.js';
 import { DISPATCHERS, DRIVERS } from '../http/access.js';
+import { readNewsMark } from '../push/newsMark.js';
 import { expireDue } from '../tasks/commands.js';
 import { saveLocationState } from './markers.js';
 import * as replies from './replies.js';
 import { rowsOfOrg } from './rows.js';
 import { readOpenShifts } from './shifts.js';
 import { readTrail } from './trails.js';
+
+const newsQuery = z.object({ news: z.stringbool({ error: 'News must be true or false.' }).optional() });
 
 const trailQuery = z.object({
   from: time('From').optional(),
@@ -24,13 +27,17 @@ const route = (config, summary, reply, request) => ({
 export function addTrackingRoutes(app, record) {
   app.post(
     '/positions',
-    route(DRIVERS, 'Record fixes, in any order', replies.tally, { body: positionBatchSchema }),
-    ({ user, body: { positions } }, reply) => {
+    route(DRIVERS, 'Record fixes, in any order', replies.tally, {
+      body: positionBatchSchema,
+      querystring: newsQuery,
+    }),
+    async ({ user, query, body: { positions } }, reply) => {
+      const news = query.news ? await readNewsMark(app.db, user) : undefined;
       const now = app.clock.now();
       const fixes = positions.map((sent) => readFix(sent, now)).filter(Boolean);
       return reply.write(async (trx) => {
         const stored = fixes.length > 0 ? await record(trx, [{ user, fixes }]) : 0;
-        return { stored, ignored: positions.length - stored };
+        return { stored, ignored: positions.length - stored, news };
       });
     },
   );
