@@ -59,7 +59,9 @@ async function driveOffline({ phone, driveOn }, from, count) {
 
 test('after a dead zone the newest of 240 fixes goes first, and the whole backlog follows', async () => {
   const driving = await scene();
-  const { phone, row, trail } = driving;
+  const { driver, task, phone, row, trail } = driving;
+  await driver.act(task, 'start');
+  await sees(phone, 'In progress');
   await eventually(async () => assert.ok((await row()).at));
   await phone.waitForFunction(() => !Object.keys(localStorage).some((key) => key.includes('|positions:')));
   await setOffline(phone, true);

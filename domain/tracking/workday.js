@@ -1,0 +1,46 @@
+// Where a driver's working day begins and ends. Days are those of the device that asks.
+import { holdsTask } from '../accounts/access.js';
+import { isActive, isOpen } from '../tasks/statuses.js';
+
+export const PAUSE_REASONS = ['later_day', 'skipped_stop'];
+
+const IDLE_AFTER_MS = 2 * 3_600_000;
+const REMIND_AHEAD_MS = 30 * 60_000;
+const MORNING_HOUR = 8;
+
+const atHour = (time, hour) => new Date(time).setHours(hour, 0, 0, 0);
+
+const actionTimes = ({ status, acceptedAt, startedAt, finishedAt, steps }) =>
+  [acceptedAt, startedAt, status !== 'expired' && finishedAt, ...steps.map((step) => step.doneAt)]
+    .filter(Boolean)
+    .map(Date.parse);
+
+/** Why a driver with accepted tasks has still finished for the day: one of PAUSE_REASONS, or null. */
+export function reasonToPause(driver, tasks, nowMs) {
+  const own = tasks.filter((task) => holdsTask(driver, task));
+  if (!own.some(isActive) || own.some((task) => task.status === 'in_progress')) return null;
+  const due = own.filter((task) => isOpen(task) && Date.parse(task.windowStart) < atHour(nowMs, 24));
+  if (due.length === 0) return 'later_day';
+  const idle = own.flatMap(actionTimes).every((at) => nowMs - at >= IDLE_AFTER_MS);
+  return idle && due.every((task) => Date.parse(task.windowEnd) < nowMs) ? 'skipped_stop' : null;
+}
+
+// A window from midnight into the afternoon means "any time that day", and nobody sets out at midnight for it.
+function beginsAt({ windowStart, windowEnd }) {
+  const start = Date.parse(windowStart);
+  const anyTime = start === atHour(start, 0) && Date.parse(windowEnd) >= atHour(start, 12);
+  return anyTime ? atHour(start, MORNING_HOUR) : start;
+}
+
+/** `{task, at}` for the first task of each day on which the driver has not yet started one, soonest first. */
+export function dayReminders(driver, tasks, nowMs) {
+  const own = tasks.filter((task) => holdsTask(driver, task));
+  const settledDays = new Set(own.filter((task) => task.startedAt).map((task) => atHour(task.startedAt, 0)));
+  const reminders = [];
+  for (const task of own.filter(isOpen).sort((a, b) => beginsAt(a) - beginsAt(b))) {
+    const day = atHour(task.windowStart, 0);
+    if (!settledDays.has(day)) reminders.push({ task, at: beginsAt(task) - REMIND_AHEAD_MS });
+    settledDays.add(day);
+  }
+  return reminders.filter(({ at }) => at > nowMs);
+}
