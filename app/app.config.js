@@ -11,18 +11,20 @@ const {
 
 const CAMERA = 'The camera takes the photos that prove a delivery.';
 const LOCATION = 'Your position is shared with your dispatcher while you are on a task and sharing is on.';
+// Never asked for, but expo-location links the API, and App Store Connect refuses a build without the words.
+const MOTION = 'Motion data can tell driving from standing still while you share your location.';
 
 // expo-task-manager claims background fetch, and expo-notifications remote push. The app uses neither.
 function withoutUnusedCapabilities(config) {
-  const locationOnly = (mod) => ({
+  const noFetch = (mod) => ({
     ...mod,
-    modResults: { ...mod.modResults, UIBackgroundModes: ['location'] },
+    modResults: { ...mod.modResults, UIBackgroundModes: ['location', 'processing'] },
   });
   const noPush = ({ modResults: { 'aps-environment': _, ...modResults }, ...mod }) => ({
     ...mod,
     modResults,
   });
-  return withEntitlementsPlist(withInfoPlist(config, locationOnly), noPush);
+  return withEntitlementsPlist(withInfoPlist(config, noFetch), noPush);
 }
 
 module.exports = {
@@ -54,6 +56,9 @@ module.exports = {
   plugins: [
     // The first plugin has the last word.
     withoutUnusedCapabilities,
+    'expo-background-task',
+    // An app built with Xcode 27 starts on iOS 27 only with the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-camera',
       {
@@ -77,7 +82,7 @@ module.exports = {
         locationWhenInUsePermission: LOCATION,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: MOTION,
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
       },

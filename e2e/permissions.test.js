@@ -29,8 +29,17 @@ test('the phone builds ask for exactly the permissions that the app uses', () =>
   assert.deepEqual(explained.sort(), [
     'NSCameraUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ]);
-  assert.deepEqual(ios.infoPlist.UIBackgroundModes, ['location']);
+  assert.deepEqual(ios.infoPlist.UIBackgroundModes, ['location', 'processing']);
+  assert.deepEqual(ios.infoPlist.BGTaskSchedulerPermittedIdentifiers, [
+    'com.expo.modules.backgroundtask.processing',
+  ]);
+  const scenes = ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations;
+  assert.equal(
+    scenes.UIWindowSceneSessionRoleApplication[0].UISceneDelegateClassName,
+    'EXExpoAppSceneDelegate',
+  );
   assert.deepEqual(ios.entitlements, {});
 });

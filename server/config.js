@@ -17,6 +17,8 @@ function parseTrustProxy(value) {
   return /^\d+$/.test(value) ? (_address, hop) => hop < Number(value) : value;
 }
 
+const webAddress = z.url({ protocol: /^https?$/, error: 'must start with http:// or https://' });
+
 const settings = z
   .object({
     PORT: z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65535, PORT_RULE).default(3000),
@@ -26,7 +28,8 @@ const settings = z
       .string()
       .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
       .optional(),
-    PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must start with http:// or https://' }).optional(),
+    PUBLIC_URL: webAddress.optional(),
+    PRIVACY_URL: webAddress.optional(),
     TLS_CERT: z.string().optional(),
     TLS_KEY: z.string().optional(),
     TRUST_PROXY: z
@@ -61,6 +64,7 @@ export function loadConfig(environment = process.env) {
     databaseUrl: env.DATABASE_URL ?? null,
     inMemory: false,
     publicUrl: env.PUBLIC_URL?.replace(/\/+$/, '') ?? null,
+    privacyUrl: env.PRIVACY_URL,
     tls: env.TLS_CERT ? { cert: env.TLS_CERT, key: env.TLS_KEY } : null,
     trustProxy: env.TRUST_PROXY,
     basemap: env.BASEMAP ?? null,

@@ -40,6 +40,7 @@ export default async function authRoutes(app) {
     async () => ({
       setupNeeded: await needsSetup(db),
       demo: app.config.demo,
+      privacyUrl: app.config.privacyUrl,
     }),
   );
 

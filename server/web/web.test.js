@@ -4,12 +4,18 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, describe, test } from 'node:test';
 import { brotliCompressSync } from 'node:zlib';
+import { loadConfig } from '../config.js';
 import { suiteServer } from '../test/harness.js';
 
 describe('the browser app and the API’s description', () => {
   const webDir = mkdtempSync(path.join(tmpdir(), 'dispatch-web-'));
   after(() => rmSync(webDir, { recursive: true }));
-  const server = suiteServer('SQLite', { webDir, basemap: 'https://{s}.tiles.example/{z}/{x}/{y}.png' });
+  const { privacyUrl } = loadConfig({ PRIVACY_URL: 'https://firm.example/privacy' });
+  const server = suiteServer('SQLite', {
+    webDir,
+    privacyUrl,
+    basemap: 'https://{s}.tiles.example/{z}/{x}/{y}.png',
+  });
   const get = (url, headers) => server.guest.request('GET', url, undefined, headers);
 
   test('says when it is not built, then serves deep links and precompressed, immutable assets', async () => {
@@ -29,6 +35,12 @@ describe('the browser app and the API’s description', () => {
     assert.match(headers.get('content-type'), /javascript/);
     for (const name of ['gone.js', '..%2f..%2fx.js', 'a%00.js'])
       await server.guest.refused('not_found', 'GET', `/app/${name}`);
+  });
+
+  test('names the operator’s privacy policy, which must be a web address', async () => {
+    assert.equal((await server.guest.get('/server-info')).privacyUrl, 'https://firm.example/privacy');
+    for (const PRIVACY_URL of ['firm.example/privacy', 'javascript:alert(1)'])
+      assert.throws(() => loadConfig({ PRIVACY_URL }), /PRIVACY_URL must start with http/);
   });
 
   test('its policy admits the tile host and works on plain HTTP', async () => {

@@ -5,6 +5,9 @@ import { AppState, Linking, Platform, StyleSheet } from 'react-native';
 const OPEN_DEADLINE_MS = 10_000;
 // expo-camera's 0 to 1 is a share of the greatest zoom on Android, and its exponent on iOS.
 const ZOOM_LEVELS = Platform.OS === 'ios' ? [0, 0.14, 0.28] : [0, 0.25, 0.5];
+// Android otherwise decodes every shot at the sensor's full size. It takes the nearest size at or below this,
+// which leaves room above a proof's 1600 pixels. iOS knows only its own presets.
+const PICTURE_SIZE = Platform.select({ android: '2560x1920' });
 const FEATURES = { flash: true, torch: true, zoom: true, flip: true };
 
 export const openCameraSettings = () => Linking.openSettings();
@@ -50,6 +53,7 @@ export function Viewfinder({ ref, facing, flash, torch, zoomLevel, onReady, onPr
       ref={camera}
       style={StyleSheet.absoluteFill}
       facing={facing}
+      pictureSize={PICTURE_SIZE}
       flash={flash}
       enableTorch={torch}
       zoom={ZOOM_LEVELS[zoomLevel]}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
+import PrivacyLink from '../../../components/accounts/PrivacyLink';
 import Avatar from '../../../components/ui/Avatar';
 import Button from '../../../components/ui/Button';
 import Notice from '../../../components/ui/Notice';
@@ -61,7 +62,11 @@ function Preferences({ me, forTask }) {
         <SwitchRow
           icon="notifications-outline"
           label="Notifications"
-          hint={`${driving ? 'New and reassigned tasks' : 'Proofs to review'} and messages, while the app is running.`}
+          hint={
+            driving
+              ? 'New tasks, messages, the day’s first task, and when sharing stops.'
+              : 'Proofs to review and messages, while the app is running.'
+          }
           value={me.pushEnabled}
           onChange={set('pushEnabled')}
         />
@@ -103,6 +108,7 @@ export default function Settings({ route, navigation }) {
         <SettingsRow icon="key-outline" label="Change password" onPress={() => setOpened('password')} />
         <SettingsRow danger icon="log-out-outline" label="Sign out" onPress={() => setOpened('signOut')} />
       </SettingsGroup>
+      <PrivacyLink />
       {opened === 'password' && <PasswordSheet onClose={close} />}
       {opened === 'signOut' && <SignOutDialog onClose={close} />}
     </Screen>

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import PrivacyLink from '../../../components/accounts/PrivacyLink';
 import Button from '../../../components/ui/Button';
 import Notice from '../../../components/ui/Notice';
 import SettingsGroup from '../../../components/ui/SettingsGroup';
@@ -71,6 +72,7 @@ export default function Welcome() {
           />
         </>
       ) : null}
+      <PrivacyLink />
     </AuthFrame>
   );
 }
