@@ -8,6 +8,7 @@ import { FINISHED_STATUSES, PRIORITIES } from '../../domain/tasks/statuses.js';
 import { DAY, HOUR, MINUTE, SECOND, toIso, toMs } from '../clock.js';
 import { loadConfig } from '../config.js';
 import { migrate } from '../db/migrate.js';
+import { rebuildSearchIndex } from '../db/migrations/009-trigram-search.js';
 import { postgresDialect } from '../db/postgres.js';
 import { sqliteDialect } from '../db/sqlite.js';
 import { openStore } from '../db/store.js';
@@ -182,6 +183,18 @@ for (const database of ['SQLite', 'PostgreSQL']) {
         [ended.id],
         'no row for a status',
       );
+    });
+
+    test('the index follows its rows as they change, and can be rebuilt', async (t) => {
+      const [task] = ownTasks(1, { title: 'Flour' });
+      const { db, write } = await upgradedStore(t, [task]);
+      const found = () => Promise.all(['flour', 'tiles'].map((q) => searchCandidates(db, 'firm', { q })));
+      await db.updateTable('task_search').set({ searchText: 'tiles' }).execute();
+      assert.deepEqual(await found(), [[], [task.id]]);
+      await db.deleteFrom('task_search').execute();
+      assert.deepEqual(await found(), [[], []]);
+      await write(rebuildSearchIndex);
+      assert.deepEqual(await found(), [[task.id], []]);
     });
 
     test('with too many matches to fetch by id, the lists are walked to the same answers', async (t) => {
