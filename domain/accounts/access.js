@@ -19,5 +19,9 @@ export const canReadTask = (user, task) =>
   user.orgId === task.orgId &&
   (isDispatcher(user) || (holdsTask(user, task) && !task.takenBack) || isOfferedTo(user, task));
 
+/** Proofs, photos and what earlier drivers did are not part of an offer. */
+export const canReadEvidence = (user, task) =>
+  canReadTask(user, task) && (isDispatcher(user) || holdsTask(user, task));
+
 export const canReadThread = (user, driver) =>
   user.orgId === driver.orgId && (isDispatcher(user) || user.id === driver.id);

@@ -1,5 +1,5 @@
 import { MAX_AHEAD_MS } from '../tracking/fix.js';
-import { quantityDifferences } from './quantities.js';
+import { changedAfterSigning, quantityDifferences } from './quantities.js';
 
 const FAR_CAPTURE_M = 250;
 const LATE_UPLOAD_MS = 15 * 60_000;
@@ -10,6 +10,7 @@ export const FLAG_LABELS = {
   no_location: 'No location',
   short_delivery: 'Short delivery',
   over_delivery: 'Extra delivered',
+  changed_after_signing: 'Changed after signing',
   late_upload: 'Late upload',
   clock_ahead: 'Dated in the future',
 };
@@ -28,9 +29,11 @@ export function proofFlags(pod) {
     no_location: pod.lat == null,
     short_delivery: differences.some((line) => line.difference < 0),
     over_delivery: differences.some((line) => line.difference > 0),
+    changed_after_signing: pod.delivered.some(changedAfterSigning),
     late_upload: Date.parse(pod.receivedAt) - Date.parse(pod.capturedAt) > LATE_UPLOAD_MS,
     clock_ahead: [
       pod.capturedAt,
+      pod.signedAt,
       ...pod.photos.map((photo) => photo.takenAt),
       ...pod.steps.map((step) => step.doneAt),
     ].some(isAhead),

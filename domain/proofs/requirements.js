@@ -1,6 +1,7 @@
 export { MAX_PHOTOS } from '../tasks/schemas.js';
 
 export const PHOTO_SENTENCE = 'Take at least one photo';
+export const SIGNER_SENTENCE = "Type the signer's name";
 
 /**
  * What a proof still lacks, as `{field: sentence}`; empty when it may be submitted.
@@ -11,7 +12,7 @@ export function missingFromProof(task, { photoCount, signature, signerName }) {
   if (photoCount < 1) missing.photoKeys = PHOTO_SENTENCE;
   if (task.requiresSignature) {
     if (!signature) missing.signatureKey = 'Get a signature';
-    if (!signerName?.trim()) missing.signerName = "Type the signer's name";
+    if (!signerName?.trim()) missing.signerName = SIGNER_SENTENCE;
   }
   return missing;
 }

@@ -35,9 +35,3 @@ export function reviewReason(task, seen, driverId) {
   if (task.requiresSignature !== seen.requiresSignature) return 'signature_edited';
   return null;
 }
-
-/** Whether the task would be under Needs action if no proof were waiting: it ended badly, or lost its driver. */
-export function needsActionAnyway(task) {
-  if (task.withdrawnAt) return false;
-  return task.status === 'draft' ? task.attempt > 0 : ['rejected', 'failed', 'expired'].includes(task.status);
-}

@@ -11,7 +11,7 @@ import {
   time,
   wholeNumber,
 } from '../fields.js';
-import { MAX_QUANTITY, MAX_STEPS, MAX_STOCK_LINES } from '../tasks/schemas.js';
+import { decision, MAX_QUANTITY, MAX_STEPS, MAX_STOCK_LINES } from '../tasks/schemas.js';
 import { MAX_PHOTOS, PHOTO_SENTENCE } from './requirements.js';
 
 export const PROOF_LIMITS = {
@@ -34,6 +34,7 @@ const fix = {
 const deliveredLine = z.object({
   stockLineId: id,
   deliveredQty: wholeNumber('The quantity', 0, PROOF_LIMITS.quantity),
+  signedQty: wholeNumber('The quantity signed for', 0, PROOF_LIMITS.quantity).nullish(),
   reason: optionalText('The reason', PROOF_LIMITS.reason),
 });
 
@@ -54,6 +55,7 @@ export const podSchema = z.object({
     .refine(allDifferent, 'List each photo once.'),
   capturedAt: time('The time of capture'),
   signatureKey: id.nullish(),
+  signedAt: time('The time of signing').nullish(),
   signatureLost: flag('“Signature lost”').nullish(),
   signerName: optionalText('The signer’s name', PROOF_LIMITS.signerName),
   ...fix,
@@ -69,7 +71,7 @@ export const podSchema = z.object({
   photoDetails: list('Photos', photoDetail, MAX_PHOTOS).default([]),
 });
 
-export const reviewSchema = z.object({ decision: choice('The decision', ['accept', 'set_aside']) });
+export const reviewSchema = z.object({ decision });
 
 export const additionSchema = z
   .object({ note, photoKey: id.nullish(), at: time('The time').nullish() })

@@ -1,6 +1,9 @@
 const LABELS = {
   released: 'Returned to the dispatcher',
   proof_review: 'Proof received for review',
+  record_review: 'Driver’s record received for review',
+  record_accepted: 'Driver’s record accepted',
+  record_set_aside: 'Driver’s record set aside',
   proof_added: 'Added to the proof',
 };
 

@@ -4,4 +4,5 @@ export const NOTICE_TITLES = {
   offered: 'New group task',
   reassigned: 'Task reassigned to you',
   proof_review: 'Proof to review',
+  record_review: 'Driver’s record to review',
 };

@@ -111,17 +111,34 @@ export const acceptSchema = driverWrite.extend({ version });
 export const startSchema = acceptSchema.extend({ vehicleId: id.nullish() });
 
 const OTHER_SENTENCE = 'Describe the reason in 5–200 characters.';
-const withReason = (reasons, more) =>
-  acceptSchema
+const withReason = (base, reasons, more) =>
+  base
     .extend({ reason: choice('The reason', Object.keys(reasons)), note, ...more })
     .refine(({ reason, note }) => reason !== 'other' || note?.length >= 5, {
       path: ['note'],
       error: OTHER_SENTENCE,
     });
 
-export const rejectSchema = withReason(REJECT_REASONS);
-export const failSchema = withReason(FAIL_REASONS, { photoKeys: list('Photos', id, MAX_PHOTOS).optional() });
+export const rejectSchema = withReason(acceptSchema, REJECT_REASONS);
+const withFailure = (base) =>
+  withReason(base, FAIL_REASONS, { photoKeys: list('Photos', id, MAX_PHOTOS).optional() });
+export const failSchema = withFailure(acceptSchema);
 
 export const stepTickSchema = driverWrite.extend({ done: flag('Done') });
 export const driverCostSchema = costSchema.extend(driverWrite.shape);
+export const costCorrectionSchema = driverCostSchema.omit({ id: true, attempt: true });
+
+const lateRecord = driverWrite.extend({ id: id.optional() });
+export const lateRecordSchema = z.discriminatedUnion(
+  'kind',
+  [
+    withFailure(lateRecord.extend({ kind: z.literal('failure') })),
+    lateRecord.extend({ kind: z.enum(['cost', 'cost_removal']), cost: costSchema.extend({ id }) }),
+  ],
+  { error: 'The kind must be one of: failure, cost, cost_removal.' },
+);
+
+export const decision = choice('The decision', ['accept', 'set_aside']);
+export const lateRecordReviewSchema = z.object({ decision, cost: costSchema.omit({ id: true }).optional() });
+
 export const seenSchema = z.object({ ids: list('Tasks', id, 500) });

@@ -2,6 +2,7 @@
 // the result (and raises `revision`); the app lays the same result over its cache while an action is queued.
 import { fieldRefusal, Refusal } from '../errors.js';
 import { hasOneCurrency, MIXED_CURRENCIES } from '../money.js';
+import { otherCosts, recordsInReview } from './lateRecords.js';
 import { MAX_COSTS } from './schemas.js';
 import { isAtSite } from '../tracking/arrival.js';
 import { ACTIVE_STATUSES, isFinished, isOpen, OPEN_STATUSES, STATUS_LABELS, STATUSES } from './statuses.js';
@@ -17,6 +18,7 @@ const TRANSITIONS = {
   fail: { from: ['in_progress'], verb: 'be marked failed' },
   expire: { from: ['assigned', 'offered', 'accepted'], verb: 'expire' },
   acceptLateProof: { from: NOT_COMPLETED, verb: 'be completed' },
+  acceptLateFailure: { from: OPEN_STATUSES, verb: 'be marked failed' },
   sendOut: { from: NOT_COMPLETED, verb: 'be reassigned' },
   withdraw: { from: NOT_COMPLETED, verb: 'be withdrawn' },
   edit: { from: NOT_COMPLETED, verb: 'be edited' },
@@ -43,7 +45,16 @@ function advance(task, action, changes) {
   return { ...task, ...changes, version: task.version + 1 };
 }
 
-const awaitsReview = (task) => task.proofsInReview > 0;
+const awaitsReview = (task) => task.proofsInReview > 0 || recordsInReview(task).length > 0;
+
+/** It ended badly or lost its driver, and is still on the board. */
+function isStranded(task) {
+  if (task.withdrawnAt) return false;
+  return task.status === 'draft' ? task.attempt > 0 : isFinished(task) && task.status !== 'completed';
+}
+
+/** For when a review begins or ends. */
+export const withNeedsAction = (task) => ({ ...task, needsAction: awaitsReview(task) || isStranded(task) });
 
 export const accept = (task, { driverId, at }) =>
   advance(task, 'accept', {
@@ -96,15 +107,19 @@ export const acceptLateProof = (task, { driverId, vehicleId = null, ...proof }) 
     takenBack: false,
   });
 
-export const fail = (task, { reason, note = null, photoKeys = [], at }) =>
-  advance(task, 'fail', {
-    status: 'failed',
-    failReason: reason,
-    reasonNote: note,
-    failPhotoKeys: photoKeys,
-    finishedAt: at,
-    needsAction: true,
-  });
+const failure = ({ reason, note = null, photoKeys = [], at }) => ({
+  status: 'failed',
+  failReason: reason,
+  reasonNote: note,
+  failPhotoKeys: photoKeys,
+  finishedAt: at,
+  needsAction: true,
+});
+
+export const fail = (task, report) => advance(task, 'fail', failure(report));
+
+/** A dispatcher accepts a failure report under review, though its Start may never have got through. */
+export const acceptLateFailure = (task, report) => advance(task, 'acceptLateFailure', failure(report));
 
 export const isDueToExpire = (task, nowMs) =>
   allows(task, 'expire') && nowMs - Date.parse(task.windowEnd) > EXPIRY_GRACE_MS;
@@ -168,12 +183,26 @@ export function tickStep(task, { stepId, done, at }) {
   return { ...task, steps: task.steps.map((step) => (step.id === stepId ? tick(step) : step)) };
 }
 
-/** `cost` is a whole CostLine, id included. Like a step tick, it leaves `version` alone. */
-export function addCost(task, cost) {
-  assertAllows(task, 'addCost');
-  if (task.costs.some(({ id }) => id === cost.id)) return task;
-  const costs = [...task.costs, cost];
+/** The task with this whole CostLine, in place of any with its id. Like a step tick, it leaves `version` alone. */
+export function withCost(task, cost) {
+  const costs = task.costs.some(({ id }) => id === cost.id)
+    ? task.costs.map((old) => (old.id === cost.id ? cost : old))
+    : [...task.costs, cost];
   if (!hasOneCurrency(costs)) throw fieldRefusal('currency', MIXED_CURRENCIES);
   if (costs.length > MAX_COSTS) throw fieldRefusal('label', `A task can have ${MAX_COSTS} costs at most.`);
   return { ...task, costs };
+}
+
+export const withoutCost = (task, cost) => ({ ...task, costs: otherCosts(task, cost) });
+
+export function addCost(task, cost) {
+  assertAllows(task, 'addCost');
+  return task.costs.some(({ id }) => id === cost.id) ? task : withCost(task, cost);
+}
+
+/** A cost that a driver added, which can be corrected in any status. The office's own are edited with the task. */
+export function driverCost(task, costId) {
+  const cost = task.costs.find(({ id, addedBy }) => id === costId && addedBy);
+  if (!cost) throw new Refusal('not_found', 'This cost is no longer on the task.');
+  return cost;
 }

@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { ROLES } from '../../domain/accounts/access.js';
 import { ERRORS } from '../../domain/errors.js';
+import { RECORD_KIND_LABELS, RECORD_STATE_LABELS } from '../../domain/tasks/lateRecords.js';
 import { PRIORITIES, STATUSES } from '../../domain/tasks/statuses.js';
 
 const text = z.string();
@@ -66,6 +67,27 @@ export const taskEvent = named('TaskEvent', {
   receivedAt: time,
 });
 
+const cost = { label: text, amountMinor: count, currency: text };
+
+export const lateRecord = named('LateRecord', {
+  id: text,
+  taskId: text,
+  attempt: count,
+  driverId: text,
+  driverName: text,
+  kind: z.enum(Object.keys(RECORD_KIND_LABELS)),
+  reason: maybeText,
+  note: maybeText,
+  photoKeys: z.array(text),
+  cost: z.object({ id: text, ...cost }).nullable(),
+  at: time,
+  receivedAt: time,
+  state: z.enum(Object.keys(RECORD_STATE_LABELS)),
+  reviewReason: text,
+  reviewedAt: maybeTime,
+  reviewedByName: maybeText,
+});
+
 const lines = (shape) => z.array(z.object({ id: text, taskId: text, ...shape }));
 
 /** A field of a task reaches drivers only if it is named here: see tasks/views.js. */
@@ -86,7 +108,7 @@ export const driverTask = z.object({
   requiresSignature: flag,
   steps: lines({ order: count, text, done: flag, doneAt: maybeTime }),
   stock: lines({ sku: text, description: text, expectedQty: count, deliveredQty: count.nullable() }),
-  costs: lines({ label: text, amountMinor: count, currency: text, addedBy: maybeText }),
+  costs: lines({ ...cost, addedBy: maybeText, addedByName: text.optional(), attempt: count.optional() }),
   status: z.enum(STATUSES),
   assigneeId: maybeText,
   groupId: maybeText,
@@ -117,7 +139,7 @@ export const driverTask = z.object({
 });
 
 /** What dispatchers are shown. A field that is theirs alone goes here. */
-export const task = named('Task', { ...driverTask.shape });
+export const task = named('Task', { ...driverTask.shape, lateRecords: z.array(lateRecord).optional() });
 
 export const message = named('Message', {
   id: text,

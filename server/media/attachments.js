@@ -1,4 +1,4 @@
-import { canReadTask, canReadThread } from '../../domain/accounts/access.js';
+import { canReadEvidence, canReadThread } from '../../domain/accounts/access.js';
 import { Refusal } from '../../domain/errors.js';
 import { prepared } from '../db/queries.js';
 import { readTask } from '../tasks/rows.js';
@@ -38,14 +38,14 @@ const uploadByKey = prepared((db, $) =>
 );
 const holdersOf = prepared((db, $) => db.selectFrom('attachments').selectAll().where('mediaId', '=', $.key));
 
-/** The upload's row, if the user sent it or may read a task or thread that holds it. */
+/** The upload's row, if the user sent it or may read the thread, or the evidence of the task, that holds it. */
 export async function readableUpload(db, user, key) {
   const [upload] = (await uploadByKey(db, { key, orgId: user.orgId })).rows;
   if (!upload || upload.uploaderId === user.id) return upload;
   for (const { holder, holderId } of (await holdersOf(db, { key })).rows) {
     const allowed =
       holder === 'task'
-        ? canReadTask(user, await readTask(db, holderId))
+        ? canReadEvidence(user, await readTask(db, holderId))
         : canReadThread(user, { id: holderId, orgId: upload.orgId });
     if (allowed) return upload;
   }

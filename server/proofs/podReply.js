@@ -45,6 +45,7 @@ export const podReply = z
     signatureKey: maybeText,
     signatureSha256: maybeText,
     signerName: maybeText,
+    signedAt: time.nullish(),
     note: maybeText,
     task: task.pick(Object.fromEntries(TASK_FIELDS.map((field) => [field, true]))),
     delivered: listOf({
@@ -53,10 +54,17 @@ export const podReply = z
       description: text,
       expectedQty: count,
       deliveredQty: count,
+      signedQty: count.optional(),
       reason: maybeText,
     }),
     steps: listOf({ id: text, text, done: z.boolean(), doneAt: time.nullable() }),
-    costs: listOf({ id: text, label: text, amountMinor: count, currency: text }),
+    costs: listOf({
+      id: text,
+      label: text,
+      amountMinor: count,
+      currency: text,
+      addedByName: text.optional(),
+    }),
     additions: listOf({
       id: text,
       note: maybeText,

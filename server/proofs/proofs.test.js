@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
 import { before, test } from 'node:test';
-import { HOUR, toIso, toMs } from '../clock.js';
+import { HOUR, MINUTE, toIso, toMs } from '../clock.js';
 import { onBothDatabases } from '../test/harness.js';
 import { proofOf, upload } from '../test/proofFixtures.js';
 import { podReply } from './podReply.js';
@@ -15,6 +15,7 @@ const GOODS = {
   ],
   costs: [{ label: 'Delivery', amountMinor: 1250, currency: 'EUR' }],
 };
+const TOLL = { id: 'toll', label: 'Toll', amountMinor: 250, currency: 'EUR' };
 
 onBothDatabases('proofs', (server) => {
   let org, admin, ann, bob;
@@ -184,6 +185,193 @@ onBothDatabases('proofs', (server) => {
     assert.ok((await ann.get('/history')).items.some(({ id }) => id === task.id));
     await admin.refused('invalid_transition', 'POST', `/pods/${pod.id}/review`, { decision: 'set_aside' });
     sockets.forEach((socket) => socket.close());
+  });
+
+  test('a group that is offered the task is warned of a proof, and sees nothing else of earlier drivers', async () => {
+    const { id: groupId } = await admin.post('/groups', { name: 'Nights' });
+    const member = await org.addDriver({ groupIds: [groupId] });
+    const task = await started();
+    const url = `/tasks/${task.id}`;
+    await ann.post(`${url}/costs`, TOLL);
+    const failPhoto = await upload(ann);
+    await act(ann, task, 'fail', { reason: 'refused', note: 'Rude', photoKeys: [failPhoto] });
+    await act(admin, task, 'reassign', { groupId });
+    const socket = await member.socket();
+    const pod = await ann.post(
+      '/pods',
+      await proofOf(ann, task, { lat: null, signatureKey: await upload(ann) }),
+    );
+
+    const media = [failPhoto, pod.signatureKey, ...pod.photoKeys].map((key) => `/media/${key}`);
+    for (const path of [
+      `${url}/pods`,
+      `/pods/${pod.id}`,
+      `/pods/${pod.id}/pdf`,
+      `${url}/events?attempt=1`,
+      ...media,
+    ]) {
+      await member.refused('not_found', 'GET', path);
+      await ann.get(path);
+    }
+    const offer = await member.get(url);
+    assert.deepEqual([offer.proofsInReview, offer.proofCount, offer.proofFlags], [1, 0, []]);
+    const shown = [
+      offer,
+      await member.get('/tasks'),
+      await member.get(`${url}/events`),
+      await socket.next('task.updated', (copy) => copy.proofsInReview),
+      await socket.next('push'),
+    ];
+    assert.doesNotMatch(JSON.stringify(shown), new RegExp(`Ann|Rude|Toll|${ann.id}`));
+    socket.close();
+  });
+
+  test('an accepted late proof completes its own attempt, when it was taken, and each History entry opens as itself', async () => {
+    const task = await started();
+    server.clock.advance(MINUTE);
+    const proof = await proofOf(ann, task, { capturedAt: toIso(server.clock.now()) });
+    server.clock.advance(HOUR);
+    await act(admin, task, 'reassign', { assigneeId: bob.id });
+    await act(bob, task, 'reject', { reason: 'out_of_area' });
+    server.clock.advance(HOUR);
+    await decide(await ann.post('/pods', proof), 'accept');
+    assert.equal((await current(task)).finishedAt, proof.capturedAt);
+
+    const entries = (await admin.get('/history')).items.filter(({ id }) => id === task.id);
+    const timelines = [];
+    for (const entry of entries) {
+      assert.deepEqual(await admin.get(`/tasks/${task.id}?attempt=${entry.attempt}`), entry);
+      const { items } = await admin.get(`/tasks/${task.id}/events?attempt=${entry.attempt}`);
+      timelines.push([entry.assigneeId, items.map(({ type }) => type).join(' ')]);
+    }
+    assert.deepEqual(timelines, [
+      [bob.id, 'reassigned rejected'],
+      [ann.id, 'created assigned accepted started completed proof_review proof_accepted'],
+    ]);
+  });
+
+  test('a second driver who has finished, or lost the task, still hears the decision', async () => {
+    const endings = [
+      [
+        'accept',
+        /delivered by Ann. Their proof was accepted.$/,
+        async (task) => bob.post('/pods', await proofOf(bob, task)),
+      ],
+      ['set_aside', /was set aside.$/, (task) => act(admin, task, 'withdraw')],
+    ];
+    for (const [decision, news, end] of endings) {
+      const task = await started();
+      await act(admin, task, 'reassign', { assigneeId: bob.id });
+      const pod = await ann.post('/pods', await proofOf(ann, task));
+      await act(bob, task, 'accept');
+      await end(await act(bob, task, 'start'));
+      await decide(pod, decision);
+      assert.match(await lastMessage(bob), news);
+      assert.match(await lastMessage(ann), /^Your proof/);
+    }
+  });
+
+  const sendRecord = (task, record) =>
+    ann.post(`/tasks/${task.id}/late-records`, { attempt: task.attempt, ...record });
+  const reviewPath = ({ taskId, id }) => `/tasks/${taskId}/late-records/${id}/review`;
+
+  test('a failure report for a reassigned task waits for the office, once, and never changes the task', async () => {
+    const task = await started();
+    const moved = await act(admin, task, 'reassign', { assigneeId: bob.id });
+    const report = {
+      id: 'one',
+      kind: 'failure',
+      reason: 'damaged',
+      note: 'Split',
+      photoKeys: [await upload(ann)],
+    };
+    await ann.refused('not_found', 'POST', `/tasks/${task.id}/fail`, { ...report, version: task.version });
+    const socket = await admin.socket();
+    const record = await sendRecord(task, report);
+    assert.deepEqual(await sendRecord(task, report), record);
+    assert.deepEqual([record.state, record.reviewReason, record.note], ['review', 'reassigned', 'Split']);
+    assert.equal((await socket.next('push')).kind, 'record_review');
+    socket.close();
+    await admin.get(`/media/${record.photoKeys[0]}`);
+    assert.deepEqual((await current(task)).lateRecords, [record]);
+    assert.equal((await bob.get(`/tasks/${task.id}`)).lateRecords, undefined);
+    assert.deepEqual((await bob.get(`/tasks/${task.id}/late-records`)).items, []);
+    await bob.refused('not_found', 'POST', `/tasks/${task.id}/late-records`, report);
+    assert.equal((await current(task)).version, moved.version);
+    assert.equal((await act(admin, task, 'reassign', { assigneeId: ann.id })).needsAction, true);
+
+    const settled = await admin.post(reviewPath(record), { decision: 'accept' });
+    assert.deepEqual([settled.status, settled.needsAction], ['assigned', false]);
+    assert.match(await lastMessage(ann), /was accepted. Failure report · Damaged: Split/);
+    await admin.refused('invalid_transition', 'POST', reviewPath(record), { decision: 'set_aside' });
+  });
+
+  test('accepting a failure report ends the attempt that its author is still on', async () => {
+    for (const [decision, status] of [
+      ['accept', 'failed'],
+      ['set_aside', 'accepted'],
+    ]) {
+      const record = await sendRecord(await org.taskFor(ann, 'accepted'), {
+        kind: 'failure',
+        reason: 'refused',
+      });
+      const settled = await admin.post(reviewPath(record), { decision });
+      assert.deepEqual([settled.status, settled.needsAction], [status, status === 'failed']);
+    }
+  });
+
+  test('a late cost is reviewed as last corrected, and one in another currency needs converting', async () => {
+    const task = await started();
+    const cost = { ...TOLL, currency: 'GBP' };
+    await sendRecord(task, { kind: 'cost', cost: { ...cost, amountMinor: 25_000 } });
+    const record = await sendRecord(task, { kind: 'cost', cost });
+    assert.equal(record.reviewReason, 'other_currency');
+    await ann.post('/pods', await proofOf(ann, task));
+    assert.equal((await current(task)).needsAction, true);
+    await admin.refused('validation', 'POST', reviewPath(record), { decision: 'accept' });
+    const settled = await admin.post(reviewPath(record), {
+      decision: 'accept',
+      cost: { ...TOLL, amountMinor: 290 },
+    });
+    assert.deepEqual(
+      [settled.costs[1].amountMinor, settled.costs[1].addedByName, settled.needsAction],
+      [290, 'Ann', false],
+    );
+    assert.deepEqual(
+      settled.lateRecords.map(({ state }) => state),
+      ['replaced', 'accepted'],
+    );
+    assert.deepEqual(settled.lateRecords[1].cost, cost);
+
+    await ann.refused('validation', 'POST', `/tasks/${task.id}/late-records`, {
+      kind: 'cost_removal',
+      cost: task.costs[0],
+    });
+    const removal = await sendRecord(task, { kind: 'cost_removal', cost });
+    assert.deepEqual((await admin.post(reviewPath(removal), { decision: 'accept' })).costs, task.costs);
+  });
+
+  test('a mistyped cost is corrected by its author or the office, on record, and stays in its author’s name', async () => {
+    const task = await started({ costs: [] });
+    const url = `/tasks/${task.id}/costs/${TOLL.id}`;
+    await ann.post(`/tasks/${task.id}/costs`, { ...TOLL, amountMinor: 25_000, currency: 'USD' });
+    assert.equal((await ann.put(url, TOLL)).version, task.version);
+    await act(admin, task, 'reassign', { assigneeId: bob.id });
+    const [cost] = (await act(bob, task, 'accept')).costs;
+    assert.deepEqual(cost, { ...TOLL, taskId: task.id, addedBy: ann.id, addedByName: 'Ann', attempt: 1 });
+    await bob.refused('not_found', 'PUT', url, TOLL);
+    const pod = await bob.post('/pods', await proofOf(bob, await act(bob, task, 'start')));
+    assert.equal(pod.costs[0].addedByName, 'Ann');
+
+    assert.deepEqual((await admin.request('DELETE', url)).body.costs, []);
+    const { items } = await admin.get(`/tasks/${task.id}/events`);
+    assert.deepEqual(
+      items.filter(({ type }) => type.startsWith('cost_')).map(({ actorId, note }) => [actorId, note]),
+      [
+        [ann.id, 'Toll, 2.50 EUR (was Toll, 250.00 USD)'],
+        [admin.id, 'Toll, 2.50 EUR'],
+      ],
+    );
   });
 
   async function awayAndBack(task) {

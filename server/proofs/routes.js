@@ -1,4 +1,4 @@
-import { canReadTask, isDispatcher } from '../../domain/accounts/access.js';
+import { canReadEvidence, isDispatcher } from '../../domain/accounts/access.js';
 import { Refusal } from '../../domain/errors.js';
 import { additionSchema, podSchema, reviewSchema } from '../../domain/proofs/schemas.js';
 import { pageQuery } from '../../domain/fields.js';
@@ -25,7 +25,7 @@ export default async function proofRoutes(app) {
   async function readablePod({ user, params }) {
     const pod = found(await readPod(db, user.orgId, params.id));
     const task = await findTask(app, pod.taskId);
-    found(canReadTask(user, task) || pod.driverId === user.id);
+    found(canReadEvidence(user, task) || pod.driverId === user.id);
     return { pod, task };
   }
 
@@ -64,7 +64,7 @@ export default async function proofRoutes(app) {
     async ({ user, params, query }) => {
       const task = found(await findTask(app, params.id));
       const all = db.selectFrom('pods').select(['id', 'pod']).where('taskId', '=', task.id);
-      if (canReadTask(user, task)) return page(all, query, BY_ID, toPod);
+      if (canReadEvidence(user, task)) return page(all, query, BY_ID, toPod);
       const own = await page(all.where('driverId', '=', user.id), query, BY_ID, toPod);
       found(own.items.length > 0 || (await attemptsHeld(db, task, user.id)).some(isFinished));
       return own;
@@ -79,7 +79,7 @@ export default async function proofRoutes(app) {
 
   app.get('/pods/:id/pdf', { schema: { summary: 'A proof’s receipt, as a PDF' } }, async (request, reply) => {
     const { pod, task } = await readablePod(request);
-    const lastSeen = canReadTask(request.user, task) ? null : await attemptOf(db, task, pod);
+    const lastSeen = canReadEvidence(request.user, task) ? null : await attemptOf(db, task, pod);
     const pdf = await receiptOf(pod, { orgId: task.orgId, lastSeen });
     return reply
       .type('application/pdf')

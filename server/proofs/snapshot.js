@@ -69,11 +69,12 @@ export function snapshot({ proof, seen, driver, vehicle, uploads, reviewReason, 
     signatureKey: proof.signatureKey ?? null,
     signatureSha256: uploads.get(proof.signatureKey)?.sha256 ?? null,
     signerName: proof.signerName ?? null,
+    signedAt: (proof.signatureKey && proof.signedAt) ?? null,
     note: proof.note ?? null,
     task: pick(seen, TASK_FIELDS),
     delivered: deliveredLines(seen.stock, proof.delivered),
     steps: seen.steps.map((step) => stepOf(step, proof.doneSteps)),
-    costs: seen.costs.map((cost) => pick(cost, ['id', 'label', 'amountMinor', 'currency'])),
+    costs: seen.costs.map((cost) => pick(cost, ['id', 'label', 'amountMinor', 'currency', 'addedByName'])),
     additions: [],
   };
   return { ...pod, flags: proofFlags(pod) };

@@ -1,4 +1,5 @@
-import { canReadTask, isDispatcher } from '../../domain/accounts/access.js';
+import { canReadEvidence, canReadTask, isDispatcher } from '../../domain/accounts/access.js';
+import { lateRecordsOf } from '../../domain/tasks/lateRecords.js';
 import { isDueToExpire } from '../../domain/tasks/transitions.js';
 import { toMs } from '../clock.js';
 import { BY_ID, page } from '../db/paging.js';
@@ -6,7 +7,7 @@ import { found } from '../http/errors.js';
 import { expireDue, lockTask } from './commands.js';
 import { readable } from './guards.js';
 import { assignmentsOf, readTask, toTask } from './rows.js';
-import { taskView } from './views.js';
+import { OFFER_EVENTS, taskView } from './views.js';
 
 const OLDEST_FIRST = { keys: { at: 'number', id: 'string' }, direction: 'asc' };
 const NEWEST_FIRST = { ...OLDEST_FIRST, direction: 'desc' };
@@ -37,10 +38,21 @@ export async function listEvents(app, user, taskId, query) {
     .selectFrom('task_events')
     .selectAll()
     .where('taskId', '=', task.id)
+    .$if(!canReadEvidence(user, task), (all) =>
+      all.where('attempt', '=', task.attempt).where('type', 'in', OFFER_EVENTS),
+    )
     .$if(query.attempt !== undefined, (all) =>
       all.where('attempt', '=', task.attempt).where('at', '<=', toMs(task.updatedAt)),
     );
   return page(events, query, OLDEST_FIRST, toEvent);
+}
+
+/** All of them for a dispatcher, and their own for a driver, who may have lost the task. */
+export async function listLateRecords(app, user, taskId) {
+  const task = found(await findTask(app, taskId));
+  const own = lateRecordsOf(task).filter(({ driverId }) => driverId === user.id);
+  if (own.length === 0) readable(user, task);
+  return { items: isDispatcher(user) ? lateRecordsOf(task) : own, next: null };
 }
 
 export async function listActivity(app, user, query) {

@@ -9,7 +9,7 @@ import * as replies from '../http/replies.js';
 import * as commands from './commands.js';
 import { sendTaskFrames } from './frames.js';
 import { HISTORY, listTasks, TASKS } from './lists.js';
-import { listActivity, listEvents, visibleTask } from './queries.js';
+import { listActivity, listEvents, listLateRecords, visibleTask } from './queries.js';
 
 const attemptQuery = z.object({
   attempt: z.preprocess(Number, counter('The attempt')).optional(),
@@ -68,10 +68,47 @@ function addChanges(app) {
   });
 }
 
+function addCorrections(app) {
+  const onTask = commandRoutes(app, { idName: 'taskId', result: replies.task });
+  onTask('PUT /tasks/:id/costs/:costId', commands.correctTaskCost, {
+    summary: 'Correct a cost that a driver added',
+    body: schemas.costCorrectionSchema,
+  });
+  onTask('DELETE /tasks/:id/costs/:costId', commands.removeTaskCost, {
+    summary: 'Remove a cost that a driver added',
+  });
+}
+
+function addLateRecords(app) {
+  const author = commandRoutes(app, { idName: 'taskId', result: replies.lateRecord });
+  author('POST /tasks/:id/late-records', commands.submitLateRecord, {
+    summary: 'Send a failure report or cost that the task refused, for review',
+    body: schemas.lateRecordSchema,
+    status: 201,
+  });
+  const dispatcher = commandRoutes(app, { config: DISPATCHERS, idName: 'taskId', result: replies.task });
+  dispatcher('POST /tasks/:id/late-records/:recordId/review', commands.reviewLateRecord, {
+    summary: 'Accept a late record, or set it aside',
+    body: schemas.lateRecordReviewSchema,
+  });
+  app.get(
+    '/tasks/:id/late-records',
+    {
+      schema: {
+        summary: 'A task’s late records, oldest first',
+        response: replies.pageOf(replies.lateRecord),
+      },
+    },
+    ({ user, params }) => listLateRecords(app, user, params.id),
+  );
+}
+
 export default async function taskRoutes(app) {
   sendTaskFrames(app);
   app.every(MINUTE, () => commands.expireDue(app));
   addChanges(app);
+  addCorrections(app);
+  addLateRecords(app);
 
   const listRoute = (url, list, summary, overrides) =>
     app.get(

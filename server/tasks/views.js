@@ -18,8 +18,27 @@ function copierOf(schema) {
   };
 }
 
+/** The events that make up an offer. */
+export const OFFER_EVENTS = ['created', 'offered', 'reassigned', 'edited'];
+
+/** Of earlier drivers' work a group learns only `proofsInReview`, which warns them not to deliver twice. */
+function asOffer(task) {
+  const { lastEvent, costs } = task;
+  return {
+    ...task,
+    proofCount: 0,
+    proofFlags: [],
+    costs: costs.filter((cost) => !cost.addedBy),
+    lastEvent: OFFER_EVENTS.includes(lastEvent.type)
+      ? lastEvent
+      : { ...lastEvent, actorId: null, actorName: null, note: null },
+  };
+}
+
+const driversCopy = copierOf(replies.driverTask);
+const forDrivers = (task) => driversCopy(task.status === 'offered' ? asOffer(task) : task);
 const forDispatchers = copierOf(replies.task);
-const VIEWS = { driver: copierOf(replies.driverTask), dispatcher: forDispatchers, admin: forDispatchers };
+const VIEWS = { driver: forDrivers, dispatcher: forDispatchers, admin: forDispatchers };
 
 /** What a reader is shown of a task. No task leaves the server any other way. */
 export const taskView = ({ role }, task) => VIEWS[role](task);

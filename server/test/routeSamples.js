@@ -25,6 +25,12 @@ const onTask = (actions, more) => async (world) => {
     body: { version, attempt, at: now(world), ...(await more?.(world)) },
   };
 };
+const newCost = () => ({ id: unique(), label: 'Toll', amountMinor: 190, currency: 'EUR' });
+const onCost = (body) => async (world) => {
+  const [{ id }, cost] = [await world.taskAfter('accept'), newCost()];
+  await world.driver.post(`/tasks/${id}/costs`, cost);
+  return { params: { id, costId: cost.id }, body };
+};
 const ofPodsTask = ({ pod }) => ({ params: { id: pod.taskId }, query: { limit: 5 } });
 const page = () => ({ query: { limit: 5, cursor: '' } });
 const filters = (world) => ({
@@ -171,9 +177,25 @@ export const ROUTES = {
     })),
   ],
   'PUT /tasks/:id/steps/:stepId': [['driver'], onTask(['accept', 'start'], () => ({ done: true }))],
-  'POST /tasks/:id/costs': [
-    ['driver'],
-    onTask(['accept', 'start'], () => ({ id: unique(), label: 'Toll', amountMinor: 190, currency: 'EUR' })),
+  'POST /tasks/:id/costs': [['driver'], onTask(['accept', 'start'], newCost)],
+  'PUT /tasks/:id/costs/:costId': [READERS, onCost({ label: 'Toll', amountMinor: 19, currency: 'EUR' })],
+  'DELETE /tasks/:id/costs/:costId': [READERS, onCost()],
+  'GET /tasks/:id/late-records': [READERS, ({ pod }) => ({ params: { id: pod.taskId } })],
+  'POST /tasks/:id/late-records': [
+    ['driver', 'former'],
+    async (world) => ({
+      params: { id: (await world.taskAfter()).id },
+      body: { id: unique(), kind: 'cost', attempt: 1, at: now(world), cost: newCost() },
+    }),
+  ],
+  'POST /tasks/:id/late-records/:recordId/review': [
+    DISPATCH,
+    async ({ taskAfter, former }) => {
+      const { id } = await taskAfter();
+      const record = await former.post(`/tasks/${id}/late-records`, { kind: 'cost', cost: newCost() });
+      const cost = { label: 'Toll', amountMinor: 19, currency: 'EUR' };
+      return { params: { id, recordId: record.id }, body: { decision: 'accept', cost } };
+    },
   ],
   'POST /tasks/seen': [ANY_DRIVER, ({ pod }) => ({ body: { ids: [pod.taskId] } })],
   'GET /threads': [SIGNED_IN, page],

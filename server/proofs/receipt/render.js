@@ -1,7 +1,11 @@
 import { buffer } from 'node:stream/consumers';
 import { formatMoney, hasOneCurrency, totalCost } from '../../../domain/money.js';
 import { FLAG_LABELS } from '../../../domain/proofs/flags.js';
-import { describeDifference } from '../../../domain/proofs/quantities.js';
+import {
+  changedAfterSigning,
+  describeDifference,
+  shareDelivered,
+} from '../../../domain/proofs/quantities.js';
 import { REVIEW_REASON_LABELS, STATE_LABELS } from '../../../domain/proofs/review.js';
 import { describeDistance, describePlace } from '../../../domain/proofs/wording.js';
 import { describeEvent } from '../../../domain/tasks/events.js';
@@ -9,7 +13,15 @@ import { vehicleName } from '../../../domain/fleet/vehicles.js';
 import { COLOURS, GUTTER, line, MARGIN, Sheet, warning } from './sheet.js';
 import { timeFormats } from './times.js';
 
-const STATE_COLOURS = { accepted: COLOURS.good, review: COLOURS.warning, set_aside: COLOURS.bad };
+// By the proof's state or, once it is accepted, by how much arrived.
+const STAMPS = {
+  review: [STATE_LABELS.review, COLOURS.warning],
+  set_aside: [STATE_LABELS.set_aside, COLOURS.bad],
+  all: ['Delivered', COLOURS.good],
+  part: ['Part delivered', COLOURS.warning],
+  none: ['Nothing delivered', COLOURS.bad],
+};
+const STAMP_WIDTH = 116;
 const PHOTO_HEIGHT = { landscape: 182, portrait: 280 };
 const SIGNATURE_HEIGHT = 84;
 const TIME_COLUMN = { title: 'Time', width: 172 };
@@ -44,13 +56,18 @@ function banner(sheet, { org }) {
 function summary(sheet, { pod, times }) {
   const { doc, width } = sheet;
   const { task, vehicle } = pod;
-  const state = pod.state === 'accepted' ? 'Delivered' : STATE_LABELS[pod.state];
-  const colour = STATE_COLOURS[pod.state];
+  const [state, colour] = STAMPS[pod.state === 'accepted' ? shareDelivered(pod.delivered) : pod.state];
   doc
-    .roundedRect(MARGIN + width - 92, sheet.y, 92, 21, 10.5)
+    .roundedRect(MARGIN + width - STAMP_WIDTH, sheet.y, STAMP_WIDTH, 21, 10.5)
     .lineWidth(1)
     .stroke(colour);
-  sheet.draw([line(state, 'strong', { colour })], MARGIN + width - 92, sheet.y + 5, 92, 'center');
+  sheet.draw(
+    [line(state, 'strong', { colour })],
+    MARGIN + width - STAMP_WIDTH,
+    sheet.y + 5,
+    STAMP_WIDTH,
+    'center',
+  );
 
   const decision =
     pod.reviewedAt && `${STATE_LABELS[pod.state]} by ${pod.reviewedByName}, ${times.moment(pod.reviewedAt)}.`;
@@ -60,7 +77,7 @@ function summary(sheet, { pod, times }) {
     pod.reviewReason &&
       line(`Held for review. ${REVIEW_REASON_LABELS[pod.reviewReason]}. ${decision ?? ''}`, 'small'),
   ];
-  sheet.y = sheet.draw(heading, MARGIN, sheet.y, width - 92 - GUTTER) + 14;
+  sheet.y = sheet.draw(heading, MARGIN, sheet.y, width - STAMP_WIDTH - GUTTER) + 14;
 
   const facts = [
     fact(
@@ -87,11 +104,16 @@ function quantities(sheet, { pod }) {
   const count = (title) => ({ title, width: 72, align: 'right' });
   sheet.table(
     [{ title: 'SKU', width: 96 }, { title: 'Description' }, count('Expected'), count('Delivered')],
-    pod.delivered.map(({ sku, description, expectedQty, deliveredQty, reason }) => {
+    pod.delivered.map((goods) => {
+      const { sku, description, expectedQty, deliveredQty, signedQty, reason } = goods;
       const difference = deliveredQty === expectedQty ? null : describeDifference(deliveredQty - expectedQty);
       return [
         [line(sku)],
-        [line(description), warning(reason)],
+        [
+          line(description),
+          warning(reason),
+          warning(changedAfterSigning(goods) ? `Signed for ${signedQty}; changed after signing` : null),
+        ],
         [line(expectedQty)],
         [line(deliveredQty, 'strong'), warning(difference)],
       ];
@@ -101,7 +123,10 @@ function quantities(sheet, { pod }) {
 
 function costs(sheet, { pod }) {
   sheet.section('Costs');
-  const rows = pod.costs.map((cost) => [[line(cost.label)], [line(formatMoney(cost))]]);
+  const rows = pod.costs.map((cost) => [
+    [line(cost.label), line(cost.addedByName && `Added by ${cost.addedByName}`, 'small')],
+    [line(formatMoney(cost))],
+  ]);
   if (rows.length > 1 && hasOneCurrency(pod.costs)) {
     rows.push([[line('Total', 'strong')], [line(formatMoney(totalCost(pod.costs)), 'strong')]]);
   }
@@ -111,7 +136,9 @@ function costs(sheet, { pod }) {
 function signature(sheet, { pod, files, times }) {
   if (!pod.signatureKey && !pod.signerName) return;
   sheet.section('Received by');
-  const signed = pod.signatureKey ? `Signed ${times.moment(pod.capturedAt)}` : 'No signature on record';
+  const signed = pod.signatureKey
+    ? pod.signedAt && `Signed ${times.moment(pod.signedAt)}`
+    : 'No signature on record';
   const picture = pod.signatureKey && framedPicture(sheet, files[pod.signatureKey], SIGNATURE_HEIGHT, '#FFF');
   sheet.grid([{ picture, cell: [line(pod.signerName, 'strong'), line(signed, 'small')] }], 2, 0);
 }

@@ -85,6 +85,45 @@ test('three scripts, long text and ten photos all reach the pages', NEEDS_POPPLE
   });
 });
 
+test('a receipt says how much arrived, what was signed for and when', NEEDS_POPPLER, async () => {
+  async function receiptOf(quantities) {
+    const pod = snapshot({
+      proof: {
+        capturedAt: AT,
+        photoKeys: [],
+        signatureKey: 'ink',
+        signedAt: '2027-07-01T09:30:00.000Z',
+        delivered: [{ stockLineId: 'flour', ...quantities }],
+      },
+      seen: {
+        windowStart: AT,
+        windowEnd: AT,
+        stock: [{ id: 'flour', expectedQty: 4 }],
+        steps: [],
+        costs: [],
+      },
+      driver: {},
+      uploads: new Map(),
+      receivedAt: AT,
+    });
+    const input = await renderReceipt({ pod, org: { name: 'Acme', timeZone: 'UTC' }, events: [], files: {} });
+    return spawnSync('pdftotext', ['-', '-'], { input, encoding: 'utf8' }).stdout;
+  }
+  assert.match(await receiptOf({ deliveredQty: 0 }), /Nothing delivered/);
+  assert.doesNotMatch(
+    await receiptOf({ deliveredQty: 4, signedQty: 4 }),
+    /(Nothing|Part) delivered|after signing/,
+  );
+  const changed = await receiptOf({ deliveredQty: 3, signedQty: 4 });
+  for (const words of [
+    'Part delivered',
+    'Changed after signing',
+    'Signed for 4',
+    'Signed 1 Jul 2027, 09:30:00',
+  ])
+    assert.ok(changed.includes(words), words);
+});
+
 test('what cannot be drawn rightly is marked, never boxed or out of order', () => {
   const shownAs = {
     '王 小明 Ltd': '[…] Ltd',

@@ -1,12 +1,13 @@
 // What a stored proof, its review and its additions do to its task. server/proofs/commands.js stores them.
-import { needsActionAnyway, REVIEW_REASON_LABELS } from '../../../domain/proofs/review.js';
-import { acceptLateProof, complete } from '../../../domain/tasks/transitions.js';
+import { REVIEW_REASON_LABELS } from '../../../domain/proofs/review.js';
+import { acceptLateProof, complete, withNeedsAction } from '../../../domain/tasks/transitions.js';
+import { toMs } from '../../clock.js';
 import { assertRole, DISPATCHERS } from '../../http/access.js';
 import { found } from '../../http/errors.js';
 import { podRowsOf, readPod, toPod } from '../../proofs/queries.js';
 import { attemptOf } from '../../proofs/taskAsSeen.js';
 import { lockTask } from './expiry.js';
-import { clampAt, saveTask } from './save.js';
+import { authorOf, clampAt, saveTask } from './save.js';
 
 /** Saves the task with the summary of its proofs that lists show. */
 async function saveWithProofs(trx, before, task, ...events) {
@@ -16,18 +17,21 @@ async function saveWithProofs(trx, before, task, ...events) {
     proofCount: pods.length,
     proofsInReview,
     proofFlags: [...new Set(pods.flatMap(({ state, flags }) => (state === 'set_aside' ? [] : flags)))],
-    needsAction: proofsInReview > 0 || needsActionAnyway(task),
   };
-  await saveTask(trx, before, { ...task, ...summary }, ...events);
+  await saveTask(trx, before, withNeedsAction({ ...task, ...summary }), ...events);
 }
 
-/** The task as its proof's author left it, completed. A line added since was not delivered. */
-async function completedBy(trx, task, pod, at) {
+/** The task as its proof's author left it: in their attempt, and completed when the proof was taken. A line added since was not delivered. */
+async function completedBy(trx, task, pod) {
   const attempt = await attemptOf(trx, task, pod);
+  const at = clampAt(attempt, pod.capturedAt, toMs(pod.receivedAt));
   const delivered = [...task.stock.map(({ id }) => ({ stockLineId: id, deliveredQty: 0 })), ...pod.delivered];
   const ticks = new Map(pod.steps.map(({ id, done, doneAt }) => [id, { done, doneAt }]));
   return {
     ...acceptLateProof(task, { driverId: pod.driverId, vehicleId: pod.vehicle?.id, delivered, at }),
+    attempt: pod.attempt,
+    sentAt: attempt.sentAt,
+    seenAt: attempt.seenAt,
     acceptedAt: attempt.acceptedAt,
     startedAt: attempt.startedAt,
     arrivedAt: attempt.arrivedAt,
@@ -46,7 +50,7 @@ export async function applyProof(trx, actor, { podId }) {
   const { pod, task } = await podAndTask(trx, actor, podId, 'driverId');
   if (pod.reviewReason) {
     const note = REVIEW_REASON_LABELS[pod.reviewReason];
-    return saveWithProofs(trx, task, task, { type: 'proof_review', actor, note });
+    return saveWithProofs(trx, task, task, { type: 'proof_review', actor, note, attempt: pod.attempt });
   }
   const at = clampAt(task, pod.capturedAt, trx.now());
   const completed = complete(task, { delivered: pod.delivered, at });
@@ -56,15 +60,23 @@ export async function applyProof(trx, actor, { podId }) {
 export async function applyProofReview(trx, actor, { podId }) {
   assertRole(actor, DISPATCHERS);
   const { pod, task } = await podAndTask(trx, actor, podId, 'reviewedBy');
-  const at = pod.reviewedAt;
-  const decided = { type: `proof_${pod.state}`, actor, at };
+  const decided = { type: `proof_${pod.state}`, actor, at: pod.reviewedAt, attempt: pod.attempt };
   if (pod.state !== 'accepted' || task.status === 'completed')
     return saveWithProofs(trx, task, task, decided);
-  const completed = { type: 'completed', actor, at, note: `Delivered by ${pod.driverName}` };
-  return saveWithProofs(trx, task, await completedBy(trx, task, pod, at), decided, completed);
+  const done = await completedBy(trx, task, pod);
+  return saveWithProofs(trx, task, done, decided, {
+    type: 'completed',
+    actor: authorOf(pod),
+    at: done.finishedAt,
+  });
 }
 
 export async function applyProofAddition(trx, actor, { podId }) {
   const { pod, task } = await podAndTask(trx, actor, podId, 'driverId');
-  return saveWithProofs(trx, task, task, { type: 'proof_added', actor, at: pod.additions.at(-1).at });
+  return saveWithProofs(trx, task, task, {
+    type: 'proof_added',
+    actor,
+    at: pod.additions.at(-1).at,
+    attempt: pod.attempt,
+  });
 }

@@ -8,21 +8,24 @@ export function clampAt(task, at, now) {
   return toIso(Math.max(earliest, Math.min(toMs(at) ?? now, now)));
 }
 
+/** The driver who sent a Pod or a LateRecord, as the actor of an event. */
+export const authorOf = ({ driverId, driverName }) => ({ id: driverId, displayName: driverName });
+
 /**
  * Stores `after` in place of `before` (null for a new task), raises `revision` and tells every socket.
- * Each of `events`, `{type, actor?, note?, recipientName?, at?}`, becomes a TaskEvent. Gives the stored Task.
+ * Each of `events`, `{type, actor?, note?, recipientName?, at?, attempt?}`, becomes a TaskEvent. Gives the stored Task.
  */
 export async function saveTask(trx, before, after, ...events) {
   const nowMs = trx.now();
   const now = toIso(nowMs);
   const task = { ...after, revision: (before?.revision ?? 0) + 1, updatedAt: now };
   if (task.attempt > (before?.attempt ?? 0)) task.sentAt = now;
-  for (const { type, actor, note, recipientName, at } of events) {
+  for (const { type, actor, note, recipientName, at, attempt = task.attempt } of events) {
     task.lastEvent = {
       id: newId(),
       taskId: task.id,
       taskTitle: task.title,
-      attempt: task.attempt,
+      attempt,
       type,
       actorId: actor?.id ?? null,
       actorName: actor?.displayName ?? null,
