@@ -1,8 +1,6 @@
 import { createHash } from 'node:crypto';
 import { fieldRefusal, Refusal } from '../../domain/errors.js';
 import { reviewReason, STATE_LABELS } from '../../domain/proofs/review.js';
-import { NOTICE_TITLES } from '../../domain/tasks/notices.js';
-import { isOpen } from '../../domain/tasks/statuses.js';
 import { toIso, toMs } from '../clock.js';
 import { newId } from '../db/ids.js';
 import { placeholdersFor, prepared } from '../db/queries.js';
@@ -10,9 +8,8 @@ import { findVehicle } from '../fleet/queries.js';
 import { assertRole, DISPATCHERS } from '../http/access.js';
 import { found } from '../http/errors.js';
 import { attachMedia, mediaMissing } from '../media/attachments.js';
-import { postMessage } from '../messages/commands.js';
-import { sendPush } from '../push/pushService.js';
 import { applyProof, applyProofAddition, applyProofReview, lockTask } from '../tasks/commands.js';
+import { announceDecision, announceReview } from './announcements.js';
 import { podRowsOf, readPod, toPod } from './queries.js';
 import { snapshot } from './snapshot.js';
 import { taskAsSeen } from './taskAsSeen.js';
@@ -35,46 +32,10 @@ const fingerprintOf = (driver, proof) =>
     .update(JSON.stringify([driver.id, proof]))
     .digest('base64url');
 
-const otherDriverOn = (task, pod) =>
-  isOpen(task) && task.assigneeId !== pod.driverId ? task.assigneeId : null;
-
 async function lockPod(trx, user, id) {
   const { taskId } = found(await readPod(trx, user.orgId, id));
   const task = await lockTask(trx, taskId);
   return { task, pod: await readPod(trx, user.orgId, id) };
-}
-
-async function announceReview(trx, task, pod, driver) {
-  const { orgId, id: taskId, title } = task;
-  const news = { kind: 'proof_review', taskId };
-  sendPush(
-    trx,
-    { orgId, dispatchers: true },
-    { ...news, title: NOTICE_TITLES.proof_review, body: `${title} · ${pod.driverName}` },
-  );
-
-  const userId = otherDriverOn(task, pod);
-  const groupId = task.status === 'offered' ? task.groupId : null;
-  if (!userId && !groupId) return;
-  const text = `${pod.driverName} has sent a proof of delivery for “${title}”. Check with the dispatcher before you deliver.`;
-  sendPush(trx, { orgId, userId, groupId }, { ...news, title: 'This may be delivered already', body: text });
-  if (userId) await postMessage(trx, { sender: driver, threadId: userId, text, task });
-}
-
-async function announceDecision(trx, before, pod, sender) {
-  const tell = (threadId, text) =>
-    postMessage(trx, { sender, threadId, text, task: { id: pod.taskId, title: pod.task.title } });
-  await tell(
-    pod.driverId,
-    `Your proof for “${pod.task.title}” was ${STATE_LABELS[pod.state].toLowerCase()}.`,
-  );
-  const other = otherDriverOn(before, pod);
-  if (!other) return;
-  const outcome =
-    pod.state === 'accepted'
-      ? `“${before.title}” was already delivered by ${pod.driverName}. Do not deliver it again.`
-      : `The earlier proof for “${before.title}” was set aside. The task is still yours.`;
-  await postMessage(trx, { sender, threadId: other, text: outcome, task: before });
 }
 
 /** Everything that changes a proof. Each runs inside a write and holds the task's lock. */

@@ -70,7 +70,16 @@ export const tickTaskStep = action((_trx, _driver, task, input) => ({ next: tick
 export const addTaskCost = action((_trx, driver, task, { id = newId(), label, amountMinor, currency }) => ({
   next: task.costs.some((cost) => cost.id === id)
     ? task
-    : addCost(task, { id, taskId: task.id, label, amountMinor, currency, addedBy: driver.id }),
+    : addCost(task, {
+        id,
+        taskId: task.id,
+        label,
+        amountMinor,
+        currency,
+        addedBy: driver.id,
+        addedByName: driver.displayName,
+        attempt: task.attempt,
+      }),
 }));
 
 export async function markSeen(trx, driver, { ids }) {
