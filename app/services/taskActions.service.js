@@ -1,8 +1,8 @@
 import { newId } from '../device/storage/ids';
 import { useAccount } from '../stores/session';
 import { serverNowIso } from '../sync/core/clock';
-import { ME_KEY } from '../sync/accounts/cache';
-import { taskWithPending, userWithPending } from '../sync/tasks/overlay';
+import { knownUser } from '../sync/accounts/cache';
+import { taskWithPending } from '../sync/tasks/overlay';
 
 const NEEDS_CONNECTION = 'Accepting a group task needs a connection. Try again when you are online.';
 
@@ -22,7 +22,7 @@ async function acceptOffer({ api, tasks }, { id, version, attempt, revision }) {
  * an error with a `message` for the user (and a `code`, such as `vehicle_required` or `already_taken`).
  */
 export function driverActions(account, task) {
-  const { queue, queryClient, tasks, userId } = account;
+  const { queue, tasks, userId } = account;
 
   async function enqueue(kind, details) {
     const { id: taskId, title: taskTitle, attempt, version } = task;
@@ -35,12 +35,10 @@ export function driverActions(account, task) {
     await queue.add(kind, payload);
   }
 
-  const chosenVehicle = () => userWithPending(queryClient.getQueryData(ME_KEY), queue.actions())?.vehicleId;
-
   return {
     accept: () => (task.status === 'offered' ? acceptOffer(account, task) : enqueue('accept')),
     reject: ({ reason, note }) => enqueue('reject', { reason, note }),
-    start: () => enqueue('start', { vehicleId: chosenVehicle() }),
+    start: () => enqueue('start', { vehicleId: knownUser(account)?.vehicleId }),
     /** `photos` are `{file}`s kept on the device. */
     fail: ({ reason, note, photos = [], draftId }) => enqueue('fail', { reason, note, photos, draftId }),
     tickStep: (stepId, done) => enqueue('tickStep', { stepId, done }),

@@ -3,17 +3,11 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import { isOpen } from '../../domain/tasks/statuses.js';
 import { useAccount } from '../stores/session';
 import { KEPT_OFFLINE } from '../sync/core/cache';
-import { serverNow } from '../sync/core/clock';
 import { tasksWithPending, taskWithPending } from '../sync/tasks/overlay';
-import { taskKeys } from '../sync/tasks/cache';
+import { driverTasksQuery, startOfToday, taskKeys } from '../sync/tasks/cache';
 import { usePendingActions } from './queue.service';
 
-/** A driver's list has one key whatever the date, so that it still opens offline after midnight. */
-const DRIVER_TASKS_KEY = taskKeys.list({});
-
 const SEEN_AT_ONCE = 500;
-
-const startOfToday = () => new Date(new Date(serverNow()).setHours(0, 0, 0, 0)).toISOString();
 
 // Naming the fields keeps a screen from redrawing for those that it never reads.
 const withData = ({ error, isPending, isError, isPlaceholderData, refetch }, data) => ({
@@ -66,12 +60,8 @@ export function useTaskList(query, { enabled = true } = {}) {
 
 /** A driver's open tasks and group offers, with those finished today or still being sent. Empty for a dispatcher. */
 export function useDriverTasks() {
-  const { tasks, role } = useAccount();
-  const list = useLiveList({
-    queryKey: DRIVER_TASKS_KEY,
-    queryFn: ({ signal }) => tasks.fetchList({ from: startOfToday(), outstanding: true }, { signal }),
-    enabled: role === 'driver',
-  });
+  const account = useAccount();
+  const list = useLiveList({ ...driverTasksQuery(account), enabled: account.role === 'driver' });
   const { data } = list;
   const today = startOfToday();
   const current = useMemo(

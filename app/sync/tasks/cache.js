@@ -1,6 +1,8 @@
 import { taskQueryParams } from '../../../domain/tasks/query.js';
 import { byWindow, taskMatcher } from '../../../domain/tasks/filters.js';
 import { isFinished } from '../../../domain/tasks/statuses.js';
+import { KEPT_OFFLINE } from '../core/cache';
+import { serverNow } from '../core/clock';
 
 const GATHER_MS = 30;
 const REMEMBERED_REVISIONS = 5_000;
@@ -14,6 +16,15 @@ export const taskKeys = {
   events: (id) => ['tasks', 'events', id],
   history: ['history'],
 };
+
+export const startOfToday = () => new Date(new Date(serverNow()).setHours(0, 0, 0, 0)).toISOString();
+
+/** A driver's list has one key whatever the date, so that it still opens offline after midnight. */
+export const driverTasksQuery = ({ tasks }) => ({
+  queryKey: taskKeys.list({}),
+  queryFn: ({ signal }) => tasks.fetchList({ from: startOfToday(), outstanding: true }, { signal }),
+  ...KEPT_OFFLINE,
+});
 
 // Copies that may predate their task's removal, and so are never added to a list.
 const possiblyOld = new WeakSet();
