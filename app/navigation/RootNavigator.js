@@ -10,6 +10,7 @@ import Setup from '../screens/accounts/signedOut/Setup';
 import SignIn from '../screens/accounts/signedOut/SignIn';
 import Welcome from '../screens/accounts/signedOut/Welcome';
 import { useAccount, useSession } from '../stores/session';
+import BackClosesLayers from './BackClosesLayers';
 import { followFocus } from './followFocus';
 import { linking, prepareStartFor, takeStart } from './links';
 import { navigator } from '../services/navigation.service';
@@ -72,6 +73,7 @@ export default function RootNavigator() {
           <Stack.Screen key={name} name={name} component={component} getId={subjectOf} options={{ title }} />
         ))}
       </Stack.Navigator>
+      <BackClosesLayers />
       {account?.role === 'driver' && <SharingOffer />}
     </NavigationContainer>
   );
