@@ -1,6 +1,7 @@
 import { getStateFromPath } from '@react-navigation/native';
 import { Platform } from 'react-native';
 import { APP_SCHEME } from '../constants/links';
+import { clearFragment } from '../device/links/fragment';
 import { currentAccount } from '../stores/session';
 
 const config = {
@@ -59,6 +60,7 @@ export const linking = { prefixes: [APP_SCHEME], config, getStateFromPath: state
 export function prepareStartFor(account) {
   nextStart = account ? (wantedAfterSignIn ?? stackOf(HOME)) : stackOf(WELCOME);
   wantedAfterSignIn = null;
+  clearFragment();
 }
 
 export function takeStart() {

@@ -3,7 +3,9 @@ import { createContext, useContext } from 'react';
 import { create } from 'zustand';
 import { defaultServerUrl } from '../device/network/defaultServer';
 import { deleteSecret, readSecret, writeSecret } from '../device/storage/secrets';
+import { onStoredElsewhere } from '../device/storage/tabs';
 import { openAccount } from '../sync/account';
+import { queueRevocation } from '../sync/accounts/revocations';
 import { restoreClock } from '../sync/core/clock';
 import { ME_KEY } from '../sync/accounts/cache';
 import { deviceStorage } from '../sync/core/storage';
@@ -25,6 +27,9 @@ export const currentAccount = () => useSession.getState().account;
 
 const savedSignIn = async () => JSON.parse(await readSecret(SECRET));
 const saveSignIn = ({ serverUrl, token }) => writeSecret(SECRET, JSON.stringify({ serverUrl, token }));
+const signInIdOf = (signIn) => signIn && jwtDecode(signIn.token).sid;
+// Another browser tab may have renewed this sign-in's token, ended it, or signed somebody else in.
+const isSaved = async (account) => signInIdOf(await savedSignIn()) === signInIdOf(account);
 
 const open = (signIn) =>
   openAccount({ ...signIn, onUnauthenticated: (account) => endSession(account, { expired: true }) });
@@ -57,35 +62,62 @@ export async function chooseServer(serverUrl) {
   useSession.setState({ serverUrl });
 }
 
-/** Takes the `{token, user}` that a server gave. */
-export async function beginSession(serverUrl, { token, user }) {
-  if (currentAccount()) await endSession(currentAccount());
-  await saveSignIn({ serverUrl, token });
-  await deviceStorage.set('hasSignedIn', true);
-  if (serverUrl !== useSession.getState().serverUrl) await chooseServer(serverUrl);
-  const account = await open({ serverUrl, token });
+async function showAccount(signIn, user) {
+  const account = await open(signIn);
   account.queryClient.setQueryData(ME_KEY, user);
   useSession.setState({ ready: true, account, expired: false });
 }
 
-/** Clears the token and the cache. Unsent work stays on the device for its owner. */
-export async function endSession(account, { expired = false } = {}) {
-  if (account.closed) return;
+/** `forgetToken` runs once the account has stopped sending, and before its screens go. */
+async function closeAccount(account, { expired = false, forgetToken } = {}) {
+  if (!account || account.closed) return;
   const closing = account.close();
-  // Another browser tab may have renewed this sign-in's token, or signed somebody else in.
-  const saved = await savedSignIn();
-  if (saved && jwtDecode(saved.token).sid === jwtDecode(account.token).sid) await deleteSecret(SECRET);
+  await forgetToken?.();
   await account.cache.forget();
   if (currentAccount() === account) useSession.setState({ account: null, expired });
   await closing;
 }
 
+/** Takes the `{token, user}` that a server gave. */
+export async function beginSession(serverUrl, { token, user }) {
+  await closeAccount(currentAccount());
+  await saveSignIn({ serverUrl, token });
+  await deviceStorage.set('hasSignedIn', true);
+  if (serverUrl !== useSession.getState().serverUrl) await chooseServer(serverUrl);
+  await showAccount({ serverUrl, token }, user);
+}
+
+/** Clears the token and the cache, and has the sign-in revoked. Unsent work stays on the device for its owner. */
+export function endSession(account, { expired = false } = {}) {
+  async function forgetToken() {
+    if (await isSaved(account)) await deleteSecret(SECRET);
+    // A full disk must not keep anyone signed in.
+    if (!expired) await queueRevocation(account).catch(console.warn);
+  }
+  return closeAccount(account, { expired, forgetToken });
+}
+
 /** Takes a refreshed token. A new role means other screens and other data, so the account opens afresh. */
 export async function renewSession(account, token) {
-  if (account.closed) return;
+  if (!(await isSaved(account)) || account.closed) return;
   if (jwtDecode(token).role !== account.role) {
     return beginSession(account.serverUrl, { token, user: account.queryClient.getQueryData(ME_KEY) });
   }
   account.token = token;
   await saveSignIn(account);
+}
+
+async function adoptSavedSignIn() {
+  if (await isSaved(currentAccount())) return;
+  await closeAccount(currentAccount());
+  const saved = await savedSignIn();
+  if (saved) await showAccount(saved);
+}
+
+/** A browser's tabs share one sign-in: this one follows when another signs in or out. Gives the function that stops it. */
+export function followOtherTabs() {
+  let following = Promise.resolve();
+  return onStoredElsewhere((key) => {
+    if (key === SECRET) following = following.then(adoptSavedSignIn).catch(console.warn);
+  });
 }

@@ -11,12 +11,13 @@ import NewPasswordField from '../../../components/forms/NewPasswordField';
 import Notice from '../../../components/ui/Notice';
 import { Loading } from '../../../components/ui/QueryState';
 import { APP_SCHEME } from '../../../constants/links';
-import { goBack } from '../../../services/navigation.service';
+import { goBack, goTo } from '../../../services/navigation.service';
 import { useAcceptInvite, useInvitePreview } from '../../../services/auth.service';
 import { useAccount, useSession } from '../../../stores/session';
 import AuthFrame from './AuthFrame';
 import { serverAddress } from './serverAddress';
 import Submit from './Submit';
+import useLinkToken from './useLinkToken';
 
 const inBrowser = Platform.OS === 'web';
 const inPhoneBrowser = inBrowser && /Android|iPhone|iPad/.test(navigator.userAgent);
@@ -42,7 +43,7 @@ function ChoosePassword({ token, server }) {
     defaultValues: { password: '' },
   });
   const submit = submitting(form, ({ password }) =>
-    accept.mutateAsync({ serverUrl: server, inviteToken: token, password }),
+    accept({ serverUrl: server, inviteToken: token, email: preview.data.email, password }),
   );
 
   if (!preview.data) {
@@ -51,6 +52,7 @@ function ChoosePassword({ token, server }) {
       <AuthFrame title="Invitation">
         {error ? <Notice tone="danger" message={error.message} /> : <Loading />}
         {error?.code === 'unreachable' && <Button title="Try again" onPress={() => preview.refetch()} />}
+        {error?.fields?.inviteToken && !account && <Button title="Sign in" onPress={() => goTo('SignIn')} />}
       </AuthFrame>
     );
   }
@@ -73,7 +75,8 @@ function ChoosePassword({ token, server }) {
 export default function Invite({ route }) {
   const ownServer = useSession((session) => session.serverUrl);
   const [confirmed, setConfirmed] = useState(null);
-  const { token, server: named } = route.params ?? {};
+  const token = useLinkToken(route);
+  const named = route.params?.server;
   // A browser talks only to the server that it came from. On a phone anyone can write such a link.
   const server = inBrowser ? ownServer : serverAddress.safeParse(named ?? ownServer).data;
 
@@ -85,7 +88,7 @@ export default function Invite({ route }) {
       />
     );
   }
-  if (inBrowser || confirmed === server) return <ChoosePassword token={token} server={server} />;
+  if (inBrowser || confirmed === server) return <ChoosePassword key={token} token={token} server={server} />;
   return (
     <AuthFrame
       title="Is this your company’s server?"

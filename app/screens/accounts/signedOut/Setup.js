@@ -10,9 +10,10 @@ import { goTo } from '../../../services/navigation.service';
 import { useServerInfo, useSetup } from '../../../services/auth.service';
 import AuthFrame from './AuthFrame';
 import Submit from './Submit';
+import useLinkToken from './useLinkToken';
 
 export default function Setup({ route }) {
-  const setupToken = route.params?.token;
+  const setupToken = useLinkToken(route);
   const setup = useSetup();
   const done = useServerInfo().data?.setupNeeded === false;
   const form = useForm({
@@ -26,7 +27,7 @@ export default function Setup({ route }) {
     },
   });
   const { control } = form;
-  const submit = submitting(form, (values) => setup.mutateAsync({ ...values, setupToken }));
+  const submit = submitting(form, (values) => setup({ ...values, setupToken }));
 
   if (done) {
     return (

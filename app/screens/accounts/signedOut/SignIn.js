@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { signInSchema } from '../../../../domain/accounts/schemas';
 import EmailField from '../../../components/forms/EmailField';
 import FormField, { submitting } from '../../../components/forms/FormField';
@@ -9,10 +9,10 @@ import AuthFrame from './AuthFrame';
 import Submit from './Submit';
 
 export default function SignIn() {
-  const signIn = useSignIn();
   const form = useForm({ resolver: zodResolver(signInSchema), defaultValues: { email: '', password: '' } });
   const { control } = form;
-  const submit = submitting(form, signIn.mutateAsync);
+  const signIn = useSignIn(useWatch({ control, name: 'email' }));
+  const submit = submitting(form, signIn);
   return (
     <AuthFrame title="Sign in" subtitle="Use the e-mail address that you were invited with.">
       <FormField

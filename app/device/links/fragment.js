@@ -1,0 +1,4 @@
+// A phone app has no address bar.
+export const readFragment = () => '';
+export const onFragmentChange = (_listener) => () => {};
+export function clearFragment() {}
