@@ -3,10 +3,12 @@ import { useAccount } from '../stores/session';
 import { directoryKey } from '../sync/accounts/cache';
 import { withItem } from '../sync/core/liveQueries';
 import { useUsers } from './directory.service';
+import { useRepeatableApi } from './repeatable.service';
 
 /** An admin's changes. Each needs a connection, and resolves to the server's reply. */
 export function useAdmin() {
   const { api, live } = useAccount();
+  const repeatable = useRepeatableApi();
 
   // The reply shows at once: refetching a large firm's list takes several requests.
   async function change(kind, request, apply) {
@@ -17,16 +19,18 @@ export function useAdmin() {
   }
 
   const saveIn = (kind) => (id, values) =>
-    change(kind, id ? api.patch(`/${kind}/${id}`, values) : api.post(`/${kind}`, values), withItem);
+    change(kind, id ? api.patch(`/${kind}/${id}`, values) : repeatable.post(`/${kind}`, values), withItem);
 
   return {
     invite: (person) =>
-      change('users', api.post('/users', person), (users, { user }) => withItem(users, user)),
+      change('users', repeatable.post('/users', person), (users, { user }) => withItem(users, user)),
     reinvite: (id) => api.post(`/users/${id}/invite`),
     changeUser: saveIn('users'),
     saveGroup: saveIn('groups'),
     deleteGroup: (id) =>
-      change('groups', api.delete(`/groups/${id}`), (groups) => groups.filter((group) => group.id !== id)),
+      change('groups', repeatable.delete(`/groups/${id}`), (groups) =>
+        groups.filter((group) => group.id !== id),
+      ),
     saveVehicle: saveIn('vehicles'),
     changeOrg: (values) => change('org', api.patch('/org', values), (_before, org) => org),
   };
@@ -35,6 +39,6 @@ export function useAdmin() {
 /** One user, read again now: no event announces a change of `lastContactAt`. */
 export function useFreshUser(id) {
   const { data, refetch } = useUsers();
-  useEffect(() => void refetch(), [refetch]);
-  return data.find((user) => user.id === id);
+  useEffect(() => void (id && refetch()), [id, refetch]);
+  return data?.find((user) => user.id === id);
 }

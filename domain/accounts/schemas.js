@@ -41,7 +41,17 @@ export const settingsSchema = z
   .partial();
 
 export const newUserSchema = z.object({ email, displayName, role, groupIds: groupIds.optional() });
-export const userChangeSchema = z.object({ displayName, role, groupIds, active: flag('Active') }).partial();
+export const userChangeSchema = z
+  .object({
+    email,
+    displayName,
+    role,
+    groupIds,
+    addGroupIds: groupIds,
+    removeGroupIds: groupIds,
+    active: flag('Active'),
+  })
+  .partial();
 
 export const orgSchema = z.object({
   name: orgName,

@@ -25,13 +25,20 @@ function showApiError(form, error) {
   if (stray || placed.length === 0) form.setError('root', { message: stray?.[1] ?? error.message });
 }
 
-/** A submit handler that validates, runs `send(values)` and shows its refusal in the form. */
+const formsBeingSent = new WeakSet();
+
+/** A submit handler that validates, runs `send(values)` and shows its refusal in the form. One runs at a time. */
 export function submitting(form, send) {
-  return form.handleSubmit(async (values) => {
+  const submit = form.handleSubmit(async (values) => {
     try {
       await send(values);
     } catch (error) {
       showApiError(form, error);
     }
   });
+  return async (event) => {
+    if (formsBeingSent.has(form.control)) return;
+    formsBeingSent.add(form.control);
+    await submit(event).finally(() => formsBeingSent.delete(form.control));
+  };
 }

@@ -7,6 +7,7 @@ import ChipChoice from '../../components/forms/ChipChoice';
 import ConfirmDialog from '../../components/overlays/ConfirmDialog';
 import FormField from '../../components/forms/FormField';
 import FormSheet from '../../components/forms/FormSheet';
+import { useChanges, useListChanges } from '../../components/forms/useChanges';
 import IconDisc from '../../components/ui/IconDisc';
 import Text from '../../components/ui/Text';
 import { countWords } from '../../components/ui/words';
@@ -24,24 +25,19 @@ function GroupSheet({ item: group, autoFocus, onClose }) {
   const [deleting, setDeleting] = useState(false);
   // If a member could not be saved, saving again must not make a second group.
   const savedId = useRef(group?.id);
-  const [membersBefore] = useState(() =>
-    drivers.filter(({ groupIds }) => groupIds.includes(group?.id)).map(({ id }) => id),
-  );
-  // Those whom a failed save may have changed already.
-  const attempted = useRef(new Set());
-  const form = useForm({ resolver, defaultValues: { name: group?.name ?? '', members: membersBefore } });
+  const defaultValues = {
+    name: group?.name ?? '',
+    members: drivers.filter(({ groupIds }) => groupIds.includes(group?.id)).map(({ id }) => id),
+  };
+  const form = useForm({ resolver, defaultValues });
+  const changesIn = useChanges({ name: defaultValues.name });
+  const memberChangesIn = useListChanges(defaultValues.members);
 
   async function save({ name, members }) {
-    const { id: groupId } = await admin.saveGroup(savedId.current, { name });
-    savedId.current = groupId;
-    const changed = drivers.filter(
-      ({ id }) => attempted.current.has(id) || members.includes(id) !== membersBefore.includes(id),
-    );
-    for (const { id, groupIds } of changed) {
-      attempted.current.add(id);
-      const others = groupIds.filter((other) => other !== groupId);
-      await admin.changeUser(id, { groupIds: members.includes(id) ? [...others, groupId] : others });
-    }
+    if (changesIn({ name }).name) savedId.current = (await admin.saveGroup(savedId.current, { name })).id;
+    const { added, removed } = memberChangesIn(members);
+    for (const id of added) await admin.changeUser(id, { addGroupIds: [savedId.current] });
+    for (const id of removed) await admin.changeUser(id, { removeGroupIds: [savedId.current] });
     onClose();
   }
 

@@ -6,6 +6,7 @@ import FormSheet from '../../components/forms/FormSheet';
 import IconDisc from '../../components/ui/IconDisc';
 import Pill from '../../components/ui/Pill';
 import SwitchRow from '../../components/forms/SwitchRow';
+import { useChanges } from '../../components/forms/useChanges';
 import { colors } from '../../constants/theme';
 import { useAdmin } from '../../services/admin.service';
 import { useVehicles } from '../../services/directory.service';
@@ -14,12 +15,11 @@ import Register from '../../components/accounts/Register';
 function VehicleSheet({ item: vehicle, autoFocus, onClose }) {
   const admin = useAdmin();
   const { registration = '', label = '', active = true } = vehicle ?? {};
-  const form = useForm({
-    resolver: zodResolver(vehicleSchema),
-    defaultValues: { registration, label, active },
-  });
+  const defaultValues = { registration, label, active };
+  const form = useForm({ resolver: zodResolver(vehicleSchema), defaultValues });
+  const changesIn = useChanges(vehicle ? defaultValues : {});
   const { control } = form;
-  const save = (values) => admin.saveVehicle(vehicle?.id, values).then(onClose);
+  const save = (values) => admin.saveVehicle(vehicle?.id, changesIn(values)).then(onClose);
   return (
     <FormSheet form={form} title={vehicle ? 'Edit vehicle' : 'New vehicle'} onSubmit={save} onClose={onClose}>
       <FormField

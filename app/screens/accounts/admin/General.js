@@ -11,6 +11,7 @@ import QueryState from '../../../components/ui/QueryState';
 import SettingsGroup from '../../../components/ui/SettingsGroup';
 import SettingsRow from '../../../components/ui/SettingsRow';
 import TimeZoneField from '../../../components/forms/TimeZoneField';
+import { useChanges } from '../../../components/forms/useChanges';
 import { countWords } from '../../../components/ui/words';
 import { space } from '../../../constants/theme';
 import { useAdmin } from '../../../services/admin.service';
@@ -18,18 +19,18 @@ import { useOrg } from '../../../services/directory.service';
 
 function OrganisationSheet({ org: { name, timeZone, positionRetentionDays }, onClose }) {
   const admin = useAdmin();
-  const form = useForm({
-    resolver: zodResolver(orgSchema),
-    defaultValues: { name, timeZone, positionRetentionDays },
-  });
+  const [defaultValues] = useState({ name, timeZone, positionRetentionDays });
+  const form = useForm({ resolver: zodResolver(orgSchema), defaultValues });
+  const changesIn = useChanges(defaultValues);
   const { control } = form;
   const days = useWatch({ control, name: 'positionRetentionDays' });
-  const shortened = days > 0 && days < (positionRetentionDays ?? Infinity);
+  const shortened =
+    days !== defaultValues.positionRetentionDays && days > 0 && days < (positionRetentionDays ?? Infinity);
   return (
     <FormSheet
       form={form}
       title="Organisation"
-      onSubmit={(values) => admin.changeOrg(values).then(onClose)}
+      onSubmit={(values) => admin.changeOrg(changesIn(values)).then(onClose)}
       onClose={onClose}
     >
       <FormField control={control} name="name" label="Organisation name" icon="business-outline" />

@@ -2,18 +2,20 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { newUserSchema, userChangeSchema } from '../../../../domain/accounts/schemas';
+import { newUserSchema } from '../../../../domain/accounts/schemas';
 import ChipChoice from '../../../components/forms/ChipChoice';
 import EmailField from '../../../components/forms/EmailField';
-import FormField from '../../../components/forms/FormField';
+import FormField, { submitting } from '../../../components/forms/FormField';
 import FormSheet from '../../../components/forms/FormSheet';
+import { useChanges, useListChanges } from '../../../components/forms/useChanges';
 import Segments from '../../../components/ui/Segments';
 import Text from '../../../components/ui/Text';
 import { ROLE_LABELS } from '../../../constants/roles';
-import { useAdmin } from '../../../services/admin.service';
+import { useAdmin, useFreshUser } from '../../../services/admin.service';
 import { useGroups } from '../../../services/directory.service';
 import Invitation from './Invitation';
 import PersonAccess from './PersonAccess';
+import StopWorkDialog from './StopWorkDialog';
 
 const ROLE_OPTIONS = Object.entries(ROLE_LABELS).map(([value, label]) => ({ value, label }));
 const ROLE_HINTS = {
@@ -32,36 +34,56 @@ function RoleChoice({ value, onChange }) {
   );
 }
 
-export default function PersonSheet({ item: user, autoFocus, onClose }) {
+const NEW_PERSON = { displayName: '', email: '', role: 'driver', groupIds: [] };
+const detailsOf = ({ displayName, email, role }) => ({ displayName, email, role });
+
+export default function PersonSheet({ item, autoFocus, onClose }) {
   const admin = useAdmin();
+  const user = useFreshUser(item?.id) ?? item;
   const groups = useGroups().data ?? [];
   const [invitation, setInvitation] = useState(null);
+  const [question, setQuestion] = useState(null);
+  const opening = item ?? NEW_PERSON;
   const form = useForm({
-    resolver: zodResolver(user ? userChangeSchema : newUserSchema),
-    defaultValues: user
-      ? { displayName: user.displayName, role: user.role, groupIds: user.groupIds }
-      : { displayName: '', email: '', role: 'driver', groupIds: [] },
+    resolver: zodResolver(newUserSchema),
+    defaultValues: { ...detailsOf(opening), groupIds: opening.groupIds },
   });
+  const changesIn = useChanges(detailsOf(opening));
+  const groupChangesIn = useListChanges(opening.groupIds);
   const { control } = form;
   const role = useWatch({ control, name: 'role' });
 
-  async function save(values) {
-    const person = { ...values, groupIds: values.role === 'driver' ? values.groupIds : [] };
-    if (!user) return setInvitation(await admin.invite(person));
-    await admin.changeUser(user.id, person);
-    onClose();
+  const invite = async (person) =>
+    setInvitation(await admin.invite({ ...person, groupIds: role === 'driver' ? person.groupIds : [] }));
+
+  async function store(values, { active, withLink }) {
+    const changes = changesIn(detailsOf(values));
+    const { added, removed } = groupChangesIn(values.groupIds);
+    const membership =
+      changes.role && role !== 'driver' ? { groupIds: [] } : { addGroupIds: added, removeGroupIds: removed };
+    const saved = await admin.changeUser(user.id, { ...changes, ...membership, active });
+    // Correcting an e-mail ends the invitation, which may have gone to the wrong address.
+    if (!withLink && !(changes.email && saved.invited && saved.active)) return onClose();
+    setInvitation(await admin.reinvite(user.id));
   }
+
+  /** Every button of the sheet saves what was typed in it. */
+  function save(values, also = {}) {
+    const ask = (cause) => setQuestion({ cause, onConfirm: () => store(values, also) });
+    if (also.active === false) return ask('deactivation');
+    const stopsDriving = user.active && user.role === 'driver' && role !== 'driver' && role !== opening.role;
+    return stopsDriving ? ask('role') : store(values, also);
+  }
+  const saveWith = (also) => submitting(form, (values) => save(values, also));
 
   return (
     <FormSheet
       form={form}
       title={invitation ? 'Invitation' : (user?.displayName ?? 'Invite someone')}
       submitTitle={user ? 'Save' : 'Create invitation'}
-      onSubmit={save}
+      onSubmit={user ? save : invite}
       onClose={onClose}
-      result={
-        invitation && <Invitation link={invitation.inviteUrl} name={(invitation.user ?? user).displayName} />
-      }
+      result={invitation && <Invitation link={invitation.inviteUrl} name={invitation.user.displayName} />}
     >
       <FormField
         control={control}
@@ -71,7 +93,7 @@ export default function PersonSheet({ item: user, autoFocus, onClose }) {
         autoCapitalize="words"
         autoFocus={autoFocus}
       />
-      {!user && <FormField control={control} name="email" as={EmailField} autoComplete="off" />}
+      <FormField control={control} name="email" as={EmailField} autoComplete="off" />
       <FormField control={control} name="role" as={RoleChoice} />
       {role === 'driver' && (
         <FormField
@@ -83,7 +105,15 @@ export default function PersonSheet({ item: user, autoFocus, onClose }) {
           empty="None yet. Add them under Groups."
         />
       )}
-      {user && <PersonAccess userId={user.id} onInvited={setInvitation} onDone={onClose} />}
+      {user && (
+        <PersonAccess
+          user={user}
+          onNewLink={saveWith({ withLink: true })}
+          onDeactivate={saveWith({ active: false })}
+          onReactivate={saveWith({ active: true })}
+        />
+      )}
+      {question && <StopWorkDialog user={user} {...question} onClose={() => setQuestion(null)} />}
     </FormSheet>
   );
 }
