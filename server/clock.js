@@ -11,6 +11,8 @@ export function createClock() {
 
 export const toIso = (ms) => (ms == null ? null : new Date(ms).toISOString());
 export const toMs = (iso) => (iso == null ? null : Date.parse(iso));
+/** The time that a device gave, if it gave one, but never in the future. */
+export const notAfter = (iso, nowMs) => Math.min(toMs(iso) ?? nowMs, nowMs);
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;

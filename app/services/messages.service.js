@@ -1,16 +1,20 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useAccount } from '../stores/session';
-import { KEPT_OFFLINE } from '../sync/core/cache';
-import { messagesKey, refetchThread, threadsQuery } from '../sync/messages/cache';
+import { isFromOwnSide, messagesQuery, threadsQuery } from '../sync/messages/cache';
+import { markRead, seenMessages, threadsWithPending } from '../sync/messages/reads';
 import { useInFront } from './appState.service';
 import { usePendingActions } from './queue.service';
-import { useConnection } from './socket.service';
 
-const PAGE_SIZE = 40;
-const pathOf = (threadId) => `/threads/${encodeURIComponent(threadId)}`;
+/** The query for the threads; its `data` has queued reads laid over it. */
+export function useThreads() {
+  const actions = usePendingActions();
+  const { data, error, failureReason, refetch } = useQuery(threadsQuery(useAccount()));
+  const threads = useMemo(() => data && threadsWithPending(data, actions), [data, actions]);
+  return { data: threads, error, failureReason, refetch };
+}
 
-export const useThreads = () => useQuery(threadsQuery(useAccount()));
+export const useThread = (threadId) => useThreads().data?.find(({ id }) => id === threadId);
 
 export const useUnreadCount = () => (useThreads().data ?? []).reduce((sum, thread) => sum + thread.unread, 0);
 
@@ -29,16 +33,10 @@ const asMessage = (action, senderId) => ({
 
 /** A thread's query, and its `messages` newest first. Those still queued lead, each with its `action`. */
 export function useMessages(threadId) {
-  const { api, userId } = useAccount();
+  const account = useAccount();
+  const { userId } = account;
   const actions = usePendingActions();
-  const query = useInfiniteQuery({
-    queryKey: messagesKey(threadId),
-    queryFn: ({ pageParam: cursor, signal }) =>
-      api.get(`${pathOf(threadId)}/messages`, { params: { cursor, limit: PAGE_SIZE }, signal }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.next,
-    ...KEPT_OFFLINE,
-  });
+  const query = useInfiniteQuery(messagesQuery(account, threadId));
   const { data } = query;
   const messages = useMemo(() => {
     const sent = data?.pages.flatMap((page) => page.items) ?? [];
@@ -51,21 +49,17 @@ export function useMessages(threadId) {
   return { query, messages };
 }
 
-/** Marks the thread read while it is `onScreen` in front of the user. */
-export function useMarkRead(threadId, onScreen) {
+/** Marks what is `loaded` of a thread read, online or not, while the newest is `onScreen` in front of the user. */
+export function useMarkRead(threadId, loaded, onScreen) {
   const account = useAccount();
-  const thread = useThreads().data?.find(({ id }) => id === threadId);
-  const looking = useInFront() && onScreen;
-  const { state: connection } = useConnection();
-  const newestUnread = looking && thread?.unread > 0 && thread.lastMessage.id;
+  const badged = useThread(threadId)?.unread !== 0;
+  const seen = useInFront() && onScreen && loaded ? seenMessages(loaded) : [];
+  const isNews = (message) => !isFromOwnSide(message, account) && (badged || !message.readAt);
+  const position = seen.some(isNews) && seen[0].position;
   useEffect(() => {
-    if (!newestUnread || connection === 'offline') return;
-    // If this is lost, the thread stays unread and the next connection sends it again.
-    account.api.post(`${pathOf(threadId)}/read`).then(
-      () => refetchThread(account, threadId),
-      () => {},
-    );
-  }, [account, threadId, newestUnread, connection]);
+    // With no room to store it, the thread stays unread.
+    if (position) markRead(account, { threadId, position }).catch(() => {});
+  }, [account, threadId, position]);
 }
 
 /** A thread is named after its other side. */

@@ -8,6 +8,9 @@ export function usePendingActions() {
   return useSyncExternalStore(subscribe, queue.actions);
 }
 
+/** Those that the user would miss if they were never sent, which a read tick is not. */
+export const useUnsentActions = () => usePendingActions().filter(({ kind }) => kind !== 'read');
+
 /** What a screen can say about, and do with, a pending or refused action. */
 export function useActionControls() {
   const { labelOf, canDismiss, canRetry, dismiss, retry } = useAccount().queue;

@@ -145,6 +145,7 @@ export const message = named('Message', {
   id: text,
   orgId: text,
   threadId: text,
+  position: count,
   senderId: text,
   senderName: text,
   senderRole: z.enum(ROLES),
@@ -153,6 +154,7 @@ export const message = named('Message', {
   taskId: maybeText,
   taskTitle: maybeText,
   clientId: maybeText,
+  writtenAt: time,
   sentAt: time,
   readAt: maybeTime,
 });
@@ -161,6 +163,7 @@ export const thread = named('Thread', {
   id: text,
   driverId: text,
   driverName: text,
+  active: z.boolean(),
   unread: count,
   lastMessage: message.nullable(),
 });

@@ -1,20 +1,21 @@
-import { canReadTask, isDispatcher } from '../../domain/accounts/access.js';
+import { canReadTask } from '../../domain/accounts/access.js';
 import { fieldRefusal } from '../../domain/errors.js';
 import { lockUser } from '../accounts/users.js';
-import { toIso } from '../clock.js';
+import { notAfter } from '../clock.js';
 import { newId } from '../db/ids.js';
 import { attachMedia } from '../media/attachments.js';
 import { announce } from '../realtime/hub.js';
 import { assignmentsOf, readTask, toTask } from '../tasks/rows.js';
-import { fromOtherSide, threadOwner, toMessage } from './queries.js';
+import { threadOwner, toMessage } from './queries.js';
 
 /** Adds a message to a driver's thread. `sender` is a User, and `task` an optional Task to link. */
 export async function postMessage(
   trx,
-  { sender, threadId, text, task = null, photoKey = null, clientId = null },
+  { sender, threadId, text, task = null, photoKey = null, clientId = null, at },
 ) {
   const { orgId } = sender;
   const { messageCount } = await lockUser(trx, orgId, threadId);
+  const sentAt = trx.now();
   const row = {
     id: newId(),
     orgId,
@@ -28,7 +29,8 @@ export async function postMessage(
     taskId: task?.id ?? null,
     taskTitle: task?.title ?? null,
     clientId,
-    sentAt: trx.now(),
+    writtenAt: notAfter(at, sentAt),
+    sentAt,
     readAt: null,
   };
   await trx.insertInto('messages').values(row).execute();
@@ -51,38 +53,9 @@ async function linkedTask(trx, user, taskId) {
   return toTask(held);
 }
 
-export async function sendMessage(trx, user, { threadId, text, photoKey, taskId, clientId }) {
+export async function sendMessage(trx, user, { threadId, text, photoKey, taskId, clientId, at }) {
   threadOwner(user, await lockUser(trx, user.orgId, threadId));
   const task = taskId ? await linkedTask(trx, user, taskId) : null;
   if (photoKey) await attachMedia(trx, { actor: user, keys: [photoKey], threadId });
-  return postMessage(trx, { sender: user, threadId, text, task, photoKey, clientId });
-}
-
-export async function markThreadRead(trx, user, { driverId: threadId }) {
-  const { messageCount: position } = threadOwner(user, await lockUser(trx, user.orgId, threadId));
-  const mark = { userId: user.id, threadId };
-  const earlier = await trx
-    .selectFrom('thread_reads')
-    .select('position')
-    .where((eb) => eb.and(mark))
-    .executeTakeFirst();
-  if ((earlier?.position ?? 0) === position) return {};
-  await trx
-    .insertInto('thread_reads')
-    .values({ ...mark, position })
-    .onConflict((conflict) => conflict.columns(['userId', 'threadId']).doUpdateSet({ position }))
-    .execute();
-  const readAt = trx.now();
-  const { numUpdatedRows } = await trx
-    .updateTable('messages')
-    .set({ readAt })
-    .where('threadId', '=', threadId)
-    .where('position', '>', earlier?.position ?? 0)
-    .where('readAt', 'is', null)
-    .where(fromOtherSide(user))
-    .executeTakeFirst();
-  const senders = isDispatcher(user) ? { userId: threadId } : { orgId: user.orgId, dispatchers: true };
-  if (numUpdatedRows) announce(trx, senders, 'message.read', { threadId, readAt: toIso(readAt) });
-  announce(trx, { userId: user.id }, 'thread.read', { threadId });
-  return {};
+  return postMessage(trx, { sender: user, threadId, text, task, photoKey, clientId, at });
 }

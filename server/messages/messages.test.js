@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { HOUR, toIso } from '../clock.js';
 import * as replies from '../http/replies.js';
 import { onBothDatabases } from '../test/harness.js';
 
@@ -49,6 +50,69 @@ onBothDatabases('messages', (server) => {
     assert.equal(second.next, null);
   });
 
+  test('a read reaches only as far as it says, and a late one takes nothing back', async () => {
+    const org = await server.createOrg();
+    const driver = await org.addDriver();
+    for (const text of ['one', 'two', 'three'])
+      await org.admin.post('/messages', { threadId: driver.id, text });
+    for (const upTo of [2, 1]) await driver.post(`/threads/${driver.id}/read`, { upTo });
+    const { items } = await driver.get(`/threads/${driver.id}/messages`);
+    assert.deepEqual(
+      items.filter(({ readAt }) => readAt).map(({ position }) => position),
+      [2, 1],
+    );
+    assert.equal(await unreadOf(driver, driver), 1);
+
+    await driver.post(`/threads/${driver.id}/read`, { upTo: 99 });
+    await org.admin.post('/messages', { threadId: driver.id, text: 'four' });
+    assert.equal(await unreadOf(driver, driver), 1);
+  });
+
+  test('a message keeps the time at which it was written, unless that lies ahead', async () => {
+    const driver = await (await server.createOrg()).addDriver();
+    const write = (at) => driver.post('/messages', { threadId: driver.id, text: 'Hi', at });
+    const earlier = toIso(server.clock.now() - HOUR);
+    assert.equal((await write(earlier)).writtenAt, earlier);
+    for (const at of [undefined, toIso(server.clock.now() + HOUR)]) {
+      const { writtenAt, sentAt } = await write(at);
+      assert.equal(writtenAt, sentAt);
+    }
+  });
+
+  test('a former driver’s thread stays listed, if anything was written in it', async () => {
+    const org = await server.createOrg();
+    const [left, promoted, silent] = [await org.addDriver(), await org.addDriver(), await org.addDriver()];
+    for (const { id } of [left, promoted]) await org.admin.post('/messages', { threadId: id, text: 'Hi' });
+    for (const { id } of [left, silent]) await org.admin.patch(`/users/${id}`, { active: false });
+    await org.admin.patch(`/users/${promoted.id}`, { role: 'dispatcher' });
+    const { items } = await org.admin.get('/threads');
+    assert.deepEqual(
+      items.map(({ id, active }) => [id, active]),
+      [
+        [promoted.id, false],
+        [left.id, false],
+      ],
+    );
+  });
+
+  test('a new or promoted dispatcher starts with nothing unread, and ticks only what they open', async () => {
+    const org = await server.createOrg();
+    const [driver, promoted] = [await org.addDriver(), await org.addDriver()];
+    const ticks = async () =>
+      (await driver.get(`/threads/${driver.id}/messages`)).items.map(({ readAt }) => Boolean(readAt));
+    await driver.post('/messages', { threadId: driver.id, text: 'Old' });
+    const joined = await org.addUser('dispatcher');
+    await org.admin.patch(`/users/${promoted.id}`, { role: 'dispatcher' });
+    await driver.post('/messages', { threadId: driver.id, text: 'New' });
+    assert.deepEqual(
+      await Promise.all([org.admin, joined, promoted].map((each) => unreadOf(each, driver))),
+      [2, 1, 1],
+    );
+    assert.deepEqual(await ticks(), [false, false]);
+    await joined.post(`/threads/${driver.id}/read`);
+    assert.deepEqual(await ticks(), [true, true]);
+  });
+
   test('a thread belongs to its driver and their dispatchers, and links only their tasks', async () => {
     const org = await server.createOrg();
     const [driver, other] = [await org.addDriver(), await org.addDriver()];
@@ -59,7 +123,14 @@ onBothDatabases('messages', (server) => {
       await stranger.refused('not_found', 'POST', '/messages', { threadId: driver.id, text: 'Hi' });
     }
     assert.deepEqual((await org.admin.get(`/threads?driverId=${driver.id}`)).items, [
-      { id: driver.id, driverId: driver.id, driverName: 'A driver', unread: 0, lastMessage: null },
+      {
+        id: driver.id,
+        driverId: driver.id,
+        driverName: 'A driver',
+        active: true,
+        unread: 0,
+        lastMessage: null,
+      },
     ]);
     const task = await org.taskFor(driver);
     await other.refused('validation', 'POST', '/messages', {

@@ -7,8 +7,9 @@ import { found } from '../http/errors.js';
 const LATEST_THREAD_FIRST = { keys: { lastMessageAt: 'number', id: 'string' }, direction: 'desc' };
 const NEWEST_FIRST = { keys: { position: 'number' }, direction: 'desc' };
 
-export const toMessage = ({ position: _position, ...row }) => ({
+export const toMessage = (row) => ({
   ...row,
+  writtenAt: toIso(row.writtenAt ?? row.sentAt),
   sentAt: toIso(row.sentAt),
   readAt: toIso(row.readAt),
 });
@@ -21,14 +22,17 @@ export const threadOwner = (user, row) =>
 export const fromOtherSide = (user) => (eb) =>
   eb('messages.senderId', isDispatcher(user) ? '=' : '!=', eb.ref('messages.threadId'));
 
+const isListed = (eb) => eb.or([eb.and({ role: 'driver', active: 1 }), eb('messageCount', '>', 0)]);
+
 const threadOwners = (db, user, driverId) =>
-  narrow(db.selectFrom('users').select(['id', 'displayName', 'lastMessageAt']), [
-    ['orgId', '=', user.orgId],
-    ['role', '=', 'driver'],
-    ['active', '=', 1],
-    driverId && ['id', '=', driverId],
-    !isDispatcher(user) && ['id', '=', user.id],
-  ]);
+  narrow(
+    db.selectFrom('users').select(['id', 'displayName', 'role', 'active', 'lastMessageAt']).where(isListed),
+    [
+      ['orgId', '=', user.orgId],
+      driverId && ['id', '=', driverId],
+      !isDispatcher(user) && ['id', '=', user.id],
+    ],
+  );
 
 /** The last message of each of some threads, with the number that the user has `unread`. */
 function lastMessages(db, user, threadIds) {
@@ -71,6 +75,7 @@ export async function listThreads(db, user, query) {
     id: owner.id,
     driverId: owner.id,
     driverName: owner.displayName,
+    active: Boolean(owner.active) && owner.role === 'driver',
     ...(latest.get(owner.id) ?? { unread: 0, lastMessage: null }),
   });
   return { items: items.map(toThread), next };

@@ -1,9 +1,10 @@
 import { id, pageQuery } from '../../domain/fields.js';
-import { messageSchema } from '../../domain/messages/schemas.js';
+import { messageSchema, readSchema } from '../../domain/messages/schemas.js';
 import { commandRoutes } from '../http/commandRoutes.js';
 import * as replies from '../http/replies.js';
-import { markThreadRead, sendMessage } from './commands.js';
+import { sendMessage } from './commands.js';
 import { listMessages, listThreads } from './queries.js';
+import { markThreadRead } from './reads.js';
 
 export default async function messageRoutes(app) {
   app.get(
@@ -39,5 +40,8 @@ export default async function messageRoutes(app) {
         .write((trx) => sendMessage(trx, user, { ...body, clientId: headers['idempotency-key'] })),
   );
 
-  commandRoutes(app)('POST /threads/:driverId/read', markThreadRead, { summary: 'Mark a thread read' });
+  commandRoutes(app)('POST /threads/:driverId/read', markThreadRead, {
+    summary: 'Mark a thread read',
+    body: readSchema,
+  });
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, space, tones } from '../../constants/theme';
-import { usePendingActions } from '../../services/queue.service';
+import { useUnsentActions } from '../../services/queue.service';
 import { useConnection } from '../../services/socket.service';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
@@ -10,7 +10,7 @@ const DOTS = { online: colors.success, connecting: colors.label, offline: tones.
 
 export default function ConnectionStrip({ onlyWhenLost, style }) {
   const { state, since } = useConnection();
-  const waiting = usePendingActions().filter((action) => action.waited && !action.refusal).length;
+  const waiting = useUnsentActions().filter((action) => action.waited && !action.refusal).length;
   const lost = state === 'offline';
   if (onlyWhenLost && !lost) return null;
   const words = lost

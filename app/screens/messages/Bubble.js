@@ -16,6 +16,13 @@ import { isFromOwnSide } from '../../sync/messages/cache';
 import { useActionControls } from '../../services/queue.service';
 import { useAccount } from '../../stores/session';
 
+const LATE_MS = 60_000;
+
+function timeWords({ sentAt, writtenAt = sentAt }) {
+  if (Date.parse(sentAt) - Date.parse(writtenAt) < LATE_MS) return momentWords(sentAt);
+  return `Written ${momentWords(writtenAt)} · sent ${momentWords(sentAt)}`;
+}
+
 function tickOf({ action, readAt }) {
   if (action?.refusal) return { name: 'alert-circle', label: 'Not sent', color: colors.danger };
   if (action) return { name: 'time-outline', label: 'Waiting to send', color: colors.label };
@@ -56,7 +63,7 @@ function Refusal({ action }) {
 
 export default memo(function Bubble({ message }) {
   const account = useAccount();
-  const { senderId, senderName, text, photoKey, file, taskId, taskTitle, sentAt, action } = message;
+  const { senderId, senderName, text, photoKey, file, taskId, taskTitle, action } = message;
   const ownSide = isFromOwnSide(message, account);
   return (
     <View style={[styles.bubble, ownSide ? styles.own : styles.theirs]}>
@@ -79,7 +86,9 @@ export default memo(function Bubble({ message }) {
       ) : null}
       {action?.refusal && <Refusal action={action} />}
       <Row gap={space.xs} style={styles.when}>
-        <Text variant="caption">{momentWords(sentAt)}</Text>
+        <Text variant="caption" style={styles.time}>
+          {timeWords(message)}
+        </Text>
         {ownSide && <Icon size={16} {...tickOf(message)} />}
       </Row>
     </View>
@@ -111,5 +120,6 @@ const styles = StyleSheet.create({
   text: { fontSize: 16, lineHeight: 22 },
   photo: { width: 210, height: 158, marginTop: space.xs, borderRadius: radii.control },
   link: { alignSelf: 'flex-start' },
-  when: { alignSelf: 'flex-end' },
+  time: { flexShrink: 1 },
+  when: { maxWidth: '100%', alignSelf: 'flex-end' },
 });

@@ -18,13 +18,14 @@ function ThreadCard({ thread }) {
   const account = useAccount();
   const { id, unread, lastMessage } = thread;
   const title = threadTitle(thread, account);
+  const former = thread.active === false;
   const prefix = lastMessage?.senderId === account.userId ? 'You: ' : '';
   return (
     <ListCard
-      title={title}
+      title={former ? `${title} (former driver)` : title}
       detail={lastMessage ? prefix + lastMessage.text : 'No messages yet'}
       color={unread ? colors.accent : undefined}
-      leading={<Avatar name={title} />}
+      leading={<Avatar name={title} color={former ? colors.controlBorder : colors.accent} />}
       trailing={
         lastMessage && (
           <View style={styles.when}>

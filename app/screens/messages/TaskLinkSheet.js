@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { taskMatcher } from '../../../domain/tasks/filters';
-import { isFinished, OPEN_STATUSES } from '../../../domain/tasks/statuses';
+import { isFinished, isOpen, OPEN_STATUSES } from '../../../domain/tasks/statuses';
 import EmptyState from '../../components/ui/EmptyState';
 import Field from '../../components/forms/Field';
 import ListCard from '../../components/ui/ListCard';
@@ -9,14 +9,26 @@ import Sheet from '../../components/overlays/Sheet';
 import StatusPill from '../../components/tasks/StatusPill';
 import { useDriverTasks, useTaskList } from '../../services/tasks.service';
 import { useAccount } from '../../stores/session';
+import { taskKeys } from '../../sync/tasks/cache';
 
 const MOST_SHOWN = 20;
 
+/** What the board has loaded, for when the server cannot be asked. */
+function knownOpenTasks({ queryClient }) {
+  const copies = queryClient
+    .getQueriesData({ queryKey: taskKeys.lists })
+    .flatMap(([, list]) => list ?? [])
+    .sort((a, b) => a.revision - b.revision);
+  const newest = new Map(copies.map((task) => [task.id, task]));
+  return newest.size > 0 ? [...newest.values()].filter(isOpen) : undefined;
+}
+
 export default function TaskLinkSheet({ driverId, onPick, onClose }) {
-  const driving = useAccount().role === 'driver';
+  const account = useAccount();
+  const driving = account.role === 'driver';
   const own = useDriverTasks();
   const theirs = useTaskList({ assigneeId: driverId, status: OPEN_STATUSES }, { enabled: !driving });
-  const query = driving ? own : theirs;
+  const query = driving ? own : { ...theirs, data: theirs.data ?? knownOpenTasks(account) };
   const tasks = (query.data ?? [])
     .filter((task) => task.assigneeId === driverId)
     .sort((a, b) => isFinished(a) - isFinished(b));

@@ -4,7 +4,7 @@ import { countWords } from '../../../components/ui/words';
 import { signOut } from '../../../services/auth.service';
 import { useUnfinishedForms } from '../../../services/formDraft.service';
 import { useUnfinishedProofs } from '../../../services/proofsDraft.service';
-import { useActionControls, usePendingActions } from '../../../services/queue.service';
+import { useActionControls, useUnsentActions } from '../../../services/queue.service';
 import { useLocation } from '../../../stores/location';
 
 const MOST_NAMED = 4;
@@ -21,7 +21,7 @@ function useUnsentWork() {
   const drafts = useUnfinishedProofs();
   const forms = useUnfinishedForms();
   const positions = useLocation((location) => location.waiting);
-  const actions = usePendingActions();
+  const actions = useUnsentActions();
   const { labelOf } = useActionControls();
   return [
     ...drafts.map(({ task }) => `Unfinished proof for “${task.title}”`),

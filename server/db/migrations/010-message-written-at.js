@@ -1,0 +1,3 @@
+export async function up(db) {
+  await db.schema.alterTable('messages').addColumn('writtenAt', 'bigint').execute();
+}
