@@ -1,5 +1,6 @@
 import { Refusal } from '../../domain/errors.js';
 import { isOutage } from '../db/failures.js';
+import { sendErrorPage, wantsPage } from './errorPage.js';
 
 const CODE_BY_STATUS = { 403: 'not_found', 404: 'not_found', 413: 'too_large', 414: 'not_found' };
 
@@ -13,11 +14,12 @@ function toRefusal(error) {
   return new Refusal(isOutage(error) ? 'unavailable' : 'internal');
 }
 
-/** Every failure leaves as `{code, message, ...details}`. */
+/** Every failure leaves as `{code, message, ...details}`, or as a page for a person in a browser. */
 export function sendError(error, request, reply) {
   const { status, code, message, details } = toRefusal(error);
   if (status >= 500) request.log.error({ err: error, route: request.routeOptions?.url }, 'A request failed');
   if (status === 503) reply.header('retry-after', 5);
+  if (wantsPage(request)) return sendErrorPage(reply.code(status), { code, message });
   reply
     .code(status)
     .type('application/json')

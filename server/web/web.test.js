@@ -43,6 +43,19 @@ describe('the browser app and the API’s description', () => {
       assert.throws(() => loadConfig({ PRIVACY_URL }), /PRIVACY_URL must start with http/);
   });
 
+  test('a mistyped address gives a person a page that leads to the app, and a program JSON', async () => {
+    for (const [url, expected] of [
+      ['/login', 404],
+      ['/tasks', 401],
+      ['/app/login.php', 404],
+    ]) {
+      const { status, headers, body } = await get(url, { accept: 'text/html,*/*;q=0.8' });
+      assert.deepEqual([status, headers.get('content-type')], [expected, 'text/html; charset=utf-8']);
+      assert.match(String(body), /no page at this address[^]*href="\/app\/"/);
+      assert.ok((await get(url)).body.code);
+    }
+  });
+
   test('its policy admits the tile host and works on plain HTTP', async () => {
     const { headers } = await get('/app/');
     const policy = headers.get('content-security-policy');
