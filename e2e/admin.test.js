@@ -37,7 +37,7 @@ test('an admin adds a vehicle and a group, invites a driver and sets the organis
   await assertAccessible(page);
   await button(page, 'Create invitation').click();
   await sees(page, 'No phone can reach this link');
-  assert.match(await field(page, 'Invitation link').inputValue(), /\/app\/invite\?token=/);
+  assert.match(await field(page, 'Invitation link').inputValue(), /\/app\/invite#token=/);
   await assertAccessible(page);
   await button(page, 'Done').click();
   await sees(page, 'Driver · North side');

@@ -47,7 +47,7 @@ describe('the command line', () => {
       runCommand(['invite', '--email', 'ann@acme.ie'], { ...env, PUBLIC_URL: 'https://dispatch.example/' }),
       runCommand(['demo-requests'], env),
     ]);
-    const [, inviteToken] = /https:\/\/dispatch\.example\/app\/invite\?token=(\S+)/.exec(invited.stdout);
+    const [, inviteToken] = /https:\/\/dispatch\.example\/app\/invite#token=(\S+)/.exec(invited.stdout);
     admin = createClient(server, await guest.post('/auth/invite', { inviteToken, password: PASSWORD }));
     assert.match(listed.stdout, /Pat\tZed\t5/);
   });

@@ -56,7 +56,7 @@ export async function startServer(config, extend) {
     throw explainListenFailure(error, config);
   }
   const url = localUrl({ ...config, port: app.server.address().port });
-  const setupLink = `${config.publicUrl ?? url}/app/setup?token=${app.tokens.forSetup}`;
+  const setupLink = `${config.publicUrl ?? url}/app/setup#token=${app.tokens.forSetup}`;
   return { app, url, setupUrl: (await needsSetup(app.db)) ? setupLink : null, close };
 }
 

@@ -14,7 +14,7 @@ onBothDatabases('accounts', (server) => {
 
   test('the set-up link works once, and its admin signs in whatever the e-mail’s case', async () => {
     const { guest } = server;
-    const setupToken = new URL(server.setupUrl).searchParams.get('token');
+    const setupToken = server.setupUrl.split('/app/setup#token=')[1];
     const body = {
       setupToken,
       orgName: 'Acme',
@@ -48,7 +48,7 @@ onBothDatabases('accounts', (server) => {
     const { admin } = await server.createOrg();
     const newUser = { email: 'dee@example.com', displayName: 'Dee', role: 'driver' };
     const first = await admin.post('/users', newUser);
-    assert.equal(first.inviteUrl, `${server.url}/app/invite?token=${first.inviteToken}`);
+    assert.equal(first.inviteUrl, `${server.url}/app/invite#token=${first.inviteToken}`);
     assert.ok(
       (await admin.refused('duplicate', 'POST', '/users', { ...newUser, email: 'DEE@example.com' })).fields
         .email,
@@ -65,6 +65,74 @@ onBothDatabases('accounts', (server) => {
     const { body } = await server.guest.request(...use(third));
     assert.deepEqual([body.user.invited, body.user.sharingLocation], [false, false]);
     await server.guest.refused('validation', ...use(third));
+  });
+
+  test('a repeated invitation gives the same user a working link, and no token is stored', async () => {
+    const { admin } = await server.createOrg();
+    const newUser = { email: 'again@example.com', displayName: 'Dee', role: 'driver' };
+    const send = () => admin.post('/users', newUser, { 'idempotency-key': 'invite-1' });
+    const [first, second] = [await send(), await send()];
+    assert.equal(second.user.id, first.user.id);
+    await server.guest.post('/auth/invite/preview', second);
+    const stored = JSON.stringify(await server.app.db.selectFrom('idempotency_keys').selectAll().execute());
+    for (const { inviteToken } of [first, second]) assert.ok(!stored.includes(inviteToken));
+  });
+
+  test('an e-mail can be corrected, which ends an open link', async () => {
+    const org = await server.createOrg();
+    const driver = await org.addDriver();
+    const path = `/users/${driver.id}`;
+    const link = await org.admin.post(`${path}/invite`);
+    await org.admin.refused('duplicate', 'PATCH', path, { email: org.admin.user.email });
+    await org.admin.patch(path, { email: driver.user.email });
+    await server.guest.post('/auth/invite/preview', link);
+    await org.admin.patch(path, { email: 'Right@Example.com' });
+    await server.guest.refused('validation', 'POST', '/auth/invite/preview', link);
+    assert.equal((await signIn('right@example.com')).id, driver.id);
+    await assert.rejects(signIn(driver.user.email));
+  });
+
+  test('an admin who has not joined does not count as another', async () => {
+    const { admin } = await server.createOrg();
+    const { inviteToken } = await admin.post('/users', {
+      email: 'second@example.com',
+      displayName: 'Sam',
+      role: 'admin',
+    });
+    for (const change of [{ role: 'dispatcher' }, { active: false }])
+      await admin.refused('invalid_transition', 'PATCH', `/users/${admin.id}`, change);
+    await server.guest.post('/auth/invite', { inviteToken, password: PASSWORD });
+    await admin.patch(`/users/${admin.id}`, { role: 'dispatcher' });
+  });
+
+  test('changes to a driver’s groups that are made at once all hold', async () => {
+    const org = await server.createOrg();
+    const [a, b, c] = await Promise.all(
+      ['Aa', 'Bb', 'Cc'].map((name) => org.admin.post('/groups', { name })),
+    );
+    const driver = await org.addDriver({ groupIds: [a.id] });
+    const changes = [{ removeGroupIds: [a.id] }, { addGroupIds: [b.id] }, { addGroupIds: [b.id, c.id] }];
+    await Promise.all(changes.map((change) => org.admin.patch(`/users/${driver.id}`, change)));
+    assert.deepEqual((await driver.get('/me')).groupIds, [b.id, c.id]);
+  });
+
+  test('a registration is one vehicle however it is punctuated, and stored twins can still be edited', async () => {
+    const { id: orgId, admin } = await server.createOrg();
+    const stored = ['AB-123', 'AB123', 'CD-4'].map((registration) => ({
+      id: registration,
+      orgId,
+      registration,
+      uniqueKey: registration.toLowerCase(),
+      label: '',
+      active: 1,
+    }));
+    await server.app.write((trx) => trx.insertInto('vehicles').values(stored).execute());
+    await admin.post('/vehicles', { registration: 'EF-5', label: '' });
+    for (const registration of ['ab 123', 'A.B–123', 'CD4', 'EF5'])
+      await admin.refused('duplicate', 'POST', '/vehicles', { registration, label: '' });
+    await admin.refused('duplicate', 'PATCH', '/vehicles/AB123', { registration: 'CD 4' });
+    for (const { id, registration } of stored)
+      await admin.patch(`/vehicles/${id}`, { registration, active: false });
   });
 
   test('signing out ends that sign-in, its refreshed tokens and its sockets, and no other', async () => {
@@ -217,6 +285,16 @@ describe('rate limits', () => {
       const { status, headers, body } = await tryLogin(email, PASSWORD);
       assert.deepEqual([status, body.code, headers.get('retry-after') > 0], [429, 'rate_limited', true]);
     }
+  });
+
+  test('a new link and password end a lock-out', async () => {
+    const org = await server.createOrg();
+    const { id, user } = await org.addDriver();
+    for (let guess = 0; guess < 10; guess++) await tryLogin(user.email, 'guess');
+    const { inviteToken } = await org.admin.post(`/users/${id}/invite`);
+    assert.equal((await tryLogin(user.email, PASSWORD)).status, 429);
+    await server.guest.post('/auth/invite', { inviteToken, password: 'a new phrase' });
+    assert.equal((await tryLogin(user.email, 'a new phrase')).status, 200);
   });
 
   test('demo requests are checked field by field, and limited', async () => {

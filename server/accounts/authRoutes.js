@@ -9,10 +9,11 @@ import { MINUTE } from '../clock.js';
 import { locked } from '../db/queries.js';
 import { PUBLIC } from '../http/access.js';
 import * as replies from '../http/replies.js';
+import { acceptInvitation } from './commands.js';
 import { digest, invitedUser } from './invitations.js';
 import { createOrg, needsSetup, orgRow } from './orgs.js';
 import { endSignIns } from './signIns.js';
-import { announceDirectory, lockUser, toUser, updateUser } from './users.js';
+import { lockUser, toUser } from './users.js';
 
 const WRONG_SIGN_IN = 'Wrong e-mail or password.';
 
@@ -22,17 +23,25 @@ export default async function authRoutes(app) {
   // Only failures stay counted, and they count alike whether or not the e-mail exists.
   const timeWindow = 15 * MINUTE;
   const byAddress = app.throttle({ max: 500, timeWindow });
+  // Guesses count against one password, so a new one starts with none.
+  const guessed = ({ body, claimed }) => `${body.email} ${claimed?.passwordHash}`;
   const signInThrottles = [
-    app.throttle({ max: 10, timeWindow, keyGenerator: ({ ip, body }) => `${ip} ${body.email}` }),
+    app.throttle({ max: 10, timeWindow, keyGenerator: (request) => `${request.ip} ${guessed(request)}` }),
     byAddress,
-    app.throttle({ max: 100, timeWindow, keyGenerator: ({ body }) => body.email }),
+    app.throttle({ max: 100, timeWindow, keyGenerator: guessed }),
   ];
   const guessable = (throttles, handler) => async (request, reply) => {
     for (const throttle of throttles) await throttle.count(request, reply);
-    const result = await handler(request.body, reply);
+    const result = await handler(request.body, reply, request);
     for (const throttle of throttles) await throttle.refund(request);
     return result;
   };
+
+  app.decorateRequest('claimed', null);
+  async function findClaimedUser(request) {
+    const { email } = request.body;
+    request.claimed = await db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+  }
 
   app.get(
     '/server-info',
@@ -74,10 +83,10 @@ export default async function authRoutes(app) {
     '/auth/login',
     {
       config: PUBLIC,
+      preHandler: findClaimedUser,
       schema: { summary: 'Sign in', body: signInSchema, response: { 200: replies.signedIn } },
     },
-    guessable(signInThrottles, async ({ email, password }) => {
-      const row = await db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+    guessable(signInThrottles, async ({ password }, _reply, { claimed: row }) => {
       if (!(await passwords.matches(password, row?.passwordHash)))
         throw new Refusal('unauthenticated', WRONG_SIGN_IN);
       return app.write(async (trx) => {
@@ -112,12 +121,9 @@ export default async function authRoutes(app) {
     guessable([byAddress], async ({ inviteToken, password }) => {
       await invitedUser(db, inviteToken, clock.now());
       const passwordHash = await passwords.hash(password);
-      return app.write(async (trx) => {
-        const { id, orgId } = await invitedUser(trx, inviteToken, clock.now());
-        await endSignIns(trx, (all) => all.where('userId', '=', id));
-        announceDirectory(trx, orgId, 'users');
-        return signIns.begin(trx, await updateUser(trx, id, { passwordHash, inviteHash: null }, clock.now()));
-      });
+      return app.write(async (trx) =>
+        signIns.begin(trx, await acceptInvitation(trx, { inviteToken, passwordHash })),
+      );
     }),
   );
 

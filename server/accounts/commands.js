@@ -1,16 +1,26 @@
+import { isDispatcher } from '../../domain/accounts/access.js';
 import { fieldRefusal, Refusal } from '../../domain/errors.js';
 import { toMs } from '../clock.js';
 import { locked } from '../db/queries.js';
 import { findVehicle } from '../fleet/queries.js';
 import { found } from '../http/errors.js';
+import { skipEarlierMessages } from '../messages/reads.js';
 import { announce } from '../realtime/hub.js';
 import { releaseTasks } from '../tasks/commands.js';
 import { removal } from '../tasks/frames.js';
 import { offersTo, toTask } from '../tasks/rows.js';
-import { invite } from './invitations.js';
+import { invite, invitedUser } from './invitations.js';
 import { orgRow, toOrg } from './orgs.js';
 import { endSignIns } from './signIns.js';
-import { announceDirectory, insertUser, lockUser, recordSharing, toUser, updateUser } from './users.js';
+import {
+  announceDirectory,
+  duplicateEmail,
+  insertUser,
+  lockUser,
+  recordSharing,
+  toUser,
+  updateUser,
+} from './users.js';
 
 async function checkedGroupIds(trx, orgId, given) {
   const ids = [...new Set(given)];
@@ -29,9 +39,13 @@ async function assertAnotherAdmin(trx, { id, orgId }) {
     .where('orgId', '=', orgId)
     .where('role', '=', 'admin')
     .where('active', '=', 1)
+    .where('passwordHash', 'is not', null)
     .where('id', '!=', id);
   if ((await locked(trx, query).execute()).length === 0) {
-    throw new Refusal('invalid_transition', 'This is the last admin. Make someone else an admin first.');
+    throw new Refusal(
+      'invalid_transition',
+      'This is the last admin who can sign in. Another must have joined first.',
+    );
   }
 }
 
@@ -43,27 +57,53 @@ async function removeOffers(trx, row, groupIds) {
     announce(trx, { userId: row.id }, 'task.updated', removal(toTask(offer)));
 }
 
-export async function inviteUser(trx, { orgId }, { publicUrl, ...fields }) {
+export async function addUser(trx, { orgId }, fields) {
   const groupIds = await checkedGroupIds(trx, orgId, fields.groupIds);
-  const user = await insertUser(trx, { ...fields, orgId, groupIds }, trx.now());
-  return { user, ...(await invite(trx, user.id, publicUrl)) };
+  return insertUser(trx, { ...fields, orgId, groupIds }, trx.now());
 }
 
-export async function inviteAgain(trx, { orgId }, { id, publicUrl }) {
+export async function inviteUser(trx, { orgId }, { id, publicUrl }) {
   const row = found(await lockUser(trx, orgId, id));
   if (!row.active) throw new Refusal('invalid_transition', 'Reactivate this user before inviting them.');
   return { user: toUser(row), ...(await invite(trx, id, publicUrl)) };
 }
 
-export async function changeUser(trx, actor, { id, ...changes }) {
+/** Spends a link on a new password, and gives its User. */
+export async function acceptInvitation(trx, { inviteToken, passwordHash }) {
+  const row = await invitedUser(trx, inviteToken, trx.now());
+  if (!row.passwordHash && isDispatcher(row)) await skipEarlierMessages(trx, row);
+  await endSignIns(trx, (all) => all.where('userId', '=', row.id));
+  announceDirectory(trx, row.orgId, 'users');
+  return updateUser(trx, row.id, { passwordHash, inviteHash: null }, trx.now());
+}
+
+async function changedGroupIds(trx, row, { groupIds, addGroupIds = [], removeGroupIds = [] }) {
+  if (!groupIds && addGroupIds.length + removeGroupIds.length === 0) return undefined;
+  const ids = [...(groupIds ?? toUser(row).groupIds), ...addGroupIds];
+  return checkedGroupIds(
+    trx,
+    row.orgId,
+    ids.filter((id) => !removeGroupIds.includes(id)),
+  );
+}
+
+export async function changeUser(trx, actor, { id, addGroupIds, removeGroupIds, ...changes }) {
   const row = found(await lockUser(trx, actor.orgId, id));
   const now = trx.now();
   const loses = (role) =>
     row.active && row.role === role && (changes.active === false || (changes.role ?? role) !== role);
   const columns = { ...changes };
-  if (changes.groupIds) columns.groupIds = await checkedGroupIds(trx, row.orgId, changes.groupIds);
-  if (changes.groupIds && (changes.role ?? row.role) === 'driver')
-    await removeOffers(trx, row, changes.groupIds);
+  const groupIds = await changedGroupIds(trx, row, {
+    groupIds: changes.groupIds,
+    addGroupIds,
+    removeGroupIds,
+  });
+  const drives = (changes.role ?? row.role) === 'driver';
+  if (groupIds) columns.groupIds = groupIds;
+  if (groupIds && drives) await removeOffers(trx, row, groupIds);
+  if (row.role === 'driver' && !drives) await skipEarlierMessages(trx, row);
+  // An open link may have been sent to the wrong address.
+  if (changes.email && changes.email !== row.email) columns.inviteHash = null;
   if (loses('admin')) await assertAnotherAdmin(trx, row);
   if (changes.active === false) {
     columns.inviteHash = null;
@@ -76,7 +116,7 @@ export async function changeUser(trx, actor, { id, ...changes }) {
     await releaseTasks(trx, actor, { assigneeId: row.id, note });
   }
   announceDirectory(trx, row.orgId, 'users');
-  return updateUser(trx, row.id, columns, now);
+  return updateUser(trx, row.id, columns, now).catch(duplicateEmail);
 }
 
 export async function changeSettings(trx, user, { at, ...changes }) {

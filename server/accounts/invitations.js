@@ -7,7 +7,7 @@ const INVITATION_MS = 7 * DAY;
 
 export const digest = (token) => createHash('sha256').update(token).digest('base64url');
 
-/** A single-use link that replaces the user's earlier one. Only its hash is stored. */
+/** A single-use link that replaces the user's earlier one. Only its hash is stored, and a fragment reaches no log. */
 export async function invite(trx, userId, publicUrl) {
   const inviteToken = randomBytes(24).toString('base64url');
   await trx
@@ -15,7 +15,7 @@ export async function invite(trx, userId, publicUrl) {
     .set({ inviteHash: digest(inviteToken), inviteExpiresAt: trx.now() + INVITATION_MS })
     .where('id', '=', userId)
     .execute();
-  return { inviteToken, inviteUrl: `${publicUrl}/app/invite?token=${inviteToken}` };
+  return { inviteToken, inviteUrl: `${publicUrl}/app/invite#token=${inviteToken}` };
 }
 
 /** The row of the user whom a token invites. */
@@ -30,7 +30,7 @@ export async function invitedUser(db, inviteToken, now) {
   if (!row)
     throw fieldRefusal(
       'inviteToken',
-      'This link has expired or was already used. Ask your admin for a new one.',
+      'This link has expired or was already used. If you chose a password, sign in with it. If not, ask your admin for a new link.',
     );
   return row;
 }

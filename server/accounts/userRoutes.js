@@ -4,15 +4,12 @@ import { BY_ID, page } from '../db/paging.js';
 import { ADMINS, DISPATCHERS } from '../http/access.js';
 import { commandRoutes } from '../http/commandRoutes.js';
 import * as replies from '../http/replies.js';
-import { changeUser, inviteAgain, inviteUser } from './commands.js';
+import { addUser, changeUser, inviteUser } from './commands.js';
 import { toUser } from './users.js';
 
 export default async function userRoutes(app) {
-  // Not `reply.write`, which would store the invitation's token.
-  function writeInvitation(command, { user, protocol, host }, input) {
-    const publicUrl = app.config.publicUrl ?? `${protocol}://${host}`;
-    return app.write((trx) => command(trx, user, { ...input, publicUrl }));
-  }
+  const newLink = (trx, { user, protocol, host }, id) =>
+    inviteUser(trx, user, { id, publicUrl: app.config.publicUrl ?? `${protocol}://${host}` });
 
   app.get(
     '/users',
@@ -36,10 +33,11 @@ export default async function userRoutes(app) {
       config: ADMINS,
       schema: { summary: 'Invite a user', body: newUserSchema, response: { 201: replies.invitation } },
     },
-    (request, reply) => {
-      reply.code(201);
-      return writeInvitation(inviteUser, request, request.body);
-    },
+    (request, reply) =>
+      reply.code(201).write(
+        (trx) => addUser(trx, request.user, request.body),
+        (trx, { id }) => newLink(trx, request, id),
+      ),
   );
 
   commandRoutes(app, { config: ADMINS, result: replies.user })('PATCH /users/:id', changeUser, {
@@ -50,6 +48,6 @@ export default async function userRoutes(app) {
   app.post(
     '/users/:id/invite',
     { config: ADMINS, schema: { summary: 'A fresh invitation', response: { 200: replies.invitation } } },
-    (request) => writeInvitation(inviteAgain, request, request.params),
+    (request) => app.write((trx) => newLink(trx, request, request.params.id)),
   );
 }

@@ -20,12 +20,15 @@ export const toUser = (row) => ({
   lastContactAt: toIso(row.lastContactAt),
 });
 
+export const duplicate = (field, sentence) =>
+  new Refusal('duplicate', sentence, { fields: { [field]: sentence } });
+
 /** Turns a unique index's refusal into the API's, with a sentence for the field. */
 export const asDuplicate = (field, sentence) => (error) => {
-  throw isUniqueViolation(error)
-    ? new Refusal('duplicate', sentence, { fields: { [field]: sentence } })
-    : error;
+  throw isUniqueViolation(error) ? duplicate(field, sentence) : error;
 };
+
+export const duplicateEmail = asDuplicate('email', 'Someone already uses this e-mail address.');
 
 /** Drivers do not read the list of users, so only dispatchers hear that it changed. */
 export const announceDirectory = (trx, orgId, kind) =>
@@ -53,7 +56,7 @@ export async function insertUser(trx, { groupIds = [], ...fields }, now) {
     })
     .returningAll()
     .executeTakeFirst()
-    .catch(asDuplicate('email', 'Someone already uses this e-mail address.'));
+    .catch(duplicateEmail);
   announceDirectory(trx, row.orgId, 'users');
   return toUser(row);
 }

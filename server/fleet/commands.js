@@ -1,4 +1,5 @@
-import { announceDirectory, asDuplicate, updateUser } from '../accounts/users.js';
+import { sql } from 'kysely';
+import { announceDirectory, asDuplicate, duplicate, updateUser } from '../accounts/users.js';
 import { newId } from '../db/ids.js';
 import { locked } from '../db/queries.js';
 import { found } from '../http/errors.js';
@@ -50,12 +51,30 @@ export async function deleteGroup(trx, user, { id }) {
   return toGroup(group);
 }
 
-const duplicateVehicle = asDuplicate('registration', 'A vehicle with this registration already exists.');
+const REGISTRATION_TAKEN = 'A vehicle with this registration already exists.';
+const SEPARATORS = ['-', '‐', '‑', '–', '—', '.', '·'];
+
+const duplicateVehicle = asDuplicate('registration', REGISTRATION_TAKEN);
+
+const keyOf = (registration) =>
+  SEPARATORS.reduce((key, mark) => key.replaceAll(mark, ''), registration.toLowerCase().replace(/\s/g, ''));
+
+/** The unique index is not enough: keys that earlier releases stored still hold their separators. */
+async function freeKey(trx, orgId, registration) {
+  const storedKey = SEPARATORS.reduce((key, mark) => sql`replace(${key}, ${mark}, '')`, sql.ref('uniqueKey'));
+  const taken = await trx
+    .selectFrom('vehicles')
+    .select('uniqueKey')
+    .where('orgId', '=', orgId)
+    .where(storedKey, '=', keyOf(registration))
+    .executeTakeFirst();
+  if (taken) throw duplicate('registration', REGISTRATION_TAKEN);
+  return keyOf(registration);
+}
 
 const vehicleColumns = ({ registration, label, active }) => ({
   registration,
   label,
-  uniqueKey: registration?.toLowerCase().replace(/\s/g, ''),
   active: active === undefined ? undefined : Number(active),
 });
 
@@ -70,17 +89,22 @@ async function takeFromDrivers(trx, { id, orgId }) {
 }
 
 export async function addVehicle(trx, { orgId }, fields) {
-  const row = { id: newId(), orgId, ...vehicleColumns({ active: true, ...fields }) };
+  const uniqueKey = await freeKey(trx, orgId, fields.registration);
+  const row = { id: newId(), orgId, uniqueKey, ...vehicleColumns({ active: true, ...fields }) };
   await trx.insertInto('vehicles').values(row).execute().catch(duplicateVehicle);
   announceDirectory(trx, orgId, 'vehicles');
   return toVehicle(row);
 }
 
 export async function changeVehicle(trx, { orgId }, { id, ...fields }) {
-  const vehicle = { ...found(await findVehicle(trx, orgId, id)), ...fields };
+  const before = found(await findVehicle(trx, orgId, id));
+  const vehicle = { ...before, ...fields };
+  // Two that are already stored under one registration can both still be edited.
+  const samePlate = keyOf(vehicle.registration) === keyOf(before.registration);
+  const uniqueKey = samePlate ? undefined : await freeKey(trx, orgId, vehicle.registration);
   await trx
     .updateTable('vehicles')
-    .set({ orgId, ...vehicleColumns(fields) })
+    .set({ orgId, uniqueKey, ...vehicleColumns(fields) })
     .where('id', '=', id)
     .execute()
     .catch(duplicateVehicle);

@@ -35,28 +35,31 @@ async function forgetOldKeys(app) {
 /**
  * `return reply.write(job)`, or `reply.code(201).write(job)`: `app.write` for a signed-in JSON route.
  * The job's result is the reply, stored with its changes under the request's Idempotency-Key.
- * A route whose reply holds a token uses `app.write` instead.
+ * A token is never stored: `addToken(trx, result)` makes the reply from the result, at a repeat too.
  */
 export function addIdempotency(app) {
   app.every(HOUR, () => forgetOldKeys(app));
 
-  app.decorateReply('write', async function (job) {
+  app.decorateReply('write', async function (job, addToken = (_trx, result) => result) {
     const { headers, user, method, params, routeOptions } = this.request;
     const key = headers['idempotency-key'];
-    if (!key) return app.write(job);
+    if (!key) return app.write(async (trx) => addToken(trx, await job(trx)));
     if (key.length > MAX_KEY_LENGTH) {
       throw new Refusal('validation', `An Idempotency-Key can be ${MAX_KEY_LENGTH} characters at most.`);
     }
     // Not the URL itself: it has many spellings, and can be longer than an index entry.
     const id = [user.id, key, method, routeOptions.url, ...Object.values(params)].join(' ');
-    const { status, reply } = await app.write(async (trx) => {
+    const once = async (trx) => {
       const { numAffectedRows } = await claim(trx, { id, now: app.clock.now() });
       if (!numAffectedRows) return (await recall(trx, { id })).rows[0];
       const json = JSON.stringify(await job(trx));
       await remember(trx, { id, status: this.statusCode, json });
       return { status: this.statusCode, reply: json };
+    };
+    return app.write(async (trx) => {
+      const { status, reply } = await once(trx);
+      this.code(status);
+      return addToken(trx, JSON.parse(reply));
     });
-    this.code(status).type('application/json; charset=utf-8');
-    return reply;
   });
 }

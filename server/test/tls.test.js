@@ -3,6 +3,7 @@ import { execFileSync, spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { chmodSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import https from 'node:https';
+import net from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { json } from 'node:stream/consumers';
@@ -37,6 +38,11 @@ describe('TLS', () => {
     server.url = url;
   }
 
+  async function get(url, headers) {
+    const [response] = await once(https.get(url, { ca, headers }), 'response');
+    return response.resume();
+  }
+
   async function post(url, body, headers) {
     const encoded = body instanceof FormData ? new Response(body) : Response.json(body);
     const options = { method: 'POST', ca, headers: { ...Object.fromEntries(encoded.headers), ...headers } };
@@ -54,28 +60,28 @@ describe('TLS', () => {
     const heard = once(socket, 'message');
     const user = { email: `${new URL(url).port}@example.com`, displayName: 'Pat', role: 'driver' };
     const { body } = await post(`${url}/users`, user, { authorization });
-    assert.ok(body.inviteUrl.startsWith(`${url}/app/invite?`), body.inviteUrl);
+    assert.ok(body.inviteUrl.startsWith(`${url}/app/invite#`), body.inviteUrl);
     assert.equal(JSON.parse((await heard)[0]).type, 'directory.changed');
     socket.close();
     const largest = Buffer.concat([await newPhoto()], 15 * 1024 * 1024);
     assert.equal((await post(`${url}/media`, formWith(largest), { authorization })).status, 201);
   }
 
-  test('behind nginx, as docs/operations.md sets it up', NEEDS_NGINX, async (t) => {
-    await serve(t);
+  /** Starts nginx in front of `upstream`, as docs/operations.md sets it up, and gives its address. */
+  async function startNginx(t, upstream) {
     const port = await freePort();
     const page = readFileSync(new URL('../../docs/operations.md', import.meta.url), 'utf8');
     const site = /```nginx\n([^`]+)```/
       .exec(page)[1]
       .replace('443', `127.0.0.1:${port}`)
-      .replace('http://127.0.0.1:3000', server.url)
+      .replaceAll('http://127.0.0.1:3000', upstream)
       .replaceAll('/etc/letsencrypt/live/dispatch.example.com', home);
     const scratch = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi'].map(
       (use) => `${use}_temp_path ${use};`,
     );
     writeFileSync(
       path.join(home, 'nginx.conf'),
-      `daemon off; pid pid; events {} http { ${scratch.join(' ')} ${site} }`,
+      `daemon off; pid pid; error_log error.log info; events {} http { access_log access.log; ${scratch.join(' ')} ${site} }`,
     );
     // Started by root, its workers run as nobody.
     chmodSync(home, 0o711);
@@ -84,7 +90,30 @@ describe('TLS', () => {
     });
     t.after(() => nginx.kill() && once(nginx, 'close'));
     const url = `https://127.0.0.1:${port}`;
-    await eventually('nginx', () => post(`${url}/health`, {}).catch(() => null));
+    await eventually('nginx', () => get(`${url}/health`).catch(() => null));
+    return url;
+  }
+
+  test('nginx logs that the server is down, and no token', NEEDS_NGINX, async (t) => {
+    const broken = net.createServer((socket) => socket.destroy()).listen(0, '127.0.0.1');
+    await once(broken, 'listening');
+    t.after(() => broken.close());
+    const url = await startNginx(t, `http://127.0.0.1:${broken.address().port}`);
+    for (const address of ['ws?', 'app/invite?', 'app/setup?', 'app/invite#', 'tasks#']) {
+      const { statusCode, headers } = await get(`${url}/${address}token=SECRET`, {
+        authorization: 'Bearer SECRET',
+      });
+      // Without the policy, the error page's request for an icon would name the link as its referrer.
+      assert.deepEqual([statusCode, headers['referrer-policy']], [502, 'strict-origin']);
+    }
+    const logs = ['error.log', 'access.log'].map((name) => readFileSync(path.join(home, name))).join();
+    assert.match(logs, /GET \/tasks/);
+    assert.doesNotMatch(logs, /SECRET/);
+  });
+
+  test('behind nginx', NEEDS_NGINX, async (t) => {
+    await serve(t);
+    const url = await startNginx(t, server.url);
     await assertWorksAt(url);
 
     const guess = { email: 'nobody@example.com', password: 'guess' };
@@ -110,7 +139,6 @@ describe('TLS', () => {
   test('directly', async (t) => {
     await serve(t, { tls });
     await assertWorksAt(server.url);
-    const [page] = await once(https.get(`${server.url}/`, { ca }), 'response');
-    assert.match(page.resume().headers['strict-transport-security'], /max-age/);
+    assert.match((await get(`${server.url}/`)).headers['strict-transport-security'], /max-age/);
   });
 });

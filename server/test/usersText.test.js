@@ -41,6 +41,6 @@ describe('users’ text stays text', () => {
     assert.doesNotMatch(read('pdfinfo', '-url', '-'), /x\.test/);
 
     const { inviteUrl } = await org.admin.post(`/users/${driver.id}/invite`);
-    assert.match(inviteUrl.replace(server.url, ''), /^\/app\/invite\?token=[\w-]+$/);
+    assert.match(inviteUrl.replace(server.url, ''), /^\/app\/invite#token=[\w-]+$/);
   });
 });
