@@ -1,0 +1,54 @@
+// Each folder here holds fictional data as the release of that number stored it. write.js adds one.
+import { readdirSync, readFileSync } from 'node:fs';
+import { cp, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { gunzipSync } from 'node:zlib';
+import { createClock } from '../../clock.js';
+import { loadConfig } from '../../config.js';
+import { Client } from '../../db/postgres.js';
+import { startServer } from '../../serve.js';
+import { createStorage } from '../harness.js';
+
+export const FOLDER = fileURLToPath(new URL('.', import.meta.url));
+export const RELEASES = readdirSync(FOLDER).filter((name) => /^\d/.test(name));
+
+export const FILES = {
+  SQLite: { data: 'sqlite.db.gz', record: 'sqlite.json.gz' },
+  PostgreSQL: { data: 'postgres.sql.gz', record: 'postgres.json.gz' },
+};
+
+export const configOf = (storage, clock) => ({
+  ...loadConfig({ ...storage.env, PORT: '0', RATE_LIMITS: 'off', LOG_LEVEL: 'error' }),
+  clock,
+});
+
+async function loadDump(connectionString, dump) {
+  const client = new Client({ connectionString });
+  await client.connect();
+  await client.query(dump.toString()).finally(() => client.end());
+}
+
+/**
+ * Starts today's server on a copy of what `release` stored, and gives `{app, url, clock, env, record, stop}`.
+ * Its clock goes on from where the release stopped, so no token, task or fix ever grows old.
+ */
+export async function upgradeFrom(release, database) {
+  const read = (part) => gunzipSync(readFileSync(path.join(FOLDER, release, FILES[database][part])));
+  const record = JSON.parse(read('record'));
+  const storage = await createStorage(database);
+  const { env } = storage;
+  try {
+    await cp(path.join(FOLDER, release, 'media'), path.join(env.DATA_DIR, 'media'), { recursive: true });
+    if (env.DATABASE_URL) await loadDump(env.DATABASE_URL, read('data'));
+    else await writeFile(path.join(env.DATA_DIR, 'dispatch.sqlite'), read('data'));
+
+    const clock = createClock();
+    clock.advance(record.stoppedAt - clock.now());
+    const { app, url, close } = await startServer(configOf(storage, clock));
+    return { app, url, clock, env, record, stop: () => close().finally(storage.remove) };
+  } catch (error) {
+    await storage.remove();
+    throw error;
+  }
+}
