@@ -10,3 +10,6 @@ export function distanceM(from, to) {
 }
 
 export const distanceKm = (from, to) => distanceM(from, to) / 1000;
+
+/** A longitude, or the difference of two, taken the short way round: from -180 to 180. */
+export const wrapLongitude = (degrees) => degrees - 360 * Math.round(degrees / 360);

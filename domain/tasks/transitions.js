@@ -4,7 +4,6 @@ import { fieldRefusal, Refusal } from '../errors.js';
 import { hasOneCurrency, MIXED_CURRENCIES } from '../money.js';
 import { otherCosts, recordsInReview } from './lateRecords.js';
 import { MAX_COSTS } from './schemas.js';
-import { isAtSite } from '../tracking/arrival.js';
 import { ACTIVE_STATUSES, isFinished, isOpen, OPEN_STATUSES, STATUS_LABELS, STATUSES } from './statuses.js';
 
 const NOT_COMPLETED = STATUSES.filter((status) => status !== 'completed');
@@ -168,11 +167,7 @@ export const withdraw = (task, { at }) =>
 /** Its driver or group is gone: back to the dispatcher as a draft that needs action. */
 export const release = (task) => advance(task, 'release', { ...freshAttempt(task), needsAction: true });
 
-export function edit(task, changes) {
-  const edited = advance(task, 'edit', { ...changes, takenBack: isFinished(task) });
-  // An arrival at the wrong address is no arrival at the corrected one.
-  return isAtSite(edited, task) ? edited : { ...edited, arrivedAt: null };
-}
+export const edit = (task, changes) => advance(task, 'edit', { ...changes, takenBack: isFinished(task) });
 
 export function tickStep(task, { stepId, done, at }) {
   assertAllows(task, 'tickStep');

@@ -1,29 +1,62 @@
 import { distanceM } from '../places/distance.js';
-import { believable } from './believable.js';
-import { STALE_AFTER_MS } from './freshness.js';
+import { silenceReason } from './freshness.js';
+import { believedFixes, CONTEXT_MS, splitWhere } from './log.js';
+import { covers } from './shift.js';
 
 const SITE_RADIUS_M = 100;
 export const DWELL_MS = 60_000;
 // Wider than the way in, so that parking round the corner is not a departure.
 const DEPARTURE_RADIUS_M = 250;
+// A stay lasts a little past its last fix: a driver who has waited may start and fail a task between two.
+const LINGER_MS = 60_000;
+/** A stay may outlast its task, so fixes from this long after the end still count. */
+export const AFTERMATH_MS = 10 * 60_000;
 
 export const isAtSite = (task, fix) => !task.approximate && distanceM(task, fix) <= SITE_RADIUS_M;
 
-/** When the first stay of a minute at the task's address began, from raw fixes in time order; or null. */
-export function findArrival(task, rawFixes, notBeforeMs = -Infinity) {
-  let since = null;
-  let previous = null;
-  for (const fix of believable(rawFixes)) {
-    if (fix.at < notBeforeMs || !isAtSite(task, fix)) since = null;
-    else if (since === null || fix.at - previous.at > STALE_AFTER_MS) since = fix.at;
-    else if (fix.at - since >= DWELL_MS) return since;
-    previous = fix;
-  }
-  return null;
+/** The part of a driver's log that decides an attempt's arrival. */
+export const evidenceSpan = ({ acceptedAt, endedAt }) => ({
+  from: acceptedAt - CONTEXT_MS,
+  to: (endedAt ?? Infinity) + AFTERMATH_MS,
+});
+
+/** One phone's stays at the site. Silence does not end one, and a proof captured there prolongs it. */
+function staysAt(attempt, fixes) {
+  const there = (place) => isAtSite(attempt, place);
+  const runs = splitWhere(fixes, (a, b) => there(a) !== there(b));
+  return runs.flatMap((run, index) => {
+    if (!there(run[0])) return [];
+    const leftBy = runs[index + 1]?.[0].at ?? Infinity;
+    const signs = [run.at(-1), ...attempt.proofs.filter((proof) => there(proof) && proof.at < leftBy)];
+    return { from: run[0].at, to: Math.max(...signs.map(({ at }) => at)), leftBy };
+  });
 }
 
-/** Whether the driver, whose position row this is, has arrived and has not been seen to leave. */
-export function isOnSite(task, row) {
-  if (!task.arrivedAt) return false;
-  return !row?.at || distanceM(task, row) <= DEPARTURE_RADIUS_M;
+/**
+ * When the first stay of a minute began during part of which the task was in progress; or null.
+ * `attempt` is the task's place with `acceptedAt, startedAt?, endedAt?` and `proofs: [{lat, lng, at}]`, in epoch ms.
+ */
+export function findArrival(attempt, log) {
+  const { acceptedAt, startedAt, endedAt } = attempt;
+  if (startedAt === null) return null;
+  const evidence = [evidenceSpan(attempt)];
+  // Where the van stood when an earlier shift ended says nothing about this visit.
+  const earlierShiftEnd = log.shifts.findLast(({ to }) => to < startedAt)?.to ?? -Infinity;
+  const fixes = believedFixes({ ...log, fixes: log.fixes.filter(({ at }) => covers(evidence, at)) }).filter(
+    ({ at }) => at >= acceptedAt && at > earlierShiftEnd,
+  );
+  const counts = ({ from, to, leftBy }) =>
+    to - from >= DWELL_MS && from <= (endedAt ?? Infinity) && startedAt < Math.min(leftBy, to + LINGER_MS);
+  const fixesOf = (phone) => fixes.filter((fix) => fix.phone === phone);
+  const stays = [...new Set(fixes.map((fix) => fix.phone))]
+    .flatMap((phone) => staysAt(attempt, fixesOf(phone)))
+    .filter(counts);
+  return stays.length > 0 ? Math.min(...stays.map(({ from }) => from)) : null;
+}
+
+/** What a position row says of a driver who has arrived: `on_site`, `left` or `unknown`. Null before an arrival. */
+export function presence(task, row, nowMs) {
+  if (!task.arrivedAt) return null;
+  if (row?.at && distanceM(task, row) > DEPARTURE_RADIUS_M) return 'left';
+  return row && !silenceReason(row, nowMs) ? 'on_site' : 'unknown';
 }

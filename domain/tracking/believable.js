@@ -4,14 +4,18 @@ const WORST_ACCURACY_M = 100;
 export const TOP_SPEED_KMH = 250;
 // Two fixes a moment apart imply any speed at all from noise alone.
 const NOISE_M = 30;
+const LONGEST_EXCURSION_MS = 10 * 60_000;
 
 export const NO_BELIEF = { fix: null, suspect: null };
 
-export const isAccurate = (fix) => (fix.accuracyM ?? 0) <= WORST_ACCURACY_M;
+// A receiver that has no position may give 0,0, with any accuracy.
+export const isAccurate = (fix) =>
+  (fix.accuracyM ?? 0) <= WORST_ACCURACY_M && (fix.lat !== 0 || fix.lng !== 0);
 
 export const speedKmhBetween = (from, to) => (distanceM(from, to) / (to.at - from.at)) * 3600;
 
-const canReach = (from, to) => speedKmhBetween(from, to) <= TOP_SPEED_KMH || distanceM(from, to) <= NOISE_M;
+export const canReach = (from, to) =>
+  speedKmhBetween(from, to) <= TOP_SPEED_KMH || distanceM(from, to) <= NOISE_M;
 
 const confirms = ({ fix, suspect }, next) =>
   canReach(suspect, next) && distanceM(suspect, next) < distanceM(fix, next);
@@ -36,13 +40,26 @@ export function judge(belief, next) {
   return { fix, suspect: next, believed: [] };
 }
 
-/** The believable ones among fixes in time order. */
+/** Whether `run`, which lies between two jumps, only led away from `before` and back to `after`. */
+const isExcursion = (before, run, after) =>
+  after.at - run[0].at <= LONGEST_EXCURSION_MS &&
+  canReach(before, after) &&
+  distanceM(before, after) < Math.min(distanceM(before, run[0]), distanceM(run.at(-1), after));
+
+/** The believable ones among fixes in time order. Hindsight also drops wrong fixes that confirmed each other. */
 export function believable(fixes) {
-  const kept = [];
+  const runs = [];
   let belief = NO_BELIEF;
-  for (const fix of fixes) {
-    belief = judge(belief, fix);
-    kept.push(...belief.believed);
+  for (const next of fixes) {
+    belief = judge(belief, next);
+    for (const fix of belief.believed) {
+      const [earlier, run] = [runs.at(-2), runs.at(-1)];
+      if (!run || !canReach(run.at(-1), fix)) {
+        if (earlier && isExcursion(earlier.at(-1), run, fix)) runs.pop();
+        else runs.push([]);
+      }
+      runs.at(-1).push(fix);
+    }
   }
-  return kept;
+  return runs.flat();
 }

@@ -18,7 +18,7 @@ const known = (value, max = Infinity) =>
   Number.isFinite(value) && value >= 0 && value <= max ? value : null;
 
 /** A fix as the rules in this folder take it, with `at` in epoch ms. Null if it cannot be true. */
-export function readFix(sent, nowMs) {
+export function readFix(sent, nowMs, phone) {
   if (!fixSchema.safeParse(sent).success) return null;
   const at = Date.parse(sent.at);
   if (at > nowMs + MAX_AHEAD_MS) return null;
@@ -29,6 +29,7 @@ export function readFix(sent, nowMs) {
     accuracyM: known(sent.accuracyM),
     speedKmh: known(sent.speedKmh),
     batteryPct: known(sent.batteryPct, 100),
+    phone,
   };
 }
 

@@ -2,6 +2,7 @@ export const STALE_AFTER_MS = 10 * 60_000;
 
 export const SILENCE_LABELS = {
   sharing_off: 'Sharing off',
+  signed_out: 'Signed out',
   no_contact: 'No contact',
   denied: 'Location permission denied',
   off: 'Location switched off',

@@ -60,3 +60,11 @@ export const withBadFix = (fixes, position, makeBad) => {
   const index = position % fixes.length;
   return fixes.toSpliced(index + 1, 0, makeBad(fixes[index]));
 };
+
+/** A driver's log that holds these fixes, in one shift with no end. */
+export const logOf = (fixes, more) => ({
+  fixes,
+  shifts: [{ from: 0, to: Infinity }],
+  phoneEvents: [],
+  ...more,
+});

@@ -1,5 +1,6 @@
 import { distanceM } from '../places/distance.js';
-import { judge, NO_BELIEF, speedKmhBetween, TOP_SPEED_KMH } from './believable.js';
+import { isAccurate, judge, NO_BELIEF, speedKmhBetween, TOP_SPEED_KMH } from './believable.js';
+import { samePhone, TAKEOVER_MS } from './phones.js';
 import { GAP_MS } from './trail.js';
 
 const SHORTEST_STRIDE_M = 15;
@@ -26,8 +27,24 @@ function blendSpeed(recentKmh, from, to) {
   return kmh + (recentKmh - kmh) * Math.exp(-elapsed / SPEED_MEMORY_MS);
 }
 
-/** The marker after one more fix, in whatever order fixes arrive. The same object if nothing changed. */
-export function advanceMarker(marker, next) {
+const heardAt = ({ fix, suspect, vagueAt }) => Math.max(fix.at, suspect?.at ?? 0, vagueAt ?? 0);
+
+// The rule of `fromLeadingPhone`, without its hindsight.
+function takesOver(marker, next, claimant) {
+  const silentMs = next.at - heardAt(marker);
+  return isAccurate(next) && silentMs > (next.phone === claimant ? -TAKEOVER_MS : TAKEOVER_MS);
+}
+
+/**
+ * The marker after one more fix, in whatever order fixes arrive. The same object if nothing changed.
+ * `claimant`, the phone that last claimed the shift, matters only for a fix from another phone than the marker's.
+ */
+export function advanceMarker(marker, next, claimant) {
+  if (marker.fix && !samePhone(marker.fix, next))
+    return takesOver(marker, next, claimant) ? { ...NO_MARKER, fix: next } : marker;
+  if (marker.fix && !isAccurate(next))
+    return next.at > heardAt(marker) ? { ...marker, vagueAt: next.at } : marker;
+
   const { fix, suspect, believed } = judge(marker, next);
   if (fix === marker.fix && suspect === marker.suspect) return marker;
 

@@ -107,12 +107,13 @@ test('heading and recent speed follow the drive and hold while parked', () => {
 
 test('a fix that cannot be true is not read, and an unknown reading does not cost the fix', () => {
   const sent = { ...DEPOT, at: '2026-03-02T09:00:00+01:00' };
-  assert.deepEqual(readFix({ ...sent, speedKmh: -3.6 }, START), {
+  assert.deepEqual(readFix({ ...sent, speedKmh: -3.6 }, START, 7), {
     ...DEPOT,
     at: START,
     accuracyM: null,
     speedKmh: null,
     batteryPct: null,
+    phone: 7,
   });
   assert.ok(readFix(sent, START - 120_000));
   assert.equal(readFix(sent, START - 120_001), null);

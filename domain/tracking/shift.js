@@ -17,3 +17,22 @@ export const openPeriods = (driver, tasks, sharingSince = 0) => ({
     .filter((task) => isActive(task) && holdsTask(driver, task))
     .map((task) => ({ from: Date.parse(task.acceptedAt), to: null })),
 });
+
+/** The shifts that periods of sharing and of work make: in order, apart, and open while `to` is Infinity. */
+export function shiftsOf({ sharing, working }) {
+  const overlap = (a, b) => ({
+    from: Math.max(a.from, b.from),
+    to: Math.min(a.to ?? Infinity, b.to ?? Infinity),
+  });
+  const overlaps = sharing
+    .flatMap((shared) => working.map((worked) => overlap(shared, worked)))
+    .filter(({ from, to }) => from <= to)
+    .sort((a, b) => a.from - b.from);
+  const shifts = [];
+  for (const period of overlaps) {
+    const last = shifts.at(-1);
+    if (period.from <= last?.to) last.to = Math.max(last.to, period.to);
+    else shifts.push(period);
+  }
+  return shifts;
+}

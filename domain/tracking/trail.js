@@ -1,12 +1,18 @@
-import { distanceM } from '../places/distance.js';
-import { believable } from './believable.js';
+import { distanceM, wrapLongitude } from '../places/distance.js';
+import { canReach } from './believable.js';
 import { STALE_AFTER_MS } from './freshness.js';
+import { believedFixes, splitWhere } from './log.js';
+import { samePhone } from './phones.js';
 import { covers } from './shift.js';
 
-export const LONGEST_TRAIL_MS = 24 * 3_600_000;
+// The day on which clocks go back.
+export const LONGEST_TRAIL_MS = 25 * 3_600_000;
+export const BREAK_REASONS = ['off_shift', 'other_phone', 'jump'];
 export const GAP_MS = 3 * 60_000;
 const SHORTEST_STOP_MS = 3 * 60_000;
 const STOP_RADIUS_M = 50;
+// A shorter jump is a receiver catching up on road that was driven.
+const LONGEST_JUMP_M = 5000;
 // Keeps the work linear however densely a client sends.
 const STOP_SEARCH_STEP_MS = 10_000;
 
@@ -20,18 +26,13 @@ function clusterFrom(fixes, first) {
     if (distanceM(centre, next) > STOP_RADIUS_M + (next.accuracyM ?? 0)) break;
     const count = last - first + 2;
     centre.lat += (next.lat - centre.lat) / count;
-    centre.lng += (next.lng - centre.lng) / count;
+    centre.lng = wrapLongitude(centre.lng + wrapLongitude(next.lng - centre.lng) / count);
   }
   return { centre, last };
 }
 
-/**
- * What raw fixes in time order say about a journey: the believable `fixes`, `distanceKm`, `stops` and
- * `gaps`. A gap counts as the straight line across it, and the receiver's wander during a stop as nothing.
- * Fixes outside `range` only help to judge those at its ends.
- */
-export function buildTrail(rawFixes, range = { from: 0, to: null }) {
-  const fixes = believable(rawFixes).filter((fix) => covers([range], fix.at));
+/** The length and the stops of an unbroken stretch. The receiver's wander during a stop counts as nothing. */
+function measure(fixes) {
   const stops = [];
   let metres = 0;
   let searchedAt = -Infinity;
@@ -47,11 +48,35 @@ export function buildTrail(rawFixes, range = { from: 0, to: null }) {
     metres += distanceM(fix, centre) + distanceM(centre, fixes[last]);
     index = last;
   }
+  return { metres, stops };
+}
 
-  const gaps = fixes
-    .slice(1)
-    .map((fix, index) => ({ from: fixes[index].at, to: fix.at }))
-    .filter(({ from, to }) => to - from > GAP_MS);
+/** Why no journey joins two neighbouring fixes, or null if one does. */
+function breakBetween(shifts, from, to) {
+  if (shifts.some((shift) => from.at <= shift.to && shift.to < to.at) && covers(shifts, to.at))
+    return 'off_shift';
+  if (!samePhone(from, to)) return 'other_phone';
+  return distanceM(from, to) > LONGEST_JUMP_M && !canReach(from, to) ? 'jump' : null;
+}
 
-  return { fixes, distanceKm: metres / 1000, stops, gaps };
+/**
+ * What a driver's log says about a journey: the believable `fixes`, `distanceKm`, `stops` and `gaps`.
+ * A gap counts as the straight line across it, or as nothing if it names the reason for a `break`.
+ * Fixes outside `range` only help to judge those at its ends.
+ */
+export function buildTrail(log, range = { from: 0, to: null }) {
+  const fixes = believedFixes(log).filter((fix) => covers([range], fix.at));
+  const gaps = fixes.slice(1).flatMap((fix, index) => {
+    const gap = { from: fixes[index].at, to: fix.at };
+    const reason = breakBetween(log.shifts, fixes[index], fix);
+    if (reason) return { ...gap, break: reason };
+    return gap.to - gap.from > GAP_MS ? gap : [];
+  });
+  const stretches = splitWhere(fixes, (from, to) => breakBetween(log.shifts, from, to)).map(measure);
+  return {
+    fixes,
+    distanceKm: stretches.reduce((sum, { metres }) => sum + metres, 0) / 1000,
+    stops: stretches.flatMap(({ stops }) => stops),
+    gaps,
+  };
 }

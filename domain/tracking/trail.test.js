@@ -3,28 +3,39 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { distanceKm, distanceM } from '../places/distance.js';
+import { distanceKm, distanceM, wrapLongitude } from '../places/distance.js';
+import { byTime } from './fix.js';
 import {
   badFixes,
   between,
   check,
+  DEPOT,
   drifts,
   drive,
   drives,
   fixAt,
+  logOf,
   moved,
   parked,
+  START,
   withBadFix,
 } from './journeys.fixture.js';
 import { advanceMarker, NO_MARKER } from './marker.js';
 import { sample } from './sampler.js';
 import { buildTrail } from './trail.js';
 
+const trailOf = (fixes, more) => buildTrail(logOf(fixes, more));
+const twoKm = (first, bearing = 0) => drive(Array(10).fill({ seconds: 30, kmh: 24, bearing }), first);
+const summary = (trail) => [
+  trail.distanceKm.toFixed(1),
+  trail.stops.length,
+  ...trail.gaps.map((gap) => gap.break),
+];
 const lengthKm = (fixes) => fixes.slice(1).reduce((km, fix, index) => km + distanceKm(fixes[index], fix), 0);
 
 test('a clean drive keeps every fix and its whole length', () => {
   check(drives, (fixes) => {
-    const trail = buildTrail(fixes);
+    const trail = trailOf(fixes);
     assert.deepEqual([trail.fixes, trail.stops, trail.gaps], [fixes, [], []]);
     assert.ok(Math.abs(trail.distanceKm - lengthKm(fixes)) < 1e-9);
   });
@@ -33,8 +44,8 @@ test('a clean drive keeps every fix and its whole length', () => {
 test('a bad fix changes nothing in a trail, which ends where the marker stands', () => {
   check(drives, fc.nat(), badFixes, (fixes, position, makeBad) => {
     const raw = withBadFix(fixes, position, makeBad);
-    const trail = buildTrail(raw);
-    assert.deepEqual(trail, buildTrail(fixes));
+    const trail = trailOf(raw);
+    assert.deepEqual(trail, trailOf(fixes));
     assert.equal(trail.fixes.at(-1), raw.reduce(advanceMarker, NO_MARKER).fix);
   });
 });
@@ -43,7 +54,7 @@ test('standing still is one stop and adds no distance, whatever bad fix falls in
   check(drives, drifts(8, 500), fc.nat(), badFixes, (fixes, wander, position, makeBad) => {
     const place = moved(fixes.at(-1), 300);
     const stay = parked(place, fixes.at(-1).at + 30_000, wander);
-    const { stops, distanceKm: km } = buildTrail([...fixes, ...withBadFix(stay, position, makeBad)]);
+    const { stops, distanceKm: km } = trailOf([...fixes, ...withBadFix(stay, position, makeBad)]);
     assert.deepEqual(
       stops.map(({ from, to }) => [from, to]),
       [[stay[0].at, stay.at(-1).at]],
@@ -57,13 +68,61 @@ test('a silence is a gap, and a long one is not taken for a stop', () => {
   check(drives, between(11, 600), (fixes, minutes) => {
     const last = fixes.at(-1);
     const later = drive([{ seconds: 30, kmh: 50, bearing: 0 }], fixAt(last, last.at + minutes * 60_000));
-    const { gaps, stops } = buildTrail([...fixes, ...later]);
+    const { gaps, stops } = trailOf([...fixes, ...later]);
     assert.deepEqual([gaps, stops], [[{ from: last.at, to: later[0].at }], []]);
   });
 });
 
+test('time off shift is a break: no distance and no stop', () => {
+  const before = twoKm();
+  for (const [metres, minutes] of [
+    [20_000, 30],
+    [0, 5],
+  ]) {
+    const [pausedAt, resumedAt] = [before.at(-1).at, before.at(-1).at + minutes * 60_000];
+    const unheard = fixAt(moved(before.at(-1), 300), pausedAt + 30_000);
+    const fixes = [...before, unheard, ...twoKm(fixAt(moved(before.at(-1), metres), resumedAt))];
+    const shifts = [
+      { from: START, to: pausedAt },
+      { from: resumedAt, to: Infinity },
+    ];
+    assert.deepEqual(summary(trailOf(fixes, { shifts })), ['4.0', 0, 'off_shift']);
+  }
+});
+
+test('a run of fixes at 0,0 or any other far place adds no distance, wherever it falls', () => {
+  for (const place of [{ lat: 0, lng: 0 }, moved(DEPOT, 400_000)]) {
+    for (const step of [-1, 0, 4, 8, 10]) {
+      const wrong = [1, 2, 3, 4].map((n) => fixAt(place, START + step * 30_000 + n * 5000));
+      assert.equal(trailOf([...twoKm(), ...wrong].sort(byTime)).distanceKm.toFixed(1), '2.0');
+    }
+  }
+});
+
+test('a drive and a stop on the 180th meridian stay there', () => {
+  const wrapped = (fixes) => fixes.map((fix) => ({ ...fix, lng: wrapLongitude(fix.lng) }));
+  const taveuni = { lat: -16.8, lng: 180 };
+  assert.deepEqual(summary(trailOf(wrapped(twoKm(fixAt(moved(taveuni, 900, 270), START), 90)))), ['2.0', 0]);
+  check(drifts(8), (wander) => {
+    assert.ok(distanceM(trailOf(wrapped(parked(taveuni, START, wander))).stops[0], taveuni) <= 21);
+  });
+});
+
+test('of two phones the one that claimed the shift is believed, and the other only in its silence', () => {
+  const from = (phone, fixes) => fixes.map((fix) => ({ ...fix, phone }));
+  const [van, desk] = [from(1, twoKm()), from(2, parked(DEPOT, START - 1000, Array(20).fill([0, 0])))];
+  const claim = (phone) => ({ type: 'claim', phone, at: START - 2000 });
+  const trail = (...phoneEvents) => trailOf([...van, ...desk].sort(byTime), { phoneEvents });
+  assert.deepEqual(trail(claim(1)).fixes, [...van, ...desk.slice(17)]);
+  assert.deepEqual(summary(trail(claim(1))), ['2.0', 0, 'other_phone']);
+  assert.deepEqual(trail(claim(2)).fixes, desk);
+  const signOut = { type: 'sign_out', phone: 1, at: van.at(-1).at + 1 };
+  assert.deepEqual(trail(claim(1), signOut).fixes, [...van, ...desk.slice(11)]);
+  assert.deepEqual(trailOf(van, { phoneEvents: [claim(3)] }).fixes, van);
+});
+
 test('an empty trail is empty', () => {
-  assert.deepEqual(buildTrail([]), { fixes: [], distanceKm: 0, stops: [], gaps: [] });
+  assert.deepEqual(trailOf([]), { fixes: [], distanceKm: 0, stops: [], gaps: [] });
 });
 
 const traces = join(process.env.TEST_DATA_DIR ?? '', 'traces');
@@ -89,7 +148,7 @@ for (const [name, listedKm, sampledTolerance] of [
 ]) {
   test(`${name} replays within 3% of ${listedKm} km`, { skip }, (t) => {
     const fixes = readTrace(name);
-    const [whole, sampled] = [fixes, sample(fixes)].map((some) => buildTrail(some).distanceKm);
+    const [whole, sampled] = [fixes, sample(fixes)].map((some) => trailOf(some).distanceKm);
     t.diagnostic(`every fix: ${whole.toFixed(2)} km; sampled: ${sampled.toFixed(2)} km`);
     assert.ok(Math.abs(whole / listedKm - 1) < 0.03);
     assert.ok(Math.abs(sampled / listedKm - 1) < sampledTolerance);

@@ -6,9 +6,10 @@ import { findVehicle } from '../fleet/queries.js';
 import { found } from '../http/errors.js';
 import { skipEarlierMessages } from '../messages/reads.js';
 import { announce } from '../realtime/hub.js';
-import { releaseTasks } from '../tasks/commands.js';
+import { releaseTasks, reviewArrivals } from '../tasks/commands.js';
 import { removal } from '../tasks/frames.js';
 import { offersTo, toTask } from '../tasks/rows.js';
+import { changeShift } from '../tracking/commands.js';
 import { invite, invitedUser } from './invitations.js';
 import { orgRow, toOrg } from './orgs.js';
 import { endSignIns } from './signIns.js';
@@ -126,7 +127,12 @@ export async function changeSettings(trx, user, { at, ...changes }) {
   const row = await lockUser(trx, user.orgId, user.id);
   const sharing = changes.sharingLocation ?? Boolean(row.sharingLocation);
   const now = trx.now();
-  return updateUser(trx, user.id, changes, await recordSharing(trx, row, sharing, toMs(at) ?? now, now));
+  const changedAt = await recordSharing(trx, row, sharing, toMs(at) ?? now, now);
+  if (changes.sharingLocation !== undefined) {
+    const affected = await changeShift(trx, user, { at: changedAt, claims: sharing, ends: !sharing });
+    if (affected) await reviewArrivals(trx, user, affected);
+  }
+  return updateUser(trx, user.id, changes, changedAt);
 }
 
 export async function changeOrg(trx, user, changes) {

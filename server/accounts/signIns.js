@@ -2,6 +2,7 @@ import { LRUCache } from 'lru-cache';
 import { HOUR } from '../clock.js';
 import { newId } from '../db/ids.js';
 import { prepared } from '../db/queries.js';
+import { signOutPhone } from '../tracking/commands.js';
 import { SIGN_IN_MS } from './tokens.js';
 import { toUser } from './users.js';
 
@@ -18,7 +19,8 @@ const userOfSignIn = prepared((db, $) =>
 
 /** Ends the sign-ins that `narrow(query)` picks, on every server and socket. */
 export async function endSignIns(trx, narrow) {
-  const ended = await narrow(trx.deleteFrom('sign_ins')).returning('id').execute();
+  const ended = await narrow(trx.deleteFrom('sign_ins')).returning(['id', 'userId']).execute();
+  for (const signIn of ended) await signOutPhone(trx, signIn);
   if (ended.length > 0) trx.publish('signIns.ended', { ids: ended.map((row) => row.id) });
 }
 

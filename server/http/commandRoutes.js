@@ -1,7 +1,7 @@
 /**
  * Gives `route('POST /tasks/:id/start', command, {summary, body, status})`, which adds a route that runs
  * `command(trx, user, input)` as one write and replies with its result, whose schema is `result`.
- * `input` is the parsed body with the path's parameters, where `:id` is called `idName`.
+ * `user` also has their `signInId`. `input` is the parsed body with the path's parameters, where `:id` is called `idName`.
  */
 export const commandRoutes =
   (app, { idName = 'id', result, ...options } = {}) =>
@@ -12,9 +12,9 @@ export const commandRoutes =
       method,
       url,
       schema: { ...(result && { response: { [status]: result } }), ...schema },
-      handler({ user, params: { id, ...params }, body }, reply) {
+      handler({ user, signInId, params: { id, ...params }, body }, reply) {
         const input = { ...(schema.body && body), ...params, ...(id && { [idName]: id }) };
-        return reply.code(status).write((trx) => command(trx, user, input));
+        return reply.code(status).write((trx) => command(trx, { ...user, signInId }, input));
       },
     });
   };

@@ -132,6 +132,7 @@ export const driverTask = z.object({
   acceptedAt: maybeTime,
   startedAt: maybeTime,
   arrivedAt: maybeTime,
+  deliveredAt: time.optional(),
   finishedAt: maybeTime,
   withdrawnAt: maybeTime,
   takenBack: flag,

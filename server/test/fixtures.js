@@ -16,6 +16,10 @@ export const taskDetails = (nowMs, fields) => ({
   ...fields,
 });
 
+/** A client for another sign-in of the same user. */
+export const signInAgain = async (server, { user: { email } }) =>
+  createClient(server, await createClient(server).post('/auth/login', { email, password: PASSWORD }));
+
 /** A new organisation, made through the stand-in routes, or that of an admin who is already `signedIn`. */
 export async function createOrg(server, { timeZone, signedIn } = {}) {
   const guest = createClient(server);

@@ -1,4 +1,6 @@
+import { randomInt } from 'node:crypto';
 import { advanceMarker, NO_MARKER } from '../../domain/tracking/marker.js';
+import { samePhone } from '../../domain/tracking/phones.js';
 import { locked, prepared } from '../db/queries.js';
 import { bulkInsert, idList } from '../db/bulk.js';
 
@@ -20,13 +22,26 @@ const selectLocked = prepared((db, $) =>
     db,
     db
       .selectFrom('markers')
-      .select(['userId', ...COLUMNS])
+      .select(['userId', 'shiftStamp', ...COLUMNS])
       .where('userId', 'in', idList(db, $.ids))
       .orderBy('userId'),
   ),
 );
 
+const upsertStamp = prepared((db, $) =>
+  db
+    .insertInto('markers')
+    .values({ userId: $.userId, shiftStamp: $.stamp })
+    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ shiftStamp: $.stamp }))
+    .returning(['userId', ...COLUMNS]),
+);
+
+/** Has every server read the driver's shift afresh. Resolves to their row, locked until the commit. */
+export const stampShift = async (trx, userId) =>
+  (await upsertStamp(trx, { userId, stamp: randomInt(2 ** 30) })).rows[0];
+
 export const toMarker = (json) => (json ? JSON.parse(json) : NO_MARKER);
+const toColumns = (marker) => ({ marker: JSON.stringify(marker), fixAt: marker.fix?.at ?? 0 });
 
 /** Tells the boards of every server that these users' rows read differently now. */
 export function publishChanged(trx, users) {
@@ -43,12 +58,24 @@ export async function lockMarkers(trx, userIds) {
   return lockMarkers(trx, userIds);
 }
 
-/** Advances the marker in `row` by fixes in time order, and says whether boards would see a difference. */
-export function moveMarker({ row, fixes }) {
-  const before = toMarker(row.marker);
-  const after = fixes.reduce(advanceMarker, before);
-  if (after !== before) Object.assign(row, { marker: JSON.stringify(after), fixAt: after.fix.at });
-  return after.fix !== before.fix;
+/**
+ * Advances `marker`, which is the one in `row`, by one phone's fixes in time order. Says whether it `moved`, and
+ * whether the fixes `carryOn` from the stored ones: all newer, from the same phone and with no jump.
+ */
+export function moveMarker(row, marker, fixes, claimant) {
+  let after = marker;
+  let carryOn = fixes[0].at > row.newestAt && !marker.suspect && samePhone(marker.fix ?? fixes[0], fixes[0]);
+  for (const fix of fixes) {
+    after = advanceMarker(after, fix, claimant);
+    carryOn &&= !after.suspect;
+  }
+  if (after !== marker) Object.assign(row, toColumns(after));
+  return { moved: after.fix !== marker.fix, carryOn };
+}
+
+export async function replaceMarker(trx, user, marker) {
+  await trx.updateTable('markers').set(toColumns(marker)).where('userId', '=', user.id).execute();
+  publishChanged(trx, [user]);
 }
 
 export function saveMarkers(trx, rows, heardAt) {

@@ -1,6 +1,7 @@
 // What the tracking routes answer, for the OpenAPI document.
 import { z } from 'zod';
 import { LOCATION_STATES } from '../../domain/tracking/fix.js';
+import { BREAK_REASONS } from '../../domain/tracking/trail.js';
 
 const time = z.iso.datetime();
 const reading = z.number().nullable();
@@ -23,7 +24,7 @@ export const rows = z.object({
         batteryPct: reading,
         headingDeg: reading,
         recentSpeedKmh: reading,
-        locationState: z.enum(LOCATION_STATES).nullable(),
+        locationState: z.enum([...LOCATION_STATES, 'signed_out']).nullable(),
       })
       .meta({ id: 'DriverPosition' }),
   ),
@@ -33,5 +34,5 @@ export const trail = z.object({
   items: z.array(ofDriver.extend({ ...place, at: time }).meta({ id: 'Position' })),
   distanceKm: z.number(),
   stops: z.array(period.extend(place)),
-  gaps: z.array(period),
+  gaps: z.array(period.extend({ break: z.enum(BREAK_REASONS).optional() })),
 });

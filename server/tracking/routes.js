@@ -6,6 +6,7 @@ import { DISPATCHERS, DRIVERS } from '../http/access.js';
 import { readNewsMark } from '../push/newsMark.js';
 import { expireDue } from '../tasks/commands.js';
 import { saveLocationState } from './markers.js';
+import { phoneOf } from './phones.js';
 import * as replies from './replies.js';
 import { rowsOfOrg } from './rows.js';
 import { readOpenShifts } from './shifts.js';
@@ -31,10 +32,11 @@ export function addTrackingRoutes(app, record) {
       body: positionBatchSchema,
       querystring: newsQuery,
     }),
-    async ({ user, query, body: { positions } }, reply) => {
+    async ({ user, signInId, query, body: { positions } }, reply) => {
       const news = query.news ? await readNewsMark(app.db, user) : undefined;
       const now = app.clock.now();
-      const fixes = positions.map((sent) => readFix(sent, now)).filter(Boolean);
+      const phone = phoneOf(signInId);
+      const fixes = positions.map((sent) => readFix(sent, now, phone)).filter(Boolean);
       return reply.write(async (trx) => {
         const stored = fixes.length > 0 ? await record(trx, [{ user, fixes }]) : 0;
         return { stored, ignored: positions.length - stored, news };
@@ -66,7 +68,7 @@ export function addTrackingRoutes(app, record) {
 
   app.get(
     '/users/:id/trail',
-    route(DISPATCHERS, 'Where a driver has been, over 24 hours at most', replies.trail, {
+    route(DISPATCHERS, 'Where a driver has been, over 25 hours at most', replies.trail, {
       querystring: trailQuery,
     }),
     ({ user, params, query }) => readTrail(app, user.orgId, params.id, query),

@@ -1,14 +1,13 @@
 import { LRUCache } from 'lru-cache';
 import { ACTIVE_STATUSES, isActive } from '../../domain/tasks/statuses.js';
+import { AFTERMATH_MS } from '../../domain/tracking/arrival.js';
 import { isOnShift, openPeriods } from '../../domain/tracking/shift.js';
-import { MINUTE } from '../clock.js';
+import { idList } from '../db/bulk.js';
 import { prepared } from '../db/queries.js';
 import { tasksWithStatus, toTask } from '../tasks/rows.js';
-import { idList } from '../db/bulk.js';
+import { watchSites } from './sites.js';
 
 const HELD = 50_000;
-// Bounds the life of a shift that was read in a transaction which then failed.
-const HELD_FOR_MS = 10 * MINUTE;
 
 const selectOpenSharing = prepared((db, $) =>
   db
@@ -34,57 +33,73 @@ const periodsIn = (table, owner, start) =>
 const selectSharing = periodsIn('sharing_periods', 'userId', 'startedAt');
 const selectWorking = periodsIn('assignments', 'driverId', 'acceptedAt');
 
-const sitesAhead = (tasks) =>
-  tasks.filter((task) => !task.arrivedAt && !task.approximate).map(({ id, lat, lng }) => ({ id, lat, lng }));
+const selectEnded = prepared((db, $) =>
+  db
+    .selectFrom('assignments')
+    .select(['task', 'endedAt'])
+    .where('driverId', 'in', idList(db, $.ids))
+    .where('endedAt', '>=', $.since),
+);
 
 /** The drivers whom a change to a task puts to work, keeps at work or takes off it. */
 export const driversConcerned = ({ task, before }) =>
   [before, task].filter((side) => side && isActive(side)).map((side) => side.assigneeId);
 
-/** Each of these drivers' open periods, as `isOnShift` takes them, with the `sites` still to arrive at. */
-export async function readOpenShifts(db, userIds) {
+/** Each of these drivers' open periods, as `isOnShift` takes them, with a `watch` on the sites of their tasks. */
+export async function readOpenShifts(trx, userIds) {
   const ids = JSON.stringify(userIds);
-  const sharing = (await selectOpenSharing(db, { ids })).rows;
+  const watchedFrom = trx.now() - AFTERMATH_MS;
+  const sharing = (await selectOpenSharing(trx, { ids })).rows;
+  const active = (await selectActiveTasks(trx, { ids })).rows;
+  const ended = (await selectEnded(trx, { ids, since: watchedFrom - AFTERMATH_MS })).rows;
   const sharingSince = new Map(sharing.map((period) => [period.userId, period.startedAt]));
   const tasksOf = new Map(userIds.map((id) => [id, []]));
-  for (const task of (await selectActiveTasks(db, { ids })).rows.map(toTask))
-    tasksOf.get(task.assigneeId).push(task);
-  const shiftOf = (id) => ({
-    ...openPeriods({ id, sharingLocation: sharingSince.has(id) }, tasksOf.get(id), sharingSince.get(id)),
-    sites: sitesAhead(tasksOf.get(id)),
-  });
+  for (const row of [...active, ...ended]) {
+    const task = toTask(row);
+    tasksOf.get(task.assigneeId).push({ ...task, endedAt: row.endedAt });
+  }
+  function shiftOf(id) {
+    const held = tasksOf.get(id).filter((task) => !task.endedAt);
+    return {
+      ...openPeriods({ id, sharingLocation: sharingSince.has(id) }, held, sharingSince.get(id)),
+      watch: watchSites(tasksOf.get(id), watchedFrom),
+    };
+  }
   return new Map(userIds.map((id) => [id, shiftOf(id)]));
 }
 
-/**
- * Those of a driver's fixes, in time order, that fall in a shift. Only the database can turn a fix away:
- * it may belong to a shift that has ended, or to one that another server has just begun.
- */
-export async function keepOnShift(db, userId, openShift, fixes) {
-  if (isOnShift(openShift, fixes[0].at)) return fixes;
-  const span = { userId, from: fixes[0].at, to: fixes.at(-1).at };
-  const sharing = (await selectSharing(db, span)).rows;
-  const working = (await selectWorking(db, span)).rows;
-  return fixes.filter((fix) => isOnShift({ sharing, working }, fix.at));
+/** A driver's periods of sharing and of work that reach into a time. */
+export const periodsBetween = async (db, userId, from, to) => ({
+  sharing: (await selectSharing(db, { userId, from, to })).rows,
+  working: (await selectWorking(db, { userId, from, to })).rows,
+});
+
+/** Those of a driver's fixes, in time order, that fall in a shift, open or ended. */
+export async function keepOnShift(db, userId, fixes) {
+  const periods = await periodsBetween(db, userId, fixes[0].at, fixes.at(-1).at);
+  return fixes.filter((fix) => isOnShift(periods, fix.at));
 }
 
-/** Gives `readOpenShifts` with a memory, which the bus keeps right. */
-export function holdOpenShifts(bus) {
-  const held = new LRUCache({ max: HELD, ttl: HELD_FOR_MS });
-  bus.on('task.changed', (change) => driversConcerned(change).forEach((id) => held.delete(id)));
-  bus.on('user.changed', ({ user }) => held.delete(user.id));
-  bus.on('resync', () => held.clear());
+/**
+ * Gives `readOpenShifts` with a memory, for locked rows of `markers` by id. Whatever changes a shift stamps that
+ * row, so the memory is right even beside a change in the same commit or on another server.
+ */
+export function holdOpenShifts() {
+  const held = new LRUCache({ max: HELD });
 
-  return async (trx, userIds) => {
-    if (!bus.connected) held.clear();
-    const shifts = new Map(userIds.map((id) => [id, held.get(id)]));
-    const missing = userIds.filter((id) => !shifts.get(id));
-    if (missing.length === 0) return shifts;
-    // A change during the read removes its driver's mark, and the answer is then not kept.
-    for (const id of missing) held.set(id, false);
-    for (const [id, shift] of await readOpenShifts(trx, missing)) {
+  return async (trx, rows) => {
+    const shifts = new Map();
+    const outdated = [];
+    for (const { userId, shiftStamp } of rows.values()) {
+      const shift = held.get(userId);
+      if (shift?.stamp === shiftStamp) shifts.set(userId, shift);
+      else outdated.push(userId);
+    }
+    if (outdated.length === 0) return shifts;
+    for (const [id, shift] of await readOpenShifts(trx, outdated)) {
+      shift.stamp = rows.get(id).shiftStamp;
       shifts.set(id, shift);
-      if (held.has(id)) held.set(id, shift);
+      held.set(id, shift);
     }
     return shifts;
   };

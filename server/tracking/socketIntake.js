@@ -2,6 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { readFix } from '../../domain/tracking/fix.js';
 import { toIso } from '../clock.js';
 import { paced } from './paced.js';
+import { phoneOf } from './phones.js';
 
 const COMMIT_EVERY_MS = 75;
 const MOST_IN_A_COMMIT = 5000;
@@ -15,14 +16,19 @@ function readableTime(sent) {
 
 const acknowledge = (connection, ms) => connection.send('position.ack', { at: toIso(ms) });
 
-function reportsOf(batch) {
+/** Records a batch with one phone of each driver at a time. */
+async function recordBatch(trx, record, batch) {
   const reports = new Map();
-  for (const { connection, fix } of batch) {
-    const { user } = connection;
-    if (reports.has(user.id)) reports.get(user.id).fixes.push(fix);
-    else reports.set(user.id, { user, fixes: [fix] });
+  const fromOtherPhones = [];
+  for (const entry of batch) {
+    const { user } = entry.connection;
+    const { fixes } = reports.get(user.id) ?? {};
+    if (!fixes) reports.set(user.id, { user, fixes: [entry.fix] });
+    else if (fixes[0].phone === entry.fix.phone) fixes.push(entry.fix);
+    else fromOtherPhones.push(entry);
   }
-  return [...reports.values()];
+  await record(trx, [...reports.values()]);
+  if (fromOtherPhones.length > 0) await recordBatch(trx, record, fromOtherPhones);
 }
 
 /** Takes the sockets' `position` frames, commits them together and acknowledges each afterwards. */
@@ -32,7 +38,7 @@ export function takeSocketFixes(app, record) {
   const commitSoon = paced(app, COMMIT_EVERY_MS, async () => {
     let batch;
     // Taken only when the write has its turn, so that what arrives until then need not wait for the next.
-    await app.write((trx) => record(trx, reportsOf((batch ??= waiting.splice(0, MOST_IN_A_COMMIT)))));
+    await app.write((trx) => recordBatch(trx, record, (batch ??= waiting.splice(0, MOST_IN_A_COMMIT))));
     if (waiting.length > 0) commitSoon();
     // The boards hear first.
     await nextTurn();
@@ -40,7 +46,8 @@ export function takeSocketFixes(app, record) {
   });
 
   app.hub.onFrame('position', (connection, sent) => {
-    const fix = readFix(sent, app.clock.now());
+    connection.phone ??= phoneOf(connection.claims.sid);
+    const fix = readFix(sent, app.clock.now(), connection.phone);
     if (!fix) return acknowledge(connection, readableTime(sent));
     if (waiting.length < MOST_WAITING) waiting.push({ connection, fix });
     commitSoon();

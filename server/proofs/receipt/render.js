@@ -9,6 +9,8 @@ import {
 import { REVIEW_REASON_LABELS, STATE_LABELS } from '../../../domain/proofs/review.js';
 import { describeDistance, describePlace } from '../../../domain/proofs/wording.js';
 import { describeEvent } from '../../../domain/tasks/events.js';
+import { lateByMs } from '../../../domain/tracking/punctuality.js';
+import { describePunctuality } from '../../../domain/tracking/wording.js';
 import { vehicleName } from '../../../domain/fleet/vehicles.js';
 import { COLOURS, GUTTER, line, MARGIN, Sheet, warning } from './sheet.js';
 import { timeFormats } from './times.js';
@@ -53,7 +55,16 @@ function banner(sheet, { org }) {
   sheet.y = height + 26;
 }
 
-function summary(sheet, { pod, times }) {
+function timekeeping({ pod, events, times }) {
+  const arrival = events.find(({ type, attempt }) => type === 'arrived' && attempt === pod.attempt);
+  const lateMs = lateByMs({ ...pod.task, arrivedAt: arrival?.at, deliveredAt: pod.capturedAt });
+  const basis = arrival
+    ? `Arrived ${times.moment(arrival.at)}`
+    : 'No arrival on record: judged by the capture';
+  return [line(describePunctuality(lateMs), 'strong'), line(basis, 'small')];
+}
+
+function summary(sheet, { pod, events, times }) {
   const { doc, width } = sheet;
   const { task, vehicle } = pod;
   const [state, colour] = STAMPS[pod.state === 'accepted' ? shareDelivered(pod.delivered) : pod.state];
@@ -93,7 +104,11 @@ function summary(sheet, { pod, times }) {
       line(`Received ${times.moment(pod.receivedAt)}`, 'small'),
     ),
     fact('Place of capture', line(describePlace(pod)), line(describeDistance(pod.distanceM), 'small')),
-    fact('Time window', line(times.span(task.windowStart, task.windowEnd))),
+    fact(
+      'Time window',
+      line(times.span(task.windowStart, task.windowEnd)),
+      ...timekeeping({ pod, events, times }),
+    ),
     fact('Task', line(pod.taskId)),
   ];
   sheet.grid(facts, 2, 10);

@@ -85,8 +85,8 @@ test('three scripts, long text and ten photos all reach the pages', NEEDS_POPPLE
   });
 });
 
-test('a receipt says how much arrived, what was signed for and when', NEEDS_POPPLER, async () => {
-  async function receiptOf(quantities) {
+test('a receipt says how much arrived, what was signed for, and whether on time', NEEDS_POPPLER, async () => {
+  async function receiptOf(quantities, events = []) {
     const pod = snapshot({
       proof: {
         capturedAt: AT,
@@ -96,8 +96,8 @@ test('a receipt says how much arrived, what was signed for and when', NEEDS_POPP
         delivered: [{ stockLineId: 'flour', ...quantities }],
       },
       seen: {
-        windowStart: AT,
-        windowEnd: AT,
+        windowStart: '2027-07-01T08:00:00Z',
+        windowEnd: '2027-07-01T09:00:00Z',
         stock: [{ id: 'flour', expectedQty: 4 }],
         steps: [],
         costs: [],
@@ -106,7 +106,7 @@ test('a receipt says how much arrived, what was signed for and when', NEEDS_POPP
       uploads: new Map(),
       receivedAt: AT,
     });
-    const input = await renderReceipt({ pod, org: { name: 'Acme', timeZone: 'UTC' }, events: [], files: {} });
+    const input = await renderReceipt({ pod, org: { name: 'Acme', timeZone: 'UTC' }, events, files: {} });
     return spawnSync('pdftotext', ['-', '-'], { input, encoding: 'utf8' }).stdout;
   }
   assert.match(await receiptOf({ deliveredQty: 0 }), /Nothing delivered/);
@@ -122,6 +122,12 @@ test('a receipt says how much arrived, what was signed for and when', NEEDS_POPP
     'Signed 1 Jul 2027, 09:30:00',
   ])
     assert.ok(changed.includes(words), words);
+
+  const arrivedAt = (time) =>
+    receiptOf({ deliveredQty: 4 }, [{ type: 'arrived', at: `2027-07-01T${time}Z` }]);
+  assert.match(changed, /Late by 41 min\s+No arrival on record/);
+  assert.match(await arrivedAt('08:55'), /On time\s+Arrived 1 Jul 2027, 08:55:00/);
+  assert.match(await arrivedAt('09:10'), /Late by 10 min/);
 });
 
 test('what cannot be drawn rightly is marked, never boxed or out of order', () => {

@@ -1,11 +1,10 @@
 import { canReadTask, holdsTask, lostOffer } from '../../../domain/accounts/access.js';
 import { fieldRefusal, Refusal } from '../../../domain/errors.js';
 import { reasonText } from '../../../domain/tasks/reasons.js';
-import { isActive, isOpen } from '../../../domain/tasks/statuses.js';
+import { isOpen } from '../../../domain/tasks/statuses.js';
 import { accept, addCost, fail, reject, start, tickStep } from '../../../domain/tasks/transitions.js';
-import { findArrival } from '../../../domain/tracking/arrival.js';
 import { lockUser, toUser } from '../../accounts/users.js';
-import { toIso, toMs } from '../../clock.js';
+import { toIso } from '../../clock.js';
 import { newId } from '../../db/ids.js';
 import { findVehicle } from '../../fleet/queries.js';
 import { assertRole, DRIVERS } from '../../http/access.js';
@@ -90,12 +89,4 @@ export async function markSeen(trx, driver, { ids }) {
     await saveTask(trx, task, { ...task, seenAt: toIso(trx.now()) });
   }
   return {};
-}
-
-/** Marks the arrival that `fixes` show, if any. It refuses nothing, as many drivers' fixes share its write. */
-export async function recordArrival(trx, driver, { taskId, fixes }) {
-  const task = await lockTask(trx, taskId);
-  if (!task || !isActive(task) || !holdsTask(driver, task) || task.arrivedAt) return;
-  const at = toIso(findArrival(task, fixes, toMs(task.acceptedAt)));
-  if (at) await saveTask(trx, task, { ...task, arrivedAt: at }, { type: 'arrived', actor: driver, at });
 }

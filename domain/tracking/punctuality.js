@@ -1,0 +1,39 @@
+import { isActive, isOpen } from '../tasks/statuses.js';
+import { estimateArrival } from './eta.js';
+import { silenceReason } from './freshness.js';
+
+const ESTIMATE_MARGIN_MS = 5 * 60_000;
+// With no estimate to go by, this leaves a dispatcher time to ring the driver or send another.
+const BLIND_MARGIN_MS = 15 * 60_000;
+
+/** When the driver captured a task's proof or its failure; null if they did neither. */
+export const doneAt = ({ status, deliveredAt, finishedAt }) =>
+  deliveredAt ?? (status === 'completed' || status === 'failed' ? finishedAt : null);
+
+/**
+ * The one on-time rule: arrived by `windowEnd` or, with no arrival, done by then. Gives how late in ms, which is 0
+ * on time and grows while an open task waits; or null if the task ended without a visit.
+ */
+export function lateByMs(task, nowMs) {
+  const reachedAt = task.arrivedAt ?? doneAt(task);
+  if (!reachedAt && !isOpen(task)) return null;
+  return Math.max(0, (reachedAt ? Date.parse(reachedAt) : nowMs) - Date.parse(task.windowEnd));
+}
+
+/** Why a task that is not yet late may be: `not_accepted`, `estimate`, a key of SILENCE_LABELS; or null. */
+export function riskOf(task, row, nowMs) {
+  const windowEnd = Date.parse(task.windowEnd);
+  if (!isOpen(task) || task.arrivedAt || nowMs > windowEnd) return null;
+  const estimate = estimateArrival(task, row, nowMs);
+  if (estimate) return estimate.at > windowEnd - ESTIMATE_MARGIN_MS ? 'estimate' : null;
+  if (nowMs < windowEnd - BLIND_MARGIN_MS) return null;
+  if (!isActive(task)) return 'not_accepted';
+  return row ? silenceReason(row, nowMs) : null;
+}
+
+/** How an open task stands, given its driver's position row: `late`, `at_risk` or null. */
+export function punctuality(task, row, nowMs) {
+  if (!isOpen(task)) return null;
+  if (lateByMs(task, nowMs) > 0) return 'late';
+  return riskOf(task, row, nowMs) && 'at_risk';
+}

@@ -1,0 +1,45 @@
+import { toIso } from '../../clock.js';
+import { newId } from '../../db/ids.js';
+import { writeEvent, writeTask } from '../rows.js';
+
+export const eventOf = (task, { type, actor, note, recipientName, at, attempt = task.attempt }, now) => ({
+  id: newId(),
+  taskId: task.id,
+  taskTitle: task.title,
+  attempt,
+  type,
+  actorId: actor?.id ?? null,
+  actorName: actor?.displayName ?? null,
+  ...(recipientName && { recipientName }),
+  note: note ?? null,
+  at: at ?? now,
+  receivedAt: now,
+});
+
+/**
+ * Stores `after` in place of `before` (null for a new task), raises `revision` and tells every socket.
+ * Each of `events`, `{type, actor?, note?, recipientName?, at?, attempt?}`, becomes a TaskEvent. Gives the stored Task.
+ */
+export async function storeTask(trx, before, after, ...events) {
+  const nowMs = trx.now();
+  const now = toIso(nowMs);
+  const task = { ...after, revision: (before?.revision ?? 0) + 1, updatedAt: now };
+  if (task.attempt > (before?.attempt ?? 0)) task.sentAt = now;
+  for (const event of events) {
+    task.lastEvent = eventOf(task, event, now);
+    await writeEvent(trx, task.orgId, task.lastEvent);
+  }
+  await writeTask(trx, before, task, nowMs);
+  trx.publish('task.changed', {
+    task,
+    before: before && {
+      status: before.status,
+      assigneeId: before.assigneeId,
+      groupId: before.groupId,
+      attempt: before.attempt,
+      takenBack: before.takenBack,
+    },
+    event: events.length > 0 ? task.lastEvent : null,
+  });
+  return task;
+}
