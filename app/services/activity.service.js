@@ -7,6 +7,16 @@ const FEED_LENGTH = 200;
 
 const newestFirst = (a, b) => (a.receivedAt + a.id < b.receivedAt + b.id ? 1 : -1);
 
+function withNewsOf({ id, attempt, startedAt, arrivedAt, lastEvent }, events) {
+  // Late fixes can move an arrival, or take it back.
+  const outdated = (event) =>
+    event.type === 'arrived' && event.taskId === id && event.attempt === attempt && event.at !== arrivedAt;
+  const standing = startedAt && events.some(outdated) ? events.filter((event) => !outdated(event)) : events;
+  return standing.some((event) => event.id === lastEvent.id)
+    ? standing
+    : [lastEvent, ...standing].sort(newestFirst).slice(0, FEED_LENGTH);
+}
+
 /** The organisation's latest TaskEvents, newest first and kept live. */
 export function useActivity() {
   const { api, live } = useAccount();
@@ -18,12 +28,9 @@ export function useActivity() {
     staleTime: 0,
   });
 
-  useSocketEvent('task.updated', ({ lastEvent }) =>
-    live.patch(FEED_KEY, (events) =>
-      !lastEvent || events.some(({ id }) => id === lastEvent.id)
-        ? events
-        : [lastEvent, ...events].sort(newestFirst).slice(0, FEED_LENGTH),
-    ),
+  useSocketEvent(
+    'task.updated',
+    (task) => task.removed || live.patch(FEED_KEY, (events) => withNewsOf(task, events)),
   );
   return query;
 }

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQueries, useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { isOpen } from '../../domain/tasks/statuses.js';
 import { useAccount } from '../stores/session';
@@ -71,6 +71,23 @@ export function useDriverTasks() {
   return { ...list, data: current };
 }
 
+const attemptQuery = (api, id, attempt) => ({
+  queryKey: [...taskKeys.history, 'attempt', id, attempt],
+  queryFn: ({ signal }) => api.get(`/tasks/${encodeURIComponent(id)}`, { params: { attempt }, signal }),
+});
+
+const whatHasLoaded = (queries) => ({
+  data: queries.flatMap(({ data }) => data ?? []),
+  isLoading: queries.some(({ isLoading }) => isLoading),
+});
+
+/** The Task as it stood in each `{taskId, attempt}`. */
+export function useAttempts(attempts) {
+  const { api } = useAccount();
+  const queries = attempts.map(({ taskId, attempt }) => attemptQuery(api, taskId, attempt));
+  return useQueries({ queries, combine: whatHasLoaded });
+}
+
 /** One task, kept live; `data` is null once this user may no longer see it. With `attempt`, as it stood then. */
 export function useTask(id, { attempt } = {}) {
   const { api, tasks, queue } = useAccount();
@@ -85,11 +102,7 @@ export function useTask(id, { attempt } = {}) {
           initialDataUpdatedAt: 0,
           enabled: Boolean(id),
         }
-      : {
-          queryKey: [...taskKeys.history, 'attempt', id, attempt],
-          queryFn: ({ signal }) =>
-            api.get(`/tasks/${encodeURIComponent(id)}`, { params: { attempt }, signal }),
-        },
+      : attemptQuery(api, id, attempt),
   );
   const { data } = query;
   return withData(

@@ -4,6 +4,7 @@ import { useSession } from './session';
 /**
  * What the dispatcher is looking at, shared by the list, the map and the detail.
  * `pickedOn` is `list` or `map`, so that the other one can bring the selection into view.
+ * `picks` rises with each pick, also of what is selected already.
  */
 export const useBoard = create(() => ({
   search: '',
@@ -12,6 +13,7 @@ export const useBoard = create(() => ({
   taskId: null,
   driverId: null,
   pickedOn: null,
+  picks: 0,
   following: false,
   mapCentre: null,
   fitRequests: 0,
@@ -34,21 +36,24 @@ export const toggleCounter = (key) =>
 
 /** With `keepDriver` the task opens over the selected driver, and closing it returns to them. */
 export const selectTask = (taskId, pickedOn, { keepDriver } = {}) =>
-  useBoard.setState({
+  useBoard.setState(({ picks }) => ({
     taskId,
     pickedOn,
-    ...(!keepDriver && { driverId: null, following: false }),
+    picks: picks + 1,
+    following: false,
+    ...(!keepDriver && { driverId: null }),
     ...(pickedOn === 'map' && { pane: 'tasks' }),
-  });
+  }));
 
 export const selectDriver = (driverId, pickedOn) =>
-  useBoard.setState({
+  useBoard.setState(({ picks }) => ({
     driverId,
     pickedOn,
+    picks: picks + 1,
     taskId: null,
     following: false,
     ...(pickedOn === 'map' && { pane: 'drivers' }),
-  });
+  }));
 
 export const closeSelection = () =>
   useBoard.setState(({ taskId }) =>

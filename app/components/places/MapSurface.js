@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Circle, PROVIDER_GOOGLE, Polyline } from 'react-native-maps';
 import MapNotice from './MapNotice';
-import { WHOLE_WORLD, boundsOf, metresPerPixel, zoomOfSpan } from './geometry';
+import { WHOLE_WORLD, boundsOf, metresPerPixel, splitAtMeridian, zoomOfSpan } from './geometry';
 import SceneMarker, { coordinateOf, markerKey, placeOf } from './native/SceneMarker';
 import { darkStyle } from './native/darkStyle';
 
@@ -104,15 +104,17 @@ function PhoneMap({ scene, label, embedded, onReady, onResize, onViewChange, onP
           nativeEvent.action !== 'marker-press' && press(null, placeOf(nativeEvent.coordinate))
         }
       >
-        {lines.map((line) => (
-          <Polyline
-            key={line.id}
-            coordinates={line.points.map(coordinateOf)}
-            strokeColor={line.color}
-            strokeWidth={line.dashed ? 2 : 4}
-            lineDashPattern={line.dashed ? dotsAt(view) : undefined}
-          />
-        ))}
+        {lines.flatMap((line) =>
+          splitAtMeridian(line.points).map((piece, index) => (
+            <Polyline
+              key={`${line.id} ${index}`}
+              coordinates={piece.map(coordinateOf)}
+              strokeColor={line.color}
+              strokeWidth={line.dashed ? 2 : 4}
+              lineDashPattern={line.dashed ? dotsAt(view) : undefined}
+            />
+          )),
+        )}
         {measured && (
           <Circle
             center={coordinateOf(measured)}

@@ -1,46 +1,91 @@
 import Supercluster from 'supercluster';
+import { wrapLongitude } from '../../../domain/places/distance.js';
+import { project, unproject, worldSize } from './geometry';
 
 const SMALLEST_CLUSTER = 3;
 const BUSY_MAP = 300;
 const RADIUS = { quiet: 30, busy: 72 };
+const CLUSTER_WIDTH = 44;
+// A phone's map may stand half a zoom level further out than the level that was grouped.
+const CLUSTER_SPACING = CLUSTER_WIDTH * Math.SQRT2;
+/** How far above its place the body of a cluster of pins is. */
+export const PIN_CLUSTER_LIFT = 20;
+const EVERYWHERE = [-180, -90, 180, 90];
+
+/** Joins groups, each `{lat, lng, members}`, wherever `minPoints` of them lie within `radius` pixels. */
+function join(groups, zoom, radius, minPoints) {
+  const index = new Supercluster({ minZoom: zoom, maxZoom: zoom, extent: 256, radius, minPoints }).load(
+    groups.map((group) => ({
+      type: 'Feature',
+      properties: { group },
+      geometry: { type: 'Point', coordinates: [group.lng, group.lat] },
+    })),
+  );
+  return index.getClusters(EVERYWHERE, zoom).map(({ id, properties, geometry }) => {
+    if (!properties.cluster) return properties.group;
+    const [lng, lat] = geometry.coordinates;
+    return {
+      lat,
+      lng,
+      members: index.getLeaves(id, Infinity).flatMap((leaf) => leaf.properties.group.members),
+    };
+  });
+}
+
+// A cluster stands at the middle of its members, which can put it on top of its neighbour.
+function joinOverlapping(clusters, zoom) {
+  const joined = join(clusters, zoom, CLUSTER_SPACING, 2);
+  return joined.length < clusters.length ? joinOverlapping(joined, zoom) : clusters;
+}
+
+const isWithin =
+  ([west, south, east, north]) =>
+  ({ lat, lng }) =>
+    lat >= south && lat <= north && Math.abs(wrapLongitude(lng - (west + east) / 2)) <= (east - west) / 2;
 
 /**
  * Groups the members that would overlap at one zoom level. Indexing that level alone keeps
  * regrouping thousands of moving drivers within a frame.
  */
 export function clusterMembers(members, zoom) {
-  const index = new Supercluster({
-    minZoom: zoom,
-    maxZoom: zoom,
-    minPoints: SMALLEST_CLUSTER,
-    extent: 256,
-    radius: members.length > BUSY_MAP ? RADIUS.busy : RADIUS.quiet,
-  }).load(
-    members.map((member) => ({
-      type: 'Feature',
-      properties: { member },
-      geometry: { type: 'Point', coordinates: [member.lng, member.lat] },
-    })),
-  );
-  const clusters = new Map();
+  const radius = members.length > BUSY_MAP ? RADIUS.busy : RADIUS.quiet;
+  const singles = members.map((member) => ({ lat: member.lat, lng: member.lng, members: [member] }));
+  const groups = join(singles, zoom, radius, SMALLEST_CLUSTER);
+  const lone = groups.filter((group) => group.members.length === 1).map((group) => group.members[0]);
+  const crowds = groups.filter((group) => group.members.length > 1);
+  const clusters = joinOverlapping(crowds, zoom).map((crowd) => ({
+    ...crowd,
+    id: crowd.members[0].id,
+    shares: colorShares(crowd.members),
+  }));
+  return (bounds) => ({
+    clusters: clusters.filter(isWithin(bounds)),
+    loneIds: lone.filter(isWithin(bounds)).map(({ id }) => id),
+  });
+}
 
-  function clusterOf({ id, geometry }) {
-    if (!clusters.has(id)) {
-      const inside = index.getLeaves(id, Infinity).map((leaf) => leaf.properties.member);
-      const [lng, lat] = geometry.coordinates;
-      clusters.set(id, { id: inside[0].id, lat, lng, members: inside, shares: colorShares(inside) });
-    }
-    return clusters.get(id);
-  }
+// In pixels, the shortest first.
+const SIDESTEPS = [0, 0.5, 1, 1.5].flatMap((widths) =>
+  Array.from({ length: widths ? 12 : 1 }, (_, hour) => ({
+    x: widths * CLUSTER_WIDTH * Math.sin((hour * Math.PI) / 6),
+    y: -widths * CLUSTER_WIDTH * Math.cos((hour * Math.PI) / 6),
+  })),
+);
 
-  return (bounds) => {
-    const found = { clusters: [], loneIds: [] };
-    for (const feature of index.getClusters(bounds, zoom)) {
-      if (feature.properties.cluster) found.clusters.push(clusterOf(feature));
-      else found.loneIds.push(feature.properties.member.id);
-    }
-    return found;
-  };
+/** Clusters of pins, each moved out from under the clusters of drivers where there is room near by. */
+export function clearOfDrivers(pinClusters, driverClusters, zoom) {
+  const scale = worldSize(zoom);
+  const taken = driverClusters.map(project);
+  const bodyAt = ({ x, y }) => ({ x, y: y - PIN_CLUSTER_LIFT / scale });
+  const isFree = (body) =>
+    taken.every(({ x, y }) => (x - body.x) ** 2 + (y - body.y) ** 2 >= (CLUSTER_WIDTH / scale) ** 2);
+  return pinClusters.map((cluster) => {
+    const home = project(cluster);
+    const after = (step) => ({ x: home.x + step.x / scale, y: home.y + step.y / scale });
+    const point = after(SIDESTEPS.find((step) => isFree(bodyAt(after(step)))) ?? SIDESTEPS[0]);
+    taken.push(bodyAt(point));
+    return { ...cluster, ...unproject(point) };
+  });
 }
 
 /** `[color, count]` pairs in a steady order, so that a cluster still shows the statuses within it. */

@@ -1,3 +1,5 @@
+import { wrapLongitude } from '../../../domain/places/distance.js';
+
 const TILE_SIZE = 256;
 const MAX_LATITUDE = 85.05;
 const EQUATOR_M = 40_075_017;
@@ -23,7 +25,10 @@ export function project({ lat, lng }) {
 }
 
 export function unproject({ x, y }) {
-  return { lat: (Math.atan(Math.sinh(Math.PI * (1 - 2 * y))) * 180) / Math.PI, lng: (x - 0.5) * 360 };
+  return {
+    lat: (Math.atan(Math.sinh(Math.PI * (1 - 2 * y))) * 180) / Math.PI,
+    lng: wrapLongitude((x - 0.5) * 360),
+  };
 }
 
 export function extentOf(points) {
@@ -37,14 +42,43 @@ export function extentOf(points) {
   return extent;
 }
 
+/** The world repeats sideways. This is `point` in the copy that lies nearest to `x`. */
+export const nearestCopy = (point, x) => ({ x: point.x - Math.round(point.x - x), y: point.y });
+
+/** Places projected side by side, also where the 180th meridian runs between them. */
+export function projectTogether(places) {
+  const points = places.map(project);
+  const aroundMeridian = points.map((point) => nearestCopy(point, 1));
+  const width = ({ left, right }) => right - left;
+  const plainWidth = width(extentOf(points));
+  return plainWidth > 0.5 && width(extentOf(aroundMeridian)) < plainWidth ? aroundMeridian : points;
+}
+
+/** A line in pieces that end on the 180th meridian and never cross it. */
+export function splitAtMeridian(places) {
+  const pieces = [[]];
+  places.forEach((place, index) => {
+    const from = places[index - 1];
+    if (from && Math.abs(place.lng - from.lng) > 180) {
+      const lng = 180 * Math.sign(from.lng);
+      const { lat } = between(from, place, (lng - from.lng) / wrapLongitude(place.lng - from.lng) || 0);
+      pieces.at(-1).push({ lat, lng });
+      pieces.push([{ lat, lng: -lng }]);
+    }
+    pieces.at(-1).push(place);
+  });
+  return pieces;
+}
+
 export function middleOf(places) {
   if (places.length === 0) return null;
-  const { left, right, top, bottom } = extentOf(places.map(project));
+  const { left, right, top, bottom } = extentOf(projectTogether(places));
   return unproject({ x: (left + right) / 2, y: (top + bottom) / 2 });
 }
 
 function pixelOf(place, view, { width, height }) {
-  const [point, centre] = [place, view].map(project);
+  const centre = project(view);
+  const point = nearestCopy(project(place), centre.x);
   const scale = worldSize(view.zoom);
   return { x: width / 2 + (point.x - centre.x) * scale, y: height / 2 + (point.y - centre.y) * scale };
 }
@@ -56,7 +90,7 @@ const isUnderButtons = ({ x, y }, { width, buttons }) =>
 
 /** The closest view that shows every place on a map of this `size`, whose `buttons` may cover its top right corner. */
 export function viewOf(places, size, maxZoom = STREET_ZOOM) {
-  const { left, top, right, bottom } = extentOf(places.map(project));
+  const { left, top, right, bottom } = extentOf(projectTogether(places));
   const room = (length, reach) => Math.max(length - 2 * reach, length / 3, 1);
 
   // Of an area in the map's bottom left corner.
@@ -86,9 +120,8 @@ export function boundsOf(view, { width, height }, margin = 0) {
   const { x, y } = project(view);
   const reachX = (width / 2 + margin) / worldSize(view.zoom);
   const reachY = (height / 2 + margin) / worldSize(view.zoom);
-  const southWest = unproject({ x: x - reachX, y: y + reachY });
-  const northEast = unproject({ x: x + reachX, y: y - reachY });
-  return [southWest.lng, southWest.lat, northEast.lng, northEast.lat];
+  const [south, north] = [y + reachY, y - reachY].map((edge) => unproject({ x, y: edge }).lat);
+  return [view.lng - 360 * reachX, south, view.lng + 360 * reachX, north];
 }
 
 export function isWellInside(place, view, size) {
@@ -105,5 +138,5 @@ export const zoomOfSpan = (longitudeSpan, width) => Math.log2((360 * width) / (T
 
 export const between = (from, to, share) => ({
   lat: from.lat + (to.lat - from.lat) * share,
-  lng: from.lng + (to.lng - from.lng) * share,
+  lng: wrapLongitude(from.lng + wrapLongitude(to.lng - from.lng) * share),
 });

@@ -1,4 +1,4 @@
-import { clusterMembers } from './clusters';
+import { clearOfDrivers, clusterMembers } from './clusters';
 import { glideTo, placeAlong } from './glide';
 
 // Clusters that re-formed with every fix would flicker.
@@ -98,7 +98,7 @@ export function createScene() {
       };
       const items = [
         ...pins.lone.sort((a, b) => b.lat - a.lat),
-        ...pins.clusters,
+        ...clearOfDrivers(pins.clusters, drivers.clusters, zoom),
         ...route.stops.map((stop) => ({ ...stop, kind: 'stop' })),
         ...drivers.clusters,
         ...drivers.lone.map(gliding),

@@ -42,4 +42,6 @@ export const eventColor = (event) => lookOf(event).color;
 export const arrivedLate = ({ type, at, receivedAt }) =>
   Date.parse(receivedAt) - Date.parse(at) > (type === 'arrived' ? ARRIVAL_LATE_AFTER_MS : LATE_AFTER_MS);
 
-export const describeLateness = ({ receivedAt }) => `Done offline, received ${momentWords(receivedAt)}`;
+// An arrival may also have waited for Start, or for the proof.
+export const describeLateness = ({ type, receivedAt }) =>
+  `${type === 'arrived' ? 'Confirmed' : 'Done offline, received'} ${momentWords(receivedAt)}`;

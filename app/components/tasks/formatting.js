@@ -20,9 +20,12 @@ export const formatMoment = (time, now) => `${formatDay(time, now)}, ${formatClo
 export function formatWindow({ windowStart, windowEnd }, now) {
   const start = formatMoment(windowStart, now);
   if (windowStart === windowEnd) return start;
-  return isSameDay(windowStart, windowEnd)
+  if (!isSameDay(windowStart, windowEnd)) return `${start} – ${formatMoment(windowEnd, now)}`;
+  // When clocks go back, 01:15 can come after 01:45.
+  const [offsetBefore, offsetAfter] = [windowStart, windowEnd].map((time) => format(time, 'O'));
+  return offsetBefore === offsetAfter
     ? `${start}–${formatClock(windowEnd)}`
-    : `${start} – ${formatMoment(windowEnd, now)}`;
+    : `${start} ${offsetBefore} – ${formatClock(windowEnd)} ${offsetAfter}`;
 }
 
 export function formatDistance(km, approximate) {

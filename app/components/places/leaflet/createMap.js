@@ -65,6 +65,20 @@ export function createMap(element, { scene, view, embedded, handlers }) {
   if (!embedded) addScale(map);
   let basemapLayer = null;
   let basemapTurn = 0;
+  let viewAfterZoom = null;
+
+  function show(next, glideMs) {
+    // Leaflet drops a move that is asked for during a zoom.
+    viewAfterZoom = map._animatingZoom ? next : null;
+    if (viewAfterZoom) return;
+    if (element.clientWidth) map.invalidateSize();
+    const gliding = glideMs && { duration: glideMs / 1000, easeLinearity: 1 };
+    map.setView(
+      [next.lat, next.lng],
+      gliding ? map.getZoom() : next.zoom,
+      glideMs === 0 ? { animate: false } : gliding,
+    );
+  }
 
   // A screen under another one has no size; it keeps its view until it is back.
   const resizes = new ResizeObserver(() => {
@@ -74,7 +88,7 @@ export function createMap(element, { scene, view, embedded, handlers }) {
   resizes.observe(element);
 
   map.on({
-    moveend: () => handlers().onViewChange(viewOfMap(map)),
+    moveend: () => (viewAfterZoom ? show(viewAfterZoom) : handlers().onViewChange(viewOfMap(map))),
     dragstart: () => handlers().onPan?.(),
     keydown: ({ originalEvent }) => originalEvent.key.startsWith('Arrow') && handlers().onPan?.(),
     click: ({ containerPoint, latlng }) => {
@@ -84,11 +98,7 @@ export function createMap(element, { scene, view, embedded, handlers }) {
   });
 
   return {
-    show({ lat, lng, zoom }, glideMs) {
-      if (element.clientWidth) map.invalidateSize();
-      const gliding = glideMs && { duration: glideMs / 1000, easeLinearity: 1 };
-      map.setView([lat, lng], gliding ? map.getZoom() : zoom, glideMs === 0 ? { animate: false } : gliding);
-    },
+    show,
     setDraggablePin: addPinHandle(map, ({ lat, lng }, dropped) =>
       handlers()[dropped ? 'onMovePin' : 'onDragPin']({ lat, lng }),
     ),

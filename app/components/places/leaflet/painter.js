@@ -1,19 +1,22 @@
 import { shorten } from '../../../../domain/text.js';
-import { clamp, metresPerPixel, project, worldSize } from '../geometry';
+import { PIN_CLUSTER_LIFT } from '../clusters';
+import { clamp, metresPerPixel, nearestCopy, project, projectTogether, worldSize } from '../geometry';
 import { palette } from '../palette';
 import { canvasFont, headingSprite, spriteOf } from './sprites';
 
 const HIT_RADIUS = 22;
 const WIDEST_LABEL = 250;
 // How far above its place the body of each kind is.
-const LIFT = { pin: 18, pinCluster: 20 };
+const LIFT = { pin: 18, pinCluster: PIN_CLUSTER_LIFT };
 
 const projectedLines = new WeakMap();
 
-function strokeLine(pen, line, toScreen) {
-  if (!projectedLines.has(line.points)) projectedLines.set(line.points, line.points.map(project));
+function strokeLine(pen, line, toScreen, middleX) {
+  if (!projectedLines.has(line.points)) projectedLines.set(line.points, projectTogether(line.points));
+  const points = projectedLines.get(line.points);
+  const worldsAside = nearestCopy(points[0], middleX).x - points[0].x;
   pen.beginPath();
-  for (const point of projectedLines.get(line.points)) pen.lineTo(...toScreen(point));
+  for (const { x, y } of points) pen.lineTo(...toScreen({ x: x + worldsAside, y }));
   pen.setLineDash(line.dashed ? [2, 8] : []);
   Object.assign(pen, { strokeStyle: line.color, lineWidth: line.dashed ? 3 : 4 });
   Object.assign(pen, { lineCap: 'round', lineJoin: 'round' }).stroke();
@@ -52,8 +55,9 @@ export function paintFrame(pen, { items, lines }, { corner, zoom, isNamed }) {
   const ratio = window.devicePixelRatio;
   const scale = worldSize(zoom);
   const toScreen = ({ x, y }) => [x * scale - corner.x, y * scale - corner.y];
+  const middleX = (corner.x + pen.canvas.width / ratio / 2) / scale;
   const placed = items.map((item) => {
-    const [x, y] = toScreen(project(item));
+    const [x, y] = toScreen(nearestCopy(project(item), middleX));
     return { item, x, y };
   });
   // Whole device pixels keep the copy sharp and spare the browser a resampling.
@@ -63,7 +67,7 @@ export function paintFrame(pen, { items, lines }, { corner, zoom, isNamed }) {
   pen.resetTransform();
   pen.clearRect(0, 0, pen.canvas.width, pen.canvas.height);
   pen.scale(ratio, ratio);
-  for (const line of lines) strokeLine(pen, line, toScreen);
+  for (const line of lines) strokeLine(pen, line, toScreen, middleX);
   for (const spot of placed) if (spot.item.selected && spot.item.accuracyM) fillAccuracy(pen, spot, zoom);
 
   pen.resetTransform();

@@ -4,7 +4,7 @@ import { usePositionFeed } from '../../../services/positions.service';
 import { taskOutlook } from '../../tracking/board/liveText';
 import useLive from '../../tracking/board/useLive';
 
-/** For a dispatcher: whether an open task has been seen, when its driver should arrive, and whether that is late. */
+/** For a dispatcher: whether a task has been seen, when its driver should arrive, and whether that is or was late. */
 export default function LiveLines({ task }) {
   usePositionFeed();
   const lines = useLive(task.assigneeId, (row, now) => taskOutlook(task, row, now));

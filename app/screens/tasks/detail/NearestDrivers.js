@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { distanceKm } from '../../../../domain/places/distance';
 import { isOpen } from '../../../../domain/tasks/statuses';
-import { isStale } from '../../../../domain/tracking/freshness';
+import { silenceReason } from '../../../../domain/tracking/freshness';
 import Avatar from '../../../components/ui/Avatar';
 import Icon from '../../../components/ui/Icon';
 import { formatDistance } from '../../../components/tasks/formatting';
@@ -22,7 +22,7 @@ const SHOWN = 3;
 function nearestTo(place, exceptId) {
   const { rows, now } = usePositions.getState();
   return [...rows.values()]
-    .filter((row) => row.at && !isStale(row, now) && row.userId !== exceptId)
+    .filter((row) => !silenceReason(row, now) && row.userId !== exceptId)
     .map((row) => ({ id: row.userId, km: distanceKm(row, place) }))
     .sort((a, b) => a.km - b.km)
     .slice(0, SHOWN);

@@ -7,7 +7,8 @@ import Icon from '../../../components/ui/Icon';
 import Row from '../../../components/ui/Row';
 import Section from '../../../components/ui/Section';
 import Stretch from '../../../components/ui/Stretch';
-import { formatClock, stepProgress } from '../../../components/tasks/formatting';
+import { stepProgress } from '../../../components/tasks/formatting';
+import { momentWords } from '../../../components/ui/words';
 import PendingMark from '../../../components/tasks/PendingMark';
 import Text from '../../../components/ui/Text';
 import { colors, space } from '../../../constants/theme';
@@ -31,7 +32,7 @@ const isQueued = (task, test) => Boolean(task.pendingActions?.some(({ payload })
 
 function Step({ task, step, number, onTick }) {
   const title = `${number}. ${step.text}`;
-  const hint = step.doneAt && `Done at ${formatClock(step.doneAt)}`;
+  const hint = step.doneAt && `Done at ${momentWords(step.doneAt)}`;
   if (onTick) {
     const trailing = isQueued(task, ({ stepId }) => stepId === step.id) && <PendingMark />;
     return (

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isActive, isOpen } from '../../../../domain/tasks/statuses.js';
 import { shorten } from '../../../../domain/text.js';
-import { isStale } from '../../../../domain/tracking/freshness.js';
+import { silenceReason } from '../../../../domain/tracking/freshness.js';
 import { initialsOf } from '../../../components/ui/Avatar';
 import IconButton from '../../../components/ui/IconButton';
 import MapButtons from '../../../components/places/MapButtons';
@@ -11,6 +11,7 @@ import { palette } from '../../../components/places/palette';
 import { createScene } from '../../../components/places/scene';
 import { useMapCamera } from '../../../components/places/useMapCamera';
 import { statusLooks } from '../../../constants/theme';
+import { useTask } from '../../../services/tasks.service';
 import {
   requestFit,
   selectDriver,
@@ -36,7 +37,7 @@ export const pinOf = ({ id, lat, lng, status, title }) => ({
 });
 
 function markerOf(driver, row, now) {
-  const stale = isStale(row, now);
+  const stale = Boolean(silenceReason(row, now));
   return {
     id: driver.id,
     lat: row.lat,
@@ -94,12 +95,16 @@ export default function LiveMap({ board, style, children }) {
   const [scene] = useState(createScene);
   const camera = useMapCamera();
   const settled = useRef(false);
-  const [height, setHeight] = useState(0);
+  const [size, setSize] = useState({});
   const taskId = useBoard((state) => state.taskId);
   const following = useBoard((state) => state.following);
   const fitRequests = useBoard((state) => state.fitRequests);
+  const picks = useBoard((state) => state.picks);
 
-  const task = board.allTasks.find(({ id }) => id === taskId);
+  const listed = board.allTasks.find(({ id }) => id === taskId);
+  // The activity feed also opens tasks of other days.
+  const unlisted = useTask(listed ? null : taskId).data;
+  const task = listed ?? unlisted;
   const driver =
     board.selectedDriver ??
     (task && isOpen(task) ? board.allDrivers.find(({ id }) => id === task.assigneeId) : null);
@@ -137,7 +142,7 @@ export default function LiveMap({ board, style, children }) {
   useEffect(() => {
     revealSelection();
     // On a phone the panel that opens for a selection can cover it.
-  }, [taskId, board.selectedDriver?.id, height]);
+  }, [picks, task?.lat, task?.lng, size.width, size.height]);
 
   useEffect(() => {
     if (settled.current || !board.loaded || scene.places().length === 0) return;
@@ -173,7 +178,7 @@ export default function LiveMap({ board, style, children }) {
         }}
         onResize={(layout) => {
           camera.surfaceProps.onResize(layout);
-          if (layout.height > 0) setHeight(layout.height);
+          if (layout.height > 0) setSize(layout);
         }}
         onPan={() => {
           settled.current = true;

@@ -2,21 +2,19 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FLAG_LABELS } from '../../../../domain/proofs/flags.js';
 import { isFinished } from '../../../../domain/tasks/statuses.js';
+import { doneAt } from '../../../../domain/tracking/punctuality.js';
 import Icon from '../../../components/ui/Icon';
 import Row from '../../../components/ui/Row';
 import Text from '../../../components/ui/Text';
 import Touchable from '../../../components/ui/Touchable';
 import StatusPill from '../../../components/tasks/StatusPill';
-import {
-  formatClock,
-  formatDistance,
-  formatWindow,
-  stepProgress,
-} from '../../../components/tasks/formatting';
+import { formatDistance, formatWindow, stepProgress } from '../../../components/tasks/formatting';
 import { uncompletedReason } from '../../../components/tasks/outcome';
+import { momentWords } from '../../../components/ui/words';
 import { colors, radii, space, statusLooks } from '../../../constants/theme';
 import Outlook from './Outlook';
 import ToneLine from './ToneLine';
+import { taskWarning } from './liveText';
 import { rowStyles } from './rowStyles';
 import useStackedRows from './useStackedRows';
 
@@ -30,9 +28,16 @@ function Outcome({ task }) {
   if (task.status === 'draft') return <ToneLine icon="paper-plane-outline" text="Not sent out" />;
   if (!isFinished(task) || !task.proofCount) return <Outlook task={task} />;
   const flags = task.proofFlags.map((flag) => FLAG_LABELS[flag]).join(', ');
+  const late = taskWarning(task);
   return (
     <>
-      <ToneLine firm tone="success" icon="images-outline" text={`Proof ${formatClock(task.finishedAt)}`} />
+      <ToneLine
+        firm
+        tone="success"
+        icon="images-outline"
+        text={`Proof ${momentWords(doneAt(task) ?? task.finishedAt)}`}
+      />
+      {late && <ToneLine firm={Boolean(flags)} {...late} />}
       {flags ? <ToneLine tone="warning" icon="flag-outline" text={flags} /> : null}
     </>
   );

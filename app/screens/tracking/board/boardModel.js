@@ -53,6 +53,7 @@ export function describeDrivers(users, vehicles, tasks) {
         name: user.displayName,
         sortKey: sortKeyOf(user),
         invited: user.invited,
+        groupIds: user.groupIds,
         vehicle: vehicleById.get(current?.vehicleId ?? user.vehicleId) ?? null,
         tasks: own,
         openCount: own.filter(isOpen).length,
@@ -82,19 +83,19 @@ const driverText = remembered(({ name, vehicle }) => {
   return foldText(`${name} ${vehicle?.label ?? ''} ${plate} ${plate.replace(/[\s-]/g, '')}`);
 });
 
-/** A task is found by its own words and its driver's; a driver by theirs and those of their open tasks. */
-export function searchBoard(search, tasks, drivers) {
+/** A task is found by its own words, its driver's and its group's; a driver by theirs, their groups' and open tasks'. */
+export function searchBoard(search, tasks, drivers, groups) {
   const words = searchWords(search);
   if (words.length === 0) return { tasks, drivers };
-  const found = (text) => words.every((word) => text.includes(word));
+  const found = (...texts) => words.every((word) => texts.some((text) => text?.includes(word)));
   const textByDriver = new Map(drivers.map((driver) => [driver.id, driverText(driver)]));
-  const taskFound = (task) => found(`${taskText(task)} ${textByDriver.get(task.assigneeId) ?? ''}`);
-  return {
-    tasks: tasks.filter(taskFound),
-    drivers: drivers.filter(
-      (driver) => found(driverText(driver)) || driver.tasks.filter(isOpen).some(taskFound),
-    ),
-  };
+  const textByGroup = new Map(groups.map(({ id, name }) => [id, foldText(name)]));
+  const taskFound = (task) =>
+    found(taskText(task), textByDriver.get(task.assigneeId), textByGroup.get(task.groupId));
+  const driverFound = (driver) =>
+    found(driverText(driver), ...driver.groupIds.map((id) => textByGroup.get(id))) ||
+    driver.tasks.filter(isOpen).some(taskFound);
+  return { tasks: tasks.filter(taskFound), drivers: drivers.filter(driverFound) };
 }
 
 /** A flat list in which each group that has members follows its `{id, heading, count}`. */

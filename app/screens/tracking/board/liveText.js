@@ -1,49 +1,48 @@
-import { isOnSite } from '../../../../domain/tracking/arrival.js';
-import { estimateArrival, punctuality } from '../../../../domain/tracking/eta.js';
+import { presence } from '../../../../domain/tracking/arrival.js';
+import { estimateArrival } from '../../../../domain/tracking/eta.js';
 import { SILENCE_LABELS, isStale, silenceReason } from '../../../../domain/tracking/freshness.js';
+import { lateByMs, riskOf } from '../../../../domain/tracking/punctuality.js';
+import { describePunctuality, formatSpan } from '../../../../domain/tracking/wording.js';
 import { isActive, isOpen } from '../../../../domain/tasks/statuses.js';
-import { formatClock } from '../../../components/tasks/formatting';
 import { momentWords } from '../../../components/ui/words';
-
-const MINUTE_MS = 60_000;
-
-/** "45 s", "12 min", "3 h 5 min", "2 d" */
-export function formatSpan(ms) {
-  const minutes = Math.floor(ms / MINUTE_MS);
-  if (minutes < 1) return `${Math.max(0, Math.floor(ms / 1000))} s`;
-  if (minutes < 60) return `${minutes} min`;
-  if (minutes < 24 * 60) return `${Math.floor(minutes / 60)} h${minutes % 60 ? ` ${minutes % 60} min` : ''}`;
-  return `${Math.floor(minutes / (24 * 60))} d`;
-}
 
 export const formatAge = (time, now) => `${formatSpan(now - Date.parse(time))} ago`;
 
 const line = (tone, icon, text) => ({ tone, icon, text });
 
+const ARRIVAL_LINES = {
+  on_site: (time) => line('success', 'location-outline', `On site since ${time}`),
+  left: (time) => line('neutral', 'location-outline', `Arrived ${time}, since left`),
+  unknown: (time) => line('neutral', 'location-outline', `Arrived ${time}, no position since`),
+};
+
 function whereabouts(task, row, now) {
   if (!task.seenAt && !isActive(task)) return line('neutral', 'eye-off-outline', 'Not yet seen');
   if (!isActive(task)) return line('neutral', 'eye-outline', `Seen ${momentWords(task.seenAt)}`);
-  if (isOnSite(task, row))
-    return line('success', 'location-outline', `On site since ${formatClock(task.arrivedAt)}`);
-  if (task.arrivedAt)
-    return line('neutral', 'location-outline', `Arrived ${formatClock(task.arrivedAt)}, since left`);
+  if (task.arrivedAt) return ARRIVAL_LINES[presence(task, row, now)](momentWords(task.arrivedAt));
   const estimate = estimateArrival(task, row, now);
-  if (estimate) return line('neutral', 'time-outline', `ETA about ${formatClock(estimate.at)}`);
+  if (estimate) return line('neutral', 'time-outline', `ETA about ${momentWords(estimate.at)}`);
+  // The warning beside it gives the reason.
+  if (riskOf(task, row, now)) return null;
   const silence = task.approximate ? 'Approximate address' : row && SILENCE_LABELS[silenceReason(row, now)];
   return silence ? line('neutral', 'help-circle-outline', `No ETA · ${silence}`) : null;
 }
 
-function warning(task, row, now) {
-  const verdict = punctuality(task, row, now);
-  if (verdict === 'at_risk') return line('warning', 'warning-outline', 'At risk');
-  return verdict && line('danger', 'alarm-outline', `Late${lateBy(now - Date.parse(task.windowEnd))}`);
+const RISK_LABELS = { ...SILENCE_LABELS, not_accepted: 'Not accepted' };
+
+/** That a task is late or at risk, as a `{tone, icon, text}`; or null. A finished task needs no `row` or `now`. */
+export function taskWarning(task, row, now) {
+  const lateMs = lateByMs(task, now);
+  if (lateMs > 0) return line('danger', 'alarm-outline', describePunctuality(lateMs));
+  const risk = riskOf(task, row, now);
+  return (
+    risk && line('warning', 'warning-outline', ['At risk', RISK_LABELS[risk]].filter(Boolean).join(' · '))
+  );
 }
 
-const lateBy = (ms) => (ms < MINUTE_MS ? '' : ` by ${formatSpan(ms)}`);
-
-/** How an open task is going, as up to two `{tone, icon, text}`, the warning first. */
+/** How a task is going, as up to two `{tone, icon, text}`, the warning first. */
 export const taskOutlook = (task, row, now) =>
-  isOpen(task) ? [warning(task, row, now), whereabouts(task, row, now)].filter(Boolean) : [];
+  [taskWarning(task, row, now), isOpen(task) && whereabouts(task, row, now)].filter(Boolean);
 
 /** How far a driver's position can be trusted: its `age`, and the `trouble` behind a missing or stale one. */
 export function driverSignal(row, now) {

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { taskMatcher } from '../../../../domain/tasks/filters.js';
-import { STATUSES, isOpen } from '../../../../domain/tasks/statuses.js';
-import { punctuality } from '../../../../domain/tracking/eta.js';
+import { STATUSES } from '../../../../domain/tasks/statuses.js';
+import { punctuality } from '../../../../domain/tracking/punctuality.js';
 import { silenceReason } from '../../../../domain/tracking/freshness.js';
 import { middleOf } from '../../../components/places/geometry';
 import { useGroups, useUsers, useVehicles } from '../../../services/directory.service';
@@ -37,7 +37,7 @@ function useLiveIds(items, test) {
   return ids;
 }
 
-const isBehind = (task, rows, now) => isOpen(task) && punctuality(task, rows.get(task.assigneeId), now);
+const isBehind = (task, rows, now) => punctuality(task, rows.get(task.assigneeId), now);
 const isSilent = ({ id }, rows, now) => rows.has(id) && silenceReason(rows.get(id), now);
 
 /** Today's tasks, which the drivers are described by, and the list to show: the same unless filters reach further. */
@@ -94,8 +94,9 @@ export default function useBoardData() {
   const { origin, originName } = useOrigin(selectedDriver, allTasks, Boolean(filters.maxKm));
 
   const found = useMemo(
-    () => searchBoard(search, allTasks.filter(taskMatcher(filtersToQuery(filters, origin))), allDrivers),
-    [search, allTasks, filters, origin, allDrivers],
+    () =>
+      searchBoard(search, allTasks.filter(taskMatcher(filtersToQuery(filters, origin))), allDrivers, groups),
+    [search, allTasks, filters, origin, allDrivers, groups],
   );
   const behindIds = useLiveIds(allTasks, isBehind);
   const silentIds = useLiveIds(allDrivers, isSilent);

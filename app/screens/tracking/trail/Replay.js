@@ -1,33 +1,37 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { formatSpan } from '../../../../domain/tracking/wording.js';
 import Card from '../../../components/ui/Card';
 import LabelledValue from '../../../components/ui/LabelledValue';
 import List from '../../../components/ui/List';
 import Row from '../../../components/ui/Row';
-import { formatClock, formatDistance } from '../../../components/tasks/formatting';
+import { formatDistance } from '../../../components/tasks/formatting';
 import useIsWide from '../../../components/ui/useIsWide';
+import { momentWords } from '../../../components/ui/words';
 import { colors, radii, space } from '../../../constants/theme';
 import EventRow, { TimelineRow } from '../board/EventRow';
-import { formatSpan } from '../board/liveText';
 import ReplayBar from './ReplayBar';
 import TrailMap from './TrailMap';
-import { prepareReplay } from './replay';
+import { gapLabel, prepareReplay } from './replay';
 import usePlayback from './usePlayback';
 
 const SIDE_WIDTH = 380;
 const TOTAL_WIDTH = 72;
 
-function Moment({ moment: { event, stop, gap }, ...row }) {
-  if (event) return <EventRow anonymous event={event} {...row} />;
-  const { from, to } = stop ?? gap;
-  const words = stop
-    ? { icon: 'pause-outline', color: colors.text, title: `Stop ${stop.label} · ${formatSpan(to - from)}` }
-    : {
-        icon: 'cloud-offline-outline',
-        color: colors.danger,
-        title: `No positions for ${formatSpan(to - from)}`,
-      };
-  return <TimelineRow {...words} time={formatClock(from)} details={`Until ${formatClock(to)}`} {...row} />;
+function wordsFor({ stop, gap }, length) {
+  if (stop) return { icon: 'pause-outline', color: colors.text, title: `Stop ${stop.label} · ${length}` };
+  const title = !gap.break || gap.break === 'off_shift' ? `${gapLabel(gap)} for ${length}` : gapLabel(gap);
+  return gap.break
+    ? { icon: 'unlink-outline', color: colors.secondary, title }
+    : { icon: 'cloud-offline-outline', color: colors.danger, title };
+}
+
+function Moment({ moment, ...row }) {
+  if (moment.event) return <EventRow anonymous event={moment.event} {...row} />;
+  const { from, to } = moment.stop ?? moment.gap;
+  const words = wordsFor(moment, formatSpan(to - from));
+  const details = `Until ${momentWords(to)}${moment.gap?.break ? ' · no distance counted' : ''}`;
+  return <TimelineRow {...words} time={momentWords(from)} details={details} {...row} />;
 }
 
 /** A trail's map, totals, slider and timeline, all showing the same moment. */

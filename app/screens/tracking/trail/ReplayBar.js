@@ -6,13 +6,14 @@ import Text from '../../../components/ui/Text';
 import { eventColor } from '../../../components/tasks/events';
 import { colors, space } from '../../../constants/theme';
 import TimeSlider from './TimeSlider';
-import { whereAt } from './replay';
+import { gapLabel, whereAt } from './replay';
 
 const STEPS = 500;
 
 function doingAt(replay, atMs) {
   const place = whereAt(replay, atMs);
-  if (!place || place.inGap) return 'No positions';
+  if (!place) return 'No positions';
+  if (place.inGap) return gapLabel(place.inGap);
   if (replay.stops.some(({ from, to }) => from <= atMs && atMs <= to)) return 'Stopped';
   return place.speedKmh == null ? ' ' : `${Math.round(place.speedKmh)} km/h`;
 }
@@ -26,7 +27,7 @@ export default function ReplayBar({ replay, playback: { atMs, playing, seek, tog
 
   function markOf({ id, atMs: markMs, event, gap }) {
     const look = gap
-      ? [styles.gap, { width: `${100 * (share(gap.to) - share(gap.from))}%` }]
+      ? [styles.gap, gap.break && styles.break, { width: `${100 * (share(gap.to) - share(gap.from))}%` }]
       : [styles.event, { backgroundColor: eventColor(event) }];
     return <View key={id} style={[look, { left: `${100 * share(markMs)}%` }]} />;
   }
@@ -65,6 +66,7 @@ const styles = StyleSheet.create({
   marks: { position: 'absolute', top: 6, left: 8, right: 8, height: 8, pointerEvents: 'none' },
   event: { position: 'absolute', width: 3, height: 8, marginLeft: -1, borderRadius: 1 },
   gap: { position: 'absolute', top: 5, height: 3, backgroundColor: colors.danger },
+  break: { backgroundColor: colors.label },
   reading: { minWidth: 76, alignItems: 'flex-end' },
   clock: { fontVariant: ['tabular-nums'] },
 });

@@ -16,12 +16,13 @@ import { sizes, space } from '../../../constants/theme';
 import { useDriverActivity } from '../../../services/activity.service';
 import { useUsers } from '../../../services/directory.service';
 import { useTrail } from '../../../services/positions.service';
-import { useTaskList } from '../../../services/tasks.service';
+import { useAttempts, useTaskList } from '../../../services/tasks.service';
 import { useSocketEvent } from '../../../services/socket.service';
 import { serverNow } from '../../../sync/core/clock';
 import Replay from './Replay';
+import { legStart } from './replay';
 
-/** The server gives 24 hours at most; of anything longer this is the end. */
+/** The server gives 25 hours at most; of anything longer this is the end. */
 const spanOf = (fromMs, toMs) => ({
   from: new Date(Math.max(fromMs, toMs - LONGEST_TRAIL_MS)).toISOString(),
   to: new Date(toMs).toISOString(),
@@ -50,6 +51,24 @@ function DayPicker({ day, onChange }) {
   );
 }
 
+const isAbout = (event, task) => event.taskId === task.id && event.attempt === task.attempt;
+
+/** The tasks that a driver's events are about. One that has since gone out again is read as the driver had it. */
+function useTasksOf(driverId, span, events) {
+  const held = useTaskList({ assigneeId: driverId, ...span, outstanding: true });
+  const oneEach = new Map(events.map((event) => [event.taskId, event]));
+  const former = useAttempts(
+    [...oneEach.values()].filter((event) => held.data && !held.data.some((task) => isAbout(event, task))),
+  );
+  const tasks = useMemo(() => {
+    const known = [...(held.data ?? []), ...former.data].filter((task) =>
+      events.some((event) => isAbout(event, task)),
+    );
+    return [...new Map(known.map((task) => [task.id, task])).values()];
+  }, [held.data, former.data, events]);
+  return { tasks, isLoading: held.isPending || former.isLoading };
+}
+
 function DriverTrail({ driverId, taskId, from, to }) {
   const [fromMs, toMs] = [from, to].map(Date.parse);
   // With no day chosen, it is the stretch that the link asked for.
@@ -58,7 +77,6 @@ function DriverTrail({ driverId, taskId, from, to }) {
   const name = useUsers().data?.find(({ id }) => id === driverId)?.displayName;
   const trail = useTrail(driverId, span);
   const activity = useDriverActivity(driverId, span);
-  const assigned = useTaskList({ assigneeId: driverId, ...span, outstanding: true });
   const onlyTaskId = day ? null : taskId;
 
   useSocketEvent('task.updated', ({ lastEvent }) => lastEvent?.actorId === driverId && activity.refetch());
@@ -67,10 +85,7 @@ function DriverTrail({ driverId, taskId, from, to }) {
     () => (activity.data ?? []).filter((event) => !onlyTaskId || event.taskId === onlyTaskId),
     [activity.data, onlyTaskId],
   );
-  const tasks = useMemo(
-    () => (assigned.data ?? []).filter((task) => events.some((event) => event.taskId === task.id)),
-    [assigned.data, events],
-  );
+  const { tasks, isLoading } = useTasksOf(driverId, span, events);
 
   return (
     <Screen title={name ? `Trail of ${name}` : 'Trail'} scroll={false} fullWidth>
@@ -89,7 +104,7 @@ function DriverTrail({ driverId, taskId, from, to }) {
       <QueryState query={trail}>
         {(data) =>
           // The map opens once on the route and its tasks together.
-          activity.isLoading || assigned.isPending ? (
+          activity.isLoading || isLoading ? (
             <Loading />
           ) : data.items.length > 0 ? (
             <Replay key={span.from} trail={data} events={events} tasks={tasks} name={name ?? ''} />
@@ -106,9 +121,21 @@ function DriverTrail({ driverId, taskId, from, to }) {
   );
 }
 
-/** One driver's day, or with `from` and `to` one task's stretch of it. */
+function TaskLeg(params) {
+  const activity = useDriverActivity(params.driverId, params);
+  if (activity.isLoading)
+    return (
+      <Screen title="Trail">
+        <Loading />
+      </Screen>
+    );
+  return <DriverTrail {...params} from={legStart(activity.data ?? [], params.taskId) ?? params.from} />;
+}
+
+/** One driver's day, or its stretch `from` one time `to` another, or with `taskId` that stretch's leg to the task. */
 export default function Trail({ route: { params } }) {
-  return <DriverTrail key={JSON.stringify(params)} {...params} />;
+  const Shown = params.taskId && params.from && params.to ? TaskLeg : DriverTrail;
+  return <Shown key={JSON.stringify(params)} {...params} />;
 }
 
 const styles = StyleSheet.create({

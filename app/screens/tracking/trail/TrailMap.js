@@ -11,16 +11,16 @@ import { colors, statusLooks } from '../../../constants/theme';
 import { pinOf } from '../board/LiveMap';
 import { statusesAt, whereAt } from './replay';
 
-function wholeRoute({ stretches }) {
-  const gapAfter = (stretch, index) => ({
+function wholeRoute({ stretches, gaps }) {
+  const lineAcross = (index) => ({
     id: `gap ${index}`,
-    points: [stretch.at(-1), stretches[index + 1][0]],
+    points: [stretches[index].at(-1), stretches[index + 1][0]],
     color: colors.danger,
     dashed: true,
   });
   return [
     ...stretches.map((points, index) => ({ id: `ahead ${index}`, points, color: palette.routeAhead })),
-    ...stretches.slice(0, -1).map(gapAfter),
+    ...gaps.flatMap((gap, index) => (gap.break ? [] : lineAcross(index))),
   ];
 }
 
@@ -34,7 +34,7 @@ function routeBehind({ stretches }, atMs, place) {
     }));
 }
 
-/** A trail as it stood at `atMs`: amber behind the driver, grey ahead, and dotted red where nothing was recorded. */
+/** A trail as it stood at `atMs`: amber behind the driver, grey ahead, dotted red across a silence, and nothing across a break. */
 export default function TrailMap({ replay, tasks, name, atMs, style }) {
   const [scene] = useState(createScene);
   const camera = useMapCamera();
@@ -53,7 +53,7 @@ export default function TrailMap({ replay, tasks, name, atMs, style }) {
       atMs: undefined,
       color,
       initials: initialsOf(name),
-      stale: place.inGap,
+      stale: Boolean(place.inGap),
     };
     scene.setRoute([...route, ...routeBehind(replay, atMs, place)], replay.stops);
     scene.setPins(tasks.map((task) => pinOf({ ...task, status: statuses.get(task.id) ?? 'assigned' })));

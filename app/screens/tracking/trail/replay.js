@@ -9,6 +9,19 @@ const STATUS_AFTER = {
   failed: 'failed',
 };
 
+const ENDS_A_VISIT = ['completed', 'failed'];
+
+const GAP_LABELS = { off_shift: 'Not tracked', other_phone: 'Changed phone', jump: 'Position jumped' };
+export const gapLabel = (gap) => GAP_LABELS[gap.break] ?? 'No positions';
+
+/** When the driver set off for a task: the end of their last visit before reaching it. `events` come newest first. */
+export function legStart(events, taskId) {
+  const arrival = events.find((event) => event.taskId === taskId && event.type === 'arrived');
+  const endsEarlierVisit = (event) =>
+    event.taskId !== taskId && ENDS_A_VISIT.includes(event.type) && !(event.at > arrival?.at);
+  return events.find(endsEarlierVisit)?.at;
+}
+
 const timed = (span) => ({ ...span, from: Date.parse(span.from), to: Date.parse(span.to) });
 
 /** A trail and its TaskEvents, with times as numbers, as the unbroken `stretches` and one `timeline`. */
@@ -37,12 +50,12 @@ export function prepareReplay(trail, events) {
   return { fixes, stretches, stops, gaps, timeline, startMs: Math.min(...times), endMs: Math.max(...times) };
 }
 
-/** Where the driver was. In a gap nobody knows, so that is the last fix before it, marked `inGap`. */
+/** Where the driver was. In a gap nobody knows, so that is the last fix before it, with that gap as `inGap`. */
 export function whereAt({ fixes, gaps }, atMs) {
   const index = fixes.findLastIndex((fix) => fix.atMs <= atMs);
   if (index < 0) return null;
   const [fix, next] = [fixes[index], fixes[index + 1]];
-  const inGap = gaps.some(({ from, to }) => from < atMs && atMs < to);
+  const inGap = gaps.find(({ from, to }) => from < atMs && atMs < to);
   if (!next || gaps.some(({ from }) => from === fix.atMs)) return { ...fix, inGap };
   const moving = next.lat !== fix.lat || next.lng !== fix.lng;
   return {
@@ -59,7 +72,12 @@ export function statusesAt({ timeline }, tasks, atMs) {
   const endedByProof = ({ type, taskId }) =>
     type === 'proof_review' &&
     tasks.some(({ id, status, proofCount }) => id === taskId && status === 'completed' && proofCount === 1);
+  // What happened before the trail begins is on the tasks alone.
   const statuses = new Map();
+  for (const { id, acceptedAt, startedAt } of tasks) {
+    if (Date.parse(acceptedAt) <= atMs)
+      statuses.set(id, Date.parse(startedAt) <= atMs ? 'in_progress' : 'accepted');
+  }
   for (const { event, atMs: eventMs } of timeline) {
     const status = event && (endedByProof(event) ? 'completed' : STATUS_AFTER[event.type]);
     if (status && eventMs <= atMs) statuses.set(event.taskId, status);
