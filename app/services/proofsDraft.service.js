@@ -22,6 +22,13 @@ export function useUnfinishedProofs() {
   return Object.values(items).filter((draft) => unsubmitted(draft, actions) && hasWork(draft));
 }
 
+/** The editor of the proof that was begun on this visit, or null. */
+export function useBegunProof({ id, attempt }) {
+  const account = useAccount();
+  const begun = useUnfinishedProofs().some(({ task }) => task.id === id && task.attempt === attempt);
+  return begun ? draftEditor(account, id) : null;
+}
+
 /** A task's draft, begun if the task can be completed. It outlives the task: `live.data` may be null. */
 export function useProofDraft(taskId) {
   const account = useAccount();
@@ -36,11 +43,12 @@ export function useProofDraft(taskId) {
   const stored = items[taskId];
   const draft = unsubmitted(stored, actions);
   const completable = Boolean(task) && task.assigneeId === account.userId && allows(task, 'complete');
+  const earlierVisit = completable && Boolean(draft) && hasWork(draft) && draft.task.attempt !== task.attempt;
   const signed = stored && isSignature(stored.strokes);
 
   useEffect(() => {
     if (loaded && completable) editor.follow(task);
-  }, [editor, loaded, completable, task, signed]);
+  }, [editor, loaded, completable, task, signed, earlierVisit]);
 
   useEffect(() => {
     if (loaded) editor.photos.resume();
@@ -58,7 +66,8 @@ export function useProofDraft(taskId) {
     live,
     draft,
     editor,
-    tickable: completable ? task : null,
+    earlierVisit,
+    tickable: completable && !earlierVisit ? task : null,
     loading: !loaded || (completable && !draft),
     reviewAhead:
       draft && task !== undefined && (task ? reviewReason(task, draft.task, account.userId) : 'gone'),

@@ -24,12 +24,16 @@ async function acceptOffer({ api, tasks }, { id, version, attempt, revision }) {
 export function driverActions(account, task) {
   const { queue, tasks, userId } = account;
 
-  async function enqueue(kind, details) {
+  function payloadOf(details) {
     const { id: taskId, title: taskTitle, attempt, version } = task;
-    const payload = { taskId, taskTitle, attempt, version, driverId: userId, at: serverNowIso(), ...details };
+    return { taskId, taskTitle, attempt, version, driverId: userId, at: serverNowIso(), ...details };
+  }
+
+  async function enqueue(kind, details) {
+    const payload = payloadOf(details);
     // The shared rule refuses here what the server would, a second tap before the redraw included.
     queue.kinds[kind].apply(
-      taskWithPending(tasks.find(taskId) ?? task, queue.actions(), queue.kinds),
+      taskWithPending(tasks.find(task.id) ?? task, queue.actions(), queue.kinds),
       payload,
     );
     await queue.add(kind, payload);
@@ -41,9 +45,14 @@ export function driverActions(account, task) {
     start: () => enqueue('start', { vehicleId: knownUser(account)?.vehicleId }),
     /** `photos` are `{file}`s kept on the device. */
     fail: ({ reason, note, photos = [], draftId }) => enqueue('fail', { reason, note, photos, draftId }),
+    /** The same for a task that has moved on: the report goes to the office for review. */
+    reportLateFailure: (report) => queue.add('lateRecord', payloadOf({ ...report, recordKind: 'failure' })),
     tickStep: (stepId, done) => enqueue('tickStep', { stepId, done }),
     addCost: ({ label, amountMinor, currency }) =>
       enqueue('addCost', { cost: { id: newId(), label, amountMinor, currency } }),
+    correctCost: ({ id, label, amountMinor, currency }) =>
+      enqueue('correctCost', { cost: { id, label, amountMinor, currency } }),
+    removeCost: (cost) => enqueue('removeCost', { cost }),
   };
 }
 

@@ -127,8 +127,31 @@ test('an action that the server refuses stays beside its task until it is dismis
   await setOnline(true);
 
   await screen.findByText('The dispatcher removed this step.');
+  await screen.findByText('Step not sent');
   await press('Dismiss');
   await waitFor(() => expect(screen.queryByText('The dispatcher removed this step.')).toBeNull());
+});
+
+test('a driver corrects a mistyped cost and its currency offline, and an error goes as it is mended', async () => {
+  const { driver, task, serverHas } = await driverWithTask({}, 'accept');
+  await driver.post(`/tasks/${task.id}/costs`, { label: 'Toll', amountMinor: 25_000, currency: 'USD' });
+  const { queue } = await launchApp(driver, 'TaskDetail', { taskId: task.id });
+  await screen.findByText('Added by you');
+  await setOnline(false);
+  await press('Correct Toll');
+  await type('Amount', '2.50');
+  jest.spyOn(queue, 'add').mockRejectedValueOnce(new Error('No room'));
+  await press('Save cost');
+  await screen.findByText('No room');
+  await type('Currency', 'EUR');
+  await waitFor(() => expect(screen.queryByText('No room')).toBeNull());
+  await press('Save cost');
+  await screen.findAllByText('2.50 EUR');
+  await setOnline(true);
+  await serverHas({ costs: [{ amountMinor: 250, currency: 'EUR' }] });
+
+  for (const name of ['Correct Toll', 'Remove cost', 'Remove']) await press(name);
+  await serverHas({ costs: [] });
 });
 
 test('History that cannot be loaded says so, and loads on another try', async () => {

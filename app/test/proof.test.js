@@ -8,13 +8,15 @@ import sharp from 'sharp';
 import { doorstep, FLOUR, isInkOnWhite, startedTask } from '../../e2e/support/doorstep';
 import { signOut } from '../services/auth.service';
 import { currentAccount } from '../stores/session';
-import { choose, type } from './gestures';
+import { choose, touch, type } from './gestures';
 import { launchApp, newFirm, open, radio, relaunchApp, setOnline } from './harness';
 
 const SCRIBBLE = [20, 60, 110, 170, 240].map((x, index) => [x, index % 2 ? 50 : 120]);
 
 const button = (name) => screen.findByRole('button', { name, disabled: false });
 const press = async (name) => fireEvent.press(await button(name));
+// By count: printing an element at each failed try would starve the work that is awaited.
+const gone = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 const firstPhotoUploaded = () => screen.findAllByLabelText('Photo 1, uploaded');
 const uploads = () => radio.requests.filter(({ path }) => path === '/media');
 
@@ -249,12 +251,15 @@ test('a dark photo can be retaken, and a blurred one kept and captioned; an addi
 
   await open('TaskDetail', { taskId: job.task.id });
   await press('Add a photo or note');
+  await press('Add');
+  await screen.findByText('Write a note or take a photo.');
   await type('Note', 'A sharper one');
+  await gone('Write a note or take a photo.');
   await photographInForm(1);
   await restart();
   await press('Finish');
   await press('Add');
-  await waitFor(() => expect(screen.queryByText('Add to the proof')).toBeNull());
+  await gone('Add to the proof');
   expect((await delivered(job)).additions).toMatchObject([
     { note: 'A sharper one', photoKey: expect.any(String) },
   ]);
@@ -287,9 +292,14 @@ test('a denied or busy camera says why, and recovers on return from Settings', a
   const comeBack = () => act(() => listening.mock.lastCall[1]('active'));
   await atTheDoor();
   await screen.findByText('Camera access is off');
+  await press('Close camera');
+  await waitFor(() => expect(screen.queryAllByLabelText('Take photo').length).toBe(0));
+  await screen.findByText(/cannot be submitted without one. Allow the camera/);
   await press('Open settings');
   expect(Linking.openSettings).toHaveBeenCalled();
 
+  await press('Add photo');
+  await button('Try again');
   lens.granted = true;
   await comeBack();
   await screen.findByText('The camera will not start');
@@ -311,10 +321,11 @@ test('a draft outlives its task, and goes to review', async () => {
   expect(pod).toMatchObject({ state: 'review', reviewReason: 'reassigned' });
 
   await job.admin.post(`/pods/${pod.id}/review`, { decision: 'set_aside' });
+  await screen.findByText('Proof set aside by the dispatcher');
   await relaunchApp();
   await screen.findByText('Proof set aside by the dispatcher');
   await press('Dismiss');
-  await waitFor(() => expect(screen.queryByText('Proof set aside by the dispatcher')).toBeNull());
+  await gone('Proof set aside by the dispatcher');
 });
 
 test('the Fail form outlives a restart, and is sent once though the app dies as it is queued', async () => {
@@ -342,16 +353,84 @@ test('the Fail form outlives a restart, and is sent once though the app dies as 
   });
 });
 
-test('the photos of a Fail form whose task is taken away stay until the driver discards them', async () => {
+test('a Fail form whose task is taken away goes to the office, and the driver hears the decision', async () => {
   const job = await startedTask(await newFirm());
   await launchApp(job.driver, 'TaskDetail', { taskId: job.task.id });
   await press('Mark failed');
   await photographInForm();
   await job.admin.act(job.task, 'reassign', { assigneeId: (await job.firm.addDriver('Bea')).id });
   await press('Back to tasks');
-  await press('View photos');
-  await press('Close photo');
-  await press('Dismiss');
-  await press('Discard');
+  await press('Finish');
+  await choose('Reason', 'refused');
+  await press('Send report');
+  await screen.findByText('Sent to the office for review');
   await waitFor(() => expect(disk.documents()).toEqual([]));
+  const [record] = (await job.admin.get(`/tasks/${job.task.id}`)).lateRecords;
+  expect(record).toMatchObject({ reason: 'refused', photoKeys: [expect.any(String)] });
+  await job.admin.post(`/tasks/${job.task.id}/late-records/${record.id}/review`, { decision: 'accept' });
+  await screen.findByText('Accepted by the office');
+});
+
+test('a new visit never inherits the proof that an earlier one began', async () => {
+  const job = await atTheDoor();
+  async function visitAgain() {
+    await open('MyTasks');
+    await job.admin.act(job.task, 'reassign', { assigneeId: job.driver.id });
+    await open('TaskDetail', { taskId: job.task.id });
+    for (const name of ['Accept', 'Start', 'Complete']) await press(name);
+  }
+  await shoot(1);
+  await press('Done');
+  await press('Back');
+  await press('Mark failed');
+  await screen.findByText(/This discards the proof that you began/);
+  await choose('Reason', 'refused');
+  await press('Mark task failed');
+  await waitFor(async () => expect([await job.status(), disk.documents()]).toEqual(['failed', []]));
+  await screen.findByText('Marked failed');
+
+  await visitAgain();
+  await shoot(1);
+  await press('Done');
+  await visitAgain();
+  await press('Start a fresh proof');
+  await press('Discard');
+  await shoot(1);
+  await press('Done');
+  await press('Submit proof');
+  await screen.findByText('Proof submitted');
+  expect(await delivered(job)).toMatchObject({ state: 'accepted', attempt: 3, photos: [{}] });
+});
+
+test('the driver checks an edit to the stock, and the proof keeps who signed, when and for how many', async () => {
+  const job = await atTheDoor({ stock: [FLOUR] });
+  const { id, version } = job.task;
+  await shoot(1);
+  await touch('Done', { timestamp: 0 });
+  await touch('Submit proof', { timestamp: 200 });
+  await job.admin.patch(`/tasks/${id}`, { version, stock: [{ ...FLOUR, expectedQty: 6 }] });
+  await screen.findByText(`${FLOUR.description}: 6 expected, was 4`);
+  await screen.findByText('Check what the office changed');
+  await press('I have checked');
+
+  await press('Add a signature');
+  fireEvent(await layOutPad(350), 'stroke', SCRIBBLE);
+  await screen.findByText("Type the signer's name");
+  await type('Signer’s name', 'Zoë Frick');
+  await press(`One less ${FLOUR.description}`);
+  await type(`Reason: ${FLOUR.description}`, 'Torn');
+  await screen.findByText(/A quantity changed after signing/);
+  fireEvent(screen.getByTestId('signature-canvas'), 'stroke', [[100, 100]]);
+  await press('Add photo');
+  await shoot(2);
+  await press('Done');
+  await press('Submit proof');
+  fireEvent(await screen.findByTestId('signature-ink'), 'load');
+  await screen.findByText('Proof submitted');
+
+  const pod = await delivered(job);
+  expect(pod).toMatchObject({ state: 'accepted', delivered: [{ signedQty: 6, deliveredQty: 5 }] });
+  expect(pod.photos.map(({ takenAt }) => takenAt > pod.signedAt)).toEqual([false, true]);
+  await open('TaskDetail', { taskId: id });
+  await screen.findByText(`${FLOUR.description}: signed for 6, then changed to 5`);
 });

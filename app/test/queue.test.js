@@ -4,6 +4,7 @@ import { keychain } from 'expo-secure-store';
 import sharp from 'sharp';
 import { eventually } from '../../e2e/support/eventually';
 import { PASSWORD } from '../../e2e/support/firm';
+import { keepFile } from '../device/files/files';
 import { signOut } from '../services/auth.service';
 import { driverActions } from '../services/taskActions.service';
 import { currentAccount, endSession, renewSession, restoreSession, useSession } from '../stores/session';
@@ -32,7 +33,7 @@ async function driverWithTask() {
 }
 
 const shown = (task, { queue } = currentAccount()) => taskWithPending(task, queue.actions(), queue.kinds);
-const tap = (task, action) => driverActions(currentAccount(), shown(task))[action]();
+const tap = (task, action, details) => driverActions(currentAccount(), shown(task))[action](details);
 
 async function reconnect() {
   await currentAccount().queue.flush();
@@ -107,6 +108,65 @@ test('an action that cannot be stored is refused on the spot and never sent', as
   expect(radio.requests).toEqual([]);
 });
 
+async function picture() {
+  const grey = sharp({ create: { width: 64, height: 48, channels: 3, background: '#888' } });
+  return disk.writeToCache(await grey.jpeg().toBuffer(), 'jpg').uri;
+}
+
+const TOLL = { label: 'Toll', amountMinor: 250, currency: 'EUR' };
+
+async function failOffline(task) {
+  radio.setOnline(false);
+  await tap(task, 'accept');
+  await tap(task, 'start');
+  await tap(task, 'addCost', TOLL);
+  const photos = [{ file: await keepFile(await picture(), 'jpg') }, { file: 'lost.jpg' }];
+  await tap(task, 'fail', { reason: 'damaged', note: 'Split', photos });
+}
+
+const COST = { kind: 'cost', cost: TOLL, state: 'review' };
+const FAILURE = { kind: 'failure', reason: 'damaged', note: 'Split', photoKeys: [expect.any(String)] };
+
+test.each([
+  [
+    'it is reassigned',
+    async ({ firm, task }) => firm.admin.act(task, 'reassign', { assigneeId: (await firm.addDriver()).id }),
+    { status: 'assigned', costs: [], lateRecords: [COST, FAILURE] },
+  ],
+  [
+    'its currency changes',
+    ({ firm, task: { id, version } }) =>
+      firm.admin.patch(`/tasks/${id}`, { version, costs: [{ ...TOLL, currency: 'GBP' }] }),
+    { status: 'failed', costs: [{ currency: 'GBP' }], lateRecords: [COST] },
+  ],
+  [
+    'the van is retired',
+    ({ firm, driver }) => firm.admin.patch(`/vehicles/${driver.vehicleId}`, { active: false }),
+    { status: 'accepted', costs: [TOLL], lateRecords: [FAILURE] },
+  ],
+])('what a driver records offline on a task reaches the office though %s', async (_, change, expected) => {
+  const day = await driverWithTask();
+  await failOffline(day.task);
+  await change(day);
+  await reconnect();
+  expect(await day.onServer()).toMatchObject({ ...expected, needsAction: true });
+  expect(disk.documents()).toEqual([]);
+});
+
+test('a failure report and a cost that were stored as refused go to review, and are not tried on the task again', async () => {
+  const { driver, task, onServer, account } = await driverWithTask();
+  await failOffline(task);
+  await account.queue.flush();
+  const refusal = { code: 'stale_version', message: 'Task changed by dispatcher' };
+  for (const action of account.queue.actions())
+    await account.storage.set(`action:${action.id}`, { ...action, refusal });
+  await killApp();
+  for (const action of ['accept', 'start']) await driver.act(task, action);
+  await restoreSession();
+  await reconnect();
+  expect(await onServer()).toMatchObject({ status: 'in_progress', costs: [], lateRecords: [COST, FAILURE] });
+});
+
 async function deliverOffline(account, task) {
   radio.setOnline(false);
   await tap(task, 'accept');
@@ -114,10 +174,7 @@ async function deliverOffline(account, task) {
   await storedDrafts(account).drafts.ready;
   const draft = draftEditor(account, task.id);
   draft.follow(shown(task));
-  const shot = await sharp({ create: { width: 64, height: 48, channels: 3, background: '#888' } })
-    .jpeg()
-    .toBuffer();
-  await draft.addPhoto(disk.writeToCache(shot, 'jpg').uri, { locating: Promise.resolve(null) });
+  await draft.addPhoto(await picture(), { locating: Promise.resolve(null) });
   await draft.submit({ position: null });
 }
 

@@ -1,17 +1,19 @@
 // Real queues against the real server, over a bad network. SIMULATION_SEEDS sets how many days are played.
 // A seed fixes the choices that are drawn; real timing still varies which request meets which fault.
 import sharp from 'sharp';
+import { describeCost } from '../../domain/tasks/lateRecords';
 import { eventually } from '../../e2e/support/eventually';
 import { apiClient } from '../../e2e/support/firm';
 import { createChance } from '../../server/demo/chance';
 import { newFirm, wipePhone } from './phone';
 import { radio } from './radio';
 import { badNetwork } from './simulation/faults';
-import { dispatcherMove, driverMove, unlessRefused } from './simulation/moves';
+import { dispatcherMove, driverMove, unlessRefused, visitInVain } from './simulation/moves';
 import { SimulatedPhone } from './simulation/phone';
 
 const SEEDS = Array.from({ length: Number(process.env.SIMULATION_SEEDS ?? 3) }, (_, index) => index + 1);
 const MOVES = 120;
+const NEVER_REFUSED = ['proof', 'message', 'fail', 'addCost', 'correctCost', 'lateRecord'];
 const EVENT_OF = { accept: 'accepted', reject: 'rejected', start: 'started', fail: 'failed' };
 
 let phones = [];
@@ -32,7 +34,8 @@ async function playDay(world, drivers) {
   for (let move = 0; move < MOVES; move += 1) {
     const phone = chance.pick(drivers);
     await phone.signInAgainIfAsked();
-    if (move < 4 || chance.oneIn(6)) await dispatcherMove(world).catch(unlessRefused);
+    if (move % 50 === 30) await visitInVain(phone, world);
+    else if (move < 4 || chance.oneIn(6)) await dispatcherMove(world).catch(unlessRefused);
     else if (chance.oneIn(7)) await chance.pick(mishaps)(chance.pick(phones));
     else await driverMove(phone, phone.tasks(), world).catch(unlessRefused);
     // Stands for the retry timers, which a day this short would never reach.
@@ -63,9 +66,12 @@ async function timesApplied({ kind, payload }, driver, { admin }) {
   const path = `/tasks/${payload.taskId}`;
   if (kind === 'addCost')
     return count((await admin.get(path)).costs, ({ label }) => label === payload.cost.label);
-  if (kind === 'proof') {
-    const pods = (await admin.get(`${path}/pods`)).items.filter(({ note }) => note === payload.note);
-    for (const { photoKeys } of pods) {
+  if (kind === 'proof' || kind === 'lateRecord') {
+    const contentOf = ({ cost, note }) => (cost ? describeCost(cost) : note);
+    const kept = (await admin.get(`${path}/${kind === 'proof' ? 'pods' : 'late-records'}`)).items.filter(
+      (item) => contentOf(item) === contentOf(payload),
+    );
+    for (const { photoKeys } of kept) {
       expect(photoKeys).toHaveLength(payload.photos.length);
       const headers = { authorization: `Bearer ${admin.token}` };
       for (const key of photoKeys) {
@@ -74,9 +80,14 @@ async function timesApplied({ kind, payload }, driver, { admin }) {
         );
       }
     }
-    return pods.length;
+    return kept.length;
   }
   const { items } = await admin.get(`${path}/events`);
+  if (kind === 'correctCost')
+    return count(
+      items,
+      ({ type, note }) => type === 'cost_corrected' && note.startsWith(describeCost(payload.cost)),
+    );
   return count(
     items,
     (event) =>
@@ -98,7 +109,7 @@ async function expectEachActionAccountedFor({ ledger, account, person }, firm) {
     const { id, kind, outcome } = entry;
     expect(outcome).not.toBe('waiting');
     const shown = account.queue.actions().find((action) => action.id === id);
-    if (kind === 'proof' || kind === 'message') expect(shown?.refusal).toBeUndefined();
+    if (NEVER_REFUSED.includes(kind)) expect(shown?.refusal).toBeUndefined();
     expect(Boolean(shown?.refusal.message)).toBe(outcome === 'refused');
     if (kind === 'tickStep') continue;
     const delivered = (kind in EVENT_OF ? twinsOf(entry) : [entry]).filter(

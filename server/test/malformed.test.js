@@ -158,7 +158,7 @@ function suite(server) {
         const { status, body } = await callerOf(route).request(odd.method, pathOf(odd), odd.body);
         if (status >= 500) assertNothingFailed(`${odd.method} ${pathOf(odd)} ${JSON.stringify(odd.body)}`);
         if (status >= 300 || odd.method === 'GET') continue;
-        if (body.photoKeys) pods.add(body.id);
+        if (body.photos) pods.add(body.id);
         sample = await sampleOf(route, world);
       }
     }

@@ -16,13 +16,18 @@ export default function FormField({ control, name, affects, as: Input = Field, .
   );
 }
 
-/** Puts an ApiError's sentences beside their fields. What fits no field goes to `formState.errors.root`. */
+/** Puts an ApiError's sentences beside their fields. What fits no field goes to `formState.errors.root`, until the next edit. */
 function showApiError(form, error) {
   const sentences = Object.entries(error.fields ?? {});
   const placed = sentences.filter(([name]) => form.getValues(name) !== undefined);
   placed.forEach(([name, message], index) => form.setError(name, { message }, { shouldFocus: index === 0 }));
   const stray = sentences.find((sentence) => !placed.includes(sentence));
-  if (stray || placed.length === 0) form.setError('root', { message: stray?.[1] ?? error.message });
+  if (!stray && placed.length > 0) return;
+  form.setError('root', { message: stray?.[1] ?? error.message });
+  const mending = form.watch(() => {
+    mending.unsubscribe();
+    form.clearErrors('root');
+  });
 }
 
 const formsBeingSent = new WeakSet();

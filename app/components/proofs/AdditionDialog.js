@@ -26,6 +26,7 @@ export default function AdditionDialog({ subject, onClose }) {
     },
     onSuccess: onClose,
   });
+  const refusal = adding.variables === draft ? adding.error?.message : null;
   return (
     <Dialog
       holdsInput
@@ -33,10 +34,10 @@ export default function AdditionDialog({ subject, onClose }) {
       icon="add-circle-outline"
       title="Add to the proof"
       message="It is dated and kept beside the proof, which itself cannot change."
-      confirm={{ title: 'Add', loading: adding.isPending, onPress: () => adding.mutate() }}
+      confirm={{ title: 'Add', loading: adding.isPending, onPress: () => adding.mutate(draft) }}
       onClose={close}
     >
-      <Notice tone="danger" message={adding.error?.message ?? roll.warning} />
+      <Notice tone="danger" message={refusal ?? roll.warning} />
       <PhotoRoll roll={roll} />
       <Field
         multiline

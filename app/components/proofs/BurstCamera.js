@@ -18,13 +18,12 @@ import QualityWarning from './QualityWarning';
 const SHOT_FAILED = 'The camera gave no photo. Try again, and check that the device has free space.';
 
 /** Stays open for a burst. With `retaking`, the next shot takes the place of the photo with that id. */
-export default function BurstCamera({ roll, retaking, onRetake, onReview, onDone }) {
+export default function BurstCamera({ roll, retaking, onRetake, onReview, onDone, problem, onProblem }) {
   const viewfinder = useRef(null);
   const strip = useRef(null);
   const lastShot = useRef(null);
   const [lens, setLens] = useState(STARTING_LENS);
   const [features, setFeatures] = useState(null);
-  const [problem, setProblem] = useState(null);
   const [shooting, setShooting] = useState(false);
   const [error, setError] = useState(null);
   const onShift = useLocation((location) => location.onShift);
@@ -35,7 +34,7 @@ export default function BurstCamera({ roll, retaking, onRetake, onReview, onDone
   const full = photos.length >= limit && !retaking;
 
   const changeLens = (changes) => setLens({ ...lens, ...changes });
-  const retry = useCallback(() => setProblem(null), []);
+  const retry = useCallback(() => onProblem(null), [onProblem]);
 
   async function shoot() {
     setShooting(true);
@@ -68,7 +67,7 @@ export default function BurstCamera({ roll, retaking, onRetake, onReview, onDone
         {problem ? (
           <ScrollView contentContainerStyle={styles.problem}>
             <Unpinned>
-              <CameraProblem kind={problem} required={roll.required && photos.length === 0} onRetry={retry} />
+              <CameraProblem {...problem} onRetry={retry} />
             </Unpinned>
           </ScrollView>
         ) : (
@@ -78,7 +77,7 @@ export default function BurstCamera({ roll, retaking, onRetake, onReview, onDone
             onReady={setFeatures}
             onProblem={(kind) => {
               setFeatures(null);
-              setProblem(kind);
+              onProblem(kind);
             }}
           />
         )}

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { onCameraChance, openCameraSettings } from '../../device/camera/camera';
 import Button from '../ui/Button';
 import EmptyState from '../ui/EmptyState';
+import Notice from '../ui/Notice';
 
 const WHY = 'Proof of delivery needs a photo from the camera, so it cannot be submitted without one.';
 const HOW_TO_ALLOW = openCameraSettings
@@ -18,17 +19,28 @@ const PROBLEMS = {
   },
 };
 
-/** Says why there is no picture, and calls `onRetry` as soon as that may have changed. */
-export default function CameraProblem({ kind, required, onRetry }) {
-  useEffect(() => onCameraChance(onRetry), [onRetry]);
+const SETTINGS = openCameraSettings && { title: 'Open settings', onPress: openCameraSettings };
+
+function wordsFor({ kind, required }) {
   const { title, remedy } = PROBLEMS[kind];
-  const settings = openCameraSettings && { title: 'Open settings', onPress: openCameraSettings };
+  return { title, message: required ? `${WHY} ${remedy}` : remedy };
+}
+
+/** For the form, once the camera is closed. */
+export function CameraProblemNotice(problem) {
+  return <Notice tone="warning" icon="videocam-off-outline" {...wordsFor(problem)} action={SETTINGS} />;
+}
+
+/** Says why there is no picture, and calls `onRetry` as soon as that may have changed. */
+export default function CameraProblem({ onRetry, ...problem }) {
+  useEffect(() => onCameraChance(onRetry), [onRetry]);
+  const { title, message } = wordsFor(problem);
   return (
     <EmptyState
       icon="videocam-off-outline"
       title={title}
-      hint={required ? `${WHY} ${remedy}` : remedy}
-      action={settings && { ...settings, variant: 'primary', icon: 'settings-outline' }}
+      hint={message}
+      action={SETTINGS && { ...SETTINGS, variant: 'primary', icon: 'settings-outline' }}
     >
       <Button variant="secondary" icon="refresh" title="Try again" onPress={onRetry} />
     </EmptyState>

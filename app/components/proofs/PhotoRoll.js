@@ -11,6 +11,7 @@ import Row from '../ui/Row';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 import BurstCamera from './BurstCamera';
+import { CameraProblemNotice } from './CameraProblem';
 import PhotoThumb from './PhotoThumb';
 import QualityWarning from './QualityWarning';
 
@@ -67,13 +68,20 @@ export default function PhotoRoll({ roll, startInCamera = false }) {
   const [inCamera, setInCamera] = useState(startInCamera);
   const [reviewing, setReviewing] = useState(null);
   const [retaking, setRetaking] = useState(null);
+  const [problemKind, setProblemKind] = useState(null);
+  const problem = problemKind && { kind: problemKind, required: roll.required && roll.photos.length === 0 };
   const reviewIndex = roll.photos.findIndex(({ id }) => id === reviewing);
+
+  function openCamera() {
+    setProblemKind(null);
+    setInCamera(true);
+  }
 
   function retake(id) {
     setRetaking(id);
     if (!id) return;
     setReviewing(null);
-    setInCamera(true);
+    openCamera();
   }
 
   function stepBack() {
@@ -95,7 +103,7 @@ export default function PhotoRoll({ roll, startInCamera = false }) {
           />
         ))}
         {roll.photos.length < roll.limit && (
-          <Touchable aria-label="Add photo" style={styles.add} onPress={() => setInCamera(true)}>
+          <Touchable aria-label="Add photo" style={styles.add} onPress={openCamera}>
             <Icon name="camera" size={26} color={colors.accent} />
             <Text variant="caption" color={colors.text} center>
               Add photo
@@ -103,6 +111,7 @@ export default function PhotoRoll({ roll, startInCamera = false }) {
           </Touchable>
         )}
       </Row>
+      {!inCamera && problem && <CameraProblemNotice {...problem} />}
       {!inCamera && <QualityWarning roll={roll} onRetake={retake} />}
       {(inCamera || reviewIndex >= 0) && (
         <FullScreenModal label={reviewIndex >= 0 ? 'Photo' : 'Camera'} onClose={stepBack}>
@@ -121,6 +130,8 @@ export default function PhotoRoll({ roll, startInCamera = false }) {
               onRetake={retake}
               onReview={setReviewing}
               onDone={stepBack}
+              problem={problem}
+              onProblem={setProblemKind}
             />
           )}
         </FullScreenModal>

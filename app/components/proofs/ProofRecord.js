@@ -1,6 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { FLAG_LABELS } from '../../../domain/proofs/flags';
-import { describeDifference, quantityDifferences } from '../../../domain/proofs/quantities';
+import {
+  changedAfterSigning,
+  describeDifference,
+  quantityDifferences,
+  stockName,
+} from '../../../domain/proofs/quantities';
 import { STATE_LABELS } from '../../../domain/proofs/review';
 import { describeDistance, describePlace } from '../../../domain/proofs/wording';
 import { colors, radii, space, statusLooks } from '../../constants/theme';
@@ -39,6 +44,11 @@ function Quantities({ delivered }) {
             {describeDifference(difference)}
           </Text>
           {reason ? ` · ${reason}` : ''}
+        </Text>
+      ))}
+      {delivered.filter(changedAfterSigning).map((line) => (
+        <Text key={line.stockLineId} color={colors.accent}>
+          {`${stockName(line)}: signed for ${line.signedQty}, then changed to ${line.deliveredQty}`}
         </Text>
       ))}
     </LabelledValue>
@@ -117,7 +127,9 @@ export default function ProofRecord({ pod }) {
           icon="create-outline"
           label={pod.signatureKey ? 'Signed by' : 'Received by'}
           value={pod.signerName}
-        />
+        >
+          {pod.signedAt && <Text variant="caption">{formatExactly(pod.signedAt)}</Text>}
+        </LabelledValue>
       )}
       <Quantities delivered={pod.delivered} />
       {pod.note && <LabelledValue icon="document-text-outline" label="Driver’s note" value={pod.note} />}

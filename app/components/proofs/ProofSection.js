@@ -8,13 +8,13 @@ import Gallery from './Gallery';
 import OtherProofWarning from './OtherProofWarning';
 import ProofList from './ProofList';
 
-/** Whatever evidence a task has. It draws nothing for a task with none. */
-export default function ProofSection({ task }) {
+/** Whatever evidence a task, or one `pastAttempt` of it, has. It draws nothing for a task with none. */
+export default function ProofSection({ task, pastAttempt }) {
   const { role } = useAccount();
   const expected = task.proofCount > 0;
   // An attempt in History stands as it was before any late proof.
   const proofs = useProofs(task.id, { revision: task.revision, enabled: expected || isFinished(task) });
-  const pods = proofs.data?.filter((pod) => pod.attempt <= task.attempt);
+  const pods = proofs.data?.filter((pod) => !pastAttempt || pod.attempt === task.attempt);
   const ownInReview = pods?.some((pod) => pod.state === 'review');
   return (
     <>

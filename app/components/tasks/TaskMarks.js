@@ -9,6 +9,9 @@ import StatusPill from './StatusPill';
 // Not amber, which means “in progress”.
 const HIGH = { color: colors.text, text: colors.text, icon: 'flag' };
 
+// Beside “Completed”, a bare “Not sent” would read as the proof.
+const UNSENT = { accept: 'Accept', reject: 'Reject', start: 'Start', tickStep: 'Step', proof: 'Proof' };
+
 /** A task's status, with whatever else about it should be seen at a glance. */
 export default function TaskMarks({ task, children }) {
   return (
@@ -20,7 +23,9 @@ export default function TaskMarks({ task, children }) {
         <Pill label="May be delivered" icon="images-outline" tone="warning" />
       )}
       {task.withdrawnAt && <Pill label="Withdrawn" icon="archive-outline" />}
-      {task.refusals?.length > 0 && <Pill label="Not sent" icon="warning-outline" tone="danger" />}
+      {[...new Set(task.refusals?.map(({ kind }) => UNSENT[kind] ?? 'Change'))].map((what) => (
+        <Pill key={what} label={`${what} not sent`} icon="warning-outline" tone="danger" />
+      ))}
       {children}
     </Row>
   );

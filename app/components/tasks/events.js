@@ -30,6 +30,11 @@ const EVENTS = {
   proof_accepted: plain('camera-outline', tones.success.text),
   proof_set_aside: plain('camera-outline'),
   proof_added: plain('camera-outline'),
+  record_review: plain('document-text-outline', tones.warning.text),
+  record_accepted: plain('document-text-outline', tones.success.text),
+  record_set_aside: plain('document-text-outline'),
+  cost_corrected: plain('receipt-outline'),
+  cost_removed: plain('receipt-outline'),
 };
 
 // A newer server may know types that this app does not.

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { changedAfterSigning } from '../../../domain/proofs/quantities';
 import { PROOF_LIMITS } from '../../../domain/proofs/schemas';
 import Button from '../../components/ui/Button';
 import Dialog from '../../components/overlays/Dialog';
@@ -21,11 +22,17 @@ import { showToast } from '../../stores/toasts';
 import { colors, sizes, space } from '../../constants/theme';
 import { goBack } from '../../services/navigation.service';
 import { useOwnPosition } from '../../services/location.service';
-import { capturePoint, hasWork, missingFromDraft } from '../../sync/proofs/proofDraft';
+import {
+  capturePoint,
+  hasWork,
+  linesOf,
+  missingFromDraft,
+  unseenStockChanges,
+} from '../../sync/proofs/proofDraft';
 
 export const TITLE = 'Proof of delivery';
 
-export default function ProofForm({ draft, editor, roll, reviewAhead, tickable }) {
+export default function ProofForm({ draft, editor, roll, reviewAhead, earlierVisit, tickable }) {
   const page = useRef(null);
   const form = useRef(null);
   const [parts] = useState(() => new Map());
@@ -58,7 +65,7 @@ export default function ProofForm({ draft, editor, roll, reviewAhead, tickable }
   }
 
   function discard() {
-    goBack();
+    if (!earlierVisit) goBack();
     editor.discard();
   }
 
@@ -98,7 +105,19 @@ export default function ProofForm({ draft, editor, roll, reviewAhead, tickable }
           <Text variant="button">{task.customerName}</Text>
           <Text variant="secondary">{task.address}</Text>
         </View>
-        <DoorWarnings task={task} place={capturePoint(draft, position)} reviewAhead={reviewAhead} />
+        {earlierVisit && (
+          <Notice
+            tone="warning"
+            title="This proof is from an earlier visit"
+            message="If you delivered then, submit it: the dispatcher will review it."
+            action={{ title: 'Start a fresh proof', onPress: () => setDiscarding(true) }}
+          />
+        )}
+        <DoorWarnings
+          task={task}
+          place={capturePoint(draft, position)}
+          reviewAhead={!earlierVisit && reviewAhead}
+        />
 
         <Section
           {...part('photoKeys')}
@@ -110,6 +129,17 @@ export default function ProofForm({ draft, editor, roll, reviewAhead, tickable }
         </Section>
 
         {tickable && <OpenSteps task={tickable} />}
+
+        {missing.stock && (
+          <View {...part('stock')}>
+            <Notice
+              tone={errors.stock ? 'danger' : 'warning'}
+              title="The office changed the stock"
+              message={unseenStockChanges(draft).join('\n')}
+              action={{ title: 'I have checked', onPress: () => editor.update({ stockSeen: task.stock }) }}
+            />
+          </View>
+        )}
 
         {task.stock.length > 0 && (
           <Section title="Delivered">
@@ -123,10 +153,10 @@ export default function ProofForm({ draft, editor, roll, reviewAhead, tickable }
                 />
               </View>
             ))}
-            {draft.recounted && (
+            {linesOf(draft).some(changedAfterSigning) && (
               <Notice
                 tone="warning"
-                message="A quantity changed after signing. Ask for a new signature if you can."
+                message="A quantity changed after signing. Clear the signature and ask for a new one, or the proof will show both figures."
               />
             )}
           </Section>

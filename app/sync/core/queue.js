@@ -25,6 +25,7 @@ const byOrder = (a, b) => a.order - b.order;
  * A kind is `{lane(payload), send(action, account), label(payload)}`, and optionally
  * `apply(task, payload)` for its effect on the task `payload.taskId` while it waits,
  * `explain(error)` to word a refusal,
+ * `onceRefused(action)` for the `{kind, payload}` that a refused action goes on as,
  * `cleanUp(action, account)` for after it is delivered or dismissed, and
  * `keptUntilDelivered` if it may not be dismissed while its files exist. `send` must pass `action.id` as the idempotency key.
  *
@@ -43,6 +44,11 @@ export async function openQueue(account, kinds) {
       ? { ...action, payload: action.payload ?? {}, refusal: UNKNOWN_KIND }
       : action;
 
+  function carriedOn(action) {
+    const next = action.refusal && kinds[action.kind]?.onceRefused?.(action);
+    return next ? { ...action, ...next, refusal: null } : action;
+  }
+
   // Each action has a key of its own, so two browser tabs never overwrite each other's work.
   let actions = (await storage.entries(PREFIX))
     .map(([, action]) => ({
@@ -51,6 +57,7 @@ export async function openQueue(account, kinds) {
       refusal: kinds[action.kind]?.keptUntilDelivered ? null : action.refusal,
     }))
     .map(admit)
+    .map(carriedOn)
     .sort(byOrder);
 
   const find = (id) => actions.find((action) => action.id === id);
@@ -91,7 +98,10 @@ export async function openQueue(account, kinds) {
         events.emit('dropped', action, error);
       } else if (error instanceof ApiError && !error.transient) {
         const message = kinds[action.kind].explain?.(error) ?? error.message;
-        await amend(action.id, { problem: null, refusal: { code: error.code, message } });
+        await amend(
+          action.id,
+          carriedOn({ ...action, problem: null, refusal: { code: error.code, message } }),
+        );
         events.emit('refused', action, error);
       } else {
         throw error;

@@ -73,6 +73,14 @@ export function uploadFile(account, file) {
   return underWay.get(file);
 }
 
+const UNUSABLE_FILE = ['file_lost', 'unsupported_media', 'too_large', 'validation'];
+
+/** Null for a spoilt file, which must not hold back what it belongs to for ever. */
+export const uploadIfUsable = (account, file) =>
+  uploadFile(account, file).catch((error) =>
+    UNUSABLE_FILE.includes(error.code) ? null : Promise.reject(error),
+  );
+
 /** A head start. Whatever fails here is sent again by the action that needs it. */
 export function uploadAhead(account, file) {
   uploadFile(account, file).catch(() => {});

@@ -5,20 +5,12 @@ import { ApiError } from '../core/api';
 import { withItem } from '../core/liveQueries';
 import { storedDrafts, releaseDraft } from './storedDrafts';
 import { taskLane } from '../tasks/actions';
-import { discardFiles, sendWithFiles, uploadFile } from '../core/uploads';
+import { discardFiles, sendWithFiles, uploadIfUsable } from '../core/uploads';
 
 export const proofsKey = (taskId) => ['proofs', taskId];
 
 /** Puts a Pod that the server has just sent into every cached list of its task's proofs. */
 export const receivePod = ({ live }, pod) => live.patch(proofsKey(pod.taskId), (pods) => withItem(pods, pod));
-
-const UNUSABLE_FILE = ['file_lost', 'unsupported_media', 'too_large', 'validation'];
-
-// One spoilt file must not hold back the rest of a proof for ever.
-const uploadIfUsable = (account, file) =>
-  uploadFile(account, file).catch((error) =>
-    UNUSABLE_FILE.includes(error.code) ? null : Promise.reject(error),
-  );
 
 const filesOfProof = ({ photos, signatureFile }) =>
   [...photos.map((photo) => photo.file), signatureFile].filter(Boolean);

@@ -1,6 +1,6 @@
 // A proof while the driver is making it, stored at every change.
-import { deliveredLines, quantityDifferences } from '../../../domain/proofs/quantities.js';
-import { missingFromProof } from '../../../domain/proofs/requirements.js';
+import { deliveredLines, quantityDifferences, stockChanges } from '../../../domain/proofs/quantities.js';
+import { missingFromProof, SIGNER_SENTENCE } from '../../../domain/proofs/requirements.js';
 import { newId } from '../../device/storage/ids';
 import { isSignature } from '../../device/signature/ink';
 import { serverNow, serverNowIso } from '../core/clock';
@@ -18,7 +18,19 @@ const placeOf = (fix) => ({
   accuracyM: fix?.accuracyM ?? null,
 });
 
-const linesOf = ({ task, quantities }) => deliveredLines(task.stock, Object.values(quantities));
+/** `signedQuantities` is set once a quantity is touched after signing. */
+export function linesOf({ task, quantities, signedQuantities }) {
+  const [now, signed] = [quantities, signedQuantities ?? quantities].map((entries) =>
+    deliveredLines(task.stock, Object.values(entries)),
+  );
+  return deliveredLines(
+    task.stock,
+    now.map((line, index) => ({ ...line, signedQty: signed[index].deliveredQty })),
+  );
+}
+
+/** What the office has done to the stock since the driver last said that they had seen it. */
+export const unseenStockChanges = ({ task, stockSeen = task.stock }) => stockChanges(stockSeen, task.stock);
 
 export const hasWork = ({ photos, strokes, quantities, signerName, note }) =>
   Boolean(photos.length || strokes.length || Object.keys(quantities).length || signerName || note);
@@ -45,10 +57,17 @@ export function missingFromDraft(draft) {
     signerName,
   });
   if (strokes.length > 0 && !signature) signing.signatureKey = 'Get a full signature: a dot is not enough';
+  // Not the server's rule, which must go on taking proofs that were queued without a name.
+  if (signature && !signerName.trim()) signing.signerName = SIGNER_SENTENCE;
   const unexplained = quantityDifferences(linesOf(draft))
     .filter(({ reason }) => !reason)
     .map(({ stockLineId }) => [stockLineId, 'Say why the quantity differs']);
-  return { ...(photoKeys && { photoKeys }), ...Object.fromEntries(unexplained), ...signing };
+  return {
+    ...(photoKeys && { photoKeys }),
+    ...(unseenStockChanges(draft).length > 0 && { stock: 'Check what the office changed' }),
+    ...Object.fromEntries(unexplained),
+    ...signing,
+  };
 }
 
 /** Everything that can be done to the draft of one task. */
@@ -74,24 +93,27 @@ export function draftEditor(account, taskId) {
       const draft = drafts.get(taskId);
       // One that is being submitted must not be written over: the queue may yet fail to store it.
       if (draft && !current()) return;
+      // What was taken on an earlier visit never passes for this one.
+      if (draft && hasWork(draft) && task.attempt !== draft.task.attempt) return;
       if (draft && isSignature(draft.strokes)) {
-        if (task.attempt === draft.task.attempt)
-          change(() => ({ task: { ...draft.task, steps: task.steps } }));
+        change(() => ({ task: { ...draft.task, steps: task.steps } }));
         return;
       }
       const blank = { id: newId(), photos: [], quantities: {}, strokes: [], signerName: '', note: '' };
-      drafts.put(taskId, { ...(draft ?? blank), task });
+      drafts.put(taskId, { stockSeen: (draft?.task ?? task).stock, ...(draft ?? blank), task });
     },
 
+    /** A signature dates from the stroke that made it one: a stroke added later signs for nothing new. */
     update: (changes) =>
-      change(() => ({ ...changes, ...(changes.strokes && { recounted: false, signedAt: serverNowIso() }) })),
+      change(({ strokes }) => {
+        const signedAnew = changes.strokes && isSignature(changes.strokes) !== isSignature(strokes);
+        return { ...changes, ...(signedAnew && { signedQuantities: null, signedAt: serverNowIso() }) };
+      }),
 
     setQuantity: (stockLineId, entry) =>
-      change(({ quantities, strokes }) => ({
+      change(({ quantities, signedQuantities, strokes }) => ({
         quantities: { ...quantities, [stockLineId]: { ...entry, stockLineId } },
-        ...(entry.deliveredQty !== quantities[stockLineId]?.deliveredQty && {
-          recounted: isSignature(strokes),
-        }),
+        signedQuantities: isSignature(strokes) ? (signedQuantities ?? quantities) : null,
       })),
 
     /** The photo is safe before `locating` says where it was taken. */
@@ -118,13 +140,10 @@ export function draftEditor(account, taskId) {
         capturedAt: captureTime(draft),
         ...placeOf(capturePoint(draft, position)),
         photos: photos.map(({ id, original, kept, ...photo }) => photo),
-        delivered: linesOf(draft).map(({ stockLineId, deliveredQty, reason }) => ({
-          stockLineId,
-          deliveredQty,
-          reason,
-        })),
+        delivered: linesOf(draft).map(({ sku, description, expectedQty, ...line }) => line),
         doneSteps: task.steps.filter(({ done }) => done).map(({ id, doneAt }) => ({ id, doneAt })),
         signatureFile,
+        signedAt: signatureFile && draft.signedAt,
         signerName,
         note,
       });

@@ -5,7 +5,7 @@ const opened = new WeakMap();
 
 /**
  * By task id: `drafts` of proofs, and `reviews`, the proofs that went to review and the driver has yet to hear of.
- * By `formName`: the drafts of other `forms` with photos.
+ * By `formName`: the drafts of other `forms` with photos. `lateRecords` are to late records what `reviews` are to proofs.
  */
 export function storedDrafts(account) {
   if (!opened.has(account)) {
@@ -13,6 +13,7 @@ export function storedDrafts(account) {
       drafts: openStoredMap(account, 'proofDraft:'),
       forms: openStoredMap(account, 'formDraft:'),
       reviews: openStoredMap(account, 'proofReview:'),
+      lateRecords: openStoredMap(account, 'lateRecord:'),
     });
   }
   return opened.get(account);

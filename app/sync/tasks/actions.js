@@ -1,8 +1,20 @@
 import { ERRORS } from '../../../domain/errors.js';
-import { accept, addCost, allows, fail, reject, start, tickStep } from '../../../domain/tasks/transitions.js';
-import { releaseDraft } from '../proofs/storedDrafts';
+import { RECORD_KIND_LABELS } from '../../../domain/tasks/lateRecords.js';
+import {
+  accept,
+  addCost,
+  allows,
+  driverCost,
+  fail,
+  reject,
+  start,
+  tickStep,
+  withCost,
+  withoutCost,
+} from '../../../domain/tasks/transitions.js';
+import { releaseDraft, storedDrafts } from '../proofs/storedDrafts';
 import { TapAgain } from '../core/queue';
-import { discardFiles, sendWithFiles } from '../core/uploads';
+import { discardFiles, sendWithFiles, uploadIfUsable } from '../core/uploads';
 
 /** The lane shared by everything that a driver does to one task, its proof included. */
 export const taskLane = ({ taskId }) => `task:${taskId}`;
@@ -53,19 +65,53 @@ const statusChange = (apply, verb) => ({
 
 const filesOf = ({ payload }) => payload.photos.map((photo) => photo.file);
 
+const discardPhotos = (action, account) => discardFiles(account, filesOf(action));
+
+async function sendWithPhotos(action, account, send) {
+  await releaseDraft(account, action.payload.draftId);
+  return sendWithFiles(account, filesOf(action), (keys) => send(keys.filter(Boolean)), uploadIfUsable);
+}
+
+/** For `onceRefused`: the conflict stands, and what the driver recorded goes to the office as a LateRecord. */
+const forReviewAs =
+  (recordKind) =>
+  ({ payload, refusal }) => ({
+    kind: 'lateRecord',
+    payload: { photos: [], ...payload, recordKind, conflict: refusal.message },
+  });
+
+const recordLabel = ({ recordKind, taskTitle }) => `${RECORD_KIND_LABELS[recordKind]} for “${taskTitle}”`;
+
+async function sendLateRecord(action, account) {
+  const { id, payload } = action;
+  const { taskId, recordKind: kind, attempt, at, reason, note, cost, conflict } = payload;
+  const body = { id, kind, attempt, at, reason, note, cost };
+  const record = await sendWithPhotos(action, account, (photoKeys) =>
+    account.api.post(`/tasks/${taskId}/late-records`, { ...body, photoKeys }, { idempotencyKey: id }),
+  );
+  const { lateRecords } = storedDrafts(account);
+  await lateRecords.ready;
+  await lateRecords.put(cost?.id ?? id, { label: recordLabel(payload), conflict, record });
+  return record;
+}
+
+const costChange = (recordKind) => ({
+  lane: taskLane,
+  explain,
+  label: ({ cost, taskTitle }) => `The cost “${cost.label}” on “${taskTitle}”`,
+  onceRefused: forReviewAs(recordKind),
+});
+
 export const taskActions = {
   accept: statusChange(accept, 'Accept'),
   reject: statusChange(reject, 'Reject'),
   start: statusChange(start, 'Start'),
   fail: {
     ...statusChange(fail, 'Mark failed'),
-    async send(action, account) {
-      await releaseDraft(account, action.payload.draftId);
-      return sendWithFiles(account, filesOf(action), (photoKeys) =>
-        sendStatus(action, account, { photoKeys }),
-      );
-    },
-    cleanUp: (action, account) => discardFiles(account, filesOf(action)),
+    send: (action, account) =>
+      sendWithPhotos(action, account, (photoKeys) => sendStatus(action, account, { photoKeys })),
+    onceRefused: forReviewAs('failure'),
+    cleanUp: discardPhotos,
   },
   tickStep: {
     lane: taskLane,
@@ -76,11 +122,28 @@ export const taskActions = {
       api.put(`/tasks/${taskId}/steps/${stepId}`, { done, attempt, at }, { idempotencyKey: id }),
   },
   addCost: {
-    lane: taskLane,
-    explain,
-    label: ({ cost, taskTitle }) => `The cost “${cost.label}” on “${taskTitle}”`,
+    ...costChange('cost'),
     apply: (task, { cost, driverId }) => addCost(task, { ...cost, taskId: task.id, addedBy: driverId }),
     send: ({ id, payload: { taskId, cost, attempt, at } }, { api }) =>
       api.post(`/tasks/${taskId}/costs`, { ...cost, attempt, at }, { idempotencyKey: id }),
+  },
+  correctCost: {
+    ...costChange('cost'),
+    apply: (task, { cost }) => withCost(task, { ...driverCost(task, cost.id), ...cost }),
+    send: ({ id, payload: { taskId, cost, at } }, { api }) =>
+      api.put(`/tasks/${taskId}/costs/${cost.id}`, { ...cost, at }, { idempotencyKey: id }),
+  },
+  removeCost: {
+    ...costChange('cost_removal'),
+    apply: (task, { cost }) => withoutCost(task, cost),
+    send: ({ id, payload: { taskId, cost } }, { api }) =>
+      api.delete(`/tasks/${taskId}/costs/${cost.id}`, { idempotencyKey: id }),
+  },
+  lateRecord: {
+    keptUntilDelivered: true,
+    lane: taskLane,
+    label: recordLabel,
+    send: sendLateRecord,
+    cleanUp: discardPhotos,
   },
 };

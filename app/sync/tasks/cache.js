@@ -3,6 +3,7 @@ import { byWindow, taskMatcher } from '../../../domain/tasks/filters.js';
 import { isFinished } from '../../../domain/tasks/statuses.js';
 import { KEPT_OFFLINE } from '../core/cache';
 import { serverNow } from '../core/clock';
+import { proofsKey } from '../proofs/actions';
 
 const GATHER_MS = 30;
 const REMEMBERED_REVISIONS = 5_000;
@@ -14,6 +15,7 @@ export const taskKeys = {
   ones: ['tasks', 'one'],
   one: (id) => ['tasks', 'one', id],
   events: (id) => ['tasks', 'events', id],
+  lateRecords: (id) => ['tasks', 'lateRecords', id],
   history: ['history'],
 };
 
@@ -126,6 +128,10 @@ export function createTaskCache({ api, live, queryClient, onClose }) {
 
 export function followTasks({ socket, queue, tasks, live }) {
   socket.on('task.updated', tasks.receiveSoon);
+  // A driver who has lost a task hears of a decision on what they sent only by message.
+  socket.on('message.new', ({ taskId }) => {
+    if (taskId) [proofsKey(taskId), taskKeys.lateRecords(taskId)].forEach(live.refetch);
+  });
   queue.on('refused', () => live.refetch(taskKeys.all));
   queue.on('delivered', async ({ kind, payload }, reply) => {
     if (!queue.kinds[kind].apply) return;

@@ -1,6 +1,7 @@
 // What the people of the simulation do. Each move picks its own details and does nothing if it has no chance to.
 import { disk } from 'expo-file-system';
 import { Refusal } from '../../../domain/errors';
+import { recordsInReview } from '../../../domain/tasks/lateRecords';
 import { isOpen } from '../../../domain/tasks/statuses';
 import { keepFile } from '../../device/files/files';
 import { newId } from '../../device/storage/ids';
@@ -8,7 +9,9 @@ import { driverActions } from '../../services/taskActions.service';
 import { ApiError } from '../../sync/core/api';
 import { draftEditor } from '../../sync/proofs/proofDraft';
 import { storedDrafts } from '../../sync/proofs/storedDrafts';
+import { taskWithPending } from '../../sync/tasks/overlay';
 
+const STEPS = [{ text: 'Unload' }, { text: 'Count' }];
 const STOCK = [{ sku: 'FLOUR', description: 'Flour', expectedQty: 4 }];
 
 /** A refusal shown on the spot is an outcome like any other. */
@@ -27,20 +30,44 @@ async function submitProof(account, task, { chance, shot }) {
   if (!account.closed) await draft.submit({ position: null });
 }
 
+const failWithPhoto = async (actions, { shot }) =>
+  actions.fail({
+    reason: 'damaged',
+    note: newId(),
+    photos: [{ file: await keepFile(disk.writeToCache(shot, 'jpg').uri, 'jpg') }],
+  });
+
+const newCost = (task) => ({ label: newId(), amountMinor: 250, currency: task.costs[0]?.currency ?? 'EUR' });
+
+/** A whole failed visit with no signal, to a task that has been withdrawn meanwhile. */
+export async function visitInVain(phone, world) {
+  const { account, person } = phone;
+  const task = await world.firm.addTask({ assigneeId: person.id, steps: STEPS });
+  const actions = () =>
+    driverActions(account, taskWithPending(task, account.queue.actions(), account.queue.kinds));
+  phone.setSignal(false);
+  await actions().accept();
+  await actions().start();
+  await actions().addCost(newCost(task));
+  await failWithPhoto(actions(), world);
+  await world.firm.admin.act(task, 'withdraw');
+  phone.setSignal(true);
+}
+
 export async function driverMove({ account, person }, tasks, world) {
-  const { chance, shot } = world;
+  const { chance } = world;
   if (chance.oneIn(8)) return account.queue.add('message', { threadId: person.id, text: newId() });
   const open = tasks.filter(isOpen);
   if (open.length === 0) return undefined;
   const task = chance.pick(open);
   const actions = driverActions(account, task);
-  const failWithPhoto = async () =>
-    actions.fail({
-      reason: 'damaged',
-      photos: [{ file: await keepFile(disk.writeToCache(shot, 'jpg').uri, 'jpg') }],
-    });
+  const fail = () => failWithPhoto(actions, world);
   const tick = () => actions.tickStep(chance.pick(task.steps).id, chance.oneIn(2));
-  const addCost = () => actions.addCost({ label: newId(), amountMinor: 250, currency: 'EUR' });
+  const addCost = () => actions.addCost(newCost(task));
+  const ownCost = task.costs.find(({ addedBy }) => addedBy === person.id);
+  const correctCost = ownCost
+    ? () => actions.correctCost({ ...ownCost, amountMinor: chance.between(1, 1e9) })
+    : addCost;
   const prove = () => submitProof(account, task, world);
   const choices = {
     offered: [actions.accept],
@@ -51,7 +78,7 @@ export async function driverMove({ account, person }, tasks, world) {
       () => actions.reject({ reason: 'out_of_area' }),
     ],
     accepted: [actions.start, actions.start, tick],
-    in_progress: [tick, addCost, prove, prove, prove, failWithPhoto],
+    in_progress: [tick, addCost, correctCost, correctCost, prove, prove, prove, fail, fail],
   };
   return chance.pick(choices[task.status])();
 }
@@ -61,13 +88,19 @@ export async function dispatcherMove({ firm, group, drivers, chance }) {
   const recipient = () => (chance.oneIn(5) ? { groupId: group.id } : { assigneeId: chance.pick(drivers).id });
   const tasks = (await admin.get('/tasks')).items.filter((task) => task.status !== 'completed');
   if (tasks.length < 4) {
-    return firm.addTask({ ...recipient(), steps: [{ text: 'Unload' }, { text: 'Count' }], stock: STOCK });
+    return firm.addTask({ ...recipient(), steps: STEPS, stock: STOCK });
   }
   const task = chance.pick(tasks);
+  const [record] = recordsInReview(task);
+  if (record) {
+    const decision = chance.pick(['accept', 'set_aside']);
+    return admin.post(`/tasks/${task.id}/late-records/${record.id}/review`, { decision });
+  }
   const edit = (changes) => () => admin.patch(`/tasks/${task.id}`, { version: task.version, ...changes });
   return chance.pick([
     edit({ instructions: newId() }),
     edit({ stock: [{ ...STOCK[0], expectedQty: chance.between(1, 9) }] }),
+    edit({ costs: [{ label: 'Carriage', amountMinor: 900, currency: chance.pick(['EUR', 'GBP']) }] }),
     edit({ requiresSignature: false, priority: 'high' }),
     () => admin.act(task, 'reassign', recipient()),
     () => admin.act(task, isOpen(task) && chance.oneIn(2) ? 'withdraw' : 'reassign', recipient()),

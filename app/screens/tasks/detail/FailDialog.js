@@ -4,13 +4,33 @@ import { FAIL_REASONS } from '../../../../domain/tasks/reasons';
 import Notice from '../../../components/ui/Notice';
 import PhotoRoll from '../../../components/proofs/PhotoRoll';
 import { useFormDraft } from '../../../services/formDraft.service';
+import { useBegunProof } from '../../../services/proofsDraft.service';
 import { useTaskActions } from '../../../services/taskActions.service';
 import ReasonDialog from './ReasonDialog';
 
-export default function FailDialog({ task, onClose }) {
-  const { fail } = useTaskActions(task);
+const IN_TIME = {
+  message: 'The task ends here and goes back to the dispatcher.',
+  confirmTitle: 'Mark task failed',
+  outcome: 'Marked failed',
+};
+const LATE = {
+  message: 'The task has moved on, so the office will review this.',
+  confirmTitle: 'Send report',
+  outcome: 'Report submitted',
+};
+
+/** With `late`, the task moved on before the form was sent, and `task` is what the form remembers of it. */
+export default function FailDialog({ task, late, onClose }) {
+  const { fail, reportLateFailure } = useTaskActions(task);
+  const begunProof = useBegunProof(task);
   const subject = { taskId: task.id, taskTitle: task.title, attempt: task.attempt };
   const { loaded, draft, editor, roll } = useFormDraft(subject, MAX_PHOTOS);
+
+  async function submit(reason) {
+    await editor.submit((kept) => (late ? reportLateFailure : fail)({ ...reason, ...kept }));
+    await begunProof?.discard();
+  }
+
   return (
     <ReasonDialog
       visible={loaded}
@@ -18,15 +38,16 @@ export default function FailDialog({ task, onClose }) {
       reasons={FAIL_REASONS}
       schema={failSchema}
       title="Why did it fail?"
-      message="The task ends here and goes back to the dispatcher."
-      confirmTitle="Mark task failed"
-      outcome="Marked failed"
+      {...(late ? LATE : IN_TIME)}
       values={draft}
       onChange={editor.update}
-      onSubmit={(reason) => editor.submit((kept) => fail({ ...reason, ...kept }))}
+      onSubmit={submit}
       onDiscard={editor.discard}
       onClose={onClose}
     >
+      {begunProof && (
+        <Notice tone="warning" message="This discards the proof that you began, with its photos." />
+      )}
       <PhotoRoll roll={roll} />
       <Notice tone="danger" message={roll.warning} />
     </ReasonDialog>

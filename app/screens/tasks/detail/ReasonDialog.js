@@ -45,7 +45,7 @@ export default function ReasonDialog({
       onClose();
       finish(outcome, 'neutral');
     } catch (failure) {
-      setRefusal(failure.message);
+      setRefusal({ values, message: failure.message });
     }
     setSending(false);
   }
@@ -58,7 +58,7 @@ export default function ReasonDialog({
       onClose={close}
       {...dialog}
     >
-      <Notice tone="danger" message={refusal} />
+      <Notice tone="danger" message={refusal?.values === values && refusal.message} />
       <Select
         label="Reason"
         placeholder="Choose a reason"

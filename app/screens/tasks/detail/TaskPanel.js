@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { isDispatcher } from '../../../../domain/accounts/access';
 import { isOpen } from '../../../../domain/tasks/statuses';
@@ -12,6 +11,7 @@ import ProofSection from '../../../components/proofs/ProofSection';
 import QueryState from '../../../components/ui/QueryState';
 import { RefusedAction } from '../../../components/frame/RefusedActions';
 import Section from '../../../components/ui/Section';
+import LateRecordNotices from '../../../components/tasks/LateRecordNotices';
 import { uncompletedReason } from '../../../components/tasks/outcome';
 import TaskMarks from '../../../components/tasks/TaskMarks';
 import useTickStep from '../../../components/tasks/useTickStep';
@@ -22,12 +22,13 @@ import { goHome, goTo } from '../../../services/navigation.service';
 import { useTask } from '../../../services/tasks.service';
 import { useAccount } from '../../../stores/session';
 import LiveLines from './LiveLines';
-import AddCostDialog from './AddCostDialog';
 import BottomBar, { mainButton } from './BottomBar';
+import Costs from './Costs';
 import DispatcherActions from './DispatcherActions';
 import DriverActions from './DriverActions';
+import LateRecords from './LateRecords';
 import TaskFacts from './TaskFacts';
-import { Costs, Steps, Stock } from './TaskLines';
+import { Steps, Stock } from './TaskLines';
 import TaskShortcuts from './TaskShortcuts';
 import Timeline from './Timeline';
 
@@ -46,7 +47,8 @@ function Body({ task, showMap, ...viewer }) {
   const tick = useTickStep(task);
   // On a small screen the map would push who, where and when out of sight.
   const mapLast = useRoom().low;
-  const [addingCost, setAddingCost] = useState(false);
+  // A completed task's History entry is the task as it is now.
+  const pastAttempt = viewer.readOnly && task.status !== 'completed';
   const working = !viewer.dispatching && !viewer.readOnly;
   const may = (action) => working && allows(task, action);
   const pin = {
@@ -77,7 +79,9 @@ function Body({ task, showMap, ...viewer }) {
         ))}
         <Notice tone={task.status === 'expired' ? 'neutral' : 'danger'} message={uncompletedReason(task)} />
         <TaskShortcuts task={task} {...viewer} />
-        <ProofSection task={task} />
+        <LateRecordNotices taskId={task.id} />
+        <LateRecords task={task} readOnly={pastAttempt} />
+        <ProofSection task={task} pastAttempt={pastAttempt} />
         <TaskFacts task={task} {...viewer} />
         {task.instructions ? (
           <Section title="Instructions">
@@ -91,11 +95,14 @@ function Body({ task, showMap, ...viewer }) {
           hint={working && isOpen(task) && !may('tickStep') && 'Accept the task to tick them off.'}
         />
         <Stock task={task} />
-        <Costs task={task} onAdd={may('addCost') && (() => setAddingCost(true))} />
+        <Costs
+          task={task}
+          dispatching={viewer.dispatching}
+          readOnly={viewer.dispatching ? pastAttempt : viewer.readOnly}
+        />
         <Timeline taskId={task.id} attempt={viewer.readOnly ? task.attempt : undefined} />
       </ScrollView>
       <Actions task={task} {...viewer} />
-      {addingCost && <AddCostDialog task={task} onClose={() => setAddingCost(false)} />}
     </>
   );
 }

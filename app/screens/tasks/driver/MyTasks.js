@@ -1,5 +1,6 @@
 import { isFinished } from '../../../../domain/tasks/statuses';
 import ProofNotices from '../../../components/proofs/ProofNotices';
+import LateRecordNotices from '../../../components/tasks/LateRecordNotices';
 import DriverList from './DriverList';
 import UnfinishedForms from './UnfinishedForms';
 
@@ -18,6 +19,7 @@ export default function MyTasks() {
       notices={
         <>
           <ProofNotices />
+          <LateRecordNotices />
           <UnfinishedForms />
         </>
       }

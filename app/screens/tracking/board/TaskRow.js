@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FLAG_LABELS } from '../../../../domain/proofs/flags.js';
+import { recordsInReview } from '../../../../domain/tasks/lateRecords.js';
 import { isFinished } from '../../../../domain/tasks/statuses.js';
 import { doneAt } from '../../../../domain/tracking/punctuality.js';
 import Icon from '../../../components/ui/Icon';
@@ -22,6 +23,8 @@ function Outcome({ task }) {
   const reason = uncompletedReason(task);
   if (task.proofsInReview > 0)
     return <ToneLine tone="warning" icon="images-outline" text="Proof to review" />;
+  if (recordsInReview(task).length > 0)
+    return <ToneLine tone="warning" icon="document-text-outline" text="Driver’s record to review" />;
   if (task.withdrawnAt) return <ToneLine icon="archive-outline" text="Withdrawn" />;
   if (reason) return <ToneLine tone="danger" icon="chatbox-ellipses-outline" text={reason} />;
   if (task.needsAction) return <ToneLine tone="danger" icon="person-add-outline" text="Needs a driver" />;

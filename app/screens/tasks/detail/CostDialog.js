@@ -1,5 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { sentencesByField } from '../../../../domain/errors';
+import { amountText } from '../../../../domain/money';
+import { otherCosts } from '../../../../domain/tasks/lateRecords';
 import { driverCostSchema } from '../../../../domain/tasks/schemas';
 import Dialog from '../../../components/overlays/Dialog';
 import { submitting } from '../../../components/forms/FormField';
@@ -8,7 +10,6 @@ import CostFields, { readCost } from '../../../components/tasks/CostFields';
 import resolverOf from '../../../components/forms/resolverOf';
 import useDiscardGuard from '../../../components/forms/useDiscardGuard';
 import { useRememberCurrency, useUsualCurrency } from '../../../services/currency.service';
-import { useTaskActions } from '../../../services/taskActions.service';
 
 const resolver = resolverOf((values) => {
   const cost = readCost(values);
@@ -17,22 +18,26 @@ const resolver = resolverOf((values) => {
   return { data, errors: { label, currency, amount: cost.error } };
 });
 
-export default function AddCostDialog({ task, onClose }) {
-  const { addCost } = useTaskActions(task);
+/** One cost of a task, starting from what `cost` has. `onSave({label, amountMinor, currency})` may throw a refusal. */
+export default function CostDialog({ task, cost = {}, onSave, onClose, children, ...dialog }) {
   const usualCurrency = useUsualCurrency();
   const rememberCurrency = useRememberCurrency();
-  const taskCurrency = task.costs[0]?.currency;
+  const taskCurrency = otherCosts(task, cost)[0]?.currency;
   const form = useForm({
     resolver,
-    values: { label: '', amount: '', currency: taskCurrency ?? usualCurrency },
+    values: {
+      label: cost.label ?? '',
+      amount: cost.currency ? amountText(cost.amountMinor, cost.currency) : '',
+      currency: taskCurrency ?? cost.currency ?? usualCurrency,
+    },
     resetOptions: { keepDirtyValues: true },
   });
   const { errors, isDirty, isSubmitting } = form.formState;
   const { close, discardDialog } = useDiscardGuard(isDirty, onClose);
 
-  const submit = submitting(form, async (cost) => {
-    await addCost(cost);
-    rememberCurrency(cost.currency);
+  const submit = submitting(form, async (typed) => {
+    await onSave(typed);
+    rememberCurrency(typed.currency);
     onClose();
   });
 
@@ -40,12 +45,13 @@ export default function AddCostDialog({ task, onClose }) {
     <Dialog
       holdsInput
       icon="receipt-outline"
-      title="Add a cost"
       confirm={{ title: 'Save cost', loading: isSubmitting, onPress: submit }}
       onClose={close}
+      {...dialog}
     >
       <CostFields control={form.control} currencyFixed={Boolean(taskCurrency)} />
       <Notice tone="danger" message={errors.root?.message} />
+      {children}
       {discardDialog}
     </Dialog>
   );
