@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { ROLES } from './access.js';
 import { choice, email, flag, id, list, text, time, timeZone, wholeNumber } from '../fields.js';
+import { PAUSE_REASONS } from '../tracking/workday.js';
 
 const typedPassword = z
   .string({ error: 'Enter your password.' })
@@ -35,6 +36,7 @@ export const settingsSchema = z
   .object({
     vehicleId: id.nullable(),
     sharingLocation: flag('Location sharing'),
+    pausedFor: choice('The reason for the pause', PAUSE_REASONS).nullable(),
     pushEnabled: flag('Notifications'),
     at: time('The time').nullable(),
   })

@@ -112,12 +112,20 @@ export async function changeUser(trx, actor, { id, addGroupIds, removeGroupIds, 
   }
   if (loses('driver')) {
     columns.sharingLocation = false;
+    columns.pausedFor = null;
     await recordSharing(trx, row, false, now, now);
     const note = `${row.displayName} is no longer an active driver.`;
     await releaseTasks(trx, actor, { assigneeId: row.id, note });
   }
   announceDirectory(trx, row.orgId, 'users');
   return updateUser(trx, row.id, columns, now).catch(duplicateEmail);
+}
+
+/** The app may resume a pause of its own, so one that the driver made never becomes the app's. */
+function pausedForAfter(row, { sharingLocation, pausedFor }) {
+  if (sharingLocation === undefined) return row.pausedFor;
+  if (sharingLocation || !pausedFor) return null;
+  return row.sharingLocation ? pausedFor : row.pausedFor;
 }
 
 export async function changeSettings(trx, user, { at, ...changes }) {
@@ -132,7 +140,7 @@ export async function changeSettings(trx, user, { at, ...changes }) {
     const affected = await changeShift(trx, user, { at: changedAt, claims: sharing, ends: !sharing });
     if (affected) await reviewArrivals(trx, user, affected);
   }
-  return updateUser(trx, user.id, changes, changedAt);
+  return updateUser(trx, user.id, { ...changes, pausedFor: pausedForAfter(row, changes) }, changedAt);
 }
 
 export async function changeOrg(trx, user, changes) {

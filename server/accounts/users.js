@@ -15,6 +15,7 @@ export const toUser = (row) => ({
   vehicleId: row.vehicleId,
   pushEnabled: Boolean(row.pushEnabled),
   sharingLocation: Boolean(row.sharingLocation),
+  pausedFor: row.pausedFor,
   active: Boolean(row.active),
   invited: row.passwordHash === null,
   lastContactAt: toIso(row.lastContactAt),

@@ -4,6 +4,7 @@ import { ROLES } from '../../domain/accounts/access.js';
 import { ERRORS } from '../../domain/errors.js';
 import { RECORD_KIND_LABELS, RECORD_STATE_LABELS } from '../../domain/tasks/lateRecords.js';
 import { PRIORITIES, STATUSES } from '../../domain/tasks/statuses.js';
+import { PAUSE_REASONS } from '../../domain/tracking/workday.js';
 
 const text = z.string();
 const maybeText = text.nullable();
@@ -37,6 +38,7 @@ export const user = named('User', {
   vehicleId: maybeText,
   pushEnabled: flag,
   sharingLocation: flag,
+  pausedFor: z.enum(PAUSE_REASONS).nullable(),
   active: flag,
   invited: flag,
   lastContactAt: maybeTime,

@@ -32,4 +32,22 @@ onBothDatabases('what a closed app relies on', (server) => {
     await change('another’s message', () => write(colleague), false);
     assert.deepEqual(await driver.post('/positions', { positions: [] }), { stored: 0, ignored: 0 });
   });
+
+  test('the app’s pause is told from the driver’s own, and never replaces it', async () => {
+    const driver = await (await server.createOrg()).addDriver();
+    const byApp = { sharingLocation: false, pausedFor: 'later_day' };
+    for (const [changes, expected] of [
+      [byApp, null],
+      [{ sharingLocation: true, pausedFor: 'later_day' }, null],
+      [byApp, 'later_day'],
+      [{ pushEnabled: false }, 'later_day'],
+      [byApp, 'later_day'],
+      [{ sharingLocation: true }, null],
+      [byApp, 'later_day'],
+      [{ sharingLocation: false }, null],
+    ]) {
+      assert.equal((await driver.patch('/me', changes)).pausedFor, expected, JSON.stringify(changes));
+    }
+    await driver.refused('validation', 'PATCH', '/me', { sharingLocation: false, pausedFor: 'lunch' });
+  });
 });
