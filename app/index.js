@@ -1,6 +1,7 @@
 import './configureZod';
 import { registerRootComponent } from 'expo';
-// Defined at load, because the system may start the app with no screen just to deliver a position.
+// Defined at load, because the system may start the app with no screen to deliver a position or to catch up.
+import './services/catchUpTask';
 import './services/trackingTask';
 import App from './App';
 

@@ -1,6 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
 import { distanceM } from '../../domain/places/distance.js';
 import { isAccurate } from '../../domain/tracking/believable.js';
+import { SAMPLE_EVERY_MS } from '../../domain/tracking/sampler.js';
 import { askForLocation, readLocationAccess, watchLocation } from '../device/location/location';
 import { canLocate, useLocation } from '../stores/location';
 import { serverNow } from '../sync/core/clock';
@@ -18,7 +19,10 @@ export const useOwnPosition = () => useLocation(useShallow(({ position, state })
 
 export function noteOwnPosition(reading) {
   latest = stamp(reading);
-  const { position } = useLocation.getState();
+  const { position, placedAt } = useLocation.getState();
+  if (isAccurate(latest)) useLocation.setState({ placedAt: latest.at, tooRough: false });
+  // One rough reading among good ones is not worth a warning.
+  else if (latest.at - placedAt >= SAMPLE_EVERY_MS) useLocation.setState({ tooRough: true });
   const sharper = position && isAccurate(latest) && !isAccurate(position);
   if (!position || sharper || distanceM(position, latest) >= REDRAW_AFTER_M) {
     useLocation.setState({ position: latest });

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { shorten } from '../../domain/text.js';
 import { clearToasts, showToast } from '../stores/toasts';
 import {
@@ -10,12 +10,17 @@ import {
   onNotificationTap,
 } from '../device/notifications/notifications';
 import { goToWhenReady, navigator } from './navigation.service';
-import { useAccount } from '../stores/session';
+import { knownUser } from '../sync/accounts/cache';
+import { createEmitter } from '../sync/core/emitter';
 import { createPushService } from '../sync/push/pushService';
+import { onAccountChange } from './accountChanges';
 import { isInFront, useInFront } from './appState.service';
 import { useMe } from './me.service';
 
 const BANNER_LENGTH = 120;
+
+const pushServices = new WeakMap();
+const announcements = createEmitter();
 
 function alreadyReading({ kind, opens: [, params] }) {
   const route = navigator.isReady() && navigator.getCurrentRoute();
@@ -26,35 +31,44 @@ function alreadyReading({ kind, opens: [, params] }) {
 
 const open = (opens) => goToWhenReady(...opens);
 
-/** Turns the PushService's notices into banners and local notifications. Mounted once for an account. */
-export function usePushNotifications() {
-  const account = useAccount();
-  const wanted = useMe().data?.pushEnabled;
+export const wantsNotices = (account) => knownUser(account)?.pushEnabled !== false;
 
-  const announce = useEffectEvent((notice) => {
-    if (wanted === false || alreadyReading(notice)) return;
-    const { kind, title, body, opens } = notice;
-    showToast(shorten(body, BANNER_LENGTH), {
-      title,
-      icon: kind === 'message' ? 'chatbubble-outline' : 'notifications-outline',
-      onPress: () => open(opens),
-    });
-    notify(notice).catch(console.warn);
+/** Raises a local notification, and a banner too while there is a screen. */
+export async function announce(account, notice) {
+  if (account.closed || !wantsNotices(account) || alreadyReading(notice)) return;
+  announcements.emit('notice', notice);
+  await notify(notice);
+}
+
+export const announceMissed = (account) => pushServices.get(account).catchUp();
+
+onAccountChange({
+  opened(account) {
+    const push = createPushService(account);
+    pushServices.set(account, push);
+    push.onReassigned((notice) => announce(account, notice));
+    push.onOtherNews((notice) => announce(account, notice));
+    account.onClose(push.register());
+  },
+  // The next person on this device must not read them.
+  signedOut: clearNotifications,
+});
+
+const showBanner = ({ kind, title, body, opens }) =>
+  showToast(shorten(body, BANNER_LENGTH), {
+    title,
+    icon: kind === 'message' ? 'chatbubble-outline' : 'notifications-outline',
+    onPress: () => open(opens),
   });
 
+/** The part of push that needs a screen: banners, taps and the system's question. Mounted once for an account. */
+export function usePushNotifications() {
+  const wanted = useMe().data?.pushEnabled;
+
   useEffect(() => {
-    const push = createPushService(account);
-    const stops = [
-      push.register(),
-      push.onReassigned((notice) => announce(notice)),
-      push.onOtherNews((notice) => announce(notice)),
-      onNotificationTap(open),
-      // The next person on this device must not read them.
-      account.onClose(clearNotifications),
-      clearToasts,
-    ];
+    const stops = [announcements.on('notice', showBanner), onNotificationTap(open), clearToasts];
     return () => stops.forEach((stop) => stop());
-  }, [account]);
+  }, []);
 
   useEffect(() => {
     if (wanted) askToNotify().catch(console.warn);

@@ -4,11 +4,13 @@ import { watchLocation } from '../device/location/location';
 import { canLocate, resetLocation, useLocation } from '../stores/location';
 import { useAccount } from '../stores/session';
 import { trackerOf } from '../sync/tracking/tracker';
+import { onWorkChange } from '../sync/tracking/work';
 import { useInFront } from './appState.service';
 import { noteOwnPosition, refreshLocationAccess, requestLocation } from './location.service';
 import { useMe } from './me.service';
+import { endShift, recordReadings, reviewSharing, trackInBackground } from './shift.service';
 import { useDriverTasks } from './tasks.service';
-import { endShift, trackInBackground } from './trackingTask';
+import { noteScreenShown } from './trackingTask';
 
 // Location can be switched off from the status bar, and no event says so.
 const LOOK_AROUND_MS = 10_000;
@@ -17,6 +19,7 @@ const LOOK_AROUND_MS = 10_000;
 function useTracker(account) {
   const [tracker, setTracker] = useState(null);
   useEffect(() => {
+    noteScreenShown(account);
     if (account.role === 'driver') trackerOf(account).then(setTracker);
   }, [account]);
   useEffect(() => {
@@ -37,15 +40,28 @@ function useShift(tracker, inFront) {
   const periods = me && (tasks || !me.sharingLocation) ? openPeriods(me, tasks ?? []) : undefined;
   const onShift = periods && isOnShift(periods);
   const working = periods?.working.length > 0;
+  const pausedFor = me?.pausedFor;
   useEffect(() => {
     if (!tracker || onShift === undefined) return;
-    useLocation.setState({ working });
+    useLocation.setState({ working, pausedFor });
     if (!onShift) endShift(tracker);
     else if (inFront) tracker.setOnShift(true);
-  }, [tracker, onShift, working, inFront]);
+  }, [tracker, onShift, working, pausedFor, inFront]);
 }
 
-function useReceiver(tracker, inFront) {
+/** Time alone can end the day's work, so it is looked at now and then as well as at each change. */
+function useAutoPause(account, tracker) {
+  useEffect(() => {
+    if (!tracker) return undefined;
+    const review = () => reviewSharing(account);
+    review();
+    const timer = setInterval(review, LOOK_AROUND_MS);
+    const stops = [() => clearInterval(timer), onWorkChange(account, review)];
+    return () => stops.forEach((stop) => stop());
+  }, [account, tracker]);
+}
+
+function useReceiver(account, tracker, inFront) {
   const onShift = useLocation((location) => location.onShift);
   const state = useLocation((location) => location.state);
   const usable = Boolean(tracker) && inFront && canLocate(state);
@@ -54,13 +70,13 @@ function useReceiver(tracker, inFront) {
     if (!usable) return undefined;
     const receive = async (reading) => {
       noteOwnPosition(reading);
-      if (await tracker.record([reading])) tracker.send();
+      if (await recordReadings(account, tracker, [reading])) tracker.send();
     };
     const stop = watchLocation({ precise: onShift }, receive, refreshLocationAccess);
     // Again at each foregrounding: the system may have ended the task, and only the open app can start it.
-    if (onShift) trackInBackground(true);
+    if (onShift) trackInBackground(account);
     return () => void stop();
-  }, [tracker, usable, onShift]);
+  }, [account, tracker, usable, onShift]);
 
   const mustAsk = onShift && state === 'unasked';
   useEffect(() => {
@@ -99,7 +115,8 @@ export function useTracking() {
   const account = useAccount();
   const tracker = useTracker(account);
   const inFront = useInFront();
+  useAutoPause(account, tracker);
   useShift(tracker, inFront);
-  useReceiver(tracker, inFront);
+  useReceiver(account, tracker, inFront);
   useDelivery(account, tracker, inFront);
 }

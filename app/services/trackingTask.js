@@ -1,39 +1,24 @@
-// What runs with no screen: the system starts this file alone to deliver positions.
+// What runs with no screen when the system delivers positions.
 import { AppState } from 'react-native';
-import {
-  onBackgroundReadings,
-  startBackgroundLocation,
-  stopBackgroundLocation,
-  tracksInBackground,
-} from '../device/location/background';
+import { onBackgroundReadings } from '../device/location/background';
 import { readLocationAccess } from '../device/location/location';
-import { useLocation } from '../stores/location';
-import { restoreSession, useSession } from '../stores/session';
+import { restoreSession } from '../stores/session';
 import { trackerOf } from '../sync/tracking/tracker';
+import { hearNewsMark } from './catchUpTask';
+import { endShift, recordReadings, reviewSharing } from './shift.service';
 
-const QUEUE_PATIENCE_MS = 4000;
+const PATIENCE_MS = 5000;
 
-let switching = Promise.resolve();
+const shownAccounts = new WeakSet();
 
-/** Starts or stops the background task, in the order asked. If it cannot start, the open app still tracks. */
-export function trackInBackground(wanted) {
-  switching = switching
-    .then(wanted ? startBackgroundLocation : stopBackgroundLocation)
-    .then(
-      () => wanted && tracksInBackground,
-      () => false,
-    )
-    .then((inBackground) => useLocation.setState({ inBackground }));
-  return switching;
-}
+/** A process that has shown a screen lives on between the system's deliveries, even once it is swiped away. */
+export const noteScreenShown = (account) => void shownAccounts.add(account);
 
-export const endShift = (tracker) => Promise.all([tracker?.setOnShift(false), trackInBackground(false)]);
-
-// Android stops the queue's retry timers in the background. A long upload is left running, not waited for.
-function nudge(queue) {
+/** Work that takes longer, such as an upload, is left running. */
+function waitBriefly(work) {
   return new Promise((resolve) => {
-    const timer = setTimeout(resolve, QUEUE_PATIENCE_MS);
-    queue.flush().finally(() => resolve(clearTimeout(timer)));
+    const timer = setTimeout(resolve, PATIENCE_MS);
+    work.finally(() => resolve(clearTimeout(timer)));
   });
 }
 
@@ -42,13 +27,24 @@ async function checkIn(tracker, options) {
   if (answer?.onShift === false && !tracker.isHeldBack()) await endShift(tracker);
 }
 
-async function deliverBriefly({ queue }, tracker) {
-  const nudged = nudge(queue);
-  if (tracker.isHeldBack()) await nudged;
-  const tally = await tracker.sendBriefly();
-  // With no socket, an ignored fix is the only sign that the dispatcher has ended the shift.
-  if (tally?.ignored > 0) await checkIn(tracker, { always: true });
-  await nudged;
+async function deliver(account, tracker) {
+  // Android stops the queue's retry timers in the background.
+  const flushed = waitBriefly(account.queue.flush());
+  if (tracker.isHeldBack()) await flushed;
+  const reply = await tracker.sendBriefly();
+  if (reply?.news) await hearNewsMark(account, tracker, reply.news);
+  if (reply?.ignored > 0 && tracker.isOnShift()) await checkIn(tracker, { always: true });
+  await flushed;
+}
+
+/**
+ * Android 16 counts the time that a task takes against a quota, so requests run on after it. But a process that
+ * was started for the task alone is shut 2 s after it returns, and has to wait.
+ */
+function leaveRunning(account, requests) {
+  // Whatever fails is tried again with the next fix.
+  const settled = requests.catch(() => {});
+  return shownAccounts.has(account) ? undefined : waitBriefly(settled);
 }
 
 onBackgroundReadings(async (readings) => {
@@ -56,12 +52,10 @@ onBackgroundReadings(async (readings) => {
   const tracker = account && (await trackerOf(account));
   if (!tracker?.isOnShift()) return endShift(tracker);
   // No readings means an error from the receiver, such as a permission taken away.
-  if (readings.length === 0) return checkIn(tracker);
-  if (!(await tracker.record(readings))) return;
-  if (AppState.currentState === 'active') tracker.send();
-  else await deliverBriefly(account, tracker);
-});
-
-useSession.subscribe(async ({ ready, account }, { account: before }) => {
-  if (ready && !account && before?.role === 'driver') await endShift(await trackerOf(before));
+  if (readings.length === 0) return leaveRunning(account, checkIn(tracker));
+  const inUse = AppState.currentState === 'active';
+  // No run follows a pause, so this one stays to tell the server.
+  if (!inUse && (await reviewSharing(account))) return waitBriefly(account.queue.flush().then(tracker.send));
+  if (!(await recordReadings(account, tracker, readings))) return undefined;
+  return leaveRunning(account, inUse ? tracker.send() : deliver(account, tracker));
 });

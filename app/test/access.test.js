@@ -171,3 +171,19 @@ test('Admin invites with a QR code, keeps the last admin, and edits groups, vehi
   await press('Save');
   await screen.findByText('Kept for 30 days');
 });
+
+test('Welcome and Settings link to the operator’s privacy policy', async () => {
+  const privacyUrl = 'https://firm.example/privacy';
+  radio.intercept = async ({ path }, send) => {
+    const response = await send();
+    if (path !== '/server-info') return response;
+    return new globalThis.host.Response(JSON.stringify({ ...(await response.json()), privacyUrl }), response);
+  };
+  Linking.openURL.mockClear();
+  await launchApp();
+  await press('Privacy policy');
+  screen.unmount();
+  await launchApp((await newFirm()).admin, 'Settings');
+  await press('Privacy policy');
+  expect(Linking.openURL.mock.calls).toEqual([[privacyUrl], [privacyUrl]]);
+});

@@ -3,7 +3,7 @@ import { lens } from 'expo-camera';
 import { Directory, disk, File, Paths, resetDouble as wipeDisk } from 'expo-file-system';
 import { manipulator } from 'expo-image-manipulator';
 import { shareAsync } from 'expo-sharing';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import sharp from 'sharp';
 import { doorstep, FLOUR, isInkOnWhite, startedTask } from '../../e2e/support/doorstep';
 import { signOut } from '../services/auth.service';
@@ -73,7 +73,11 @@ test('a signed proof goes from the camera to the server, comes back as a PDF, an
   await press('Flash off');
   fireEvent.press(screen.getByRole('switch', { name: 'Torch' }));
   fireEvent.press(screen.getByRole('radio', { name: 'Near' }));
-  expect(screen.getByTestId('camera').props).toMatchObject({ flash: 'auto', enableTorch: true });
+  expect(screen.getByTestId('camera').props).toMatchObject({
+    flash: 'auto',
+    enableTorch: true,
+    pictureSize: { android: '2560x1920' }[Platform.OS],
+  });
   expect(screen.getByTestId('camera').props.zoom).toBeGreaterThan(0);
   await press('Flip camera');
   expect(screen.getByTestId('camera').props.facing).toBe('front');

@@ -2,6 +2,7 @@ import { openLocationSettings } from '../../device/location/location';
 import { requestLocation } from '../../services/location.service';
 import { useLocation } from '../../stores/location';
 import Notice from '../ui/Notice';
+import BatteryGuide from './BatteryGuide';
 
 const WITHOUT = 'Tasks still work, but distances and tracking are off.';
 const IN_BROWSER = 'Allow location in this site’s settings, beside the address bar.';
@@ -27,11 +28,11 @@ const BANNERS = {
   },
 };
 
-/** Says why the app cannot locate the driver, and leads to the way to mend it. Nothing when all is well. */
+/** Says what keeps, or may keep, the app from locating the driver, and how to mend it. Nothing when all is well. */
 export default function LocationBanner() {
   const state = useLocation((location) => location.state);
   const canAsk = useLocation((location) => location.canAsk);
-  if (!BANNERS[state]) return null;
+  if (!BANNERS[state]) return <BatteryGuide />;
   const action = canAsk
     ? { title: 'Allow location', onPress: requestLocation }
     : openLocationSettings && { title: 'Open settings', onPress: () => openLocationSettings(state) };

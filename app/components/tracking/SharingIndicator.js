@@ -17,22 +17,29 @@ function detailOf({ waiting, inBackground }) {
   return `Only while this ${tracksInBackground ? 'app' : 'page'} is open`;
 }
 
+function troubleOf({ state, tooRough }) {
+  if (state === 'approximate')
+    return { title: 'Sharing is on', detail: 'Your location is too rough to show' };
+  if (state && state !== 'ok') return { title: 'Sharing is on', detail: 'Your location cannot be read' };
+  return tooRough && { title: 'Dispatch cannot place you', detail: 'The GPS signal is too weak here' };
+}
+
+const NOT_SHARED = { tone: 'neutral', icon: 'pause-circle-outline', title: 'Location not shared' };
+const PAUSED_BY_APP = { ...NOT_SHARED, title: 'Sharing paused', detail: 'Until you start a task' };
+
 function describe(location) {
-  const { onShift, working, state } = location;
-  if (!onShift)
-    return working ? { tone: 'neutral', icon: 'pause-circle-outline', title: 'Location not shared' } : null;
-  if (state === 'ok' || state === null) {
-    return {
-      onShift,
-      tone: 'success',
-      icon: 'radio-outline',
-      title: 'Sharing location',
-      detail: detailOf(location),
-    };
-  }
-  const detail =
-    state === 'approximate' ? 'Your location is too rough to show' : 'Your location cannot be read';
-  return { onShift, tone: 'warning', icon: 'warning-outline', title: 'Sharing is on', detail };
+  const { onShift, working, pausedFor } = location;
+  if (!onShift && !working) return null;
+  if (!onShift) return pausedFor ? PAUSED_BY_APP : NOT_SHARED;
+  const trouble = troubleOf(location);
+  if (trouble) return { onShift, tone: 'warning', icon: 'warning-outline', ...trouble };
+  return {
+    onShift,
+    tone: 'success',
+    icon: 'radio-outline',
+    title: 'Sharing location',
+    detail: detailOf(location),
+  };
 }
 
 function Strip({ onShift, tone, icon, title, detail }) {

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { isActive } from '../../../domain/tasks/statuses.js';
 import { useMe } from '../../services/me.service';
+import { reviewSharing } from '../../services/shift.service';
 import { useDriverTasks } from '../../services/tasks.service';
 import { useAccount } from '../../stores/session';
 import Dialog from '../overlays/Dialog';
@@ -9,12 +10,14 @@ import useSetSharing from './useSetSharing';
 const ANSWERED = 'sharingOfferAnswered';
 const EXPLANATION =
   'Dispatch can then see where you are and when you will arrive. You are followed only while a task is ' +
-  'accepted or in progress, and one tap pauses it at any time.';
+  'accepted or in progress. It pauses when your day’s work is done, and one tap pauses it at any time.';
 
 /** Explains sharing once, when a driver who has it off first accepts a task. */
 export default function SharingOffer() {
-  const { storage } = useAccount();
-  const sharing = useMe().data?.sharingLocation;
+  const account = useAccount();
+  const { storage } = account;
+  const me = useMe().data;
+  const turnedOff = me?.sharingLocation === false && !me.pausedFor;
   const tasks = useDriverTasks().data;
   const setSharing = useSetSharing();
   const earlier = useRef([]);
@@ -24,12 +27,13 @@ export default function SharingOffer() {
     const unaccepted = new Set(earlier.current.filter((task) => !isActive(task)).map((task) => task.id));
     earlier.current = tasks ?? [];
     const justAccepted = tasks?.some((task) => isActive(task) && unaccepted.has(task.id));
-    if (justAccepted && sharing === false) storage.get(ANSWERED).then((answered) => setOffered(!answered));
-  }, [tasks, sharing, storage]);
+    if (justAccepted && turnedOff) storage.get(ANSWERED).then((answered) => setOffered(!answered));
+  }, [tasks, turnedOff, storage]);
 
   function answer(share) {
     setOffered(false);
-    if (share) setSharing(true);
+    // Agreeing to share is not asking to be followed tonight for tomorrow's task.
+    if (share) setSharing(true).then(() => reviewSharing(account, { afresh: true }));
     // If the disk is full, the driver is asked once more.
     storage.set(ANSWERED, true).catch(() => {});
   }

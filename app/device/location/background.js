@@ -18,6 +18,8 @@ export const startBackgroundLocation = () =>
   Location.startLocationUpdatesAsync(TASK, {
     ...PRECISE,
     activityType: Location.ActivityType.AutomotiveNavigation,
+    // In the background, readings come in batches. Each is a job on Android, and iOS would send one a second.
+    deferredUpdatesInterval: 10_000,
     pausesUpdatesAutomatically: false,
     showsBackgroundLocationIndicator: true,
     foregroundService: {

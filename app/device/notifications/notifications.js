@@ -26,14 +26,31 @@ export async function notificationsBlocked() {
   return (await Notifications.getPermissionsAsync()).status === 'denied';
 }
 
-/** A later notification with the same `topic` replaces this one. */
-export function notify({ topic, title, body, opens }) {
-  return Notifications.scheduleNotificationAsync({
-    identifier: topic,
-    content: { title, body, sound: true, data: { opens } },
-    trigger: { channelId: CHANNEL },
-  });
-}
+let lastRequest = Promise.resolve();
+
+// Android handles each request on a thread of its own. A notification that fails must stop nothing else.
+const inTurn = (request) => (lastRequest = lastRequest.then(request).catch(console.warn));
+
+// An interval, not a date, which a wrong clock would move.
+const after = (delayMs) => ({
+  type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
+  seconds: Math.ceil(delayMs / 1000),
+});
+
+/** Shows it now, or has the system show it after `delayMs`. A later one with the same `topic` replaces it. */
+export const notify = ({ topic, title, body, opens }, delayMs = 0) =>
+  inTurn(() =>
+    Notifications.scheduleNotificationAsync({
+      identifier: topic,
+      content: { title, body, sound: true, data: { opens } },
+      trigger: { channelId: CHANNEL, ...(delayMs > 0 && after(delayMs)) },
+    }),
+  );
+
+/** Cancelling is for one that is still to come, and dismissing for one that shows. */
+export const cancelNotification = (topic) =>
+  inTurn(() => Notifications.cancelScheduledNotificationAsync(topic));
+export const dismissNotification = (topic) => inTurn(() => Notifications.dismissNotificationAsync(topic));
 
 /** Gives `handler` the `opens` of each tapped notification, starting with the one that launched the app. */
 export function onNotificationTap(handler) {
@@ -48,4 +65,4 @@ export function onNotificationTap(handler) {
   return () => subscription.remove();
 }
 
-export const clearNotifications = () => Notifications.dismissAllNotificationsAsync();
+export const clearNotifications = () => inTurn(() => Notifications.dismissAllNotificationsAsync());

@@ -29,7 +29,7 @@ export function createSocket({ api, serverUrl }) {
     timer = setTimeout(step, delayMs);
   }
 
-  function stop() {
+  function hangUp() {
     clearTimeout(timer);
     const ended = link;
     link = null;
@@ -37,7 +37,7 @@ export function createSocket({ api, serverUrl }) {
   }
 
   function drop() {
-    stop();
+    hangUp();
     setState('offline');
     failures += 1;
     after(backoffMs(failures, RECONNECT), connect);
@@ -83,18 +83,24 @@ export function createSocket({ api, serverUrl }) {
   return {
     on: events.on,
     status: () => status,
-    stop,
     drop,
+
+    /** Back to how it began: Android can destroy the screens and later open new ones in the same process. */
+    stop() {
+      hangUp();
+      failures = 0;
+      setState('connecting');
+    },
 
     /** Connects now if there is no link, and tests the link if there is one. */
     connect() {
-      if (status.state === 'online' && link && !link.pingedAt) ping();
+      if (status.state === 'online' && !link.pingedAt) ping();
       else connect();
     },
 
     /** False when there is no connection to send on. */
     send(type, data) {
-      if (status.state !== 'online' || !link) return false;
+      if (status.state !== 'online') return false;
       link.wire.send(JSON.stringify({ type, data }));
       return true;
     },

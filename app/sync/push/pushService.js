@@ -108,6 +108,8 @@ export function createPushService(account) {
       ];
       return () => stops.forEach((stop) => stop());
     },
+    /** Raises what has not been raised yet, for when there is no socket. */
+    catchUp,
     onReassigned: (handler) => events.on('reassigned', handler),
     /** New tasks, proofs to review and messages. */
     onOtherNews: (handler) => events.on('other', handler),

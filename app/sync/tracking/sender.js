@@ -2,7 +2,7 @@ const ACK_WITHIN_MS = 5000;
 // A first request that is small gets through a weak link, and puts the board right before the backlog follows.
 const FIRST_BATCH = 5;
 const BACKLOG_BATCH = 500;
-// A run with no screen has about 15 s on Android.
+// In the background, a request should be over before the next fix is due.
 const BRIEF = { batch: 200, timeout: 7000 };
 
 const toWire = (fix) => ({ ...fix, at: new Date(fix.at).toISOString() });
@@ -69,11 +69,12 @@ export function createPositionSender(account, buffer) {
       return (draining ??= drain());
     },
 
-    /** One short request, for the background. Gives `{stored, ignored}`, or null if nothing was delivered. */
+    /** One short request, for the background. Gives `{stored, ignored, news}`, or null if nothing was delivered. */
     async sendBriefly() {
       if (sendingBriefly || !canSend()) return null;
       sendingBriefly = true;
-      const tally = await post(buffer.newest(BRIEF.batch), { timeout: BRIEF.timeout }).catch(() => null);
+      const options = { timeout: BRIEF.timeout, params: { news: true } };
+      const tally = await post(buffer.newest(BRIEF.batch), options).catch(() => null);
       sendingBriefly = false;
       return tally;
     },

@@ -3,6 +3,7 @@ import { sample } from '../../../domain/tracking/sampler.js';
 import { readBatteryPct } from '../../device/location/battery';
 import { serverNow } from '../core/clock';
 import { createEmitter } from '../core/emitter';
+import { openAutoPause } from './autoPause';
 import { openPositionBuffer } from './buffer';
 import { createPositionSender } from './sender';
 
@@ -20,7 +21,7 @@ async function openTracker(account) {
   const events = createEmitter();
   const changed = () => events.emit('change');
   const buffer = await openPositionBuffer(storage, changed);
-  // `{since, last}` or null. Stored, because a run with no screen has no task list to tell it.
+  // `{since, last}` or null. Stored, because a run with no screen may have no task list to tell it.
   let shift = await storage.get(SHIFT);
   let reported = null;
 
@@ -32,6 +33,9 @@ async function openTracker(account) {
     on: events.on,
     isOnShift: () => shift !== null,
     waiting: buffer.size,
+    reviewPause: await openAutoPause(account),
+    /** The time of the shift's last fix, or of its start. Undefined off shift. */
+    silentSince: () => shift?.last?.at ?? shift?.since,
 
     /** Takes effect before it returns. */
     async setOnShift(onShift) {
