@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertAccessible, button, eventually, field, sees } from './support/browser.js';
+import { assertAccessible, button, eventually, field, sees, seesNo } from './support/browser.js';
 import { PASSWORD } from './support/firm.js';
 import { browserSuite } from './support/suite.js';
 
@@ -88,6 +88,7 @@ test('an invitation is taken once, and a phone’s browser offers the app', asyn
     userAgent: 'Mozilla/5.0 (Linux; Android 14) Mobile',
   });
   await button(page, 'Open in the app').waitFor();
+  assert.equal(page.url(), inviteUrl);
   await field(page, 'Password').fill('short');
   await button(page, 'Join').click();
   await sees(page, 'Use 8 characters or more.');
@@ -101,4 +102,82 @@ test('an invitation is taken once, and a phone’s browser offers the app', asyn
 
   await page.goto(inviteUrl);
   await page.getByRole('alert').filter({ hasText: 'link' }).waitFor();
+});
+
+test('joining by a link with its token in the query ends the sign-in that was there, in every tab', async () => {
+  const firm = await suite.firm();
+  const first = await firm.addDriver('Alex Wheeler');
+  const { inviteToken } = await firm.admin.post('/users', {
+    email: `sam@${first.orgId}.example`,
+    displayName: 'Sam Rivers',
+    role: 'driver',
+  });
+  const other = await suite.open(first);
+  await sees(other, 'Hello, Alex');
+  const page = await other.context().newPage();
+  await page.goto(`invite?token=${inviteToken}`);
+  await field(page, 'Password').fill(PASSWORD);
+  await button(page, 'Join').click();
+  for (const tab of [page, other]) await sees(tab, 'Hello, Sam');
+  await eventually(() => assert.rejects(first.get('/me'), { code: 'unauthenticated' }));
+
+  await button(page, 'Open menu').click();
+  await button(page, 'Sign out').click();
+  await button(page, 'Yes, sign out').click();
+  await button(other, 'Request a demo').waitFor();
+});
+
+test('on a phone a sheet opens on screen, and Back closes it and not the page', async () => {
+  const firm = await suite.firm();
+  const driver = await firm.addDriver();
+  await firm.addTask({ assigneeId: driver.id });
+  const page = await suite.open(driver);
+  const dialog = page.getByRole('dialog');
+  const entry = () => page.evaluate(() => globalThis.navigation.currentEntry.index);
+  const atEntry = (index) => eventually(async () => assert.equal(await entry(), index));
+  await sees(page, 'Harbour Bakery');
+  const start = await entry();
+
+  await button(page, /^Filter/).tap();
+  assert.deepEqual(await dialog.boundingBox(), { x: 0, y: 0, ...page.viewportSize() });
+  await atEntry(start + 1);
+  await page.goBack();
+  await dialog.waitFor({ state: 'detached' });
+  assert.match(page.url(), /my-tasks$/);
+
+  // One that is closed by its own button leaves no step behind for Back.
+  await button(page, /Harbour Bakery/).tap();
+  await button(page, 'Reject').tap();
+  await atEntry(start + 2);
+  await button(page, 'Cancel').tap();
+  await atEntry(start + 1);
+  await page.goBack();
+  await page.waitForURL('**/app/my-tasks');
+  assert.deepEqual(page.problems, []);
+});
+
+test('Back asks before it drops what was typed, in a sheet and on a screen', async () => {
+  const page = await suite.open((await suite.firm()).admin);
+  const back = () => page.evaluate(() => globalThis.history.back());
+  await button(page, 'New task').click();
+  await field(page, 'Title').fill('Deliver flour');
+  await back();
+  await button(page, 'Keep editing').click();
+  await field(page, 'Title').fill('Deliver sugar');
+  await page.waitForURL('**/app/editor');
+  await back();
+  await button(page, 'Discard').click();
+  await page.waitForURL('**/app/board');
+
+  await button(page, 'Admin').click();
+  await button(page, 'Invite someone').click();
+  await field(page, 'Name').fill('Sam');
+  await back();
+  await button(page, 'Keep editing').click();
+  assert.equal(await field(page, 'Name').inputValue(), 'Sam');
+  await back();
+  await button(page, 'Discard').click();
+  await seesNo(page, 'Create invitation');
+  assert.match(page.url(), /admin$/);
+  assert.deepEqual(page.problems, []);
 });

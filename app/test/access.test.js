@@ -1,13 +1,31 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { tray } from 'expo-notifications';
-import { Linking } from 'react-native';
+import { Linking, Modal, Platform } from 'react-native';
 import { PASSWORD } from '../../e2e/support/firm';
 import { serverAddress } from '../screens/accounts/signedOut/serverAddress';
 import { currentAccount, useSession } from '../stores/session';
 import { choose, press, type } from './gestures';
-import { launchApp, newFirm, open, radio, setOnline } from './harness';
+import { launchApp, newFirm, open, radio, relaunchApp, setOnline } from './harness';
 
 const { serverUrl } = globalThis.host;
+
+const postsTo = (path) => radio.requests.filter((sent) => sent.method === 'POST' && sent.path === path);
+
+function loseNextReplyTo(path) {
+  radio.intercept = async (request, send) => {
+    const reply = await send();
+    if (request.method !== 'POST' || request.path !== path) return reply;
+    radio.intercept = null;
+    throw new Error('Network Error');
+  };
+}
+
+async function pressAgainAfterLostReply(path, name) {
+  loseNextReplyTo(path);
+  await press(name);
+  await screen.findByText(/^Cannot reach the server/);
+  await press(name);
+}
 
 test.each([
   [' Dispatch.Example.com/ ', 'https://dispatch.example.com'],
@@ -42,7 +60,36 @@ test('a phone is told its server, then signs in', async () => {
   await screen.findByText('Hello, Alex');
 });
 
-test('an invitation link sends nothing until its server is confirmed', async () => {
+test.each([
+  ['leaves the screen', ['Welcome', 'SignIn']],
+  ['hands the form over', []],
+])('the late reply to someone who %s does not replace the next person', async (_how, route) => {
+  const firm = await newFirm();
+  const [first, next] = [await firm.addDriver('Alex Wheeler'), await firm.addDriver('Bo Second')];
+  let release, late;
+  const held = new Promise((resolve) => (release = resolve));
+  radio.intercept = ({ body }, send) =>
+    body?.includes(first.email) ? (late = send().then((reply) => held.then(() => reply))) : send();
+  async function signInAs({ email }) {
+    await type('E-mail', email);
+    await type('Password', PASSWORD);
+    await press('Sign in');
+  }
+  await launchApp(null, 'SignIn');
+  await signInAs(first);
+  await waitFor(() => expect(late).toBeDefined());
+  for (const name of route) await open(name);
+  await signInAs(next);
+  await screen.findByText('Hello, Bo');
+
+  const account = currentAccount();
+  release();
+  await late;
+  await account.api.get('/me');
+  expect([account.closed, currentAccount().userId]).toEqual([false, next.id]);
+});
+
+test('an invitation link sends nothing until its server is confirmed, and survives a lost reply', async () => {
   const { admin } = await newFirm();
   const { inviteToken } = await admin.post('/users', {
     email: `sam@${admin.orgId}.example`,
@@ -58,7 +105,7 @@ test('an invitation link sends nothing until its server is confirmed', async () 
 
   await press('Yes, continue');
   await type('Password', PASSWORD);
-  await press('Join');
+  await pressAgainAfterLostReply('/auth/invite', 'Join');
   await screen.findByText('Hello, Sam');
 });
 
@@ -81,7 +128,7 @@ test('a new server points to its set-up link, whose form shows a refusal and kee
   expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Pat Lee');
 });
 
-test('a demo request is checked, then confirmed', async () => {
+test('a demo request is checked, sent once and confirmed', async () => {
   await launchApp(null, 'DemoRequest');
   const entries = {
     Name: 'Pat',
@@ -94,11 +141,13 @@ test('a demo request is checked, then confirmed', async () => {
   await press('Send request');
   await screen.findByText('Fleet size must be a whole number from 1 to 10000.');
   await type('Fleet size', '15');
-  await press('Send request');
+  fireEvent(screen.getByLabelText('Country'), 'submitEditing');
+  fireEvent(screen.getByLabelText('Country'), 'submitEditing');
   await screen.findByText('Request received');
+  expect(postsTo('/demo-requests')).toHaveLength(1);
 });
 
-test('Settings picks an active vehicle, changes the password and warns of unsent work', async () => {
+test('Settings picks an active vehicle, changes the password, and signs out offline for good', async () => {
   const firm = await newFirm();
   const van = await firm.addVehicle('Blue van');
   const driver = await firm.addDriver('Alex Wheeler', { vehicle: false });
@@ -117,7 +166,7 @@ test('Settings picks an active vehicle, changes the password and warns of unsent
   await screen.findByText('That is not your current password.');
 
   await type('Current password', PASSWORD);
-  await press('Save');
+  await pressAgainAfterLostReply('/me/password', 'Save');
   await screen.findByText(/Password changed/);
 
   await setOnline(false);
@@ -127,6 +176,11 @@ test('Settings picks an active vehicle, changes the password and warns of unsent
   await press('Sign out anyway');
   await screen.findByText('Request a demo');
   expect(currentAccount()).toBeNull();
+
+  await relaunchApp();
+  await driver.get('/me');
+  await setOnline(true);
+  await waitFor(() => expect(driver.get('/me')).rejects.toMatchObject({ code: 'unauthenticated' }));
 });
 
 test('Admin invites with a QR code, keeps the last admin, and edits groups, vehicles and retention', async () => {
@@ -141,7 +195,7 @@ test('Admin invites with a QR code, keeps the last admin, and edits groups, vehi
   await press('Create invitation');
   await screen.findByText(/already/);
   await type('E-mail', `sam@${admin.orgId}.example`);
-  await press('Create invitation');
+  await pressAgainAfterLostReply('/users', 'Create invitation');
   await screen.findByLabelText('QR code of the link');
   await press('Done');
 
@@ -186,4 +240,83 @@ test('Welcome and Settings link to the operator’s privacy policy', async () =>
   await launchApp((await newFirm()).admin, 'Settings');
   await press('Privacy policy');
   expect(Linking.openURL.mock.calls).toEqual([[privacyUrl], [privacyUrl]]);
+});
+
+test('a sheet saves only what was changed in it, whatever another admin did meanwhile', async () => {
+  const firm = await newFirm();
+  const { admin } = firm;
+  const [day, night, van] = [
+    await firm.addGroup('Day'),
+    await firm.addGroup('Night'),
+    await firm.addVehicle('Blue van'),
+  ];
+  const [dana, alex] = [await firm.addDispatcher('Dana Desk'), await firm.addDriver('Alex Wheeler')];
+  await admin.patch(`/users/${dana.id}`, { role: 'admin' });
+  await launchApp(admin, 'Admin');
+  async function editAgainst(section, row, [path, theirChange], edit) {
+    await open('Admin', { section });
+    await press(row);
+    await admin.patch(path, theirChange);
+    await edit();
+    await press('Save');
+    await waitFor(() => expect(screen.queryByText('Save')).toBeNull());
+  }
+
+  await editAgainst('people', 'Dana Desk', [`/users/${dana.id}`, { role: 'dispatcher' }], () =>
+    type('Name', 'Dana Lee'),
+  );
+  expect(await dana.get('/me')).toMatchObject({ displayName: 'Dana Lee', role: 'dispatcher' });
+
+  await editAgainst('people', 'Alex Wheeler', [`/users/${alex.id}`, { groupIds: [night.id] }], () =>
+    press('Day', 'checkbox'),
+  );
+  expect((await alex.get('/me')).groupIds).toEqual([night.id, day.id]);
+
+  await editAgainst('groups', 'Day', [`/groups/${day.id}`, { name: 'Early' }], () =>
+    press('Alex Wheeler', 'checkbox'),
+  );
+  expect((await admin.get('/groups')).items[0].name).toBe('Early');
+  expect((await alex.get('/me')).groupIds).toEqual([night.id]);
+
+  await editAgainst('vehicles', 'Blue van', [`/vehicles/${van.id}`, { active: false }], () =>
+    type('Label', 'Old van'),
+  );
+  expect((await admin.get('/vehicles')).items[0]).toMatchObject({ label: 'Old van', active: false });
+
+  await editAgainst('general', 'Position history', ['/org', { timeZone: 'Asia/Tokyo' }], () =>
+    type('Organisation name', 'Lee Haulage'),
+  );
+  expect(await admin.get('/org')).toMatchObject({ name: 'Lee Haulage', timeZone: 'Asia/Tokyo' });
+});
+
+test('a person’s sheet warns before a driver’s role changes, and makes one link that keeps what was typed', async () => {
+  const firm = await newFirm();
+  const driver = await firm.addDriver('Alex Wheeler');
+  await launchApp(firm.admin, 'Admin');
+  await press('Alex Wheeler');
+  await type('Name', 'Alex Carter');
+  await type('E-mail', `carter@${driver.orgId}.example`);
+  const newLink = screen.getByText('New sign-in link');
+  fireEvent.press(newLink);
+  fireEvent.press(newLink);
+  await press('Done');
+  expect(postsTo(`/users/${driver.id}/invite`)).toHaveLength(1);
+  expect(await driver.get('/me')).toMatchObject({
+    displayName: 'Alex Carter',
+    email: `carter@${driver.orgId}.example`,
+  });
+
+  await press('Alex Carter');
+  await press('Dispatcher', 'radio');
+  await press('Save');
+  await screen.findByText(/their open tasks return to Needs action/);
+  expect((await driver.get('/me')).role).toBe('driver');
+  if (Platform.OS === 'android') {
+    // Android's Back, which goes to the uppermost window.
+    fireEvent(screen.UNSAFE_getAllByType(Modal).at(-1), 'requestClose');
+    expect(screen.queryByText('Change role')).toBeNull();
+    await press('Save');
+  }
+  await press('Change role');
+  await waitFor(async () => expect((await driver.get('/me')).role).toBe('dispatcher'));
 });

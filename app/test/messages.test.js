@@ -1,14 +1,15 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { disk } from 'expo-file-system';
 import { library } from 'expo-image-picker';
 import { tray } from 'expo-notifications';
-import { Dimensions } from 'react-native';
+import { Dimensions, FlatList } from 'react-native';
 import { doorstep } from '../../e2e/support/doorstep';
+import { momentWords } from '../components/ui/words';
 import { useToasts } from '../stores/toasts';
 import { goBack } from '../services/navigation.service';
-import { THREADS_KEY } from '../sync/messages/cache';
+import { messagesKey, THREADS_KEY } from '../sync/messages/cache';
 import { press, type } from './gestures';
-import { launchApp, newFirm, open, relaunchApp, setOnline } from './harness';
+import { launchApp, newFirm, open, radio, relaunchApp, setOnline } from './harness';
 
 const write = (words) => type('Message', words);
 const trayTitles = () => tray.shown.map(({ content }) => content.title);
@@ -73,6 +74,91 @@ test('a dispatcher sees unread badges, and a message too long to send stays as a
   await act(async () => goBack());
   await press('Alex Wheeler');
   await screen.findByDisplayValue(essay);
+});
+
+const unreadOf = async (driver) => (await driver.get('/threads')).items[0].unread;
+
+test('a message stays unread while the thread is scrolled up, or while a failed refresh hides it', async () => {
+  const { admin, driver, thread } = await onShift();
+  const send = (text) => admin.post('/messages', { threadId: driver.id, text });
+  const scrollTo = (y) =>
+    fireEvent.scroll(screen.UNSAFE_getByType(FlatList), { nativeEvent: { contentOffset: { y } } });
+  const allRead = () => waitFor(async () => expect(await unreadOf(driver)).toBe(0));
+  await driver.patch('/me', { pushEnabled: false });
+  await send('First');
+  const { queue } = await launchApp(driver, 'Thread', thread);
+  await allRead();
+
+  scrollTo(600);
+  await send('Below the fold');
+  await screen.findByText('Below the fold');
+  await screen.findByRole('button', { name: '1 new message' });
+  await queue.flush();
+  expect(await unreadOf(driver)).toBe(1);
+  scrollTo(0);
+  await allRead();
+
+  await setOnline(false);
+  await send('Missed');
+  radio.intercept = ({ path }, pass) => (path.endsWith('/messages') ? Promise.reject(new Error()) : pass());
+  await setOnline(true);
+  await screen.findByText('Some new messages could not be loaded.');
+  await send('After the gap');
+  await screen.findByText('After the gap');
+  await act(queue.flush);
+  expect(await unreadOf(driver)).toBe(2);
+  radio.intercept = null;
+  await press('Try again');
+  await screen.findByText('Missed');
+  await allRead();
+});
+
+test('a thread that is read offline and left is read once synced, as far as it was seen', async () => {
+  const { admin, driver } = await onShift();
+  await admin.post('/messages', { threadId: driver.id, text: 'Seen' });
+  const { queryClient } = await launchApp(driver);
+  await waitFor(() => expect(queryClient.getQueryData(messagesKey(driver.id))).toBeDefined());
+  await screen.findByRole('button', { name: 'Messages, 1 unread' });
+  await setOnline(false);
+  await press('Messages, 1 unread');
+  await screen.findByText('Seen');
+  await act(async () => goBack());
+  await screen.findByRole('button', { name: 'Messages' });
+  expect(screen.queryByLabelText('Messages, 1 unread')).toBeNull();
+  expect(screen.queryByText(/to send/)).toBeNull();
+
+  await admin.post('/messages', { threadId: driver.id, text: 'Not seen' });
+  await relaunchApp();
+  await setOnline(true);
+  await waitFor(async () => expect(await unreadOf(driver)).toBe(1));
+});
+
+test('a dispatcher links a task offline, and can still read the thread once its driver has left', async () => {
+  const { firm, admin, driver, thread } = await onShift();
+  await firm.addTask({ assigneeId: driver.id });
+  const at = new Date(Date.now() - 3_600_000).toISOString();
+  await driver.post('/messages', { threadId: driver.id, text: 'From a dead zone', at });
+  const { queue } = await launchApp(admin);
+  await screen.findAllByText(/Harbour Bakery/);
+  await open('Thread', thread);
+  await screen.findByText(new RegExp(`^Written ${momentWords(at)} · sent`));
+  await setOnline(false);
+  await press('Link a task');
+  await press(/Deliver flour/);
+  await write('This one');
+  await press('Send');
+  await screen.findByLabelText('Waiting to send');
+  const { createdAt } = queue.actions().find(({ kind }) => kind === 'message');
+  await setOnline(true);
+  await screen.findByLabelText('Sent');
+  const { lastMessage } = (await driver.get('/threads')).items[0];
+  expect(lastMessage).toMatchObject({ taskTitle: 'Deliver flour', writtenAt: createdAt });
+
+  await admin.patch(`/users/${driver.id}`, { active: false });
+  await screen.findByText('Alex Wheeler is no longer an active driver.');
+  await open('Messages');
+  await press('Alex Wheeler (former driver)');
+  await screen.findByText('From a dead zone');
 });
 
 test('a reassignment raises a banner and a notification, whose tap opens the task', async () => {

@@ -7,7 +7,7 @@ import { PASSWORD } from '../../e2e/support/firm';
 import { keepFile } from '../device/files/files';
 import { signOut } from '../services/auth.service';
 import { driverActions } from '../services/taskActions.service';
-import { currentAccount, endSession, renewSession, restoreSession, useSession } from '../stores/session';
+import { currentAccount, renewSession, restoreSession, useSession } from '../stores/session';
 import { backoffMs } from '../sync/core/backoff';
 import { serverNow } from '../sync/core/clock';
 import { taskWithPending } from '../sync/tasks/overlay';
@@ -233,7 +233,7 @@ test('signing out drops a token that another tab has renewed', async () => {
   const { token } = await driver.post('/auth/refresh');
   expect(token).not.toBe(account.token);
   await renewSession({ ...account }, token);
-  await endSession(account);
+  await signOut();
   expect(keychain.items.size).toBe(0);
 });
 

@@ -48,7 +48,9 @@ export async function axiosAdapter(config, url) {
   };
   radio.requests.push(request);
   const send = () => host.fetch(url, { ...request, body: isForm ? multipart(config.data) : config.data });
-  const response = await (radio.intercept ? radio.intercept(request, send) : send());
+  const answered = radio.intercept ? radio.intercept(request, send) : send();
+  const aborted = new Promise((_resolve, reject) => config.signal?.addEventListener('abort', reject));
+  const response = await Promise.race([answered, aborted]);
   const data = await (config.responseType === 'arraybuffer' ? response.arrayBuffer() : response.text());
   if (!radio.online) throw new Error('Network Error');
   config.onUploadProgress?.({ progress: 1 });

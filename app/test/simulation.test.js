@@ -10,6 +10,7 @@ import { radio } from './radio';
 import { badNetwork } from './simulation/faults';
 import { dispatcherMove, driverMove, unlessRefused, visitInVain } from './simulation/moves';
 import { SimulatedPhone } from './simulation/phone';
+import { expectReadsKept, readingMove } from './simulation/reads';
 
 const SEEDS = Array.from({ length: Number(process.env.SIMULATION_SEEDS ?? 3) }, (_, index) => index + 1);
 const MOVES = 120;
@@ -38,6 +39,7 @@ async function playDay(world, drivers) {
     else if (move < 4 || chance.oneIn(6)) await dispatcherMove(world).catch(unlessRefused);
     else if (chance.oneIn(7)) await chance.pick(mishaps)(chance.pick(phones));
     else await driverMove(phone, phone.tasks(), world).catch(unlessRefused);
+    if (chance.oneIn(2)) await readingMove(chance.pick(phones), world);
     // Stands for the retry timers, which a day this short would never reach.
     chance.pick(phones).wake();
     await new Promise((resolve) => setTimeout(resolve, chance.between(0, 6)));
@@ -111,7 +113,7 @@ async function expectEachActionAccountedFor({ ledger, account, person }, firm) {
     const shown = account.queue.actions().find((action) => action.id === id);
     if (NEVER_REFUSED.includes(kind)) expect(shown?.refusal).toBeUndefined();
     expect(Boolean(shown?.refusal.message)).toBe(outcome === 'refused');
-    if (kind === 'tickStep') continue;
+    if (kind === 'tickStep' || kind === 'read') continue;
     const delivered = (kind in EVENT_OF ? twinsOf(entry) : [entry]).filter(
       (twin) => twin.outcome === 'delivered',
     );
@@ -148,6 +150,7 @@ test.each(SEEDS)(
 
     expect(drivers.flatMap(({ ledger }) => [...ledger.keys()]).length).toBeGreaterThan(0);
     for (const phone of drivers) await expectEachActionAccountedFor(phone, firm);
+    await expectReadsKept(phones);
     for (const phone of phones) {
       const { items } = await apiClient(firm.admin.serverUrl, phone, globalThis.host.fetch).get('/tasks');
       await eventually(() =>

@@ -12,6 +12,8 @@ export class SimulatedPhone {
   signal = true;
   /** What became of each action that was queued here, by its id. */
   ledger = new Map();
+  /** The ids of the messages that were read here. */
+  read = new Set();
 
   constructor(person) {
     this.person = person;
