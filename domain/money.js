@@ -1,4 +1,5 @@
 import iso4217 from 'currency-codes';
+import { plainDigits } from './numbers.js';
 
 export const MAX_AMOUNT_MINOR = 999_999_999_999;
 
@@ -24,7 +25,7 @@ function splitAmount(number, digits) {
 export function parseAmount(typed, currency) {
   const digits = DIGITS.get(currency);
   if (digits === undefined) return { error: 'Choose a currency first.' };
-  const signed = typed.replace(/[\s'’]/g, '');
+  const signed = plainDigits(typed).replace(/[\s'’]/g, '');
   const number = signed.replace(/^[-−]/, '');
   const parts = splitAmount(number, digits);
   if (!parts) return { error: `Enter an amount such as ${amountText(125 * 10 ** digits, currency)}.` };

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { amountText, CURRENCIES, MAX_AMOUNT_MINOR, parseAmount } from './money.js';
+import { parseWholeNumber } from './numbers.js';
 import { check } from './rules.fixture.js';
 
 test('amounts as people type them', () => {
@@ -12,6 +13,8 @@ test('amounts as people type them', () => {
     ['1.234,50', 'EUR', 123_450],
     ['1,234.50', 'USD', 123_450],
     ['1’234.50', 'CHF', 123_450],
+    ['١٬٢٣٤٫٥٠', 'EGP', 123_450],
+    ['１２００', 'JPY', 1200],
     ['.99', 'GBP', 99],
     ['-5', 'EUR', -500],
     ['1,200', 'JPY', 1200],
@@ -36,4 +39,19 @@ test('every amount reads back from its own text, with a point or a comma', () =>
       amountMinor,
     });
   });
+});
+
+test('whole numbers as people type them, in the digits of every script', () => {
+  for (const typed of ['1000', ' 01000 ', '1 000', '1’000', '١٬٠٠٠'])
+    assert.deepEqual(parseWholeNumber(typed), { value: 1000 });
+  for (const numberingSystem of Intl.supportedValuesOf('numberingSystem').filter(
+    (name) => name !== 'hanidec',
+  )) {
+    const typed = (9876543210).toLocaleString('en', { numberingSystem, useGrouping: false });
+    assert.deepEqual(parseWholeNumber(typed), { value: 9876543210 }, numberingSystem);
+  }
+  for (const typed of ['1.5', '2,5', '', '-1', '1e3', '0x10', '1 5', '5²', '½'])
+    assert.deepEqual(parseWholeNumber(typed), { error: 'Whole numbers only' }, typed);
+  for (const typed of ['1.000', '1,000']) assert.match(parseWholeNumber(typed).error, /Did you mean 1000\?/);
+  assert.deepEqual(parseWholeNumber('11', 10), { error: 'At most 10' });
 });

@@ -1,3 +1,5 @@
+import { plainDigits } from '../numbers.js';
+
 const NUMBER = String.raw`\d{1,3}(?:[.,]\d+)?`;
 const ANGLE = String.raw`([+-]?${NUMBER})\s*(?:°\s*(?:(${NUMBER})\s*'\s*(?:(${NUMBER})\s*")?)?)?`;
 const BETWEEN = String.raw`\s*[,;/]?\s*`;
@@ -34,7 +36,7 @@ function fromLettered(angles) {
 
 /** `{lat, lng}` from decimal degrees, degrees with minutes and seconds, or a map link; otherwise null. */
 export function parseCoordinates(text) {
-  const trimmed = text.trim();
+  const trimmed = plainDigits(text).trim();
   if (/^(https?|geo):/.test(trimmed)) {
     const match = LINK_PATTERNS.map((pattern) => pattern.exec(trimmed)).find(Boolean);
     return match ? point(Number(match[1]), Number(match[2])) : null;

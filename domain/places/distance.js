@@ -11,5 +11,11 @@ export function distanceM(from, to) {
 
 export const distanceKm = (from, to) => distanceM(from, to) / 1000;
 
+/** Distances are shown to 0.1 km, so one can be this much longer than it reads. */
+export const ROUNDING_KM = 0.05;
+
+/** Whether a distance is within a limit, or reads as if it were. */
+export const isWithinKm = (km, maxKm) => km <= maxKm || Number(km.toFixed(1)) <= maxKm;
+
 /** A longitude, or the difference of two, taken the short way round: from -180 to 180. */
 export const wrapLongitude = (degrees) => degrees - 360 * Math.round(degrees / 360);

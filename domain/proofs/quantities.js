@@ -1,3 +1,11 @@
+import { parseWholeNumber } from '../numbers.js';
+import { MAX_QUANTITY } from '../tasks/schemas.js';
+
+export const parseQuantity = (typed) => parseWholeNumber(typed, MAX_QUANTITY);
+
+/** Why what a driver typed for a stock line is no quantity, if it is none. */
+export const typingError = ({ typed }) => (typed === undefined ? undefined : parseQuantity(typed).error);
+
 /**
  * Every stock line with what was handed over. A line that `delivered` leaves out was delivered in full.
  * It has `signedQty` only if the signer saw another figure.

@@ -1,4 +1,4 @@
-import { distanceKm } from '../places/distance.js';
+import { distanceKm, isWithinKm } from '../places/distance.js';
 import { foldText, searchWords } from '../text.js';
 import { isActive, isOpen } from './statuses.js';
 
@@ -42,7 +42,7 @@ export function taskMatcher(query) {
   if (priority?.length) rules.push((task) => priority.includes(task.priority));
   if (assigneeId) rules.push((task) => task.assigneeId === assigneeId);
   if (needsAction != null) rules.push((task) => task.needsAction === needsAction);
-  if (near && maxKm) rules.push((task) => distanceKm(near, task) <= maxKm);
+  if (near && maxKm) rules.push((task) => isWithinKm(distanceKm(near, task), maxKm));
   if (q) {
     const words = searchWords(q);
     rules.push((task) => {

@@ -29,6 +29,25 @@ test('search ignores case, accents and word order', () => {
   assert.equal(matches({ q: 'quay miller' }), false);
 });
 
+test('search ignores the form of apostrophes, dashes and digits, and the marks of Arabic and Hebrew', () => {
+  const spellings = [
+    ['O’Brien', "O'Brien"],
+    ['O´Brien', 'o`brien'],
+    ['Smith–Jones', 'smith-jones'],
+    ['مُحَمَّد أَحْـمَد', 'محمد احمد'],
+    ['שָׁלוֹם בֶּן־דָּוִד', 'שלום בן-דוד'],
+    ['مخبز ٧٣', 'مخبز 73'],
+  ];
+  for (const pair of spellings)
+    for (const [customerName, q] of [pair, pair.toReversed()]) assert.ok(matches({ q }, { customerName }), q);
+  assert.equal(matches({ q: 'कम' }, { customerName: 'काम' }), false);
+});
+
+test('a task that is shown at 5.0 km passes a 5 km filter', () => {
+  const within = (km) => matches({ near: { lat: 0, lng: 0 }, maxKm: 5 }, { lat: km / 111.195, lng: 0 });
+  assert.deepEqual([4.9, 5.04, 5.06].map(within), [true, true, false]);
+});
+
 test('a working day adds what is outstanding and leaves out what was withdrawn', () => {
   const day = { from: '2030-01-08T00:00:00.000Z', to: '2030-01-08T23:59:59.999Z', outstanding: true };
   assert.equal(matches({ ...day, outstanding: false }, { status: 'assigned' }), false);

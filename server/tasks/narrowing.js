@@ -1,5 +1,6 @@
 // SQL that narrows a list before domain/tasks/filters.js decides. Each test may let too much through, never too little.
 import { expressionBuilder, sql } from 'kysely';
+import { ROUNDING_KM } from '../../domain/places/distance.js';
 import { searchWords } from '../../domain/text.js';
 import { DAY, MINUTE } from '../clock.js';
 import { boundingBox } from './area.js';
@@ -47,7 +48,7 @@ export function detailFilters(table, query) {
   const tests = [
     priority && eb('priority', 'in', priority),
     ...searchWords(q).map((word) => eb(`${table}.searchText`, 'like', likePattern(word))),
-    maxKm && distanceTest(eb, near, maxKm),
+    maxKm && distanceTest(eb, near, maxKm + ROUNDING_KM),
     (weekdays || timeFrom || timeTo) && wallClockTest(eb, query),
   ];
   return eb.and(tests.filter(Boolean));

@@ -1,10 +1,11 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { describeDifference } from '../../../domain/proofs/quantities';
+import { describeDifference, parseQuantity, typingError } from '../../../domain/proofs/quantities';
 import { PROOF_LIMITS } from '../../../domain/proofs/schemas';
 import { colors, space } from '../../constants/theme';
 import Card from '../ui/Card';
 import Chip, { ChipRow } from '../ui/Chip';
 import Field from '../forms/Field';
+import { FieldError } from '../forms/FieldFrame';
 import IconButton from '../ui/IconButton';
 import Row from '../ui/Row';
 import Stretch from '../ui/Stretch';
@@ -15,27 +16,29 @@ const USUAL_REASONS = {
   extra: ['Customer asked', 'Replacement'],
 };
 
-/** One stock line at the door. `entry` is what the driver changed of `{deliveredQty, reason}`. */
+/** One stock line at the door. `entry` is what the driver changed of `{deliveredQty, reason}`, and what they `typed`. */
 export default function QuantityLine({ line, entry = {}, error, onChange }) {
-  const { deliveredQty = line.expectedQty, reason = '' } = entry;
+  const { deliveredQty = line.expectedQty, reason = '', typed } = entry;
+  const unreadable = typingError(entry);
   const difference = deliveredQty - line.expectedQty;
+  const differs = difference !== 0 && !unreadable;
   const { fontScale } = useWindowDimensions();
   const name = line.description || line.sku;
 
-  function setQuantity(quantity) {
+  function setQuantity(quantity, text) {
     const next = Math.min(quantity, PROOF_LIMITS.quantity);
     // A reason for a shortfall does not explain a surplus, or a full delivery.
     const sameWay = Math.sign(next - line.expectedQty) === Math.sign(difference);
-    onChange({ deliveredQty: next, reason: sameWay ? reason : '' });
+    onChange({ deliveredQty: next, reason: sameWay ? reason : '', typed: text });
   }
 
   return (
-    <Card color={difference ? colors.accent : undefined}>
+    <Card color={differs ? colors.accent : undefined}>
       <Row wrap spread>
         <Stretch least={90} style={styles.name}>
           <Text variant="strong">{name}</Text>
           <Text variant="caption">{`${line.expectedQty} expected`}</Text>
-          {difference !== 0 && (
+          {differs && (
             <Text variant="caption" color={colors.accent}>
               {describeDifference(difference)}
             </Text>
@@ -54,9 +57,11 @@ export default function QuantityLine({ line, entry = {}, error, onChange }) {
             label={`Delivered: ${name}`}
             inputMode="numeric"
             selectTextOnFocus
-            value={deliveredQty}
-            onChange={(text) => setQuantity(Number(text.replace(/\D/g, '')))}
-            style={{ width: 28 + 10 * fontScale * Math.max(2, String(deliveredQty).length) }}
+            maxLength={13}
+            aria-invalid={Boolean(unreadable)}
+            value={typed ?? deliveredQty}
+            onChange={(text) => setQuantity(parseQuantity(text).value ?? deliveredQty, text)}
+            style={{ width: 28 + 10 * fontScale * Math.max(2, String(typed ?? deliveredQty).length) }}
             inputStyle={styles.quantity}
           />
           <IconButton
@@ -67,7 +72,8 @@ export default function QuantityLine({ line, entry = {}, error, onChange }) {
           />
         </Row>
       </Row>
-      {difference !== 0 && (
+      <FieldError error={unreadable} />
+      {differs && (
         <View style={styles.reason}>
           <ChipRow label="Usual reasons">
             {USUAL_REASONS[difference < 0 ? 'short' : 'extra'].map((usual) => (

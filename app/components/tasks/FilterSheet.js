@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import { plainDigits } from '../../../domain/numbers';
 import { taskQuerySchema } from '../../../domain/tasks/query';
 import { NO_FILTERS, setFilters, useFilters } from '../../stores/filters';
 import Button from '../ui/Button';
@@ -48,7 +49,7 @@ function OpenFilterSheet({ scope, origin, originName, onClose }) {
   });
 
   function apply() {
-    const typedKm = String(draft.maxKm ?? '')
+    const typedKm = plainDigits(String(draft.maxKm ?? ''))
       .trim()
       .replace(',', '.');
     const distance = taskQuerySchema.shape.maxKm.safeParse(typedKm || undefined);

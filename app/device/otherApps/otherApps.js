@@ -16,4 +16,4 @@ export async function openDirections(task) {
   await Linking.openURL(inMapApp).catch(() => Linking.openURL(inBrowser));
 }
 
-export const callNumber = (phone) => Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`);
+export const callNumber = (number) => Linking.openURL(`tel:${number}`);

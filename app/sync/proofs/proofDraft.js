@@ -1,5 +1,10 @@
 // A proof while the driver is making it, stored at every change.
-import { deliveredLines, quantityDifferences, stockChanges } from '../../../domain/proofs/quantities.js';
+import {
+  deliveredLines,
+  quantityDifferences,
+  stockChanges,
+  typingError,
+} from '../../../domain/proofs/quantities.js';
 import { missingFromProof, SIGNER_SENTENCE } from '../../../domain/proofs/requirements.js';
 import { newId } from '../../device/storage/ids';
 import { isSignature } from '../../device/signature/ink';
@@ -62,10 +67,13 @@ export function missingFromDraft(draft) {
   const unexplained = quantityDifferences(linesOf(draft))
     .filter(({ reason }) => !reason)
     .map(({ stockLineId }) => [stockLineId, 'Say why the quantity differs']);
+  const unreadable = task.stock
+    .map(({ id }) => [id, typingError(draft.quantities[id] ?? {})])
+    .filter(([, error]) => error);
   return {
     ...(photoKeys && { photoKeys }),
     ...(unseenStockChanges(draft).length > 0 && { stock: 'Check what the office changed' }),
-    ...Object.fromEntries(unexplained),
+    ...Object.fromEntries([...unexplained, ...unreadable]),
     ...signing,
   };
 }

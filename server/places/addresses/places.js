@@ -10,7 +10,7 @@ export const IMPORTED = '';
 const BATCH_ROWS = 500;
 
 /** A place's id follows from its words, so that storing it twice needs no look-up and changes nothing. */
-function identify(scope, text) {
+export function identify(scope, text) {
   const words = wordsOf(text);
   const id = createHash('sha256').update(`${scope}/${words}`).digest('base64url').slice(0, 16);
   return { id, words };
@@ -32,7 +32,7 @@ const insertPlaces = newRowsInto('places', PLACE_COLUMNS);
 const insertWords = newRowsInto('place_words', ['scope', 'word', 'placeId', 'words']);
 const insertHouses = newRowsInto('houses', ['placeId', 'numberKey', 'cell', 'number', 'lat', 'lng']);
 
-function wordRows(scope, { id, words }) {
+export function wordRows(scope, { id, words }) {
   const distinct = [...new Set(words)];
   return distinct.map((word) => ({ scope, word, placeId: id, words: ` ${distinct.join(' ')} ` }));
 }

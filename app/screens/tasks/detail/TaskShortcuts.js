@@ -8,12 +8,14 @@ import { showToast } from '../../../stores/toasts';
 import Touchable from '../../../components/ui/Touchable';
 import { colors, sizes, space } from '../../../constants/theme';
 import { callNumber, openDirections } from '../../../device/otherApps/otherApps';
+import { numberToDial } from '../../../device/otherApps/phoneNumber';
 import { goTo } from '../../../services/navigation.service';
 
 const orSay = (sentence) => () => showToast(sentence, { tone: 'danger' });
 
 function shortcutsFor(task, { dispatching, readOnly }) {
   const { id: taskId, assigneeId: driverId, customerPhone, acceptedAt, finishedAt } = task;
+  const number = numberToDial(customerPhone ?? '');
   return [
     {
       title: 'Navigate',
@@ -24,8 +26,8 @@ function shortcutsFor(task, { dispatching, readOnly }) {
     {
       title: 'Call',
       icon: 'call',
-      shown: customerPhone && !readOnly,
-      onPress: () => callNumber(customerPhone).catch(orSay('This device cannot make calls.')),
+      shown: number && !readOnly,
+      onPress: () => callNumber(number).catch(orSay('This device cannot make calls.')),
     },
     {
       title: 'Message',
