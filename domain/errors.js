@@ -12,6 +12,7 @@ export const ERRORS = {
   duplicate: { status: 409, message: 'That already exists.' },
   too_large: { status: 413, message: 'That is too large.' },
   unsupported_media: { status: 415, message: 'That kind of file is not supported.' },
+  key_reused: { status: 422, message: 'This Idempotency-Key was already used with another body.' },
   rate_limited: { status: 429, message: 'Too many tries. Wait a moment and try again.' },
   internal: { status: 500, message: 'Something went wrong on the server.' },
   unavailable: { status: 503, message: 'The server cannot save right now. Try again shortly.' },
