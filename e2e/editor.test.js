@@ -132,7 +132,7 @@ test('a match on the town keeps the typed address and is approximate until the p
   await match(desk, /Galway|Gaillimh/).click();
   await sees(desk, 'Approximate location');
   assert.equal(await field(desk, 'Address').inputValue(), 'Flat 3, 9 Nowhere Row, Galway');
-  await button(desk, 'Save draft').click();
+  await desk.keyboard.press('Control+Enter');
   await sees(desk, 'is saved.');
   const draft = await taskTitled(firm, 'lock');
   assert.deepEqual([draft.status, draft.approximate], ['draft', true]);

@@ -1,37 +1,51 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useState } from 'react';
 import { newId } from '../device/storage/ids';
 import { useAccount } from '../stores/session';
-import { useRememberCurrency } from './currency.service';
 
-/** A dispatcher's write: never queued, and its reply or conflict goes straight into the cache. */
-function useTaskWrite(request) {
-  const { api, tasks } = useAccount();
-  const rememberCurrency = useRememberCurrency();
-  const unanswered = useRef(null);
-  return useMutation({
-    mutationFn(body) {
-      // If the reply was lost, pressing Save again repeats the key, and so does not make a second task.
-      const text = JSON.stringify(body);
-      if (unanswered.current?.text !== text) unanswered.current = { text, idempotencyKey: newId() };
-      return request(api, body, { idempotencyKey: unanswered.current.idempotencyKey });
-    },
-    onSuccess(task, { costs }) {
-      unanswered.current = null;
-      tasks.receive(task);
-      if (costs?.length) rememberCurrency(costs[0].currency);
-    },
-    onError: (error) => error.task && tasks.receive(error.task),
-  });
+const REQUESTS = {
+  create: (api, body, options) => api.post('/tasks', body, options),
+  edit: (api, { id, ...body }, options) => api.patch(`/tasks/${id}`, body, options),
+  reassign: (api, { id, ...body }, options) => api.post(`/tasks/${id}/reassign`, body, options),
+  withdraw: (api, { id, ...body }, options) => api.post(`/tasks/${id}/withdraw`, body, options),
+};
+
+/**
+ * Gives `write(body, afterEarlier)` for one form. It is never queued, and its reply or conflict goes straight into the
+ * cache. Tries share a key until one is answered, so only one takes effect. If that was an earlier one with another
+ * body, `afterEarlier(task)` goes on from its result: by default, by making this write as well.
+ */
+export function taskWriter({ api, tasks }, kind) {
+  let idempotencyKey = newId();
+  let tried = [];
+
+  const replyTo = (body) =>
+    REQUESTS[kind](api, body, { idempotencyKey }).catch((error) => {
+      if (error.task) tasks.receive(error.task);
+      if (error.code !== 'key_reused') throw error;
+    });
+
+  const writeAsWell = (body) => (task) => write({ ...body, version: Math.max(body.version, task.version) });
+
+  async function write(body, afterEarlier = writeAsWell(body)) {
+    const earlier = tried;
+    tried = [body, ...earlier];
+    const own = await replyTo(body);
+    let task = own;
+    for (const other of earlier) task ??= await replyTo(other);
+    [idempotencyKey, tried] = [newId(), []];
+    tasks.receive(task);
+    return own ?? afterEarlier(task);
+  }
+  return write;
 }
 
-export const useCreateTask = () => useTaskWrite((api, body, options) => api.post('/tasks', body, options));
+function useTaskWrite(kind) {
+  const account = useAccount();
+  const [write] = useState(() => taskWriter(account, kind));
+  return useMutation({ mutationFn: (body) => write(body) });
+}
 
-export const useEditTask = () =>
-  useTaskWrite((api, { id, ...body }, options) => api.patch(`/tasks/${id}`, body, options));
-
-export const useReassignTask = () =>
-  useTaskWrite((api, { id, ...body }, options) => api.post(`/tasks/${id}/reassign`, body, options));
-
-export const useWithdrawTask = () =>
-  useTaskWrite((api, { id, ...body }, options) => api.post(`/tasks/${id}/withdraw`, body, options));
+export const useEditTask = () => useTaskWrite('edit');
+export const useReassignTask = () => useTaskWrite('reassign');
+export const useWithdrawTask = () => useTaskWrite('withdraw');

@@ -124,7 +124,10 @@ const withFailure = (base) =>
   withReason(base, FAIL_REASONS, { photoKeys: list('Photos', id, MAX_PHOTOS).optional() });
 export const failSchema = withFailure(acceptSchema);
 
-export const stepTickSchema = driverWrite.extend({ done: flag('Done') });
+export const stepTickSchema = driverWrite.extend({
+  done: flag('Done'),
+  text: stepSchema.shape.text.optional(),
+});
 export const driverCostSchema = costSchema.extend(driverWrite.shape);
 export const costCorrectionSchema = driverCostSchema.omit({ id: true, attempt: true });
 

@@ -136,6 +136,8 @@ export const freshAttempt = (task) => ({
   failReason: null,
   reasonNote: null,
   failPhotoKeys: [],
+  ...(task.changes && { changes: [] }),
+  ...(task.dispatchNote && { dispatchNote: null }),
   seenAt: null,
   acceptedAt: null,
   startedAt: null,
@@ -169,11 +171,12 @@ export const release = (task) => advance(task, 'release', { ...freshAttempt(task
 
 export const edit = (task, changes) => advance(task, 'edit', { ...changes, takenBack: isFinished(task) });
 
-export function tickStep(task, { stepId, done, at }) {
+/** `text` is the step as the driver read it: a tick that waited offline does not count for other words. */
+export function tickStep(task, { stepId, text, done, at }) {
   assertAllows(task, 'tickStep');
-  if (!task.steps.some((step) => step.id === stepId)) {
-    throw new Refusal('not_found', 'The dispatcher removed this step.');
-  }
+  const ticked = task.steps.find((step) => step.id === stepId);
+  if (!ticked) throw new Refusal('not_found', 'The dispatcher removed this step.');
+  if (text && text !== ticked.text) throw new Refusal('not_found', 'The dispatcher rewrote this step.');
   const tick = (step) => (step.done === done ? step : { ...step, done, doneAt: done ? at : null });
   return { ...task, steps: task.steps.map((step) => (step.id === stepId ? tick(step) : step)) };
 }

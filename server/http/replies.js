@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { ROLES } from '../../domain/accounts/access.js';
 import { ERRORS } from '../../domain/errors.js';
+import { CHANGEABLE_DETAILS } from '../../domain/tasks/changes.js';
 import { RECORD_KIND_LABELS, RECORD_STATE_LABELS } from '../../domain/tasks/lateRecords.js';
 import { PRIORITIES, STATUSES } from '../../domain/tasks/statuses.js';
 import { PAUSE_REASONS } from '../../domain/tracking/workday.js';
@@ -90,6 +91,12 @@ export const lateRecord = named('LateRecord', {
   reviewedByName: maybeText,
 });
 
+const taskChange = z.object({
+  detail: z.enum(CHANGEABLE_DETAILS),
+  version: count,
+  was: z.object({ address: text, windowStart: time, windowEnd: time }).partial().optional(),
+});
+
 const lines = (shape) => z.array(z.object({ id: text, taskId: text, ...shape }));
 
 /** A field of a task reaches drivers only if it is named here: see tasks/views.js. */
@@ -139,6 +146,8 @@ export const driverTask = z.object({
   withdrawnAt: maybeTime,
   takenBack: flag,
   lastEvent: taskEvent,
+  dispatchNote: maybeText.optional(),
+  changes: z.array(taskChange).optional(),
 });
 
 /** What dispatchers are shown. A field that is theirs alone goes here. */

@@ -63,7 +63,7 @@ async function possibleWordings(trx, task, lastHeld, { version, capturedAt }) {
 
 /** An earlier wording, with what the driver went on to do. */
 function withProgress(wording, lastHeld) {
-  const ticks = new Map(lastHeld.steps.map(({ id, done, doneAt }) => [id, { done, doneAt }]));
+  const sameStep = (step) => lastHeld.steps.find(({ id, text }) => id === step.id && text === step.text);
   const addedSince = lastHeld.costs.filter(
     ({ id, addedBy }) => addedBy && !wording.costs.some((cost) => cost.id === id),
   );
@@ -71,7 +71,7 @@ function withProgress(wording, lastHeld) {
     ...wording,
     attempt: lastHeld.attempt,
     vehicleId: lastHeld.vehicleId,
-    steps: wording.steps.map((step) => ({ ...step, ...ticks.get(step.id) })),
+    steps: wording.steps.map((step) => sameStep(step) ?? step),
     costs: [...wording.costs, ...addedSince],
   };
 }

@@ -1,3 +1,4 @@
+import { nameChanges } from '../../domain/tasks/changes.js';
 import { NOTICE_TITLES } from '../../domain/tasks/notices.js';
 
 /**
@@ -14,9 +15,20 @@ export default async function pushService({ bus, hub }) {
 /** `to` is as for `announce`; `notification` is `{kind, taskId, title, body}`. Leaves after the commit. */
 export const sendPush = (trx, to, notification) => trx.publish('push', { to, notification });
 
-export function pushTaskSentOut(trx, task) {
+function pushToDrivers(trx, task, kind, news) {
   const { id: taskId, orgId, assigneeId: userId, groupId, attempt } = task;
-  const kind = groupId ? 'offered' : task.lastEvent.type;
-  const body = `${task.title} · ${task.address}`;
-  sendPush(trx, { orgId, userId, groupId }, { kind, taskId, attempt, title: NOTICE_TITLES[kind], body });
+  const body = `${task.title} · ${news}`;
+  sendPush(trx, userId ? { orgId, userId } : { orgId, groupId }, {
+    kind,
+    taskId,
+    attempt,
+    title: NOTICE_TITLES[kind],
+    body,
+  });
 }
+
+export const pushTaskSentOut = (trx, task) =>
+  pushToDrivers(trx, task, task.groupId ? 'offered' : task.lastEvent.type, task.address);
+
+export const pushTaskEdited = (trx, task, changes) =>
+  pushToDrivers(trx, task, 'edited', nameChanges(changes));

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, HOUR, MINUTE, toIso, toMs } from '../clock.js';
 import * as replies from '../http/replies.js';
-import { taskDetails } from '../test/fixtures.js';
+import { signInAgain, taskDetails } from '../test/fixtures.js';
 import { onBothDatabases } from '../test/harness.js';
+import { proofOf, upload } from '../test/proofFixtures.js';
 
 const LINES = {
   steps: [{ text: 'Ring' }, { text: 'Unload' }],
@@ -166,13 +167,13 @@ onBothDatabases('tasks', (server) => {
     assert.deepEqual(await driver.get(`/tasks/${again.id}`), again);
   });
 
-  test('an edit keeps lines’ ids and progress, a driver’s costs, and what it does not name', async () => {
+  test('an edit unticks a rewritten step, and keeps other progress, a driver’s costs, and what it does not name', async () => {
     const { org, admin, driver } = await team();
     const { id, version, steps, stock } = await org.taskFor(driver, 'accepted', {
       ...LINES,
       priority: 'high',
     });
-    await driver.put(`/tasks/${id}/steps/${steps[1].id}`, { done: true });
+    for (const step of steps) await driver.put(`/tasks/${id}/steps/${step.id}`, { done: true });
     await driver.post(`/tasks/${id}/costs`, { label: 'Toll', amountMinor: 300, currency: 'EUR' });
     await admin.refused('validation', 'PATCH', `/tasks/${id}`, { version, windowEnd: toIso(0) });
 
@@ -185,16 +186,52 @@ onBothDatabases('tasks', (server) => {
     assert.deepEqual(
       edited.steps.slice(1).map((step) => [step.id, step.order, step.done]),
       [
-        [steps[1].id, 1, true],
-        [steps[0].id, 2, false],
+        [steps[1].id, 1, false],
+        [steps[0].id, 2, true],
       ],
     );
+    await driver.refused('not_found', 'PUT', `/tasks/${id}/steps/${steps[1].id}`, {
+      done: true,
+      text: 'Unload',
+    });
     assert.deepEqual(edited.stock, [{ ...stock[0], expectedQty: 9 }]);
     assert.deepEqual(
       [edited.costs.map((cost) => cost.label), edited.priority, edited.version],
       [['Toll'], 'high', version + 1],
     );
     await driver.refused('stale_version', 'POST', `/tasks/${id}/start`, { version });
+  });
+
+  test('an edit of a task that is out tells its driver what changed, and one that changes nothing tells nobody', async () => {
+    const { org, admin, other } = await team();
+    const groupIds = [(await admin.post('/groups', { name: 'North' })).id];
+    const members = [await org.addDriver({ groupIds }), await org.addDriver({ groupIds })];
+    let task = await act(members[0], await org.addTask({ ...LINES, groupId: groupIds[0] }), 'accept');
+    const [phone, colleague] = await Promise.all(members.map((each) => each.socket()));
+    const edit = (changes) => admin.patch(`/tasks/${task.id}`, { version: task.version, ...changes });
+
+    task = await edit({ ...LINES, address: task.address });
+    const wordings = server.app.db.selectFrom('task_edits').select('version').where('taskId', '=', task.id);
+    assert.deepEqual(await wordings.execute(), []);
+    task = await edit({ address: '14 Mill Lane', priority: 'high' });
+    task = await edit({ priority: 'low' });
+    assert.deepEqual(
+      (await phone.received('push')).map(({ kind, taskId, body }) => [kind, taskId, body]),
+      [
+        ['edited', task.id, 'Deliver flour · Address, Priority'],
+        ['edited', task.id, 'Deliver flour · Priority'],
+      ],
+    );
+    assert.deepEqual(await colleague.received('push'), []);
+    assert.deepEqual((await members[0].get(`/tasks/${task.id}`)).changes, [
+      { detail: 'address', version: 4, was: { address: '12 Mill Lane' } },
+      { detail: 'priority', version: 5 },
+    ]);
+
+    task = await act(admin, task, 'reassign', { assigneeId: other.id, note: 'Ring first' });
+    task = await act(other, task, 'accept');
+    assert.deepEqual([task.changes, task.dispatchNote], [[], 'Ring first']);
+    assert.equal((await act(admin, task, 'reassign', { assigneeId: other.id })).dispatchNote, null);
   });
 
   test('withdrawing returns a task to draft and takes it off the board', async () => {
@@ -256,5 +293,54 @@ onBothDatabases('tasks', (server) => {
     await server.restart();
     assert.deepEqual(await driver.post(path, { version: 1 }, key), accepted);
     assert.deepEqual((await org.admin.get('/tasks')).items, [accepted]);
+  });
+
+  test('for 35 days, packed or not, a key gives its reply to the same body and refuses another', async () => {
+    const desk = await (await server.createOrg()).addUser('dispatcher');
+    const key = { 'idempotency-key': 'order-1' };
+    const order = taskDetails(server.clock.now());
+    const first = await desk.post('/tasks', order, key);
+    const later = async (ms) => {
+      server.clock.advance(ms);
+      await server.app.runHousekeeping();
+      return signInAgain(server, desk);
+    };
+    const rowsOf = (table) => server.app.db.selectFrom(table).select('id').execute();
+
+    for (const ms of [0, 2 * HOUR, 34 * DAY]) {
+      const client = await later(ms);
+      const reordered = Object.fromEntries(Object.entries(order).reverse());
+      const { status, body } = await client.request('POST', '/tasks', reordered, key);
+      assert.deepEqual([status, body], [201, first]);
+      await client.refused('key_reused', 'POST', '/tasks', { ...order, title: 'Another order' }, key);
+    }
+    assert.deepEqual(await rowsOf('idempotency_keys'), []);
+
+    const client = await later(DAY);
+    assert.deepEqual([await rowsOf('reply_packs'), await rowsOf('packed_keys')], [[], []]);
+    assert.notEqual((await client.post('/tasks', order, key)).id, first.id);
+  });
+
+  test('a retry may change its version, its time, its files and the remark on a lost one', async () => {
+    const { org, driver } = await team();
+    const sameReply = async (path, body, changes) => {
+      const send = (sent) => driver.post(path, sent, { 'idempotency-key': 'action-2' });
+      assert.deepEqual(await send(body), await send({ ...body, ...changes }));
+    };
+    const [failed, proved] = [
+      await org.taskFor(driver, 'in_progress'),
+      await org.taskFor(driver, 'in_progress'),
+    ];
+    const [key, newKey] = [await upload(driver), await upload(driver)];
+    const report = { version: failed.version, reason: 'damaged', photoKeys: [key] };
+    await sameReply(`/tasks/${failed.id}/fail`, report, { version: 1, photoKeys: [] });
+    const message = { threadId: driver.id, text: 'Look', photoKey: key };
+    await sameReply('/messages', message, { photoKey: newKey, at: failed.updatedAt });
+    await sameReply('/pods', await proofOf(driver, proved, { photoKeys: [key], photoDetails: [{ key }] }), {
+      photoKeys: [newKey],
+      photoDetails: [{ key: newKey }],
+      signatureLost: true,
+      note: 'The signature could not be read.',
+    });
   });
 });

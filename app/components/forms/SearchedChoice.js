@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { foldText, searchWords } from '../../../domain/text';
+import { colors } from '../../constants/theme';
 import Chip, { ChipRow } from '../ui/Chip';
+import IconButton from '../ui/IconButton';
 import Field from './Field';
 
 const SHOWN = 8;
@@ -21,6 +23,14 @@ export default function SearchedChoice({ options, value, onChange, hint, ...fiel
     return matches.length > SHOWN ? `${matches.length} match. Type more of the name.` : hint;
   }
 
+  const clear = chosen && (
+    <IconButton
+      icon="close"
+      label={`Clear ${field.label}`}
+      color={colors.label}
+      onPress={() => onChange(null)}
+    />
+  );
   return (
     <View>
       <Field
@@ -29,6 +39,7 @@ export default function SearchedChoice({ options, value, onChange, hint, ...fiel
         autoComplete="off"
         autoCorrect={false}
         hint={progress()}
+        trailing={clear}
         value={search}
         onChange={setSearch}
         onSubmitEditing={() => matches.length === 1 && onChange(matches[0].value)}
@@ -39,7 +50,7 @@ export default function SearchedChoice({ options, value, onChange, hint, ...fiel
             key={option.value}
             label={option.label}
             selected={option === chosen}
-            onPress={() => onChange(option === chosen ? null : option.value)}
+            onPress={() => onChange(option.value)}
           />
         ))}
       </ChipRow>

@@ -1,10 +1,12 @@
 import { StyleSheet } from 'react-native';
+import { changesOf } from '../../../domain/tasks/changes';
 import { isOpen } from '../../../domain/tasks/statuses';
 import { colors } from '../../constants/theme';
 import Pill from '../ui/Pill';
 import Row from '../ui/Row';
 import PendingMark from './PendingMark';
 import StatusPill from './StatusPill';
+import { ChangedMark } from './TaskChanges';
 
 // Not amber, which means “in progress”.
 const HIGH = { color: colors.text, text: colors.text, icon: 'flag' };
@@ -18,6 +20,7 @@ export default function TaskMarks({ task, children }) {
     <Row wrap style={styles.marks}>
       <StatusPill status={task.status} />
       {task.pending ? <PendingMark /> : null}
+      {changesOf(task).length > 0 && <ChangedMark task={task} />}
       {task.priority === 'high' && <Pill label="High priority" look={HIGH} />}
       {task.proofsInReview > 0 && isOpen(task) && (
         <Pill label="May be delivered" icon="images-outline" tone="warning" />

@@ -1,4 +1,5 @@
 import { fieldRefusal } from '../../../domain/errors.js';
+import { changesBetween, nameChanges, withChanges } from '../../../domain/tasks/changes.js';
 import { defaultDetails, WINDOW_SENTENCE, windowInOrder } from '../../../domain/tasks/schemas.js';
 import { isOpen, OPEN_STATUSES } from '../../../domain/tasks/statuses.js';
 import { edit, freshAttempt, release, sendOut, withdraw } from '../../../domain/tasks/transitions.js';
@@ -9,7 +10,7 @@ import { locked } from '../../db/queries.js';
 import { lockGroup } from '../../fleet/queries.js';
 import { ADMINS, assertRole, DISPATCHERS } from '../../http/access.js';
 import { postMessage } from '../../messages/commands.js';
-import { pushTaskSentOut } from '../../push/pushService.js';
+import { pushTaskEdited, pushTaskSentOut } from '../../push/pushService.js';
 import { changeable, readable } from '../guards.js';
 import { offersTo, tasksWithStatus, toTask } from '../rows.js';
 import { taskView } from '../views.js';
@@ -79,15 +80,21 @@ export async function createTask(trx, actor, { assigneeId, groupId, ...details }
 export const editTask = change(async (trx, actor, task, details) => {
   const edited = edit(task, withLines(task, details));
   if (!windowInOrder(edited)) throw fieldRefusal('windowEnd', WINDOW_SENTENCE);
+  const changes = changesBetween(task, edited);
+  if (changes.length === 0) return saveTask(trx, task, edited, { type: 'edited', actor });
   await trx
     .insertInto('task_edits')
     .values({ taskId: task.id, version: task.version, at: trx.now(), task: JSON.stringify(task) })
     .execute();
-  return saveTask(trx, task, edited, { type: 'edited', actor });
+  const event = { type: 'edited', actor, note: nameChanges(changes) };
+  if (!isOpen(task)) return saveTask(trx, task, edited, event);
+  const saved = await saveTask(trx, task, withChanges(edited, changes), event);
+  pushTaskEdited(trx, saved, changes);
+  return saved;
 });
 
 export const reassignTask = change(async (trx, actor, before, { note, ...recipient }) => {
-  const sent = sendOut(before, recipient);
+  const sent = { ...sendOut(before, recipient), ...(note && { dispatchNote: note }) };
   const recipientName = await checkedRecipientName(trx, actor.orgId, recipient);
   const type = before.status === 'draft' ? sent.status : 'reassigned';
   const task = await saveTask(trx, before, sent, { type, actor, note, recipientName });

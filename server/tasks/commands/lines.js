@@ -3,7 +3,7 @@ import { fieldRefusal } from '../../../domain/errors.js';
 import { hasOneCurrency, MIXED_CURRENCIES } from '../../../domain/money.js';
 import { newId } from '../../db/ids.js';
 
-/** A line keeps its id and its progress if it names that id or, naming none, still reads the same. */
+/** A line keeps its id if it names that id or, naming none, still reads the same. */
 function merge(taskId, existing, given, { sameBy, fresh }) {
   const unclaimed = new Map(existing.map((line) => [line.id, line]));
   const claim = (line) => (line && unclaimed.delete(line.id) ? line : undefined);
@@ -15,10 +15,16 @@ function merge(taskId, existing, given, { sameBy, fresh }) {
   });
 }
 
-const mergeSteps = (task, given) =>
-  merge(task.id, task.steps, given, { sameBy: ['text'], fresh: { done: false, doneAt: null } }).map(
-    (step, order) => ({ ...step, order }),
-  );
+const NOT_DONE = { done: false, doneAt: null };
+
+function mergeSteps(task, given) {
+  const wording = new Map(task.steps.map(({ id, text }) => [id, text]));
+  return merge(task.id, task.steps, given, { sameBy: ['text'], fresh: NOT_DONE }).map((step, order) => ({
+    ...step,
+    order,
+    ...(wording.has(step.id) && wording.get(step.id) !== step.text && NOT_DONE),
+  }));
+}
 
 const mergeStock = (task, given) =>
   merge(task.id, task.stock, given, { sameBy: ['sku'], fresh: { deliveredQty: null } });

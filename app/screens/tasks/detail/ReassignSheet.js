@@ -3,11 +3,14 @@ import { useController, useForm } from 'react-hook-form';
 import { sentencesByField } from '../../../../domain/errors';
 import { reassignSchema } from '../../../../domain/tasks/schemas';
 import { isOpen } from '../../../../domain/tasks/statuses';
+import { EXPIRY_GRACE_MS } from '../../../../domain/tasks/transitions';
 import Button from '../../../components/ui/Button';
+import Checkbox from '../../../components/forms/Checkbox';
 import FormField from '../../../components/forms/FormField';
 import Notice from '../../../components/ui/Notice';
 import Sheet from '../../../components/overlays/Sheet';
 import { dispatcherSentence } from '../../../components/tasks/conflict';
+import { formatMoment, formatWindow } from '../../../components/tasks/formatting';
 import { uncompletedReason } from '../../../components/tasks/outcome';
 import RecipientField, { NOBODY, recipientBody } from '../../../components/tasks/RecipientField';
 import resolverOf from '../../../components/forms/resolverOf';
@@ -25,7 +28,7 @@ const resolver = resolverOf((values) => {
   const body = { ...recipientBody(values.recipient), note: values.note };
   const { error } = reassignSchema.safeParse({ ...body, version: 0 });
   const { assigneeId, note } = sentencesByField(error?.issues ?? []);
-  const { times, errors } = readWindow(values);
+  const { times, errors } = values.newWindow ? readWindow(values) : {};
   return { data: { body, times }, errors: { ...errors, recipient: assigneeId, note } };
 });
 
@@ -38,13 +41,16 @@ function OpenReassignSheet({ task, onClose }) {
   const reassign = useReassignTask();
   const holder = useHolderName(task);
   const [refusal, setRefusal] = useState(null);
-  const [needsWindow] = useState(() => expiresAtOnce(task.windowEnd, serverNow()));
+  const [openedAt] = useState(serverNow);
+  const [endedAtOpening] = useState(Date.parse(task.windowEnd) < openedAt);
+  const needsWindow = expiresAtOnce(task.windowEnd, openedAt);
   const form = useForm({
     resolver,
-    defaultValues: { recipient: NOBODY, note: '', ...comingWindow(serverNow()) },
+    defaultValues: { recipient: NOBODY, note: '', newWindow: endedAtOpening, ...comingWindow(openedAt) },
   });
   const { isDirty, dirtyFields, isSubmitting } = form.formState;
   const { field: recipient } = useController({ control: form.control, name: 'recipient' });
+  const { field: newWindow } = useController({ control: form.control, name: 'newWindow' });
   const { close, discardDialog } = useDiscardGuard(dirtyFields.note, onClose);
   const reason = uncompletedReason(task);
   const verb = task.status === 'draft' ? 'Send out' : 'Reassign';
@@ -52,9 +58,7 @@ function OpenReassignSheet({ task, onClose }) {
   const submit = form.handleSubmit(async ({ body, times }) => {
     const { id } = task;
     try {
-      const { version } = needsWindow
-        ? await edit.mutateAsync({ id, version: task.version, ...times })
-        : task;
+      const { version } = times ? await edit.mutateAsync({ id, version: task.version, ...times }) : task;
       announceSent(await reassign.mutateAsync({ id, version, ...body }));
     } catch (error) {
       return setRefusal(dispatcherSentence(error));
@@ -75,6 +79,7 @@ function OpenReassignSheet({ task, onClose }) {
         {isOpen(task) && task.assigneeId && ` ${holder} has it now, and is told by message when it moves.`}
         {task.steps.some((step) => step.done) && ' Its steps start afresh.'}
       </Text>
+      <Text variant="secondary">Time window: {formatWindow(task)}</Text>
       <Notice tone="neutral" icon="chatbox-ellipses-outline" title={reason && holder} message={reason} />
       <NearestDrivers
         task={task}
@@ -82,12 +87,23 @@ function OpenReassignSheet({ task, onClose }) {
         onChoose={(id) => recipient.onChange({ field: 'assigneeId', id })}
       />
       <FormField control={form.control} name="recipient" as={RecipientField} />
-      {needsWindow && (
-        <>
+      {endedAtOpening &&
+        (needsWindow ? (
           <Notice tone="warning" message="Its window ended over 24 hours ago, so it needs a new one." />
-          <WindowFields form={form} />
-        </>
+        ) : (
+          <Checkbox
+            label="Its window has ended: give it a new one"
+            value={newWindow.value}
+            onChange={newWindow.onChange}
+          />
+        ))}
+      {endedAtOpening && !newWindow.value && (
+        <Notice
+          tone="warning"
+          message={`Unless it is started, it expires: ${formatMoment(Date.parse(task.windowEnd) + EXPIRY_GRACE_MS)}.`}
+        />
       )}
+      {newWindow.value && <WindowFields form={form} />}
       <FormField control={form.control} name="note" label="Note (optional)" multiline />
       {discardDialog}
     </Sheet>

@@ -13,6 +13,7 @@ import { RefusedAction } from '../../../components/frame/RefusedActions';
 import Section from '../../../components/ui/Section';
 import LateRecordNotices from '../../../components/tasks/LateRecordNotices';
 import { uncompletedReason } from '../../../components/tasks/outcome';
+import { ChangesNotice } from '../../../components/tasks/TaskChanges';
 import TaskMarks from '../../../components/tasks/TaskMarks';
 import useTickStep from '../../../components/tasks/useTickStep';
 import Text from '../../../components/ui/Text';
@@ -78,6 +79,15 @@ function Body({ task, showMap, ...viewer }) {
           <RefusedAction key={action.id} action={action} />
         ))}
         <Notice tone={task.status === 'expired' ? 'neutral' : 'danger'} message={uncompletedReason(task)} />
+        <ChangesNotice task={task} />
+        {task.dispatchNote && (
+          <Notice
+            tone="neutral"
+            icon="chatbox-ellipses-outline"
+            title="Dispatcher’s note"
+            message={task.dispatchNote}
+          />
+        )}
         <TaskShortcuts task={task} {...viewer} />
         <LateRecordNotices taskId={task.id} />
         <LateRecords task={task} readOnly={pastAttempt} />

@@ -27,6 +27,7 @@ import LeaveGuard from './LeaveGuard';
 import { CostLines, StepFields, StockFields } from './LineFields';
 import PlaceFields from './PlaceFields';
 import { followingValues, readValues } from './taskForm';
+import useSaveKey from './useSaveKey';
 import useTaskSaving from './useTaskSaving';
 import WindowFields from './WindowFields';
 
@@ -84,13 +85,7 @@ export default function EditorForm({ title, initialValues, task }) {
     form.reset(followingValues(form.getValues(), serverNow()));
   });
 
-  // Captured, since a text field keeps its keys to itself.
-  function saveByKey(event) {
-    if (event.key !== 'Enter' || !(event.ctrlKey || event.metaKey)) return;
-    event.preventDefault();
-    event.stopPropagation();
-    if (!isSubmitting) (task ? saveAndLeave : saveAndGoOn)();
-  }
+  useSaveKey(task ? saveAndLeave : saveAndGoOn);
 
   const another = !task && (
     <Button
@@ -136,7 +131,6 @@ export default function EditorForm({ title, initialValues, task }) {
         key={batchCount}
         ref={page}
         collapsable={false}
-        onKeyDownCapture={saveByKey}
         style={[styles.page, styles.columns, wide && styles.sideBySide]}
       >
         <View style={column}>
@@ -148,7 +142,7 @@ export default function EditorForm({ title, initialValues, task }) {
             }
           />
           {task && isOpen(task) && (
-            <Notice message="This task is live. Drivers see your changes as soon as you save." />
+            <Notice message="This task is live. Its driver is told what you change." />
           )}
           <Section title="Task">
             <FormField

@@ -9,7 +9,7 @@ import useSettled from '../../../components/ui/useSettled';
 import { colors } from '../../../constants/theme';
 import { useAddressSearch } from '../../../services/geocode.service';
 import AddressMatches from './AddressMatches';
-import { addressAfterPicking } from './taskForm';
+import { addressAfterPicking, leftPinBehind } from './typedAddress';
 
 const ARROW_STEPS = { ArrowDown: 1, ArrowUp: -1 };
 
@@ -25,12 +25,16 @@ function useInput(control, name) {
 export default function PlaceFields({ form: { control, setValue, trigger }, onReveal }) {
   const address = useInput(control, 'address');
   const coordinates = useInput(control, 'coordinates');
-  const approximate = useWatch({ control, name: 'approximate' });
+  const [approximate, pinnedAddress] = useWatch({ control, name: ['approximate', 'pinnedAddress'] });
   const [searching, setSearching] = useState(false);
-  const [highlighted, setHighlighted] = useState(0);
+  const [arrowedTo, setArrowedTo] = useState(null);
   const searched = useSettled(searching ? address.value : '');
   const search = useAddressSearch(searched);
   const pin = parseCoordinates(coordinates.value);
+  // While the pin still fits the address, Enter keeps it, unless a door is found for an approximate one.
+  const pinFits = pin && !leftPinBehind({ address: address.value, pinnedAddress });
+  const doorFound = approximate && search.data?.[0]?.approximate === false;
+  const highlighted = arrowedTo ?? (pinFits && !doorFound ? null : 0);
 
   const addressView = useRef(null);
   const reveal = useEffectEvent(() => onReveal?.(addressView.current));
@@ -38,40 +42,44 @@ export default function PlaceFields({ form: { control, setValue, trigger }, onRe
     if (searching) reveal();
   }, [searching]);
 
-  function settlePin(pinnedAddress = '') {
-    setValue('pinnedAddress', pinnedAddress);
+  // Coordinates in the address field name no address yet.
+  const tiePinTo = (text) => setValue('pinnedAddress', parseCoordinates(text) ? '' : text);
+
+  function settlePin(forAddress = address.value) {
+    tiePinTo(forAddress);
     if (address.error) trigger('address');
     setSearching(false);
   }
 
-  function placePin(text, { approximate: rough = false, pinnedAddress } = {}) {
+  function placePin(text, { approximate: rough = false, forAddress } = {}) {
     setValue('approximate', rough, { shouldDirty: true });
     coordinates.onChange(text);
-    if (parseCoordinates(text)) settlePin(pinnedAddress);
+    if (parseCoordinates(text)) settlePin(forAddress);
   }
 
   function typeAddress(text) {
     address.onChange(text);
-    setHighlighted(0);
+    setArrowedTo(null);
     setSearching(text.trim().length > 1);
     const pasted = parseCoordinates(text);
-    if (pasted) placePin(formatCoordinates(pasted));
+    if (pasted) placePin(formatCoordinates(pasted), { forAddress: text });
   }
 
   function pick(match) {
-    const pinnedAddress = addressAfterPicking(address.value, match);
-    address.onChange(pinnedAddress);
-    placePin(formatCoordinates(match), { approximate: match.approximate, pinnedAddress });
+    const forAddress = addressAfterPicking(address.value, match);
+    address.onChange(forAddress);
+    placePin(formatCoordinates(match), { approximate: match.approximate, forAddress });
   }
 
   function moveHighlight(event) {
     const step = ARROW_STEPS[event.nativeEvent.key];
     if (!step || !search.data?.length) return;
     event.preventDefault();
-    setHighlighted((highlighted + step + search.data.length) % search.data.length);
+    setArrowedTo(highlighted === null ? 0 : (highlighted + step + search.data.length) % search.data.length);
   }
 
   function pickHighlighted() {
+    if (highlighted === null) return setSearching(false);
     // Matches for text typed earlier stay on show while the next ones load; Enter must not take those.
     const current = searching && searched === address.value && !search.isPlaceholderData;
     if (current && search.data?.[highlighted]) pick(search.data[highlighted]);
@@ -90,6 +98,7 @@ export default function PlaceFields({ form: { control, setValue, trigger }, onRe
           submitBehavior="submit"
           blurOnSubmit={false}
           onChange={typeAddress}
+          onBlur={() => pin && !pinnedAddress && tiePinTo(address.value)}
           onKeyPress={moveHighlight}
           onSubmitEditing={pickHighlighted}
         />

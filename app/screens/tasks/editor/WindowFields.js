@@ -1,12 +1,11 @@
 import { useRef } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import DateTimeField from '../../../components/forms/DateTimeField';
-import FormField from '../../../components/forms/FormField';
 import FieldPair from '../../../components/forms/FieldPair';
 import { serverNow } from '../../../sync/core/clock';
 import { expiresAtOnce } from './taskForm';
 
-/** Moving the start moves the end with it, so the window keeps its length. */
+/** Until an end is chosen, moving the start moves the end with it, so the window keeps its length. */
 export default function WindowFields({ form }) {
   const { control } = form;
   const { field: start, fieldState } = useController({
@@ -14,17 +13,24 @@ export default function WindowFields({ form }) {
     name: 'windowStart',
     rules: { deps: 'windowEnd' },
   });
-  const end = useWatch({ control, name: 'windowEnd' });
+  const { field: endField, fieldState: endState } = useController({ control, name: 'windowEnd' });
+  const end = endField.value;
+  const endChosen = useRef(false);
   const lastStart = useRef(null);
 
   function moveStart(date) {
     // A date that is being typed passes through null.
     const from = start.value ?? lastStart.current;
     lastStart.current = from;
-    if (date && from && end >= from) {
+    if (!endChosen.current && date && from && end >= from) {
       form.setValue('windowEnd', new Date(date.getTime() + (end - from)), { shouldDirty: true });
     }
     start.onChange(date);
+  }
+
+  function chooseEnd(date) {
+    endChosen.current = true;
+    endField.onChange(date);
   }
 
   const tooOld = end && expiresAtOnce(end.toISOString(), serverNow());
@@ -36,11 +42,11 @@ export default function WindowFields({ form }) {
         onChange={moveStart}
         error={fieldState.error?.message}
       />
-      <FormField
-        control={control}
-        name="windowEnd"
-        as={DateTimeField}
+      <DateTimeField
         label="Window end"
+        value={end}
+        onChange={chooseEnd}
+        error={endState.error?.message}
         hint={tooOld && 'Over 24 hours ago: the task would expire at once.'}
       />
     </FieldPair>

@@ -4,6 +4,7 @@ import { startOfHour } from 'date-fns/startOfHour';
 import { formatCoordinates, parseCoordinates } from '../../../../domain/places/coordinates';
 import { sentencesByField } from '../../../../domain/errors';
 import { amountText, hasOneCurrency, MIXED_CURRENCIES } from '../../../../domain/money';
+import { parseQuantity } from '../../../../domain/proofs/quantities';
 import {
   defaultDetails,
   taskDetailsSchema,
@@ -11,9 +12,9 @@ import {
   windowInOrder,
 } from '../../../../domain/tasks/schemas';
 import { isDueToExpire } from '../../../../domain/tasks/transitions';
-import { foldText } from '../../../../domain/text';
 import { readCost } from '../../../components/tasks/CostFields';
 import { NOBODY } from '../../../components/tasks/RecipientField';
+import { leftPinBehind } from './typedAddress';
 
 const NO_PIN = 'Pick a match for the address, or paste coordinates such as 53.34981, -6.26031.';
 
@@ -89,32 +90,6 @@ export const followingValues = ({ windowStart, windowEnd, priority, requiresSign
   recipient,
 });
 
-const differ = (a, b) => JSON.stringify(a) !== JSON.stringify(b);
-const changedFields = (before, after) =>
-  Object.fromEntries(Object.entries(after).filter(([name, value]) => differ(value, before[name])));
-
-/** After a conflict: what was typed stays, and untouched fields follow the newer task. */
-export const rebasedValues = (typed, older, newer) => ({
-  ...valuesOf(newer),
-  ...changedFields(valuesOf(older), typed),
-});
-
-const wordsOf = (text) =>
-  foldText(text)
-    .split(/[\s,.]+/)
-    .filter(Boolean);
-
-/** A match replaces the typed address only when it completes it, so "Flat 3" is never lost. */
-export function addressAfterPicking(typed, match) {
-  const matched = wordsOf(match.address);
-  const completes = wordsOf(typed).every((word) => matched.some((other) => other.startsWith(word)));
-  return completes ? match.address : typed;
-}
-
-// Adding a flat number is harmless; changing a word may mean another place, and the driver follows the pin.
-const leftPinBehind = ({ address, pinnedAddress }) =>
-  wordsOf(pinnedAddress).some((word) => !wordsOf(address).includes(word));
-
 const BLANK_WITHOUT = { steps: ['text'], stock: ['sku', 'description'], costs: ['label', 'amount'] };
 
 // A line that was added and left empty is skipped; `row` remembers where the others stand in the form.
@@ -144,10 +119,10 @@ export function readValues(values) {
     ...(pin ?? { lat: 0, lng: 0 }),
     ...window.times,
     steps: filledLines(values, 'steps'),
-    stock: filledLines(values, 'stock').map((line) => ({
-      ...line,
-      expectedQty: line.expectedQty.trim() ? Number(line.expectedQty) : NaN,
-    })),
+    stock: filledLines(values, 'stock').map((line) => {
+      const { value, error } = parseQuantity(line.expectedQty);
+      return { ...line, expectedQty: value, error };
+    }),
     costs: filledLines(values, 'costs').map(readCost),
   };
   const result = taskDetailsSchema.safeParse(typed);
@@ -164,17 +139,10 @@ export function readValues(values) {
     errors.address ??= `The pin is still at “${values.pinnedAddress}”. Pick a match, or keep the pin.`;
   }
 
+  for (const { row, error } of typed.stock) if (error) errors[`stock.${row}.expectedQty`] = error;
   for (const cost of typed.costs) {
     if (cost.error) errors[`costs.${cost.row}.amount`] = cost.error;
     if (!hasOneCurrency([typed.costs[0], cost])) errors[`costs.${cost.row}.currency`] ??= MIXED_CURRENCIES;
   }
   return { data: result.data, errors };
 }
-
-const detailsOf = (task) => readValues(valuesOf(task)).data;
-
-/** The fields of `details` that differ from the task, so that an edit overwrites nothing else. */
-export const changesTo = (task, details) => changedFields(detailsOf(task), details);
-
-/** Whether a dispatcher edited the task between two copies of it, as against a driver moving it on. */
-export const wasEdited = (older, newer) => differ(valuesOf(older), valuesOf(newer));

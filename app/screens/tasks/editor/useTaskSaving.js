@@ -1,39 +1,25 @@
 import { useState } from 'react';
 import { dispatcherSentence } from '../../../components/tasks/conflict';
-import { recipientBody } from '../../../components/tasks/RecipientField';
-import { useCreateTask, useEditTask, useReassignTask } from '../../../services/dispatch.service';
-import { changesTo, rebasedValues, wasEdited } from './taskForm';
+import { useRememberCurrency } from '../../../services/currency.service';
+import { useAccount } from '../../../stores/session';
+import { createTaskSaver } from './taskSaver';
 
 /** Gives `save(details)`, which creates a task, or edits `task`, and sends it to the form's recipient. */
 export default function useTaskSaving(form, task) {
-  const create = useCreateTask();
-  const edit = useEditTask();
-  const reassign = useReassignTask();
-  // The task as it stood when the form was last filled from it.
-  const [base, setBase] = useState(task);
-
-  async function saveChanges(details, recipient) {
-    const changes = changesTo(base, details);
-    // A driver who accepts or starts meanwhile raises the version, but that is no conflict.
-    let saved = task.version > base.version && !wasEdited(base, task) ? task : base;
-    if (Object.keys(changes).length > 0) {
-      saved = await edit.mutateAsync({ id: task.id, version: saved.version, ...changes });
-      setBase(saved);
-    }
-    if (Object.keys(recipient).length === 0) return saved;
-    return reassign.mutateAsync({ id: task.id, version: saved.version, ...recipient });
-  }
+  const account = useAccount();
+  const rememberCurrency = useRememberCurrency();
+  const [saver, setSaver] = useState(() => createTaskSaver(account, task));
 
   return async function save(details) {
-    const recipient = recipientBody(form.getValues('recipient'));
-    if (!task) return create.mutateAsync({ ...details, ...recipient });
+    const unsent = !task || task.status === 'draft';
     try {
-      return await saveChanges(details, task.status === 'draft' ? recipient : {});
+      const saved = await saver.save(details, unsent && form.getValues('recipient'));
+      if (details.costs.length > 0) rememberCurrency(details.costs[0].currency);
+      if (!task) setSaver(createTaskSaver(account));
+      return saved;
     } catch (error) {
       if (error.code !== 'stale_version') throw error;
-      const newer = error.task ?? task;
-      form.reset(rebasedValues(form.getValues(), base, newer), { keepDefaultValues: true });
-      setBase(newer);
+      if (error.task) form.reset(saver.rebase(form.getValues(), error.task), { keepDefaultValues: true });
       throw new Error(dispatcherSentence(error));
     }
   };

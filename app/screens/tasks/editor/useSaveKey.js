@@ -1,0 +1,2 @@
+/** Only a browser has the shortcut. */
+export default function useSaveKey() {}
