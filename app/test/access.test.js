@@ -259,7 +259,7 @@ test('a sheet saves only what was changed in it, whatever another admin did mean
     await admin.patch(path, theirChange);
     await edit();
     await press('Save');
-    await waitFor(() => expect(screen.queryByText('Save')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Save')).not.toBeOnTheScreen());
   }
 
   await editAgainst('people', 'Dana Desk', [`/users/${dana.id}`, { role: 'dispatcher' }], () =>

@@ -63,7 +63,7 @@ test('a dispatcher sees unread badges, and a message too long to send stays as a
   await screen.findByLabelText('1 unread');
   expect(queryClient.getQueryData(THREADS_KEY)).toEqual((await admin.get('/threads')).items);
   await admin.post(`/threads/${other.id}/read`);
-  await waitFor(() => expect(screen.queryByLabelText('2 unread')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('2 unread')).not.toBeOnTheScreen());
 
   await press('Alex Wheeler');
   await waitFor(async () => expect((await admin.get('/threads')).items[0].unread).toBe(0));
