@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isDispatcher } from '../../domain/accounts/access';
 import Icon from '../components/ui/Icon';
+import Touchable from '../components/ui/Touchable';
 import useIsWide from '../components/ui/useIsWide';
 import { colors, fonts, textGrowth } from '../constants/theme';
 import BoardMap from '../screens/tracking/board/BoardMap';
@@ -11,6 +12,9 @@ import GroupTasks from '../screens/tasks/driver/GroupTasks';
 import MyTasks from '../screens/tasks/driver/MyTasks';
 import { useDriverTasks } from '../services/tasks.service';
 import { useAccount } from '../stores/session';
+
+// The bar comes up under a thumb that has just pressed Submit, so its buttons must know a double tap too.
+const tabBarButton = ({ href, hoverEffect, pressOpacity, ...button }) => <Touchable {...button} />;
 
 const Tabs = createBottomTabNavigator();
 const ICON_ROOM = 44;
@@ -56,6 +60,7 @@ export default function HomeTabs() {
       tabBar={oneBoard ? () => null : undefined}
       screenOptions={{
         headerShown: false,
+        tabBarButton,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.secondary,
         tabBarAllowFontScaling: true,

@@ -2,6 +2,7 @@ import { Platform, Pressable, StyleSheet, Switch, View } from 'react-native';
 import { colors, sizes, space } from '../../constants/theme';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
+import useOwnTaps from '../ui/useOwnTaps';
 import useRoom from '../ui/useRoom';
 
 const browserThumb = Platform.OS === 'web' && { activeThumbColor: colors.text };
@@ -9,17 +10,13 @@ const browserThumb = Platform.OS === 'web' && { activeThumbColor: colors.text };
 export default function SwitchRow({ icon, label, hint, value, onChange, disabled }) {
   // In large text the hint needs the whole width.
   const { large } = useRoom();
+  const taps = useOwnTaps(() => !disabled && onChange(!value));
   const explanation = hint ? <Text variant="caption">{hint}</Text> : null;
   return (
     <View>
       <View style={styles.row}>
         {icon && !large && <Icon name={icon} color={colors.accent} />}
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={() => !disabled && onChange(!value)}
-          style={styles.words}
-        >
+        <Pressable accessible={false} tabIndex={-1} {...taps} style={styles.words}>
           <Text variant="strong">{label}</Text>
           {!large && explanation}
         </Pressable>

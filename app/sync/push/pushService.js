@@ -1,4 +1,5 @@
 import { isDispatcher } from '../../../domain/accounts/access.js';
+import { lateRecordsOf, recordsInReview } from '../../../domain/tasks/lateRecords.js';
 import { NOTICE_TITLES } from '../../../domain/tasks/notices.js';
 import { createEmitter } from '../core/emitter';
 import { isFromOwnSide, threadsQuery } from '../messages/cache';
@@ -28,7 +29,11 @@ function newsOfTask(task, account) {
     key: `${task.id}:${count}`,
     notice: taskNotice({ kind, taskId: task.id, title: NOTICE_TITLES[kind], body: task.title }),
   });
-  if (isDispatcher(account)) return task.proofsInReview > 0 && news('proof_review', task.proofCount);
+  if (isDispatcher(account)) {
+    const received = task.proofCount + lateRecordsOf(task).length;
+    if (task.proofsInReview > 0) return news('proof_review', received);
+    return recordsInReview(task).length > 0 && news('record_review', received);
+  }
   if (task.status === 'offered') return news('offered', task.attempt);
   const kind = task.lastEvent?.type === 'reassigned' ? 'reassigned' : 'assigned';
   return task.status === 'assigned' && news(kind, task.attempt);
@@ -86,7 +91,7 @@ export function createPushService(account) {
     const missed = (news) =>
       news.filter(({ key }) => listenedBefore && !known.has(key)).map(({ notice }) => notice);
 
-    summarised(missed(taskNews), isDispatcher(account) ? 'proofs to review' : 'new tasks', 'Tabs').forEach(
+    summarised(missed(taskNews), isDispatcher(account) ? 'tasks to review' : 'new tasks', 'Tabs').forEach(
       raise,
     );
     summarised(missed(threadNews), 'drivers have written', 'Messages').forEach(raise);

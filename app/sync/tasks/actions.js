@@ -24,7 +24,9 @@ export const taskLane = ({ taskId }) => `task:${taskId}`;
  * taps again; an action that waited offline is sent again if it is still legal in the same attempt.
  */
 async function sendPastEdits(action, account, request) {
-  const { attempt, photos } = action.payload;
+  const { attempt, photos, note } = action.payload;
+  // A failure report's note and photos would be lost with the tap, so it counts as having waited.
+  const holdsWork = action.kind === 'fail' && Boolean(note || photos.length);
   let { version } = action.payload;
   for (;;) {
     try {
@@ -32,8 +34,7 @@ async function sendPastEdits(action, account, request) {
     } catch (error) {
       if (error.code !== 'stale_version' || !error.task) throw error;
       account.tasks.refresh(error.task);
-      // Photos cannot be taken again once the driver has left, so they count as having waited.
-      if (!action.waited && !photos?.length) throw new TapAgain(error.message);
+      if (!action.waited && !holdsWork) throw new TapAgain(error.message);
       const stillLegal = error.task.attempt === attempt && allows(error.task, action.kind);
       if (!stillLegal || error.task.version === version) throw error;
       version = error.task.version;

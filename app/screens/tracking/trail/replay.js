@@ -68,7 +68,7 @@ export function whereAt({ fixes, gaps }, atMs) {
 
 /** Each task's status at that time, by id, as far as the driver's own events tell. */
 export function statusesAt({ timeline }, tasks, atMs) {
-  // A proof that was accepted later completes its task by the dispatcher's event, not the driver's.
+  // In older data, a proof that was accepted later completed its task by the dispatcher's event, not the driver's.
   const endedByProof = ({ type, taskId }) =>
     type === 'proof_review' &&
     tasks.some(({ id, status, proofCount }) => id === taskId && status === 'completed' && proofCount === 1);
