@@ -66,6 +66,16 @@ test('a driver who taps just after an edit is told, and the tap is not sent agai
   expect((await onServer()).status).toBe('assigned');
 });
 
+test('a failure report written just before an edit keeps its note', async () => {
+  const { driver, task, onServer, edit, account } = await driverWithTask();
+  await driver.act(task, 'accept');
+  const started = await driver.act(task, 'start');
+  await edit();
+  await tap(started, 'fail', { reason: 'other', note: 'Road closed' });
+  await account.queue.flush();
+  expect(await onServer()).toMatchObject({ status: 'failed', reasonNote: 'Road closed' });
+});
+
 test('an action for an earlier attempt stays visible with its reason until it is dismissed', async () => {
   const { firm, driver, task, onServer, account } = await driverWithTask();
   radio.setOnline(false);
