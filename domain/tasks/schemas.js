@@ -74,10 +74,24 @@ export const defaultDetails = () => ({
   costs: [],
 });
 
-export const WINDOW_SENTENCE = 'The window cannot end before it starts.';
-export const windowInOrder = ({ windowStart, windowEnd }) =>
-  !windowStart || !windowEnd || windowStart <= windowEnd;
-const windowRule = { path: ['windowEnd'], error: WINDOW_SENTENCE };
+const LONGEST_WINDOW_MS = 366 * 24 * 3_600_000;
+
+const lengthOf = ({ windowStart, windowEnd }) => Date.parse(windowEnd) - Date.parse(windowStart);
+const orderProblem = (window) =>
+  lengthOf(window) < 0 ? 'The window cannot end before it starts.' : undefined;
+
+/** A sentence if the window is wrong. One that is already `stored` may stay as long as it is. */
+export function windowProblem(window, stored) {
+  const kept = window.windowStart === stored?.windowStart && window.windowEnd === stored?.windowEnd;
+  if (lengthOf(window) > LONGEST_WINDOW_MS && !kept)
+    return 'The window cannot be longer than a year. Check the year of its start and end.';
+  return orderProblem(window);
+}
+
+const windowRule = (problemOf) => (window, context) => {
+  const message = problemOf(window);
+  if (message) context.addIssue({ code: 'custom', path: ['windowEnd'], message });
+};
 
 const recipient = { assigneeId: id.nullish(), groupId: id.nullish() };
 const notBoth = ({ assigneeId, groupId }) => !(assigneeId && groupId);
@@ -85,7 +99,7 @@ const notBothRule = { path: ['assigneeId'], error: 'Choose a driver or a group, 
 
 export const newTaskSchema = taskDetailsSchema
   .extend(recipient)
-  .refine(windowInOrder, windowRule)
+  .superRefine(windowRule(windowProblem))
   .refine(notBoth, notBothRule);
 
 const throughReassign = z.never({ error: 'Change who has a task with reassign.' }).optional();
@@ -93,7 +107,7 @@ const throughReassign = z.never({ error: 'Change who has a task with reassign.' 
 export const taskEditSchema = taskDetailsSchema
   .partial()
   .extend({ version, assigneeId: throughReassign, groupId: throughReassign })
-  .refine(windowInOrder, windowRule);
+  .superRefine(windowRule(orderProblem));
 
 export const reassignSchema = z
   .object({ version, ...recipient, note })

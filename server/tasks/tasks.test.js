@@ -5,6 +5,7 @@ import * as replies from '../http/replies.js';
 import { signInAgain, taskDetails } from '../test/fixtures.js';
 import { onBothDatabases } from '../test/harness.js';
 import { proofOf, upload } from '../test/proofFixtures.js';
+import { createTask } from './commands.js';
 
 const LINES = {
   steps: [{ text: 'Ring' }, { text: 'Unload' }],
@@ -23,6 +24,27 @@ onBothDatabases('tasks', (server) => {
     const org = await server.createOrg();
     return { org, admin: org.admin, driver: await org.addDriver(), other: await org.addDriver() };
   }
+
+  test('a window over a year is refused, but a stored one can be worked and corrected', async () => {
+    const { admin, driver } = await team();
+    const now = server.clock.now();
+    const details = taskDetails(now, { windowEnd: toIso(now + 3650 * DAY), assigneeId: driver.id });
+    const assertRefused = async (...request) =>
+      assert.match((await admin.refused('validation', ...request)).fields.windowEnd, /longer than a year/);
+    await assertRefused('POST', '/tasks', details);
+
+    const stored = await server.app.write((trx) => createTask(trx, admin.user, details));
+    const url = `/tasks/${stored.id}`;
+    const edited = await admin.patch(url, {
+      ...details,
+      assigneeId: undefined,
+      version: 1,
+      title: 'Deliver rye',
+    });
+    const { version } = await act(driver, await act(driver, edited, 'accept'), 'start');
+    await assertRefused('PATCH', url, { version, windowEnd: toIso(now + 366 * DAY + 1) });
+    await admin.patch(url, { version, windowEnd: toIso(now + 366 * DAY) });
+  });
 
   test('a task goes from draft to failed, with its counters, events and frames', async () => {
     const { org, admin, driver, other } = await team();

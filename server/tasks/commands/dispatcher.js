@@ -1,6 +1,6 @@
 import { fieldRefusal } from '../../../domain/errors.js';
 import { changesBetween, nameChanges, withChanges } from '../../../domain/tasks/changes.js';
-import { defaultDetails, WINDOW_SENTENCE, windowInOrder } from '../../../domain/tasks/schemas.js';
+import { defaultDetails, windowProblem } from '../../../domain/tasks/schemas.js';
 import { isOpen, OPEN_STATUSES } from '../../../domain/tasks/statuses.js';
 import { edit, freshAttempt, release, sendOut, withdraw } from '../../../domain/tasks/transitions.js';
 import { lockUser } from '../../accounts/users.js';
@@ -79,7 +79,8 @@ export async function createTask(trx, actor, { assigneeId, groupId, ...details }
 
 export const editTask = change(async (trx, actor, task, details) => {
   const edited = edit(task, withLines(task, details));
-  if (!windowInOrder(edited)) throw fieldRefusal('windowEnd', WINDOW_SENTENCE);
+  const problem = windowProblem(edited, task);
+  if (problem) throw fieldRefusal('windowEnd', problem);
   const changes = changesBetween(task, edited);
   if (changes.length === 0) return saveTask(trx, task, edited, { type: 'edited', actor });
   await trx

@@ -5,12 +5,7 @@ import { formatCoordinates, parseCoordinates } from '../../../../domain/places/c
 import { sentencesByField } from '../../../../domain/errors';
 import { amountText, hasOneCurrency, MIXED_CURRENCIES } from '../../../../domain/money';
 import { parseQuantity } from '../../../../domain/proofs/quantities';
-import {
-  defaultDetails,
-  taskDetailsSchema,
-  WINDOW_SENTENCE,
-  windowInOrder,
-} from '../../../../domain/tasks/schemas';
+import { defaultDetails, taskDetailsSchema, windowProblem } from '../../../../domain/tasks/schemas';
 import { isDueToExpire } from '../../../../domain/tasks/transitions';
 import { readCost } from '../../../components/tasks/CostFields';
 import { NOBODY } from '../../../components/tasks/RecipientField';
@@ -103,7 +98,8 @@ export function readWindow({ windowStart, windowEnd }) {
   const errors = {};
   if (!windowStart) errors.windowStart = 'Choose the day and time that the window starts.';
   if (!windowEnd) errors.windowEnd = 'Choose the day and time that the window ends.';
-  if (!windowInOrder(times)) errors.windowEnd = WINDOW_SENTENCE;
+  const problem = windowProblem(times);
+  if (problem) errors.windowEnd = problem;
   return { times, errors };
 }
 
