@@ -7,6 +7,7 @@ import {
 } from '../../domain/accounts/schemas.js';
 import { MINUTE } from '../clock.js';
 import { locked } from '../db/queries.js';
+import { callerOf } from '../heavy/callers.js';
 import { PUBLIC } from '../http/access.js';
 import * as replies from '../http/replies.js';
 import { acceptInvitation } from './commands.js';
@@ -67,7 +68,7 @@ export default async function authRoutes(app) {
       if (digest(setupToken) !== digest(app.tokens.forSetup)) {
         throw fieldRefusal('setupToken', 'This is not the set-up link that the server printed.');
       }
-      const admin = { displayName, email, passwordHash: await passwords.hash(password) };
+      const admin = { displayName, email, passwordHash: await passwords.hash(password, callerOf(reply)) };
       reply.code(201);
       return app.write(async (trx) => {
         // With no organisation there is no other row for two servers to queue on.
@@ -86,8 +87,8 @@ export default async function authRoutes(app) {
       preHandler: findClaimedUser,
       schema: { summary: 'Sign in', body: signInSchema, response: { 200: replies.signedIn } },
     },
-    guessable(signInThrottles, async ({ password }, _reply, { claimed: row }) => {
-      if (!(await passwords.matches(password, row?.passwordHash)))
+    guessable(signInThrottles, async ({ password }, reply, { claimed: row }) => {
+      if (!(await passwords.matches(password, row?.passwordHash, callerOf(reply))))
         throw new Refusal('unauthenticated', WRONG_SIGN_IN);
       return app.write(async (trx) => {
         const current = await lockUser(trx, row.orgId, row.id);
@@ -118,9 +119,9 @@ export default async function authRoutes(app) {
         response: { 200: replies.signedIn },
       },
     },
-    guessable([byAddress], async ({ inviteToken, password }) => {
+    guessable([byAddress], async ({ inviteToken, password }, reply) => {
       await invitedUser(db, inviteToken, clock.now());
-      const passwordHash = await passwords.hash(password);
+      const passwordHash = await passwords.hash(password, callerOf(reply));
       return app.write(async (trx) =>
         signIns.begin(trx, await acceptInvitation(trx, { inviteToken, passwordHash })),
       );

@@ -1,6 +1,7 @@
 import { fieldRefusal } from '../../domain/errors.js';
 import { passwordChangeSchema, settingsSchema } from '../../domain/accounts/schemas.js';
 import { MINUTE, toIso } from '../clock.js';
+import { callerOf } from '../heavy/callers.js';
 import { commandRoutes } from '../http/commandRoutes.js';
 import * as replies from '../http/replies.js';
 import { changeSettings } from './commands.js';
@@ -36,8 +37,9 @@ export default async function meRoutes(app) {
         .select('passwordHash')
         .where('id', '=', user.id)
         .executeTakeFirst();
-      const known = await passwords.matches(body.currentPassword, row.passwordHash);
-      const passwordHash = known && (await passwords.hash(body.password));
+      const caller = callerOf(reply);
+      const known = await passwords.matches(body.currentPassword, row.passwordHash, caller);
+      const passwordHash = known && (await passwords.hash(body.password, caller));
       if (known) await guesses.refund(request);
       // Refused inside the write, so that a repeat of a change that succeeded gets its first reply.
       return reply.write(async (trx) => {

@@ -17,28 +17,30 @@ import {
   writeMedia,
 } from './folders.js';
 
-/** Files that a proof, task or message holds and the disk lacks. With PostgreSQL, a wrong DATA_DIR shows here. */
-async function lostMedia(database, dataDir) {
-  const files = createFileStore(dataDir);
+/** The hash of each file that a proof, task or message holds, by its path. */
+async function attachedMedia(database, dataDir) {
+  const { pathOf } = createFileStore(dataDir);
   const attached = await database.rows('select sha256, format from media where "unattachedSince" is null');
-  return attached
-    .filter((upload) => !files.has(upload))
-    .map((upload) => path.relative(dataDir, files.pathOf(upload)));
+  return new Map(attached.map((upload) => [pathOf(upload), upload.sha256]));
 }
 
 /**
  * The database goes first. A file is on disk before its key is given out and never changes, so copying the
  * media afterwards finds every file that the snapshot has acknowledged.
+ * `lost` names the attached files that are missing or damaged. With PostgreSQL, a wrong DATA_DIR shows there.
  */
 export async function backUp(config, folder) {
   const database = databaseOf(config);
-  const lost = await lostMedia(database, config.dataDir);
+  const notSeenWhole = await attachedMedia(database, config.dataDir);
   let copied = 0;
 
   async function copy(name) {
     // The sweep may have removed an abandoned upload since it was listed.
     const file = await readMedia(config.dataDir, name);
     if (!file) return '';
+    const source = path.join(config.dataDir, name);
+    if (notSeenWhole.get(source) === file.checksum) notSeenWhole.delete(source);
+    // A damaged file is copied too: part of the picture may be left.
     await writeMedia(folder, name, file.bytes);
     copied += 1;
     return `${file.checksum}  ${name}\n`;
@@ -60,5 +62,5 @@ export async function backUp(config, folder) {
     await rename(unfinished, path.join(folder, CHECKSUMS));
     await syncToDisk(folder);
   });
-  return { copied, lost };
+  return { copied, lost: [...notSeenWhole.keys()].map((file) => path.relative(config.dataDir, file)) };
 }

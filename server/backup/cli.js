@@ -21,7 +21,7 @@ export default function addCommands(program) {
       const { backUp } = await import('./backUp.js');
       const { copied, lost } = await backUp(config, path.resolve(dir));
       console.log(`Backed up the database and ${copied} media files to ${dir}.`);
-      reportLost(lost, `The backup lacks these files, which are missing from ${config.dataDir}:`);
+      reportLost(lost, `The backup lacks these files, which are missing or damaged in ${config.dataDir}:`);
     });
 
   program

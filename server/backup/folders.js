@@ -3,6 +3,7 @@ import { createReadStream } from 'node:fs';
 import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { syncToDisk } from '../diskSync.js';
+import { sha256Of } from '../media/files.js';
 import { OperatorError } from '../operatorError.js';
 
 /** Lists every file of a backup, as `sha256sum -c` reads it. It is written last: a backup without it is not one. */
@@ -32,7 +33,7 @@ export async function* mediaNames(folder) {
 /** Gives `{bytes, checksum}`, or null for a file that is not there. */
 export async function readMedia(folder, name) {
   const bytes = await readFile(path.join(folder, name)).catch(ifMissing(null));
-  return bytes && { bytes, checksum: createHash('sha256').update(bytes).digest('hex') };
+  return bytes && { bytes, checksum: sha256Of(bytes) };
 }
 
 export async function writeMedia(folder, name, bytes) {

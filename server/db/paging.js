@@ -44,13 +44,40 @@ export function afterCursor(query, cursor, order) {
   );
 }
 
-/** One page of a select, as the API's `{items, next}`. */
-export async function page(query, { cursor, limit }, order, toItem) {
-  const rows = await ordered(afterCursor(query, cursor, order), order)
-    .limit(limit + 1)
-    .execute();
-  return {
-    items: rows.slice(0, limit).map(toItem),
-    next: rows.length > limit ? cursorOf(rows[limit - 1], order) : null,
-  };
+/** A page ends before the row that would take it past this, whatever its `limit`. It always has its first. */
+export const PAGE_BYTES = 2_000_000;
+
+export const bytesOf = (row) =>
+  Object.values(row).reduce(
+    (sum, value) => sum + (typeof value === 'string' ? Buffer.byteLength(value) : 0),
+    0,
+  );
+
+/** The API's `{items, next}`, from an async iterable of arrays of rows, which is read no further than needed. */
+export async function fillPage(batches, limit, order, toItem) {
+  const items = [];
+  let bytes = 0;
+  let last;
+  for await (const rows of batches) {
+    for (const row of rows) {
+      bytes += bytesOf(row);
+      if (items.length === limit || (last && bytes > PAGE_BYTES))
+        return { items, next: cursorOf(last, order) };
+      items.push(toItem(row));
+      last = row;
+    }
+  }
+  return { items, next: null };
+}
+
+/** One page of a select. Where a row can be large, `rowsAtOnce` keeps far more than a page from being read. */
+export function page(query, { cursor, limit, rowsAtOnce = limit + 1 }, order, toItem) {
+  async function* batchesAfter(after) {
+    const rows = await ordered(afterCursor(query, after, order), order)
+      .limit(rowsAtOnce)
+      .execute();
+    yield rows;
+    if (rows.length === rowsAtOnce) yield* batchesAfter(cursorOf(rows.at(-1), order));
+  }
+  return fillPage(batchesAfter(cursor), limit, order, toItem);
 }

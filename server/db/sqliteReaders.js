@@ -1,6 +1,6 @@
 import { DummyDriver, Kysely, SqliteDialect } from 'kysely';
 
-const THREADS = 2;
+export const READER_THREADS = 3;
 
 /** Runs each query on one of a few threads, which start with the first. */
 class ThreadDriver extends DummyDriver {
@@ -14,9 +14,10 @@ class ThreadDriver extends DummyDriver {
     this.pool = new Piscina({
       filename: new URL('./sqliteReaderThread.js', import.meta.url).href,
       workerData: this.file,
-      minThreads: THREADS,
-      maxThreads: THREADS,
+      minThreads: READER_THREADS,
+      maxThreads: READER_THREADS,
       recordTiming: false,
+      resourceLimits: { maxYoungGenerationSizeMb: 8 },
     });
   }
 

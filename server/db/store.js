@@ -30,7 +30,7 @@ export async function openStore(config, log = console) {
   }
   const bus = await createBus(config, log);
   const clock = config.clock ?? createClock();
-  const { write, idle } = createWriter(db, bus, clock);
+  const { write, idle } = createWriter(db, bus, clock, config.dataDir);
   const longReads = config.databaseUrl || config.inMemory ? db : sqliteReaders(sqliteFile(config.dataDir));
   return {
     db,

@@ -16,15 +16,16 @@ const GROUP_SIZE = 60;
  * A job is `async (trx) => result`. It uses `trx` for every query (the outer handle would wait for ever on
  * SQLite), awaits nothing but the database, and may run twice after a deadlock between servers.
  * `trx.publish(topic, data)` reaches the bus of every server after the commit, before the caller resumes.
- * `trx.now()` is the server's time.
+ * `trx.now()` is the server's time, and `trx.dataDir` the folder of the files that rows refer to.
  */
-export function createWriter(db, bus, clock) {
+export function createWriter(db, bus, clock, dataDir) {
   const waiting = [];
   let draining = null;
 
   async function runJob(trx, job) {
     const events = [];
     trx.now = () => clock.now();
+    trx.dataDir = dataDir;
     trx.publish = (topic, data) => events.push([topic, data]);
     await trx.executeQuery(SAVEPOINT);
     let outcome;

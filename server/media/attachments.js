@@ -2,8 +2,9 @@ import { canReadEvidence, canReadThread } from '../../domain/accounts/access.js'
 import { Refusal } from '../../domain/errors.js';
 import { prepared } from '../db/queries.js';
 import { readTask } from '../tasks/rows.js';
+import { createFileStore } from './files.js';
 
-export const mediaMissing = (keys) =>
+const mediaMissing = (keys) =>
   new Refusal('media_missing', undefined, {
     fields: Object.fromEntries(keys.map((key) => [key, 'Upload this file again.'])),
   });
@@ -21,7 +22,9 @@ export async function attachMedia(trx, { actor, keys, taskId, threadId }) {
     .returningAll()
     .execute();
   const uploads = new Map(rows.map((row) => [row.id, row]));
-  const missing = keys.filter((key) => !uploads.has(key));
+  // The phone discards its copy on our reply, so a file that is damaged or gone must be sent again now.
+  const { isWhole } = createFileStore(trx.dataDir);
+  const missing = keys.filter((key) => !uploads.has(key) || !isWhole(uploads.get(key)));
   if (missing.length > 0) throw mediaMissing(missing);
 
   const holder = taskId ? { holder: 'task', holderId: taskId } : { holder: 'thread', holderId: threadId };

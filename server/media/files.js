@@ -1,9 +1,19 @@
-import { randomUUID } from 'node:crypto';
-import { existsSync, rmSync } from 'node:fs';
-import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { createHash, randomUUID } from 'node:crypto';
+import { existsSync, readFileSync, rmSync } from 'node:fs';
+import { mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { DAY } from '../clock.js';
 import { syncToDisk } from '../diskSync.js';
+import { formatOf, withoutMetadata } from './container.js';
+
+export const sha256Of = (bytes) => createHash('sha256').update(bytes).digest('hex');
+
+function unreadable(error) {
+  if (!['ENOENT', 'EIO'].includes(error.code)) throw error;
+  return Buffer.alloc(0);
+}
+
+const ifWhole = (bytes, sha256) => (sha256Of(bytes) === sha256 ? bytes : null);
 
 /** Images on disk, named by their SHA-256. A file appears under its name whole and synced, or not at all. */
 export function createFileStore(dataDir) {
@@ -37,6 +47,26 @@ export function createFileStore(dataDir) {
     pathOf,
     has: (image) => existsSync(pathOf(image)),
 
+    /** The image's bytes, or null if its file is missing or damaged. */
+    read: async (image) => ifWhole(await readFile(pathOf(image)).catch(unreadable), image.sha256),
+
+    /** As `read`. An old thumbnail has no hash, and is judged by its structure. */
+    async readThumb(image) {
+      const bytes = await readFile(pathOf(image, 'thumb')).catch(unreadable);
+      if (image.thumbSha256) return ifWhole(bytes, image.thumbSha256);
+      return formatOf(bytes) && withoutMetadata(bytes, image.format) && bytes;
+    },
+
+    /** Synchronous, for use inside a write. */
+    isWhole(image) {
+      try {
+        return sha256Of(readFileSync(pathOf(image))) === image.sha256;
+      } catch (error) {
+        unreadable(error);
+        return false;
+      }
+    },
+
     async save(image) {
       const folder = path.dirname(pathOf(image));
       await makeFolder(folder);
@@ -51,6 +81,13 @@ export function createFileStore(dataDir) {
     remove(image) {
       rmSync(pathOf(image), { force: true });
       rmSync(pathOf(image, 'thumb'), { force: true });
+    },
+
+    /** Runs `work(path)` with the name for a file that is removed afterwards. */
+    async withScratchFile(work) {
+      await mkdir(incoming, { recursive: true });
+      const file = path.join(incoming, randomUUID());
+      return work(file).finally(() => rm(file, { force: true }));
     },
 
     /** Clears what a killed server left half written. */

@@ -1,4 +1,6 @@
 import { Refusal } from '../../domain/errors.js';
+import { THE_SERVER } from '../heavy/callers.js';
+import { createTurns } from '../heavy/turns.js';
 import { formatOf, withoutMetadata } from './container.js';
 
 export const MAX_BYTES = 15 * 1024 * 1024;
@@ -62,19 +64,27 @@ async function reencoded(sharp, bytes, format) {
   return { bytes: data, width: info.width, height: info.height };
 }
 
-// An interlaced image is decoded whole, at 300 MB for the largest, so those take turns.
-let lastTurn = Promise.resolve();
-function inTurn(work) {
-  const turn = lastTurn.then(work);
-  lastTurn = turn.catch(() => {});
-  return turn;
+// sharp works in Node's pool of four threads, which file reads and gzip need too. A photo of the app's size holds
+// one for milliseconds; a larger image may for seconds, and an interlaced one is decoded whole, at up to 300 MB.
+const photoTurn = createTurns({ atOnce: 4, eachAtOnce: 3, mostWaiting: 200 });
+const largeTurn = createTurns({ atOnce: 2, eachAtOnce: 1, mostWaiting: 50 });
+const interlacedTurn = createTurns({ atOnce: 1, mostWaiting: 50 });
+
+function inTurnFor({ width, height, isProgressive }, caller, work) {
+  if (Math.max(width, height) <= LONG_SIDE) return photoTurn(caller, work);
+  return largeTurn(caller, isProgressive ? () => interlacedTurn(caller, work) : work);
 }
+
+export const thumbnailOf = (bytes, caller) =>
+  photoTurn(caller, async () =>
+    decoded(await loadSharp(), bytes, (image) => image.resize(within(THUMB_SIDE)).toBuffer()),
+  );
 
 /**
  * Turns an upload into what is stored: `{format, bytes, thumb, width, height}`. Pixels that already conform are
  * never encoded again; making the thumbnail is what proves that all of them decode.
  */
-export async function takeInImage(upload) {
+export async function takeInImage(upload, caller = THE_SERVER) {
   const format = formatOf(upload);
   if (!format) throw new Refusal('unsupported_media', 'That file is not a JPEG or PNG image.');
   const bare = withoutMetadata(upload, format);
@@ -91,10 +101,8 @@ export async function takeInImage(upload) {
     );
   }
 
-  const reencode = () => reencoded(sharp, upload, format);
   const picture = pixelsConform(header)
     ? { bytes: bare, width: header.width, height: header.height }
-    : await (header.isProgressive ? inTurn(reencode) : reencode());
-  const thumb = await decoded(sharp, picture.bytes, (image) => image.resize(within(THUMB_SIDE)).toBuffer());
-  return { ...picture, format, thumb };
+    : await inTurnFor(header, caller, () => reencoded(sharp, upload, format));
+  return { ...picture, format, thumb: await thumbnailOf(picture.bytes, caller) };
 }

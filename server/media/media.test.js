@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
-import { rm, writeFile } from 'node:fs/promises';
+import { readdir, rm, writeFile } from 'node:fs/promises';
+import http from 'node:http';
 import path from 'node:path';
 import { before, test } from 'node:test';
 import { DAY } from '../clock.js';
+import { assertCommandRefused } from '../test/command.js';
 import { onBothDatabases } from '../test/harness.js';
+import { eventually } from '../test/mixedLoad.js';
 import { formWith, newPhoto, proofOf, upload } from '../test/proofFixtures.js';
 import { attachMedia } from './attachments.js';
 import { createFileStore } from './files.js';
@@ -57,6 +60,7 @@ onBothDatabases('media', (server) => {
       ['unsupported_media', { file: 'photo' }, /multipart/],
       ['validation', formWith(photo, { field: 'image' }), /“file”/],
       ['validation', twice, /one image/],
+      ['validation', new FormData(), /“file”/],
       ['too_large', formWith(Buffer.concat([photo], MAX_BYTES + 1)), /15 MB/],
       ['too_large', formWith(Buffer.concat([photo], MAX_BYTES + 1e6)), /15 MB/],
     ];
@@ -91,16 +95,60 @@ onBothDatabases('media', (server) => {
     await assert.rejects(storeUpload(server.app, createFileStore(blocker), driver.user, await newPhoto()));
   });
 
-  test('a proof cannot rest on a file that has gone from the disk', async () => {
-    const photo = await newPhoto();
-    const proof = await proofOf(driver, await org.taskFor(driver, 'in_progress'));
-    const key = await upload(driver, photo);
-    await rm(files.pathOf(fileOf(photo)));
-    const { fields } = await driver.refused('media_missing', 'POST', '/pods', {
-      ...proof,
-      signatureKey: key,
+  const flipped = (bytes) => bytes.map((byte, at) => (at === bytes.length - 9 ? byte ^ 1 : byte));
+  const SPOILS = {
+    removed: (file) => rm(file),
+    emptied: (file) => writeFile(file, ''),
+    'changed in one bit': (file, bytes) => writeFile(file, flipped(bytes)),
+  };
+  for (const [how, spoil] of Object.entries(SPOILS)) {
+    test(`a file that was ${how} is neither served nor attached, until it is sent again`, async () => {
+      const photo = await newPhoto();
+      const key = await upload(driver, photo);
+      const thumb = await driver.get(`/media/${key}?size=thumb`);
+      await spoil(files.pathOf(fileOf(photo), 'thumb'), thumb);
+      assert.deepEqual(await driver.get(`/media/${key}?size=thumb`), thumb);
+
+      await spoil(files.pathOf(fileOf(photo)), photo);
+      for (const size of ['full', 'thumb']) {
+        const { file } = await driver.refused('not_found', 'GET', `/media/${key}?size=${size}`);
+        assert.equal(file, how === 'removed' ? 'missing' : 'damaged');
+      }
+      const task = await org.taskFor(driver, 'in_progress');
+      const proof = await proofOf(driver, task, { signatureKey: key });
+      for (const [url, body] of [
+        ['/pods', proof],
+        ['/messages', { threadId: driver.id, text: 'The gate', photoKey: key }],
+        [`/tasks/${task.id}/fail`, { version: task.version, reason: 'refused', photoKeys: [key] }],
+      ]) {
+        assert.deepEqual(Object.keys((await driver.refused('media_missing', 'POST', url, body)).fields), [
+          key,
+        ]);
+      }
+      const pod = await driver.post('/pods', { ...proof, signatureKey: await upload(driver, photo) });
+      assert.ok((await driver.get(`/pods/${pod.id}/pdf`)).includes(photo));
+
+      await spoil(files.pathOf(fileOf(photo)), photo);
+      assert.ok(!(await driver.get(`/pods/${pod.id}/pdf`)).includes(photo.subarray(0, -9)));
+      const backup = ['backup', path.join(server.config.dataDir, how)];
+      await assertCommandRefused(backup, server.storage.env, new RegExp(fileOf(photo).sha256));
     });
-    assert.deepEqual(Object.keys(fields), [key]);
+  }
+
+  test('a large upload waits on disk, and leaves nothing there even if it is cut off', async () => {
+    const waiting = async () => (await readdir(path.join(server.config.dataDir, 'incoming'))).length;
+    const photo = await newPhoto();
+    const padded = Buffer.concat([photo], 3e6);
+    assert.deepEqual(await driver.get(`/media/${await upload(driver, padded)}`), photo);
+    assert.equal(await waiting(), 0);
+
+    const form = new Response(formWith(padded));
+    const headers = { ...Object.fromEntries(form.headers), authorization: `Bearer ${driver.token}` };
+    const request = http.request(`${server.url}/media`, { method: 'POST', headers }).on('error', () => {});
+    request.write(Buffer.from(await form.arrayBuffer(), 0, 2e6));
+    await eventually('a file', waiting);
+    request.destroy();
+    await eventually('no file', async () => (await waiting()) === 0);
   });
 
   test('unattached uploads go after 30 days, a file only when nothing else refers to it', async () => {

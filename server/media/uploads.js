@@ -1,6 +1,7 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { DAY } from '../clock.js';
 import { placeholdersFor, prepared } from '../db/queries.js';
+import { sha256Of } from './files.js';
 import { takeInImage } from './intake.js';
 
 const UNATTACHED_LIFE_MS = 30 * DAY;
@@ -21,6 +22,7 @@ const insertUpload = prepared((db) =>
         'orgId',
         'uploaderId',
         'sha256',
+        'thumbSha256',
         'format',
         'width',
         'height',
@@ -30,14 +32,15 @@ const insertUpload = prepared((db) =>
 );
 
 /** Gives the new key once the image is synced to disk. */
-export async function storeUpload({ write, clock }, files, user, bytes) {
-  const image = await takeInImage(bytes);
+export async function storeUpload({ write, clock }, files, user, bytes, caller) {
+  const image = await takeInImage(bytes, caller);
   const upload = {
     ...image,
     id: randomUUID(),
     orgId: user.orgId,
     uploaderId: user.id,
-    sha256: createHash('sha256').update(image.bytes).digest('hex'),
+    sha256: sha256Of(image.bytes),
+    thumbSha256: sha256Of(image.thumb),
     unattachedSince: clock.now(),
   };
   // The rows come first: from then on no sweep removes a file of this name.

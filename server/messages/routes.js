@@ -1,5 +1,6 @@
 import { id, pageQuery } from '../../domain/fields.js';
 import { messageSchema, readSchema } from '../../domain/messages/schemas.js';
+import { callerOf } from '../heavy/callers.js';
 import { commandRoutes } from '../http/commandRoutes.js';
 import * as replies from '../http/replies.js';
 import { sendMessage } from './commands.js';
@@ -16,7 +17,7 @@ export default async function messageRoutes(app) {
         response: replies.pageOf(replies.thread),
       },
     },
-    ({ user, query }) => listThreads(app.longReads, user, query),
+    ({ user, query }, reply) => app.readInTurn(callerOf(reply), (db) => listThreads(db, user, query)),
   );
 
   app.get(

@@ -7,7 +7,7 @@ import { placeholdersFor, prepared } from '../db/queries.js';
 import { findVehicle } from '../fleet/queries.js';
 import { assertRole, DISPATCHERS } from '../http/access.js';
 import { found } from '../http/errors.js';
-import { attachMedia, mediaMissing } from '../media/attachments.js';
+import { attachMedia } from '../media/attachments.js';
 import { applyProof, applyProofAddition, applyProofReview, lockTask } from '../tasks/commands.js';
 import { announceDecision, announceReview } from './announcements.js';
 import { podRowsOf, readPod, toPod } from './queries.js';
@@ -38,83 +38,75 @@ async function lockPod(trx, user, id) {
   return { task, pod: await readPod(trx, user.orgId, id) };
 }
 
+const attach = (trx, actor, task, keys) => attachMedia(trx, { actor, keys, taskId: task.id });
+
 /** Everything that changes a proof. Each runs inside a write and holds the task's lock. */
-export function createProofCommands(files) {
-  /** The phone discards its copy on our reply, so a key whose file has gone from the disk counts as missing. */
-  async function attach(trx, actor, task, keys) {
-    const uploads = await attachMedia(trx, { actor, keys, taskId: task.id });
-    const lost = keys.filter((key) => !files.has(uploads.get(key)));
-    if (lost.length > 0) throw mediaMissing(lost);
-    return uploads;
-  }
+export const proofCommands = {
+  async submit(trx, driver, proof) {
+    const task = found(await lockTask(trx, proof.taskId));
+    const fingerprint = fingerprintOf(driver, proof);
+    const repeat = (await podRowsOf(trx, task.id)).find((row) => row.fingerprint === fingerprint);
+    if (repeat) return toPod(repeat);
 
-  return {
-    async submit(trx, driver, proof) {
-      const task = found(await lockTask(trx, proof.taskId));
-      const fingerprint = fingerprintOf(driver, proof);
-      const repeat = (await podRowsOf(trx, task.id)).find((row) => row.fingerprint === fingerprint);
-      if (repeat) return toPod(repeat);
+    const seen = await taskAsSeen(trx, task, driver.id, proof);
+    const pod = snapshot({
+      proof,
+      seen,
+      driver,
+      vehicle: await findVehicle(trx, task.orgId, seen.vehicleId ?? driver.vehicleId),
+      uploads: await attach(trx, driver, task, [...proof.photoKeys, proof.signatureKey].filter(Boolean)),
+      reviewReason:
+        reviewReason(task, { ...seen, attempt: proof.attempt ?? seen.attempt }, driver.id) ??
+        (seen.requiresSignature && !proof.signatureKey ? 'signature_lost' : null),
+      receivedAt: toIso(trx.now()),
+    });
+    await insertPod(trx, { ...pod, orgId: task.orgId, fingerprint, pod: JSON.stringify(pod) });
+    await applyProof(trx, driver, { podId: pod.id });
+    if (pod.reviewReason) await announceReview(trx, task, pod, driver);
+    return pod;
+  },
 
-      const seen = await taskAsSeen(trx, task, driver.id, proof);
-      const pod = snapshot({
-        proof,
-        seen,
-        driver,
-        vehicle: await findVehicle(trx, task.orgId, seen.vehicleId ?? driver.vehicleId),
-        uploads: await attach(trx, driver, task, [...proof.photoKeys, proof.signatureKey].filter(Boolean)),
-        reviewReason:
-          reviewReason(task, { ...seen, attempt: proof.attempt ?? seen.attempt }, driver.id) ??
-          (seen.requiresSignature && !proof.signatureKey ? 'signature_lost' : null),
-        receivedAt: toIso(trx.now()),
-      });
-      await insertPod(trx, { ...pod, orgId: task.orgId, fingerprint, pod: JSON.stringify(pod) });
-      await applyProof(trx, driver, { podId: pod.id });
-      if (pod.reviewReason) await announceReview(trx, task, pod, driver);
-      return pod;
-    },
+  async review(trx, actor, { podId, decision }) {
+    assertRole(actor, DISPATCHERS);
+    const { task, pod: waiting } = await lockPod(trx, actor, podId);
+    if (waiting.state !== 'review') {
+      throw new Refusal(
+        'invalid_transition',
+        `This proof is already ${STATE_LABELS[waiting.state].toLowerCase()}.`,
+      );
+    }
+    const pod = {
+      ...waiting,
+      state: decision === 'accept' ? 'accepted' : 'set_aside',
+      reviewedAt: toIso(trx.now()),
+      reviewedBy: actor.id,
+      reviewedByName: actor.displayName,
+    };
+    await updatePod(trx, pod);
+    await applyProofReview(trx, actor, { podId });
+    await announceDecision(trx, task, pod, actor);
+    return pod;
+  },
 
-    async review(trx, actor, { podId, decision }) {
-      assertRole(actor, DISPATCHERS);
-      const { task, pod: waiting } = await lockPod(trx, actor, podId);
-      if (waiting.state !== 'review') {
-        throw new Refusal(
-          'invalid_transition',
-          `This proof is already ${STATE_LABELS[waiting.state].toLowerCase()}.`,
-        );
-      }
-      const pod = {
-        ...waiting,
-        state: decision === 'accept' ? 'accepted' : 'set_aside',
-        reviewedAt: toIso(trx.now()),
-        reviewedBy: actor.id,
-        reviewedByName: actor.displayName,
-      };
-      await updatePod(trx, pod);
-      await applyProofReview(trx, actor, { podId });
-      await announceDecision(trx, task, pod, actor);
-      return pod;
-    },
-
-    async add(trx, actor, { podId, note = null, photoKey = null, at }) {
-      const { task, pod: before } = await lockPod(trx, actor, podId);
-      found(before.driverId === actor.id);
-      if (before.additions.length >= MAX_ADDITIONS) {
-        throw fieldRefusal('note', `A proof can have ${MAX_ADDITIONS} additions at most.`);
-      }
-      const upload = photoKey && (await attach(trx, actor, task, [photoKey])).get(photoKey);
-      const now = trx.now();
-      const addition = {
-        id: newId(),
-        note,
-        photoKey,
-        sha256: upload?.sha256 ?? null,
-        at: toIso(Math.min(now, Math.max(toMs(at) ?? now, toMs(before.capturedAt)))),
-        receivedAt: toIso(now),
-      };
-      const pod = { ...before, additions: [...before.additions, addition] };
-      await updatePod(trx, pod);
-      await applyProofAddition(trx, actor, { podId });
-      return pod;
-    },
-  };
-}
+  async add(trx, actor, { podId, note = null, photoKey = null, at }) {
+    const { task, pod: before } = await lockPod(trx, actor, podId);
+    found(before.driverId === actor.id);
+    if (before.additions.length >= MAX_ADDITIONS) {
+      throw fieldRefusal('note', `A proof can have ${MAX_ADDITIONS} additions at most.`);
+    }
+    const upload = photoKey && (await attach(trx, actor, task, [photoKey])).get(photoKey);
+    const now = trx.now();
+    const addition = {
+      id: newId(),
+      note,
+      photoKey,
+      sha256: upload?.sha256 ?? null,
+      at: toIso(Math.min(now, Math.max(toMs(at) ?? now, toMs(before.capturedAt)))),
+      receivedAt: toIso(now),
+    };
+    const pod = { ...before, additions: [...before.additions, addition] };
+    await updatePod(trx, pod);
+    await applyProofAddition(trx, actor, { podId });
+    return pod;
+  },
+};

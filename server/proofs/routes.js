@@ -4,13 +4,14 @@ import { additionSchema, podSchema, reviewSchema } from '../../domain/proofs/sch
 import { pageQuery } from '../../domain/fields.js';
 import { isFinished } from '../../domain/tasks/statuses.js';
 import { BY_ID, page } from '../db/paging.js';
+import { callerOf, limitDownloads } from '../heavy/callers.js';
 import { DISPATCHERS } from '../http/access.js';
 import { commandRoutes } from '../http/commandRoutes.js';
 import { found } from '../http/errors.js';
 import { pageOf } from '../http/replies.js';
 import { createFileStore } from '../media/files.js';
 import { findTask } from '../tasks/queries.js';
-import { createProofCommands } from './commands.js';
+import { proofCommands as commands } from './commands.js';
 import { podReply } from './podReply.js';
 import { readPod, toPod } from './queries.js';
 import { createReceipts } from './receipt/receipts.js';
@@ -19,7 +20,6 @@ import { attemptOf, attemptsHeld, everHeldTask } from './taskAsSeen.js';
 export default async function proofRoutes(app) {
   const { db } = app;
   const files = createFileStore(app.config.dataDir);
-  const commands = createProofCommands(files);
   const receiptOf = createReceipts(app, files);
 
   async function readablePod({ user, params }) {
@@ -64,8 +64,9 @@ export default async function proofRoutes(app) {
     async ({ user, params, query }) => {
       const task = found(await findTask(app, params.id));
       const all = db.selectFrom('pods').select(['id', 'pod']).where('taskId', '=', task.id);
-      if (canReadEvidence(user, task)) return page(all, query, BY_ID, toPod);
-      const own = await page(all.where('driverId', '=', user.id), query, BY_ID, toPod);
+      const pageFrom = (pods) => page(pods, { ...query, rowsAtOnce: 10 }, BY_ID, toPod);
+      if (canReadEvidence(user, task)) return pageFrom(all);
+      const own = await pageFrom(all.where('driverId', '=', user.id));
       found(own.items.length > 0 || (await attemptsHeld(db, task, user.id)).some(isFinished));
       return own;
     },
@@ -77,13 +78,20 @@ export default async function proofRoutes(app) {
     async (request) => (await readablePod(request)).pod,
   );
 
-  app.get('/pods/:id/pdf', { schema: { summary: 'A proof’s receipt, as a PDF' } }, async (request, reply) => {
-    const { pod, task } = await readablePod(request);
-    const lastSeen = canReadEvidence(request.user, task) ? null : await attemptOf(db, task, pod);
-    const pdf = await receiptOf(pod, { orgId: task.orgId, lastSeen });
-    return reply
-      .type('application/pdf')
-      .header('content-disposition', `attachment; filename="proof-${pod.id}.pdf"`)
-      .send(pdf);
-  });
+  app.get(
+    '/pods/:id/pdf',
+    {
+      preHandler: limitDownloads({ atOnce: 4, mostWaiting: 500 }),
+      schema: { summary: 'A proof’s receipt, as a PDF' },
+    },
+    async (request, reply) => {
+      const { pod, task } = await readablePod(request);
+      const lastSeen = canReadEvidence(request.user, task) ? null : await attemptOf(db, task, pod);
+      const pdf = await receiptOf(pod, { orgId: task.orgId, lastSeen }, callerOf(reply));
+      return reply
+        .type('application/pdf')
+        .header('content-disposition', `attachment; filename="proof-${pod.id}.pdf"`)
+        .send(pdf);
+    },
+  );
 }

@@ -2,8 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { podSchema } from '../../domain/proofs/schemas.js';
 import { DAY } from '../clock.js';
-import { createFileStore } from '../media/files.js';
-import { createProofCommands } from '../proofs/commands.js';
+import { proofCommands as proofs } from '../proofs/commands.js';
 import { taskDetails } from '../test/fixtures.js';
 import { onBothDatabases } from '../test/harness.js';
 import { proofOf } from '../test/proofFixtures.js';
@@ -55,7 +54,6 @@ onBothDatabases('task commands', (server) => {
       currency: 'EUR',
     });
     const proof = podSchema.parse(await proofOf(driver, atDoor));
-    const proofs = createProofCommands(createFileStore(server.config.dataDir));
     await server.app.write((trx) => proofs.submit(trx, driver.user, proof));
 
     const task = await stored(taskId);

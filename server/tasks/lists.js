@@ -5,7 +5,16 @@ import { ACTIVE_STATUSES, FINISHED_STATUSES, OPEN_STATUSES, STATUSES } from '../
 import { orgRow } from '../accounts/orgs.js';
 import { DAY, toMs } from '../clock.js';
 import { idList } from '../db/bulk.js';
-import { afterCursor, cursorOf, narrow, ordered, unindexed } from '../db/paging.js';
+import {
+  afterCursor,
+  bytesOf,
+  cursorOf,
+  fillPage,
+  narrow,
+  ordered,
+  PAGE_BYTES,
+  unindexed,
+} from '../db/paging.js';
 import { detailFilters } from './narrowing.js';
 import { toTask } from './rows.js';
 import { searchCandidates } from './searchIndex.js';
@@ -126,7 +135,10 @@ export const HISTORY = {
   branches: historyBranches,
 };
 
-/** The next rows of the union. One statement, so that a task that changes status meanwhile is in some branch. */
+/**
+ * The next `count` rows of the union, or fewer that fill a page's bytes. One statement, so that a task that changes
+ * status meanwhile is in some branch.
+ */
 function nextRows(db, { table, order }, branches, query, cursor, count) {
   const keys = Object.keys(order.keys);
   const firstOf = (rows) => ordered(rows, order).limit(count);
@@ -137,11 +149,19 @@ function nextRows(db, { table, order }, branches, query, cursor, count) {
     .map((branch) => db.selectFrom(firstOf(narrow(source, branch)).as('branch')).selectAll())
     .reduce((all, branch) => all.union(branch));
   const ids = db.selectFrom(firstOf(union).as('page')).select('id');
+  // Both databases know a text's length in bytes without reading it.
+  const bytesBefore = (eb) =>
+    sql`${eb.fn.sum(sql`octet_length(task)`).over((rows) => ordered(rows, order))} - octet_length(task)`;
+  const sized = db
+    .selectFrom(table)
+    .select((eb) => ['id', bytesBefore(eb).as('bytesBefore')])
+    .where('id', 'in', ids);
+  const fitting = db.selectFrom(sized.as('sized')).select('id').where('bytesBefore', '<', PAGE_BYTES);
   return ordered(
     db
       .selectFrom(table)
       .select([...keys, 'task'])
-      .where('id', 'in', ids),
+      .where('id', 'in', fitting),
     order,
   ).execute();
 }
@@ -153,23 +173,17 @@ export async function listTasks(db, list, user, filters) {
   const { cursor, limit } = query;
   const matches = taskMatcher(query);
   const branches = await list.branches(db, user, query);
-  const items = [];
-  let lastShown;
-  for (
-    let after = cursor, count = limit + 1;
-    branches.length > 0;
-    count = Math.min(2 * count, MOST_ROWS_AT_ONCE)
-  ) {
-    const rows = await nextRows(db, list, branches, query, after, count);
-    for (const row of rows) {
-      const task = toTask(row);
-      if (!canReadTask(user, task) || !matches(task)) continue;
-      if (items.length === limit) return { items, next: cursorOf(lastShown, list.order) };
-      items.push(taskView(user, task));
-      lastShown = row;
+
+  async function* matchingRows() {
+    let after = cursor;
+    for (let count = limit + 1; branches.length > 0; count = Math.min(2 * count, MOST_ROWS_AT_ONCE)) {
+      const rows = await nextRows(db, list, branches, query, after, count);
+      yield rows
+        .map((row) => ({ ...row, parsed: toTask(row) }))
+        .filter(({ parsed }) => canReadTask(user, parsed) && matches(parsed));
+      if (rows.length < count && rows.reduce((sum, row) => sum + bytesOf(row), 0) < PAGE_BYTES) return;
+      after = cursorOf(rows.at(-1), list.order);
     }
-    if (rows.length < count) break;
-    after = cursorOf(rows.at(-1), list.order);
   }
-  return { items, next: null };
+  return fillPage(matchingRows(), limit, list.order, ({ parsed }) => taskView(user, parsed));
 }

@@ -4,7 +4,7 @@ import { isDueToExpire } from '../../domain/tasks/transitions.js';
 import { toMs } from '../clock.js';
 import { BY_ID, page } from '../db/paging.js';
 import { found } from '../http/errors.js';
-import { expireDue, lockTask } from './commands.js';
+import { lockTask } from './commands.js';
 import { readable } from './guards.js';
 import { assignmentsOf, readTask, toTask } from './rows.js';
 import { OFFER_EVENTS, taskView } from './views.js';
@@ -55,15 +55,14 @@ export async function listLateRecords(app, user, taskId) {
   return { items: isDispatcher(user) ? lateRecordsOf(task) : own, next: null };
 }
 
-export async function listActivity(app, user, query) {
-  await expireDue(app);
+export function listActivity(db, user, query) {
   const { actorId, from, to } = query;
-  const events = app.longReads
+  const events = db
     .selectFrom('task_events')
     .selectAll()
     .where('orgId', '=', user.orgId)
     .$if(Boolean(actorId), (all) => all.where('actorId', '=', actorId))
     .$if(Boolean(from), (all) => all.where('at', '>=', toMs(from)))
     .$if(Boolean(to), (all) => all.where('at', '<=', toMs(to)));
-  return page(events, query, actorId ? NEWEST_FIRST : LAST_RECEIVED_FIRST, toEvent);
+  return page(events, query, actorId || from || to ? NEWEST_FIRST : LAST_RECEIVED_FIRST, toEvent);
 }

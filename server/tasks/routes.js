@@ -3,6 +3,7 @@ import { counter, id, pageQuery, time } from '../../domain/fields.js';
 import { taskQuerySchema } from '../../domain/tasks/query.js';
 import * as schemas from '../../domain/tasks/schemas.js';
 import { MINUTE } from '../clock.js';
+import { callerOf } from '../heavy/callers.js';
 import { DISPATCHERS, DRIVERS } from '../http/access.js';
 import { commandRoutes } from '../http/commandRoutes.js';
 import * as replies from '../http/replies.js';
@@ -114,9 +115,9 @@ export default async function taskRoutes(app) {
     app.get(
       url,
       { schema: { summary, querystring: taskQuerySchema, response: replies.pageOf(replies.task) } },
-      async ({ user, query }) => {
+      async ({ user, query }, reply) => {
         await commands.expireDue(app);
-        return listTasks(app.longReads, list, user, { ...query, ...overrides });
+        return app.readInTurn(callerOf(reply), (db) => listTasks(db, list, user, { ...query, ...overrides }));
       },
     );
   listRoute('/tasks', TASKS, 'Tasks by the start of their window');
@@ -156,6 +157,9 @@ export default async function taskRoutes(app) {
         response: replies.pageOf(replies.taskEvent),
       },
     },
-    ({ user, query }) => listActivity(app, user, query),
+    async ({ user, query }, reply) => {
+      await commands.expireDue(app);
+      return app.readInTurn(callerOf(reply), (db) => listActivity(db, user, query));
+    },
   );
 }

@@ -10,7 +10,7 @@ const longestUnfiled = (placeInCommit) => 310 + (placeInCommit % 7) * 50;
 
 const insert = bulkInsert('positions', ['userId', ...COLUMNS], (conflict) => conflict.doNothing());
 
-const selectFiled = prepared((db, $) =>
+const filedBetween = (db, $) =>
   db
     .selectFrom('positions')
     .select(COLUMNS)
@@ -18,8 +18,9 @@ const selectFiled = prepared((db, $) =>
     .where('at', '>=', $.from)
     .where('at', '<=', $.to)
     .orderBy('at')
-    .orderBy('phone'),
-);
+    .orderBy('phone');
+const selectFiled = prepared(filedBetween);
+const selectFiledAfter = prepared((db, $) => filedBetween(db, $).limit(1).offset($.count));
 const selectUnfiled = prepared((db, $) =>
   db.selectFrom('markers').select('unfiled').where('userId', '=', $.userId),
 );
@@ -84,6 +85,10 @@ export async function storeFixes(trx, reports) {
   await fileFixes(trx, toFile);
   return stored;
 }
+
+/** The time of the filed fix that follows the first `count` of a range, if there are so many. */
+export const timeAfterFixes = async (db, userId, from, to, count) =>
+  (await selectFiledAfter(db, { userId, from, to, count })).rows[0]?.at;
 
 /** A driver's raw fixes in time order, both ends included. */
 export async function fixesBetween(db, userId, from, to) {

@@ -2,15 +2,17 @@ import { z } from 'zod';
 import { time } from '../../domain/fields.js';
 import { locationReportSchema, positionBatchSchema, readFix } from '../../domain/tracking/fix.js';
 import { isOnShift } from '../../domain/tracking/shift.js';
+import { callerOf } from '../heavy/callers.js';
 import { DISPATCHERS, DRIVERS } from '../http/access.js';
 import { readNewsMark } from '../push/newsMark.js';
 import { expireDue } from '../tasks/commands.js';
+import { createBatchWriter } from './backlog.js';
 import { saveLocationState } from './markers.js';
 import { phoneOf } from './phones.js';
 import * as replies from './replies.js';
 import { rowsOfOrg } from './rows.js';
 import { readOpenShifts } from './shifts.js';
-import { readTrail } from './trails.js';
+import { createTrails } from './trails.js';
 
 const newsQuery = z.object({ news: z.stringbool({ error: 'News must be true or false.' }).optional() });
 
@@ -26,6 +28,9 @@ const route = (config, summary, reply, request) => ({
 });
 
 export function addTrackingRoutes(app, record) {
+  const writeBatch = createBatchWriter();
+  const readTrail = createTrails(app);
+
   app.post(
     '/positions',
     route(DRIVERS, 'Record fixes, in any order', replies.tally, {
@@ -37,7 +42,7 @@ export function addTrackingRoutes(app, record) {
       const now = app.clock.now();
       const phone = phoneOf(signInId);
       const fixes = positions.map((sent) => readFix(sent, now, phone)).filter(Boolean);
-      return reply.write(async (trx) => {
+      return writeBatch(reply, fixes.length, async (trx) => {
         const stored = fixes.length > 0 ? await record(trx, [{ user, fixes }]) : 0;
         return { stored, ignored: positions.length - stored, news };
       });
@@ -71,6 +76,9 @@ export function addTrackingRoutes(app, record) {
     route(DISPATCHERS, 'Where a driver has been, over 25 hours at most', replies.trail, {
       querystring: trailQuery,
     }),
-    ({ user, params, query }) => readTrail(app, user.orgId, params.id, query),
+    async ({ user, params, query }, reply) => {
+      const json = await readTrail(callerOf(reply), user.orgId, params.id, query);
+      return reply.type('application/json; charset=utf-8').send(json);
+    },
   );
 }

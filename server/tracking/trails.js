@@ -1,13 +1,20 @@
-import { fieldRefusal } from '../../domain/errors.js';
+import { fieldRefusal, Refusal } from '../../domain/errors.js';
 import { MAX_AHEAD_MS } from '../../domain/tracking/fix.js';
-import { CONTEXT_MS, mayKeep } from '../../domain/tracking/log.js';
-import { covers } from '../../domain/tracking/shift.js';
-import { buildTrail, LONGEST_TRAIL_MS } from '../../domain/tracking/trail.js';
-import { DAY, toIso, toMs } from '../clock.js';
+import { CONTEXT_MS } from '../../domain/tracking/log.js';
+import { LONGEST_TRAIL_MS } from '../../domain/tracking/trail.js';
+import { DAY, toMs } from '../clock.js';
+import { asBuffer, createThreads } from '../heavy/threads.js';
+import { createTurns } from '../heavy/turns.js';
 import { found } from '../http/errors.js';
-import { isRepeat } from './fixes.js';
-import { readLog } from './log.js';
+import { fixesBetween, timeAfterFixes } from './fixes.js';
+import { readLog, readLogContext } from './log.js';
 import { keptFrom } from './retention.js';
+import { trailReply } from './trailReply.js';
+
+// As many as the main thread handles in one go.
+const SLICE_FIXES = 10_000;
+// More than one a second for 25 hours.
+const MOST_FIXES = 100_000;
 
 function rangeOf(query, now) {
   const from = toMs(query.from) ?? (toMs(query.to) ?? now + MAX_AHEAD_MS) - DAY;
@@ -17,35 +24,48 @@ function rangeOf(query, now) {
   return { from, to };
 }
 
-const withIsoTimes = (period) => ({ ...period, from: toIso(period.from), to: toIso(period.to) });
+async function readSlices(db, userId, from, to) {
+  if (await timeAfterFixes(db, userId, from, to, MOST_FIXES))
+    throw new Refusal('too_large', 'This trail has over 100,000 positions. Ask for a shorter time.');
+  const slices = [];
+  for (let start = from; start <= to;) {
+    const end = (await timeAfterFixes(db, userId, start, to, SLICE_FIXES)) ?? to;
+    slices.push(JSON.stringify(await fixesBetween(db, userId, start, end)));
+    start = end + 1;
+  }
+  return slices;
+}
 
-/** The reply of `GET /users/:id/trail`. */
-export async function readTrail({ db, clock }, orgId, userId, query) {
-  const range = rangeOf(query, clock.now());
-  const org = await db
-    .selectFrom('users')
-    .innerJoin('orgs', 'orgs.id', 'users.orgId')
-    .select('positionRetentionDays')
-    .where('users.id', '=', userId)
-    .where('orgId', '=', orgId)
-    .executeTakeFirst();
-  const earliest = Math.max(range.from - CONTEXT_MS, keptFrom(found(org), clock.now()));
-  const log = await readLog(db, userId, earliest, range.to + CONTEXT_MS);
-  const { fixes, distanceKm, stops, gaps } = buildTrail(log, range);
-  const shown = query.raw ? log.fixes.filter((fix) => covers([range], fix.at) && mayKeep(log, fix)) : fixes;
-  return {
-    items: shown
-      .filter((fix, index) => index === 0 || !isRepeat(shown[index - 1], fix))
-      .map(({ at, lat, lng, accuracyM, speedKmh }) => ({
-        userId,
-        at: toIso(at),
-        lat,
-        lng,
-        accuracyM,
-        speedKmh,
-      })),
-    distanceKm: Math.round(distanceKm * 1000) / 1000,
-    stops: stops.map(withIsoTimes),
-    gaps: gaps.map(withIsoTimes),
+/** Gives `readTrail(caller, orgId, userId, query)`: the reply of `GET /users/:id/trail`, as JSON. */
+export function createTrails(app) {
+  const { clock, readInTurn } = app;
+  const longTrailTurn = createTurns({ atOnce: 1, mostWaiting: 200 });
+  const build = createThreads(app, new URL('./trailReply.js', import.meta.url), { count: 1, heapMb: 192 });
+
+  return async function readTrail(caller, orgId, userId, query) {
+    const range = rangeOf(query, clock.now());
+    const org = await app.db
+      .selectFrom('users')
+      .innerJoin('orgs', 'orgs.id', 'users.orgId')
+      .select('positionRetentionDays')
+      .where('users.id', '=', userId)
+      .where('orgId', '=', orgId)
+      .executeTakeFirst();
+    const from = Math.max(range.from - CONTEXT_MS, keptFrom(found(org), clock.now()));
+    const to = range.to + CONTEXT_MS;
+    const request = { userId, range, raw: query.raw };
+
+    const short = await readInTurn(caller, async (db) => {
+      if (await timeAfterFixes(db, userId, from, to, SLICE_FIXES)) return null;
+      return JSON.stringify(trailReply(await readLog(db, userId, from, to), request));
+    });
+    if (short) return short;
+    return longTrailTurn(caller, async () => {
+      const log = await readInTurn(caller, async (db) => ({
+        slices: await readSlices(db, userId, from, to),
+        context: await readLogContext(db, userId, from, to),
+      }));
+      return asBuffer(await build({ ...log, request }, caller.signal));
+    });
   };
 }

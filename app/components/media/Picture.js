@@ -1,11 +1,23 @@
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
-import { colors } from '../../constants/theme';
+import { colors, space, tones } from '../../constants/theme';
 import Icon from '../ui/Icon';
+import Text from '../ui/Text';
 
-/** The frame that local and remote images share: the picture, a spinner, or a sign that it cannot be had. */
-export default function Picture({ uri, unavailable, label = 'Photo', resizeMode = 'cover', style }) {
+/**
+ * The frame that local and remote images share: the picture, a spinner, or a sign that it cannot be had.
+ * `fault` is a sentence on what is wrong with the file itself, of which a `compact` frame shows only the sign.
+ */
+export default function Picture({
+  uri,
+  unavailable,
+  fault,
+  compact,
+  label = 'Photo',
+  resizeMode = 'cover',
+  style,
+}) {
   return (
-    <View style={[styles.frame, style]}>
+    <View style={[styles.frame, style, fault && styles.faulty]}>
       {uri ? (
         <Image
           accessible
@@ -15,6 +27,19 @@ export default function Picture({ uri, unavailable, label = 'Photo', resizeMode 
           fadeDuration={0}
           style={StyleSheet.absoluteFill}
         />
+      ) : fault ? (
+        <>
+          <Icon
+            name="warning-outline"
+            color={tones.warning.color}
+            label={compact ? `${label}: ${fault}` : undefined}
+          />
+          {!compact && (
+            <Text center style={styles.fault}>
+              {fault}
+            </Text>
+          )}
+        </>
       ) : unavailable ? (
         <Icon name="cloud-offline-outline" color={colors.label} label={`${label} could not be loaded`} />
       ) : (
@@ -31,4 +56,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: colors.input,
   },
+  faulty: { backgroundColor: colors.input },
+  fault: { padding: space.sm },
 });

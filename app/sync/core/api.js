@@ -16,6 +16,12 @@ export class ApiError extends Error {
 
 const unreachable = () => new ApiError({ code: 'unreachable', message: UNREACHABLE });
 
+/** The refusal of a download arrives as bytes, like the file would. */
+function refusalIn({ config, headers, data }) {
+  const undecoded = config.responseType === 'arraybuffer' && headers['content-type']?.includes('json');
+  return undecoded ? JSON.parse(new TextDecoder().decode(data)) : data;
+}
+
 /**
  * The API of one server, as one user (or nobody). Methods take axios options and `idempotencyKey`,
  * resolve to the reply's body, and throw an ApiError.
@@ -39,7 +45,7 @@ export function createApi({ serverUrl, getToken = () => null, onUnauthenticated,
 
     if (response.status < 300) return response.data;
     if (response.status === 401) onUnauthenticated?.();
-    const refusal = { code: 'refused', message: 'The server refused the request.', ...response.data };
+    const refusal = { code: 'refused', message: 'The server refused the request.', ...refusalIn(response) };
     throw new ApiError(refusal, response.status);
   }
 

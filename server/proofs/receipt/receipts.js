@@ -1,5 +1,7 @@
 import { orgRow } from '../../accounts/orgs.js';
-import { MINUTE, toMs } from '../../clock.js';
+import { toMs } from '../../clock.js';
+import { asBuffer, createThreads } from '../../heavy/threads.js';
+import { createTurns } from '../../heavy/turns.js';
 
 /** A driver who has lost the task gets their attempt up to `lastSeen`, the Task as they last had it, and their own acts. */
 export async function timelineOf(db, pod, lastSeen) {
@@ -18,32 +20,25 @@ export async function timelineOf(db, pod, lastSeen) {
 async function pathsOf(db, files, pod) {
   const keys = [...pod.photoKeys, pod.signatureKey, ...pod.additions.map(({ photoKey }) => photoKey)];
   const uploads = await db.selectFrom('media').selectAll().where('id', 'in', keys.filter(Boolean)).execute();
-  return Object.fromEntries(uploads.filter(files.has).map((upload) => [upload.id, files.pathOf(upload)]));
+  const paths = {};
+  for (const upload of uploads) if (await files.read(upload)) paths[upload.id] = files.pathOf(upload);
+  return paths;
 }
 
-/**
- * Gives `receiptOf(pod, {orgId, lastSeen})`. PDFs are drawn one at a time on a thread of their own, which
- * starts with the first and ends when idle, so that live positions never wait for one.
- */
+/** Gives `receiptOf(pod, {orgId, lastSeen}, caller)`. PDFs are drawn one at a time, on a thread of their own. */
 export function createReceipts(app, files) {
   const { db } = app;
-  let pool;
-  app.addHook('onClose', async () => (await pool)?.destroy());
+  const inTurn = createTurns({ atOnce: 1, mostWaiting: 500 });
+  const render = createThreads(app, new URL('./render.js', import.meta.url), { count: 1, heapMb: 256 });
 
-  const startPool = async () => {
-    const { Piscina } = await import('piscina');
-    const filename = new URL('./render.js', import.meta.url).href;
-    return new Piscina({ filename, minThreads: 0, maxThreads: 1, idleTimeout: MINUTE, recordTiming: false });
-  };
-
-  return async function receiptOf(pod, { orgId, lastSeen }) {
-    const receipt = {
-      pod,
-      org: await orgRow(db, orgId),
-      events: await timelineOf(db, pod, lastSeen),
-      files: await pathsOf(db, files, pod),
-    };
-    const bytes = await (await (pool ??= startPool())).run(receipt);
-    return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  };
+  return (pod, { orgId, lastSeen }, caller) =>
+    inTurn(caller, async () => {
+      const receipt = {
+        pod,
+        org: await orgRow(db, orgId),
+        events: await timelineOf(db, pod, lastSeen),
+        files: await pathsOf(db, files, pod),
+      };
+      return asBuffer(await render(receipt, caller.signal));
+    });
 }

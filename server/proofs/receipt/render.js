@@ -38,7 +38,13 @@ function framedPicture(sheet, file, height, background) {
       doc.rect(x, y, width, rowHeight).fill(background);
       if (file) doc.image(file, x, y, { fit: [width, rowHeight], align: 'center', valign: 'center' });
       else
-        sheet.draw([warning('This file is missing from the server')], x, y + rowHeight / 2, width, 'center');
+        sheet.draw(
+          [warning('This file is missing or damaged on the server')],
+          x,
+          y + rowHeight / 2,
+          width,
+          'center',
+        );
       doc.rect(x, y, width, rowHeight).lineWidth(0.6).stroke(COLOURS.rule);
     },
   };
@@ -255,7 +261,7 @@ const SECTIONS = [
   hashes,
 ];
 
-/** The PDF of one proof. `files` maps media keys to paths, and lacks any file that is gone. */
+/** The PDF of one proof. `files` maps media keys to paths, and lacks any file that is damaged or gone. */
 export default function renderReceipt({ pod, org, events, files }) {
   const sheet = new Sheet({
     Title: `Proof of delivery: ${pod.task.title}`,

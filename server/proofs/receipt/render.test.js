@@ -69,7 +69,7 @@ test('three scripts, long text and ten photos all reach the pages', NEEDS_POPPLE
   const text = spawnSync('pdftotext', ['-layout', '-', '-'], { input: pdf, encoding: 'utf8' }).stdout;
   const expected = [
     ...['Nguyễn & Söhne', pod.task.title, pod.task.customerName, pod.signerName],
-    ...['15:11:07 UTC+05:30', '3.75 EUR', 'Not ticked', 'No location recorded', 'missing from the server'],
+    ...['15:11:07 UTC+05:30', '3.75 EUR', 'Not ticked', 'No location recorded', 'missing or damaged'],
     ...pod.photos.map(({ sha256 }) => sha256),
     ...pod.delivered.map(({ sku }) => sku),
     ...pod.note.split('\n'),
