@@ -88,7 +88,7 @@ describe.each(RELEASES)('a phone left by %s', (release) => {
 
   test('opens with no signal, and then its queued work and fixes arrive once', async () => {
     await sees('Deliver pears');
-    await sees(/12 to send/);
+    expect(unsent()).toHaveLength(stored.match(/\|action:/g).length);
     await sees('Not sent: Accept “Deliver dates”');
     await sees('Proof received, under review');
     const minutesSlow = (serverNow() - Date.now()) / 60_000;

@@ -25,7 +25,7 @@ const LINES = {
 async function hire(server) {
   const guest = createClient(server);
   const signedIn = await guest.post('/setup', {
-    setupToken: new URL(server.setupUrl).searchParams.get('token'),
+    setupToken: server.app.tokens.forSetup,
     orgName: 'Fictional Freight',
     timeZone: 'Europe/Monaco',
     displayName: 'Ada Admin',

@@ -13,7 +13,7 @@ import { addStandInRoutes } from '../../stand-in/standIn.js';
 import { runCommand } from '../command.js';
 import { createStorage } from '../harness.js';
 import { clientsOf, recordReplies } from './replies.js';
-import { configOf, FILES, FOLDER } from './stored.js';
+import { configOf, FILES, FOLDER, RELEASES } from './stored.js';
 import { ADDRESS_FILE, playWorkingDay } from './workingDay.js';
 
 // Long past, so that a test which leans on the real date fails at once and not years later.
@@ -81,8 +81,7 @@ const dump = (databaseUrl) =>
     .replace(/^(\\(un)?restrict|SET transaction_timeout) .*\n/gm, '');
 
 assert.ok(process.env.TEST_DATABASE_URL, 'Set TEST_DATABASE_URL, for a role that may create databases.');
-// Fails if the folder exists: what a release wrote is never replaced.
-await mkdir(output);
+assert.ok(!RELEASES.includes(version), `${output} exists, and what a release wrote is never replaced.`);
 clock.advance(MORNING - clock.now());
 for (const [database, files] of Object.entries(FILES)) {
   const storage = await createStorage(database);
@@ -90,6 +89,7 @@ for (const [database, files] of Object.entries(FILES)) {
   try {
     const record = await fill(storage, database);
     const data = DATABASE_URL ? dump(DATABASE_URL) : await readFile(sqliteFile(DATA_DIR));
+    await mkdir(output, { recursive: true });
     await writeFile(path.join(output, files.data), gzipSync(data));
     await writeFile(path.join(output, files.record), gzipSync(JSON.stringify(record)));
     await cp(path.join(DATA_DIR, 'media'), path.join(output, 'media'), { recursive: true });
