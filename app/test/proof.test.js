@@ -73,11 +73,9 @@ test('a signed proof goes from the camera to the server, comes back as a PDF, an
   await press('Flash off');
   fireEvent.press(screen.getByRole('switch', { name: 'Torch' }));
   fireEvent.press(screen.getByRole('radio', { name: 'Near' }));
-  expect(screen.getByTestId('camera').props).toMatchObject({
-    flash: 'auto',
-    enableTorch: true,
-    pictureSize: { android: '2560x1920' }[Platform.OS],
-  });
+  const camera = screen.getByTestId('camera').props;
+  expect(camera).toMatchObject({ flash: 'auto', enableTorch: true });
+  expect(camera.pictureSize).toBe({ android: '2560x1920' }[Platform.OS]);
   expect(screen.getByTestId('camera').props.zoom).toBeGreaterThan(0);
   await press('Flip camera');
   expect(screen.getByTestId('camera').props.facing).toBe('front');
