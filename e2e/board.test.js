@@ -9,7 +9,7 @@ import { test } from 'node:test';
 import { PHONE, assertAccessible, button, eventually, field, sees, seesNo } from './support/browser.js';
 import { doorstep } from './support/doorstep.js';
 import { DEPOT, createFirm, north } from './support/firm.js';
-import { AMBER, BLUE, boxOf, drawn } from './support/map.js';
+import { AMBER, BLUE, RED, boxOf, drawn } from './support/map.js';
 import { startServer } from './support/server.js';
 import { setUpFirm } from './support/setUp.js';
 import { browserSuite } from './support/suite.js';
@@ -117,8 +117,32 @@ test('no row moves under the pointer, and the keyboard alone works the list', as
   await focused.and(button(page, 'Message')).waitFor();
 });
 
-test('the Reassign sheet offers the nearest driver on shift first', async () => {
+test('a group’s name finds its task, whose pin comes into view each time it is picked', async () => {
   const firm = await suite.firm();
+  const { id: groupId } = await firm.addGroup('Night owls');
+  const driver = await firm.addDriver('Alex Wheeler', { groupIds: [groupId] });
+  await driver.act(await firm.addTask({ groupId }), 'accept');
+  await firm.addTask({ title: 'Collect crates' });
+  const page = await openBoard(firm.admin);
+  await row(page, 'Collect crates').waitFor();
+  await page.getByLabel(/^Search by/).fill('owls');
+  await row(page, 'Collect crates').waitFor({ state: 'hidden' });
+  await row(page, 'Deliver flour').click();
+  await drawn(page, BLUE);
+  await eventually(async () => {
+    await page.getByRole('application').first().press('Shift+ArrowLeft');
+    assert.equal(await boxOf(page, BLUE), null);
+  });
+  await page.locator('.leaflet-pan-anim').waitFor({ state: 'detached' });
+  await row(page, 'Deliver flour').click();
+  await drawn(page, BLUE);
+});
+
+test('the Reassign sheet offers the nearest driver on shift first, and none who has signed out', async () => {
+  const firm = await suite.firm();
+  const gone = await putToWork(firm, {}, 'Gone Gus');
+  await gone.report([1, 1]);
+  await gone.driver.post('/auth/logout');
   await (await putToWork(firm, {}, 'Far Fiona')).report([9, 1]);
   await (await putToWork(firm, {}, 'Near Noah')).report([2, 1]);
   const task = await firm.addTask({ title: 'Collect crates' });
@@ -160,6 +184,43 @@ test('History pages, measures distance with no map opened, and opens the route d
   await field(page, 'Search history').fill('oldest');
   await sees(page, 'No tasks match');
   assert.deepEqual(page.problems, []);
+});
+
+test('Route driven is the leg to that task, with its pin though another driver now has it', async () => {
+  const firm = await suite.firm();
+  const {
+    driver,
+    task: first,
+    report,
+  } = await putToWork(firm, { title: 'Collect crates', ...north(DEPOT, 1) });
+  const second = await driver.act(await firm.addTask({ assigneeId: driver.id }), 'accept');
+  await advanceClock(firm, 10 * MINUTE_MS);
+  await report([4, 120], [1, 280], [1, 310], [0.3, 400]);
+  for (const [task, minutes] of [
+    [first, 5],
+    [second, 8],
+  ]) {
+    const at = new Date(Date.parse(first.acceptedAt) + minutes * MINUTE_MS).toISOString();
+    for (const action of ['start', 'fail']) await driver.act(task, action, { at, reason: 'refused' });
+  }
+  await firm.admin.act(second, 'reassign', { assigneeId: (await firm.addDriver('Bo Other')).id });
+
+  const page = await openBoard(firm.admin, { path: 'history' });
+  await row(page, 'Deliver flour').click();
+  await button(page, 'Route driven').click();
+  await sees(page, '0.7 km', { exact: true });
+  await drawn(page, RED);
+});
+
+test('the day when clocks go back has 25 hours, and a window over the change says so', async () => {
+  const firm = await suite.firm();
+  const driver = await firm.addDriver();
+  const path = `drivers/${driver.id}/trail?from=2020-10-25T00:45:00Z&to=2020-10-25T01:15:00Z`;
+  const page = await suite.open(firm.admin, { path, timezoneId: 'Europe/London' });
+  await sees(page, '25 Oct 2020, 01:45 GMT+1 – 01:15 GMT+0');
+  const wholeDay = page.waitForResponse(/\/trail\?from=2020-10-24T23.*to=2020-10-25T23/);
+  await button(page, 'Show the whole day').click();
+  assert.equal((await wholeDay).status(), 200);
 });
 
 test('streets come from a tile URL, and the map says when its host fails', async (t) => {

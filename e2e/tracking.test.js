@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertAccessible, button, eventually, moveTo, sees, seesNo } from './support/browser.js';
 import { DEPOT, north } from './support/firm.js';
+import { AMBER, drawn } from './support/map.js';
 import { browserSuite } from './support/suite.js';
 
 const suite = browserSuite();
@@ -30,21 +31,26 @@ async function scene({ sharing = true, accepted = true, ...options } = {}) {
     phone,
     row: async () => (await firm.admin.get('/positions')).items[0],
     trail: () => firm.admin.get(`/users/${driver.id}/trail`),
-    /** Half a minute passes, for the phone and the server, and the driver is 100 m further north. */
-    async driveOn() {
-      await firm.anyone.post('/stand-in/clock', { advanceMs: STEP_MS });
-      await phone.evaluate((ms) => (globalThis.aheadMs += ms), STEP_MS);
-      await moveTo(phone, north(START, ++steps / 10));
+    /** Half a minute passes, for the phone and the server, and the driver is at `place` or 100 m further north. */
+    async driveOn(place = north(START, ++steps / 10), elapsedMs = STEP_MS) {
+      await firm.anyone.post('/stand-in/clock', { advanceMs: elapsedMs });
+      await phone.evaluate((ms) => (globalThis.aheadMs += ms), elapsedMs);
+      await moveTo(phone, place);
     },
   };
 }
 
 const setOffline = (phone, offline) => phone.context().setOffline(offline);
 
+async function loseSignal(phone) {
+  await phone.waitForFunction(() => !Object.keys(localStorage).some((key) => key.includes('|positions:')));
+  await setOffline(phone, true);
+}
+
 /** Drives on until the phone holds `count` fixes, each taken in before the clock moves again. */
-async function driveOffline({ phone, driveOn }, from, count) {
+async function driveOffline({ phone, driveOn }, from, count, place) {
   for (let held = from; held <= count; held += 1) {
-    await driveOn();
+    await driveOn(place);
     await phone.waitForFunction(
       (least) =>
         Object.keys(localStorage)
@@ -63,8 +69,7 @@ test('after a dead zone the newest of 240 fixes goes first, and the whole backlo
   await driver.act(task, 'start');
   await sees(phone, 'In progress');
   await eventually(async () => assert.ok((await row()).at));
-  await phone.waitForFunction(() => !Object.keys(localStorage).some((key) => key.includes('|positions:')));
-  await setOffline(phone, true);
+  await loseSignal(phone);
   await driveOffline(driving, 1, 240);
   await assertAccessible(phone);
 
@@ -101,6 +106,53 @@ test('one tap pauses sharing, the board says so, and nothing from the pause is s
   await eventually(async () => assert.equal((await trail()).items.length, before + 1));
   await seesNo(desk, /Sharing off/);
   assert.deepEqual(phone.problems, []);
+});
+
+test('an arrival in a dead zone is dated from when it happened, and ends the lateness', async () => {
+  const driving = await scene({ at: north(DEPOT, 0.4) });
+  const { firm, driver, task, phone, row, trail } = driving;
+  const { startedAt, version } = await driver.act(task, 'start');
+  const windowEnd = new Date(Date.parse(startedAt) + 20 * STEP_MS).toISOString();
+  await firm.admin.patch(`/tasks/${task.id}`, { version, windowEnd });
+  await eventually(async () => assert.ok((await row()).at));
+  await loseSignal(phone);
+  await driveOffline(driving, 1, 36, DEPOT);
+  const desk = await suite.open(firm.admin, { timezoneId: 'UTC' });
+  await sees(desk, /^Late by/);
+
+  await setOffline(phone, false);
+  await seesNo(phone, /positions saved/);
+  const { at } = (await trail()).items.at(-36);
+  await sees(desk, new RegExp(`^On site since .*${at.slice(11, 16)}$`));
+  await seesNo(desk, /^Late by/);
+  assert.equal(await desk.getByText('Alex Wheeler arrived').count(), 1);
+  assert.equal((await firm.admin.get(`/tasks/${task.id}`)).arrivedAt, at);
+});
+
+test('the 20 km driven in a pause are a break in the trail, with no line and no distance', async () => {
+  const { firm, driver, task, phone, row, driveOn } = await scene();
+  const reaches = (km) =>
+    eventually(async () => assert.equal((await row()).lat?.toFixed(4), north(START, km).lat.toFixed(4)));
+  const driveTo = (km, minutes) => driveOn(north(START, km), minutes * 60_000);
+  await reaches(0);
+  await driveTo(2, 2);
+  await reaches(2);
+  await button(phone, 'Pause location sharing').click();
+  await eventually(async () => assert.equal((await row()).sharing, false));
+  await driveTo(22, 20);
+  await sees(phone, /24\.0 km/);
+  await button(phone, 'Share location').click();
+  await reaches(22);
+  await driveTo(24, 2);
+  await reaches(24);
+
+  const span = new URLSearchParams({ from: task.createdAt, to: (await row()).at });
+  const desk = await suite.open(firm.admin, { path: `drivers/${driver.id}/trail?${span}` });
+  await sees(desk, '4.0 km', { exact: true });
+  await sees(desk, /^Not tracked for 2\d min/);
+  await seesNo(desk, /^Stop 1/);
+  await drawn(desk, AMBER, ({ top, bottom, rows }) => bottom - top > 200 && rows < (bottom - top) / 2);
+  assert.deepEqual(desk.problems, []);
 });
 
 test('with location denied the driver sees a banner and the board the reason, until it is allowed', async () => {

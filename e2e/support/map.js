@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { eventually } from './browser.js';
 
 export const BLUE = [33, 150, 243];
+export const RED = [244, 67, 54];
 export const AMBER = [255, 193, 7];
 
-/** The box around a colour on the map's canvas, in the page's pixels; null if it is not there. */
+/** The box around a colour on the map's canvas, in the page's pixels, with how many `rows` hold it; null if it is not there. */
 export const boxOf = (page, color) =>
   page
     .locator('.leaflet-overlay-pane canvas')
@@ -15,8 +16,10 @@ export const boxOf = (page, color) =>
       let box = null;
       for (let at = 0; at < data.length; at += 4) {
         if (data[at + 3] < 255 || wanted.some((channel, index) => data[at + index] !== channel)) continue;
-        box ??= { x: x + ((at / 4) % width), top: y + Math.floor(at / 4 / width) };
-        box.bottom = y + Math.floor(at / 4 / width);
+        const row = y + Math.floor(at / 4 / width);
+        box ??= { x: x + ((at / 4) % width), top: row, rows: 0 };
+        if (row !== box.bottom) box.rows += 1;
+        box.bottom = row;
       }
       return box;
     }, color);

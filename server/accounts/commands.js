@@ -137,7 +137,7 @@ export async function changeSettings(trx, user, { at, ...changes }) {
   const now = trx.now();
   const changedAt = await recordSharing(trx, row, sharing, toMs(at) ?? now, now);
   if (changes.sharingLocation !== undefined) {
-    const affected = await changeShift(trx, user, { at: changedAt, claims: sharing, ends: !sharing });
+    const { affected } = await changeShift(trx, user, { at: changedAt, claims: sharing, ends: !sharing });
     if (affected) await reviewArrivals(trx, user, affected);
   }
   return updateUser(trx, user.id, { ...changes, pausedFor: pausedForAfter(row, changes) }, changedAt);

@@ -20,19 +20,19 @@ async function rebuildMarker(trx, driver, row, changedAt) {
 /**
  * Call after storing a change, at `at`, to a driver's sharing or active tasks. One that `ends` either may end the
  * shift. With one that `claims` it, the driver's present sign-in becomes the one to believe.
- * Resolves to the `{from, to}` of the stored fixes that it may read differently now, or null if there are none.
+ * Resolves to the `affected: {from, to}` of stored fixes that may read differently now or, with none, the `lastFix`.
  */
 export async function changeShift(trx, driver, { at, claims, ends }) {
   const row = await stampShift(trx, driver.id);
   if (claims && driver.signInId)
     await savePhoneEvent(trx, driver.id, { at, type: 'claim', phone: phoneOf(driver.signInId) });
-  if (row.newestAt < at) return null;
+  if (row.newestAt < at) return { lastFix: toMarker(row.marker).fix };
   if (ends) {
     const end = { id: newId(), userId: driver.id, at, receivedAt: trx.now() };
     await trx.insertInto('shift_ends').values(end).execute();
   }
   await rebuildMarker(trx, driver, row, at);
-  return { from: at, to: row.newestAt };
+  return { affected: { from: at, to: row.newestAt } };
 }
 
 /** Call after ending a sign-in. If the boards were following it they say so, and another phone need not wait. */

@@ -1,7 +1,7 @@
 // An arrival is never taken as news. It is worked out afresh from what is stored whenever any of that changes,
 // so it can appear on a finished attempt, move, or go.
 import { isActive } from '../../../domain/tasks/statuses.js';
-import { AFTERMATH_MS, evidenceSpan, findArrival } from '../../../domain/tracking/arrival.js';
+import { AFTERMATH_MS, evidenceSpan, findArrival, isAtSite } from '../../../domain/tracking/arrival.js';
 import { MAX_AHEAD_MS } from '../../../domain/tracking/fix.js';
 import { CONTEXT_MS } from '../../../domain/tracking/log.js';
 import { toIso, toMs } from '../../clock.js';
@@ -119,14 +119,14 @@ export async function trackChange(trx, before, task, actor) {
   const id = proved ? actor.id : (isActive(before) ? before : task).assigneeId;
   const driver = { id, orgId: task.orgId, signInId: actor?.signInId };
   const steppedAt = stepped ? toMs(task.finishedAt ?? task.startedAt ?? task.acceptedAt) : null;
-  const affected = await changeShift(trx, driver, {
+  const { affected, lastFix } = await changeShift(trx, driver, {
     at: steppedAt ?? trx.now(),
     claims: stepped && isActive(task),
     ends: stepped && !isActive(task),
   });
-  const others = affected && (await reviewArrivals(trx, driver, affected));
-  if (stepped && task.status === 'accepted') return Boolean(others);
-  return (
-    (await review(trx, id, await selectOfTask(trx, { driverId: id, taskId: task.id }))) || Boolean(others)
-  );
+  const amongAffected = Boolean(affected) && (await reviewArrivals(trx, driver, affected));
+  // Most tasks are accepted and started far from their address, and then the log need not be read.
+  const onTheWay = stepped && isActive(task) && !task.arrivedAt && !(lastFix && isAtSite(task, lastFix));
+  if (onTheWay) return amongAffected;
+  return (await review(trx, id, await selectOfTask(trx, { driverId: id, taskId: task.id }))) || amongAffected;
 }
