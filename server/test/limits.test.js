@@ -109,7 +109,8 @@ describe('limits, on a real server with a 96 MB heap', () => {
   test('a flood of requests or frames stops its sender alone', async () => {
     const [noisy, other] = depot.slice(3);
     const socket = await noisy.socket();
-    times(5001, () => socket.send('unknown'));
+    // Each heartbeat starts the count of 5,000 again, and one may fall anywhere in the flood.
+    times(2 * 5000 + 1, () => socket.send('unknown'));
     assert.equal(await socket.closed, 4429);
 
     const statuses = [];
