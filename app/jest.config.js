@@ -2,8 +2,15 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const ES_MODULE_PACKAGES = ['@shopify/flash-list', '@gorhom', 'supercluster', 'kdbush', 'uuid'];
 
+// These draw no screen and reach no code that asks for the platform, so one run of them is enough.
+const PLATFORM_NEUTRAL = ['queue', 'simulation'].map((name) => `/test/${name}.test.js`);
+
+const SCRIPTS = '\\.[jt]sx?$';
+const babelOptions = (platform) => require(`jest-expo/${platform}/jest-preset`).transform[SCRIPTS][1];
+
 const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
+  transform: { [SCRIPTS]: ['<rootDir>/test/build/jestTransformer.js', babelOptions(platform)] },
   testMatch: ['<rootDir>/test/*.test.js'],
   testEnvironment: '<rootDir>/test/environment.js',
   resolver: 'react-native-worklets/jest/resolver.js',
@@ -15,4 +22,8 @@ const phone = (platform) => ({
 });
 
 // react-query leaves its clean-up timers running after the last screen has gone.
-module.exports = { projects: [phone('ios'), phone('android')], testTimeout: 120_000, forceExit: true };
+module.exports = {
+  projects: [phone('ios'), { ...phone('android'), testPathIgnorePatterns: PLATFORM_NEUTRAL }],
+  testTimeout: 120_000,
+  forceExit: true,
+};

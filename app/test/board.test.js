@@ -7,7 +7,6 @@ import { DEPOT, north } from '../../e2e/support/firm';
 import { isWellInside, project, viewOf, worldSize } from '../components/places/geometry';
 import { glideTo, placeAlong } from '../components/places/glide';
 import { createScene } from '../components/places/scene';
-import * as formatting from '../components/tasks/formatting';
 import { inHeldOrder } from '../screens/tracking/board/steadyOrder';
 import { prepareReplay, statusesAt } from '../screens/tracking/trail/replay';
 import { selectDriver, setMapCentre } from '../stores/board';
@@ -83,14 +82,22 @@ test('the distance filter measures from the selected driver, else from the mapâ€
 });
 
 test('a position changes the ETA and redraws no task row', async () => {
-  const { firm, report } = await firmAtWork();
+  const { firm, driver, task, report } = await firmAtWork();
   const { queryClient } = await launchApp(firm.admin);
   const before = (await screen.findByText(/^ETA about/)).props.children;
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
-  const rowDrawn = jest.spyOn(formatting, 'formatWindow');
+  // React gives an element new props each time that it draws it.
+  const { props } = screen.getByTestId('task-card');
+  const wasRedrawn = () => screen.getByTestId('task-card').props !== props;
+
   await report(0.3, 90);
   await seesNo(before);
-  expect(rowDrawn).not.toHaveBeenCalled();
+  expect(screen.getByText(/^ETA/)).toBeOnTheScreen();
+  expect(wasRedrawn()).toBe(false);
+
+  await driver.put(`/tasks/${task.id}/steps/${task.steps[0].id}`, { done: true });
+  await screen.findByText('1 of 2');
+  expect(wasRedrawn()).toBe(true);
 });
 
 test('the Map tab moves a marker and leaves the view alone, until told to follow', async () => {

@@ -30,8 +30,15 @@ afterEach(async () => {
 export const open = (route, params) => act(async () => goTo(route, params));
 export const setOnline = (online) => act(async () => radio.setOnline(online));
 
+// A failed `expect(element)` would print React's whole tree, which takes seconds at every try of a `waitFor`.
+function describeElement() {
+  const text = this.children.filter((child) => typeof child === 'string').join('');
+  return `<${this.type}> ${text || this.props.accessibilityLabel}`;
+}
+
 async function mount() {
   render(<App />);
+  Object.getPrototypeOf(screen.UNSAFE_root).toJSON = describeElement;
   await screen.findAllByRole('button');
   if (currentAccount() && radio.online) {
     await waitFor(() => expect(currentAccount().socket.status().state).toBe('online'));

@@ -12,6 +12,9 @@ for (const file of readdirSync(path.join(__dirname, 'doubles'))) {
   });
 }
 
+// React records a stack for every element, and Jest would make each 100 frames deep.
+Error.stackTraceLimit = 10;
+
 globalThis.WebSocket = PhoneWebSocket;
 globalThis.FormData = require('react-native/Libraries/Network/FormData').default;
 
