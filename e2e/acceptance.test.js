@@ -1,7 +1,16 @@
 // The spec's acceptance checks on a task's life. The others sit with their features: proof, messages, accounts.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertAccessible, button, eventually, field, sees, seesNo, text } from './support/browser.js';
+import {
+  assertAccessible,
+  button,
+  eventually,
+  field,
+  sees,
+  seesNo,
+  text,
+  withoutRefetching,
+} from './support/browser.js';
 import { DEPOT, north } from './support/firm.js';
 import { browserSuite } from './support/suite.js';
 
@@ -95,11 +104,14 @@ test('Acceptance 3: reassignment', async () => {
   await field(desk.getByRole('dialog'), 'Driver').selectOption({ label: 'Ben Second' });
   await field(desk, 'Note (optional)').fill('Closer to the quay');
   await assertAccessible(desk);
-  await button(desk, 'Reassign task').click();
 
-  await phoneB.getByRole('button', { name: /reassigned/i }).click();
+  const push = phoneB.getByRole('button', { name: /reassigned/i });
+  await withoutRefetching([phoneA, phoneB], async () => {
+    await button(desk, 'Reassign task').click();
+    await Promise.all([push.waitFor(), cards(phoneB).waitFor(), sees(phoneA, 'No tasks yet')]);
+  });
+  await push.click();
   await button(phoneB, 'Accept').waitFor();
-  await sees(phoneA, 'No tasks yet');
   const { items: messages } = await ana.get(`/threads/${ana.id}/messages`);
   assert.match(messages[0].text, /reassigned/);
   await sees(desk, 'Closer to the quay');

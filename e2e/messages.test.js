@@ -1,6 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertAccessible, button, eventually, field, sees, text } from './support/browser.js';
+import {
+  assertAccessible,
+  button,
+  eventually,
+  field,
+  sees,
+  text,
+  withoutRefetching,
+} from './support/browser.js';
 import { doorstep } from './support/doorstep.js';
 import { browserSuite } from './support/suite.js';
 
@@ -23,16 +31,22 @@ test('Acceptance 8: message delivery', async (t) => {
   await assertAccessible(desk);
   await button(desk, /Alex Wheeler/).click();
 
-  await send(desk, 'Use the <b>side</b> door');
+  const notice = button(phone, 'Message from Dana Desk. Use the <b>side</b> door');
+  await withoutRefetching([phone], async () => {
+    await send(desk, 'Use the <b>side</b> door');
+    await notice.waitFor();
+  });
   await button(phone, 'Messages, 1 unread').waitFor();
   await ticks(desk, 'Sent').waitFor();
   assert.equal(await ticks(desk, 'Read').count(), 0);
-  await button(phone, 'Message from Dana Desk. Use the <b>side</b> door').click();
+  await notice.click();
   await ticks(desk, 'Read').waitFor();
 
   const sentAt = performance.now();
-  await send(desk, 'And ring twice');
-  await sees(phone, 'And ring twice');
+  await withoutRefetching([phone], async () => {
+    await send(desk, 'And ring twice');
+    await sees(phone, 'And ring twice');
+  });
   t.diagnostic(`From Send to the driver's open thread: ${Math.round(performance.now() - sentAt)} ms`);
   await ticks(desk, 'Read').nth(1).waitFor();
   await assertAccessible(phone);

@@ -1,7 +1,16 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
-import { assertAccessible, button, eventually, field, PHONE, sees, seesNo } from './support/browser.js';
+import {
+  assertAccessible,
+  button,
+  eventually,
+  field,
+  launchBrowser,
+  PHONE,
+  sees,
+  seesNo,
+} from './support/browser.js';
 import { doorstep, FLOUR, isInkOnWhite, startedTask } from './support/doorstep.js';
 import { DEPOT, north, PASSWORD } from './support/firm.js';
 import { fakeCamera, sign, submitProof, takePhotos } from './support/proof.js';
@@ -265,8 +274,10 @@ test('a 401 in mid-upload: the proof waits for its driver to sign in again', asy
   assert.equal((await onlyPod(job)).state, 'accepted');
 });
 
-test('camera denied, then granted', async () => {
-  const job = await atTheDoor({}, { permissions: [] });
+test('camera denied, then granted', async (t) => {
+  const browser = await launchBrowser(camera.browserArgs);
+  t.after(() => browser.close());
+  const job = await atTheDoor({}, { browser, permissions: [] });
   const { page } = job;
   await sees(page, 'Camera access is off');
   assert.ok(await button(page, 'Take photo').isDisabled());

@@ -27,6 +27,22 @@ async function fill(page, values) {
   for (const [label, value] of Object.entries(values)) await field(page, label).fill(value);
 }
 
+// Runs in the page. Each move takes ten seconds by its clock, or the server would rightly doubt the speed.
+function letMovesTakeTime() {
+  const { now } = Date;
+  const watch = navigator.geolocation.watchPosition.bind(navigator.geolocation);
+  const visited = new Set();
+  Date.now = () => now() + Math.max(0, visited.size - 1) * 10_000;
+  navigator.geolocation.watchPosition = (onPosition, ...rest) =>
+    watch(
+      (position) => {
+        visited.add(position.coords.latitude);
+        onPosition(position);
+      },
+      ...rest,
+    );
+}
+
 async function foundFirm(desk) {
   await fill(desk, {
     'Organisation name': 'Quay Deliveries',
@@ -86,7 +102,11 @@ test('a task is dispatched, followed, proved, and still there after a restart', 
 
   const setupLink = await eventually(() => server.output().match(/\S+\/app\/setup\S+/)[0]);
   const desk = await open({ path: setupLink, viewport: DESK });
-  const phone = await open({ path: await foundFirm(desk), at: north(DEPOT, 0.5) });
+  const phone = await open({
+    path: await foundFirm(desk),
+    at: north(DEPOT, 0.5),
+    prepare: (page) => page.addInitScript(letMovesTakeTime),
+  });
   await fill(phone, { Password: PASSWORD });
   await button(phone, 'Join').click();
   await sees(phone, 'No tasks yet');
@@ -108,11 +128,7 @@ test('a task is dispatched, followed, proved, and still there after a restart', 
     .waitFor();
   await button(desk, 'Fit all').click();
   const before = await drawn(desk, AMBER, ({ top, bottom }) => bottom - top > 200);
-  // At about 110 km/h: any faster and the server would rightly doubt the fixes.
-  for (let step = 1; step <= 8; step += 1) {
-    await phone.waitForTimeout(1000);
-    await moveTo(phone, north(DEPOT, 0.5 - step * 0.031));
-  }
+  await moveTo(phone, north(DEPOT, 0.25));
   await drawn(desk, AMBER, ({ top }) => top > before.top + 20);
 
   await button(phone, 'Complete').click();

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import axe from 'axe-core';
 import { chromium } from 'playwright-core';
-import { findChromium } from '../../scripts/chromium.js';
+import { findChromium, findHeadlessShell } from '../../scripts/chromium.js';
 import { eventually, PATIENCE_MS } from './eventually.js';
 
 export { eventually };
@@ -31,8 +31,17 @@ const FLAGS = [
   `--disable-features=${[...UNSEEN_UI, ...OFF_IN_PLAYWRIGHT].join()}`,
 ];
 
-export const launchBrowser = (args = []) =>
-  chromium.launch({ executablePath: findChromium(), args: [...FLAGS, ...args] });
+// With no graphics card, drawing directly is cheaper than emulating one.
+const NO_GPU = ['--disable-gpu', '--disable-software-rasterizer'];
+
+export const launchBrowser = (args = [], executablePath = findChromium()) =>
+  chromium.launch({ executablePath, args: [...FLAGS, ...args] });
+
+/** Takes a third less processor time, but may give a page the camera whatever its permissions are. */
+export function launchLightBrowser(args = []) {
+  const shell = findHeadlessShell();
+  return launchBrowser([...NO_GPU, ...(shell ? ['--use-fake-ui-for-media-stream'] : []), ...args], shell);
+}
 
 const signedIn = (origin, token) => ({
   cookies: [],
@@ -84,6 +93,18 @@ export async function openApp(
 
 export const moveTo = (page, { lat, lng }) =>
   page.context().setGeolocation({ latitude: lat, longitude: lng, accuracy: 10 });
+
+/** Holds back the pages' reads of the API until `work` ends, so that only the socket can bring them news. */
+export async function withoutRefetching(pages, work) {
+  let release;
+  const ended = new Promise((resolve) => (release = resolve));
+  async function holdReads(route, request) {
+    if (request.method() === 'GET' && ['xhr', 'fetch'].includes(request.resourceType())) await ended;
+    await route.fallback();
+  }
+  await Promise.all(pages.map((page) => page.route('**', holdReads)));
+  await work().finally(release);
+}
 
 // Screens beneath the top one stay in the page, hidden.
 export const text = (page, words, options) =>

@@ -1,5 +1,5 @@
 import { after, afterEach, before } from 'node:test';
-import { launchBrowser, openApp } from './browser.js';
+import { launchLightBrowser, openApp } from './browser.js';
 import { createFirm } from './firm.js';
 import { startServer } from './server.js';
 
@@ -10,12 +10,12 @@ import { startServer } from './server.js';
 export function browserSuite({ env, browserArgs } = {}) {
   const suite = {
     firm: (options) => createFirm(suite.server.url, options),
-    open: (person, options) => openApp(suite.browser, person, options),
+    open: (person, { browser = suite.browser, ...options } = {}) => openApp(browser, person, options),
   };
   before(async () => {
     [suite.server, suite.browser] = await Promise.all([
       startServer('stand-in', env),
-      launchBrowser(browserArgs),
+      launchLightBrowser(browserArgs),
     ]);
   });
   afterEach(() => Promise.all(suite.browser.contexts().map((context) => context.close())));
