@@ -233,6 +233,84 @@ test('reassigned while offline: everyone is told, and accepting the proof comple
   assert.equal(await job.status(), 'completed');
 });
 
+test('a cost and a failure recorded offline on a reassigned task are settled at the desk', async () => {
+  const { firm, admin, driver, task } = await startedTask(await suite.firm());
+  const page = await suite.open(driver, { path: detailOf(task) });
+  await button(page, 'Add cost').click();
+  await page.context().setOffline(true);
+  for (const [label, typed] of Object.entries({ Label: 'Toll', Amount: '2.50', Currency: 'GBP' }))
+    await field(page, label).fill(typed);
+  await button(page, 'Save cost').click();
+  await button(page, 'Mark failed').click();
+  await field(page, 'Reason').selectOption('damaged');
+  await button(page, 'Add photo').click();
+  await takePhotos(page);
+  await button(page, 'Mark task failed').click();
+  await sees(page, 'Marked failed');
+  const { version } = await admin.act(task, 'reassign', {
+    assigneeId: (await firm.addDriver('Bea Second')).id,
+  });
+  await admin.patch(`/tasks/${task.id}`, {
+    version,
+    costs: [{ label: 'Carriage', amountMinor: 900, currency: 'EUR' }],
+  });
+  await page.context().setOffline(false);
+  await sees(page, 'Sent to the office for review');
+
+  const desk = await suite.open(admin);
+  await desk.getByTestId('task-card').filter({ hasText: 'Driver’s record to review' }).click();
+  await button(desk, 'Open report photo 1').waitFor();
+  await button(desk, 'Accept cost').click();
+  await field(desk, 'Amount').fill('29');
+  await button(desk, 'Save cost').click();
+  await sees(desk, 'Added by Alex Wheeler');
+  await button(desk, 'Correct Toll').click();
+  await field(desk, 'Amount').fill('2.90');
+  await button(desk, 'Save cost').click();
+  await sees(desk, '11.90 EUR');
+  await button(desk, 'Set aside').click();
+  await button(desk, 'Confirm').click();
+  await Promise.all([sees(page, 'Accepted by the office'), sees(page, 'Set aside by the office')]);
+  const { status, needsAction } = await admin.get(`/tasks/${task.id}`);
+  assert.deepEqual([status, needsAction], ['assigned', false]);
+});
+
+test('a double click or tap on the camera’s Done does not submit the proof', async () => {
+  const { page, ...job } = await atTheDoor({}, { hasTouch: true });
+  const input = await page.context().newCDPSession(page);
+  const halves = {
+    async click({ x, y }, half) {
+      await page.mouse.move(x, y);
+      await page.mouse.down({ clickCount: half });
+      await page.mouse.up({ clickCount: half });
+    },
+    // Dated by the test, so that a slow machine cannot part the two.
+    async tap({ x, y, seconds }, half) {
+      const timestamp = seconds + half / 5;
+      await input.send('Input.dispatchTouchEvent', {
+        type: 'touchStart',
+        touchPoints: [{ x, y }],
+        timestamp,
+      });
+      await input.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp });
+    },
+  };
+  await takePhotos(page);
+  let spot;
+  for (const [name, press] of Object.entries(halves)) {
+    const submit = await button(page, 'Submit proof').boundingBox();
+    await button(page, 'Add photo').click();
+    const done = await button(page, 'Done').boundingBox();
+    spot = { x: done.x + 10, y: Math.max(done.y, submit.y) + 5, seconds: Date.now() / 1000 - 1 };
+    await press(spot, 1);
+    await button(page, 'Done').waitFor({ state: 'detached' });
+    await press(spot, 2);
+    await field(page, 'Note (optional)').fill(`After a double ${name}`);
+  }
+  await halves.tap({ ...spot, seconds: spot.seconds + 1 }, 1);
+  assert.equal((await onlyPod(job)).note, 'After a double tap');
+});
+
 test('reassigned away and back again while offline: the proof goes to review', async () => {
   const job = await atTheDoor();
   await submitOffline(job);
