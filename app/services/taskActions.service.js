@@ -47,7 +47,8 @@ export function driverActions(account, task) {
     fail: ({ reason, note, photos = [], draftId }) => enqueue('fail', { reason, note, photos, draftId }),
     /** The same for a task that has moved on: the report goes to the office for review. */
     reportLateFailure: (report) => queue.add('lateRecord', payloadOf({ ...report, recordKind: 'failure' })),
-    tickStep: (stepId, done) => enqueue('tickStep', { stepId, done }),
+    tickStep: (stepId, done) =>
+      enqueue('tickStep', { stepId, done, text: task.steps.find(({ id }) => id === stepId)?.text }),
     addCost: ({ label, amountMinor, currency }) =>
       enqueue('addCost', { cost: { id: newId(), label, amountMinor, currency } }),
     correctCost: ({ id, label, amountMinor, currency }) =>

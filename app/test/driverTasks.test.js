@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { openDirections } from '../device/otherApps/otherApps';
+import { numberToDial } from '../device/otherApps/phoneNumber';
 import { choose, press, touch, type } from './gestures';
 import { launchApp, newFirm, open, radio, setOnline } from './harness';
 
@@ -212,4 +213,43 @@ test('a double tap does not reach the button that takes the first one’s place,
   for (const timestamp of [3100, 3200, 3300]) await touch(/Unload/, { timestamp, pageY: 848 }, 'checkbox');
   expect(queued).toHaveBeenCalledTimes(7);
   await serverHas({ steps: [{ done: true }, { done: true }] });
+});
+
+test.each([
+  ['+44 (0)20 7946 0000', '+442079460000'],
+  ['0044 (0)20 7946 0000', '+442079460000'],
+  ['555-0100 ext. 12', '5550100'],
+  ['Gate 3, 020 7946 0000 (after 5)', '02079460000'],
+  ['555-0100 / 555-0101', '5550100'],
+  ['030 / 23125000', '03023125000'],
+  ['٥٥٥ ٠١٠٠', '5550100'],
+  ['Ask at the desk', ''],
+])('Call reads “%s” as “%s”', (written, dialled) => {
+  expect(numberToDial(written)).toBe(dialled);
+});
+
+test('a driver who was offline is told of edits and sees what changed, and their tick does not count for new words', async () => {
+  const { firm, driver, task, serverHas } = await driverWithTask({ steps: [{ text: 'Ring' }] }, 'accept');
+  const { storage } = await launchApp(driver, 'TaskDetail', { taskId: task.id });
+  await screen.findByText('12 Quay Street');
+  await waitFor(async () => expect(await storage.get('announced')).not.toBeNull());
+  await setOnline(false);
+  await press('1. Ring', 'checkbox');
+  await firm.admin.patch(`/tasks/${task.id}`, { version: 2, address: '14 Mill Lane' });
+  await firm.admin.patch(`/tasks/${task.id}`, { version: 3, steps: [{ ...task.steps[0], text: 'Knock' }] });
+
+  await setOnline(true);
+  await screen.findByText('Deliver flour · Address, Steps');
+  await screen.findByText('Address: 14 Mill Lane (was 12 Quay Street)\nSteps');
+  await screen.findAllByText(/The dispatcher rewrote this step/);
+  await serverHas({ steps: [{ text: 'Knock', done: false }] });
+  await press('I have read this');
+  await waitFor(() => expect(screen.queryByText('The office changed this task')).toBeNull());
+
+  await firm.admin.patch(`/tasks/${task.id}`, {
+    version: 4,
+    windowStart: '2058-01-07T10:00:00Z',
+    windowEnd: '2058-01-07T12:00:00Z',
+  });
+  await screen.findByText(/^Time window: .*2058.*\(was /);
 });

@@ -419,7 +419,10 @@ test('the driver checks an edit to the stock, and the proof keeps who signed, wh
   fireEvent(await layOutPad(350), 'stroke', SCRIBBLE);
   await screen.findByText("Type the signer's name");
   await type('Signer’s name', 'Zoë Frick');
-  await press(`One less ${FLOUR.description}`);
+  await type(`Delivered: ${FLOUR.description}`, '1.5');
+  // Beside the field, and in place of "Ready to submit".
+  await waitFor(() => expect(screen.getAllByText('Whole numbers only')).toHaveLength(2));
+  await type(`Delivered: ${FLOUR.description}`, '٥');
   await type(`Reason: ${FLOUR.description}`, 'Torn');
   await screen.findByText(/A quantity changed after signing/);
   fireEvent(screen.getByTestId('signature-canvas'), 'stroke', [[100, 100]]);

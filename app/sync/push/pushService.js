@@ -1,6 +1,8 @@
 import { isDispatcher } from '../../../domain/accounts/access.js';
+import { changesOf, nameChanges } from '../../../domain/tasks/changes.js';
 import { lateRecordsOf, recordsInReview } from '../../../domain/tasks/lateRecords.js';
 import { NOTICE_TITLES } from '../../../domain/tasks/notices.js';
+import { isOpen, OPEN_STATUSES } from '../../../domain/tasks/statuses.js';
 import { createEmitter } from '../core/emitter';
 import { isFromOwnSide, threadsQuery } from '../messages/cache';
 
@@ -37,6 +39,16 @@ function newsOfTask(task, account) {
   if (task.status === 'offered') return news('offered', task.attempt);
   const kind = task.lastEvent?.type === 'reassigned' ? 'reassigned' : 'assigned';
   return task.status === 'assigned' && news(kind, task.attempt);
+}
+
+function newsOfEdits(task, account) {
+  const changes = changesOf(task);
+  if (isDispatcher(account) || !isOpen(task) || changes.length === 0) return false;
+  const body = `${task.title} · ${nameChanges(changes)}`;
+  return {
+    key: `${task.id}:edited:${changes.at(-1).version}`,
+    notice: taskNotice({ kind: 'edited', taskId: task.id, title: NOTICE_TITLES.edited, body }),
+  };
 }
 
 function summarised(notices, many, route) {
@@ -79,12 +91,13 @@ export function createPushService(account) {
   async function catchUp() {
     await restored;
     const knownBefore = [...known];
-    const params = isDispatcher(account) ? { needsAction: true } : { status: 'assigned,offered' };
+    const params = isDispatcher(account) ? { needsAction: true } : { status: OPEN_STATUSES.join() };
     const [tasks, threads] = await Promise.all([
       api.getAll('/tasks', { params }),
       queryClient.fetchQuery({ ...threadsQuery(account), staleTime: 0 }),
     ]);
     const taskNews = tasks.map((task) => newsOfTask(task, account)).filter(Boolean);
+    const editNews = tasks.map((task) => newsOfEdits(task, account)).filter(Boolean);
     const threadNews = threads
       .filter(({ unread, lastMessage }) => unread > 0 && !isFromOwnSide(lastMessage, account))
       .map(({ lastMessage }) => ({ key: lastMessage.id, notice: messageNotice(lastMessage) }));
@@ -94,9 +107,12 @@ export function createPushService(account) {
     summarised(missed(taskNews), isDispatcher(account) ? 'tasks to review' : 'new tasks', 'Tabs').forEach(
       raise,
     );
+    const newTopics = new Set(missed(taskNews).map(({ topic }) => topic));
+    const edited = missed(editNews).filter(({ topic }) => !newTopics.has(topic));
+    summarised(edited, 'tasks changed', 'Tabs').forEach(raise);
     summarised(missed(threadNews), 'drivers have written', 'Messages').forEach(raise);
     knownBefore.forEach((key) => known.delete(key));
-    [...taskNews, ...threadNews].forEach(({ key }) => known.add(key));
+    [...taskNews, ...editNews, ...threadNews].forEach(({ key }) => known.add(key));
     listenedBefore = true;
     await save();
   }
@@ -107,6 +123,7 @@ export function createPushService(account) {
       const stops = [
         socket.on('push', (push) => raise(taskNotice(push))),
         socket.on('task.updated', (task) => remember(newsOfTask(task, account).key)),
+        socket.on('task.updated', (task) => remember(newsOfEdits(task, account).key)),
         socket.on('message.new', hearMessage),
         // A catch-up that fails is made again at the next connection.
         socket.on('open', () => catchUp().catch(() => {})),

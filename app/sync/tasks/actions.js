@@ -119,8 +119,8 @@ export const taskActions = {
     explain,
     label: ({ taskTitle }) => `A step of “${taskTitle}”`,
     apply: tickStep,
-    send: ({ id, payload: { taskId, stepId, done, attempt, at } }, { api }) =>
-      api.put(`/tasks/${taskId}/steps/${stepId}`, { done, attempt, at }, { idempotencyKey: id }),
+    send: ({ id, payload: { taskId, stepId, text, done, attempt, at } }, { api }) =>
+      api.put(`/tasks/${taskId}/steps/${stepId}`, { text, done, attempt, at }, { idempotencyKey: id }),
   },
   addCost: {
     ...costChange('cost'),
