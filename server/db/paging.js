@@ -54,13 +54,13 @@ export const bytesOf = (row) =>
   );
 
 /** The API's `{items, next}`, from an async iterable of arrays of rows, which is read no further than needed. */
-export async function fillPage(batches, limit, order, toItem) {
+export async function fillPage(batches, limit, order, toItem, sizeOf = bytesOf) {
   const items = [];
   let bytes = 0;
   let last;
   for await (const rows of batches) {
     for (const row of rows) {
-      bytes += bytesOf(row);
+      bytes += sizeOf(row);
       if (items.length === limit || (last && bytes > PAGE_BYTES))
         return { items, next: cursorOf(last, order) };
       items.push(toItem(row));
@@ -70,8 +70,11 @@ export async function fillPage(batches, limit, order, toItem) {
   return { items, next: null };
 }
 
-/** One page of a select. Where a row can be large, `rowsAtOnce` keeps far more than a page from being read. */
-export function page(query, { cursor, limit, rowsAtOnce = limit + 1 }, order, toItem) {
+/**
+ * One page of a select. Where a row can be large, `rowsAtOnce` keeps far more than a page from being read.
+ * `sizeOf(row)` gives the bytes of one that is stored compressed.
+ */
+export function page(query, { cursor, limit, rowsAtOnce = limit + 1, sizeOf }, order, toItem) {
   async function* batchesAfter(after) {
     const rows = await ordered(afterCursor(query, after, order), order)
       .limit(rowsAtOnce)
@@ -79,5 +82,5 @@ export function page(query, { cursor, limit, rowsAtOnce = limit + 1 }, order, to
     yield rows;
     if (rows.length === rowsAtOnce) yield* batchesAfter(cursorOf(rows.at(-1), order));
   }
-  return fillPage(batchesAfter(cursor), limit, order, toItem);
+  return fillPage(batchesAfter(cursor), limit, order, toItem, sizeOf);
 }

@@ -10,7 +10,7 @@ import { found } from '../http/errors.js';
 import { attachMedia } from '../media/attachments.js';
 import { applyProof, applyProofAddition, applyProofReview, lockTask } from '../tasks/commands.js';
 import { announceDecision, announceReview } from './announcements.js';
-import { podRowsOf, readPod, toPod } from './queries.js';
+import { podRowsOf, readPod, storedPod, toPod } from './queries.js';
 import { snapshot } from './snapshot.js';
 import { taskAsSeen } from './taskAsSeen.js';
 
@@ -23,7 +23,7 @@ const insertPod = prepared((db) =>
 const updatePod = (trx, pod) =>
   trx
     .updateTable('pods')
-    .set({ pod: JSON.stringify(pod) })
+    .set({ pod: storedPod(pod) })
     .where('id', '=', pod.id)
     .execute();
 
@@ -60,7 +60,7 @@ export const proofCommands = {
         (seen.requiresSignature && !proof.signatureKey ? 'signature_lost' : null),
       receivedAt: toIso(trx.now()),
     });
-    await insertPod(trx, { ...pod, orgId: task.orgId, fingerprint, pod: JSON.stringify(pod) });
+    await insertPod(trx, { ...pod, orgId: task.orgId, fingerprint, pod: storedPod(pod) });
     await applyProof(trx, driver, { podId: pod.id });
     if (pod.reviewReason) await announceReview(trx, task, pod, driver);
     return pod;

@@ -1,3 +1,4 @@
+import { deflateSync, inflateSync } from 'node:zlib';
 import { prepared } from '../db/queries.js';
 
 const byId = prepared((db, $) =>
@@ -7,7 +8,13 @@ const ofTask = prepared((db, $) =>
   db.selectFrom('pods').select(['fingerprint', 'pod']).where('taskId', '=', $.taskId),
 );
 
-export const toPod = (row) => JSON.parse(row.pod);
+/** A Pod is kept for ever and seldom read, so its column holds it compressed. Releases up to 0.2.0 stored plain JSON. */
+export const storedPod = (pod) => deflateSync(JSON.stringify(pod)).toString('base64');
+
+const jsonOf = ({ pod }) => (pod.startsWith('{') ? pod : inflateSync(Buffer.from(pod, 'base64')));
+
+export const toPod = (row) => JSON.parse(jsonOf(row));
+export const bytesOfPod = (row) => Buffer.byteLength(jsonOf(row));
 
 export const readPod = async (db, orgId, id) => (await byId(db, { id, orgId })).rows.map(toPod)[0];
 

@@ -13,7 +13,7 @@ import { createFileStore } from '../media/files.js';
 import { findTask } from '../tasks/queries.js';
 import { proofCommands as commands } from './commands.js';
 import { podReply } from './podReply.js';
-import { readPod, toPod } from './queries.js';
+import { bytesOfPod, readPod, toPod } from './queries.js';
 import { createReceipts } from './receipt/receipts.js';
 import { attemptOf, attemptsHeld, everHeldTask } from './taskAsSeen.js';
 
@@ -64,7 +64,7 @@ export default async function proofRoutes(app) {
     async ({ user, params, query }) => {
       const task = found(await findTask(app, params.id));
       const all = db.selectFrom('pods').select(['id', 'pod']).where('taskId', '=', task.id);
-      const pageFrom = (pods) => page(pods, { ...query, rowsAtOnce: 10 }, BY_ID, toPod);
+      const pageFrom = (pods) => page(pods, { ...query, sizeOf: bytesOfPod, rowsAtOnce: 10 }, BY_ID, toPod);
       if (canReadEvidence(user, task)) return pageFrom(all);
       const own = await pageFrom(all.where('driverId', '=', user.id));
       found(own.items.length > 0 || (await attemptsHeld(db, task, user.id)).some(isFinished));

@@ -16,7 +16,7 @@ import {
   unindexed,
 } from '../db/paging.js';
 import { detailFilters } from './narrowing.js';
-import { toTask } from './rows.js';
+import { assignmentTask, toTask } from './rows.js';
 import { searchCandidates } from './searchIndex.js';
 import { taskView } from './views.js';
 
@@ -125,12 +125,14 @@ async function historyBranches(db, user, query) {
 
 export const TASKS = {
   table: 'tasks',
+  task: sql`task`,
   order: { keys: { windowStart: 'number', id: 'string' }, direction: 'asc' },
   branches: taskBranches,
 };
 
 export const HISTORY = {
   table: 'assignments',
+  task: assignmentTask,
   order: { keys: { finishedAt: 'number', id: 'string' }, direction: 'desc' },
   branches: historyBranches,
 };
@@ -139,7 +141,7 @@ export const HISTORY = {
  * The next `count` rows of the union, or fewer that fill a page's bytes. One statement, so that a task that changes
  * status meanwhile is in some branch.
  */
-function nextRows(db, { table, order }, branches, query, cursor, count) {
+function nextRows(db, { table, task, order }, branches, query, cursor, count) {
   const keys = Object.keys(order.keys);
   const firstOf = (rows) => ordered(rows, order).limit(count);
   // Shown the bare filters, PostgreSQL guesses that nothing matches, and reads the table instead of the list's index.
@@ -151,7 +153,7 @@ function nextRows(db, { table, order }, branches, query, cursor, count) {
   const ids = db.selectFrom(firstOf(union).as('page')).select('id');
   // Both databases know a text's length in bytes without reading it.
   const bytesBefore = (eb) =>
-    sql`${eb.fn.sum(sql`octet_length(task)`).over((rows) => ordered(rows, order))} - octet_length(task)`;
+    sql`${eb.fn.sum(sql`octet_length(${task})`).over((rows) => ordered(rows, order))} - octet_length(${task})`;
   const sized = db
     .selectFrom(table)
     .select((eb) => ['id', bytesBefore(eb).as('bytesBefore')])
@@ -160,7 +162,7 @@ function nextRows(db, { table, order }, branches, query, cursor, count) {
   return ordered(
     db
       .selectFrom(table)
-      .select([...keys, 'task'])
+      .select([...keys, task.as('task')])
       .where('id', 'in', fitting),
     order,
   ).execute();

@@ -6,14 +6,12 @@ import { BY_ID, page } from '../db/paging.js';
 import { found } from '../http/errors.js';
 import { lockTask } from './commands.js';
 import { readable } from './guards.js';
-import { assignmentsOf, readTask, toTask } from './rows.js';
+import { assignmentsOf, readTask, toEvent, toTask } from './rows.js';
 import { OFFER_EVENTS, taskView } from './views.js';
 
 const OLDEST_FIRST = { keys: { at: 'number', id: 'string' }, direction: 'asc' };
 const NEWEST_FIRST = { ...OLDEST_FIRST, direction: 'desc' };
 const LAST_RECEIVED_FIRST = { ...BY_ID, direction: 'desc' };
-
-const toEvent = (row) => JSON.parse(row.event);
 
 /** The stored Task, of any organisation, as it is now; or undefined. Not for use inside a write. */
 export async function findTask({ db, clock, write }, id) {

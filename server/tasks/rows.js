@@ -1,8 +1,9 @@
 // How a Task is stored: whole, as JSON, beside the columns that lists filter on.
+import { sql } from 'kysely';
 import { taskSearchText } from '../../domain/tasks/filters.js';
 import { isFinished, isOpen } from '../../domain/tasks/statuses.js';
 import { allows, EXPIRY_GRACE_MS } from '../../domain/tasks/transitions.js';
-import { toMs } from '../clock.js';
+import { toIso, toMs } from '../clock.js';
 import { rememberAddress } from '../places/addresses/places.js';
 import { locked, placeholdersFor, prepared } from '../db/queries.js';
 import { indexTask } from './searchIndex.js';
@@ -78,6 +79,10 @@ export const toRow = (task) => ({
 
 const assignmentId = (task) => `${task.id} ${task.attempt} ${task.assigneeId ?? ''}`;
 
+/** Selects an assignment's `task`. A completed one is the task as it is now, and is not stored twice. */
+export const assignmentTask = sql`coalesce(assignments.task,
+  (select task from tasks where tasks.id = assignments."taskId" and assignments.status = 'completed'))`;
+
 const writeAssignment = (trx, task, row, changes) =>
   upsertAssignment(trx, {
     ...row,
@@ -86,6 +91,7 @@ const writeAssignment = (trx, task, row, changes) =>
     attempt: task.attempt,
     driverId: task.assigneeId,
     acceptedAt: toMs(task.acceptedAt),
+    ...(task.status === 'completed' && { task: null }),
     ...changes,
   });
 
@@ -114,14 +120,19 @@ export async function writeTask(trx, before, task, now) {
   await followAssignment(trx, before, task, row, now);
 }
 
-export const writeEvent = (trx, orgId, event) =>
-  insertEvent(trx, { ...event, orgId, at: toMs(event.at), event: JSON.stringify(event) });
+/** The `event` column holds the fields that have no column of their own. */
+export const writeEvent = (trx, orgId, { id, taskId, attempt, type, actorId, at, ...rest }) =>
+  insertEvent(trx, { id, orgId, taskId, attempt, type, actorId, at: toMs(at), event: JSON.stringify(rest) });
+
+export function toEvent({ id, taskId, attempt, type, actorId, at, event }) {
+  return { id, taskId, attempt, type, actorId, at: toIso(at), ...JSON.parse(event) };
+}
 
 /** The rows of `assignments` for one task, the latest first. */
 export const assignmentsOf = (db, taskId) =>
   db
     .selectFrom('assignments')
-    .selectAll()
+    .select(['id', ...ASSIGNMENT_COLUMNS.filter((name) => name !== 'task'), assignmentTask.as('task')])
     .where('taskId', '=', taskId)
     .orderBy('attempt', 'desc')
     .orderBy('endedAt', 'desc')

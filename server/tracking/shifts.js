@@ -4,7 +4,7 @@ import { AFTERMATH_MS } from '../../domain/tracking/arrival.js';
 import { isOnShift, openPeriods } from '../../domain/tracking/shift.js';
 import { idList } from '../db/bulk.js';
 import { prepared } from '../db/queries.js';
-import { tasksWithStatus, toTask } from '../tasks/rows.js';
+import { assignmentTask, tasksWithStatus, toTask } from '../tasks/rows.js';
 import { watchSites } from './sites.js';
 
 const HELD = 50_000;
@@ -36,7 +36,7 @@ const selectWorking = periodsIn('assignments', 'driverId', 'acceptedAt');
 const selectEnded = prepared((db, $) =>
   db
     .selectFrom('assignments')
-    .select(['task', 'endedAt'])
+    .select([assignmentTask.as('task'), 'endedAt'])
     .where('driverId', 'in', idList(db, $.ids))
     .where('endedAt', '>=', $.since),
 );

@@ -2,19 +2,20 @@ import { orgRow } from '../../accounts/orgs.js';
 import { toMs } from '../../clock.js';
 import { asBuffer, createThreads } from '../../heavy/threads.js';
 import { createTurns } from '../../heavy/turns.js';
+import { toEvent } from '../../tasks/rows.js';
 
 /** A driver who has lost the task gets their attempt up to `lastSeen`, the Task as they last had it, and their own acts. */
 export async function timelineOf(db, pod, lastSeen) {
   const knownToAuthor = (eb) => eb('at', '<=', toMs(lastSeen.updatedAt)).or('actorId', '=', pod.driverId);
   const rows = await db
     .selectFrom('task_events')
-    .select('event')
+    .selectAll()
     .where('taskId', '=', pod.taskId)
     .$if(Boolean(lastSeen), (all) => all.where('attempt', '=', pod.attempt).where(knownToAuthor))
     .orderBy('at')
     .orderBy('id')
     .execute();
-  return rows.map((row) => JSON.parse(row.event));
+  return rows.map(toEvent);
 }
 
 async function pathsOf(db, files, pod) {

@@ -11,7 +11,7 @@ import { changeShift } from '../../tracking/commands.js';
 import { readLog } from '../../tracking/log.js';
 import { stampShift } from '../../tracking/markers.js';
 import { keptFrom } from '../../tracking/retention.js';
-import { assignmentsOf, readLockedTask, toTask, writeEvent } from '../rows.js';
+import { assignmentsOf, readLockedTask, toEvent, toTask, writeEvent } from '../rows.js';
 import { eventOf, storeTask } from './store.js';
 
 const attemptsOfDriver = (db, $) =>
@@ -48,10 +48,10 @@ async function replaceEvent(trx, attempt, actor, at) {
   if (at)
     await writeEvent(trx, attempt.orgId, eventOf(attempt, { type: 'arrived', actor, at }, toIso(trx.now())));
   const newest = await ofTask(trx.selectFrom('task_events'))
-    .select('event')
+    .selectAll()
     .orderBy('id', 'desc')
     .executeTakeFirst();
-  return JSON.parse(newest.event);
+  return toEvent(newest);
 }
 
 /** Writes `arrivedAt` to every copy of the Task that tells of this attempt: the live one, and those in History. */
