@@ -1,18 +1,10 @@
-import { colors } from '../../constants/theme';
+import ClearButton from './ClearButton';
 import DateTimeInput from './DateTimeInput';
 import FieldFrame from './FieldFrame';
-import IconButton from '../ui/IconButton';
 
 /** `mode` is date, time or datetime. `value` is a Date, an ISO string or null; `onChange` gets a Date or null. */
 export default function DateTimeField({ mode = 'datetime', value, onChange, clearable, disabled, ...frame }) {
-  const clear = clearable && value && (
-    <IconButton
-      icon="close"
-      label={`Clear ${frame.label}`}
-      color={colors.label}
-      onPress={() => onChange(null)}
-    />
-  );
+  const clear = clearable && value && <ClearButton label={frame.label} onPress={() => onChange(null)} />;
   return (
     <FieldFrame trailing={clear || null} {...frame}>
       <DateTimeInput

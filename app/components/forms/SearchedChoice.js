@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { foldText, searchWords } from '../../../domain/text';
-import { colors } from '../../constants/theme';
 import Chip, { ChipRow } from '../ui/Chip';
-import IconButton from '../ui/IconButton';
+import ClearButton from './ClearButton';
 import Field from './Field';
 
 const SHOWN = 8;
@@ -23,14 +22,7 @@ export default function SearchedChoice({ options, value, onChange, hint, ...fiel
     return matches.length > SHOWN ? `${matches.length} match. Type more of the name.` : hint;
   }
 
-  const clear = chosen && (
-    <IconButton
-      icon="close"
-      label={`Clear ${field.label}`}
-      color={colors.label}
-      onPress={() => onChange(null)}
-    />
-  );
+  const clear = chosen && <ClearButton label={field.label} onPress={() => onChange(null)} />;
   return (
     <View>
       <Field
