@@ -7,6 +7,7 @@ import { eventually, PATIENCE_MS } from './eventually.js';
 export { eventually };
 
 export const PHONE = { width: 390, height: 844 };
+const WIDEST_PHONE = 480;
 export const DESK = { width: 1440, height: 900 };
 
 // The address bar's pop-ups cost a second of processor time for each context.
@@ -67,9 +68,14 @@ export async function openApp(
   { path = '', at, permissions = ['camera'], prepare, ...options } = {},
 ) {
   const { serverUrl, token, role } = person;
+  const viewport = options.viewport ?? (role === 'dispatcher' || role === 'admin' ? DESK : PHONE);
+  const onPhone = Math.min(viewport.width, viewport.height) <= WIDEST_PHONE;
   const context = await browser.newContext({
     baseURL: `${serverUrl}/app/`,
-    viewport: role === 'dispatcher' || role === 'admin' ? DESK : PHONE,
+    viewport,
+    // A phone lays a page out by rules of its own, which a narrow window does not show.
+    isMobile: onPhone,
+    hasTouch: onPhone,
     locale: 'en-GB',
     serviceWorkers: 'block',
     storageState: token && signedIn(serverUrl, token),
