@@ -1,0 +1,35 @@
+import { mkdir, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { OperatorError } from '../../../operatorError.js';
+import { STEPS } from './steps.js';
+
+async function runSteps(file, folder) {
+  const scratch = path.join(folder, 'scratch');
+  await mkdir(scratch);
+  const found = {};
+  const total = STEPS.reduce((sum, { share }) => sum + share, 0);
+  let done = 0;
+  for (const { label, share, run } of STEPS) {
+    let reported;
+    const progress = (fraction) => {
+      const percent = Math.floor((100 * (done + share * fraction)) / total);
+      if (percent !== reported) process.send({ progress: { step: label, fraction: percent / 100 } });
+      reported = percent;
+    };
+    progress(0);
+    Object.assign(found, await run({ file, folder, scratch, found, progress, addresses: () => [] }));
+    done += share;
+  }
+  await rm(scratch, { recursive: true });
+  return found;
+}
+
+process.on('disconnect', () => process.exit(1));
+const outcome = await runSteps(...process.argv.slice(2)).then(
+  (found) => ({ found }),
+  (error) =>
+    error instanceof OperatorError
+      ? { refusal: error.message }
+      : { failure: { message: error.message, code: error.code, stack: error.stack } },
+);
+process.send(outcome, () => process.exit());

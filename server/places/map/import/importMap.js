@@ -1,0 +1,50 @@
+import { fork } from 'node:child_process';
+import { mkdir, rm, utimes } from 'node:fs/promises';
+import { constants, setPriority } from 'node:os';
+import path from 'node:path';
+import { OperatorError } from '../../../operatorError.js';
+import { ABANDONED_AFTER_MS, publishMap, removeUnusedMaps, unfinishedFolder } from '../folders.js';
+
+const STOPPED = 'The import was stopped, most likely for lack of memory. Try a smaller region.';
+
+function buildInChild(file, folder, { onProgress, signal }) {
+  return new Promise((resolve, reject) => {
+    const child = fork(new URL('./child.js', import.meta.url), [file, folder], {
+      execArgv: [],
+      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+      signal,
+    });
+    if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
+    let outcome = { refusal: STOPPED };
+    child.on('message', (message) =>
+      message.progress ? onProgress?.(message.progress) : (outcome = message),
+    );
+    child.on('error', (failure) => (outcome = { failure }));
+    child.on('close', () => {
+      const { found, refusal, failure } = outcome;
+      if (found) resolve(found);
+      else reject(refusal ? new OperatorError(refusal) : Object.assign(new Error(failure.message), failure));
+    });
+  });
+}
+
+/**
+ * Makes an `.osm.pbf` the current map, and resolves to it. The work is done by another process, at low
+ * priority, and until it is whole nothing changes. `onProgress` gets `{step, fraction}`.
+ */
+export async function importMap({ dataDir }, file, { name = path.basename(file), ...options } = {}) {
+  await removeUnusedMaps(dataDir);
+  const folder = unfinishedFolder(dataDir);
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  const touch = () => utimes(folder, new Date(), new Date()).catch(() => {});
+  const touching = setInterval(touch, ABANDONED_AFTER_MS / 10);
+  try {
+    const found = await buildInChild(path.resolve(file), folder, options);
+    const map = await publishMap(dataDir, folder, { ...found, name, importedAt: new Date().toISOString() });
+    await removeUnusedMaps(dataDir);
+    return map;
+  } finally {
+    clearInterval(touching);
+    await rm(folder, { recursive: true, force: true });
+  }
+}
