@@ -192,3 +192,23 @@ test('a shift that is accepted, shared and driven offline arrives whole', async 
   await eventually(async () => assert.equal((await trail()).items.length, 10));
   assert.equal((await firm.admin.get(`/tasks/${task.id}`)).status, 'accepted');
 });
+
+test('work for a later day pauses sharing until Start, and rough fixes turn the strip to a warning', async () => {
+  const { firm, driver, task, phone } = await scene({ accepted: false });
+  const inDays = (days) => new Date(Date.now() + days * 86_400_000).toISOString();
+  const later = { title: 'Deliver yeast', windowStart: inDays(3), windowEnd: inDays(3.1) };
+  await firm.admin.patch(`/tasks/${task.id}`, { version: task.version, ...later });
+  await phone.getByText('Deliver yeast').first().click();
+  await button(phone, 'Accept').click();
+  await sees(phone, 'Until you start a task');
+  await eventually(async () => assert.equal((await driver.get('/me')).pausedFor, 'later_day'));
+  await assertAccessible(phone);
+
+  await phone.reload();
+  await button(phone, 'Start').click();
+  await sees(phone, 'Sharing location');
+  await phone.context().setGeolocation({ latitude: START.lat, longitude: START.lng, accuracy: 900 });
+  await phone.reload();
+  await sees(phone, 'Dispatch cannot place you');
+  assert.deepEqual(phone.problems, []);
+});
