@@ -5,6 +5,7 @@ import addBackupCommands from './backup/cli.js';
 import { loadConfig } from './config.js';
 import addDemoCommand from './demo/cli.js';
 import addGeocodeCommand from './places/addresses/cli.js';
+import addMapCommand from './places/map/cli.js';
 import { describeFailure } from './operatorError.js';
 import { version } from './version.js';
 
@@ -54,6 +55,7 @@ program
 addDemoCommand(program);
 addAccountCommands(program);
 addGeocodeCommand(program);
+addMapCommand(program);
 addBackupCommands(program);
 
 try {

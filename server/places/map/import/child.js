@@ -1,12 +1,15 @@
 import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { OperatorError } from '../../../operatorError.js';
+import { createAddressCollector } from './addressCollector.js';
 import { STEPS } from './steps.js';
 
 async function runSteps(file, folder) {
   const scratch = path.join(folder, 'scratch');
   await mkdir(scratch);
   const found = {};
+  const addressCollector = createAddressCollector({ scratch });
+  const context = { file, folder, scratch, found, addressCollector, addresses: addressCollector.list };
   const total = STEPS.reduce((sum, { share }) => sum + share, 0);
   let done = 0;
   for (const { label, share, run } of STEPS) {
@@ -17,11 +20,12 @@ async function runSteps(file, folder) {
       reported = percent;
     };
     progress(0);
-    Object.assign(found, await run({ file, folder, scratch, found, progress, addresses: () => [] }));
+    Object.assign(found, await run({ ...context, progress }));
     done += share;
   }
+  addressCollector.close();
   await rm(scratch, { recursive: true });
-  return found;
+  return { ...found, peakMemoryMb: Math.round(process.resourceUsage().maxRSS / 1024) };
 }
 
 process.on('disconnect', () => process.exit(1));

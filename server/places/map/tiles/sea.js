@@ -1,0 +1,83 @@
+import { contains, gap, isClosed, joinLines, signedArea, stretchesOf, withHoles } from '../shapes.js';
+
+// OpenStreetMap has no seas, only coastlines with the water on their right, and an extract cuts those off.
+// So the sea is made by closing them clockwise round a frame a little larger than the map.
+const MARGIN_DEGREES = 0.25;
+const MOST_STREETS_AT_SEA = 0.2;
+
+function frameAround([left, bottom, right, top]) {
+  const [west, east] = [Math.max(-180, left - MARGIN_DEGREES), Math.min(180, right + MARGIN_DEGREES)];
+  const [south, north] = [bottom - MARGIN_DEGREES, top + MARGIN_DEGREES];
+  const corners = [
+    [west, north],
+    [east, north],
+    [east, south],
+    [west, south],
+  ];
+  return {
+    corners,
+    holds: ([x, y]) => x >= west && x <= east && y >= south && y <= north,
+    /** The nearest `point` of the edge. Its `place` runs clockwise from 0 to 4, and is whole at a corner. */
+    edgeNear([x, y]) {
+      const feet = [
+        [x, north],
+        [east, y],
+        [x, south],
+        [west, y],
+      ];
+      const point = least(feet, (foot) => gap(foot, [x, y]));
+      const side = feet.indexOf(point);
+      return { point, place: side + gap(corners[side], point) / gap(corners[side], corners[(side + 1) % 4]) };
+    },
+  };
+}
+
+const least = (items, measure) => items.reduce((best, item) => (measure(item) < measure(best) ? item : best));
+
+/** Which shore comes after a loose end, and the points that lead there: across a gap, or along the frame. */
+function wayOn(end, shores, frame) {
+  const exit = frame.edgeNear(end);
+  const nearest = least(shores, (shore) => gap(shore[0], end));
+  // Only an end well inside the map can be a gap. The others are where the extract was cut.
+  if (gap(nearest[0], end) < gap(exit.point, end) - MARGIN_DEGREES) return { next: nearest, via: [] };
+
+  const ahead = (shore) => (frame.edgeNear(shore[0]).place - exit.place + 4) % 4;
+  const next = least(shores, ahead);
+  const via = [exit.point];
+  for (let corner = Math.floor(exit.place) + 1; corner <= exit.place + ahead(next); corner++) {
+    via.push(frame.corners[corner % 4]);
+  }
+  return { next, via: [...via, frame.edgeNear(next[0]).point] };
+}
+
+function closeShores(shores, frame) {
+  const unused = new Set(shores);
+  const rings = [];
+  for (const first of unused) {
+    const parts = [];
+    let shore = first;
+    do {
+      const { next, via } = wayOn(shore.at(-1), [...unused], frame);
+      parts.push(shore, via);
+      unused.delete(next);
+      shore = next;
+    } while (shore !== first);
+    rings.push([...parts.flat(), first[0]]);
+  }
+  return rings;
+}
+
+/** The sea as MultiPolygon coordinates. A broken coast that would flood the sample of `streets` is left out. */
+export function seaOf(coastlines, { bounds, streets }) {
+  const frame = frameAround(bounds);
+  const inside = coastlines.flatMap((line) => stretchesOf(line, frame.holds));
+  const shores = joinLines(inside, { directed: true });
+  const loose = shores.filter((shore) => !isClosed(shore));
+  const rings = [...shores.filter(isClosed), ...closeShores(loose, frame)];
+  const islands = rings.filter((ring) => signedArea(ring) > 0);
+  const waters = rings.filter((ring) => signedArea(ring) < 0);
+  if (waters.length === 0 && islands.length > 0) waters.push([...frame.corners, frame.corners[0]]);
+  return withHoles(waters, islands).filter(
+    (sea) => streets.filter((point) => contains(sea, point)).length <= MOST_STREETS_AT_SEA * streets.length,
+  );
+}
