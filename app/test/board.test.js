@@ -4,9 +4,18 @@ import fc from 'fast-check';
 import { Platform } from 'react-native';
 import { cameraMoves } from 'react-native-maps';
 import { DEPOT, north } from '../../e2e/support/firm';
-import { isWellInside, project, viewOf, worldSize } from '../components/places/geometry';
+import {
+  between,
+  boundsOf,
+  isWellInside,
+  project,
+  splitAtMeridian,
+  viewOf,
+  worldSize,
+} from '../components/places/geometry';
 import { glideTo, placeAlong } from '../components/places/glide';
 import { createScene } from '../components/places/scene';
+import { taskOutlook } from '../screens/tracking/board/liveText';
 import { inHeldOrder } from '../screens/tracking/board/steadyOrder';
 import { prepareReplay, statusesAt } from '../screens/tracking/trail/replay';
 import { selectDriver, setMapCentre } from '../stores/board';
@@ -157,6 +166,38 @@ test('with no Google key, Android shows a notice and the drivers, and iOS its ow
   await screen.findByText('No positions');
 });
 
+test('a row says how late, why at risk, and only what the positions show, with the day', () => {
+  const time = (clock) => new Date(`2026-03-02T${clock}`).toISOString();
+  const task = { ...DEPOT, status: 'in_progress', seenAt: time('09:00'), windowEnd: time('13:52') };
+  const row = { ...DEPOT, sharing: true, at: time('15:00') };
+  const words = (changes, position, clock) =>
+    taskOutlook({ ...task, ...changes }, position, Date.parse(time(clock))).map(({ text }) => text);
+  const arrived = { arrivedAt: time('14:02') };
+  expect(words(arrived, row, '15:01')).toEqual(['Late by 10 min', 'On site since 2 Mar, 14:02']);
+  expect(words(arrived, row, '16:00')).toEqual(['Late by 10 min', 'Arrived 2 Mar, 14:02, no position since']);
+  expect(words({ status: 'assigned' }, undefined, '13:42')[0]).toBe('At risk · Not accepted');
+  expect(words({}, { ...row, locationState: 'signed_out' }, '13:42')).toEqual(['At risk · Signed out']);
+});
+
+test('a map takes the short way over the 180th meridian', () => {
+  const [west, east] = [179.99, -179.99].map((lng) => ({ id: `${lng}`, lat: -16.8, lng }));
+  const size = { width: 390, height: 400 };
+  const view = viewOf([west, east], size);
+  const scene = createScene();
+  scene.setPins([west, east]);
+  expect([view.zoom, isWellInside(west, view, size), isWellInside(east, view, size)]).toEqual([
+    14,
+    true,
+    true,
+  ]);
+  expect(scene.frame(boundsOf(view, size), view.zoom, 0).items).toHaveLength(2);
+  expect(between(west, east, 0.75).lng).toBeCloseTo(-179.995, 6);
+  expect(splitAtMeridian([west, east]).map((piece) => piece.map(({ lng }) => lng))).toEqual([
+    [179.99, 180],
+    [-180, -179.99],
+  ]);
+});
+
 describe('on generated input', () => {
   const holds = (...parts) => fc.assert(fc.property(...parts), { seed: 3 });
   const degrees = fc.double({ min: 0, max: 0.03, noNaN: true });
@@ -187,6 +228,34 @@ describe('on generated input', () => {
       expect(drawn.sort()).toEqual(drivers.map(({ id }) => id).sort());
       expect(items.at(-1)).toMatchObject({ kind: 'driver', id: 'driver 0', selected: true });
     }));
+
+  test('no cluster covers another, of drivers or of pins', () =>
+    holds(
+      fc.array(fc.tuple(fc.nat(300), fc.nat(300)), { minLength: 60, maxLength: 90 }),
+      fc.integer({ min: 10, max: 14 }),
+      (spots, zoom) => {
+        const scene = createScene();
+        const members = spots.map(([lat, lng], id) => ({
+          id,
+          lat: lat / 1e4,
+          lng: lng / 1e4,
+          color: 'blue',
+        }));
+        scene.setDrivers(members, 0);
+        scene.setPins(members);
+        const bodies = scene
+          .frame([-1, -1, 1, 1], zoom, 0)
+          .items.filter((item) => item.members)
+          .map((item) => {
+            const { x, y } = project(item);
+            return [x * worldSize(zoom), y * worldSize(zoom) - (item.of === 'pin' ? 20 : 0)];
+          });
+        const apart = bodies.flatMap(([x, y], index) =>
+          bodies.slice(0, index).map((other) => Math.hypot(x - other[0], y - other[1])),
+        );
+        expect(Math.min(...apart)).toBeGreaterThan(43);
+      },
+    ));
 
   test('a fitted view leaves every place on the map and clear of its buttons', () => {
     const side = fc.integer({ min: 270, max: 900 });

@@ -136,7 +136,7 @@ test('lateness stops at the arrival or, with none, at the proof or failure', () 
   assert.equal(late({ arrivedAt: iso(70) }), 10 * MINUTE);
   assert.equal(late({ status: 'completed', arrivedAt: iso(60), finishedAt: iso(90) }), 0);
   assert.equal(late({ status: 'failed', finishedAt: iso(90) }), 30 * MINUTE);
-  assert.equal(late({ status: 'completed', deliveredAt: iso(50), finishedAt: iso(190) }), 0);
+  assert.equal(late({ status: 'completed', finishedAt: iso(50) }), 0);
   assert.equal(late({ status: 'rejected', finishedAt: iso(90) }), null);
 });
 

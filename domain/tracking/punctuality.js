@@ -7,8 +7,8 @@ const ESTIMATE_MARGIN_MS = 5 * 60_000;
 const BLIND_MARGIN_MS = 15 * 60_000;
 
 /** When the driver captured a task's proof or its failure; null if they did neither. */
-export const doneAt = ({ status, deliveredAt, finishedAt }) =>
-  deliveredAt ?? (status === 'completed' || status === 'failed' ? finishedAt : null);
+const doneAt = ({ status, finishedAt }) =>
+  status === 'completed' || status === 'failed' ? finishedAt : null;
 
 /**
  * The one on-time rule: arrived by `windowEnd` or, with no arrival, done by then. Gives how late in ms, which is 0

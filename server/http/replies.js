@@ -141,7 +141,6 @@ export const driverTask = z.object({
   acceptedAt: maybeTime,
   startedAt: maybeTime,
   arrivedAt: maybeTime,
-  deliveredAt: time.optional(),
   finishedAt: maybeTime,
   withdrawnAt: maybeTime,
   takenBack: flag,

@@ -63,7 +63,12 @@ function banner(sheet, { org }) {
 
 function timekeeping({ pod, events, times }) {
   const arrival = events.find(({ type, attempt }) => type === 'arrived' && attempt === pod.attempt);
-  const lateMs = lateByMs({ ...pod.task, arrivedAt: arrival?.at, deliveredAt: pod.capturedAt });
+  const lateMs = lateByMs({
+    ...pod.task,
+    arrivedAt: arrival?.at,
+    status: 'completed',
+    finishedAt: pod.capturedAt,
+  });
   const basis = arrival
     ? `Arrived ${times.moment(arrival.at)}`
     : 'No arrival on record: judged by the capture';

@@ -35,7 +35,6 @@ async function completedBy(trx, task, pod) {
     acceptedAt: attempt.acceptedAt,
     startedAt: attempt.startedAt,
     arrivedAt: attempt.arrivedAt,
-    deliveredAt: clampAt(attempt, pod.capturedAt, Date.parse(pod.receivedAt)),
     steps: task.steps.map((step) => ({ ...step, done: false, doneAt: null, ...ticks.get(step.id) })),
   };
 }

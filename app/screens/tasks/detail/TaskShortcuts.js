@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 import { allows } from '../../../../domain/tasks/transitions';
-import { doneAt } from '../../../../domain/tracking/punctuality';
 import IconDisc from '../../../components/ui/IconDisc';
 import Row from '../../../components/ui/Row';
 import Text from '../../../components/ui/Text';
@@ -39,7 +38,7 @@ function shortcutsFor(task, { dispatching, readOnly }) {
       title: 'Route driven',
       icon: 'trail-sign',
       shown: dispatching && acceptedAt && finishedAt,
-      onPress: () => goTo('Trail', { driverId, taskId, from: acceptedAt, to: doneAt(task) ?? finishedAt }),
+      onPress: () => goTo('Trail', { driverId, taskId, from: acceptedAt, to: finishedAt }),
     },
     {
       title: 'Edit',

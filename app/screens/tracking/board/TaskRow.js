@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { FLAG_LABELS } from '../../../../domain/proofs/flags.js';
 import { recordsInReview } from '../../../../domain/tasks/lateRecords.js';
 import { isFinished } from '../../../../domain/tasks/statuses.js';
-import { doneAt } from '../../../../domain/tracking/punctuality.js';
 import Icon from '../../../components/ui/Icon';
 import Row from '../../../components/ui/Row';
 import Text from '../../../components/ui/Text';
@@ -34,12 +33,7 @@ function Outcome({ task }) {
   const late = taskWarning(task);
   return (
     <>
-      <ToneLine
-        firm
-        tone="success"
-        icon="images-outline"
-        text={`Proof ${momentWords(doneAt(task) ?? task.finishedAt)}`}
-      />
+      <ToneLine firm tone="success" icon="images-outline" text={`Proof ${momentWords(task.finishedAt)}`} />
       {late && <ToneLine firm={Boolean(flags)} {...late} />}
       {flags ? <ToneLine tone="warning" icon="flag-outline" text={flags} /> : null}
     </>
