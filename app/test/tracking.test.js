@@ -365,6 +365,24 @@ describe('swiped away', () => {
     expect(currentAccount()).toBe(account);
   });
 
+  test('an edit is told once, and not beside the news that its task is new', async () => {
+    const { firm, driver, task, assign, later } = await scene();
+    const edit = async ({ id }, details) =>
+      firm.admin.patch(`/tasks/${id}`, { version: (await driver.get(`/tasks/${id}`)).version, ...details });
+    await launchApp(driver);
+    await settled();
+    await edit(task, { address: '1 Hill Road' });
+    await notified('Task changed');
+    await pocket();
+    tray.shown = [];
+    await edit(await assign([13, 14]), { priority: 'high' });
+    await later(30, AWAY);
+    await notified('New task');
+    await edit(task, { address: '2 Hill Road' });
+    await later(30, AWAY);
+    await notified('New task', 'Task changed');
+  });
+
   test('the task returns before the network answers, and a catch-up that fails is made again', async () => {
     const { driver, assign, pass, later } = await scene();
     const { queryClient } = await launchApp(driver);
