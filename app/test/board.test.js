@@ -121,7 +121,7 @@ test('the Map tab moves a marker and leaves the view alone, until told to follow
   expect(within(marker()).getByText('AW')).toBeTruthy();
   expect(screen.getByLabelText('Deliver flour').props).toMatchObject({
     tracksViewChanges: false,
-    image: expect.anything(),
+    [Platform.OS === 'ios' ? 'icon' : 'image']: expect.anything(),
   });
 
   await report(1.7, 30);

@@ -124,7 +124,13 @@ function PhoneMap({ scene, label, embedded, onReady, onResize, onViewChange, onP
           />
         )}
         {items.map((item) => (
-          <SceneMarker key={markerKey(item)} item={item} onPress={press} onMove={onMovePin} />
+          <SceneMarker
+            key={markerKey(item)}
+            item={item}
+            onGoogle={hasGoogleKey()}
+            onPress={press}
+            onMove={onMovePin}
+          />
         ))}
       </MapView>
     </View>

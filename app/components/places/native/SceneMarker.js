@@ -1,5 +1,5 @@
 import { memo, useEffect, useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { Platform, StyleSheet, Text, View } from 'react-native';
 import { Marker } from 'react-native-maps';
 import { colors, fonts, statusLooks } from '../../../constants/theme';
 import { clusterLabel } from '../clusters';
@@ -94,7 +94,7 @@ function ViewMarker(marker) {
   return <Marker {...marker} tracksViewChanges={!drawn} />;
 }
 
-function SceneMarker({ item, onPress, onMove }) {
+function SceneMarker({ item, onGoogle, onPress, onMove }) {
   const Body = BODIES[item.kind];
   const standing = item.kind.startsWith('pin');
   const shared = {
@@ -117,6 +117,9 @@ function SceneMarker({ item, onPress, onMove }) {
       </ViewMarker>
     );
   }
+  const picture = PIN_IMAGES[item.color] ?? PLAIN_PIN;
+  // Google's map on iOS loads an `image` into a view, which starts empty and is not watched. Apple's has no `icon`.
+  const look = onGoogle && Platform.OS === 'ios' ? { icon: picture } : { image: picture };
   return (
     <>
       {item.selected && (
@@ -132,7 +135,7 @@ function SceneMarker({ item, onPress, onMove }) {
       )}
       <Marker
         {...shared}
-        image={PIN_IMAGES[item.color] ?? PLAIN_PIN}
+        {...look}
         draggable={Boolean(onMove)}
         onDragEnd={({ nativeEvent }) => onMove(placeOf(nativeEvent.coordinate))}
       />
