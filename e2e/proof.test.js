@@ -174,6 +174,14 @@ test('a draft survives a reload, and a proof submitted offline survives another'
   await sees(desk, 'Photo 2 of 2');
   await desk.keyboard.press('Escape');
   await seesNo(desk, 'Photo 2 of 2');
+
+  const damaged = { code: 'not_found', message: 'This file is damaged on the server.', file: 'damaged' };
+  await desk.route(`**/media/${pod.photoKeys[0]}*`, (route) =>
+    route.fulfill({ status: 404, json: damaged, headers: { 'x-dispatch-time': String(Date.now()) } }),
+  );
+  await desk.reload();
+  await button(desk, 'Open photo 1').click();
+  await sees(desk, damaged.message);
 });
 
 test('every reply dropped once gives one proof and one event', async () => {

@@ -66,7 +66,7 @@ async function reencoded(sharp, bytes, format) {
 
 // sharp works in Node's pool of four threads, which file reads and gzip need too. A photo of the app's size holds
 // one for milliseconds; a larger image may for seconds, and an interlaced one is decoded whole, at up to 300 MB.
-const photoTurn = createTurns({ atOnce: 4, eachAtOnce: 3, mostWaiting: 200 });
+const photoTurn = createTurns({ atOnce: 4, mostWaiting: 200 });
 const largeTurn = createTurns({ atOnce: 2, eachAtOnce: 1, mostWaiting: 50 });
 const interlacedTurn = createTurns({ atOnce: 1, mostWaiting: 50 });
 
