@@ -8,15 +8,17 @@ import { createPasswords } from './accounts/passwords.js';
 import { createSignIns } from './accounts/signIns.js';
 import { createTokens } from './accounts/tokens.js';
 import userRoutes from './accounts/userRoutes.js';
-import { MINUTE } from './clock.js';
+import { MINUTE, SECOND } from './clock.js';
+import { watchClock } from './clockJumps.js';
 import { openStore } from './db/store.js';
 import fleetRoutes from './fleet/routes.js';
 import { createReadTurns } from './heavy/reads.js';
-import { PUBLIC, addAccessControl } from './http/access.js';
+import { addAccessControl } from './http/access.js';
 import { addBodyLimits } from './http/bodyLimits.js';
 import { addCompression } from './http/compression.js';
 import { sendError } from './http/errors.js';
 import { addHeaders, stampTime } from './http/headers.js';
+import healthRoute from './http/health.js';
 import { addIdempotency } from './http/idempotency.js';
 import { addPeriodicJobs } from './http/jobs.js';
 import { loggerOptions } from './http/logging.js';
@@ -37,6 +39,7 @@ import browserApp from './web/browserApp.js';
 import { addOpenApi } from './web/openApi.js';
 
 const FEATURES = [
+  healthRoute,
   socketRoute,
   authRoutes,
   meRoutes,
@@ -65,13 +68,17 @@ async function addServices(app, config) {
   app.decorate('longReads', store.longReads);
   app.decorate('readInTurn', createReadTurns(store));
   app.decorate('write', store.write);
+  app.decorate('tryWrite', store.tryWrite);
+  app.decorate('failedCommits', store.failedCommits);
   app.decorate('bus', store.bus);
   addPeriodicJobs(app);
+  app.every(5 * SECOND, store.trimWal);
   app.decorate('hub', createHub(app.bus));
   app.decorate('passwords', createPasswords(app));
   app.decorate('tokens', await createTokens(app));
   app.decorate('signIns', createSignIns(app));
   app.decorate('contacts', createContacts(app));
+  await watchClock(app);
 }
 
 /** The whole server, not yet listening. `extend(app)` may add hooks and routes ahead of the features. */
@@ -102,14 +109,6 @@ export async function buildApp(config, { https, extend } = {}) {
   addAccessControl(app);
   addBodyLimits(app);
 
-  app.get(
-    '/health',
-    { config: PUBLIC, schema: { summary: 'Whether the server can reach its database' } },
-    async () => {
-      await app.db.selectFrom('migrations').select('name').limit(1).execute();
-      return { ok: true };
-    },
-  );
   for (const feature of FEATURES) app.register(feature);
   return app;
 }

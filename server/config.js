@@ -17,6 +17,18 @@ function parseTrustProxy(value) {
   return /^\d+$/.test(value) ? (_address, hop) => hop < Number(value) : value;
 }
 
+const SSL_MODE = /(?<=[?&]sslmode=)[^&]*/;
+const VERIFIED_MODES = ['allow', 'prefer', 'require', 'verify-ca', 'verify-full'];
+const sslModeOf = (url) => SSL_MODE.exec(url)?.[0];
+const hasKnownSslMode = (url) =>
+  [undefined, 'disable', 'no-verify', ...VERIFIED_MODES].includes(sslModeOf(url));
+
+/** pg 8 checks the certificate in all of these modes, and warns that pg 9 will not. */
+const pinSslMode = (url) =>
+  VERIFIED_MODES.includes(sslModeOf(url)) && !url.includes('uselibpqcompat=true')
+    ? url.replace(SSL_MODE, 'verify-full')
+    : url;
+
 const webAddress = z.url({ protocol: /^https?$/, error: 'must start with http:// or https://' });
 
 const settings = z
@@ -27,6 +39,8 @@ const settings = z
     DATABASE_URL: z
       .string()
       .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+      .refine(hasKnownSslMode, 'has an unknown sslmode: use verify-full, no-verify or disable')
+      .transform(pinSslMode)
       .optional(),
     PUBLIC_URL: webAddress.optional(),
     PRIVACY_URL: webAddress.optional(),

@@ -1,10 +1,11 @@
-import { mkdir, readFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { createSecureContext } from 'node:tls';
 import { setFlagsFromString } from 'node:v8';
 import { needsSetup } from './accounts/orgs.js';
 import { buildApp } from './app.js';
 import { SECOND } from './clock.js';
 import { localUrl } from './config.js';
+import { prepareDataFolder } from './db/dataFolder.js';
 import { claimDataFolder } from './db/sqlite.js';
 import { OperatorError } from './operatorError.js';
 
@@ -44,7 +45,7 @@ async function drain(app) {
 /** Starts a server and gives `{app, url, setupUrl, close}`. `setupUrl` is null once an organisation exists. */
 export async function startServer(config, extend) {
   const https = config.tls ? await readCertificate(config.tls) : undefined;
-  await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
+  await prepareDataFolder(config.dataDir);
   const releaseFolder = config.databaseUrl || config.inMemory ? null : claimDataFolder(config.dataDir);
   let app, closing;
   const close = () => (closing ??= Promise.resolve(app && drain(app)).finally(releaseFolder));

@@ -16,6 +16,7 @@ const TRANSITIONS = {
   complete: { from: ['in_progress'], verb: 'be completed' },
   fail: { from: ['in_progress'], verb: 'be marked failed' },
   expire: { from: ['assigned', 'offered', 'accepted'], verb: 'expire' },
+  restore: { from: ['expired'], verb: 'be restored' },
   acceptLateProof: { from: NOT_COMPLETED, verb: 'be completed' },
   acceptLateFailure: { from: OPEN_STATUSES, verb: 'be marked failed' },
   sendOut: { from: NOT_COMPLETED, verb: 'be reassigned' },
@@ -125,6 +126,17 @@ export const isDueToExpire = (task, nowMs) =>
 
 export const expire = (task, { at }) =>
   advance(task, 'expire', { status: 'expired', finishedAt: at, needsAction: true });
+
+/** It expired by a clock that ran fast, and no dispatcher has dealt with it since. */
+export const expiredTooSoon = (task, nowMs) =>
+  allows(task, 'restore') && !task.takenBack && !isDueToExpire(restore(task), nowMs);
+
+/** Undoes an expiry, within the same attempt. */
+export function restore(task) {
+  const waiting = task.assigneeId ? 'assigned' : 'offered';
+  const status = task.acceptedAt ? 'accepted' : waiting;
+  return withNeedsAction(advance(task, 'restore', { status, finishedAt: null }));
+}
 
 /** Everything that belongs to one attempt, as it stands before the task goes out. */
 export const freshAttempt = (task) => ({

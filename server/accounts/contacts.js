@@ -39,6 +39,14 @@ export function createContacts(app) {
       latest.set(userId, app.clock.now());
       unsaved.add(userId);
     },
+    /** For a clock that was set back. */
+    forgetAfter(now) {
+      for (const [id, at] of latest) {
+        if (at <= now) continue;
+        latest.delete(id);
+        unsaved.delete(id);
+      }
+    },
     /** The later of `storedMs` (the user's column) and what this server has seen; null for never. */
     lastAt: (userId, storedMs) => Math.max(latest.get(userId) ?? 0, storedMs ?? 0) || null,
   };

@@ -50,7 +50,7 @@ export function createSignIns(app) {
   });
 
   app.every(HOUR, () =>
-    app.write((trx) => endSignIns(trx, (all) => all.where('expiresAt', '<', clock.now()))),
+    app.write((trx) => endSignIns(trx, (all) => all.where('expiresAt', '<', clock.steadyNow()))),
   );
 
   async function load(id) {

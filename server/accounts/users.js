@@ -88,11 +88,12 @@ export async function recordSharing(trx, userRow, sharing, atMs, now) {
     .selectFrom('sharing_periods')
     .selectAll()
     .where('userId', '=', userRow.id)
+    .where('startedAt', '<=', now)
     .orderBy('startedAt', 'desc')
     .orderBy('id', 'desc')
     .limit(1)
     .executeTakeFirst();
-  const at = Math.max(Math.min(atMs, now), last?.endedAt ?? last?.startedAt ?? userRow.createdAt);
+  const at = Math.min(Math.max(atMs, last?.endedAt ?? last?.startedAt ?? userRow.createdAt), now);
   const change = sharing
     ? trx.insertInto('sharing_periods').values({ id: newId(), userId: userRow.id, startedAt: at })
     : trx

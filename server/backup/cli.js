@@ -3,12 +3,22 @@ import { loadConfig } from '../config.js';
 import { OperatorError } from '../operatorError.js';
 
 const NAMES_SHOWN = 20;
+const PROGRESS_EVERY_MS = 2000;
 
 /** The rest is done and usable, but a script that runs this must still notice. */
 function reportLost(names, sentence) {
   if (names.length === 0) return;
   const more = names.length > NAMES_SHOWN ? [`and ${names.length - NAMES_SHOWN} more`] : [];
   throw new OperatorError([sentence, ...names.slice(0, NAMES_SHOWN), ...more].join('\n'));
+}
+
+function printProgress() {
+  let printedAt = performance.now();
+  function step(line) {
+    printedAt = performance.now();
+    console.log(line);
+  }
+  return { step, during: (line) => performance.now() - printedAt > PROGRESS_EVERY_MS && step(line) };
 }
 
 export default function addCommands(program) {
@@ -34,5 +44,16 @@ export default function addCommands(program) {
       const { copied, lost } = await restore(config, path.resolve(dir));
       console.log(`Restored the database and ${copied} media files.`);
       reportLost(lost, 'These files are missing or damaged in the backup, and were left out:');
+    });
+
+  program
+    .command('copy-database')
+    .description('copy the SQLite database in DATA_DIR into the empty PostgreSQL database at DATABASE_URL')
+    .action(async () => {
+      const config = loadConfig();
+      const { copyDatabase } = await import('./copyDatabase.js');
+      const { tables, rows } = await copyDatabase(config, printProgress());
+      console.log(`Copied and verified ${rows} rows in ${tables} tables.`);
+      console.log('Start the server with this DATABASE_URL and the same DATA_DIR, which keeps the media.');
     });
 }

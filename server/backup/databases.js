@@ -1,13 +1,13 @@
 // What a backup needs of each database. Nothing here migrates: a backup before an upgrade must change nothing.
-import { execFile } from 'node:child_process';
-import { existsSync, fdatasyncSync } from 'node:fs';
-import { copyFile, open, rename } from 'node:fs/promises';
-import { promisify } from 'node:util';
+import { createReadStream, fdatasyncSync } from 'node:fs';
+import { open, rename, writeFile } from 'node:fs/promises';
 import Database from 'better-sqlite3';
 import { Client } from '../db/postgres.js';
-import { sqliteFile } from '../db/sqlite.js';
+import { assertReadyToFill } from '../db/postgresChecks.js';
+import { existingSqliteFile, sqliteFile } from '../db/sqlite.js';
 import { syncToDisk } from '../diskSync.js';
 import { OperatorError } from '../operatorError.js';
+import { runPostgresTool } from './postgresTools.js';
 
 export const DUMP_NAMES = { SQLite: 'dispatch.sqlite', PostgreSQL: 'dispatch.pgdump' };
 
@@ -28,8 +28,7 @@ async function copySnapshot(db, file) {
 function sqlite({ dataDir }) {
   const live = sqliteFile(dataDir);
   async function withDatabase(work) {
-    if (!existsSync(live)) throw new OperatorError(`There is no database in ${dataDir}. Check DATA_DIR.`);
-    const db = new Database(live, { fileMustExist: true, timeout: 10_000 });
+    const db = new Database(existingSqliteFile(dataDir), { fileMustExist: true, timeout: 10_000 });
     try {
       return await work(db);
     } finally {
@@ -41,9 +40,10 @@ function sqlite({ dataDir }) {
     kind: 'SQLite',
     rows: (query) => withDatabase((db) => db.prepare(query).all()),
     dump: (file) => withDatabase((db) => copySnapshot(db, file)),
-    isEmpty: async () => true,
+    assertReadyToFill() {},
     async load(file) {
-      await copyFile(file, `${live}.partial`);
+      // Not `copyFile`, which would carry over the mode of a backup that others can read.
+      await writeFile(`${live}.partial`, createReadStream(file));
       await syncToDisk(`${live}.partial`);
       await rename(`${live}.partial`, live);
       await syncToDisk(dataDir);
@@ -53,15 +53,9 @@ function sqlite({ dataDir }) {
 
 const UNDEFINED_TABLE = '42P01';
 
-// Not through `URL`, which refuses the form for a Unix socket and re-encodes the other parameters.
-const withoutPassword = (url) =>
-  url.replace(/^(\w+:\/\/[^:/?]*):[^/?]*@/, '$1@').replace(/(?<=[?&])password=[^&]*&?/, '');
-
 function postgres({ databaseUrl }) {
-  const newClient = () => new Client({ connectionString: databaseUrl });
-
   async function rows(query) {
-    const client = newClient();
+    const client = new Client({ connectionString: databaseUrl });
     await client.connect().catch((error) => {
       throw new OperatorError(`Cannot open the database at DATABASE_URL: ${error.message || error.code}`);
     });
@@ -75,24 +69,13 @@ function postgres({ databaseUrl }) {
     }
   }
 
-  /** Every user of the machine can read a command line, so the password travels in the environment. */
-  async function run(tool, ...args) {
-    const env = { ...process.env, PGPASSWORD: newClient().password ?? undefined };
-    const connection = ['--no-password', `--dbname=${withoutPassword(databaseUrl)}`];
-    await promisify(execFile)(tool, [...connection, ...args], { env }).catch((error) => {
-      throw new OperatorError(
-        error.code === 'ENOENT'
-          ? `${tool} is not on the PATH. Install PostgreSQL’s client tools, as new as the server or newer.`
-          : `${tool} failed: ${error.stderr.trim() || error.signal}`,
-      );
-    });
-  }
+  const run = (...command) => runPostgresTool(databaseUrl, ...command);
 
   return {
     kind: 'PostgreSQL',
     rows,
     dump: (file) => run('pg_dump', '--format=custom', `--file=${file}`),
-    isEmpty: async () => (await rows('select 1 from pg_stat_user_tables limit 1')).length === 0,
+    assertReadyToFill: () => assertReadyToFill(rows),
     // The new database may belong to another role, and only an extension's owner may comment on it.
     load: (file) =>
       run('pg_restore', '--single-transaction', '--no-owner', '--no-privileges', '--no-comments', file),

@@ -47,9 +47,7 @@ async function openBackup(folder, database) {
 export async function restore(config, folder) {
   const database = databaseOf(config);
   const { dump, media } = await openBackup(folder, database);
-  if (!(await database.isEmpty())) {
-    throw new OperatorError('The database at DATABASE_URL is not empty. Create a new one to restore into.');
-  }
+  await database.assertReadyToFill();
 
   // One spoilt photo must not keep a firm from everything else.
   const lost = [];

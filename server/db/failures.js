@@ -7,6 +7,9 @@ const OUTAGE_MESSAGE = /^(Connection terminated|timeout (expired|exceeded)|Clien
 /** Whether storage is out of reach or full, so that the same request may succeed later. */
 export const isOutage = (error) => OUTAGE_CODE.test(error.code) || OUTAGE_MESSAGE.test(error.message);
 
+/** Another process holds SQLite's write lock. */
+export const isLocked = (error) => /^SQLITE_BUSY/.test(error.code);
+
 export const isDeadlock = (error) => error.code === '40P01';
 
 export const isUniqueViolation = ({ code }) =>

@@ -8,6 +8,9 @@ export const locked = (db, query) => (isPostgres(db) ? query.forNoKeyUpdate() : 
 /** The column type for ids and words: bytewise order on both databases, so that ranges and cursors agree. */
 export const keyText = (db) => (isPostgres(db) ? sql`text collate "C"` : 'text');
 
+/** Gives `rows(text)`, for statements with no parameters. */
+export const rowsFrom = (db) => async (text) => (await sql.raw(text).execute(db)).rows;
+
 class Placeholder {
   constructor(name) {
     this.name = name;

@@ -4,6 +4,9 @@ export const READER_THREADS = 3;
 
 /** Runs each query on one of a few threads, which start with the first. */
 class ThreadDriver extends DummyDriver {
+  running = new Set();
+  paused = null;
+
   constructor(file) {
     super();
     this.file = file;
@@ -24,11 +27,21 @@ class ThreadDriver extends DummyDriver {
   async acquireConnection() {
     return {
       executeQuery: async ({ sql, parameters }) => {
-        const { rows, failure } = await this.pool.run({ sql, parameters });
+        while (this.paused) await this.paused;
+        const read = this.pool.run({ sql, parameters });
+        this.running.add(read);
+        const { rows, failure } = await read.finally(() => this.running.delete(read));
         if (failure) throw Object.assign(new Error(), failure);
         return { rows };
       },
     };
+  }
+
+  /** Runs `work` once the reads under way are over, and starts no other until it is done. */
+  whilePaused(work) {
+    const done = Promise.allSettled(this.running).then(work);
+    this.paused = Promise.allSettled([done]).then(() => (this.paused = null));
+    return done;
   }
 
   destroy() {
@@ -37,7 +50,8 @@ class ThreadDriver extends DummyDriver {
 }
 
 /** A read-only handle on a database file. SQLite works in the caller's thread, where a long read would stop everything. */
-export const sqliteReaders = (file) =>
-  new Kysely({
-    dialect: Object.assign(new SqliteDialect({}), { createDriver: () => new ThreadDriver(file) }),
-  });
+export function sqliteReaders(file) {
+  const driver = new ThreadDriver(file);
+  const db = new Kysely({ dialect: Object.assign(new SqliteDialect({}), { createDriver: () => driver }) });
+  return Object.assign(db, { whilePaused: (work) => driver.whilePaused(work) });
+}

@@ -1,11 +1,14 @@
-import { mkdir } from 'node:fs/promises';
-import { Kysely } from 'kysely';
+import { Kysely, sql } from 'kysely';
 import { createClock } from '../clock.js';
 import { OperatorError } from '../operatorError.js';
 import { createBus } from '../realtime/bus.js';
+import { prepareDataFolder } from './dataFolder.js';
 import { migrate } from './migrate.js';
+import { assertUtf8 } from './postgresChecks.js';
+import { rowsFrom } from './queries.js';
 import { sqliteDialect, sqliteFile } from './sqlite.js';
 import { sqliteReaders } from './sqliteReaders.js';
+import { trimWal } from './walLimit.js';
 import { createWriter } from './writer.js';
 
 /**
@@ -16,10 +19,13 @@ import { createWriter } from './writer.js';
 export async function openStore(config, log = console) {
   let db;
   try {
-    await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
+    await prepareDataFolder(config.dataDir, log);
     const dialect = config.databaseUrl ? (await import('./postgres.js')).postgresDialect : sqliteDialect;
     db = new Kysely({ dialect: await dialect(config) });
+    if (config.databaseUrl) await assertUtf8(rowsFrom(db));
     await migrate(db);
+    // From here on the writer does the waiting.
+    if (!config.databaseUrl) await sql`pragma busy_timeout = 0`.execute(db);
   } catch (error) {
     await db?.destroy();
     if (error instanceof OperatorError) throw error;
@@ -30,14 +36,16 @@ export async function openStore(config, log = console) {
   }
   const bus = await createBus(config, log);
   const clock = config.clock ?? createClock();
-  const { write, idle } = createWriter(db, bus, clock, config.dataDir);
-  const longReads = config.databaseUrl || config.inMemory ? db : sqliteReaders(sqliteFile(config.dataDir));
+  const { idle, ...writer } = createWriter(db, bus, clock, config);
+  const file = config.databaseUrl || config.inMemory ? null : sqliteFile(config.dataDir);
+  const longReads = file ? sqliteReaders(file) : db;
   return {
     db,
     longReads,
     bus,
     clock,
-    write,
+    ...writer,
+    trimWal: async () => file && trimWal(db, longReads, file),
     async close() {
       await idle();
       await bus.close();

@@ -108,7 +108,7 @@ export async function forgetOldReplies({ db, clock, write }) {
   const old = db
     .selectFrom('reply_packs')
     .selectAll()
-    .where('lastAt', '<', clock.now() - KEPT_MS)
+    .where('lastAt', '<', clock.steadyNow() - KEPT_MS)
     .limit(1);
   for (let pack; (pack = await old.executeTakeFirst());) {
     await write(async (trx) => {

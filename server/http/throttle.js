@@ -1,5 +1,6 @@
 import rateLimit from '@fastify/rate-limit';
 import { Refusal } from '../../domain/errors.js';
+import { MINUTE } from '../clock.js';
 
 const KEYS_HELD = 50_000;
 
@@ -12,11 +13,17 @@ export async function addThrottles(app) {
 
   app.decorate('throttle', (options) => {
     if (!app.config.rateLimits) return { count() {}, refund() {} };
-    const limiter = app.createRateLimit({ cache: KEYS_HELD, ...options });
+    const newLimiter = () => app.createRateLimit({ cache: KEYS_HELD, ...options });
+    let limiter = newLimiter();
     return {
       async count(request, reply) {
-        const { isExceeded, ttlInSeconds } = await limiter(request);
+        const { isExceeded, ttl, ttlInSeconds, timeWindow } = await limiter(request);
         if (!isExceeded) return;
+        // The library counts by the system's clock. Once that is set back, a window would last until it had caught up.
+        if (ttl > timeWindow + MINUTE) {
+          limiter = newLimiter();
+          return;
+        }
         reply.header('retry-after', Math.max(1, ttlInSeconds));
         throw new Refusal('rate_limited');
       },

@@ -25,7 +25,10 @@ onBothDatabases('media', (server) => {
   });
 
   const sweepAfter = (days) =>
-    sweepUploads({ write: server.app.write, clock: { now: () => server.clock.now() + days * DAY } }, files);
+    sweepUploads(
+      { write: server.app.write, clock: { steadyNow: () => server.clock.now() + days * DAY } },
+      files,
+    );
   const statusFor = async (client, key) => (await client.request('GET', `/media/${key}`)).status;
 
   test('an upload comes back byte for byte, whatever it was called, and is cached privately', async () => {
@@ -171,7 +174,7 @@ onBothDatabases('media', (server) => {
   test('a sweep racing an attach or a second upload never leaves a key without its file', async () => {
     // On PostgreSQL the sweep runs on another server, so that the two transactions truly overlap.
     const sweeper = server.database === 'PostgreSQL' ? await server.startPeer() : server;
-    const later = { now: () => server.clock.now() + 31 * DAY };
+    const later = { steadyNow: () => server.clock.now() + 31 * DAY };
     try {
       for (let round = 0; round < 10; round += 1) {
         const photo = await newPhoto();

@@ -85,7 +85,7 @@ async function removeUnusedFiles(trx, files) {
 export async function sweepUploads({ write, clock }, files) {
   let forgotten;
   do {
-    forgotten = await write((trx) => forgetUploads(trx, clock.now() - UNATTACHED_LIFE_MS));
+    forgotten = await write((trx) => forgetUploads(trx, clock.steadyNow() - UNATTACHED_LIFE_MS));
     await write((trx) => removeUnusedFiles(trx, files));
   } while (forgotten === SWEEP_BATCH);
   await files.removePartials();

@@ -14,9 +14,10 @@ const NEWEST_FIRST = { ...OLDEST_FIRST, direction: 'desc' };
 const LAST_RECEIVED_FIRST = { ...BY_ID, direction: 'desc' };
 
 /** The stored Task, of any organisation, as it is now; or undefined. Not for use inside a write. */
-export async function findTask({ db, clock, write }, id) {
+export async function findTask({ db, clock, tryWrite }, id) {
   const task = await readTask(db, id);
-  return task && isDueToExpire(task, clock.now()) ? write((trx) => lockTask(trx, id)) : task;
+  if (!task || !isDueToExpire(task, clock.now())) return task;
+  return (await tryWrite((trx) => lockTask(trx, id))) ?? task;
 }
 
 /** The user's view of the task now, or at the end of one attempt. A driver keeps only the attempts that they finished. */

@@ -5,6 +5,7 @@ import path from 'node:path';
 import { describe, test } from 'node:test';
 import Database from 'better-sqlite3';
 import { unsafeUniformIntDistribution as between, xoroshiro128plus } from 'pure-rand';
+import { DAY } from '../clock.js';
 import { loadConfig } from '../config.js';
 import { sqliteFile } from '../db/sqlite.js';
 import { openStore } from '../db/store.js';
@@ -40,6 +41,9 @@ onBothDatabases('a real server under mixed load', (server) => {
     running = await spawnServer({ ...server.storage.env, RATE_LIMITS: 'off' });
     server.url = running.url;
   }
+
+  const takeAllRoom = () =>
+    process.env.FILL_DISK ? fillDisk(server.config.dataDir) : limitFiles(running.child);
 
   async function underLoad(t, disturb) {
     org ??= await server.createOrg();
@@ -78,9 +82,7 @@ onBothDatabases('a real server under mixed load', (server) => {
       await load.advance(20);
       // Nor can the log be written.
       running.child.stderr.destroy();
-      const makeRoom = await (process.env.FILL_DISK
-        ? fillDisk(server.config.dataDir)
-        : limitFiles(running.child));
+      const makeRoom = await takeAllRoom();
       const untilRefused = (client, path, body) =>
         eventually(
           `a 503 for ${path}`,
@@ -97,6 +99,29 @@ onBothDatabases('a real server under mixed load', (server) => {
       }
       await load.advance(20);
     }),
+  );
+
+  test(
+    'on such a disk reads go on though a task is due to expire, and /health tells',
+    ON_LINUX,
+    async (t) => {
+      await server.restart();
+      const { admin, addDriver, taskFor } = await server.createOrg();
+      const due = await taskFor(await addDriver(), 'assigned', taskDetails(Date.now() - 2 * DAY));
+      await server.close();
+      await start();
+      t.after(() => running.stop('SIGKILL'));
+      const makeRoom = await takeAllRoom();
+      try {
+        assert.match((await admin.refused('unavailable', 'GET', '/health')).message, /disk is full/);
+        for (const read of [`/tasks/${due.id}`, '/tasks', '/history', '/activity', '/positions'])
+          await admin.get(read);
+      } finally {
+        await makeRoom();
+      }
+      await admin.get('/health');
+      assert.equal((await admin.get('/tasks')).items[0].status, 'expired');
+    },
   );
 });
 

@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { appendFileSync, copyFileSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -27,9 +27,9 @@ export async function freePort() {
 
 /**
  * Starts a throwaway PostgreSQL on loopback and gives `{url, pause, resume, stop}`, or null if none is installed.
- * It skips syncing to disk unless `durable`.
+ * It skips syncing to disk unless `durable`. `tls` is the `{cert, key}` files to offer.
  */
-export async function startPostgres({ durable = false } = {}) {
+export async function startPostgres({ durable = false, tls } = {}) {
   const programs = findPostgres();
   if (!programs) return null;
   const home = mkdtempSync(path.join(tmpdir(), 'dispatch-postgres-'));
@@ -57,6 +57,12 @@ export async function startPostgres({ durable = false } = {}) {
   const resume = () => run('pg_ctl', '-w', '-l', path.join(home, 'log'), '-o', options, 'start');
   const pause = () => run('pg_ctl', '-w', '-m', 'fast', 'stop');
   run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
+  if (tls) {
+    copyFileSync(tls.cert, path.join(data, 'server.crt'));
+    copyFileSync(tls.key, path.join(data, 'server.key'));
+    appendFileSync(path.join(data, 'postgresql.conf'), 'ssl = on\n');
+    if (asRoot) execFileSync('chown', ['-R', 'nobody', data]);
+  }
   resume();
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,

@@ -9,13 +9,16 @@ import path from 'node:path';
 import { json } from 'node:stream/consumers';
 import { after, describe, test } from 'node:test';
 import WebSocket from 'ws';
+import { runPostgresTool } from '../backup/postgresTools.js';
 import { startServer } from '../serve.js';
+import { runCommand } from './command.js';
 import { suiteServer } from './harness.js';
 import { eventually } from './mixedLoad.js';
-import { freePort } from './postgres.js';
+import { findPostgres, freePort, startPostgres } from './postgres.js';
 import { formWith, newPhoto } from './proofFixtures.js';
 
 const NEEDS_NGINX = { skip: Boolean(spawnSync('nginx', ['-v']).error) && 'nginx is not on the PATH' };
+const NEEDS_INITDB = { skip: !findPostgres() && 'PostgreSQL is not installed' };
 
 describe('TLS', () => {
   const home = mkdtempSync(path.join(tmpdir(), 'dispatch-tls-'));
@@ -66,6 +69,30 @@ describe('TLS', () => {
     const largest = Buffer.concat([await newPhoto()], 15 * 1024 * 1024);
     assert.equal((await post(`${url}/media`, formWith(largest), { authorization })).status, 201);
   }
+
+  test('the server and its backups agree on what sslmode checks', NEEDS_INITDB, async (t) => {
+    const postgres = await startPostgres({ tls });
+    t.after(postgres.stop);
+    const run = (query, ...command) =>
+      runCommand(command, { DATA_DIR: path.join(home, 'data'), DATABASE_URL: `${postgres.url}?${query}` });
+    const [untrusted, mistyped, trusted] = await Promise.all(
+      ['sslmode=require', 'sslmode=requre', `sslmode=require&sslrootcert=${tls.cert}`].map((query) =>
+        run(query, 'demo-requests'),
+      ),
+    );
+    assert.match(untrusted.stderr, /^Cannot open the database.*self.signed certificate/);
+    assert.match(mistyped.stderr, /unknown sslmode/);
+    assert.deepEqual([trusted.code, trusted.stderr], [0, '']);
+
+    const dump = (query, host = '127.0.0.1') =>
+      runPostgresTool(`${postgres.url.replace('127.0.0.1', host)}?${query}`, 'pg_dump', '--schema-only');
+    const verified = `sslmode=verify-full&sslrootcert=${tls.cert}`;
+    await dump(verified);
+    await dump('sslmode=no-verify');
+    await dump('uselibpqcompat=true&sslmode=require');
+    await assert.rejects(dump('sslmode=verify-full'), /certificate verify failed/);
+    await assert.rejects(dump(verified, 'localhost'), /does not match host name/);
+  });
 
   /** Starts nginx in front of `upstream`, as docs/operations.md sets it up, and gives its address. */
   async function startNginx(t, upstream) {

@@ -27,7 +27,7 @@ export async function eraseOffShift(app) {
   const due = await app.db
     .selectFrom('shift_ends')
     .selectAll()
-    .where('receivedAt', '<', app.clock.now() - GRACE_MS)
+    .where('receivedAt', '<', app.clock.steadyNow() - GRACE_MS)
     .execute();
   for (const end of due) await app.write((trx) => eraseAfter(trx, end));
 }

@@ -34,7 +34,7 @@ export async function forgetOldPositions(app) {
     .where('positionRetentionDays', 'is not', null)
     .execute();
   for (const org of orgs) {
-    const cutoff = keptFrom(org, app.clock.now());
+    const cutoff = keptFrom(org, app.clock.steadyNow());
     const drivers = await app.longReads
       .selectFrom('users')
       .innerJoin('markers', 'markers.userId', 'users.id')

@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import { ACTIVE_STATUSES, isActive } from '../../domain/tasks/statuses.js';
 import { AFTERMATH_MS } from '../../domain/tracking/arrival.js';
+import { MAX_AHEAD_MS } from '../../domain/tracking/fix.js';
 import { isOnShift, openPeriods } from '../../domain/tracking/shift.js';
 import { idList } from '../db/bulk.js';
 import { prepared } from '../db/queries.js';
@@ -75,8 +76,11 @@ export const periodsBetween = async (db, userId, from, to) => ({
 });
 
 /** Those of a driver's fixes, in time order, that fall in a shift, open or ended. */
-export async function keepOnShift(db, userId, fixes) {
-  const periods = await periodsBetween(db, userId, fixes[0].at, fixes.at(-1).at);
+export async function keepOnShift(trx, userId, fixes) {
+  const { sharing, working } = await periodsBetween(trx, userId, fixes[0].at, fixes.at(-1).at);
+  // A period that ended while the clock ran fast is over, though its end seems still to come.
+  const isCredible = ({ to }) => to === null || to <= trx.now() + MAX_AHEAD_MS;
+  const periods = { sharing: sharing.filter(isCredible), working: working.filter(isCredible) };
   return fixes.filter((fix) => isOnShift(periods, fix.at));
 }
 

@@ -36,6 +36,7 @@ export function takeSocketFixes(app, record) {
   const waiting = [];
 
   const commitSoon = paced(app, COMMIT_EVERY_MS, async () => {
+    await app.checkClock();
     let batch;
     // Taken only when the write has its turn, so that what arrives until then need not wait for the next.
     await app.write((trx) => recordBatch(trx, record, (batch ??= waiting.splice(0, MOST_IN_A_COMMIT))));

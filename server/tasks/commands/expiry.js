@@ -19,9 +19,9 @@ export async function lockTask(trx, id) {
   return saveTask(trx, task, expire(task, { at }), { type: 'expired', at });
 }
 
-/** Call before reading many tasks: expiry must not wait for the timer. */
+/** Call before reading many tasks: expiry must not wait for the timer. While nothing can be written, they stay due. */
 export async function expireDue(app) {
   const { rows } = await dueTasks(app.db, { now: app.clock.now() });
-  await Promise.all(rows.map(({ id }) => app.write((trx) => lockTask(trx, id))));
-  if (rows.length === EXPIRY_BATCH) await expireDue(app);
+  const tasks = await Promise.all(rows.map(({ id }) => app.tryWrite((trx) => lockTask(trx, id))));
+  if (rows.length === EXPIRY_BATCH && tasks.every(Boolean)) await expireDue(app);
 }

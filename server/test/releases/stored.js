@@ -29,23 +29,29 @@ async function loadDump(connectionString, dump) {
   await client.query(dump.toString()).finally(() => client.end());
 }
 
-/**
- * Starts today's server on a copy of what `release` stored, and gives `{app, url, clock, env, record, stop}`.
- * Its clock goes on from where the release stopped, so no token, task or fix ever grows old.
- */
-export async function upgradeFrom(release, database) {
+/** Puts what `release` stored on one of the databases in the storage of `env`, and gives its record. */
+export async function storeRelease(release, database, env) {
   const read = (part) => gunzipSync(readFileSync(path.join(FOLDER, release, FILES[database][part])));
-  const record = JSON.parse(read('record'));
+  await cp(path.join(FOLDER, release, 'media'), path.join(env.DATA_DIR, 'media'), { recursive: true });
+  if (database === 'PostgreSQL') await loadDump(env.DATABASE_URL, read('data'));
+  else await writeFile(path.join(env.DATA_DIR, 'dispatch.sqlite'), read('data'));
+  return JSON.parse(read('record'));
+}
+
+/** Its clock goes on from where the release stopped, so no token, task or fix ever grows old. */
+export async function serveStored(storage, record) {
+  const clock = createClock();
+  clock.advance(record.stoppedAt - clock.now());
+  return { ...(await startServer(configOf(storage, clock))), clock };
+}
+
+/** Starts today's server on a copy of what `release` stored, and gives `{app, url, clock, env, record, stop}`. */
+export async function upgradeFrom(release, database) {
   const storage = await createStorage(database);
   const { env } = storage;
   try {
-    await cp(path.join(FOLDER, release, 'media'), path.join(env.DATA_DIR, 'media'), { recursive: true });
-    if (env.DATABASE_URL) await loadDump(env.DATABASE_URL, read('data'));
-    else await writeFile(path.join(env.DATA_DIR, 'dispatch.sqlite'), read('data'));
-
-    const clock = createClock();
-    clock.advance(record.stoppedAt - clock.now());
-    const { app, url, close } = await startServer(configOf(storage, clock));
+    const record = await storeRelease(release, database, env);
+    const { app, url, clock, close } = await serveStored(storage, record);
     return { app, url, clock, env, record, stop: () => close().finally(storage.remove) };
   } catch (error) {
     await storage.remove();

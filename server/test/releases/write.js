@@ -47,6 +47,8 @@ async function writeDevice({ url }, day) {
 async function assertOneOfEverything(server, day) {
   const { db } = server.app;
   for (const { name } of await db.introspection.getTables()) {
+    // It has rows only for some days after a wrong clock.
+    if (name === 'positions_ahead') continue;
     const row = await db.selectFrom(name).selectAll().executeTakeFirst();
     assert.ok(row, `workingDay.js leaves the table ${name} empty`);
   }
