@@ -8,10 +8,23 @@ const ofTask = prepared((db, $) =>
   db.selectFrom('pods').select(['fingerprint', 'pod']).where('taskId', '=', $.taskId),
 );
 
-/** A Pod is kept for ever and seldom read, so its column holds it compressed. Releases up to 0.2.0 stored plain JSON. */
-export const storedPod = (pod) => deflateSync(JSON.stringify(pod)).toString('base64');
+// Stored Pods can be read only with these very bytes. A new field need not be among them.
+const dictionary = Buffer.from(
+  `id taskId attempt state reviewReason reviewedAt reviewedBy reviewedByName driverId driverName vehicle registration
+  label capturedAt receivedAt lat lng accuracyM distanceM photoKeys photos key sha256 width height takenAt caption
+  quality signatureKey signatureSha256 signerName signedAt note task title customerName customerPhone address
+  approximate windowStart windowEnd instructions requiresSignature version delivered stockLineId sku description
+  expectedQty deliveredQty reason steps text done doneAt costs amountMinor currency additions flags`
+    .split(/\s+/)
+    .map((name) => `,"${name}":`)
+    .join(''),
+);
 
-const jsonOf = ({ pod }) => (pod.startsWith('{') ? pod : inflateSync(Buffer.from(pod, 'base64')));
+/** A Pod is kept for ever and seldom read, so its column holds it compressed. Releases up to 0.2.0 stored plain JSON. */
+export const storedPod = (pod) => deflateSync(JSON.stringify(pod), { dictionary }).toString('base64');
+
+const jsonOf = ({ pod }) =>
+  pod.startsWith('{') ? pod : inflateSync(Buffer.from(pod, 'base64'), { dictionary });
 
 export const toPod = (row) => JSON.parse(jsonOf(row));
 export const bytesOfPod = (row) => Buffer.byteLength(jsonOf(row));
