@@ -7,6 +7,7 @@ import { apiClient } from '../../e2e/support/firm';
 import { createChance } from '../../server/demo/chance';
 import { newFirm, wipePhone } from './phone';
 import { radio } from './radio';
+import { orderAtTwoDesks } from './simulation/desks';
 import { badNetwork } from './simulation/faults';
 import { dispatcherMove, driverMove, unlessRefused, visitInVain } from './simulation/moves';
 import { SimulatedPhone } from './simulation/phone';
@@ -23,7 +24,7 @@ afterEach(async () => {
   await wipePhone();
 });
 
-async function playDay(world, drivers) {
+async function playDay(world, drivers, desks) {
   const { chance } = world;
   const mishaps = [
     (phone) => phone.setSignal(!phone.signal),
@@ -40,6 +41,7 @@ async function playDay(world, drivers) {
     else if (chance.oneIn(7)) await chance.pick(mishaps)(chance.pick(phones));
     else await driverMove(phone, phone.tasks(), world).catch(unlessRefused);
     if (chance.oneIn(2)) await readingMove(chance.pick(phones), world);
+    if (move % 20 === 19) await orderAtTwoDesks(desks, world);
     // Stands for the retry timers, which a day this short would never reach.
     chance.pick(phones).wake();
     await new Promise((resolve) => setTimeout(resolve, chance.between(0, 6)));
@@ -137,14 +139,17 @@ test.each(SEEDS)(
       .jpeg()
       .toBuffer();
     const drivers = people.map((person) => new SimulatedPhone(person));
-    phones = [...drivers, new SimulatedPhone(await firm.addDispatcher())];
+    const desks = [await firm.addDispatcher(), await firm.addDispatcher()].map(
+      (person) => new SimulatedPhone(person),
+    );
+    phones = [...drivers, ...desks];
     for (const phone of phones) await phone.start();
 
     radio.intercept = badNetwork(
       chance,
       (header) => phones.find(({ token }) => header === `Bearer ${token}`)?.signal,
     );
-    await playDay({ chance, firm, group, drivers: people, shot }, drivers);
+    await playDay({ chance, firm, group, drivers: people, shot }, drivers, desks);
     radio.intercept = null;
     for (const phone of phones) await settle(phone);
 

@@ -14,7 +14,7 @@ function describe(task, change) {
 }
 
 export function ChangedMark({ task }) {
-  return useUnreadChanges(task).unread.length > 0 && <Pill label="Changed" icon={ICON} tone="warning" />;
+  return useUnreadChanges(task).unread.length > 0 && <Pill label="Changed" icon={ICON} tone="info" />;
 }
 
 /** Shows a driver what the office changed, until they say that they have read it. */
