@@ -25,9 +25,11 @@ import { loggerOptions } from './http/logging.js';
 import { addThrottles } from './http/throttle.js';
 import { SocketUpgradesOnly } from './http/upgrades.js';
 import { addRequestChecks, ZOD_SCHEMAS } from './http/validation.js';
+import { createJobs } from './jobs/runner.js';
 import mediaRoutes from './media/routes.js';
 import messageRoutes from './messages/routes.js';
 import geocodeRoutes from './places/addresses/routes.js';
+import { createMaps } from './places/map/currentMap.js';
 import mapRoutes from './places/map/routes.js';
 import proofRoutes from './proofs/routes.js';
 import pushService from './push/pushService.js';
@@ -78,6 +80,8 @@ async function addServices(app, config) {
   app.decorate('tokens', await createTokens(app));
   app.decorate('signIns', createSignIns(app));
   app.decorate('contacts', createContacts(app));
+  app.decorate('jobs', createJobs(app));
+  app.decorate('maps', await createMaps(app));
   await watchClock(app);
 }
 

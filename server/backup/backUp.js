@@ -16,6 +16,7 @@ import {
   syncFolders,
   writeMedia,
 } from './folders.js';
+import { backUpMap } from './map.js';
 
 /** The hash of each file that a proof, task or message holds, by its path. */
 async function attachedMedia(database, dataDir) {
@@ -53,6 +54,7 @@ export async function backUp(config, folder) {
     await syncToDisk(dump);
     yield `${await checksumOf(dump)}  ${name}\n`;
     yield* Readable.from(mediaNames(config.dataDir)).map(copy, COPIES_AT_ONCE);
+    yield* backUpMap(config.dataDir, folder);
   }
 
   await fillEmptyFolder(folder, 'Give each backup a folder of its own.', async () => {

@@ -251,6 +251,15 @@ export const ROUTES = {
   ],
   'GET /geocode': [ANY_DISPATCH, () => ({ query: { q: '1 Confi' } })],
   'GET /basemap': [SIGNED_IN],
+  'GET /basemap/tiles/:mapId/:z/:x/:y': [ANYONE, () => ({ params: { mapId: 'any', z: 1, x: 1, y: 0 } })],
+  'GET /map': [SIGNED_IN],
+  'GET /map/status': [ANY_ADMIN],
+  // Nobody may here, where the server holds several organisations.
+  'PUT /map/uploads/:id': [[], () => ({ params: { id: randomUUID() }, query: { size: 9, offset: 0 } })],
+  'POST /map/uploads/:id/import': [
+    [],
+    () => ({ params: { id: randomUUID() }, body: { name: 'a', size: 9 } }),
+  ],
 };
 
 /** A request to `route` that succeeds for those who may make it, as `{method, url, params, query, body}`. */

@@ -1,7 +1,7 @@
 /** The basemap stays in muted navy, so that the status colours on it stand out. */
 export const palette = {
   land: '#10161C',
-  water: '#06243A',
+  water: '#0A2B45',
   park: '#12291F',
   grid: 'rgba(255, 255, 255, 0.06)',
   border: '#3A4A58',
@@ -12,4 +12,30 @@ export const palette = {
   ink: '#000',
   paper: '#FFF',
   cluster: '#1A1A1A',
+};
+
+/** The imported map. A road is lighter the more it matters, and none takes a status colour. */
+export const streetPalette = {
+  ground: { built: '#141B23', wood: '#10201B', green: '#13261E', paved: '#19222B' },
+  building: '#1E2832',
+  wall: '#2A3642',
+  roads: {
+    path: '#35434F',
+    lane: '#2D3945',
+    street: '#354351',
+    tertiary: '#405060',
+    secondary: '#4B5D6F',
+    primary: '#566A7E',
+    motorway: '#6F6F68',
+  },
+  railway: '#4A525C',
+  arrow: '#8FA0AF',
+  names: {
+    town: '#E8EEF3',
+    district: '#9FB0BF',
+    street: '#C6D2DC',
+    door: '#B4C1CC',
+    business: '#A89F8A',
+    water: '#6FA3CC',
+  },
 };

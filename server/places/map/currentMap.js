@@ -32,6 +32,7 @@ export async function createMaps(app) {
       if (id === seenId) return;
       seenId = id;
       await switchTo(id && (await readMap(dataDir, id)));
+      app.hub.sendTo(app.hub.all, 'directory.changed', { kind: 'basemap' });
     });
 
   await refresh();

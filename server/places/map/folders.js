@@ -26,17 +26,27 @@ export async function readMap(dataDir, id) {
   return { ...JSON.parse(await readFile(path.join(folder, SUMMARY), 'utf8')), id, folder };
 }
 
-/** Makes a finished folder the current map, in one step that a power cut cannot split. */
-export async function publishMap(dataDir, folder, found) {
-  const [maps, id] = [mapsFolder(dataDir), newId()];
-  await writeFile(path.join(folder, SUMMARY), JSON.stringify(found));
-  await writeFile(path.join(folder, POINTER), id);
+export async function syncTree(folder) {
   for (const name of [...(await readdir(folder, { recursive: true })), '.']) {
     await syncToDisk(path.join(folder, name));
   }
-  await rename(folder, path.join(maps, id));
+}
+
+/** One step that a power cut cannot split. */
+export async function makeCurrent(dataDir, id) {
+  const maps = mapsFolder(dataDir);
+  await writeFile(path.join(maps, id, POINTER), id, { flush: true });
   await rename(path.join(maps, id, POINTER), path.join(maps, POINTER));
   await syncToDisk(maps);
+}
+
+/** Makes a finished folder the current map. */
+export async function publishMap(dataDir, folder, found) {
+  const id = newId();
+  await writeFile(path.join(folder, SUMMARY), JSON.stringify(found));
+  await syncTree(folder);
+  await rename(folder, path.join(mapsFolder(dataDir), id));
+  await makeCurrent(dataDir, id);
   return readMap(dataDir, id);
 }
 

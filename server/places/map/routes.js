@@ -4,7 +4,10 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import fastifyStatic from '@fastify/static';
 import { PUBLIC } from '../../http/access.js';
-import { PMTILES_URL, SHAPES_URL, resolveBasemap } from './source.js';
+import importRoutes from './importRoutes.js';
+import { mapSummary } from './queries.js';
+import { OPENSTREETMAP, PMTILES_URL, SHAPES_URL, resolveBasemap } from './source.js';
+import { describeTiles, tileRoutes } from './tiles/routes.js';
 
 // The map library fetches these itself, with no token; they hold nothing of any organisation.
 const MAP_DATA = { config: PUBLIC, schema: { hide: true } };
@@ -37,14 +40,24 @@ async function serveFile(app, file) {
   app.get(PMTILES_URL, MAP_DATA, (_request, reply) => reply.sendFile(path.basename(file)));
 }
 
-export default async function basemap(app) {
+/** The imported streets, unless BASEMAP names others. */
+function importedBasemap({ maps, config }) {
+  if (config.basemap || !maps.current()) return null;
+  const attribution = (config.demo && config.basemapAttribution) || OPENSTREETMAP;
+  return { ...describeTiles(maps.current()), attribution };
+}
+
+export default async function mapRoutes(app) {
   const { description, shapes, file } = await resolveBasemap(app.config);
   // Signed in only: a tile URL may hold the operator's key.
   app.get(
     '/basemap',
     { schema: { summary: 'What the browser draws under its markers' } },
-    async () => description,
+    async () => importedBasemap(app) ?? description,
   );
+  app.get('/map', { schema: { summary: 'What the imported map covers' } }, async () => mapSummary(app));
+  app.register(tileRoutes);
+  app.register(importRoutes);
   if (shapes) serveShapes(app, shapes);
   if (file) await serveFile(app, file);
 }

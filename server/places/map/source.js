@@ -6,7 +6,7 @@ import { countryOutlines } from './countries.js';
 export const SHAPES_URL = '/basemap/shapes.json';
 export const PMTILES_URL = '/basemap/streets.pmtiles';
 
-const OPENSTREETMAP = '© OpenStreetMap contributors';
+export const OPENSTREETMAP = '© OpenStreetMap contributors';
 const HEADER = { length: 127, magic: 'PMTiles\x03', tileType: 99, maxZoom: 101, bounds: 102 };
 const VECTOR_TILES = 1;
 

@@ -4,13 +4,17 @@ import { colors, fonts } from '../../../constants/theme';
 import { MAX_ZOOM, MIN_ZOOM } from '../geometry';
 import { palette } from '../palette';
 import { addSceneLayer, viewOfMap } from './sceneLayer';
-import { loadShapes, shapesLayer } from './shapesLayer';
+import { distantShapesLayer, loadShapes, shapesLayer } from './shapesLayer';
+
+const COUNTRIES_UP_TO_ZOOM = 9;
 
 const BASEMAP_LAYERS = {
   tiles: async ({ url }) => L.tileLayer(url, { maxZoom: MAX_ZOOM, referrerPolicy: 'origin' }),
-  async pmtiles({ url, maxZoom }) {
-    const { leafletLayer } = await import('protomaps-leaflet');
-    return leafletLayer({ url, flavor: 'dark', maxDataZoom: maxZoom });
+  pmtiles: async (basemap) => (await import('./streetsLayer')).pmtilesLayer(basemap),
+  async vector(basemap) {
+    const { streetsLayer } = await import('./streetsLayer');
+    const countries = distantShapesLayer(basemap.countriesUrl, COUNTRIES_UP_TO_ZOOM);
+    return L.layerGroup([countries, streetsLayer(basemap, COUNTRIES_UP_TO_ZOOM + 1)]);
   },
   geojson: async ({ url }) => shapesLayer(await loadShapes(url)),
 };

@@ -127,3 +127,17 @@ export function shapesLayer(shapes) {
   };
   return layer;
 }
+
+/** Shapes that show only far out, and are not fetched until then. */
+export function distantShapesLayer(url, maxZoom) {
+  const layer = L.gridLayer({ maxZoom, updateWhenIdle: false });
+  layer.createTile = (coords, done) => {
+    const tile = document.createElement('div');
+    loadShapes(url).then((shapes) => {
+      tile.appendChild(shapesLayer(shapes).createTile(coords)).style.width = '100%';
+      done();
+    }, done);
+    return tile;
+  };
+  return layer;
+}

@@ -4,6 +4,7 @@ import Segments from '../../../components/ui/Segments';
 import { space } from '../../../constants/theme';
 import General from './General';
 import Groups from '../../fleet/Groups';
+import MapAdmin from '../../places/MapAdmin';
 import People from './People';
 import Vehicles from '../../fleet/Vehicles';
 
@@ -11,6 +12,7 @@ const SECTIONS = [
   { value: 'people', label: 'People', Content: People },
   { value: 'groups', label: 'Groups', Content: Groups },
   { value: 'vehicles', label: 'Vehicles', Content: Vehicles },
+  { value: 'map', label: 'Map', Content: MapAdmin },
   { value: 'general', label: 'General', Content: General },
 ];
 

@@ -1,10 +1,11 @@
 import { Platform, StyleSheet, View } from 'react-native';
 import { isAdmin } from '../../../../domain/accounts/access.js';
+import Button from '../../../components/ui/Button';
 import Notice from '../../../components/ui/Notice';
-import Text from '../../../components/ui/Text';
 import { momentWords } from '../../../components/ui/words';
-import { space } from '../../../constants/theme';
+import { colors, space } from '../../../constants/theme';
 import { useBasemap } from '../../../services/basemap.service';
+import { goTo } from '../../../services/navigation.service';
 import { useConnection } from '../../../services/socket.service';
 import { useAccount } from '../../../stores/session';
 
@@ -26,9 +27,14 @@ export default function MapNotes() {
         </View>
       )}
       {state !== 'offline' && admin && Platform.OS === 'web' && basemap?.streets === false && (
-        <Text variant="caption" style={styles.streets}>
-          For streets, set BASEMAP on the server.
-        </Text>
+        <Button
+          title="Add streets to this map"
+          icon="map-outline"
+          variant="secondary"
+          compact
+          style={styles.streets}
+          onPress={() => goTo('Admin', { section: 'map' })}
+        />
       )}
     </>
   );
@@ -36,5 +42,5 @@ export default function MapNotes() {
 
 const styles = StyleSheet.create({
   offline: { position: 'absolute', top: space.md, left: space.md, right: 64, maxWidth: 400 },
-  streets: { position: 'absolute', top: space.sm, left: space.md, right: 64, pointerEvents: 'none' },
+  streets: { position: 'absolute', top: space.md, left: space.md, backgroundColor: colors.page },
 });

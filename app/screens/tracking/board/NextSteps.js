@@ -35,6 +35,12 @@ export default function NextSteps({ drivers }) {
       <Text variant="section">No tasks today</Text>
       <SettingsGroup title="Next steps">
         <SettingsRow
+          icon={tick(hasStreets, 'map-outline')}
+          label="Add a street map"
+          hint={hasStreets ? 'Done' : 'One free file gives streets, addresses and road times.'}
+          onPress={admin('map')}
+        />
+        <SettingsRow
           icon={tick(vehicles.length, 'car-outline')}
           label="Add a vehicle"
           hint={vehicles.length ? 'Done' : 'A driver needs one to start a task.'}
@@ -51,22 +57,6 @@ export default function NextSteps({ drivers }) {
           label="Create a task"
           hint="Assign it, or offer it to a group."
           onPress={newTask}
-        />
-      </SettingsGroup>
-      <SettingsGroup title="On the server">
-        <SettingsRow
-          icon={tick(hasStreets, 'map-outline')}
-          label="Add a street map"
-          hint={
-            hasStreets
-              ? 'Done'
-              : 'Start the server with BASEMAP set to a PMTiles file of your area, or to a tile URL.'
-          }
-        />
-        <SettingsRow
-          icon="home-outline"
-          label="Add addresses"
-          hint="Run “driver-dispatch import-addresses FILE” with a CSV, and the search finds house numbers."
         />
       </SettingsGroup>
     </View>

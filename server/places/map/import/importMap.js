@@ -6,11 +6,13 @@ import { OperatorError } from '../../../operatorError.js';
 import { ABANDONED_AFTER_MS, publishMap, removeUnusedMaps, unfinishedFolder } from '../folders.js';
 
 const STOPPED = 'The import was stopped, most likely for lack of memory. Try a smaller region.';
+const DISK_FULL = 'The server’s disk is full. Make room, or try a smaller region.';
 
 function buildInChild(file, folder, { onProgress, signal }) {
   return new Promise((resolve, reject) => {
     const child = fork(new URL('./child.js', import.meta.url), [file, folder], {
-      execArgv: [],
+      // Nearly all that an import allocates is short-lived, and V8 would otherwise let it pile up.
+      execArgv: ['--max-semi-space-size=64', '--heap-growing-percent=50'],
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
       signal,
     });
@@ -23,6 +25,7 @@ function buildInChild(file, folder, { onProgress, signal }) {
     child.on('close', () => {
       const { found, refusal, failure } = outcome;
       if (found) resolve(found);
+      else if (['ENOSPC', 'SQLITE_FULL'].includes(failure?.code)) reject(new OperatorError(DISK_FULL));
       else reject(refusal ? new OperatorError(refusal) : Object.assign(new Error(failure.message), failure));
     });
   });

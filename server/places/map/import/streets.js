@@ -34,11 +34,11 @@ export async function drawStreets({ file, folder, scratch, progress, addressColl
     onRelation: addressCollector.addRelation,
     progress: (fraction) => progress(READING_SHARE * fraction),
   });
-  if (extent.count() === 0) throw new OperatorError(NO_STREETS);
+  const regions = extent.regions();
+  if (regions.length === 0) throw new OperatorError(NO_STREETS);
 
-  const bounds = extent.bounds();
-  tiles.addSea(seaOf(coastlines, { bounds, streets: extent.sample() }));
+  for (const region of regions) tiles.addSea(seaOf(coastlines, region));
   await tiles.finish((fraction) => progress(READING_SHARE + (1 - READING_SHARE) * fraction));
   addressCollector.finish();
-  return { bounds, ...countNames(addressCollector.list()) };
+  return { bounds: regions[0].bounds, ...countNames(addressCollector.list()) };
 }

@@ -16,7 +16,7 @@ const DAMAGED = 'The file is damaged. Download it again.';
 const HISTORY = 'This file holds the map’s whole history. Download the current map instead.';
 const FILE_PROBLEMS = { ENOENT: 'There is no such file.', EACCES: 'It may not be read.' };
 
-export const startsLikeExtract = (bytes) => bytes.subarray(4, 32).includes('OSMHeader');
+export const startsLikeExtract = (bytes) => bytes.toString('latin1', 6, 15) === 'OSMHeader';
 
 function orDamaged(decode) {
   try {

@@ -35,7 +35,6 @@ function addRoad(add, { tags, geometry }) {
   const properties = {
     kind,
     ...(tags.name && { name: tags.name }),
-    ...(tags.ref && kind === 'motorway' && { ref: tags.ref.split(';')[0] }),
     ...(oneway && { oneway }),
     ...(tags.tunnel === 'yes' && { tunnel: true }),
   };

@@ -67,8 +67,8 @@ function closeShores(shores, frame) {
   return rings;
 }
 
-/** The sea as MultiPolygon coordinates. A broken coast that would flood the sample of `streets` is left out. */
-export function seaOf(coastlines, { bounds, streets }) {
+/** The sea as MultiPolygon coordinates. A broken coast that would flood the `sample` of streets is left out. */
+export function seaOf(coastlines, { bounds, sample }) {
   const frame = frameAround(bounds);
   const inside = coastlines.flatMap((line) => stretchesOf(line, frame.holds));
   const shores = joinLines(inside, { directed: true });
@@ -78,6 +78,6 @@ export function seaOf(coastlines, { bounds, streets }) {
   const waters = rings.filter((ring) => signedArea(ring) < 0);
   if (waters.length === 0 && islands.length > 0) waters.push([...frame.corners, frame.corners[0]]);
   return withHoles(waters, islands).filter(
-    (sea) => streets.filter((point) => contains(sea, point)).length <= MOST_STREETS_AT_SEA * streets.length,
+    (sea) => sample.filter((point) => contains(sea, point)).length <= MOST_STREETS_AT_SEA * sample.length,
   );
 }
