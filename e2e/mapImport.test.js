@@ -11,7 +11,7 @@ import { browserSuite } from './support/suite.js';
 // A server of its own: an admin may import a map only while it holds one organisation.
 const suite = browserSuite();
 
-const MAIN_ROAD = [0x56, 0x6a, 0x7e];
+const MAIN_ROAD = [0x4b, 0x5c, 0x6e];
 const WATER = [0x0a, 0x2b, 0x45];
 
 const isOnTiles = (page, color) =>
@@ -43,11 +43,15 @@ test('an admin is led from a blank board to import a map, and the board then sho
   const loseReply = (route) => route.fetch().then(() => route.abort());
   await page.route(/offset=0/, loseReply, { times: 1 });
   await page.route(/\/import$/, loseReply, { times: 1 });
+  await page.route(/tiles/, (route) => route.abort());
+  const tileFailed = page.waitForEvent('requestfailed', (request) => request.url().includes('/tiles/'));
   await choose(whole);
   await page.getByRole('progressbar', { name: 'Uploading' }).waitFor();
   await page.goBack();
   await sees(page, '© OpenStreetMap contributors', { exact: true });
   await seesNo(page, 'Add streets to this map');
+  await tileFailed;
+  await page.unrouteAll();
   for (const color of [MAIN_ROAD, WATER])
     await eventually(async () => assert.ok(await isOnTiles(page, color)));
 

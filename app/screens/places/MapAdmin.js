@@ -71,8 +71,8 @@ export default function MapAdmin() {
             <View style={styles.intro}>
               <Text variant="section">No map yet</Text>
               <Text variant="secondary">
-                One free OpenStreetMap file of your region, up to 2 GB, gives streets on the board, an address
-                search and road times.
+                One free OpenStreetMap file of your region, up to 2&nbsp;GB, gives streets on the board, an
+                address search and road times.
               </Text>
             </View>
           )}

@@ -6,15 +6,17 @@ import { palette } from '../palette';
 import { addSceneLayer, viewOfMap } from './sceneLayer';
 import { distantShapesLayer, loadShapes, shapesLayer } from './shapesLayer';
 
-const COUNTRIES_UP_TO_ZOOM = 9;
+// Country outlines give a distant map its surroundings, for longer when it is only a town's.
+const lastCountriesZoom = ([west, , east]) => (east - west < 0.2 ? 10 : 9);
 
 const BASEMAP_LAYERS = {
   tiles: async ({ url }) => L.tileLayer(url, { maxZoom: MAX_ZOOM, referrerPolicy: 'origin' }),
   pmtiles: async (basemap) => (await import('./streetsLayer')).pmtilesLayer(basemap),
   async vector(basemap) {
     const { streetsLayer } = await import('./streetsLayer');
-    const countries = distantShapesLayer(basemap.countriesUrl, COUNTRIES_UP_TO_ZOOM);
-    return L.layerGroup([countries, streetsLayer(basemap, COUNTRIES_UP_TO_ZOOM + 1)]);
+    const lastZoom = lastCountriesZoom(basemap.bounds);
+    const countries = distantShapesLayer(basemap.countriesUrl, lastZoom);
+    return L.layerGroup([countries, streetsLayer(basemap, lastZoom + 1)]);
   },
   geojson: async ({ url }) => shapesLayer(await loadShapes(url)),
 };

@@ -20,12 +20,13 @@ const { ground, roads: roadColors, names } = streetPalette;
 const WIDTH_ZOOMS = [7, 11, 14, 17, 19];
 const ROAD_WIDTHS = {
   lane: [0.5, 0.5, 0.7, 4, 12],
-  street: [0.5, 0.5, 1.8, 9, 26],
-  tertiary: [0.5, 0.8, 2.6, 11, 30],
-  secondary: [0.5, 1.3, 3.4, 13, 34],
-  primary: [0.7, 1.7, 4.2, 14, 38],
-  motorway: [1, 2.2, 4.6, 15, 40],
+  street: [0.5, 0.5, 1.7, 8, 22],
+  tertiary: [0.5, 0.8, 2.4, 9, 25],
+  secondary: [0.5, 1.3, 3, 11, 28],
+  primary: [0.7, 1.7, 3.6, 12, 31],
+  motorway: [1, 2.2, 4.2, 13, 34],
 };
+const RETRY_MS = 5000;
 const ARROW_EVERY = 130;
 // The library forgets the names of all but 16 tiles, and a wall screen shows more.
 const LABELLED_TILES = 64;
@@ -172,6 +173,20 @@ const LABEL_RULES = [
   },
 ];
 
+/** The library would leave a tile blank for good that it could not fetch while the connection was down. */
+function retryFailedTiles(layer) {
+  const view = layer.views.get('');
+  const fetchTile = view.getDisplayTile.bind(view);
+  let timer;
+  view.getDisplayTile = (coords) =>
+    fetchTile(coords).catch((error) => {
+      if (error.name === 'AbortError') throw error;
+      clearTimeout(timer);
+      timer = setTimeout(() => layer.rerenderTiles(), RETRY_MS);
+      throw error;
+    });
+}
+
 /** The imported map's vector tiles, in our dark style. Further out than `seaFromZoom` the world's coasts show through. */
 export function streetsLayer({ url, maxZoom }, seaFromZoom) {
   const layer = leafletLayer({
@@ -184,6 +199,7 @@ export function streetsLayer({ url, maxZoom }, seaFromZoom) {
     tasks: Object.values(fonts).map((family) => document.fonts.load(font(12, family))),
   });
   layer.labelers.maxLabeledTiles = LABELLED_TILES;
+  retryFailedTiles(layer);
   return layer;
 }
 

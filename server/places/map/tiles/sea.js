@@ -1,8 +1,18 @@
-import { contains, gap, isClosed, joinLines, signedArea, stretchesOf, withHoles } from '../shapes.js';
+import {
+  contains,
+  gap,
+  isClosed,
+  joinLines,
+  pointAlong,
+  signedArea,
+  stretchesOf,
+  withHoles,
+} from '../shapes.js';
 
 // OpenStreetMap has no seas, only coastlines with the water on their right, and an extract cuts those off.
 // So the sea is made by closing them clockwise round a frame a little larger than the map.
 const MARGIN_DEGREES = 0.25;
+const SMALL_GAP_DEGREES = 0.002;
 const MOST_STREETS_AT_SEA = 0.2;
 
 function frameAround([left, bottom, right, top]) {
@@ -17,37 +27,49 @@ function frameAround([left, bottom, right, top]) {
   return {
     corners,
     holds: ([x, y]) => x >= west && x <= east && y >= south && y <= north,
-    /** The nearest `point` of the edge. Its `place` runs clockwise from 0 to 4, and is whole at a corner. */
-    edgeNear([x, y]) {
-      const feet = [
-        [x, north],
-        [east, y],
-        [x, south],
-        [west, y],
-      ];
-      const point = least(feet, (foot) => gap(foot, [x, y]));
-      const side = feet.indexOf(point);
-      return { point, place: side + gap(corners[side], point) / gap(corners[side], corners[(side + 1) % 4]) };
+    /**
+     * The way from a loose end to the frame: straight out of the map, then away from its middle.
+     * The `place` where it arrives runs clockwise from 0 to 4, and is whole at a corner.
+     */
+    wayOut([x, y]) {
+      const depths = [top - y, right - x, y - bottom, x - left];
+      const side = depths.indexOf(Math.min(...depths));
+      const [across, up] = [share(x, left, right), share(y, bottom, top)];
+      const along = [across, 1 - up, 1 - across, up][side];
+      const foot = [
+        [x, top],
+        [right, y],
+        [x, bottom],
+        [left, y],
+      ][side];
+      const arrival = pointAlong([corners[side], corners[(side + 1) % 4]], along);
+      return {
+        points: depths[side] > 0 ? [foot, arrival] : [arrival],
+        place: side + along,
+        depth: depths[side],
+      };
     },
   };
 }
+
+const share = (value, from, to) => Math.min(1, Math.max(0, (value - from) / (to - from) || 0));
 
 const least = (items, measure) => items.reduce((best, item) => (measure(item) < measure(best) ? item : best));
 
 /** Which shore comes after a loose end, and the points that lead there: across a gap, or along the frame. */
 function wayOn(end, shores, frame) {
-  const exit = frame.edgeNear(end);
+  const exit = frame.wayOut(end);
   const nearest = least(shores, (shore) => gap(shore[0], end));
-  // Only an end well inside the map can be a gap. The others are where the extract was cut.
-  if (gap(nearest[0], end) < gap(exit.point, end) - MARGIN_DEGREES) return { next: nearest, via: [] };
+  // An end that is nearer to the map's edge than to more coast is where the extract was cut.
+  if (gap(nearest[0], end) < Math.max(exit.depth, SMALL_GAP_DEGREES)) return { next: nearest, via: [] };
 
-  const ahead = (shore) => (frame.edgeNear(shore[0]).place - exit.place + 4) % 4;
+  const ahead = (shore) => (frame.wayOut(shore[0]).place - exit.place + 4) % 4;
   const next = least(shores, ahead);
-  const via = [exit.point];
+  const via = exit.points;
   for (let corner = Math.floor(exit.place) + 1; corner <= exit.place + ahead(next); corner++) {
     via.push(frame.corners[corner % 4]);
   }
-  return { next, via: [...via, frame.edgeNear(next[0]).point] };
+  return { next, via: [...via, ...frame.wayOut(next[0]).points.reverse()] };
 }
 
 function closeShores(shores, frame) {
