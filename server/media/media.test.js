@@ -174,7 +174,8 @@ onBothDatabases('media', (server) => {
   test('a sweep racing an attach or a second upload never leaves a key without its file', async () => {
     // On PostgreSQL the sweep runs on another server, so that the two transactions truly overlap.
     const sweeper = server.database === 'PostgreSQL' ? await server.startPeer() : server;
-    const later = { steadyNow: () => server.clock.now() + 31 * DAY };
+    const now = () => server.clock.now() + 31 * DAY;
+    const later = { now, steadyNow: now };
     try {
       for (let round = 0; round < 10; round += 1) {
         const photo = await newPhoto();

@@ -21,7 +21,8 @@ function AddressForm({ current, onDone }) {
   const connect = submitting(form, async ({ address }) => {
     const answers = await publicApi(address)
       .get('/health')
-      .catch(() => false);
+      // A server with a full disk is still the right one.
+      .catch(({ code }) => code === 'unavailable');
     if (!answers) return form.setError('address', { message: NO_ANSWER });
     await chooseServer(address);
     onDone();
