@@ -29,13 +29,23 @@ async function loadDump(connectionString, dump) {
   await client.query(dump.toString()).finally(() => client.end());
 }
 
+/** The one reply that an upgrade changes: a task that a reviewed proof completed is dated from the capture. */
+function withReviewedFinishes(record) {
+  let replies = JSON.stringify(record.replies);
+  for (const { body: pod } of record.replies.filter(
+    ({ body }) => body.state === 'accepted' && body.reviewedAt,
+  ))
+    replies = replies.replaceAll(`"finishedAt":"${pod.reviewedAt}"`, `"finishedAt":"${pod.capturedAt}"`);
+  return { ...record, replies: JSON.parse(replies) };
+}
+
 /** Puts what `release` stored on one of the databases in the storage of `env`, and gives its record. */
 export async function storeRelease(release, database, env) {
   const read = (part) => gunzipSync(readFileSync(path.join(FOLDER, release, FILES[database][part])));
   await cp(path.join(FOLDER, release, 'media'), path.join(env.DATA_DIR, 'media'), { recursive: true });
   if (database === 'PostgreSQL') await loadDump(env.DATABASE_URL, read('data'));
   else await writeFile(path.join(env.DATA_DIR, 'dispatch.sqlite'), read('data'));
-  return JSON.parse(read('record'));
+  return withReviewedFinishes(JSON.parse(read('record')));
 }
 
 /** Its clock goes on from where the release stopped, so no token, task or fix ever grows old. */
