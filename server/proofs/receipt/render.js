@@ -62,12 +62,15 @@ function banner(sheet, { org }) {
 }
 
 function timekeeping({ pod, events, times }) {
-  const arrival = events.find(({ type, attempt }) => type === 'arrived' && attempt === pod.attempt);
+  const ofAttempt = events.filter(({ attempt }) => attempt === pod.attempt);
+  const arrival = ofAttempt.find(({ type }) => type === 'arrived');
+  // This event has the capture's time as the board has it: not before the start, nor in the future.
+  const completion = ofAttempt.find(({ type, actorId }) => type === 'completed' && actorId === pod.driverId);
   const lateMs = lateByMs({
     ...pod.task,
     arrivedAt: arrival?.at,
     status: 'completed',
-    finishedAt: pod.capturedAt,
+    finishedAt: completion?.at ?? pod.capturedAt,
   });
   const basis = arrival
     ? `Arrived ${times.moment(arrival.at)}`

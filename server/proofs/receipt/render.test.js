@@ -128,6 +128,8 @@ test('a receipt says how much arrived, what was signed for, and whether on time'
   assert.match(changed, /Late by 41 min\s+No arrival on record/);
   assert.match(await arrivedAt('08:55'), /On time\s+Arrived 1 Jul 2027, 08:55:00/);
   assert.match(await arrivedAt('09:10'), /Late by 10 min/);
+  const heldToServerTime = [{ type: 'completed', at: '2027-07-01T08:58Z' }];
+  assert.match(await receiptOf({ deliveredQty: 4 }, heldToServerTime), /On time\s+No arrival on record/);
 });
 
 test('what cannot be drawn rightly is marked, never boxed or out of order', () => {
