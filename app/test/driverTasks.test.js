@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { openDirections } from '../device/otherApps/otherApps';
 import { numberToDial } from '../device/otherApps/phoneNumber';
+import { Steps } from '../screens/tasks/detail/TaskLines';
 import { choose, press, touch, type } from './gestures';
 import { launchApp, newFirm, open, radio, setOnline } from './harness';
 
@@ -48,6 +49,12 @@ test('a driver calls, accepts, starts, ticks a step and adds a cost, the last tw
   await setOnline(true);
   await serverHas({ steps: [{ done: true }], costs: [{}, { amountMinor: 250, addedBy: driver.id }] });
   await waitFor(() => expect(screen.queryAllByLabelText('Waiting to send')).toHaveLength(0));
+});
+
+test('a step that was done on an earlier day says which', () => {
+  const doneAt = new Date('2026-03-02T23:50').toISOString();
+  render(<Steps task={{ steps: [{ id: 'ring', text: 'Ring', done: true, doneAt }] }} />);
+  expect(screen.getByText('Done at 2 Mar, 23:50')).toBeOnTheScreen();
 });
 
 test('a failed task stays in History as it stood, after it has gone to somebody else', async () => {
