@@ -1,6 +1,8 @@
 import { distanceM } from '../places/distance.js';
+import { isAccurate } from './believable.js';
 import { silenceReason } from './freshness.js';
 import { believedFixes, CONTEXT_MS, splitWhere } from './log.js';
+import { isFromClaimant, samePhone } from './phones.js';
 import { covers } from './shift.js';
 
 const SITE_RADIUS_M = 100;
@@ -20,13 +22,33 @@ export const evidenceSpan = ({ acceptedAt, endedAt }) => ({
   to: (endedAt ?? Infinity) + AFTERMATH_MS,
 });
 
-/** One phone's stays at the site. Silence does not end one, and a proof captured there prolongs it. */
-function staysAt(attempt, fixes) {
+/**
+ * The believed fixes that place the driver. A phone that takes over unclaimed, and lay elsewhere when the other fell
+ * silent, was left behind: it says nothing until it moves.
+ */
+function driversFixes(log) {
+  const turns = splitWhere(believedFixes(log), (a, b) => !samePhone(a, b));
+  return turns.flatMap((turn, index) => {
+    const last = turns[index - 1]?.at(-1);
+    const lay =
+      last &&
+      log.fixes.findLast((fix) => fix.phone === turn[0].phone && fix.at <= last.at && isAccurate(fix));
+    const apart = (fix) => distanceM(lay, fix) > DEPARTURE_RADIUS_M;
+    if (!lay || !apart(last)) return turn;
+    const pickedUp = turn.findIndex((fix) => apart(fix) || isFromClaimant(fix, log.phoneEvents));
+    return pickedUp < 0 ? [] : turn.slice(pickedUp);
+  });
+}
+
+/** The stays at the site. A pause ends one, silence does not, and a proof captured there prolongs it. */
+function staysAt(attempt, fixes, shifts) {
   const there = (place) => isAtSite(attempt, place);
-  const runs = splitWhere(fixes, (a, b) => there(a) !== there(b));
+  const pauses = shifts.map(({ to }) => to).filter((at) => at < (attempt.endedAt ?? Infinity));
+  const nextPause = (fix) => pauses.find((at) => at >= fix.at) ?? Infinity;
+  const runs = splitWhere(fixes, (a, b) => there(a) !== there(b) || nextPause(a) < b.at);
   return runs.flatMap((run, index) => {
     if (!there(run[0])) return [];
-    const leftBy = runs[index + 1]?.[0].at ?? Infinity;
+    const leftBy = Math.min(runs[index + 1]?.[0].at ?? Infinity, nextPause(run.at(-1)));
     const signs = [run.at(-1), ...attempt.proofs.filter((proof) => there(proof) && proof.at < leftBy)];
     return { from: run[0].at, to: Math.max(...signs.map(({ at }) => at)), leftBy };
   });
@@ -40,18 +62,12 @@ export function findArrival(attempt, log) {
   const { acceptedAt, startedAt, endedAt } = attempt;
   if (startedAt === null) return null;
   const evidence = [evidenceSpan(attempt)];
-  // Where the van stood when an earlier shift ended says nothing about this visit.
-  const earlierShiftEnd = log.shifts.findLast(({ to }) => to < startedAt)?.to ?? -Infinity;
-  const fixes = believedFixes({ ...log, fixes: log.fixes.filter(({ at }) => covers(evidence, at)) }).filter(
-    ({ at }) => at >= acceptedAt && at > earlierShiftEnd,
+  const fixes = driversFixes({ ...log, fixes: log.fixes.filter(({ at }) => covers(evidence, at)) }).filter(
+    ({ at }) => at >= acceptedAt,
   );
   const counts = ({ from, to, leftBy }) =>
     to - from >= DWELL_MS && from <= (endedAt ?? Infinity) && startedAt < Math.min(leftBy, to + LINGER_MS);
-  const fixesOf = (phone) => fixes.filter((fix) => fix.phone === phone);
-  const stays = [...new Set(fixes.map((fix) => fix.phone))]
-    .flatMap((phone) => staysAt(attempt, fixesOf(phone)))
-    .filter(counts);
-  return stays.length > 0 ? Math.min(...stays.map(({ from }) => from)) : null;
+  return staysAt(attempt, fixes, log.shifts).find(counts)?.from ?? null;
 }
 
 /** What a position row says of a driver who has arrived: `on_site`, `left` or `unknown`. Null before an arrival. */

@@ -5,6 +5,7 @@ export const TOP_SPEED_KMH = 250;
 // Two fixes a moment apart imply any speed at all from noise alone.
 const NOISE_M = 30;
 const LONGEST_EXCURSION_MS = 10 * 60_000;
+const COLD_START_MS = 3 * 60_000;
 
 export const NO_BELIEF = { fix: null, suspect: null };
 
@@ -46,6 +47,9 @@ const isExcursion = (before, run, after) =>
   canReach(before, after) &&
   distanceM(before, after) < Math.min(distanceM(before, run[0]), distanceM(run.at(-1), after));
 
+/** Whether a run ends with the first fix after a silence, which a receiver may give from memory or from a mast. */
+const endsCold = (run) => run.at(-1).at - (run.at(-2)?.at ?? -Infinity) > COLD_START_MS;
+
 /** The believable ones among fixes in time order. Hindsight also drops wrong fixes that confirmed each other. */
 export function believable(fixes) {
   const runs = [];
@@ -61,5 +65,5 @@ export function believable(fixes) {
       runs.at(-1).push(fix);
     }
   }
-  return runs.flat();
+  return runs.flatMap((run) => (run !== runs.at(-1) && endsCold(run) ? run.slice(0, -1) : run));
 }

@@ -88,6 +88,42 @@ test('a van left at the address overnight arrives in the morning', () => {
   assert.equal(arrival(fixes, { acceptedAt: after(-900), startedAt: after(1) }, { shifts }), START);
 });
 
+test('a pause ends a stay, so passing the address before it does not date the arrival', () => {
+  const shifts = [
+    { from: after(-60), to: after(-19.9) },
+    { from: START, to: Infinity },
+  ];
+  const [passing, proofs] = [fixAt(DEPOT, after(-20)), [fixAt(DEPOT, after(5))]];
+  assert.equal(arrival([passing, ...fiveMinutes], { proofs }, { shifts }), START);
+  assert.equal(arrival([passing], { proofs }, { shifts }), null);
+});
+
+const from = (phone, ...fixes) => fixes.map((fix) => ({ ...fix, phone }));
+const claimedByFirst = { phoneEvents: [{ type: 'claim', phone: 1, at: after(-60) }] };
+
+test('a stay follows the driver from one phone to the next', () => {
+  const proofs = [fixAt(DEPOT, after(5))];
+  const passing = from(1, fixAt(DEPOT, after(-20)));
+  const away = fixAt(moved(DEPOT, 5000), after(-10));
+  assert.equal(arrival([...passing, ...from(2, away, ...fiveMinutes)], { proofs }, claimedByFirst), START);
+  assert.equal(arrival([...passing, ...from(2, away)], { proofs }, claimedByFirst), null);
+  assert.equal(arrival([...passing, ...from(2, ...fiveMinutes)], {}, claimedByFirst), after(-20));
+});
+
+test('a phone that was left behind neither makes a stay nor ends one', () => {
+  const away = moved(DEPOT, 5000);
+  const silentAt = (van, spare) => [
+    ...from(2, fixAt(spare, after(-4.1))),
+    ...from(1, fixAt(van, after(-4))),
+    ...from(2, ...parked(spare, START, Array(11).fill([0, 0]))),
+  ];
+  assert.equal(arrival(silentAt(away, DEPOT), {}, claimedByFirst), null);
+  const proofs = [fixAt(DEPOT, after(9))];
+  assert.equal(arrival(silentAt(DEPOT, away), { proofs }, claimedByFirst), after(-4));
+  const phoneEvents = [...claimedByFirst.phoneEvents, { type: 'claim', phone: 2, at: after(2) }];
+  assert.equal(arrival(silentAt(away, DEPOT), {}, { phoneEvents }), after(2));
+});
+
 test('a driver is on site only while a position says so', () => {
   const arrived = { ...task, arrivedAt: iso(-5) };
   assert.equal(presence(arrived, rowAt(150), START), 'on_site');

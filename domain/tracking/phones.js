@@ -6,6 +6,9 @@ export const TAKEOVER_MS = 3 * 60_000;
 
 export const samePhone = (a, b) => a.phone === b.phone || !a.phone || !b.phone;
 
+export const isFromClaimant = (fix, events) =>
+  events.findLast(({ type, at }) => type === 'claim' && at <= fix.at)?.phone === fix.phone;
+
 /**
  * Those of a driver's fixes that came from the phone to believe at the time: the one that last claimed the shift
  * or, while that is silent, the first other to be heard. `events` are `{type: 'claim' | 'sign_out', phone, at}`.

@@ -99,6 +99,12 @@ test('a run of fixes at 0,0 or any other far place adds no distance, wherever it
   }
 });
 
+test('a wrong first fix adds no distance, at the start or after a silence', () => {
+  const cold = (fixes) => [fixAt(moved(fixes[0], 3000, 90), fixes[0].at - 30_000), ...fixes];
+  const later = twoKm(fixAt(twoKm().at(-1), START + 3_600_000));
+  assert.equal(trailOf([...cold(twoKm()), ...cold(later)]).distanceKm.toFixed(1), '4.0');
+});
+
 test('a drive and a stop on the 180th meridian stay there', () => {
   const wrapped = (fixes) => fixes.map((fix) => ({ ...fix, lng: wrapLongitude(fix.lng) }));
   const taveuni = { lat: -16.8, lng: 180 };
