@@ -137,8 +137,9 @@ export async function changeSettings(trx, user, { at, ...changes }) {
   const now = trx.now();
   const changedAt = await recordSharing(trx, row, sharing, toMs(at) ?? now, now);
   if (changes.sharingLocation !== undefined) {
-    const { affected } = await changeShift(trx, user, { at: changedAt, claims: sharing, ends: !sharing });
-    if (affected) await reviewArrivals(trx, user, affected);
+    await changeShift(trx, user, { at: changedAt, claims: sharing, ends: !sharing });
+    // Even with no fix after it, a pause may fall between a stay and its proof.
+    await reviewArrivals(trx, user, { from: changedAt, to: now });
   }
   return updateUser(trx, user.id, { ...changes, pausedFor: pausedForAfter(row, changes) }, changedAt);
 }

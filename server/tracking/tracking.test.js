@@ -274,6 +274,15 @@ onBothDatabases('tracking', (server) => {
     assert.deepEqual([arrivedAt, finishedAt], [time(1900), time(3000)]);
   });
 
+  test('a pause between a fix at the address and the proof leaves no arrival, even if heard of last', async () => {
+    const { driver, task, fix, send, time, arrivals } = await beginShift(server);
+    await send(fix(100, 50_000));
+    await driver.post('/pods', await proofOf(driver, task, { capturedAt: time(3000) }));
+    assert.deepEqual(await arrivals(), [time(100), time(100)]);
+    await driver.patch('/me', { sharingLocation: false, at: time(110) });
+    assert.deepEqual(await arrivals(), [null]);
+  });
+
   test('an arrival outlives the fixes that showed it', async () => {
     const { admin, driver, task, fix, send, time, arrivals } = await beginShift(server);
     await send(fix(100, 50_000), fix(200, 50_000));
