@@ -25,7 +25,7 @@ async function runSteps(file, folder) {
   }
   addressCollector.close();
   await rm(scratch, { recursive: true });
-  return { ...found, peakMemoryMb: Math.round(process.resourceUsage().maxRSS / 1024) };
+  return found;
 }
 
 process.on('disconnect', () => process.exit(1));

@@ -73,11 +73,11 @@ export const readFeatures = (file, { onFeature, onRelation, progress }) =>
 
     await pass([...blocksWithWays], [0.25, 0.9], (way) => {
       if (way.type !== 'way') return;
-      if (memberRefs.has(way.id)) memberRefs.set(way.id, way.refs);
+      if (memberRefs.has(way.id)) memberRefs.set(way.id, Float64Array.from(way.refs));
       if (way.tags) emit(way, wayGeometry(way, way.refs.map(nodes.pointOf)));
     });
 
-    const lineOf = (id) => (memberRefs.get(id) ?? []).map(nodes.pointOf).filter(Boolean);
+    const lineOf = (id) => Array.from(memberRefs.get(id) ?? [], nodes.pointOf).filter(Boolean);
     await pass([...blocksWithAreas], [0.9, 1], (relation) => {
       if (isArea(relation)) emit(relation, relationGeometry(relation, lineOf));
     });
