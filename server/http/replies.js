@@ -133,6 +133,7 @@ export const driverTask = z.object({
   version: count,
   revision: count,
   attempt: count,
+  provenAttempt: count.optional(),
   createdBy: text,
   createdAt: time,
   updatedAt: time,

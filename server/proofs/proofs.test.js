@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
 import { before, test } from 'node:test';
 import { HOUR, MINUTE, toIso, toMs } from '../clock.js';
+import { up as numberCompletions } from '../db/migrations/020-proven-attempts.js';
 import { onBothDatabases } from '../test/harness.js';
 import { proofOf, upload } from '../test/proofFixtures.js';
 import { podReply } from './podReply.js';
@@ -226,7 +227,7 @@ onBothDatabases('proofs', (server) => {
     socket.close();
   });
 
-  test('an accepted late proof completes its own attempt, when it was taken, and each History entry opens as itself', async () => {
+  test('an accepted late proof completes the task when it was taken, and each History entry opens as itself', async () => {
     const task = await started();
     server.clock.advance(MINUTE);
     const proof = await proofOf(ann, task, { capturedAt: toIso(server.clock.now()) });
@@ -235,7 +236,8 @@ onBothDatabases('proofs', (server) => {
     await act(bob, task, 'reject', { reason: 'out_of_area' });
     server.clock.advance(HOUR);
     await decide(await ann.post('/pods', proof), 'accept');
-    assert.equal((await current(task)).finishedAt, proof.capturedAt);
+    const { finishedAt, sentAt, attempt } = await current(task);
+    assert.deepEqual([finishedAt, sentAt, attempt], [proof.capturedAt, task.sentAt, 3]);
 
     const entries = (await admin.get('/history')).items.filter(({ id }) => id === task.id);
     const timelines = [];
@@ -248,6 +250,40 @@ onBothDatabases('proofs', (server) => {
       [bob.id, 'reassigned rejected'],
       [ann.id, 'created assigned accepted started completed proof_review proof_accepted'],
     ]);
+  });
+
+  test('a failed attempt stays in History when a proof from it is accepted after the task went out again', async () => {
+    const task = await started();
+    const failed = await act(ann, task, 'fail', { reason: 'damaged', photoKeys: [await upload(ann)] });
+    await act(admin, task, 'reassign', { assigneeId: bob.id });
+    await decide(await ann.post('/pods', await proofOf(ann, task)), 'accept');
+    assert.deepEqual(await ann.get(`/tasks/${task.id}?attempt=1`), failed);
+  });
+
+  test('History entries that release 0.2.0 stored under one attempt number are parted', async () => {
+    const task = await started();
+    await act(admin, task, 'reassign', { assigneeId: bob.id });
+    await act(bob, task, 'reject', { reason: 'out_of_area' });
+    await decide(await ann.post('/pods', await proofOf(ann, task)), 'accept');
+    const asReleased = JSON.stringify({ ...(await current(task)), attempt: 2 });
+    await server.app.write(async (trx) => {
+      const ofCompletion = (eb) => eb.and({ taskId: task.id, attempt: 3 });
+      await trx.updateTable('tasks').set({ task: asReleased }).where('id', '=', task.id).execute();
+      await trx
+        .updateTable('assignments')
+        .set({ id: `${task.id} 2 ${ann.id}`, attempt: 2, task: asReleased })
+        .where(ofCompletion)
+        .execute();
+      await trx.updateTable('task_events').set({ attempt: 2 }).where(ofCompletion).execute();
+      await numberCompletions(trx);
+    });
+
+    const entries = (await admin.get('/history')).items.filter(({ id }) => id === task.id);
+    assert.deepEqual(entries.map(({ attempt }) => attempt).sort(), [2, 3]);
+    for (const entry of entries)
+      assert.deepEqual(await admin.get(`/tasks/${task.id}?attempt=${entry.attempt}`), entry);
+    const { items } = await ann.get(`/tasks/${task.id}/events?attempt=3`);
+    assert.match(items.map(({ type }) => type).join(' '), /accepted started completed/);
   });
 
   test('a second driver who has finished, or lost the task, still hears the decision', async () => {

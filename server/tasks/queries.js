@@ -41,7 +41,9 @@ export async function listEvents(app, user, taskId, query) {
       all.where('attempt', '=', task.attempt).where('type', 'in', OFFER_EVENTS),
     )
     .$if(query.attempt !== undefined, (all) =>
-      all.where('attempt', '=', task.attempt).where('at', '<=', toMs(task.updatedAt)),
+      all
+        .where('attempt', 'in', [task.attempt, task.provenAttempt ?? task.attempt])
+        .where('at', '<=', toMs(task.updatedAt)),
     );
   return page(events, query, OLDEST_FIRST, toEvent);
 }

@@ -21,7 +21,7 @@ async function saveWithProofs(trx, before, task, ...events) {
   await saveTask(trx, before, withNeedsAction({ ...task, ...summary }), ...events);
 }
 
-/** The task as its proof's author left it: in their attempt, and completed when the proof was taken. A line added since was not delivered. */
+/** The task as its proof's author left it, completed when the proof was taken. A line added since was not delivered. */
 async function completedBy(trx, task, pod) {
   const attempt = await attemptOf(trx, task, pod);
   const at = clampAt(attempt, pod.capturedAt, toMs(pod.receivedAt));
@@ -29,7 +29,8 @@ async function completedBy(trx, task, pod) {
   const ticks = new Map(pod.steps.map(({ id, done, doneAt }) => [id, { done, doneAt }]));
   return {
     ...acceptLateProof(task, { driverId: pod.driverId, vehicleId: pod.vehicle?.id, delivered, at }),
-    attempt: pod.attempt,
+    // Once the task has gone out again, the completion needs a number of its own: every attempt stays as it ended.
+    ...(pod.attempt !== task.attempt && { attempt: task.attempt + 1, provenAttempt: pod.attempt }),
     sentAt: attempt.sentAt,
     seenAt: attempt.seenAt,
     acceptedAt: attempt.acceptedAt,

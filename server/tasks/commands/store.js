@@ -24,7 +24,7 @@ export async function storeTask(trx, before, after, ...events) {
   const nowMs = trx.now();
   const now = toIso(nowMs);
   const task = { ...after, revision: (before?.revision ?? 0) + 1, updatedAt: now };
-  if (task.attempt > (before?.attempt ?? 0)) task.sentAt = now;
+  if (task.attempt > (before?.attempt ?? 0) && !task.provenAttempt) task.sentAt = now;
   for (const event of events) {
     task.lastEvent = eventOf(task, event, now);
     await writeEvent(trx, task.orgId, task.lastEvent);
