@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertAccessible, button, eventually, field, sees, seesNo } from './support/browser.js';
+import { assertAccessible, button, eventually, field, sees, seesNo, text } from './support/browser.js';
 import { PASSWORD } from './support/firm.js';
 import { browserSuite } from './support/suite.js';
 
 const suite = browserSuite();
+
+const entryOf = (page) => page.evaluate(() => globalThis.navigation.currentEntry.index);
+const reachesEntry = (page, index) => eventually(async () => assert.equal(await entryOf(page), index));
 
 async function fill(page, values) {
   for (const [label, value] of Object.entries(values)) await field(page, label).fill(value);
@@ -133,14 +136,12 @@ test('on a phone a sheet opens on screen, and Back closes it and not the page', 
   await firm.addTask({ assigneeId: driver.id });
   const page = await suite.open(driver);
   const dialog = page.getByRole('dialog');
-  const entry = () => page.evaluate(() => globalThis.navigation.currentEntry.index);
-  const atEntry = (index) => eventually(async () => assert.equal(await entry(), index));
   await sees(page, 'Harbour Bakery');
-  const start = await entry();
+  const start = await entryOf(page);
 
   await button(page, /^Filter/).tap();
   assert.deepEqual(await dialog.boundingBox(), { x: 0, y: 0, ...page.viewportSize() });
-  await atEntry(start + 1);
+  await reachesEntry(page, start + 1);
   await page.goBack();
   await dialog.waitFor({ state: 'detached' });
   assert.match(page.url(), /my-tasks$/);
@@ -148,9 +149,9 @@ test('on a phone a sheet opens on screen, and Back closes it and not the page', 
   // One that is closed by its own button leaves no step behind for Back.
   await button(page, /Harbour Bakery/).tap();
   await button(page, 'Reject').tap();
-  await atEntry(start + 2);
+  await reachesEntry(page, start + 2);
   await button(page, 'Cancel').tap();
-  await atEntry(start + 1);
+  await reachesEntry(page, start + 1);
   await page.goBack();
   await page.waitForURL('**/app/my-tasks');
   assert.deepEqual(page.problems, []);
@@ -179,5 +180,35 @@ test('Back asks before it drops what was typed, in a sheet and on a screen', asy
   await button(page, 'Discard').click();
   await seesNo(page, 'Create invitation');
   assert.match(page.url(), /admin$/);
+  assert.deepEqual(page.problems, []);
+});
+
+test('two Backs close a dialog and the sheet under it, and closing both at once leaves no step behind', async () => {
+  const firm = await suite.firm();
+  await firm.addGroup('Night');
+  const page = await suite.open(firm.admin);
+  await button(page, 'Admin').click();
+  await text(page, 'Groups').click();
+  await text(page, 'Night').waitFor();
+  const start = await entryOf(page);
+  const closings = [
+    async () => {
+      await page.goBack();
+      await seesNo(page, 'Delete Night?');
+      await sees(page, 'Edit group');
+      await page.goBack();
+    },
+    () => page.evaluate(() => globalThis.history.go(-2)),
+    () => button(page, 'Delete').click(),
+  ];
+  for (const close of closings) {
+    await text(page, 'Night').click();
+    await button(page, 'Delete group').click();
+    await reachesEntry(page, start + 2);
+    await close();
+    await seesNo(page, 'Edit group');
+    await reachesEntry(page, start);
+    assert.match(page.url(), /admin/);
+  }
   assert.deepEqual(page.problems, []);
 });

@@ -3,29 +3,36 @@ import { flushSync } from 'react-dom';
 import { navigator } from '../services/navigation.service';
 import { openLayers } from '../stores/layers';
 
-const uppermostCloser = () => openLayers.getState().closers.at(-1);
-const hasEntry = () => Boolean(navigator.getRootState().history);
+const LAYER = 'layer';
 
-// React Navigation keeps one browser entry for each item of a state's `history`, as it does for an open drawer.
-// An entry pushed behind its back would put its count out.
-function setEntry(wanted) {
-  const { history: _, ...state } = navigator.getRootState();
-  navigator.resetRoot(
-    wanted ? { ...state, history: [...state.routes.map(({ key }) => key), 'layer'] } : state,
-  );
+const closers = () => openLayers.getState().closers;
+const countEntries = () => navigator.getRootState().history?.filter((item) => item === LAYER).length ?? 0;
+
+// React Navigation adds a browser entry when a state's `history` grows, as it does for an open drawer.
+// An entry pushed behind its back would put its count out. Gives the number that layers now have.
+function moveEntriesTowards(wanted) {
+  const entries = countEntries();
+  if (entries === wanted) return entries;
+  const { history, ...state } = navigator.getRootState();
+  // Between entries of one address it moves a single step, however much the count has changed.
+  const onSamePage = !history || history.indexOf(LAYER) === state.routes.length;
+  const next = onSamePage ? entries + Math.sign(wanted - entries) : wanted;
+  // It takes Back between two `history` lists that differ by one item for leaving the screen, so they differ by two.
+  const layers = Array(next).fill(['gap', LAYER]).flat().slice(1);
+  const items = [...state.routes.map(({ key }) => key), ...layers];
+  navigator.resetRoot(next > 0 ? { ...state, history: items } : state);
+  return next;
 }
 
 function followLayers() {
-  let wanted = false;
+  let entries = 0;
   let undoingBack = false;
   let timer;
 
   function update() {
     if (!navigator.isReady() || undoingBack) return;
-    const wentBack = wanted && !hasEntry();
-    if (wentBack) flushSync(() => uppermostCloser()?.());
-    wanted = Boolean(uppermostCloser());
-    if (wanted !== hasEntry()) setEntry(wanted);
+    for (let backs = entries - countEntries(); backs > 0; backs -= 1) flushSync(() => closers().at(-1)?.());
+    entries = moveEntriesTowards(closers().length);
   }
 
   // Waits for React Navigation to finish with the event, and for one layer to replace another.
@@ -54,7 +61,7 @@ function followLayers() {
   return () => stops.forEach((stop) => stop());
 }
 
-/** While a sheet or dialog is open the browser's history has one more entry, so that Back closes it and stays on the page. */
+/** The browser's history has one more entry for each open sheet or dialog, so that Back closes it and stays on the page. */
 export default function BackClosesLayers() {
   useEffect(followLayers, []);
   return null;

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { Platform, Pressable, StyleSheet, Switch, View } from 'react-native';
 import { colors, sizes, space } from '../../constants/theme';
 import Icon from '../ui/Icon';
@@ -11,6 +12,16 @@ export default function SwitchRow({ icon, label, hint, value, onChange, disabled
   // In large text the hint needs the whole width.
   const { large } = useRoom();
   const taps = useOwnTaps(() => !disabled && onChange(!value));
+  // A Switch reports its change without the touch that made it.
+  const touch = useRef(null);
+  function noteTouch({ nativeEvent: { changedTouches, timestamp, timeStamp } }) {
+    const { pageX, pageY } = changedTouches[0];
+    touch.current = { pageX, pageY, timestamp, timeStamp };
+  }
+  function onSwitched() {
+    taps.onPress({ nativeEvent: touch.current });
+    touch.current = null;
+  }
   const explanation = hint ? <Text variant="caption">{hint}</Text> : null;
   return (
     <View>
@@ -23,7 +34,9 @@ export default function SwitchRow({ icon, label, hint, value, onChange, disabled
         <Switch
           aria-label={label}
           value={Boolean(value)}
-          onValueChange={onChange}
+          onPointerDown={taps.onPointerDown}
+          onTouchStart={noteTouch}
+          onValueChange={onSwitched}
           disabled={disabled}
           trackColor={{ false: colors.controlBorder, true: colors.accent }}
           ios_backgroundColor={colors.controlBorder}
