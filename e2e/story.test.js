@@ -50,9 +50,14 @@ async function foundFirm(desk) {
     'E-mail': 'ada@quay.example',
     Password: PASSWORD,
   });
+  const loseReply = (route) => route.fetch().then(() => route.abort());
+  await desk.route('**/setup', loseReply, { times: 1 });
+  await button(desk, 'Create organisation').click();
+  await sees(desk, /^Cannot reach the server/);
   await button(desk, 'Create organisation').click();
 
   await text(desk, 'Add a vehicle').click();
+  assert.match(desk.problems.splice(0, 2).join(), /ERR_FAILED.*status of 400/);
   await button(desk, 'Add a vehicle').click();
   await fill(desk, { Registration: 'VAN 1', Label: 'White van' });
   await button(desk, 'Save').click();

@@ -1,14 +1,17 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useAccount } from '../stores/session';
 import { directoryKey } from '../sync/accounts/cache';
 import { withItem } from '../sync/core/liveQueries';
 import { useUsers } from './directory.service';
-import { useRepeatableApi } from './repeatable.service';
+import { useRepeatableApi, writerOfOne } from './repeatable.service';
 
-/** An admin's changes. Each needs a connection, and resolves to the server's reply. */
+/** An admin's changes from one sheet. Each needs a connection, and resolves to the server's reply. */
 export function useAdmin() {
   const { api, live } = useAccount();
   const repeatable = useRepeatableApi();
+  const [create] = useState(() =>
+    writerOfOne(({ kind, values }, options) => api.post(`/${kind}`, values, options)),
+  );
 
   // The reply shows at once: refetching a large firm's list takes several requests.
   async function change(kind, request, apply) {
@@ -18,13 +21,24 @@ export function useAdmin() {
     return reply;
   }
 
-  const saveIn = (kind) => (id, values) =>
-    change(kind, id ? api.patch(`/${kind}/${id}`, values) : repeatable.post(`/${kind}`, values), withItem);
+  const update = (kind, id, values) => change(kind, api.patch(`/${kind}/${id}`, values), withItem);
+  const reinvite = (id) => api.post(`/users/${id}/invite`);
+
+  const saveIn = (kind) => async (id, values) => {
+    if (id) return update(kind, id, values);
+    const { reply, wasEarlier } = await create({ kind, values });
+    return wasEarlier ? update(kind, reply.id, values) : change(kind, reply, withItem);
+  };
+
+  async function invite(values) {
+    const { reply, wasEarlier } = await create({ kind: 'users', values });
+    if (wasEarlier) return reinvite((await update('users', reply.user.id, values)).id);
+    return change('users', reply, (users) => withItem(users, reply.user));
+  }
 
   return {
-    invite: (person) =>
-      change('users', repeatable.post('/users', person), (users, { user }) => withItem(users, user)),
-    reinvite: (id) => api.post(`/users/${id}/invite`),
+    invite,
+    reinvite,
     changeUser: saveIn('users'),
     saveGroup: saveIn('groups'),
     deleteGroup: (id) =>

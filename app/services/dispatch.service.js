@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { newId } from '../device/storage/ids';
 import { useAccount } from '../stores/session';
+import { writerOfOne } from './repeatable.service';
 
 const REQUESTS = {
   create: (api, body, options) => api.post('/tasks', body, options),
@@ -12,30 +12,19 @@ const REQUESTS = {
 
 /**
  * Gives `write(body, afterEarlier)` for one form. It is never queued, and its reply or conflict goes straight into the
- * cache. Tries share a key until one is answered, so only one takes effect. If that was an earlier one with another
- * body, `afterEarlier(task)` goes on from its result: by default, by making this write as well.
+ * cache. If an earlier try took effect instead, `afterEarlier(task)` goes on from it: by default, with this write as well.
  */
 export function taskWriter({ api, tasks }, kind) {
-  let idempotencyKey = newId();
-  let tried = [];
-
-  const replyTo = (body) =>
-    REQUESTS[kind](api, body, { idempotencyKey }).catch((error) => {
-      if (error.task) tasks.receive(error.task);
-      if (error.code !== 'key_reused') throw error;
-    });
-
+  const send = writerOfOne((body, options) => REQUESTS[kind](api, body, options));
   const writeAsWell = (body) => (task) => write({ ...body, version: Math.max(body.version, task.version) });
 
   async function write(body, afterEarlier = writeAsWell(body)) {
-    const earlier = tried;
-    tried = [body, ...earlier];
-    const own = await replyTo(body);
-    let task = own;
-    for (const other of earlier) task ??= await replyTo(other);
-    [idempotencyKey, tried] = [newId(), []];
+    const { reply: task, wasEarlier } = await send(body).catch((error) => {
+      if (error.task) tasks.receive(error.task);
+      throw error;
+    });
     tasks.receive(task);
-    return own ?? afterEarlier(task);
+    return wasEarlier ? afterEarlier(task) : task;
   }
   return write;
 }

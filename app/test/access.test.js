@@ -4,7 +4,7 @@ import { Linking, Modal, Platform } from 'react-native';
 import { PASSWORD } from '../../e2e/support/firm';
 import { serverAddress } from '../screens/accounts/signedOut/serverAddress';
 import { currentAccount, useSession } from '../stores/session';
-import { choose, press, type } from './gestures';
+import { choose, press, touch, type } from './gestures';
 import { launchApp, newFirm, open, radio, relaunchApp, setOnline } from './harness';
 
 const { serverUrl } = globalThis.host;
@@ -240,6 +240,60 @@ test('Welcome and Settings link to the operator’s privacy policy', async () =>
   await launchApp((await newFirm()).admin, 'Settings');
   await press('Privacy policy');
   expect(Linking.openURL.mock.calls).toEqual([[privacyUrl], [privacyUrl]]);
+});
+
+test('a group, vehicle or person that is corrected after a lost reply is added once, as corrected', async () => {
+  const { admin } = await newFirm();
+  await launchApp(admin, 'Admin');
+  async function addAndCorrect(path, submit, label, [mistyped, corrected]) {
+    await type(label, mistyped);
+    loseNextReplyTo(path);
+    await press(submit);
+    await screen.findByText(/^Cannot reach the server/);
+    await type(label, corrected);
+    await press(submit);
+    await waitFor(() => expect(screen.queryByText(submit)).not.toBeOnTheScreen());
+    return (await admin.get(path)).items.filter(({ id }) => id !== admin.id);
+  }
+
+  await open('Admin', { section: 'groups' });
+  await press('Add a group');
+  expect(await addAndCorrect('/groups', 'Save', 'Group name', ['Nigth', 'Night'])).toMatchObject([
+    { name: 'Night' },
+  ]);
+
+  await open('Admin', { section: 'vehicles' });
+  await press('Add a vehicle');
+  await type('Label', 'Blue van');
+  expect(await addAndCorrect('/vehicles', 'Save', 'Registration', ['AB 12', 'AB 123'])).toMatchObject([
+    { registration: 'AB 123' },
+  ]);
+
+  await open('Admin', { section: 'people' });
+  await press('Invite someone');
+  await type('Name', 'Sam Rivers');
+  const email = `sam@${admin.orgId}.example`;
+  expect(await addAndCorrect('/users', 'Create invitation', 'E-mail', [`s${email}`, email])).toMatchObject([
+    { email },
+  ]);
+});
+
+test('a double tap does not flip a switch on the next screen', async () => {
+  const firm = await newFirm();
+  const driver = await firm.addDriver('Alex Wheeler', { sharing: true });
+  const task = await firm.addTask({ assigneeId: driver.id });
+  const { queue } = await launchApp(driver, 'TaskDetail', { taskId: task.id });
+  const queued = jest.spyOn(queue, 'add');
+  await touch('Accept', { timestamp: 10_000 });
+  await open('Settings');
+  for (const timestamp of [10_200, 11_000]) {
+    const [toggle] = await screen.findAllByRole('switch', { name: /notifications/i });
+    fireEvent(toggle, 'touchStart', {
+      nativeEvent: { timestamp, changedTouches: [{ pageX: 300, pageY: 800 }] },
+    });
+    fireEvent(toggle, 'valueChange', false);
+  }
+  await waitFor(() => expect(queued.mock.calls.map(([kind]) => kind)).toEqual(['accept', 'settings']));
 });
 
 test('a sheet saves only what was changed in it, whatever another admin did meanwhile', async () => {

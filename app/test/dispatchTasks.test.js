@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import SearchedChoice from '../components/forms/SearchedChoice';
 import { addressAfterPicking } from '../screens/tasks/editor/typedAddress';
 import { choose, press, type } from './gestures';
 import { launchApp, newFirm, radio } from './harness';
@@ -51,7 +52,7 @@ test('editing a live task keeps what its driver did meanwhile, and a duplicate s
   await driver.act(task, 'accept');
   await driver.put(`/tasks/${task.id}/steps/${task.steps[1].id}`, { done: true });
   await driver.post(`/tasks/${task.id}/costs`, { label: 'Toll', amountMinor: 300, currency: 'EUR' });
-  await screen.findByText('Added by the driver: Toll, 3.00 EUR');
+  await screen.findByText('Added by Alex Wheeler: Toll, 3.00 EUR');
   await press('Save changes');
   await screen.findByText('1. Ring twice');
   expect(tasks.find(task.id)).toMatchObject({
@@ -216,4 +217,19 @@ test.each([
   ['Flat 3, 12 Quay Street', '12 Quay Street, Galway', 'Flat 3, 12 Quay Street'],
 ])('picking a match for “%s” loses no typed word', (typed, address, expected) => {
   expect(addressAfterPicking(typed, { address })).toBe(expected);
+});
+
+test('in a list that is long enough to search, a tap on the chosen name keeps it', async () => {
+  const onChange = jest.fn();
+  render(
+    <SearchedChoice
+      label="Driver"
+      options={[{ value: 'ann', label: 'Ann' }]}
+      value="ann"
+      onChange={onChange}
+    />,
+  );
+  await press('Ann', 'checkbox');
+  await press('Clear Driver');
+  expect(onChange.mock.calls).toEqual([['ann'], [null]]);
 });

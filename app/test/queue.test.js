@@ -163,6 +163,16 @@ test.each([
   expect(disk.documents()).toEqual([]);
 });
 
+test('the reason for a rejection reaches the office though the task was withdrawn meanwhile', async () => {
+  const { firm, task, onServer } = await driverWithTask();
+  const why = { reason: 'out_of_area', note: 'The bridge is shut' };
+  radio.setOnline(false);
+  await tap(task, 'reject', why);
+  await firm.admin.act(task, 'withdraw');
+  await reconnect();
+  expect(await onServer()).toMatchObject({ status: 'draft', lateRecords: [{ kind: 'rejection', ...why }] });
+});
+
 test('a failure report and a cost that were stored as refused go to review, and are not tried on the task again', async () => {
   const { driver, task, onServer, account } = await driverWithTask();
   await failOffline(task);
@@ -187,6 +197,16 @@ async function deliverOffline(account, task) {
   await draft.addPhoto(await picture(), { locating: Promise.resolve(null) });
   await draft.submit({ position: null });
 }
+
+test('an action that arrived in other words, before the app was updated, counts as delivered', async () => {
+  const { driver, account } = await driverWithTask();
+  const message = { threadId: driver.id, text: 'On my way' };
+  await account.api.post('/messages', message, { idempotencyKey: 'sent-before' });
+  await account.queue.add('message', message, 'sent-before');
+  await account.queue.flush();
+  expect(account.queue.actions()).toEqual([]);
+  expect((await driver.get(`/threads/${driver.id}/messages`)).items).toHaveLength(1);
+});
 
 test('a refused proof can be dismissed only when none of its photos is left', async () => {
   const { task, account } = await driverWithTask();

@@ -15,7 +15,7 @@ import { expectReadsKept, readingMove } from './simulation/reads';
 
 const SEEDS = Array.from({ length: Number(process.env.SIMULATION_SEEDS ?? 3) }, (_, index) => index + 1);
 const MOVES = 120;
-const NEVER_REFUSED = ['proof', 'message', 'fail', 'addCost', 'correctCost', 'lateRecord'];
+const NEVER_REFUSED = ['proof', 'message', 'reject', 'fail', 'addCost', 'correctCost', 'lateRecord'];
 const EVENT_OF = { accept: 'accepted', reject: 'rejected', start: 'started', fail: 'failed' };
 
 let phones = [];

@@ -1,11 +1,16 @@
-// A late record is a failure report or a cost that the task would no longer take when it arrived. It waits on
+// A late record is a rejection, failure report or cost that the task would no longer take when it arrived. It waits on
 // the task for a dispatcher, as a late proof does.
 import { formatMoney, hasOneCurrency } from '../money.js';
 import { REVIEW_REASON_LABELS, reviewReason, STATE_LABELS } from '../proofs/review.js';
 import { reasonText } from './reasons.js';
 import { isOpen } from './statuses.js';
 
-export const RECORD_KIND_LABELS = { failure: 'Failure report', cost: 'Cost', cost_removal: 'Cost to remove' };
+export const RECORD_KIND_LABELS = {
+  rejection: 'Rejection',
+  failure: 'Failure report',
+  cost: 'Cost',
+  cost_removal: 'Cost to remove',
+};
 export const RECORD_STATE_LABELS = { ...STATE_LABELS, replaced: 'Replaced' };
 export const RECORD_REASON_LABELS = {
   ...REVIEW_REASON_LABELS,

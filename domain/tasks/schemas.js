@@ -149,10 +149,11 @@ const lateRecord = driverWrite.extend({ id: id.optional() });
 export const lateRecordSchema = z.discriminatedUnion(
   'kind',
   [
+    withReason(lateRecord.extend({ kind: z.literal('rejection') }), REJECT_REASONS),
     withFailure(lateRecord.extend({ kind: z.literal('failure') })),
     lateRecord.extend({ kind: z.enum(['cost', 'cost_removal']), cost: costSchema.extend({ id }) }),
   ],
-  { error: 'The kind must be one of: failure, cost, cost_removal.' },
+  { error: 'The kind must be one of: rejection, failure, cost, cost_removal.' },
 );
 
 export const decision = choice('The decision', ['accept', 'set_aside']);

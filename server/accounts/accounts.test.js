@@ -297,7 +297,15 @@ describe('rate limits', () => {
     assert.equal((await tryLogin(user.email, 'a new phrase')).status, 200);
   });
 
-  test('demo requests are checked field by field, and limited', async () => {
+  test('a password change can be repeated under its key, but not with another password', async () => {
+    const user = await (await server.createOrg()).addUser('driver');
+    const key = { 'idempotency-key': 'change' };
+    const change = { currentPassword: PASSWORD, password: 'a new phrase' };
+    for (let tries = 0; tries < 2; tries++) await user.post('/me/password', change, key);
+    await user.refused('key_reused', 'POST', '/me/password', { ...change, password: 'another phrase' }, key);
+  });
+
+  test('demo requests are checked field by field, stored once, and limited', async () => {
     const request = { name: 'Pat', company: 'Acme', fleetSize: 5, email: 'pat@acme.ie', country: 'Ireland' };
     const { fields } = await server.guest.refused('validation', 'POST', '/demo-requests', {
       ...request,
@@ -305,7 +313,10 @@ describe('rate limits', () => {
       fleetSize: 0,
     });
     assert.deepEqual(Object.keys(fields), ['fleetSize', 'email']);
-    for (let count = 0; count < 10; count++) await server.guest.post('/demo-requests', request);
+    const first = await server.guest.post('/demo-requests', request);
+    assert.notDeepEqual(await server.guest.post('/demo-requests', { ...request, fleetSize: 6 }), first);
+    for (let count = 2; count < 10; count++)
+      assert.deepEqual(await server.guest.post('/demo-requests', request), first);
     await server.guest.refused('rate_limited', 'POST', '/demo-requests', request);
   });
 });

@@ -1,4 +1,4 @@
-import { fieldRefusal } from '../../domain/errors.js';
+import { fieldRefusal, Refusal } from '../../domain/errors.js';
 import { passwordChangeSchema, settingsSchema } from '../../domain/accounts/schemas.js';
 import { MINUTE, toIso } from '../clock.js';
 import { callerOf } from '../heavy/callers.js';
@@ -32,22 +32,25 @@ export default async function meRoutes(app) {
     async (request, reply) => {
       const { user, body, signInId } = request;
       await guesses.count(request, reply);
-      const row = await app.db
-        .selectFrom('users')
-        .select('passwordHash')
-        .where('id', '=', user.id)
-        .executeTakeFirst();
       const caller = callerOf(reply);
-      const known = await passwords.matches(body.currentPassword, row.passwordHash, caller);
+      const stored = app.db.selectFrom('users').select('passwordHash').where('id', '=', user.id);
+      const isCurrent = async (password) =>
+        passwords.matches(password, (await stored.executeTakeFirst()).passwordHash, caller);
+      const known = await isCurrent(body.currentPassword);
       const passwordHash = known && (await passwords.hash(body.password, caller));
       if (known) await guesses.refund(request);
+      let isRepeat = true;
       // Refused inside the write, so that a repeat of a change that succeeded gets its first reply.
-      return reply.write(async (trx) => {
+      const result = await reply.write(async (trx) => {
+        isRepeat = false;
         if (!known) throw fieldRefusal('currentPassword', 'That is not your current password.');
         await updateUser(trx, user.id, { passwordHash, inviteHash: null }, clock.now());
         await endSignIns(trx, (all) => all.where('userId', '=', user.id).where('id', '!=', signInId));
         return {};
       });
+      // Nothing of a password is stored with its key, so a repeat is compared here.
+      if (isRepeat && !(await isCurrent(body.password))) throw new Refusal('key_reused');
+      return result;
     },
   );
 }

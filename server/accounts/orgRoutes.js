@@ -7,6 +7,18 @@ import * as replies from '../http/replies.js';
 import { changeOrg } from './commands.js';
 import { orgRow, toOrg } from './orgs.js';
 
+/** Nobody is signed in to own an Idempotency-Key, so the same details within an hour count as a retry. */
+async function storeDemoRequest(trx, details) {
+  const earlier = await trx
+    .selectFrom('demo_requests')
+    .select('id')
+    .where((eb) => eb.and(details))
+    .where('createdAt', '>', trx.now() - HOUR)
+    .executeTakeFirst();
+  const row = { ...details, id: newId(), createdAt: trx.now() };
+  return earlier ?? trx.insertInto('demo_requests').values(row).returning('id').executeTakeFirst();
+}
+
 export default async function orgRoutes(app) {
   const demoRequests = app.throttle({ max: 10, timeWindow: HOUR });
 
@@ -29,10 +41,8 @@ export default async function orgRoutes(app) {
     },
     async (request, reply) => {
       await demoRequests.count(request, reply);
-      const row = { ...request.body, id: newId(), createdAt: app.clock.now() };
-      await app.write((trx) => trx.insertInto('demo_requests').values(row).execute());
       reply.code(201);
-      return { id: row.id };
+      return app.write((trx) => storeDemoRequest(trx, request.body));
     },
   );
 }

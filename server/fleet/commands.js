@@ -52,7 +52,7 @@ export async function deleteGroup(trx, user, { id }) {
 }
 
 const REGISTRATION_TAKEN = 'A vehicle with this registration already exists.';
-const SEPARATORS = ['-', '‐', '‑', '–', '—', '.', '·'];
+const SEPARATORS = ['-', '‐', '‑', '–', '—', '.', '·', '/', '_'];
 
 const duplicateVehicle = asDuplicate('registration', REGISTRATION_TAKEN);
 

@@ -10,18 +10,15 @@ import {
 
 const MAX_KEY_LENGTH = 255;
 
-// What a retry may change, and passwords, of which no quick hash may be stored.
+// What a retry may change, and passwords, of which no quick hash may be stored. `key` is a photo's, in `photoDetails`.
 const NOT_COMPARED = new Set([
-  ...['version', 'at', 'photoKey', 'photoKeys', 'photoDetails', 'signatureKey', 'signatureLost'],
+  ...['version', 'photoKey', 'photoKeys', 'key', 'signatureKey'],
   ...['password', 'currentPassword'],
 ]);
 
 /** Of the parsed body, so that the order and spacing of its fields do not count. */
-function digestOfBody(body) {
-  // The app ends a proof's note with a remark on the files that it could not read this time.
-  const compared = ([name]) => !NOT_COMPARED.has(name) && !(name === 'note' && body.photoDetails?.length);
-  return digestOf(JSON.stringify(Object.entries(body ?? {}).filter(compared)));
-}
+const digestOfBody = (body) =>
+  digestOf(JSON.stringify(body ?? {}, (name, value) => (NOT_COMPARED.has(name) ? undefined : value)));
 
 /**
  * `return reply.write(job)`, or `reply.code(201).write(job)`: `app.write` for a signed-in JSON route.

@@ -343,26 +343,31 @@ onBothDatabases('tasks', (server) => {
     assert.notEqual((await client.post('/tasks', order, key)).id, first.id);
   });
 
-  test('a retry may change its version, its time, its files and the remark on a lost one', async () => {
+  test('a retry may change its version and its media keys, and nothing else', async () => {
     const { org, driver } = await team();
-    const sameReply = async (path, body, changes) => {
-      const send = (sent) => driver.post(path, sent, { 'idempotency-key': 'action-2' });
-      assert.deepEqual(await send(body), await send({ ...body, ...changes }));
-    };
+    const headers = { 'idempotency-key': 'action-2' };
+    async function retry(path, body, allowed, ...refused) {
+      const first = await driver.post(path, body, headers);
+      assert.deepEqual(await driver.post(path, { ...body, ...allowed }, headers), first);
+      for (const other of refused)
+        await driver.refused('key_reused', 'POST', path, { ...body, ...other }, headers);
+    }
     const [failed, proved] = [
       await org.taskFor(driver, 'in_progress'),
       await org.taskFor(driver, 'in_progress'),
     ];
     const [key, newKey] = [await upload(driver), await upload(driver)];
     const report = { version: failed.version, reason: 'damaged', photoKeys: [key] };
-    await sameReply(`/tasks/${failed.id}/fail`, report, { version: 1, photoKeys: [] });
+    await retry(`/tasks/${failed.id}/fail`, report, { version: 1, photoKeys: [] }, { note: 'Split' });
     const message = { threadId: driver.id, text: 'Look', photoKey: key };
-    await sameReply('/messages', message, { photoKey: newKey, at: failed.updatedAt });
-    await sameReply('/pods', await proofOf(driver, proved, { photoKeys: [key], photoDetails: [{ key }] }), {
-      photoKeys: [newKey],
-      photoDetails: [{ key: newKey }],
-      signatureLost: true,
-      note: 'The signature could not be read.',
-    });
+    await retry('/messages', message, { photoKey: newKey }, { at: failed.updatedAt }, { text: 'See' });
+    await retry(
+      '/pods',
+      await proofOf(driver, proved, { photoKeys: [key], photoDetails: [{ key }] }),
+      { photoKeys: [newKey], photoDetails: [{ key: newKey }] },
+      { note: 'Left next door' },
+      { photoDetails: [{ key, caption: 'Dented' }] },
+      { signatureLost: true },
+    );
   });
 });

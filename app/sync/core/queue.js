@@ -96,6 +96,9 @@ export async function openQueue(account, kinds) {
       if (error instanceof TapAgain) {
         await remove(action);
         events.emit('dropped', action, error);
+      } else if (error.code === 'key_reused') {
+        // The key is this action's alone, so an earlier try arrived: before a photo was lost, or the app was updated.
+        await remove(action);
       } else if (error instanceof ApiError && !error.transient) {
         const message = kinds[action.kind].explain?.(error) ?? error.message;
         await amend(

@@ -25,8 +25,8 @@ export const taskLane = ({ taskId }) => `task:${taskId}`;
  */
 async function sendPastEdits(action, account, request) {
   const { attempt, photos, note } = action.payload;
-  // A failure report's note and photos would be lost with the tap, so it counts as having waited.
-  const holdsWork = action.kind === 'fail' && Boolean(note || photos.length);
+  // A note and photos would be lost with the tap, so an action that has any counts as having waited.
+  const holdsWork = Boolean(note || photos?.length);
   let { version } = action.payload;
   for (;;) {
     try {
@@ -105,7 +105,7 @@ const costChange = (recordKind) => ({
 
 export const taskActions = {
   accept: statusChange(accept, 'Accept'),
-  reject: statusChange(reject, 'Reject'),
+  reject: { ...statusChange(reject, 'Reject'), onceRefused: forReviewAs('rejection') },
   start: statusChange(start, 'Start'),
   fail: {
     ...statusChange(fail, 'Mark failed'),

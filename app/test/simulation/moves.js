@@ -75,7 +75,7 @@ export async function driverMove({ account, person }, tasks, world) {
       actions.accept,
       actions.accept,
       actions.accept,
-      () => actions.reject({ reason: 'out_of_area' }),
+      () => actions.reject({ reason: 'out_of_area', note: newId() }),
     ],
     accepted: [actions.start, actions.start, tick],
     in_progress: [tick, addCost, correctCost, correctCost, prove, prove, prove, fail, fail],

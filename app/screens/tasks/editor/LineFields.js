@@ -165,7 +165,7 @@ export function CostLines({ form: { control, getValues }, driverCosts, error }) 
       ))}
       {driverCosts.map((cost) => (
         <Text key={cost.id} variant="secondary">
-          Added by the driver: {cost.label}, {formatMoney(cost)}
+          Added by {cost.addedByName ?? 'a driver'}: {cost.label}, {formatMoney(cost)}
         </Text>
       ))}
 
