@@ -1,4 +1,6 @@
 import { plainDigits } from '../numbers.js';
+import { readMapLink } from './mapLinks.js';
+import { readPlusCode } from './plusCodes.js';
 
 const NUMBER = String.raw`\d{1,3}(?:[.,]\d+)?`;
 const ANGLE = String.raw`([+-]?${NUMBER})\s*(?:°\s*(?:(${NUMBER})\s*'\s*(?:(${NUMBER})\s*")?)?)?`;
@@ -8,14 +10,6 @@ const LETTERS_AFTER = new RegExp(`^${ANGLE}\\s*([NSEW])${BETWEEN}${ANGLE}\\s*([N
 const LETTERS_BEFORE = new RegExp(`^([NSEW])\\s*${ANGLE}${BETWEEN}([NSEW])\\s*${ANGLE}$`);
 // Bare numbers need decimals, or "12, 14" would be a place at sea and not two house numbers.
 const BARE_PAIR = /^([+-]?\d{1,3}[.,]\d+)°?(?:\s*[,;/]\s*|\s+)([+-]?\d{1,3}[.,]\d+)°?$/;
-// In a Google link, !3d…!4d… is the pin while @… is only the middle of the view.
-const LINK_PATTERNS = [
-  /!3d(-?[\d.]+)!4d(-?[\d.]+)/,
-  /[?&]mlat=(-?[\d.]+)&mlon=(-?[\d.]+)/,
-  /[?&](?:q|query|ll|coordinate|destination|daddr)=(-?[\d.]+)(?:,|%2C)(?:\+|%20)?(-?[\d.]+)/i,
-  /(?:^geo:|@)(-?[\d.]+),(-?[\d.]+)/,
-  /#map=\d+\/(-?[\d.]+)\/(-?[\d.]+)/,
-];
 
 const toNumber = (text = '0') => Number(text.replace(',', '.'));
 
@@ -34,13 +28,13 @@ function fromLettered(angles) {
   return point(axes.lat, axes.lng);
 }
 
-/** `{lat, lng}` from decimal degrees, degrees with minutes and seconds, or a map link; otherwise null. */
+/** `{lat, lng}` from decimal degrees, degrees with minutes and seconds, a Plus Code or a map link; otherwise null. */
 export function parseCoordinates(text) {
   const trimmed = plainDigits(text).trim();
-  if (/^(https?|geo):/.test(trimmed)) {
-    const match = LINK_PATTERNS.map((pattern) => pattern.exec(trimmed)).find(Boolean);
-    return match ? point(Number(match[1]), Number(match[2])) : null;
-  }
+  const link = readMapLink(trimmed);
+  if (link) return link.pin ?? (link.text ? null : link.view);
+  const coded = readPlusCode(trimmed);
+  if (coded) return coded;
   const plain = trimmed
     .toUpperCase()
     .replace(/^[([]\s*|\s*[)\]]$/g, '')

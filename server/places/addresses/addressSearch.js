@@ -1,103 +1,148 @@
-import { distanceKm } from '../../../domain/places/distance.js';
-import { housesNumbered, housesStarting, placeFinder } from './placeQueries.js';
-import { IMPORTED } from './places.js';
+// Turns the places of each kind of source into matches: `{fit, cost, exact, lat, lng, approximate, door, town}`, with the
+// `name` and `numberKey` by which two sources' copies of one door are known.
+import { COST } from './costs.js';
+import { fitOf, wordsBetween } from './fit.js';
+import { housesNumbered, housesStarting } from './placeQueries.js';
+import { MAX_RESULTS, remoteness } from './ranking.js';
+import { mayBePostcode, numbersAmong, runsOf, textOf, tokensOf, wordsIn } from './tokens.js';
+import { doorText, townText } from './wording.js';
 import { isNumber, wordsOf } from './words.js';
 
-export const MAX_RESULTS = 8;
-const MAX_READINGS = 6;
-const NUMBER_SUFFIX = /^(\d+|\p{L}|bis?|ter?)$/u;
+const STREETS_TO_LIST = 4;
+const NEXT_IN_LIST = 0.1;
 
-// Lower is better. The tier decides; what is left untyped and how far away it lies only break its ties.
-const TIER = { own: 0, house: 100, similarHouse: 200, roughOwn: 300, street: 400 };
+const keyOf = (tokens) => wordsIn(tokens).join(' ');
+const isBeingTyped = (query, number) => number.length === 0 || number.at(-1) === query.tokens.at(-1);
 
-function rankOf(place, terms, near) {
-  const words = place.words.trim().split(' ');
-  const halfTyped = terms.filter(({ word }) => !words.includes(word)).length;
-  const untyped = wordsOf(place.name).filter((word) => !terms.some((term) => word.startsWith(term.word)));
-  const remoteness = near ? Math.log2(10 + distanceKm(near, place)) / 4 : 0;
-  return 4 * halfTyped + untyped.length + remoteness + (place.city ? 0 : 0.5);
+/** What it costs to take this house for the typed number, or null if it is another. */
+function numberCost(query, { number, name }, numberKey) {
+  const typed = keyOf(number);
+  if (typed === numberKey) return 0;
+  if (!typed) return COST.untypedWord;
+  // Of "4/23 Mill Lane" and "Mühlweg 23/4", the house is the number beside the street.
+  const same = number.find(({ word }) => word === numberKey.split(' ')[0]);
+  if (same) return COST.similarNumber + NEXT_IN_LIST * (Math.min(2, wordsBetween([same], name.tokens)) + (same.word === numberKey ? 0 : 1));
+  return isBeingTyped(query, number) && numberKey.startsWith(typed) ? COST.longerNumber : null;
 }
 
-const ranked = (places, terms, near) =>
-  places
-    .map((place) => ({ ...place, rank: rankOf(place, terms, near) }))
-    .sort((a, b) => a.rank - b.rank || (a.words < b.words ? -1 : 1));
+const matchAt = ({ lat, lng, approximate }, fit, furtherCost) => ({
+  fit,
+  lat,
+  lng,
+  approximate: Boolean(approximate),
+  cost: fit.cost + furtherCost,
+});
+
+async function housesOf(db, query, streets) {
+  const streetsByNumber = new Map();
+  for (const { place, fit } of streets)
+    for (const word of wordsIn(fit.number).filter(isNumber).slice(0, 2))
+      streetsByNumber.set(word, [...(streetsByNumber.get(word) ?? []), place.id]);
+  const houses = [];
+  for (const [number, ids] of streetsByNumber) houses.push(...(await housesNumbered(db, ids, number)));
+  if (houses.length >= MAX_RESULTS) return houses;
+
+  for (const { place, fit } of streets.slice(0, STREETS_TO_LIST)) {
+    if (!isBeingTyped(query, fit.number)) continue;
+    const listed = (await housesStarting(db, place, keyOf(fit.number)))
+      .filter(({ numberKey }) => numberKey && numberKey !== keyOf(fit.number))
+      .sort((a, b) => parseInt(a.numberKey, 10) - parseInt(b.numberKey, 10) || 0);
+    houses.push(...listed.slice(0, MAX_RESULTS).map((house, position) => ({ ...house, position })));
+  }
+  return houses;
+}
+
+/** Streets of an address file or a map, and their doors. */
+export async function matchStreets(query, places, { db, near }) {
+  const streets = places
+    .map((place) => {
+      const [name, town, postcode] = [place.name, place.city, place.postcode].map(wordsOf);
+      const fit = fitOf(query, { name, town, postcode, hasDoors: true });
+      return fit && { place, name, fit, rank: fit.cost + remoteness(near, place) };
+    })
+    .filter(Boolean)
+    .sort((a, b) => a.rank - b.rank);
+  const houses = await housesOf(db, query, streets);
+
+  return streets.flatMap(({ place, name, fit }) => {
+    const shared = { name, city: place.city, town: townText(place) };
+    const numberFirst = fit.number[0]?.index < (fit.name.tokens[0]?.index ?? 1);
+    const doors = houses
+      .filter(({ placeId }) => placeId === place.id)
+      .map((house) => {
+        const cost = numberCost(query, fit, house.numberKey);
+        return {
+          ...shared,
+          ...matchAt(house, fit, cost + NEXT_IN_LIST * (house.position ?? 0)),
+          exact: fit.exact && cost === 0,
+          numberKey: house.numberKey,
+          door: doorText(place.name, house.number, numberFirst),
+        };
+      });
+    if (doors.length > 0 && fit.number.length > 0) return doors;
+    // With a guessed name, stray words and no door, too little speaks for this street.
+    if (fit.name.guessed && fit.stray.length > 0 && fit.town.tokens.length === 0) return [];
+    const street = matchAt(place, fit, fit.number.length > 0 ? COST.noSuchDoor : 0);
+    return [{ ...shared, ...street, isStreet: true, door: place.name }, ...doors];
+  });
+}
+
+/** A map's businesses, and its towns, suburbs and hamlets. */
+export function matchNamedPlaces(query, places) {
+  return places.flatMap((place) => {
+    const { street, number, city } = place;
+    const [name, town, postcode, details] = [place.name, city, place.postcode, `${street} ${number}`].map(wordsOf);
+    const fit = fitOf(query, { name, town, postcode, details });
+    if (!fit) return [];
+    const numberFirst = fit.details.tokens.at(-1)?.index < fit.details.tokens[0]?.index;
+    return {
+      ...matchAt(place, fit, COST.namedPlace),
+      // A stray word may be the street of another branch.
+      exact: fit.exact && fit.stray.length === 0,
+      isTown: Boolean(place.approximate),
+      name,
+      city,
+      at: street && number ? { name: wordsOf(street), numberKey: wordsOf(number).join(' ') } : null,
+      door: street ? `${place.name}, ${doorText(street, number, numberFirst)}` : place.name,
+      town: city === place.name ? '' : townText(place),
+    };
+  });
+}
+
+/** The tokens of a task's address: the `street` and `number` of its door, the `town` after them, and other `details`. */
+function partsOfAddress(text) {
+  const tokens = tokensOf(text);
+  const plain = tokens.filter(({ role }) => role !== 'unit' && role !== 'sign');
+  const [number = []] = numbersAmong(plain).filter(([first]) => !mayBePostcode(first) || first.part === plain[0].part);
+  const runs = runsOf(plain.filter((token) => !number.includes(token)));
+  const [street = []] = number.length > 0 ? runs.sort((a, b) => wordsBetween(a, number) - wordsBetween(b, number)) : runs;
+  const door = tokens.filter((token) => street.includes(token) || number.includes(token));
+  const town = plain.filter(({ index }) => index > door.at(-1).index);
+  return { street, number, door, town, details: tokens.filter((token) => !door.includes(token) && !town.includes(token)) };
+}
 
 /** Earlier task addresses of the organisation, spelt as they were then. */
-export async function searchOwnAddresses(db, orgId, terms, near) {
-  const places = await placeFinder(db, orgId)(terms);
-  return ranked(places, terms, near).map(({ name, lat, lng, approximate, rank }) => ({
-    address: name,
-    lat,
-    lng,
-    approximate: approximate === 1,
-    rank: rank + (approximate ? TIER.roughOwn : TIER.own),
-  }));
-}
-
-/** Each way to read part of the query as a house number, since a digit may also belong to the street or postcode. */
-function numberReadings(terms) {
-  const readings = [];
-  terms.forEach(({ word }, start) => {
-    if (!isNumber(word)) return;
-    for (let end = start + 1; end <= Math.min(start + 3, terms.length); end += 1) {
-      if (end > start + 1 && !NUMBER_SUFFIX.test(terms[end - 1].word)) break;
-      const rest = terms.toSpliced(start, end - start);
-      const key = terms
-        .slice(start, end)
-        .map((term) => term.word)
-        .join(' ');
-      if (rest.length > 0) readings.push({ key, rest, open: end === terms.length });
-    }
+export function matchOwnAddresses(query, places) {
+  return places.flatMap((place) => {
+    const { street, number, door, town, details } = partsOfAddress(place.name);
+    const [name, numberKey] = [wordsIn(street), keyOf(number)];
+    const city = wordsIn(town.filter((token) => !mayBePostcode(token)));
+    const postcode = wordsIn(town.filter(mayBePostcode));
+    const fit = fitOf(query, { name, town: city, postcode, details: wordsIn(details), hasDoors: number.length > 0 });
+    const cost = fit && numberCost(query, fit, numberKey);
+    if (cost === null) return [];
+    const roughness = place.approximate ? COST.noSuchDoor : 0;
+    const otherUnit = fit.details.untyped.length > 0 && fit.unexplained.length === 0 ? COST.namedPlace : 0;
+    return {
+      ...matchAt(place, fit, (fit.number.length > 0 ? cost : 0) + roughness + otherUnit + COST.ownAddress),
+      // With no number, only the whole text says that the same spot is meant.
+      exact: fit.exact && cost === 0 && (number.length > 0 || fit.town.untyped.length + fit.details.untyped.length + fit.stray.length === 0),
+      name,
+      numberKey,
+      city: city.join(' '),
+      door: textOf(place.name, door),
+      town: runsOf(town).map((run) => textOf(place.name, run)).join(', '),
+      asStored: place.name,
+    };
   });
-  return readings.slice(0, MAX_READINGS);
-}
-
-/** Imported addresses. The number goes before or after the street, the way that the user writes it. */
-export async function searchImportedAddresses(db, terms, near) {
-  const find = placeFinder(db, IMPORTED);
-  const numberFirst = isNumber(terms[0].word);
-  const results = [];
-
-  function add(street, house, rank) {
-    const { number = '', lat, lng } = house ?? street;
-    const door = (numberFirst ? `${number} ${street.name}` : `${street.name} ${number}`).trim();
-    const town = `${street.postcode} ${street.city}`.trim();
-    const address = town ? `${door}, ${town}` : door;
-    results.push({
-      address,
-      door,
-      city: street.city,
-      lat,
-      lng,
-      approximate: !number,
-      rank: rank + street.rank,
-    });
-  }
-
-  async function addHousesStarting(streets, prefix) {
-    const best = streets.slice(0, MAX_RESULTS / 2);
-    for (const street of best) {
-      const houses = await housesStarting(db, street, prefix);
-      houses.sort((a, b) => (parseInt(a.number, 10) || Infinity) - (parseInt(b.number, 10) || Infinity) || 0);
-      houses
-        .slice(0, MAX_RESULTS)
-        .forEach((house, index) => add(street, house, TIER.similarHouse + index / 2));
-    }
-  }
-
-  for (const { key, rest, open } of numberReadings(terms)) {
-    const streets = ranked(await find(rest), rest, near);
-    if (streets.length === 0) continue;
-    const byId = new Map(streets.map((street) => [street.id, street]));
-    const houses = await housesNumbered(db, streets, key);
-    for (const house of houses)
-      add(byId.get(house.placeId), house, TIER.house + (house.numberKey === key ? 0 : 2));
-    if (open && houses.length < MAX_RESULTS) await addHousesStarting(streets, key);
-    if (houses.length === 0) streets.slice(0, 2).forEach((street) => add(street, null, TIER.street));
-  }
-  await addHousesStarting(ranked(await find(terms), terms, near), '');
-
-  const found = results.filter(({ approximate }) => !approximate);
-  return found.length > 0 ? found : results;
 }

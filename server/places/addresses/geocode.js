@@ -1,81 +1,97 @@
-import { LRUCache } from 'lru-cache';
 import { formatCoordinates, parseCoordinates } from '../../../domain/places/coordinates.js';
-import { distanceKm, distanceM } from '../../../domain/places/distance.js';
-import { MAX_RESULTS, searchImportedAddresses, searchOwnAddresses } from './addressSearch.js';
+import { readMapLink } from '../../../domain/places/mapLinks.js';
+import { readShortPlusCode } from '../../../domain/places/plusCodes.js';
+import { matchNamedPlaces, matchOwnAddresses, matchStreets } from './addressSearch.js';
+import { COST } from './costs.js';
+import { NAMED } from './mapAddresses.js';
+import { placeFinder } from './placeFinder.js';
 import { lastUsedPlace } from './placeQueries.js';
-import { searchTowns } from './towns.js';
-import { isNumber, termsOf, wordsOf } from './words.js';
+import { IMPORTED } from './places.js';
+import { readQuery } from './query.js';
+import { MAX_RESULTS, bestOf, checkedAgainstTowns, isSure } from './ranking.js';
+import { wordsIn } from './tokens.js';
+import { loadTownIndex } from './townIndex.js';
+import { searchTowns, townOfTimeZone } from './towns.js';
+import { wordingOf } from './wording.js';
 
-const MAX_WORDS = 16;
 const MAX_TOWNS_BESIDE_ADDRESSES = 2;
-const SAME_DOOR_M = 200;
-const TOWN_RADIUS_KM = 5;
 
-/** The town that names a time zone stands in for where a new organisation works. */
-const zoneTowns = new LRUCache({
-  max: 500,
-  memoMethod(timeZone, _stale, { context: townIndex }) {
-    const [town] = timeZone.includes('/') ? searchTowns(townIndex, wordsOf(timeZone.split('/').at(-1))) : [];
-    return town?.named ? town : false;
-  },
-});
+const pinItem = (point, more) => ({ address: formatCoordinates(point), ...point, approximate: false, sure: false, ...more });
 
-const spelling = (text) => wordsOf(text).sort().join();
+function townItem(query, { address, lat, lng, rest }) {
+  const isAllTyped = rest.length === 0 && !query.tokens.some(({ role }) => role === 'unit');
+  return { address, ...(!isAllTyped && { completed: query.text }), lat, lng, approximate: true, sure: false };
+}
 
-function best(results) {
-  const kept = [];
-  for (const result of results.sort((a, b) => a.rank - b.rank)) {
-    const spellings = [result.address, result.door ?? result.address].map(spelling);
-    const repeats = (other) =>
-      distanceM(other, result) < SAME_DOOR_M && other.spellings.some((text) => spellings.includes(text));
-    if (!kept.some(repeats)) kept.push({ ...result, spellings });
-    if (kept.length === MAX_RESULTS) break;
+function townMatch(town, position) {
+  const wholeCost = town.named ? COST.wholeTown : COST.unfinishedTown;
+  // The towns come in an order that knows their size, which their distance must not undo.
+  const cost = (town.rest.length > 0 ? COST.townOfUnknownStreet : wholeCost) + COST.cutShort * position;
+  return { ...town, cost, isTown: true };
+}
+
+async function findMatches({ db, mapAddresses }, org, query, near) {
+  const mapDb = mapAddresses();
+  const sources = [
+    { db: mapDb, scope: IMPORTED, match: matchStreets },
+    { db, scope: IMPORTED, match: matchStreets },
+    { db: mapDb, scope: NAMED, match: matchNamedPlaces },
+    { db, scope: org.id, match: matchOwnAddresses },
+  ];
+  const find = placeFinder(query);
+  const matches = [];
+  for (const source of sources.filter((each) => each.db)) {
+    const { places, crowded } = await find(source);
+    const found = await source.match(query, places, { db: source.db, near });
+    matches.push(...(crowded ? found.map((match) => ({ ...match, exact: false })) : found));
   }
-  return kept;
+  return matches;
 }
 
-/** Address files often lack the town, postcode or country that people type. Look near the town without them. */
-async function searchAround(db, town) {
-  const numbers = town.rest.filter(isNumber);
-  const words = town.rest.filter((word) => !(numbers.indexOf(word) > 0 && word.length >= 4));
-  if (words.every(isNumber)) return [];
-  const inTown = ({ city }) => !city || wordsOf(city).some((word) => town.name.includes(word));
-  const results = await searchImportedAddresses(db, termsOf(words), town);
-  return results.filter((result) => inTown(result) && distanceKm(result, town) < TOWN_RADIUS_KM);
+async function search(app, org, text, view) {
+  // A blank search loads the index too: the editor sends one as it opens.
+  const townIndex = await loadTownIndex(app.config.dataDir);
+  const query = readQuery(text.trim());
+  if (query.tokens.length === 0) return [];
+  const near = view ?? (await lastUsedPlace(app.db, org.id)) ?? townOfTimeZone(townIndex, org.timeZone);
+  const townWords = wordsIn(query.tokens.filter(({ role }) => !role || role === 'country'));
+  const towns = searchTowns(townIndex, townWords, near);
+  const namedTowns = towns.filter(({ named }) => named);
+  const found = (await findMatches(app, org, query, near)).map((match) => checkedAgainstTowns(match, namedTowns));
+  if (found.length === 0) return towns.slice(0, MAX_RESULTS).map((town) => townItem(query, town));
+
+  // What explains a whole word less than the best match is no alternative to it.
+  const leastCost = Math.min(...found.map(({ cost }) => cost));
+  const plausible = found.filter(({ cost }) => cost < leastCost + COST.strayWords);
+  const hasDoor = plausible.some(({ approximate, fit, isElsewhere }) => !approximate && !isElsewhere && fit.stray.length === 0);
+  const offered = towns.filter(({ rest }) => rest.length === 0 || !(hasDoor || plausible.some(({ exact }) => exact)));
+  const matches = [...plausible, ...offered.slice(0, MAX_TOWNS_BESIDE_ADDRESSES).map(townMatch)];
+  return bestOf(matches, near).map((match, position) => {
+    if (!match.fit) return townItem(query, match);
+    const { lat, lng, approximate } = match;
+    return { ...wordingOf(query, match), lat, lng, approximate, sure: position === 0 && isSure(match, matches) };
+  });
 }
 
-async function search({ db, townIndex }, org, words) {
-  const near = (await lastUsedPlace(db, org.id)) ?? zoneTowns.memo(org.timeZone, { context: townIndex });
-  const terms = termsOf(words);
-  const [own, imported] = await Promise.all([
-    searchOwnAddresses(db, org.id, terms, near),
-    searchImportedAddresses(db, terms, near),
-  ]);
-  const towns = searchTowns(townIndex, words, near);
-  const addresses = [...own, ...imported];
-  const [town] = towns;
-  if (town?.named && addresses.every(({ approximate }) => approximate)) {
-    addresses.push(...(await searchAround(db, town)));
-  }
-  if (addresses.length === 0) return towns;
-
-  const found = best(addresses);
-  const isExact = found.some(({ approximate }) => !approximate);
-  const offered = towns
-    .filter(({ rest }) => !isExact || rest.length === 0)
-    .slice(0, MAX_TOWNS_BESIDE_ADDRESSES);
-  const meansTown =
-    town?.named && town.rest.length === 0 && !wordsOf(found[0].door ?? found[0].address).includes(words[0]);
-  return meansTown ? [town, ...found] : [...found.slice(0, MAX_RESULTS - offered.length), ...offered];
+async function searchLink(app, org, { pin, text, view }) {
+  if (pin) return [pinItem(pin, { sure: true })];
+  if (!text) return view ? [pinItem(view)] : [];
+  const items = await geocode(app, org, text, view);
+  if (!view || items[0]?.approximate === false) return items;
+  return [pinItem(view, { address: text, approximate: true }), ...items].slice(0, MAX_RESULTS);
 }
 
-/** Suggestions for what someone of `org` (`{id, timeZone}`) has typed so far, best first. */
-export async function geocode(sources, org, typed) {
+/**
+ * Suggestions for what someone of `org` (`{id, timeZone}`) has typed so far, best first:
+ * `{address, completed?, lat, lng, approximate, sure}`. Equal ones are ordered by their distance from `near`, if given.
+ */
+export async function geocode(app, org, typed, near) {
+  const link = readMapLink(typed);
+  if (link) return searchLink(app, org, link);
   const point = parseCoordinates(typed);
-  if (point) return [{ address: formatCoordinates(point), ...point, approximate: false }];
-  const words = wordsOf(typed).slice(0, MAX_WORDS);
-  if (words.length === 0) return [];
-  return (await search(sources, org, words))
-    .slice(0, MAX_RESULTS)
-    .map(({ address, lat, lng, approximate }) => ({ address, lat, lng, approximate }));
+  if (point) return [pinItem(point, { sure: true })];
+  const shortCode = readShortPlusCode(typed);
+  if (!shortCode) return search(app, org, typed, near);
+  const [town] = await search(app, org, shortCode.town, near);
+  return town ? [pinItem(shortCode.pointNear(town), { address: `${shortCode.code} ${town.address}` })] : [];
 }

@@ -10,6 +10,8 @@ const FILE_PROBLEMS = {
   ENOENT: 'There is no such file.',
   EISDIR: 'That is a folder.',
   EACCES: 'It may not be read.',
+  Z_BUF_ERROR: 'It is cut off. Download it again.',
+  Z_DATA_ERROR: 'It is damaged. Download it again.',
 };
 
 const count = (number) => number.toLocaleString('en');
@@ -29,6 +31,7 @@ async function checkedFile(path) {
 export async function importFile(config, path) {
   console.error('Checking the file…');
   const file = await checkedFile(path);
+  console.error(`Reading it as ${file.encoding}.`);
 
   let reported = 0;
   function showProgress(read) {

@@ -1,14 +1,12 @@
+// A source is `{db, scope}`. The server's database and a map's address file have the same three tables.
 import { sql } from 'kysely';
-import { prepared } from '../../db/queries.js';
+import { isPostgres, prepared } from '../../db/queries.js';
 import { afterPrefix } from './words.js';
 
-// These caps bound a keystroke's cost. A search that hits one is too vague yet, and the next word narrows it.
 const COUNT_CAP = 2000;
 const SCAN_CAP = 6000;
-const PLACE_CAP = 100;
-const HOUSE_CAP = 40;
-
-const rangeOf = ({ word, open }) => ({ from: word, to: open ? afterPrefix(word) : word });
+const HOUSES_OF_STREET_CAP = 40;
+const HOUSES_OF_NUMBER_CAP = 300;
 
 const wordRange = (db, scope, { from, to }) =>
   db
@@ -17,12 +15,6 @@ const wordRange = (db, scope, { from, to }) =>
     .where('word', '>=', from)
     .where('word', '<=', to)
     .orderBy('word');
-
-const countWord = prepared((db, $) =>
-  db
-    .selectFrom(wordRange(db, $.scope, $).select('word').limit(sql.lit(COUNT_CAP)).as('found'))
-    .select((eb) => eb.fn.countAll().as('count')),
-);
 
 const lastUsed = prepared((db, $) =>
   db
@@ -37,61 +29,69 @@ const lastUsed = prepared((db, $) =>
 /** Where the organisation last sent someone: the best guess at where it works. */
 export const lastUsedPlace = async (db, orgId) => (await lastUsed(db, { scope: orgId })).rows[0];
 
-/** Gives `find(terms)`: the places of one scope that match every term. One query's calls share their counts. */
-export function placeFinder(db, scope) {
-  const counts = new Map();
+const firstWord = prepared((db, $) =>
+  db.selectFrom('place_words').select('word').where('scope', '=', $.scope).orderBy('word').limit(sql.lit(1)),
+);
 
-  async function countOf(term) {
-    const range = rangeOf(term);
-    if (!counts.has(range.to)) counts.set(range.to, (await countWord(db, { scope, ...range })).rows[0].count);
-    return counts.get(range.to);
-  }
+export const hasPlaces = async ({ db, scope }) => (await firstWord(db, { scope })).rows.length > 0;
 
-  return async function find(terms) {
-    let rarest = { count: Infinity };
-    for (const term of terms.toSorted((a, b) => b.word.length - a.word.length)) {
-      const count = await countOf(term);
-      if (count === 0) return [];
-      if (count < rarest.count) rarest = { term, count };
-    }
-    const scanned = wordRange(db, scope, rangeOf(rarest.term)).select(['placeId', 'words']).limit(SCAN_CAP);
-    const matching = db
-      .selectFrom(scanned.as('scanned'))
-      .selectAll()
-      .where((eb) =>
-        eb.and(terms.map(({ word, open }) => eb('words', 'like', `% ${word}${open ? '' : ' '}%`))),
-      )
-      .limit(PLACE_CAP);
-    const rows = await db
-      .selectFrom(matching.as('matching'))
-      .innerJoin('places', 'places.id', 'matching.placeId')
-      .select(['id', 'name', 'postcode', 'city', 'lat', 'lng', 'approximate', 'words'])
-      .execute();
-    // A place is found once for each of its words that starts with the rarest term.
-    return [...new Map(rows.map((row) => [row.id, row])).values()];
-  };
+const countInRange = prepared((db, $) =>
+  db
+    .selectFrom(wordRange(db, $.scope, $).select('word').limit(sql.lit(COUNT_CAP)).as('found'))
+    .select((eb) => eb.fn.countAll().as('count')),
+);
+
+/** How many places have a word in the range, up to a cap. */
+export const countPlaces = async ({ db, scope }, range) =>
+  (await countInRange(db, { scope, ...range })).rows[0].count;
+
+// A subquery with a limit is one look-up for each word, where PostgreSQL might plan `exists` as a scan of the scope.
+const wordsAmong = prepared((db, $) =>
+  db
+    .selectFrom((isPostgres(db) ? sql`json_array_elements_text(${$.words}::json)` : sql`json_each(${$.words})`).as('asked'))
+    .select('asked.value')
+    .where(sql`(select 1 from place_words where scope = ${$.scope} and word = asked.value limit 1)`, 'is not', null),
+);
+
+/** The set of those words that some place has. */
+export async function storedWords({ db, scope }, words) {
+  const { rows } = await wordsAmong(db, { scope, words: JSON.stringify(words.filter((word) => word.isWellFormed())) });
+  return new Set(rows.map(({ value }) => value));
+}
+
+function scoreOf({ words, prefix, weight }) {
+  const patterns = [...(prefix ? [`% ${prefix}%`] : []), ...words.map((word) => `% ${word} %`)];
+  const tests = patterns.map((pattern) => sql`words like ${pattern}`);
+  return sql`case when ${sql.join(tests, sql` or `)} then ${sql.lit(weight)} else 0 end`;
+}
+
+/** The best of the places that have a word in the range. A `score` is the weight of the terms that the place has. */
+export function placesByScore({ db, scope }, range, terms, limit) {
+  const scanned = wordRange(db, scope, range)
+    .select(['placeId', 'word', 'words'])
+    .limit(terms.length > 1 ? SCAN_CAP : limit);
+  const best = db
+    .selectFrom(scanned.as('scanned'))
+    .select(['placeId', sql.join(terms.map(scoreOf), sql` + `).as('score')])
+    .orderBy(sql`score desc, length(word), length(words), "placeId"`)
+    .limit(limit);
+  return db
+    .selectFrom(best.as('best'))
+    .innerJoin('places', 'places.id', 'best.placeId')
+    .selectAll('places')
+    .select('score')
+    .execute();
 }
 
 const housesIn = (db, from, to) =>
-  db
-    .selectFrom('houses')
-    .select(['placeId', 'numberKey', 'number', 'lat', 'lng'])
-    .where('numberKey', '>=', from)
-    .where('numberKey', '<=', to);
+  db.selectFrom('houses').selectAll().where('numberKey', '>=', from).where('numberKey', '<=', to);
 
 /** The houses with this number on any of the streets; 12 also finds 12a. */
-export const housesNumbered = (db, streets, key) =>
-  housesIn(db, key, afterPrefix(`${key} `))
-    .where(
-      'placeId',
-      'in',
-      streets.map(({ id }) => id),
-    )
-    .limit(PLACE_CAP * 3)
-    .execute();
+export const housesNumbered = (db, streetIds, number) =>
+  housesIn(db, number, afterPrefix(`${number} `)).where('placeId', 'in', streetIds).limit(HOUSES_OF_NUMBER_CAP).execute();
 
 const housesOfStreet = prepared((db, $) =>
-  housesIn(db, $.from, $.to).where('placeId', '=', $.id).orderBy('numberKey').limit(sql.lit(HOUSE_CAP)),
+  housesIn(db, $.from, $.to).where('placeId', '=', $.id).orderBy('numberKey').limit(sql.lit(HOUSES_OF_STREET_CAP)),
 );
 
 /** Some houses of one street whose number starts with `prefix`. */

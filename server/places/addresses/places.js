@@ -64,7 +64,7 @@ export async function rememberAddress(trx, { orgId, address, lat, lng, approxima
   else await refreshPlace(trx, place);
 }
 
-const cellOf = (lat, lng) => Math.floor((lat + 90) * 100) * 36_001 + Math.floor((lng + 180) * 100);
+export const cellOf = (lat, lng) => Math.floor((lat + 90) * 100) * 36_001 + Math.floor((lng + 180) * 100);
 
 /**
  * Stores `{lat, lng, street, number?, postcode?, city?}` rows, from any iterable, for every organisation.

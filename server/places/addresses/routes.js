@@ -3,13 +3,14 @@ import { text } from '../../../domain/fields.js';
 import { orgRow } from '../../accounts/orgs.js';
 import { DISPATCHERS } from '../../http/access.js';
 import { geocode } from './geocode.js';
-import { loadTownIndex } from './townIndex.js';
 
 const suggestion = z.object({
   address: z.string(),
+  completed: z.string().optional(),
   lat: z.number(),
   lng: z.number(),
   approximate: z.boolean(),
+  sure: z.boolean(),
 });
 
 export default async function geocodeRoutes(app) {
@@ -23,10 +24,6 @@ export default async function geocodeRoutes(app) {
         response: { 200: z.object({ items: z.array(suggestion) }) },
       },
     },
-    async ({ user, query }) => {
-      // A blank search loads the index too: the editor sends one as it opens.
-      const sources = { db: app.db, townIndex: await loadTownIndex(app.config.dataDir) };
-      return { items: await geocode(sources, await orgRow(app.db, user.orgId), query.q) };
-    },
+    async ({ user, query }) => ({ items: await geocode(app, await orgRow(app.db, user.orgId), query.q) }),
   );
 }

@@ -35,7 +35,7 @@ for (const { name, lat, lng, country: code, admin1, admin2 } of require('cities.
     (region.includes(name) ? 1 : 0) +
     (districts.get(`${code}.${admin1}.${admin2}`)?.includes(name) ? 1 : 0);
   const label = [...new Set([name, region, country.name])].filter(Boolean).join(', ');
-  const line = `${words.join(' ')}\t${label}\t${lat}\t${lng}\t${prominence}\n`;
+  const line = `${words.join(' ')}\t${label}\t${lat}\t${lng}\t${prominence}\t${code} ${admin1}\n`;
 
   let start = offset;
   for (const word of words) {

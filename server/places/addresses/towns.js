@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { distanceKm } from '../../../domain/places/distance.js';
 import { afterPrefix, isNumber, wordsOf } from './words.js';
 
@@ -29,7 +30,7 @@ function candidates(index, words) {
     }
   });
   return [...lineStarts].map((start) => {
-    const [name, address, lat, lng, prominence] = text
+    const [name, address, lat, lng, prominence, codes] = text
       .toString('utf8', start, text.indexOf(NEWLINE, start))
       .split('\t');
     return {
@@ -38,6 +39,7 @@ function candidates(index, words) {
       lat: Number(lat),
       lng: Number(lng),
       prominence: Number(prominence),
+      codes,
     };
   });
 }
@@ -61,12 +63,12 @@ function fit(town, words, near) {
   const outsideName = words.filter((word) => !town.name.some((own) => own.startsWith(word))).length;
   const unfinished = named ? 0 : 8 + 3 * untyped + 12 * outsideName;
   const rank = 12 * rest.length + 6 * wordsAfter + unfinished + remoteness - town.prominence;
-  return { ...town, approximate: true, rest, named, rank };
+  return { ...town, approximate: true, words: [...label, ...wordsOf(town.codes)], rest, named, rank };
 }
 
 /**
- * World towns that fit the words, best first. `rest` holds the words that a town does not account for, and
- * `named` says that its whole name was typed.
+ * World towns that fit the words, best first. `rest` holds the words that a town does not account for, `named`
+ * says that its whole name was typed, and `words` has the names and codes of its state and country too.
  */
 export function searchTowns(index, words, near) {
   return candidates(index, words)
@@ -74,3 +76,14 @@ export function searchTowns(index, words, near) {
     .filter(Boolean)
     .sort((a, b) => a.rank - b.rank);
 }
+
+const zoneTowns = new LRUCache({
+  max: 500,
+  memoMethod(timeZone, _stale, { context: index }) {
+    const [town] = timeZone.includes('/') ? searchTowns(index, wordsOf(timeZone.split('/').at(-1))) : [];
+    return town?.named ? town : false;
+  },
+});
+
+/** The town that names a time zone, or false. It stands in for where a new organisation works. */
+export const townOfTimeZone = (index, timeZone) => zoneTowns.memo(timeZone, { context: index });

@@ -1,0 +1,34 @@
+import { runsOf, textOf } from './tokens.js';
+
+const joined = (pieces) => pieces.filter(Boolean).join(', ');
+
+/** The number goes before or after the street, the way that the user writes it. */
+export const doorText = (street, number, numberFirst) =>
+  (numberFirst ? `${number} ${street}` : `${street} ${number}`).trim();
+
+export const townText = ({ postcode, city }) => `${postcode} ${city}`.trim();
+
+/** A match's `address`, with the unit or floor that was typed, and `completed`, with every other word that it lacks too. */
+export function wordingOf(query, { fit, door, town, asStored, isStreet }) {
+  const first = Math.min(...fit.name.tokens.map(({ index }) => index));
+  const last = Math.max(first, ...[...fit.postcode.tokens, ...fit.town.tokens].map(({ index }) => index));
+
+  function keeping(tokens) {
+    const texts = (test) => runsOf(tokens.filter(test)).map((run) => textOf(query.text, run));
+    const endsIt = ({ index, role }) => role === 'country' || (last > first && index > last);
+    return joined([
+      ...texts((token) => token.index < first && !endsIt(token)),
+      door,
+      ...texts((token) => token.index > first && !endsIt(token)),
+      town,
+      ...texts(endsIt),
+    ]);
+  }
+
+  const kept = fit.unexplained.filter(({ role }) => role !== 'sign');
+  if (asStored && kept.length === 0) return { address: asStored };
+  const address = keeping(kept.filter(({ role }) => role === 'unit'));
+  // The driver needs the house number, also where the data lacks it.
+  const completed = isStreet && fit.number.length > 0 ? query.text : keeping(kept);
+  return completed === address ? { address } : { address, completed };
+}
