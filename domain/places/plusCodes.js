@@ -1,4 +1,7 @@
-import { decode, expand } from 'pluscodes';
+import * as pluscodes from 'pluscodes';
+
+// Node cannot see this CommonJS package's named exports, and the app's bundler sees no default one.
+const { decode, expand } = { ...pluscodes, ...pluscodes.default };
 
 const DIGIT = '[2-9CFGHJMPQRVWX]';
 const FULL_CODE = new RegExp(`^([2-9C][2-9CFGHJMPQRV]${DIGIT}{6}\\+${DIGIT}{2,7})(?:$|[\\s,])`, 'i');

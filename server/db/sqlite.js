@@ -24,7 +24,7 @@ class ImmediateDriver extends SqliteDriver {
   }
 }
 
-function withStatementCache(sqlite) {
+export function withStatementCache(sqlite) {
   const statements = new LRUCache({ max: 1000, memoMethod: (text) => sqlite.prepare(text) });
   return {
     prepare: (text) => statements.memo(text),

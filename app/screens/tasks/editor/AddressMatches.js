@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { readMapLink } from '../../../../domain/places/mapLinks';
 import Icon from '../../../components/ui/Icon';
 import Text from '../../../components/ui/Text';
 import Touchable from '../../../components/ui/Touchable';
@@ -20,22 +21,35 @@ function Choice({ icon, label, hint, highlighted, onPress }) {
   );
 }
 
-function progressOf({ data, error, isPaused }) {
-  if (error || isPaused) return 'Address search cannot be reached. You can still paste coordinates below.';
-  if (!data) return 'Searching…';
-  return data.length === 0 ? 'No match. Add the town to the address, or paste coordinates below.' : null;
+function hintOf({ sure, approximate }) {
+  if (approximate) return 'Approximate';
+  return sure ? 'Exact match' : 'Possible match';
 }
 
-export default function AddressMatches({ search, highlighted, onPick, onKeepPin }) {
-  const progress = progressOf(search);
+function iconOf({ sure, approximate }) {
+  if (approximate) return 'business-outline';
+  return sure ? 'checkmark-circle' : 'location-outline';
+}
+
+function progressOf({ data, error, isPaused }, typed) {
+  if (error || isPaused) return 'Address search cannot be reached. You can still paste coordinates below.';
+  if (!data) return 'Searching…';
+  if (data.length > 0) return null;
+  return readMapLink(typed)
+    ? 'This link does not say where the place is. If it is a short link, open it and copy the full one.'
+    : 'No match. Add the town to the address, or paste coordinates below.';
+}
+
+export default function AddressMatches({ typed, search, highlighted, onPick, onKeepPin }) {
+  const progress = progressOf(search, typed);
   return (
     <View role="group" aria-label="Address matches" style={styles.matches}>
       {search.data?.map((match, index) => (
         <Choice
           key={`${match.address} ${match.lat} ${match.lng}`}
-          icon={match.approximate ? 'business-outline' : 'location-outline'}
+          icon={iconOf(match)}
           label={match.address}
-          hint={match.approximate && 'Approximate'}
+          hint={hintOf(match)}
           highlighted={index === highlighted}
           onPress={() => onPick(match)}
         />

@@ -9,7 +9,7 @@ import useSettled from '../../../components/ui/useSettled';
 import { colors } from '../../../constants/theme';
 import { useAddressSearch } from '../../../services/geocode.service';
 import AddressMatches from './AddressMatches';
-import { addressAfterPicking, leftPinBehind } from './typedAddress';
+import { leftPinBehind } from './typedAddress';
 
 const ARROW_STEPS = { ArrowDown: 1, ArrowUp: -1 };
 
@@ -66,7 +66,7 @@ export default function PlaceFields({ form: { control, setValue, trigger }, onRe
   }
 
   function pick(match) {
-    const forAddress = addressAfterPicking(address.value, match);
+    const forAddress = match.completed ?? match.address;
     address.onChange(forAddress);
     placePin(formatCoordinates(match), { approximate: match.approximate, forAddress });
   }
@@ -105,6 +105,7 @@ export default function PlaceFields({ form: { control, setValue, trigger }, onRe
       </View>
       {searching && (
         <AddressMatches
+          typed={searched}
           search={search}
           highlighted={highlighted}
           onPick={pick}
