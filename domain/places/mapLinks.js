@@ -59,7 +59,7 @@ function statementsOf(link) {
     part(/^.*!3d(-?[\d.]+)!4d(-?[\d.]+)/),
     parameter('mlat') && `${parameter('mlat')},${parameter('mlon')}`,
     ...PLACE_PARAMETERS.map(parameter),
-    part(/\/(?:maps\/place|maps\/search|l)\/([^/?#@]+)/),
+    part(/\/(?:maps\/place|maps\/search|l|plus\.codes)\/([^/?#@]+)/),
     // Beside a search, Google's `ll` and the coordinates of a geo link only say where to look.
     parameter('q') && /^[^?#]*google/.test(link) ? '' : parameter('ll'),
     parameter('q') ? '' : geo,

@@ -25,6 +25,14 @@ function numberCost(query, { number, name }, numberKey) {
   return isBeingTyped(query, number) && numberKey.startsWith(typed) ? COST.longerNumber : null;
 }
 
+const isNumberFirst = ({ number, name }) => number[0]?.index < (name.tokens[0]?.index ?? 1);
+
+/** The door with its number as typed, if that says more than the house's: "12a" or "2/12" for 12. */
+function doorAsTyped(query, fit, street, numberKey) {
+  if (numberKey.startsWith(keyOf(fit.number))) return undefined;
+  return doorText(street, textOf(query.text, fit.number), isNumberFirst(fit));
+}
+
 const matchAt = ({ lat, lng, approximate }, fit, furtherCost) => ({
   fit,
   lat,
@@ -66,7 +74,6 @@ export async function matchStreets(query, places, { db, near }) {
 
   return streets.flatMap(({ place, name, fit }) => {
     const shared = { name, city: place.city, town: townText(place) };
-    const numberFirst = fit.number[0]?.index < (fit.name.tokens[0]?.index ?? 1);
     const doors = houses
       .filter(({ placeId }) => placeId === place.id)
       .map((house) => {
@@ -76,7 +83,8 @@ export async function matchStreets(query, places, { db, near }) {
           ...matchAt(house, fit, cost + NEXT_IN_LIST * (house.position ?? 0)),
           exact: fit.exact && cost === 0,
           numberKey: house.numberKey,
-          door: doorText(place.name, house.number, numberFirst),
+          door: doorText(place.name, house.number, isNumberFirst(fit)),
+ doorAsTyped: doorAsTyped(query, fit, place.name, house.numberKey),
         };
       });
     if (doors.length > 0 && fit.number.length > 0) return doors;
@@ -141,6 +149,7 @@ export function matchOwnAddresses(query, places) {
       numberKey,
       city: city.join(' '),
       door: textOf(place.name, door),
+ doorAsTyped: doorAsTyped(query, fit, textOf(place.name, street), numberKey),
       town: runsOf(town).map((run) => textOf(place.name, run)).join(', '),
       asStored: place.name,
     };

@@ -11,12 +11,12 @@ export const COST = {
   furtherStrayWord: 1,
   wholeTown: 1,
   beingTyped: 1.5,
+  unfinishedTown: 2.5,
   cutShort: 3,
   similarNumber: 3,
   nearTypedTown: 3,
   otherPostcode: 4,
   longerNumber: 4,
-  unfinishedTown: 4,
   // The right street with no such door comes before that door in a street or town that was not typed.
   noSuchDoor: 5,
   slip: 6,

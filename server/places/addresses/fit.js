@@ -48,9 +48,9 @@ export function fitOf(query, { hasDoors, ...words }) {
   const fields = [name, postcode, town, details];
 
   const stray = free.filter((token) => !token.role && !mayBePostcode(token));
-  const isNamed = name.tokens.length > 0 && !name.untyped.some(isDistinctive);
-  const isWhole = isNamed && name.untyped.every(isParticle);
-  if (stray.length > 0 && !(hasDoors && words.name.some(isDistinctive) ? isNamed : isWhole)) return null;
+  const isWhole = name.tokens.length > 0 && name.untyped.every(isParticle);
+  const isMostlyTyped = 2 * name.untyped.filter(isDistinctive).length < words.name.filter(isDistinctive).length;
+  if (stray.length > 0 && !isWhole && !(hasDoors && isMostlyTyped)) return null;
   if (!isWhole && fields.every(({ tokens }) => tokens.every(({ role }) => role))) return null;
   // A door was typed, and not the business behind it that has a word of the town in its name.
   if (!hasDoors && !isWhole && details.tokens.some(({ word }) => isNumber(word))) return null;

@@ -47,18 +47,24 @@ export function checkedAgainstTowns(match, towns) {
 
 const haveSameLabel = (a, b) => (a.numberKey ?? '') === (b.numberKey ?? '') && areSameName(a.name, b.name);
 const inSameTown = (a, b) => Boolean(a.city && b.city) && areSameName(wordsOf(a.city), wordsOf(b.city));
+const areOnSameStreet = (a, b) => a.city && b.city ? inSameTown(a, b) && distanceKm(a, b) < TOWN_RADIUS_KM : distanceKm(a, b) < SAME_STREET_KM;
 
 function areSamePlace(a, b) {
   const km = distanceKm(a, b);
   if (km > TOWN_RADIUS_KM || !haveSameLabel(a, b)) return false;
   if (a.isTown || b.isTown) return a.isTown === b.isTown;
-  if (a.isStreet && b.isStreet) return inSameTown(a, b) || (km < SAME_STREET_KM && !(a.city && b.city));
+  if (a.isStreet && b.isStreet) return areOnSameStreet(a, b);
   // An organisation may have moved its pin to the gate.
   return km < SAME_DOOR_KM || (km < SAME_STREET_KM && Boolean(a.asStored) !== Boolean(b.asStored) && inSameTown(a, b));
 }
 
 /** Two flats of one house are both worth showing. */
 const detailsOf = ({ asStored, fit }) => (asStored && fit.unexplained.length === 0 ? fit.details.untyped.join() : '');
+
+function repeats(match, earlier) {
+  if (match.isStreet && earlier.numberKey && areSameName(match.name, earlier.name)) return areOnSameStreet(match, earlier);
+  return areSamePlace(earlier, match) && detailsOf(earlier) === detailsOf(match);
+}
 
 /** The best matches in order, each place once. */
 export function bestOf(matches, near) {
@@ -68,7 +74,7 @@ export function bestOf(matches, near) {
     .sort((a, b) => a.rank - b.rank);
   const kept = [];
   for (const { match } of ranked) {
-    if (!kept.some((other) => areSamePlace(other, match) && detailsOf(other) === detailsOf(match))) kept.push(match);
+    if (!kept.some((other) => repeats(match, other))) kept.push(match);
     if (kept.length === MAX_RESULTS) break;
   }
   return kept;

@@ -9,16 +9,16 @@ export const doorText = (street, number, numberFirst) =>
 export const townText = ({ postcode, city }) => `${postcode} ${city}`.trim();
 
 /** A match's `address`, with the unit or floor that was typed, and `completed`, with every other word that it lacks too. */
-export function wordingOf(query, { fit, door, town, asStored, isStreet }) {
+export function wordingOf(query, { fit, door, doorAsTyped = door, town, asStored, isStreet }) {
   const first = Math.min(...fit.name.tokens.map(({ index }) => index));
   const last = Math.max(first, ...[...fit.postcode.tokens, ...fit.town.tokens].map(({ index }) => index));
 
-  function keeping(tokens) {
+  function keeping(tokens, doorWords) {
     const texts = (test) => runsOf(tokens.filter(test)).map((run) => textOf(query.text, run));
     const endsIt = ({ index, role }) => role === 'country' || (last > first && index > last);
     return joined([
       ...texts((token) => token.index < first && !endsIt(token)),
-      door,
+      doorWords,
       ...texts((token) => token.index > first && !endsIt(token)),
       town,
       ...texts(endsIt),
@@ -26,9 +26,9 @@ export function wordingOf(query, { fit, door, town, asStored, isStreet }) {
   }
 
   const kept = fit.unexplained.filter(({ role }) => role !== 'sign');
-  if (asStored && kept.length === 0) return { address: asStored };
-  const address = keeping(kept.filter(({ role }) => role === 'unit'));
+  if (asStored && kept.length === 0 && doorAsTyped === door) return { address: asStored };
+  const address = keeping(kept.filter(({ role }) => role === 'unit'), door);
   // The driver needs the house number, also where the data lacks it.
-  const completed = isStreet && fit.number.length > 0 ? query.text : keeping(kept);
+  const completed = isStreet && fit.number.length > 0 ? query.text : keeping(kept, doorAsTyped);
   return completed === address ? { address } : { address, completed };
 }
