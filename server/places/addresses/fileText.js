@@ -1,4 +1,3 @@
-import { isAscii } from 'node:buffer';
 import { createReadStream } from 'node:fs';
 import { pipeline } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
@@ -8,17 +7,18 @@ import iconv from 'iconv-lite';
 import { OperatorError } from '../../operatorError.js';
 
 const SAMPLE_BYTES = 250_000;
+const BEYOND_ASCII = /[\x80-\xff]/;
 const GZIP = '1f8b';
 const ZIP = '504b0304';
 
-/** A file may be too large to hold, and says nothing of its encoding until its first accent. */
+/** A file may be too large to hold, and only its lines with accents say anything of its encoding. */
 async function sampleOf(bytes) {
-  let sample = Buffer.alloc(0);
-  for await (const chunk of bytes) {
-    sample = isAscii(sample) ? chunk : Buffer.concat([sample, chunk]);
+  let sample = '';
+  for await (const chunk of bytes.setEncoding('latin1')) {
+    if (BEYOND_ASCII.test(chunk)) sample += chunk.split(/^/m).filter((line) => BEYOND_ASCII.test(line)).join('');
     if (sample.length >= SAMPLE_BYTES) break;
   }
-  return sample;
+  return Buffer.from(sample, 'latin1');
 }
 
 /** The `encoding` of a text file, which may be gzipped, and `stream()`, which reads its text from the start. */
