@@ -68,7 +68,12 @@ test('leaves addresses and impossible places alone', () => {
 });
 
 test('a full Plus Code is its place', () => {
-  for (const text of ['8FVF4GRC+C9', '8fvf4grc+c9 Vaduz', 'https://plus.codes/8FVF4GRC+C9', 'https://maps.google.com/?q=8FVF4GRC%2BC9'])
+  for (const text of [
+    '8FVF4GRC+C9',
+    '8fvf4grc+c9 Vaduz',
+    'https://plus.codes/8FVF4GRC+C9',
+    'https://maps.google.com/?q=8FVF4GRC%2BC9',
+  ])
     assert.equal(read(text), '47.14106, 9.52094', text);
 });
 

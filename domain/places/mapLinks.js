@@ -1,10 +1,13 @@
 // Links are only read. None is ever opened, so a short link names nothing.
 import { readPlusCode } from './plusCodes.js';
 
-const LINK = /^(?:(?:https?|maps|comgooglemaps|waze):\/\/|(?:geo|google\.navigation):|(?:www|maps)\.[a-z.]+\/)/i;
+const LINK =
+  /^(?:(?:https?|maps|comgooglemaps|waze):\/\/|(?:geo|google\.navigation):|(?:www|maps)\.[a-z.]+\/)/i;
 const DEGREES = String.raw`(-?\d{1,3}(?:\.\d+)?)`;
 // Also as Google's "loc:47.1,9.5" and "Depot@47.1,9.5", Waze's "ll.47.1,9.5" and Bing's "pos.47.1_9.5_Depot".
-const PAIR = new RegExp(String.raw`^(?:loc:\s*|ll\.|pos\.|point\.|[^@]*@)?${DEGREES}\s*[,_~/]\s*${DEGREES}(?:$|[,;_/]|\s*\()`);
+const PAIR = new RegExp(
+  String.raw`^(?:loc:\s*|ll\.|pos\.|point\.|[^@]*@)?${DEGREES}\s*[,_~/]\s*${DEGREES}(?:$|[,;_/]|\s*\()`,
+);
 const PLACE_PARAMETERS = ['coordinate', 'sp', 'address', 'q', 'query', 'where1'];
 const VIEW_PARAMETERS = ['ll', 'sll', 'center', 'cp', 'map'];
 
@@ -36,13 +39,23 @@ function statementsOf(link) {
     return { place, view: [swapped(parameter('ll'))] };
   }
   const geo = part(/^geo:([^?]*)/i);
-  const view = [part(/@(-?[\d.]+,-?[\d.]+)/), part(/#map=[\d.]+\/([^&]+)/), geo, ...VIEW_PARAMETERS.map(parameter)];
+  const view = [
+    part(/@(-?[\d.]+,-?[\d.]+)/),
+    part(/#map=[\d.]+\/([^&]+)/),
+    geo,
+    ...VIEW_PARAMETERS.map(parameter),
+  ];
 
-  const stops = /\/maps\/dir\/([^?#]+)/.exec(link)?.[1].split(/\/?(?:@|data=)/)[0].split('/');
+  const stops = /\/maps\/dir\/([^?#]+)/
+    .exec(link)?.[1]
+    .split(/\/?(?:@|data=)/)[0]
+    .split('/');
   if (stops) {
     const last = decoded(stops.slice(1).filter(Boolean).pop());
     // The data holds the position of each stop that Google has looked up, longitude first.
-    const positions = [...link.matchAll(/!2m2!1d(-?[\d.]+)!2d(-?[\d.]+)/g)].map(([, lng, lat]) => `${lat},${lng}`);
+    const positions = [...link.matchAll(/!2m2!1d(-?[\d.]+)!2d(-?[\d.]+)/g)].map(
+      ([, lng, lat]) => `${lat},${lng}`,
+    );
     const named = stops.filter((stop) => stop && !pointIn(decoded(stop)));
     return { place: [last, (last && positions.length === named.length && positions.pop()) || ''], view };
   }

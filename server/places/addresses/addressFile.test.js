@@ -30,7 +30,14 @@ const ADDRESS = {
 };
 const FEATURE = JSON.stringify({
   type: 'Feature',
-  properties: { hash: 'a1', number: '4bis', street: 'Rue Émile', unit: null, city: 'Port Vert', postcode: 98000 },
+  properties: {
+    hash: 'a1',
+    number: '4bis',
+    street: 'Rue Émile',
+    unit: null,
+    city: 'Port Vert',
+    postcode: 98000,
+  },
   geometry: { type: 'Point', coordinates: [-9.25, 47.5] },
 });
 
@@ -58,10 +65,20 @@ test('a file as people save it reads like a clean one', async () => {
 });
 
 test('a column of suffixes keeps 12 and 12 bis apart', async () => {
-  const doors = async (content) => (await read(content)).addresses.map(({ number, street }) => `${number}|${street}`);
-  const french = ['12;', '12;bis', '99999;'].map((number) => `${number};Rue Émile;01400;Port Vert;848436.2;4.9;46.1\n`);
-  assert.deepEqual(await doors(`numero;rep;nom_voie;code_postal;nom_commune;x;lon;lat\n${french.join('')}`), ['12|Rue Émile', '12 bis|Rue Émile', '|Rue Émile']);
-  assert.deepEqual(await doors('lat,lng,number,street,suffix\n1,1,12,Oak,A\n1,1,12A,Oak,A\n1,1,12,Oak,Ave\n'), ['12 A|Oak', '12A|Oak', '12|Oak Ave']);
+  const doors = async (content) =>
+    (await read(content)).addresses.map(({ number, street }) => `${number}|${street}`);
+  const french = ['12;', '12;bis', '99999;'].map(
+    (number) => `${number};Rue Émile;01400;Port Vert;848436.2;4.9;46.1\n`,
+  );
+  assert.deepEqual(await doors(`numero;rep;nom_voie;code_postal;nom_commune;x;lon;lat\n${french.join('')}`), [
+    '12|Rue Émile',
+    '12 bis|Rue Émile',
+    '|Rue Émile',
+  ]);
+  assert.deepEqual(
+    await doors('lat,lng,number,street,suffix\n1,1,12,Oak,A\n1,1,12A,Oak,A\n1,1,12,Oak,Ave\n'),
+    ['12 A|Oak', '12A|Oak', '12|Oak Ave'],
+  );
 });
 
 test('an accent is read right however late in the file it comes', async () => {

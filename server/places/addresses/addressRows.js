@@ -14,14 +14,26 @@ const PLAIN_TITLES = {
 // OpenStreetMap's tags, and the French, German and Dutch registers.
 const OTHER_TITLES = {
   number: ['addrhousenumber', 'numero', 'hausnummer', 'huisnummer'],
-  suffix: ['suffix', 'numbersuffix', 'housenumbersuffix', 'rep', 'suffixe', 'zusatz', 'hausnummerzusatz', 'huisletter', 'toevoeging', 'huisnummertoevoeging'],
+  suffix: [
+    'suffix',
+    'numbersuffix',
+    'housenumbersuffix',
+    'rep',
+    'suffixe',
+    'zusatz',
+    'hausnummerzusatz',
+    'huisletter',
+    'toevoeging',
+    'huisnummertoevoeging',
+  ],
   street: ['addrstreet', 'nomvoie', 'voienom', 'strasse', 'straat'],
   place: ['addrplace'],
   city: ['addrcity', 'nomcommune', 'communenom', 'ort', 'woonplaats'],
   postcode: ['addrpostcode', 'codepostal', 'plz'],
 };
 // In North America, a column called "suffix" ends the street's name.
-const STREET_SUFFIX = /^(st|street|ave?|avenue|rd|road|dr|drive|ln|lane|ct|court|pl|place|blvd|way|cir|hwy|pkwy|trl|[ns][ew])\.?$/i;
+const STREET_SUFFIX =
+  /^(st|street|ave?|avenue|rd|road|dr|drive|ln|lane|ct|court|pl|place|blvd|way|cir|hwy|pkwy|trl|[ns][ew])\.?$/i;
 // The French register's number for a place that has none.
 const NO_NUMBER = '99999';
 const NO_VALUE = /^(null|n\/a|#n\/a|[-–—])$/i;
@@ -63,7 +75,8 @@ const asLabel = (text) =>
     .replace(/^(\d{1,2}[,. ]|\d{3}[,.])\d{3}$/, (whole) => whole.replace(/\D/, ''));
 
 // Some files have the suffix in both columns.
-const withSuffix = (text, suffix) => (/^\D/.test(suffix) && text.endsWith(suffix) ? text : `${text}${/^\d+$/.test(suffix) ? '-' : ' '}${suffix}`);
+const withSuffix = (text, suffix) =>
+  /^\D/.test(suffix) && text.endsWith(suffix) ? text : `${text}${/^\d+$/.test(suffix) ? '-' : ' '}${suffix}`;
 
 /** `{address}`, or `{skipped}` with the reason. */
 export function readRow(fields, values) {
@@ -90,4 +103,3 @@ export function readRow(fields, values) {
   if (tooLong) return { skipped: `the ${tooLong} is longer than ${MAX_FIELD_LENGTH} characters` };
   return { address: { lat, lng, ...text } };
 }
-

@@ -21,7 +21,11 @@ function numberCost(query, { number, name }, numberKey) {
   if (!typed) return COST.untypedWord;
   // Of "4/23 Mill Lane" and "Mühlweg 23/4", the house is the number beside the street.
   const same = number.find(({ word }) => word === numberKey.split(' ')[0]);
-  if (same) return COST.similarNumber + NEXT_IN_LIST * (Math.min(2, wordsBetween([same], name.tokens)) + (same.word === numberKey ? 0 : 1));
+  if (same)
+    return (
+      COST.similarNumber +
+      NEXT_IN_LIST * (Math.min(2, wordsBetween([same], name.tokens)) + (same.word === numberKey ? 0 : 1))
+    );
   return isBeingTyped(query, number) && numberKey.startsWith(typed) ? COST.longerNumber : null;
 }
 
@@ -84,7 +88,7 @@ export async function matchStreets(query, places, { db, near }) {
           exact: fit.exact && cost === 0,
           numberKey: house.numberKey,
           door: doorText(place.name, house.number, isNumberFirst(fit)),
- doorAsTyped: doorAsTyped(query, fit, place.name, house.numberKey),
+          doorAsTyped: doorAsTyped(query, fit, place.name, house.numberKey),
         };
       });
     if (doors.length > 0 && fit.number.length > 0) return doors;
@@ -99,7 +103,9 @@ export async function matchStreets(query, places, { db, near }) {
 export function matchNamedPlaces(query, places) {
   return places.flatMap((place) => {
     const { street, number, city } = place;
-    const [name, town, postcode, details] = [place.name, city, place.postcode, `${street} ${number}`].map(wordsOf);
+    const [name, town, postcode, details] = [place.name, city, place.postcode, `${street} ${number}`].map(
+      wordsOf,
+    );
     const fit = fitOf(query, { name, town, postcode, details });
     if (!fit) return [];
     const numberFirst = fit.details.tokens.at(-1)?.index < fit.details.tokens[0]?.index;
@@ -121,12 +127,21 @@ export function matchNamedPlaces(query, places) {
 function partsOfAddress(text) {
   const tokens = tokensOf(text);
   const plain = tokens.filter(({ role }) => role !== 'unit' && role !== 'sign');
-  const [number = []] = numbersAmong(plain).filter(([first]) => !mayBePostcode(first) || first.part === plain[0].part);
+  const [number = []] = numbersAmong(plain).filter(
+    ([first]) => !mayBePostcode(first) || first.part === plain[0].part,
+  );
   const runs = runsOf(plain.filter((token) => !number.includes(token)));
-  const [street = []] = number.length > 0 ? runs.sort((a, b) => wordsBetween(a, number) - wordsBetween(b, number)) : runs;
+  const [street = []] =
+    number.length > 0 ? runs.sort((a, b) => wordsBetween(a, number) - wordsBetween(b, number)) : runs;
   const door = tokens.filter((token) => street.includes(token) || number.includes(token));
   const town = plain.filter(({ index }) => index > door.at(-1).index);
-  return { street, number, door, town, details: tokens.filter((token) => !door.includes(token) && !town.includes(token)) };
+  return {
+    street,
+    number,
+    door,
+    town,
+    details: tokens.filter((token) => !door.includes(token) && !town.includes(token)),
+  };
 }
 
 /** Earlier task addresses of the organisation, spelt as they were then. */
@@ -136,7 +151,13 @@ export function matchOwnAddresses(query, places) {
     const [name, numberKey] = [wordsIn(street), keyOf(number)];
     const city = wordsIn(town.filter((token) => !mayBePostcode(token)));
     const postcode = wordsIn(town.filter(mayBePostcode));
-    const fit = fitOf(query, { name, town: city, postcode, details: wordsIn(details), hasDoors: number.length > 0 });
+    const fit = fitOf(query, {
+      name,
+      town: city,
+      postcode,
+      details: wordsIn(details),
+      hasDoors: number.length > 0,
+    });
     const cost = fit && numberCost(query, fit, numberKey);
     if (cost === null) return [];
     const roughness = place.approximate ? COST.noSuchDoor : 0;
@@ -144,13 +165,18 @@ export function matchOwnAddresses(query, places) {
     return {
       ...matchAt(place, fit, (fit.number.length > 0 ? cost : 0) + roughness + otherUnit + COST.ownAddress),
       // With no number, only the whole text says that the same spot is meant.
-      exact: fit.exact && cost === 0 && (number.length > 0 || fit.town.untyped.length + fit.details.untyped.length + fit.stray.length === 0),
+      exact:
+        fit.exact &&
+        cost === 0 &&
+        (number.length > 0 || fit.town.untyped.length + fit.details.untyped.length + fit.stray.length === 0),
       name,
       numberKey,
       city: city.join(' '),
       door: textOf(place.name, door),
- doorAsTyped: doorAsTyped(query, fit, textOf(place.name, street), numberKey),
-      town: runsOf(town).map((run) => textOf(place.name, run)).join(', '),
+      doorAsTyped: doorAsTyped(query, fit, textOf(place.name, street), numberKey),
+      town: runsOf(town)
+        .map((run) => textOf(place.name, run))
+        .join(', '),
       asStored: place.name,
     };
   });

@@ -35,7 +35,9 @@ async function findHeader(file) {
       const missing = REQUIRED.filter((field) => !fields.includes(field));
       if (missing.length < closest.missing.length) closest = { missing, line: info.lines };
       if (missing.length > 0) continue;
-      const twice = fields.find((field, index) => field && field !== 'suffix' && fields.indexOf(field) !== index);
+      const twice = fields.find(
+        (field, index) => field && field !== 'suffix' && fields.indexOf(field) !== index,
+      );
       if (twice) throw problem(info.lines, `two columns could be "${twice}". Remove or rename one.`);
       return { delimiter, fields, line: info.lines, records: info.records };
     }
@@ -68,4 +70,3 @@ export async function* csvRows(file) {
     throw error instanceof CsvError ? problem(lastLine + 1, 'a quote is opened and never closed.') : error;
   }
 }
-

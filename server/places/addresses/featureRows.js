@@ -44,11 +44,19 @@ export async function* featureRows(file) {
     const titles = ['lng', 'lat', ...Object.keys(properties ?? {})];
     if (layout.key !== titles.join()) {
       // The point counts, and not a copy of it among the properties.
-      const fields = fieldsNamed(titles).map((field, at, all) => (field === 'suffix' || all.indexOf(field) === at ? field : undefined));
+      const fields = fieldsNamed(titles).map((field, at, all) =>
+        field === 'suffix' || all.indexOf(field) === at ? field : undefined,
+      );
       layout = { key: titles.join(), fields };
     }
     const point = geometry?.type === 'Point' ? geometry.coordinates : null;
     const values = [point?.[0], point?.[1], ...Object.values(properties ?? {})];
-    yield { line, ...readRow(layout.fields, values.map((value) => (typeof value === 'object' ? '' : String(value ?? '')))) };
+    yield {
+      line,
+      ...readRow(
+        layout.fields,
+        values.map((value) => (typeof value === 'object' ? '' : String(value ?? ''))),
+      ),
+    };
   }
 }

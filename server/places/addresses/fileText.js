@@ -15,7 +15,11 @@ const ZIP = '504b0304';
 async function sampleOf(bytes) {
   let sample = '';
   for await (const chunk of bytes.setEncoding('latin1')) {
-    if (BEYOND_ASCII.test(chunk)) sample += chunk.split(/^/m).filter((line) => BEYOND_ASCII.test(line)).join('');
+    if (BEYOND_ASCII.test(chunk))
+      sample += chunk
+        .split(/^/m)
+        .filter((line) => BEYOND_ASCII.test(line))
+        .join('');
     if (sample.length >= SAMPLE_BYTES) break;
   }
   return Buffer.from(sample, 'latin1');
@@ -24,10 +28,14 @@ async function sampleOf(bytes) {
 /** The `encoding` of a text file, which may be gzipped, and `stream()`, which reads its text from the start. */
 export async function openText(file) {
   const signature = (await buffer(createReadStream(file, { end: 3 }))).toString('hex');
-  if (signature === ZIP) throw new OperatorError('It is a ZIP archive or a workbook. Unpack it, or save it as CSV.');
+  if (signature === ZIP)
+    throw new OperatorError('It is a ZIP archive or a workbook. Unpack it, or save it as CSV.');
   const bytes = () =>
-    signature.startsWith(GZIP) ? pipeline(createReadStream(file), createGunzip(), () => {}) : createReadStream(file);
+    signature.startsWith(GZIP)
+      ? pipeline(createReadStream(file), createGunzip(), () => {})
+      : createReadStream(file);
   const encoding = chardet.detect(await sampleOf(bytes()));
-  if (!iconv.encodingExists(encoding)) throw new OperatorError('It is not text that can be read. Save it as "CSV UTF-8".');
+  if (!iconv.encodingExists(encoding))
+    throw new OperatorError('It is not text that can be read. Save it as "CSV UTF-8".');
   return { encoding, stream: () => pipeline(bytes(), iconv.decodeStream(encoding), () => {}) };
 }

@@ -9,7 +9,9 @@ const mayFollow = (token, before) => token.part === before.part && token.index =
 
 /** How many words lie between two stretches of tokens. A comma counts for more than one. */
 export const wordsBetween = (some, others) =>
-  Math.min(...some.flatMap((a) => others.map((b) => Math.abs(a.index - b.index) - (a.part === b.part ? 1 : -0.5))));
+  Math.min(
+    ...some.flatMap((a) => others.map((b) => Math.abs(a.index - b.index) - (a.part === b.part ? 1 : -0.5))),
+  );
 
 /** Of the numbers that are left, the house's is the one nearest to the street's name. */
 function houseNumberAmong(free, name) {
@@ -18,7 +20,8 @@ function houseNumberAmong(free, name) {
     .filter(([first]) => !name.some((token) => token.role === 'unit' && mayFollow(first, token)))
     .flat();
   const plain = free.filter((token) => !units.includes(token));
-  const remoteness = (number) => (name.length > 0 ? wordsBetween(number, name) : 0) + (mayBePostcode(number[0]) ? 0.25 : 0);
+  const remoteness = (number) =>
+    (name.length > 0 ? wordsBetween(number, name) : 0) + (mayBePostcode(number[0]) ? 0.25 : 0);
   const numbers = numbersAmong(plain).filter(
     (number) => !mayBePostcode(number[0]) || number[0].index === 0 || remoteness(number) < 1,
   );
@@ -49,7 +52,8 @@ export function fitOf(query, { hasDoors, ...words }) {
 
   const stray = free.filter((token) => !token.role && !mayBePostcode(token));
   const isWhole = name.tokens.length > 0 && name.untyped.every(isParticle);
-  const isMostlyTyped = 2 * name.untyped.filter(isDistinctive).length < words.name.filter(isDistinctive).length;
+  const isMostlyTyped =
+    2 * name.untyped.filter(isDistinctive).length < words.name.filter(isDistinctive).length;
   if (stray.length > 0 && !isWhole && !(hasDoors && isMostlyTyped)) return null;
   if (!isWhole && fields.every(({ tokens }) => tokens.every(({ role }) => role))) return null;
   // A door was typed, and not the business behind it that has a word of the town in its name.

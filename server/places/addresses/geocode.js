@@ -3,7 +3,7 @@ import { readMapLink } from '../../../domain/places/mapLinks.js';
 import { readShortPlusCode } from '../../../domain/places/plusCodes.js';
 import { matchNamedPlaces, matchOwnAddresses, matchStreets } from './addressSearch.js';
 import { COST } from './costs.js';
-import { NAMED } from './mapAddresses.js';
+import { NAMED, mapAddressesOf } from './mapAddresses.js';
 import { placeFinder } from './placeFinder.js';
 import { lastUsedPlace } from './placeQueries.js';
 import { IMPORTED } from './places.js';
@@ -16,7 +16,13 @@ import { wordingOf } from './wording.js';
 
 const MAX_TOWNS_BESIDE_ADDRESSES = 2;
 
-const pinItem = (point, more) => ({ address: formatCoordinates(point), ...point, approximate: false, sure: false, ...more });
+const pinItem = (point, more) => ({
+  address: formatCoordinates(point),
+  ...point,
+  approximate: false,
+  sure: false,
+  ...more,
+});
 
 function townItem(query, { address, lat, lng, rest }) {
   const isAllTyped = rest.length === 0 && !query.tokens.some(({ role }) => role === 'unit');
@@ -30,8 +36,8 @@ function townMatch(town, position) {
   return { ...town, cost, isTown: true };
 }
 
-async function findMatches({ db, mapAddresses }, org, query, near) {
-  const mapDb = mapAddresses();
+async function findMatches({ db, maps }, org, query, near) {
+  const mapDb = await mapAddressesOf(maps);
   const sources = [
     { db: mapDb, scope: IMPORTED, match: matchStreets },
     { db, scope: IMPORTED, match: matchStreets },
@@ -57,19 +63,31 @@ async function search(app, org, text, view) {
   const townWords = wordsIn(query.tokens.filter(({ role }) => !role || role === 'country'));
   const towns = searchTowns(townIndex, townWords, near);
   const namedTowns = towns.filter(({ named }) => named);
-  const found = (await findMatches(app, org, query, near)).map((match) => checkedAgainstTowns(match, namedTowns));
+  const found = (await findMatches(app, org, query, near)).map((match) =>
+    checkedAgainstTowns(match, namedTowns),
+  );
   if (found.length === 0) return towns.slice(0, MAX_RESULTS).map((town) => townItem(query, town));
 
   // What explains a whole word less than the best match is no alternative to it.
   const leastCost = Math.min(...found.map(({ cost }) => cost));
   const plausible = found.filter(({ cost }) => cost < leastCost + COST.strayWords);
-  const hasDoor = plausible.some(({ approximate, fit, isElsewhere }) => !approximate && !isElsewhere && fit.stray.length === 0);
-  const offered = towns.filter(({ rest }) => rest.length === 0 || !(hasDoor || plausible.some(({ exact }) => exact)));
+  const hasDoor = plausible.some(
+    ({ approximate, fit, isElsewhere }) => !approximate && !isElsewhere && fit.stray.length === 0,
+  );
+  const offered = towns.filter(
+    ({ rest }) => rest.length === 0 || !(hasDoor || plausible.some(({ exact }) => exact)),
+  );
   const matches = [...plausible, ...offered.slice(0, MAX_TOWNS_BESIDE_ADDRESSES).map(townMatch)];
   return bestOf(matches, near).map((match, position) => {
     if (!match.fit) return townItem(query, match);
     const { lat, lng, approximate } = match;
-    return { ...wordingOf(query, match), lat, lng, approximate, sure: position === 0 && isSure(match, matches) };
+    return {
+      ...wordingOf(query, match),
+      lat,
+      lng,
+      approximate,
+      sure: position === 0 && isSure(match, matches),
+    };
   });
 }
 

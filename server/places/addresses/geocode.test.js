@@ -112,7 +112,9 @@ onBothDatabases('address search', (server) => {
     await org.addTask({ address, lat: 1, lng: 1, approximate: true });
     await org.addTask({ address, lat: 2, lng: 2 });
     await org.addTask({ address, lat: 3, lng: 3, approximate: true });
-    assert.deepEqual(await search('gate quokkab'), [{ address, lat: 2, lng: 2, approximate: false, sure: false }]);
+    assert.deepEqual(await search('gate quokkab'), [
+      { address, lat: 2, lng: 2, approximate: false, sure: false },
+    ]);
     assert.deepEqual(await search('quokkab', (await server.createOrg()).admin), []);
     await (await org.addDriver()).refused('forbidden', 'GET', '/geocode?q=gate');
   });
@@ -127,7 +129,11 @@ onBothDatabases('address search', (server) => {
   test('a door is found, and is sure, however its address is written', async () => {
     for (const [q, expected] of Object.entries(SURE)) {
       const [first, ...others] = await search(q);
-      assert.deepEqual([first?.address, first?.sure, others.some(({ sure }) => sure)], [expected, true, false], q);
+      assert.deepEqual(
+        [first?.address, first?.sure, others.some(({ sure }) => sure)],
+        [expected, true, false],
+        q,
+      );
     }
   });
 
@@ -135,7 +141,10 @@ onBothDatabases('address search', (server) => {
     for (const [q, expected] of Object.entries(GUESSES)) {
       const items = await search(q);
       assert.match(items[0]?.address ?? '', expected, q);
-      assert.ok(items.every(({ sure }) => sure === false), q);
+      assert.ok(
+        items.every(({ sure }) => sure === false),
+        q,
+      );
     }
   });
 
@@ -149,9 +158,14 @@ onBothDatabases('address search', (server) => {
   test('an earlier task lends its pin to the same door, but not its flat', async () => {
     const firm = await server.createOrg();
     await firm.addTask({ address: 'Flat 3, 12 Quince Street, Galway', lat: 53.273, lng: -9.05 });
-    const found = async (q) => (await search(q, firm.admin)).map(({ address, lat, sure }) => [address, lat, sure]);
-    assert.deepEqual(await found('flat 3, 12 quince st, galway'), [['Flat 3, 12 Quince Street, Galway', 53.273, true]]);
-    assert.deepEqual(await found('Flat 5, 12 Quince St, Galway'), [['Flat 5, 12 Quince Street, Galway', 53.273, true]]);
+    const found = async (q) =>
+      (await search(q, firm.admin)).map(({ address, lat, sure }) => [address, lat, sure]);
+    assert.deepEqual(await found('flat 3, 12 quince st, galway'), [
+      ['Flat 3, 12 Quince Street, Galway', 53.273, true],
+    ]);
+    assert.deepEqual(await found('Flat 5, 12 Quince St, Galway'), [
+      ['Flat 5, 12 Quince Street, Galway', 53.273, true],
+    ]);
     assert.deepEqual((await found('3 Quince Street, Galway'))[0], ['3 Quince Street, Galway', 53.2701, true]);
   });
 
@@ -162,13 +176,20 @@ onBothDatabases('address search', (server) => {
       sketch.node([-9.05, 53.2705], { place: 'town', name: 'Galway' });
       sketch.node([-9.0501, 53.2701], door('Quince St', '12'));
       sketch.node([-9.052, 53.272], { ...door(street, '5'), shop: 'bakery', name: 'Crumb & Crust' });
-      sketch.way([[-9.053, 53.272], [-9.049, 53.27]], { highway: 'residential', name: street });
+      sketch.way(
+        [
+          [-9.053, 53.272],
+          [-9.049, 53.27],
+        ],
+        { highway: 'residential', name: street },
+      );
       const extract = path.join(server.config.dataDir, 'town.osm.pbf');
       await writeExtract(extract, sketch.objects());
       await importMap(server.config, extract);
       await server.app.maps.refresh();
     }
-    const doors = async (q) => (await search(q)).filter(({ approximate }) => !approximate).map(({ address, sure }) => [address, sure]);
+    const doors = async (q) =>
+      (await search(q)).filter(({ approximate }) => !approximate).map(({ address, sure }) => [address, sure]);
 
     await importMapOf('Medlar Walk');
     assert.deepEqual(await doors('5 medlar walk'), [['5 Medlar Walk, Galway', true]]);

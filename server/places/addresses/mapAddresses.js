@@ -50,7 +50,15 @@ export function storeMapAddresses({ folder, addresses }) {
     const approximate = entry.approximate ? 1 : 0;
     if (kind === 'door') {
       const numberKey = wordsOf(number).join(' ');
-      doors += insertHouse.run(streetId(entry), numberKey, cellOf(lat, lng), number, lat, lng, approximate).changes;
+      doors += insertHouse.run(
+        streetId(entry),
+        numberKey,
+        cellOf(lat, lng),
+        number,
+        lat,
+        lng,
+        approximate,
+      ).changes;
     } else if (kind === 'street') {
       movePlace.run(lat, lng, streetId(entry));
     } else {
@@ -63,13 +71,18 @@ export function storeMapAddresses({ folder, addresses }) {
   return { addresses: doors };
 }
 
-/** Gives a function that returns the database of the current map's addresses, or null. */
-export const followMapAddresses = (maps) =>
-  maps.follow({
-    open({ folder }) {
-      const database = withStatementCache(new Database(path.join(folder, FILE), { readonly: true }));
-      return new Kysely({ dialect: new SqliteDialect({ database }) });
-    },
-    // A search that began on this map ends on it.
-    close: (db) => void setTimeout(() => db.destroy(), MINUTE).unref(),
-  });
+const ADDRESS_FILE = {
+  open({ folder }) {
+    const database = withStatementCache(new Database(path.join(folder, FILE), { readonly: true }));
+    return new Kysely({ dialect: new SqliteDialect({ database }) });
+  },
+  // A search that began on this map ends on it.
+  close: (db) => void setTimeout(() => db.destroy(), MINUTE).unref(),
+};
+const followed = new WeakMap();
+
+/** The database of the current map's addresses, or null. */
+export async function mapAddressesOf(maps) {
+  if (!followed.has(maps)) followed.set(maps, maps.follow(ADDRESS_FILE));
+  return (await followed.get(maps))();
+}

@@ -52,15 +52,26 @@ async function mended(source, term, spellings) {
   const forms = [typed, ...others.filter((form) => form.length >= typed.length - 1).slice(0, 1)];
   const slips = forms.flatMap(slipsOf).filter(maySlip);
   const stored = await storedWords(source, [...slips, ...forms.flatMap(substringsOf)]);
-  const words = new Set([...term.words, ...slips.filter((slip) => stored.has(slip) && !slip.startsWith(typed))]);
-  const pieces = new Set(forms.flatMap((form) => piecesOf(form, stored)).filter((piece) => maySlip(piece) && !words.has(piece)));
-  const terms = [{ ...term, words: [...words] }, ...[...pieces].map((piece) => ({ ...term, prefix: null, words: [piece] }))];
+  const words = new Set([
+    ...term.words,
+    ...slips.filter((slip) => stored.has(slip) && !slip.startsWith(typed)),
+  ]);
+  const pieces = new Set(
+    forms.flatMap((form) => piecesOf(form, stored)).filter((piece) => maySlip(piece) && !words.has(piece)),
+  );
+  const terms = [
+    { ...term, words: [...words] },
+    ...[...pieces].map((piece) => ({ ...term, prefix: null, words: [piece] })),
+  ];
   return Promise.all(terms.map((each) => counted(source, each)));
 }
 
 /** For each typed word, the stored `words` and the `prefix` that may stand for it, and how many places have them. */
 async function termsOf(source, query, wellSpelt) {
-  const stored = await storedWords(source, query.spans.flatMap(({ spellings }) => spellings));
+  const stored = await storedWords(
+    source,
+    query.spans.flatMap(({ spellings }) => spellings),
+  );
   const terms = [];
   let mendsLeft = MOST_MENDED_WORDS;
   for (const token of query.tokens.toSorted((a, b) => b.word.length - a.word.length)) {
@@ -70,11 +81,14 @@ async function termsOf(source, query, wellSpelt) {
     if (!alone) continue;
     const isMinor = Boolean(role) || (isNumber(word) && !mayBePostcode(token));
     const prefix = !isNumber(word) || (alone.isLast && !isMinor) ? word : null;
-    const spelt = [...new Set(spans.flatMap(({ spellings }) => spellings))].filter((each) => stored.has(each));
+    const spelt = [...new Set(spans.flatMap(({ spellings }) => spellings))].filter((each) =>
+      stored.has(each),
+    );
     const words = spelt.filter((each) => !prefix || !each.startsWith(prefix));
     const term = await counted(source, { token, words, prefix, weight: isMinor ? 1 : WORD_WEIGHT });
     if (spelt.length > 0 || (alone.isLast && term.count > 0)) wellSpelt.add(token);
-    const needsMending = !wellSpelt.has(token) && !role && maySlip(word) && word.length <= LONGEST_MENDED_WORD;
+    const needsMending =
+      !wellSpelt.has(token) && !role && maySlip(word) && word.length <= LONGEST_MENDED_WORD;
     terms.push(...(needsMending && mendsLeft-- > 0 ? await mended(source, term, alone.spellings) : [term]));
   }
   return terms.filter(({ count }) => count > 0);

@@ -48,14 +48,25 @@ export const countPlaces = async ({ db, scope }, range) =>
 // A subquery with a limit is one look-up for each word, where PostgreSQL might plan `exists` as a scan of the scope.
 const wordsAmong = prepared((db, $) =>
   db
-    .selectFrom((isPostgres(db) ? sql`json_array_elements_text(${$.words}::json)` : sql`json_each(${$.words})`).as('asked'))
+    .selectFrom(
+      (isPostgres(db) ? sql`json_array_elements_text(${$.words}::json)` : sql`json_each(${$.words})`).as(
+        'asked',
+      ),
+    )
     .select('asked.value')
-    .where(sql`(select 1 from place_words where scope = ${$.scope} and word = asked.value limit 1)`, 'is not', null),
+    .where(
+      sql`(select 1 from place_words where scope = ${$.scope} and word = asked.value limit 1)`,
+      'is not',
+      null,
+    ),
 );
 
 /** The set of those words that some place has. */
 export async function storedWords({ db, scope }, words) {
-  const { rows } = await wordsAmong(db, { scope, words: JSON.stringify(words.filter((word) => word.isWellFormed())) });
+  const { rows } = await wordsAmong(db, {
+    scope,
+    words: JSON.stringify(words.filter((word) => word.isWellFormed())),
+  });
   return new Set(rows.map(({ value }) => value));
 }
 
@@ -88,10 +99,16 @@ const housesIn = (db, from, to) =>
 
 /** The houses with this number on any of the streets; 12 also finds 12a. */
 export const housesNumbered = (db, streetIds, number) =>
-  housesIn(db, number, afterPrefix(`${number} `)).where('placeId', 'in', streetIds).limit(HOUSES_OF_NUMBER_CAP).execute();
+  housesIn(db, number, afterPrefix(`${number} `))
+    .where('placeId', 'in', streetIds)
+    .limit(HOUSES_OF_NUMBER_CAP)
+    .execute();
 
 const housesOfStreet = prepared((db, $) =>
-  housesIn(db, $.from, $.to).where('placeId', '=', $.id).orderBy('numberKey').limit(sql.lit(HOUSES_OF_STREET_CAP)),
+  housesIn(db, $.from, $.to)
+    .where('placeId', '=', $.id)
+    .orderBy('numberKey')
+    .limit(sql.lit(HOUSES_OF_STREET_CAP)),
 );
 
 /** Some houses of one street whose number starts with `prefix`. */

@@ -24,7 +24,9 @@ function spansOf(tokens) {
   for (const part of runsOf(tokens)) {
     // The letter of "Mill Lane 12 a" begins no word. That of "12 N Main Street" may.
     const suffixes = numbersAmong(part).flatMap(([number, ...later]) =>
-      later.filter(({ word, gap }) => /^\D$/.test(word) && (!gap || (number !== part[0] && number.word.length < 4))),
+      later.filter(
+        ({ word, gap }) => /^\D$/.test(word) && (!gap || (number !== part[0] && number.word.length < 4)),
+      ),
     );
     eachStretch(wordsIn(part), MOST_TYPED_JOINED, (from, to, text) => {
       const members = part.slice(from, to);
@@ -54,7 +56,8 @@ function costOfReading({ text, spellings, tokens, isLast }, stored, isOneWord) {
 /** Takes the best pairings first, each stored and each typed word once. */
 function choose(pairings, words) {
   const chosen = [];
-  const overlap = (a, b) => (a.from < b.to && b.from < a.to) || a.tokens.some((token) => b.tokens.includes(token));
+  const overlap = (a, b) =>
+    (a.from < b.to && b.from < a.to) || a.tokens.some((token) => b.tokens.includes(token));
   for (const pairing of pairings) if (!chosen.some((other) => overlap(pairing, other))) chosen.push(pairing);
   chosen.sort((a, b) => a.from - b.from);
   return {
@@ -68,7 +71,9 @@ function choose(pairings, words) {
 export function readQuery(text) {
   const tokens = tokensOf(text);
   const spans = spansOf(tokens);
-  const numberedParts = new Set(tokens.filter(({ word, role }) => isNumber(word) && !role).map(({ part }) => part));
+  const numberedParts = new Set(
+    tokens.filter(({ word, role }) => isNumber(word) && !role).map(({ part }) => part),
+  );
   const readings = new Map();
 
   /** The spans that may mean these stored words, of which the last is `lastWord`. */
@@ -78,7 +83,8 @@ export function readQuery(text) {
       const found = [];
       for (const span of spans) {
         const cost = costOfReading(span, stored, stored === lastWord);
-        const reachesLastWord = cost <= COST.otherSpelling || span.text.length > stored.length - lastWord.length;
+        const reachesLastWord =
+          cost <= COST.otherSpelling || span.text.length > stored.length - lastWord.length;
         if (cost !== null && reachesLastWord) found.push({ tokens: span.tokens, cost });
       }
       readings.set(key, found);

@@ -18,18 +18,25 @@ export const remoteness = (near, place) => (near ? Math.log2(10 + distanceKm(nea
 function townTypedAfter(match, towns) {
   const { name, town, unexplained } = match.fit;
   const after = unexplained.filter(
-    ({ word, role, index }) => !isNumber(word) && (!role || role === 'country') && index > name.tokens[0]?.index,
+    ({ word, role, index }) =>
+      !isNumber(word) && (!role || role === 'country') && index > name.tokens[0]?.index,
   );
   if (after.length === 0) return null;
   // If its own town was typed, only a namesake in the typed state or country speaks against it.
-  const naming = town.tokens.length > 0 && town.untyped.length === 0 ? town.tokens : [...town.tokens, ...after];
+  const naming =
+    town.tokens.length > 0 && town.untyped.length === 0 ? town.tokens : [...town.tokens, ...after];
   const explained = (candidate) => after.filter(({ word }) => candidate.words.includes(word)).length;
   const isMeant = (candidate) => {
     if (!candidate.name.every((word) => wordsIn(naming).includes(word))) return false;
     const { part } = naming.find(({ word }) => word === candidate.name[0]);
-    return explained(candidate) > 0 && after.every((token) => token.part !== part || candidate.words.includes(token.word));
+    return (
+      explained(candidate) > 0 &&
+      after.every((token) => token.part !== part || candidate.words.includes(token.word))
+    );
   };
-  return towns.filter(isMeant).sort((a, b) => explained(b) - explained(a) || distanceKm(a, match) - distanceKm(b, match))[0];
+  return towns
+    .filter(isMeant)
+    .sort((a, b) => explained(b) - explained(a) || distanceKm(a, match) - distanceKm(b, match))[0];
 }
 
 /** Address data often lacks the town, state or country that people type. The world's towns say where those lie. */
@@ -39,15 +46,24 @@ export function checkedAgainstTowns(match, towns) {
   const km = distanceKm(typedTown, match);
   if (km > CITY_RADIUS_KM) {
     const isElsewhere = match.fit.postcode.tokens.length === 0;
-    return { ...match, exact: false, isElsewhere, cost: match.cost + (isElsewhere ? COST.farFromTypedTown : 0) };
+    return {
+      ...match,
+      exact: false,
+      isElsewhere,
+      cost: match.cost + (isElsewhere ? COST.farFromTypedTown : 0),
+    };
   }
-  const isExplained = !match.city && km < TOWN_RADIUS_KM && match.fit.stray.some(({ word }) => typedTown.name.includes(word));
+  const isExplained =
+    !match.city && km < TOWN_RADIUS_KM && match.fit.stray.some(({ word }) => typedTown.name.includes(word));
   return { ...match, typedTown, cost: match.cost + (isExplained ? COST.nearTypedTown - COST.strayWords : 0) };
 }
 
 const haveSameLabel = (a, b) => (a.numberKey ?? '') === (b.numberKey ?? '') && areSameName(a.name, b.name);
 const inSameTown = (a, b) => Boolean(a.city && b.city) && areSameName(wordsOf(a.city), wordsOf(b.city));
-const areOnSameStreet = (a, b) => a.city && b.city ? inSameTown(a, b) && distanceKm(a, b) < TOWN_RADIUS_KM : distanceKm(a, b) < SAME_STREET_KM;
+const areOnSameStreet = (a, b) =>
+  a.city && b.city
+    ? inSameTown(a, b) && distanceKm(a, b) < TOWN_RADIUS_KM
+    : distanceKm(a, b) < SAME_STREET_KM;
 
 function areSamePlace(a, b) {
   const km = distanceKm(a, b);
@@ -55,20 +71,26 @@ function areSamePlace(a, b) {
   if (a.isTown || b.isTown) return a.isTown === b.isTown;
   if (a.isStreet && b.isStreet) return areOnSameStreet(a, b);
   // An organisation may have moved its pin to the gate.
-  return km < SAME_DOOR_KM || (km < SAME_STREET_KM && Boolean(a.asStored) !== Boolean(b.asStored) && inSameTown(a, b));
+  return (
+    km < SAME_DOOR_KM ||
+    (km < SAME_STREET_KM && Boolean(a.asStored) !== Boolean(b.asStored) && inSameTown(a, b))
+  );
 }
 
 /** Two flats of one house are both worth showing. */
-const detailsOf = ({ asStored, fit }) => (asStored && fit.unexplained.length === 0 ? fit.details.untyped.join() : '');
+const detailsOf = ({ asStored, fit }) =>
+  asStored && fit.unexplained.length === 0 ? fit.details.untyped.join() : '';
 
 function repeats(match, earlier) {
-  if (match.isStreet && earlier.numberKey && areSameName(match.name, earlier.name)) return areOnSameStreet(match, earlier);
+  if (match.isStreet && earlier.numberKey && areSameName(match.name, earlier.name))
+    return areOnSameStreet(match, earlier);
   return areSamePlace(earlier, match) && detailsOf(earlier) === detailsOf(match);
 }
 
 /** The best matches in order, each place once. */
 export function bestOf(matches, near) {
-  const rankOf = (match) => match.cost + remoteness(match.typedTown ?? near, match) + (match.city || match.isTown ? 0 : 0.2);
+  const rankOf = (match) =>
+    match.cost + remoteness(match.typedTown ?? near, match) + (match.city || match.isTown ? 0 : 0.2);
   const ranked = matches
     .map((match) => ({ match, rank: rankOf(match) + (match.approximate ? 0.1 : 0) }))
     .sort((a, b) => a.rank - b.rank);
@@ -84,7 +106,8 @@ export function bestOf(matches, near) {
 function isRival(other, best) {
   if (other === best || other.isElsewhere) return false;
   if (other.cost < best.cost + CLEAR_LEAD) {
-    const atSameDoor = distanceKm(other, best) < SAME_DOOR_KM && haveSameLabel(other.at ?? other, best.at ?? best);
+    const atSameDoor =
+      distanceKm(other, best) < SAME_DOOR_KM && haveSameLabel(other.at ?? other, best.at ?? best);
     return !atSameDoor && !areSamePlace(other, best);
   }
   // No data has every door, so a street of this name in another town may be meant although it lacks the number.

@@ -6,9 +6,11 @@ const LONGEST_WORD = 60;
 const LONGEST_COUNTRY_WORDS = 4;
 const setOf = (text) => new Set(text.split(/\s+/));
 
-const FLOOR_WORDS = setOf(`floor fl flr level etage etg stock stockwerk og obergeschoss ug eg dg piso planta piano
+const FLOOR_WORDS =
+  setOf(`floor fl flr level etage etg stock stockwerk og obergeschoss ug eg dg piso planta piano
   andar verdieping pietro`);
-const UNIT_WORDS = setOf(`apt apartment flat unit suite ste room rm building bldg block app appt appartement bat
+const UNIT_WORDS =
+  setOf(`apt apartment flat unit suite ste room rm building bldg block app appt appartement bat
   batiment bureau bloc whg wohnung top tur stiege zimmer buro apto apartamento puerta depto oficina interno int scala
   bus lokal lgh box postfach bp`);
 const NUMBER_SIGNS = setOf('no nr num numero number hausnummer');
@@ -34,7 +36,9 @@ export const mayBePostcode = ({ word }) => isNumber(word) && word.length >= 4;
 export function textOf(text, tokens) {
   if (tokens.length === 0) return '';
   const [start, end] = [tokens[0].start, tokens.at(-1).end];
-  return /[#("]?$/.exec(text.slice(0, start))[0] + text.slice(start, end) + /^[.)"!]*/.exec(text.slice(end))[0];
+  return (
+    /[#("]?$/.exec(text.slice(0, start))[0] + text.slice(start, end) + /^[.)"!]*/.exec(text.slice(end))[0]
+  );
 }
 
 /** Splits tokens wherever one is missing between them, or a comma stands. */
@@ -51,7 +55,12 @@ export function runsOf(tokens) {
 function split(text) {
   const tokens = [];
   for (const { 0: typed, index: start } of text.matchAll(/\p{N}+|[\p{L}\p{M}\p{Cf}]+/gu)) {
-    const speltOut = wordsOf(typed.normalize().replace(/[äöüø]/gi, '$&e').replace(/å/gi, 'aa'));
+    const speltOut = wordsOf(
+      typed
+        .normalize()
+        .replace(/[äöüø]/gi, '$&e')
+        .replace(/å/gi, 'aa'),
+    );
     wordsOf(typed).forEach((word, position) => {
       const last = tokens.at(-1);
       const gap = text.slice(last?.end ?? 0, start);
@@ -74,7 +83,9 @@ function split(text) {
 /** The tokens that make one number with the first: 12, 12 a, 12 bis, 12-14. */
 function numberFrom([first, ...later]) {
   const end = later.findIndex((token) =>
-    isNumber(token.word) ? !/[-–/+&]/.test(token.gap) || token.word.length > first.word.length + 1 : token.role || !NUMBER_SUFFIX.test(token.word),
+    isNumber(token.word)
+      ? !/[-–/+&]/.test(token.gap) || token.word.length > first.word.length + 1
+      : token.role || !NUMBER_SUFFIX.test(token.word),
   );
   return [first, ...(end < 0 ? later : later.slice(0, end))];
 }
@@ -110,8 +121,13 @@ function markPart(part) {
   part.forEach((token, at) => {
     const next = part[at + 1];
     if (token.role) return;
-    if (next && mayBePostcode(next) && next.gap === '-' && /^[a-z]{1,2}$/.test(token.word)) token.role = 'sign';
-    else if (next && isNumber(next.word) && (NUMBER_SIGNS.has(token.word) || (token.word === 'n' && next.gap.includes('°'))))
+    if (next && mayBePostcode(next) && next.gap === '-' && /^[a-z]{1,2}$/.test(token.word))
+      token.role = 'sign';
+    else if (
+      next &&
+      isNumber(next.word) &&
+      (NUMBER_SIGNS.has(token.word) || (token.word === 'n' && next.gap.includes('°')))
+    )
       token.role = 'sign';
     else for (const member of unitAround(part, at)) member.role = 'unit';
   });
@@ -134,8 +150,13 @@ export function tokensOf(text) {
   runsOf(tokens).forEach(markPart);
   markCountry(tokens);
   // With no other number, "#12" is the house.
-  const numbers = tokens.filter((token) => isNumber(token.word) && (token.index === 0 || !mayBePostcode(token)));
+  const numbers = tokens.filter(
+    (token) => isNumber(token.word) && (token.index === 0 || !mayBePostcode(token)),
+  );
   if (numbers.length === 1 && numbers[0].gap.includes('#') && !tokens[numbers[0].index - 1]?.role)
-    for (const token of runsOf(tokens.filter(({ role }) => role === 'unit')).find((run) => run[0] === numbers[0]) ?? []) token.role = null;
+    for (const token of runsOf(tokens.filter(({ role }) => role === 'unit')).find(
+      (run) => run[0] === numbers[0],
+    ) ?? [])
+      token.role = null;
   return tokens;
 }

@@ -34,7 +34,8 @@ export const SURE = {
   'Avenida Membrillo #7': 'Avda. Membrillo 7, Madrid',
   'Kweepeerstr 9, 1012AB Amsterdam': 'Kweepeerstraat 9, 1012 AB Amsterdam',
   '12 Quince St #3': '12 Quince Street, #3, Galway',
-  '1200 North Persimmon Avenue Suite 12, Springfield, IL 62701, USA': '1200 N Persimmon Ave, Suite 12, 62701 Springfield',
+  '1200 North Persimmon Avenue Suite 12, Springfield, IL 62701, USA':
+    '1200 N Persimmon Ave, Suite 12, 62701 Springfield',
   'https://www.google.com/maps/dir/47.10,9.52/47.1410,9.5209/@47.12,9.51,13z': '47.14100, 9.52090',
   '8FVF4GRC+C9': '47.14106, 9.52094',
 };
@@ -65,7 +66,8 @@ export const GUESSES = {
 export const COMPLETED = {
   '12 quince st': '12 Quince Street, Galway',
   'Flat 3, otto emil 64, rear': 'Flat 3, Graf-Otto-Emil-Strasse 64, rear, 9490 Vaduz',
-  'Acme Ltd., Föhrnegässle 8 (side gate), Vaduz, Liechtenstein': 'Acme Ltd., Föhrengässle 8, (side gate), 9490 Vaduz, Liechtenstein',
+  'Acme Ltd., Föhrnegässle 8 (side gate), Vaduz, Liechtenstein':
+    'Acme Ltd., Föhrengässle 8, (side gate), 9490 Vaduz, Liechtenstein',
   '2/12 Quince Street': '2/12 Quince Street, Galway',
   '99 Quince Street, Galway': '99 Quince Street, Galway',
   'Flat 3, 9 Nowhere Row, Limerick': 'Flat 3, 9 Nowhere Row, Limerick',

@@ -27,7 +27,10 @@ export function wordingOf(query, { fit, door, doorAsTyped = door, town, asStored
 
   const kept = fit.unexplained.filter(({ role }) => role !== 'sign');
   if (asStored && kept.length === 0 && doorAsTyped === door) return { address: asStored };
-  const address = keeping(kept.filter(({ role }) => role === 'unit'), door);
+  const address = keeping(
+    kept.filter(({ role }) => role === 'unit'),
+    door,
+  );
   // The driver needs the house number, also where the data lacks it.
   const completed = isStreet && fit.number.length > 0 ? query.text : keeping(kept, doorAsTyped);
   return completed === address ? { address } : { address, completed };

@@ -6,4 +6,7 @@ import { drawStreets } from './streets.js';
  * `context.folder` and resolves to what it found, which goes into the map's summary.
  * The context also has `file`, a `scratch` folder, `progress(fraction)`, `found` so far and `addresses()`.
  */
-export const STEPS = [{ label: 'Drawing the streets', share: 6, run: drawStreets }, { label: 'Indexing the addresses', share: 1, run: storeMapAddresses }];
+export const STEPS = [
+  { label: 'Drawing the streets', share: 6, run: drawStreets },
+  { label: 'Indexing the addresses', share: 1, run: storeMapAddresses },
+];
