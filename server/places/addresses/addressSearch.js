@@ -161,9 +161,8 @@ export function matchOwnAddresses(query, places) {
     const cost = fit && numberCost(query, fit, numberKey);
     if (cost === null) return [];
     const roughness = place.approximate ? COST.noSuchDoor : 0;
-    const otherUnit = fit.details.untyped.length > 0 && fit.unexplained.length === 0 ? COST.namedPlace : 0;
-    return {
-      ...matchAt(place, fit, (fit.number.length > 0 ? cost : 0) + roughness + otherUnit + COST.ownAddress),
+    const match = {
+      ...matchAt(place, fit, (fit.number.length > 0 ? cost : 0) + roughness + COST.ownAddress),
       // With no number, only the whole text says that the same spot is meant.
       exact:
         fit.exact &&
@@ -177,7 +176,29 @@ export function matchOwnAddresses(query, places) {
       town: runsOf(town)
         .map((run) => textOf(place.name, run))
         .join(', '),
-      asStored: place.name,
+      isOwn: true,
     };
+    // Another flat or firm at this door takes its pin, but not its words.
+    const bareDoor = {
+      ...match,
+      fit: {
+        ...fit,
+        unexplained: query.tokens.filter((token) =>
+          [...fit.unexplained, ...fit.details.tokens].includes(token),
+        ),
+      },
+    };
+    if (fit.unexplained.length > 0 || match.doorAsTyped) return bareDoor;
+    if (fit.details.untyped.length === 0) return { ...match, asStored: place.name };
+    const withDetails = {
+      ...match,
+      asStored: place.name,
+      addsDetails: true,
+      exact: false,
+      cost: match.cost + COST.untypedWord,
+    };
+    return fit.name.tokens.length > 0 && fit.details.tokens.length === 0
+      ? [bareDoor, withDetails]
+      : withDetails;
   });
 }

@@ -166,6 +166,10 @@ onBothDatabases('address search', (server) => {
     assert.deepEqual(await found('Flat 5, 12 Quince St, Galway'), [
       ['Flat 5, 12 Quince Street, Galway', 53.273, true],
     ]);
+    assert.deepEqual(await found('12 Quince St'), [
+      ['12 Quince Street, Galway', 53.273, true],
+      ['Flat 3, 12 Quince Street, Galway', 53.273, false],
+    ]);
     assert.deepEqual((await found('3 Quince Street, Galway'))[0], ['3 Quince Street, Galway', 53.2701, true]);
   });
 

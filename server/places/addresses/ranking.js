@@ -71,20 +71,14 @@ function areSamePlace(a, b) {
   if (a.isTown || b.isTown) return a.isTown === b.isTown;
   if (a.isStreet && b.isStreet) return areOnSameStreet(a, b);
   // An organisation may have moved its pin to the gate.
-  return (
-    km < SAME_DOOR_KM ||
-    (km < SAME_STREET_KM && Boolean(a.asStored) !== Boolean(b.asStored) && inSameTown(a, b))
-  );
+  return km < SAME_DOOR_KM || (km < SAME_STREET_KM && a.isOwn !== b.isOwn && inSameTown(a, b));
 }
-
-/** Two flats of one house are both worth showing. */
-const detailsOf = ({ asStored, fit }) =>
-  asStored && fit.unexplained.length === 0 ? fit.details.untyped.join() : '';
 
 function repeats(match, earlier) {
   if (match.isStreet && earlier.numberKey && areSameName(match.name, earlier.name))
     return areOnSameStreet(match, earlier);
-  return areSamePlace(earlier, match) && detailsOf(earlier) === detailsOf(match);
+  // Two flats of one house are both worth showing.
+  return areSamePlace(earlier, match) && !earlier.addsDetails && !match.addsDetails;
 }
 
 /** The best matches in order, each place once. */
@@ -111,7 +105,7 @@ function isRival(other, best) {
     return !atSameDoor && !areSamePlace(other, best);
   }
   // No data has every door, so a street of this name in another town may be meant although it lacks the number.
-  if (!other.fit || other.asStored || other.fit.cost >= best.fit.cost + CLEAR_LEAD) return false;
+  if (!other.fit || other.isOwn || other.fit.cost >= best.fit.cost + CLEAR_LEAD) return false;
   if (!areSameName(other.name, best.name)) return other.fit.exact && other.fit.cost <= best.fit.cost;
   return !inSameTown(other, best) && distanceKm(other, best) > SAME_STREET_KM;
 }

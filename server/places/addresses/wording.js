@@ -10,6 +10,7 @@ export const townText = ({ postcode, city }) => `${postcode} ${city}`.trim();
 
 /** A match's `address`, with the unit or floor that was typed, and `completed`, with every other word that it lacks too. */
 export function wordingOf(query, { fit, door, doorAsTyped = door, town, asStored, isStreet }) {
+  if (asStored) return { address: asStored };
   const first = Math.min(...fit.name.tokens.map(({ index }) => index));
   const last = Math.max(first, ...[...fit.postcode.tokens, ...fit.town.tokens].map(({ index }) => index));
 
@@ -26,7 +27,6 @@ export function wordingOf(query, { fit, door, doorAsTyped = door, town, asStored
   }
 
   const kept = fit.unexplained.filter(({ role }) => role !== 'sign');
-  if (asStored && kept.length === 0 && doorAsTyped === door) return { address: asStored };
   const address = keeping(
     kept.filter(({ role }) => role === 'unit'),
     door,
