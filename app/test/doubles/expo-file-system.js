@@ -35,7 +35,23 @@ export class Directory extends Entry {
   }
 }
 
+export const FileMode = { ReadOnly: 'r' };
+
 export class File extends Entry {
+  static pickFileAsync = async () => ({ result: disk.picked, canceled: !disk.picked });
+  get size() {
+    return fs.statSync(this.path).size;
+  }
+  open(mode) {
+    if (mode !== FileMode.ReadOnly) throw new Error('A picked document cannot be opened for writing');
+    const bytes = new Uint8Array(fs.readFileSync(this.path));
+    const handle = {
+      offset: 0,
+      readBytes: (length) => bytes.slice(handle.offset, handle.offset + length),
+      close() {},
+    };
+    return handle;
+  }
   get type() {
     return TYPES[path.extname(this.path)];
   }
@@ -71,6 +87,8 @@ let written = 0;
 
 export const disk = {
   full: false,
+  /** The File that the user chooses in the system's picker. */
+  picked: null,
   /** What the camera, the manipulator and view-shot do with their output. */
   writeToCache(bytes, extension) {
     const file = new File(Paths.cache, `output-${++written}.${extension}`);
@@ -87,5 +105,6 @@ export const disk = {
 
 export function resetDouble() {
   disk.full = false;
+  disk.picked = null;
   fs.rmSync(root, { recursive: true, force: true });
 }

@@ -5,6 +5,7 @@ import { HOUR } from '../../clock.js';
 import { ADMINS } from '../../http/access.js';
 import { jobById } from '../../jobs/queries.js';
 import { queueImport, runImport } from './commands.js';
+import { removeUnusedMaps } from './folders.js';
 import { holdsOneOrg, MAP_IMPORT, mapStatus } from './queries.js';
 import { assertWhole, removeAbandonedUploads, storePart } from './uploads.js';
 
@@ -21,6 +22,7 @@ export default async function importRoutes(app) {
   const { dataDir } = app.config;
   app.jobs.handle(MAP_IMPORT, (job, work) => runImport(app, job, work), { maxAttempts: 3 });
   app.every(HOUR, () => removeAbandonedUploads(app));
+  app.every(HOUR, () => removeUnusedMaps(dataDir));
   app.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, async (_request, body) => body);
 
   const forSoleOrg = {

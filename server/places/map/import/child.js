@@ -1,10 +1,13 @@
+import { rmSync } from 'node:fs';
 import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { OperatorError } from '../../../operatorError.js';
 import { createAddressCollector } from './addressCollector.js';
 import { STEPS } from './steps.js';
 
-async function runSteps(file, folder) {
+const [file, folder] = process.argv.slice(2);
+
+async function runSteps() {
   const scratch = path.join(folder, 'scratch');
   await mkdir(scratch);
   const found = {};
@@ -28,8 +31,14 @@ async function runSteps(file, folder) {
   return found;
 }
 
-process.on('disconnect', () => process.exit(1));
-const outcome = await runSteps(...process.argv.slice(2)).then(
+/** The parent has gone, and nobody will use the map. */
+function giveUp() {
+  rmSync(folder, { recursive: true, force: true, maxRetries: 3 });
+  process.exit(1);
+}
+
+process.on('disconnect', giveUp).on('error', giveUp);
+const outcome = await runSteps().then(
   (found) => ({ found }),
   (error) =>
     error instanceof OperatorError

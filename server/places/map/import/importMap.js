@@ -17,12 +17,16 @@ function buildInChild(file, folder, { onProgress, signal }) {
       signal,
     });
     if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
-    let outcome = { refusal: STOPPED };
+    let outcome;
     child.on('message', (message) =>
       message.progress ? onProgress?.(message.progress) : (outcome = message),
     );
     child.on('error', (failure) => (outcome = { failure }));
-    child.on('close', () => {
+    child.on('close', (_code, endedBy) => {
+      // A service manager that restarts the server stops this process too, and then it is worth another try.
+      outcome ??= ['SIGKILL', 'SIGABRT'].includes(endedBy)
+        ? { refusal: STOPPED }
+        : { failure: { message: 'The import was interrupted.' } };
       const { found, refusal, failure } = outcome;
       if (found) resolve(found);
       else if (['ENOSPC', 'SQLITE_FULL'].includes(failure?.code)) reject(new OperatorError(DISK_FULL));
