@@ -1,8 +1,8 @@
 import { chmod, mkdir, readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
 
-// The folder itself may be shared with other programs, so its mode and their files are left alone.
-const OWN_ENTRY = /^(dispatch\.sqlite.*|serve\.lock|media|incoming)$/;
+// The folder may be shared with other programs. Its mode and their files are then left alone.
+const OWN_ENTRY = /^(dispatch\.sqlite.*|serve\.lock|media|incoming|map|towns\.cache)$/;
 
 async function closeToOthers(entry) {
   const { mode } = await stat(entry);
@@ -13,7 +13,11 @@ async function closeToOthers(entry) {
 export async function prepareDataFolder(dataDir, log = console) {
   process.umask(0o077);
   await mkdir(dataDir, { recursive: true });
-  for (const name of (await readdir(dataDir)).filter((each) => OWN_ENTRY.test(each))) {
+  const names = (await readdir(dataDir)).filter((name) => name !== 'lost+found');
+  const own = names.filter((name) => OWN_ENTRY.test(name));
+  // A mounted volume may belong to another user. What is in it is closed all the same.
+  if (own.length === names.length) await closeToOthers(dataDir).catch(() => {});
+  for (const name of own) {
     await closeToOthers(path.join(dataDir, name)).catch(({ code }) => {
       if (code !== 'ENOENT') log.warn(`Other users may be able to read ${name} in ${dataDir} (${code}).`);
     });

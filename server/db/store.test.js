@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { chmod, mkdir, readdir, stat, writeFile } from 'node:fs/promises';
+import { chmod, mkdir, readdir, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, test } from 'node:test';
 import Database from 'better-sqlite3';
@@ -71,6 +71,11 @@ onBothDatabases('the store', (server) => {
           await chmod(inFolder(name), 0o755);
         }
       }
+      const folderMode = async () => (await stat(env.DATA_DIR)).mode & 0o777;
+      assert.equal(await folderMode(), 0o755);
+      await rm(inFolder('theirs.txt'));
+      await (await openStore(loadConfig(env))).close();
+      assert.equal(await folderMode(), 0o700);
     },
   );
 
