@@ -29,10 +29,11 @@ const nodeTests = (files, options) =>
   );
 
 async function withPostgres(output, work) {
-  if (process.env.TEST_DATABASE_URL) return work({});
+  const { withTemplate } = await import('../server/test/template.js');
+  if (process.env.TEST_DATABASE_URL) return withTemplate(process.env.TEST_DATABASE_URL, work);
   const { startPostgres } = await import('../server/test/postgres.js');
   const postgres = await startPostgres();
-  if (postgres) return work({ TEST_DATABASE_URL: postgres.url }).finally(postgres.stop);
+  if (postgres) return withTemplate(postgres.url, work).finally(postgres.stop);
   const missing = 'PostgreSQL is not installed and TEST_DATABASE_URL is not set';
   if (process.env.REQUIRE_POSTGRES) throw new Error(`${missing}.`);
   await work({});

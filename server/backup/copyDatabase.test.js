@@ -7,11 +7,12 @@ import { postgresDialect } from '../db/postgres.js';
 import { rowsFrom } from '../db/queries.js';
 import { claimDataFolder, sqliteFile } from '../db/sqlite.js';
 import { withStore } from '../db/store.js';
+import { OperatorError } from '../operatorError.js';
 import { assertCommandRefused, runCommand } from '../test/command.js';
 import { createStorage, NEEDS_POSTGRES } from '../test/harness.js';
 import { assertRepliesKept, clientsOf } from '../test/releases/replies.js';
 import { RELEASES, serveStored, storeRelease } from '../test/releases/stored.js';
-import { copyTables } from './copyDatabase.js';
+import { copyDatabase, copyTables } from './copyDatabase.js';
 import { checksumOf } from './folders.js';
 
 const QUIET = { step() {}, during() {} };
@@ -30,10 +31,13 @@ describe('copy-database', NEEDS_POSTGRES, () => {
       const record = await storeRelease(release, 'SQLite', env);
       if (upgraded) await withStore(loadConfig({ DATA_DIR: env.DATA_DIR }), () => {});
       const checksum = await checksumOf(file);
-      const { code, stdout, stderr } = await runCommand(['copy-database'], env);
-      assert.deepEqual([code, stderr, await checksumOf(file)], [0, '', checksum]);
-      for (const { name } of upgraded ? await db.introspection.getTables() : [])
-        assert.match(stdout, new RegExp(`^${name}: \\d+ copied and verified$`, 'm'));
+      if (upgraded) {
+        const { code, stdout, stderr } = await runCommand(['copy-database'], env);
+        assert.deepEqual([code, stderr], [0, '']);
+        for (const { name } of await db.introspection.getTables())
+          assert.match(stdout, new RegExp(`^${name}: \\d+ copied and verified$`, 'm'));
+      } else await copyDatabase(loadConfig(env), QUIET);
+      assert.equal(await checksumOf(file), checksum);
 
       const server = await serveStored(storage, record);
       try {
@@ -48,9 +52,13 @@ describe('copy-database', NEEDS_POSTGRES, () => {
 
   test('a mistake gets a sentence, and a failure leaves the target empty', async (t) => {
     const { env, db, rows, file } = await emptyTarget(t);
-    const refused = (sentence, changes) =>
-      assertCommandRefused(['copy-database'], { ...env, ...changes }, sentence);
-    await Promise.all([refused(/no database in/), refused(/Set DATABASE_URL/, { DATABASE_URL: '' })]);
+    const refused = (sentence) =>
+      assert.rejects(
+        copyDatabase(loadConfig(env), QUIET),
+        (error) => error instanceof OperatorError && sentence.test(error.message),
+      );
+    await assertCommandRefused(['copy-database'], { ...env, DATABASE_URL: '' }, /Set DATABASE_URL/);
+    await refused(/no database in/);
     await storeRelease(RELEASES.at(-1), 'SQLite', env);
     const release = claimDataFolder(env.DATA_DIR);
     await refused(/Stop it first/).finally(release);

@@ -11,7 +11,7 @@ import { addStandInRoutes } from '../stand-in/standIn.js';
 import { createClient } from './client.js';
 import { createOrg } from './fixtures.js';
 
-const { TEST_DATABASE_URL } = process.env;
+const { TEST_DATABASE_URL, TEST_DATABASE_TEMPLATE } = process.env;
 
 /** For `describe` or `test`: skips, and says why, when there is no PostgreSQL. */
 export const NEEDS_POSTGRES = { skip: !TEST_DATABASE_URL && 'TEST_DATABASE_URL is not set' };
@@ -23,11 +23,11 @@ export async function runOnPostgres(statement) {
 }
 
 /** An empty data folder and database: `{env, remove}`. `env` suits `loadConfig` and a spawned command alike. */
-export async function createStorage(database) {
+export async function createStorage(database, template = 'default') {
   const env = { DATA_DIR: await mkdtemp(path.join(tmpdir(), 'dispatch-test-')), DATABASE_URL: '' };
   const name = `dispatch_test_${randomUUID().replaceAll('-', '')}`;
   if (database === 'PostgreSQL') {
-    await runOnPostgres(`create database ${name}`);
+    await runOnPostgres(`create database ${name} template ${template}`);
     env.DATABASE_URL = Object.assign(new URL(TEST_DATABASE_URL), { pathname: name }).href;
   }
   return {
@@ -63,7 +63,7 @@ async function run(server, storage, overrides) {
 /** Gives the enclosing suite a server of its own, ready once its tests start. */
 export function suiteServer(database, overrides) {
   const server = { database };
-  before(async () => run(server, await createStorage(database), overrides));
+  before(async () => run(server, await createStorage(database, TEST_DATABASE_TEMPLATE), overrides));
   after(async () => {
     await server.close();
     await server.storage.remove();
