@@ -52,11 +52,11 @@ export function clusterMembers(members, zoom) {
   const singles = members.map((member) => ({ lat: member.lat, lng: member.lng, members: [member] }));
   const groups = join(singles, zoom, radius, SMALLEST_CLUSTER);
   const lone = groups.filter((group) => group.members.length === 1).map((group) => group.members[0]);
-  const crowds = groups.filter((group) => group.members.length > 1);
-  const clusters = joinOverlapping(crowds, zoom).map((crowd) => ({
-    ...crowd,
-    id: crowd.members[0].id,
-    shares: colorShares(crowd.members),
+  const several = groups.filter((group) => group.members.length > 1);
+  const clusters = joinOverlapping(several, zoom).map((cluster) => ({
+    ...cluster,
+    id: cluster.members[0].id,
+    shares: colorShares(cluster.members),
   }));
   return (bounds) => ({
     clusters: clusters.filter(isWithin(bounds)),
