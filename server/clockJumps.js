@@ -1,10 +1,12 @@
-// A clock that ran fast leaves times in the future, and work under way would wait for them. The clock may also have
-// been set back by mistake, so nothing that is finished is rewritten and nothing is deleted.
+// A clock that ran fast leaves times in the future, and work under way would wait for them. Its correction cannot be
+// told from a clock set back by mistake, so what people did keeps its time, and a jump forward undoes the repair.
 import { redateUsers } from './accounts/clockJumps.js';
-import { MINUTE, SECOND } from './clock.js';
+import { DAY, MINUTE, SECOND, toIso } from './clock.js';
 import { continueIdsAfter } from './db/ids.js';
+import { isPostgres, rowsFrom } from './db/queries.js';
 import { readState, saveState } from './db/serverState.js';
-import { redateTasks } from './tasks/commands.js';
+import { OperatorError } from './operatorError.js';
+import { restoreTasks } from './tasks/commands.js';
 import { forgetFixesAhead, redateTracking } from './tracking/clockJumps.js';
 
 // Servers' clocks may differ by this much, and a fix may be this old when it brings the correction to light.
@@ -12,10 +14,21 @@ const TOLERANCE_MS = MINUTE;
 // A machine that has lost its time starts long before this.
 const EARLIEST_CREDIBLE = Date.UTC(2025, 0);
 
-/** Of work under way, whatever has a time past `after` is dated `to` instead. */
-async function redate(trx) {
+export function assertClockIsSet() {
+  if (Date.now() >= EARLIEST_CREDIBLE) return;
+  throw new OperatorError(`This machine’s clock says ${toIso(Date.now())}. Set it, and start again.`);
+}
+
+/** The least and the most by which this machine's clock can be ahead of the database's. */
+async function leadOverDatabase(trx) {
+  if (!isPostgres(trx)) return { least: 0, most: 0 };
+  const askedAt = Date.now();
+  const [{ ms }] = await rowsFrom(trx)('select extract(epoch from clock_timestamp())::float8 * 1000 as ms');
+  return { least: askedAt - ms, most: Date.now() - ms };
+}
+
+async function repair(trx, { jumpedAhead }) {
   const now = trx.now();
-  if (now < EARLIEST_CREDIBLE) return true;
   const newest = await trx
     .selectFrom('task_events')
     .select('id')
@@ -23,44 +36,60 @@ async function redate(trx) {
     .limit(1)
     .executeTakeFirst();
   if (newest) continueIdsAfter(newest.id);
-  const times = { after: now + TOLERANCE_MS, to: now - TOLERANCE_MS };
-  const driverIds = [...(await redateUsers(trx, times)), ...(await redateTasks(trx, times))];
-  await redateTracking(trx, times, driverIds);
-  return true;
+  // Downtime looks like a jump, so it vouches only for times that the clock had not yet run up to.
+  const trueAfter = jumpedAhead ? 0 : ((await readState(trx, 'timeReached')) ?? 0);
+  const times = { after: now + TOLERANCE_MS, to: now - TOLERANCE_MS, trueAfter };
+  await redateUsers(trx, times);
+  await redateTracking(trx, times, await restoreTasks(trx, times));
 }
 
-/** Puts stored times right at the start and after each jump. `app.checkClock()` gives a promise while it is at that. */
+/** Lets work go on at the start and after each jump. `app.checkClock()` gives a promise while it is at that. */
 export async function watchClock(app) {
   const { clock } = app;
-  let seenAt = clock.now();
-  let due = true;
-  let redating = null;
+  let seen = { at: clock.now(), ticks: performance.now() };
+  let jump = { jumpedAhead: false };
+  let outOfStep = false;
+  let settling = null;
+
+  /** Resolves to true. A server whose clock is known to be slow changes nothing. */
+  async function settle(trx, found) {
+    const lead = await leadOverDatabase(trx);
+    const slow = lead.most < -TOLERANCE_MS || trx.now() < EARLIEST_CREDIBLE;
+    const fast = lead.least > TOLERANCE_MS;
+    if (!slow && (found || fast || outOfStep)) await repair(trx, found ?? {});
+    outOfStep = slow || fast;
+    if (outOfStep) app.log.warn({ aheadMs: lead.least }, 'This machine’s clock or the database’s is wrong');
+    else await saveState(trx, 'timeReached', seen.at);
+    if (!slow) await saveState(trx, 'steadyTime', clock.steady.read());
+    return true;
+  }
 
   function checkClock() {
-    const now = clock.now();
-    if (now < seenAt - TOLERANCE_MS) {
-      app.log.warn({ byMs: seenAt - now }, 'The clock was set back');
-      app.contacts.forgetAfter(now);
+    const before = seen;
+    seen = { at: clock.now(), ticks: performance.now() };
+    const stepMs = seen.at - before.at - (seen.ticks - before.ticks);
+    if (stepMs < -TOLERANCE_MS) {
+      app.log.warn({ byMs: Math.round(-stepMs) }, 'The clock was set back');
+      app.contacts.forgetAfter(seen.at);
     }
-    due ||= Math.abs(now - seenAt) > TOLERANCE_MS;
-    seenAt = now;
-    if (!due || redating) return redating;
-    due = false;
-    redating = app
-      .tryWrite(redate)
-      .then((done) => (due ||= !done))
+    if (Math.abs(stepMs) > TOLERANCE_MS) jump = { jumpedAhead: stepMs > 0 };
+    if (!jump || settling) return settling;
+    const found = jump;
+    jump = null;
+    settling = app
+      .tryWrite((trx) => settle(trx, found))
+      .then((done) => done || (jump ??= found))
       .catch((err) => app.log.error({ err }, 'Stored times were not checked against the clock'))
-      .finally(() => (redating = null));
-    return redating;
+      .finally(() => (settling = null));
+    return settling;
   }
 
   async function noteTime() {
     await checkClock();
-    if (due || clock.now() < EARLIEST_CREDIBLE) return;
-    const reached = seenAt;
+    if (jump) return;
     await app.tryWrite(async (trx) => {
-      await saveState(trx, 'steadyTime', clock.steady.read());
-      await forgetFixesAhead(trx, reached);
+      await settle(trx);
+      await forgetFixesAhead(trx, clock.steadyNow() - DAY);
     });
   }
 
@@ -68,10 +97,12 @@ export async function watchClock(app) {
   if (saved) clock.steady.resume(saved);
   app.decorate('checkClock', checkClock);
   app.addHook('onRequest', (_request, _reply, done) => {
-    if (checkClock()) redating.then(() => done());
+    if (checkClock()) settling.then(() => done());
     else done();
   });
-  app.addHook('onReady', noteTime);
+  app.addHook('onReady', async () => {
+    await checkClock();
+  });
   app.every(SECOND, checkClock);
   app.every(MINUTE, noteTime);
 }

@@ -4,6 +4,7 @@ import { setFlagsFromString } from 'node:v8';
 import { needsSetup } from './accounts/orgs.js';
 import { buildApp } from './app.js';
 import { SECOND } from './clock.js';
+import { assertClockIsSet } from './clockJumps.js';
 import { localUrl } from './config.js';
 import { prepareDataFolder } from './db/dataFolder.js';
 import { claimDataFolder } from './db/sqlite.js';
@@ -44,6 +45,7 @@ async function drain(app) {
 
 /** Starts a server and gives `{app, url, setupUrl, close}`. `setupUrl` is null once an organisation exists. */
 export async function startServer(config, extend) {
+  assertClockIsSet();
   const https = config.tls ? await readCertificate(config.tls) : undefined;
   await prepareDataFolder(config.dataDir);
   const releaseFolder = config.databaseUrl || config.inMemory ? null : claimDataFolder(config.dataDir);

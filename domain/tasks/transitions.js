@@ -127,9 +127,17 @@ export const isDueToExpire = (task, nowMs) =>
 export const expire = (task, { at }) =>
   advance(task, 'expire', { status: 'expired', finishedAt: at, needsAction: true });
 
-/** It expired by a clock that ran fast, and no dispatcher has dealt with it since. */
-export const expiredTooSoon = (task, nowMs) =>
-  allows(task, 'restore') && !task.takenBack && !isDueToExpire(restore(task), nowMs);
+/**
+ * It expired by a clock that ran fast, and nobody has dealt with it since: no dispatcher, and no driver whose proof
+ * or report awaits review. One that was sent ahead of its window, and later than now, ran its course on one clock.
+ */
+export function expiredTooSoon(task, nowMs) {
+  if (!allows(task, 'restore') || task.takenBack || task.proofsInReview > 0) return false;
+  if (recordsInReview(task).some(({ kind }) => kind === 'failure')) return false;
+  const sentMs = Date.parse(task.sentAt);
+  const ranItsCourse = nowMs < sentMs && sentMs < Date.parse(task.windowEnd);
+  return !ranItsCourse && !isDueToExpire(restore(task), nowMs);
+}
 
 /** Undoes an expiry, within the same attempt. */
 export function restore(task) {

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
 import { test } from 'node:test';
+import { expiredTooSoon } from '../../domain/tasks/transitions.js';
 import { createClock, DAY, HOUR, toIso, toMs } from '../clock.js';
+import { startServer } from '../serve.js';
+import { periodsBetween } from '../tracking/shifts.js';
 import { ON_LINUX, spawnServer } from './command.js';
 import { PASSWORD, taskDetails } from './fixtures.js';
 import { onBothDatabases } from './harness.js';
@@ -18,7 +20,7 @@ const report = async (driver, fix) => (await driver.post('/positions', { positio
 const act = (driver, action, { id, version }) => driver.post(`/tasks/${id}/${action}`, { version });
 const share = (driver, sharingLocation) => driver.patch('/me', { sharingLocation });
 
-onBothDatabases('a clock that jumps', (server) => {
+function clockJumps(server) {
   const list = async (org, path) => (await org.admin.get(path)).items;
   const markerOf = async (org, { id }) => (await list(org, '/positions')).find(({ userId }) => userId === id);
   const rawTrail = (org, { id }, around) =>
@@ -40,7 +42,7 @@ onBothDatabases('a clock that jumps', (server) => {
     return (ms) => (Date.now = () => trueNow() + ms);
   }
 
-  for (const restarts of [false, true]) {
+  for (const restarts of [true, false]) {
     test(
       `work goes on once a fast clock is corrected, ${restarts ? 'with' : 'without'} a restart`,
       ON_LINUX,
@@ -55,31 +57,36 @@ onBothDatabases('a clock that jumps', (server) => {
         const offered = await org.addTask({ groupId: group.id });
         const [assigned, withdrawn] = [await org.taskFor(expiring), await org.taskFor(expiring)];
         const overdue = await org.taskFor(expiring, 'assigned', taskDetails(Date.now() - 2 * DAY));
+        const delivered = await org.taskFor(expiring, 'accepted');
         const read = ({ id }) => org.admin.get(`/tasks/${id}`);
         const say = (driver, text) => driver.post('/messages', { threadId: driver.id, text });
         const signIn = async (password) =>
           (await server.guest.request('POST', '/auth/login', { email: moving.user.email, password })).status;
 
-        let running;
-        async function start(env) {
-          running = await spawnServer({ ...server.storage.env, ...env });
-          server.url = running.url;
-        }
-        await server.close();
-        await start(FAST);
-        t.after(() => running.stop().then(server.restart));
-        assert.equal(await report(moving, fixAt(Date.now() + AHEAD_MS, 53.4)), 1);
+        const setAhead = ownClock(t);
+        const fastNow = Date.now() + AHEAD_MS;
+        let child;
+        if (restarts) {
+          await server.close();
+          child = await spawnServer({ ...server.storage.env, ...FAST });
+          t.after(() => child.stop());
+          server.url = child.url;
+        } else setAhead(AHEAD_MS);
+        assert.equal(await report(moving, fixAt(fastNow, 53.4)), 1);
         await act(accepting, 'accept', accepting.task);
         for (const driver of [pausing, resuming]) await share(driver, false);
         await share(resuming, true);
         await say(moving, 'Early');
-        assert.equal((await list(org, '/tasks?status=expired')).length, 5);
+        assert.equal((await list(org, '/tasks?status=expired')).length, 6);
+        await expiring.post('/pods', await proofOf(expiring, delivered));
+        const sentMeanwhile = await org.taskFor(expiring, 'assigned', taskDetails(fastNow - AHEAD_MS));
+        assert.equal((await read(sentMeanwhile)).status, 'expired');
         await act(org.admin, 'withdraw', await read(withdrawn));
         await Promise.all(Array.from({ length: 10 }, () => signIn('a wrong guess')));
         assert.equal(await signIn(PASSWORD), 429);
 
-        if (restarts) await running.stop().then(() => start());
-        else await Promise.all([once(running.child.stdout, 'data'), running.child.kill('SIGUSR2')]);
+        if (restarts) await child.stop().then(server.restart);
+        else setAhead(0);
 
         for (const driver of [accepting, moving, resuming, expiring]) {
           const fix = fixAt(Date.now());
@@ -92,18 +99,39 @@ onBothDatabases('a clock that jumps', (server) => {
         await share(pausing, true);
         assert.equal(await report(pausing, fixAt(Date.now())), 1);
 
-        const tasks = await Promise.all([expiring.task, assigned, offered, withdrawn, overdue].map(read));
+        const tasks = await Promise.all(
+          [expiring.task, assigned, offered, sentMeanwhile, withdrawn, overdue, delivered].map(read),
+        );
         assert.deepEqual(
           tasks.map(({ status, needsAction }) => `${status} ${needsAction}`),
-          ['accepted false', 'assigned false', 'offered false', 'expired false', 'expired true'],
+          [
+            'accepted false',
+            'assigned false',
+            'offered false',
+            'assigned false',
+            'expired false',
+            'expired true',
+            'expired true',
+          ],
         );
         assert.deepEqual((await list(org, '/history')).map(({ id }) => id).sort(), [
           withdrawn.id,
           overdue.id,
+          delivered.id,
         ]);
         assert.equal((await list(org, '/activity'))[0].type, 'restored');
 
-        const started = await act(expiring, 'start', tasks[0]);
+        // As the app sends a Start that waited offline, stamped by the fast clock.
+        const queuedStart = ({ version }) =>
+          expiring.request(
+            'POST',
+            `/tasks/${expiring.task.id}/start`,
+            { version, attempt: 1, at: toIso(fastNow) },
+            { 'idempotency-key': 'queued-start' },
+          );
+        const stale = (await queuedStart(expiring.task)).body;
+        const started = (await queuedStart(stale.task)).body;
+        assert.ok(toMs(started.startedAt) <= Date.now());
         assert.deepEqual([started.attempt, started.acceptedAt], [1, expiring.task.acceptedAt]);
         assert.equal((await expiring.post('/pods', await proofOf(expiring, started))).state, 'accepted');
         assert.deepEqual((await list(org, `/tasks/${started.id}/events`)).map(({ type }) => type).slice(-5), [
@@ -114,6 +142,8 @@ onBothDatabases('a clock that jumps', (server) => {
           'completed',
         ]);
         assert.ok(toMs((await act(accepting, 'start', await read(accepting.task))).startedAt) <= Date.now());
+
+        assert.match(JSON.stringify(await rawTrail(org, accepting, Date.now())), /"lat"/);
 
         await say(pausing, 'Later');
         assert.equal((await list(org, '/threads'))[0].id, pausing.id);
@@ -147,21 +177,69 @@ onBothDatabases('a clock that jumps', (server) => {
       await driver.get(`/media/${key}`);
       assert.deepEqual(await addGroup(), group);
     });
+
+    test(`a clock set back by mistake changes no record, ${restarts ? 'with' : 'without'} a restart`, async (t) => {
+      const setAhead = ownClock(t);
+      const org = await server.createOrg();
+      const driver = await driverWith(org, 'in_progress');
+      const fix = fixAt(Date.now());
+      await report(driver, fix);
+      const records = () =>
+        Promise.all([
+          org.admin.get(`/tasks/${driver.task.id}`),
+          list(org, '/activity'),
+          rawTrail(org, driver, toMs(fix.at)).then(({ items }) => items),
+          periodsBetween(server.app.db, driver.id, 0, toMs(fix.at)),
+        ]);
+      async function jumpTo(aheadMs) {
+        if (restarts) await server.close();
+        setAhead(aheadMs);
+        if (restarts) await server.restart();
+        await server.app.runHousekeeping();
+      }
+      const before = await records();
+
+      await jumpTo(-AHEAD_MS);
+      // PostgreSQL's own clock shows that this server is slow, so the others' boards keep their markers.
+      assert.equal((await markerOf(org, driver)).at, server.database === 'SQLite' ? null : fix.at);
+      await jumpTo(0);
+      assert.equal((await markerOf(org, driver)).at, fix.at);
+      assert.deepEqual(await records(), before);
+    });
   }
 
-  test('a clock that was set back by mistake costs no fix', async (t) => {
+  test('a task accepted by a fast clock gets its arrival, and keeps it through a slow one', async (t) => {
     const setAhead = ownClock(t);
     const org = await server.createOrg();
-    const driver = await driverWith(org, 'in_progress');
-    const fix = fixAt(Date.now());
-    await report(driver, fix);
-    setAhead(-AHEAD_MS);
-    await server.app.runHousekeeping();
-    assert.equal((await markerOf(org, driver)).at, null);
+    const fields = { lat: 53.3, lng: -6.2, windowEnd: toIso(Date.now() + 9 * DAY) };
+    const driver = await driverWith(org, 'assigned', fields);
+    const arrivedAt = async () => (await org.admin.get(`/tasks/${driver.task.id}`)).arrivedAt;
+    setAhead(AHEAD_MS);
+    const accepted = await act(driver, 'accept', driver.task);
     setAhead(0);
-    assert.equal((await markerOf(org, driver)).at, fix.at);
-    assert.match(JSON.stringify(await rawTrail(org, driver, Date.now())), /"lat"/);
+    await act(driver, 'start', accepted);
+    const stay = [fixAt(Date.now()), fixAt(Date.now() + 70_000)];
+    for (const fix of stay) await report(driver, fix);
+    assert.equal(await arrivedAt(), stay[0].at);
+    setAhead(-AHEAD_MS);
+    await report(driver, fixAt(Date.now()));
+    assert.equal(await arrivedAt(), stay[0].at);
   });
+
+  test('a machine that has lost its time does not serve', async (t) => {
+    t.mock.method(Date, 'now', () => 0, { times: 2 });
+    await assert.rejects(startServer(server.config), /clock says 1970/);
+  });
+}
+
+onBothDatabases('a clock that jumps', clockJumps, { rateLimits: true });
+
+test('a task that ran its course stays expired when the clock is set back', () => {
+  const task = { status: 'expired', sentAt: toIso(10 * DAY), windowEnd: toIso(10 * DAY + HOUR) };
+  assert.deepEqual(
+    [9, 11, 12].map((day) => expiredTooSoon(task, day * DAY)),
+    [false, true, false],
+  );
 });
 
 test('a jump is believed once it has stood for a week', () => {

@@ -1,16 +1,21 @@
 // Fixes that lie in the future would freeze their marker, and later turn up in another day's trail. They wait in
-// `positions_ahead`: if the clock jumps forward over them they were true, and if it runs up to them they were not.
+// `positions_ahead`: if the clock jumps forward over them they were true, and if it runs past them they were not.
 import { MAX_AHEAD_MS } from '../../domain/tracking/fix.js';
 import { changeShift } from './commands.js';
 import { fileFixes } from './fixes.js';
 import { lockMarkers, publishChanged } from './markers.js';
+import { periodStart } from './shifts.js';
+
+const PERIODS = [
+  ['sharing_periods', 'userId', 'startedAt'],
+  ['assignments', 'driverId', 'acceptedAt'],
+];
+
+const idsOf = async (query) => (await query.execute()).map(({ userId }) => userId);
+const lastFixAt = (eb) => eb.fn.max('at');
 
 const driversPassed = (trx, now) =>
-  trx
-    .selectFrom('positions_ahead')
-    .select('userId')
-    .groupBy('userId')
-    .having((eb) => eb.fn.max('at'), '<=', now);
+  trx.selectFrom('positions_ahead').select('userId').groupBy('userId').having(lastFixAt, '<=', now);
 
 async function moveFixes(trx, from, to, which) {
   await trx
@@ -45,22 +50,43 @@ async function redateDriver(trx, userId, { bringBack }) {
   publishChanged(trx, [driver]);
 }
 
+/** Has open periods that start in the future count from the present, until their start proves true. Gives whose. */
+async function recountPeriods(trx, { after, to, trueAfter }) {
+  const changed = [];
+  for (const [table, owner, start] of PERIODS) {
+    const open = trx
+      .updateTable(table)
+      .where(owner, 'in', trx.selectFrom('users').select('id'))
+      .where('endedAt', 'is', null)
+      .returning(`${owner} as userId`);
+    const provedTrue = open
+      .set({ countsFrom: null })
+      .where('countsFrom', 'is not', null)
+      .where(start, '>', trueAfter)
+      .where(start, '<=', trx.now());
+    const ahead = open.set({ countsFrom: to }).where(periodStart(start), '>', after);
+    changed.push(await idsOf(provedTrue), await idsOf(ahead));
+  }
+  return changed.flat();
+}
+
 /** Clears markers and trails of the future, and has the shifts of `driverIds` read afresh. */
-export async function redateTracking(trx, { after, to }, driverIds) {
+export async function redateTracking(trx, times, driverIds) {
+  const { after, to, trueAfter } = times;
+  const recounted = await recountPeriods(trx, times);
   for (const column of ['heardAt', 'locationStateAt'])
     await trx
       .updateTable('markers')
       .set(column, to)
       .where(column, '>', after + MAX_AHEAD_MS)
       .execute();
-  const idsOf = async (query) => (await query.execute()).map(({ userId }) => userId);
   const latest = trx.now() + MAX_AHEAD_MS;
   const ahead = await idsOf(trx.selectFrom('markers').select('userId').where('newestAt', '>', latest));
-  const passed = new Set(await idsOf(driversPassed(trx, latest)));
-  for (const id of new Set([...driverIds, ...ahead, ...passed].sort()))
+  const passed = new Set(await idsOf(driversPassed(trx, latest).having(lastFixAt, '>', trueAfter)));
+  for (const id of new Set([...driverIds, ...recounted, ...ahead, ...passed].sort()))
     await redateDriver(trx, id, { bringBack: passed.has(id) });
 }
 
-/** Call when the clock has run up to `now` with no jump. */
-export const forgetFixesAhead = (trx, now) =>
-  trx.deleteFrom('positions_ahead').where('userId', 'in', driversPassed(trx, now)).execute();
+/** Call when the clock has run past `until` with no jump. */
+export const forgetFixesAhead = (trx, until) =>
+  trx.deleteFrom('positions_ahead').where('userId', 'in', driversPassed(trx, until)).execute();

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { ACTIVE_STATUSES, isActive } from '../../domain/tasks/statuses.js';
 import { AFTERMATH_MS } from '../../domain/tracking/arrival.js';
@@ -21,13 +22,16 @@ const selectOpenSharing = prepared((db, $) =>
 export const activeTasks = (db) => tasksWithStatus(db, ACTIVE_STATUSES);
 const selectActiveTasks = prepared((db, $) => activeTasks(db).where('assigneeId', 'in', idList(db, $.ids)));
 
+/** The start of a row of `sharing_periods` or `assignments`. clockJumps.js sets `countsFrom`. */
+export const periodStart = (column) => sql`coalesce("countsFrom", ${sql.ref(column)})`;
+
 const periodsIn = (table, owner, start) =>
   prepared((db, $) => {
     const own = db
       .selectFrom(table)
-      .select([`${start} as from`, 'endedAt as to'])
+      .select([periodStart(start).as('from'), 'endedAt as to'])
       .where(owner, '=', $.userId)
-      .where(start, '<=', $.to);
+      .where(periodStart(start), '<=', $.to);
     // As two halves, each of which an index answers.
     return own.where('endedAt', '>=', $.from).unionAll(own.where('endedAt', 'is', null));
   });

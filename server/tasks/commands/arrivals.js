@@ -11,6 +11,7 @@ import { changeShift } from '../../tracking/commands.js';
 import { readLog } from '../../tracking/log.js';
 import { stampShift } from '../../tracking/markers.js';
 import { keptFrom } from '../../tracking/retention.js';
+import { periodStart } from '../../tracking/shifts.js';
 import { assignmentsOf, readLockedTask, toEvent, toTask, writeEvent } from '../rows.js';
 import { eventOf, storeTask } from './store.js';
 
@@ -19,11 +20,12 @@ const attemptsOfDriver = (db, $) =>
     .selectFrom('assignments')
     .innerJoin('tasks', 'tasks.id', 'assignments.taskId')
     .select((eb) => ['acceptedAt', 'endedAt', eb.fn.coalesce('assignments.task', 'tasks.task').as('task')])
+    .select(periodStart('acceptedAt').as('workingFrom'))
     .where('driverId', '=', $.driverId);
 
 const selectOfTask = prepared((db, $) => attemptsOfDriver(db, $).where('taskId', '=', $.taskId));
 const selectDuring = prepared((db, $) => {
-  const begun = attemptsOfDriver(db, $).where('acceptedAt', '<=', $.to);
+  const begun = attemptsOfDriver(db, $).where(periodStart('acceptedAt'), '<=', $.to);
   return begun.where('endedAt', '>=', $.from).unionAll(begun.where('endedAt', 'is', null));
 });
 
@@ -64,6 +66,7 @@ async function saveArrival(trx, attempt, arrivedAt) {
     .executeTakeFirst();
   // An arrival outlives the fixes that showed it.
   if (attempt.arrivedAt && toMs(attempt.arrivedAt) < keptFrom(driver, trx.now())) return;
+  if (toMs(attempt.arrivedAt) > trx.now() + MAX_AHEAD_MS) return;
 
   const tellsOfIt = (task) => task.assigneeId === driver.id && task.acceptedAt === attempt.acceptedAt;
   const live = await readLockedTask(trx, attempt.id);
@@ -86,7 +89,8 @@ async function review(trx, driverId, { rows }) {
     .map((row) => ({ ...row, task: toTask(row) }))
     .filter(
       ({ task, acceptedAt }) => (task.startedAt || task.arrivedAt) && toMs(task.acceptedAt) === acceptedAt,
-    );
+    )
+    .map(({ workingFrom, ...row }) => ({ ...row, acceptedAt: workingFrom }));
   if (attempts.length === 0) return false;
   const spans = attempts.map(evidenceSpan);
   const to = Math.min(Math.max(...spans.map((span) => span.to)), trx.now() + MAX_AHEAD_MS);

@@ -1,11 +1,16 @@
+import { MAX_AHEAD_MS } from '../../../domain/tracking/fix.js';
 import { toIso, toMs } from '../../clock.js';
 import { readTask } from '../rows.js';
 import { trackChange } from './arrivals.js';
 import { storeTask } from './store.js';
 
-/** A driver's ISO `at`, held between their previous status change in this attempt (or its start) and now. */
+/**
+ * A driver's ISO `at`, held between their previous status change in this attempt (or its start) and now.
+ * A change that a fast clock dated is passed over.
+ */
 export function clampAt(task, at, now) {
-  const earliest = toMs(task.startedAt ?? task.acceptedAt ?? task.sentAt ?? task.createdAt);
+  const changes = [task.startedAt, task.acceptedAt, task.sentAt, task.createdAt].filter(Boolean).map(toMs);
+  const earliest = changes.find((ms) => ms <= now + MAX_AHEAD_MS) ?? now;
   return toIso(Math.max(earliest, Math.min(toMs(at) ?? now, now)));
 }
 
