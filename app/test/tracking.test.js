@@ -12,6 +12,7 @@ import { signOut } from '../services/auth.service';
 import { captureFix } from '../services/location.service';
 import { currentAccount } from '../stores/session';
 import { CAPACITY, openPositionBuffer } from '../sync/tracking/buffer';
+import { correctClock } from '../sync/core/clock';
 import { createStorage } from '../sync/core/storage';
 import { launchApp, newFirm, open, radio, relaunchApp, setOnline } from './harness';
 import { killApp, signIn } from './phone';
@@ -294,6 +295,22 @@ describe('with no screen', () => {
     expect(JSON.parse(posts().at(-1).body).positions).toHaveLength(4);
     expect(await trail()).toHaveLength(4);
     expect(receiver.tasks.size).toBe(1);
+  });
+
+  test('fixes that waited offline while the server’s clock ran fast arrive at their true times', async () => {
+    const { driver, later, trail } = await scene();
+    await launchApp(driver);
+    await pocket();
+    radio.setOnline(false);
+    await later(40, AWAY);
+    correctClock(Date.now() + HOUR_MS, Date.now());
+    await later(40, AWAY);
+    await later(40, AWAY);
+    radio.setOnline(true);
+    await later(40, AWAY);
+    await later(40, AWAY);
+    const ages = (await trail()).map(({ at }) => Math.floor((Date.now() - Date.parse(at) + 5000) / 40_000));
+    expect(ages).toEqual([4, 3, 2, 1, 0]);
   });
 
   test('the task reports a lost permission, and ends itself once the shift has been ended', async () => {

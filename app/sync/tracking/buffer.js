@@ -1,4 +1,5 @@
-import { byTime } from '../../../domain/tracking/fix.js';
+import { byTime, MAX_AHEAD_MS } from '../../../domain/tracking/fix.js';
+import { lastSetBackMs, serverNow } from '../core/clock';
 
 const PREFIX = 'positions:';
 // Stored in pages, so that one more fix rewrites a few kilobytes however long the backlog is.
@@ -9,6 +10,15 @@ export const CAPACITY = 15_000;
 const FIELDS = ['at', 'lat', 'lng', 'accuracyM', 'speedKmh', 'batteryPct'];
 const pack = (fix) => FIELDS.map((field) => fix[field]);
 const unpack = (values) => Object.fromEntries(FIELDS.map((field, index) => [field, values[index]]));
+
+/** The newest fixes, back to where the clock jumped ahead, if its correction by `stepMs` has left some in the future. */
+function stampedFast(fixes, stepMs) {
+  const latest = serverNow() + MAX_AHEAD_MS;
+  if (!fixes.some(({ at }) => at > latest) || fixes.some(({ at }) => at - stepMs > latest)) return [];
+  const newestFirst = fixes.sort(byTime).reverse();
+  const followsJump = ({ at }, index) => !(at - newestFirst[index + 1]?.at < stepMs * 0.9);
+  return newestFirst.slice(0, newestFirst.findIndex(followsJump) + 1);
+}
 
 /** One account's fixes that the server has not acknowledged, kept through restarts. */
 export async function openPositionBuffer(storage, onChange) {
@@ -40,12 +50,24 @@ export async function openPositionBuffer(storage, onChange) {
     return save(touched.map(([name]) => name));
   }
 
+  /** The server drops a fix from the future. Copies take their place, which a request under way does not remove. */
+  async function redate() {
+    const stepMs = lastSetBackMs();
+    const fast = new Set(stepMs > 0 ? stampedFast(all(), stepMs) : []);
+    if (fast.size === 0) return;
+    const redated = (fix) => (fast.has(fix) ? { ...fix, at: fix.at - stepMs } : fix);
+    for (const [name, page] of pages) pages.set(name, page.map(redated));
+    await save([...pages.keys()]);
+  }
+
   return {
     size,
     remove,
+    redate,
     newest: (count) => all().sort(byTime).reverse().slice(0, count),
 
     async add(fixes) {
+      await redate();
       const touched = new Set();
       for (const fix of fixes) {
         if (!pages.has(openName) || pages.get(openName).length === PAGE_SIZE) {

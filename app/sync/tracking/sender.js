@@ -37,16 +37,22 @@ export function createPositionSender(account, buffer) {
   const isHeldBack = () => queue.actions().some(changesShift);
   const canSend = () => buffer.size() > 0 && !account.closed && !isHeldBack();
 
+  async function acknowledge(fixes) {
+    // The reply may be what has corrected the clock.
+    await buffer.redate();
+    await buffer.remove(fixes);
+  }
+
   async function post(fixes, options) {
     const tally = await api.post('/positions', { positions: fixes.map(toWire) }, options);
-    await buffer.remove(fixes);
+    await acknowledge(fixes);
     return tally;
   }
 
   async function sendAll() {
     for (let batch = FIRST_BATCH; canSend(); batch = BACKLOG_BATCH) {
       const fixes = buffer.newest(batch);
-      if (fixes.length === 1 && (await sendOnSocket(socket, toWire(fixes[0])))) await buffer.remove(fixes);
+      if (fixes.length === 1 && (await sendOnSocket(socket, toWire(fixes[0])))) await acknowledge(fixes);
       else await post(fixes);
     }
   }

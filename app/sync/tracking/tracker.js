@@ -48,6 +48,8 @@ async function openTracker(account) {
     /** Buffers the readings that the sampler picks, and none off shift. Resolves to whether there were any. */
     async record(readings) {
       if (!shift || account.closed) return false;
+      // The clock may have been set back since.
+      shift.since = Math.min(shift.since, serverNow());
       // A receiver may begin with a place that it remembers from before the shift.
       const fresh = readings.map(stamp).filter(({ at }) => shift.last || at >= shift.since);
       const fixes = sample(fresh, shift.last);
