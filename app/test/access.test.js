@@ -287,7 +287,7 @@ test('a double tap does not flip a switch on the next screen', async () => {
   await touch('Accept', { timestamp: 10_000 });
   await open('Settings');
   for (const timestamp of [10_200, 11_000]) {
-    const [toggle] = await screen.findAllByRole('switch', { name: /notifications/i });
+    const toggle = await screen.findByLabelText('Notifications');
     fireEvent(toggle, 'touchStart', {
       nativeEvent: { timestamp, changedTouches: [{ pageX: 300, pageY: 800 }] },
     });
