@@ -55,6 +55,16 @@ const degrees = (label, limit) => {
 export const latitude = degrees('Latitude', 90);
 export const longitude = degrees('Longitude', 180);
 
+/** `lat,lng` in a query string. */
+export const point = z
+  .string()
+  .regex(/^\s*-?[\d.]+\s*,\s*-?[\d.]+\s*$/, 'Give a point as latitude,longitude.')
+  .transform((value) => {
+    const [lat, lng] = value.split(',').map(Number);
+    return { lat, lng };
+  })
+  .pipe(z.object({ lat: latitude, lng: longitude }));
+
 const EMAIL_SENTENCE = 'Enter an e-mail address such as name@example.com.';
 export const email = z
   .string({ error: EMAIL_SENTENCE })

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertAccessible, button, eventually, moveTo, sees, seesNo } from './support/browser.js';
+import { installMovableClock, passTime } from './support/clock.js';
 import { DEPOT, north } from './support/firm.js';
 import { AMBER, drawn } from './support/map.js';
 import { browserSuite } from './support/suite.js';
@@ -9,20 +10,12 @@ const suite = browserSuite();
 const START = north(DEPOT, 2);
 const STEP_MS = 30_000;
 
-// Lets a test move the page's clock without touching its timers.
-function installMovableClock() {
-  const now = Date.now;
-  globalThis.aheadMs = 0;
-  Date.now = () => now() + globalThis.aheadMs;
-}
-
 async function scene({ sharing = true, accepted = true, ...options } = {}) {
   const firm = await suite.firm();
   const driver = await firm.addDriver('Alex Wheeler', { sharing });
   const task = await firm.addTask({ assigneeId: driver.id });
   if (accepted) await driver.act(task, 'accept');
-  const prepare = (page) => page.addInitScript(installMovableClock);
-  const phone = await suite.open(driver, { at: START, prepare, ...options });
+  const phone = await suite.open(driver, { at: START, prepare: installMovableClock, ...options });
   let steps = 0;
   return {
     firm,
@@ -33,8 +26,7 @@ async function scene({ sharing = true, accepted = true, ...options } = {}) {
     trail: () => firm.admin.get(`/users/${driver.id}/trail`),
     /** Half a minute passes, for the phone and the server, and the driver is at `place` or 100 m further north. */
     async driveOn(place = north(START, ++steps / 10), elapsedMs = STEP_MS) {
-      await firm.anyone.post('/stand-in/clock', { advanceMs: elapsedMs });
-      await phone.evaluate((ms) => (globalThis.aheadMs += ms), elapsedMs);
+      await passTime(firm, phone, elapsedMs);
       await moveTo(phone, place);
     },
   };

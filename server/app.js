@@ -11,6 +11,7 @@ import userRoutes from './accounts/userRoutes.js';
 import { MINUTE, SECOND } from './clock.js';
 import { watchClock } from './clockJumps.js';
 import { openStore } from './db/store.js';
+import estimateRoutes from './estimates/routes.js';
 import fleetRoutes from './fleet/routes.js';
 import { createReadTurns } from './heavy/reads.js';
 import { addAccessControl } from './http/access.js';
@@ -31,6 +32,8 @@ import messageRoutes from './messages/routes.js';
 import geocodeRoutes from './places/addresses/routes.js';
 import { createMaps } from './places/map/currentMap.js';
 import mapRoutes from './places/map/routes.js';
+import { createRoads } from './places/roads/roads.js';
+import roadRoutes from './places/roads/routes.js';
 import proofRoutes from './proofs/routes.js';
 import pushService from './push/pushService.js';
 import { createHub } from './realtime/hub.js';
@@ -56,6 +59,8 @@ const FEATURES = [
   proofRoutes,
   geocodeRoutes,
   mapRoutes,
+  roadRoutes,
+  estimateRoutes,
   browserApp,
 ];
 
@@ -82,6 +87,7 @@ async function addServices(app, config) {
   app.decorate('contacts', createContacts(app));
   app.decorate('jobs', createJobs(app));
   app.decorate('maps', await createMaps(app));
+  app.decorate('roads', await createRoads(app));
   await watchClock(app);
 }
 

@@ -3,6 +3,7 @@ import { isDispatcher } from '../../domain/accounts/access.js';
 import { clearPositions, showPositions, tickPositions } from '../stores/positions';
 import { useAccount } from '../stores/session';
 import { serverNow } from '../sync/core/clock';
+import { followEstimates, useEstimateFeed } from './estimates.service';
 
 const TICK_MS = 1000;
 const RETRY_MS = 5000;
@@ -20,7 +21,9 @@ function withChanges(rows, changes) {
 }
 
 /** Feeds the store until the account closes. */
-function followPositions({ socket, live, queryClient, onClose }) {
+function followPositions(account) {
+  const { socket, live, queryClient, onClose } = account;
+  followEstimates(account);
   const ticker = setInterval(tickPositions, TICK_MS);
   tickPositions();
   socket.on('position.update', (changes) => live.patch(POSITIONS_KEY, (rows) => withChanges(rows, changes)));
@@ -36,6 +39,7 @@ function followPositions({ socket, live, queryClient, onClose }) {
 /** Keeps the positions store live. Its `data` says only that they have loaded, so that a fix redraws no caller. */
 export function usePositionFeed() {
   const account = useAccount();
+  useEstimateFeed();
   return useQuery({
     queryKey: POSITIONS_KEY,
     async queryFn({ signal }) {

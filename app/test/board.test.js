@@ -3,9 +3,9 @@ import Constants from 'expo-constants';
 import fc from 'fast-check';
 import { Platform } from 'react-native';
 import { cameraMoves } from 'react-native-maps';
+import { between } from '../../domain/places/lines';
 import { DEPOT, north } from '../../e2e/support/firm';
 import {
-  between,
   boundsOf,
   isWellInside,
   project,

@@ -8,6 +8,7 @@ module.exports = class PhoneEnvironment extends NativeEnvironment {
     this.server = await startServer('stand-in');
     this.global.host = {
       serverUrl: this.server.url,
+      uploadBridgeford: async (admin) => (await import('../../e2e/support/roads.js')).uploadBridgeford(admin),
       fetch,
       FormData,
       Blob,

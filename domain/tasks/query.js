@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { PRIORITIES, STATUSES } from './statuses.js';
-import { choice, id, latitude, longitude, pageQuery, text, time, timeZone } from '../fields.js';
+import { choice, id, pageQuery, point, text, time, timeZone } from '../fields.js';
 
 const commaList = (item) =>
   z
@@ -23,15 +23,6 @@ const weekday = z
   .refine((day) => day > 0, 'Weekdays are 1 (Monday) to 7 (Sunday), or names such as mon.');
 
 const timeOfDay = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Give a time of day such as 08:30.');
-
-const point = z
-  .string()
-  .regex(/^\s*-?[\d.]+\s*,\s*-?[\d.]+\s*$/, 'Give a point as latitude,longitude.')
-  .transform((value) => {
-    const [lat, lng] = value.split(',').map(Number);
-    return { lat, lng };
-  })
-  .pipe(z.object({ lat: latitude, lng: longitude }));
 
 const DISTANCE_SENTENCE = 'The distance must be a number of kilometres above 0.';
 const yesOrNo = z.stringbool({ error: 'Use true or false.' });

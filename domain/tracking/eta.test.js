@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { findArrival, presence } from './arrival.js';
-import { estimateArrival } from './eta.js';
+import { straightLeg } from '../places/legs.js';
+import { canEstimate, estimateArrivals, inDrivingOrder, legsAhead } from './eta.js';
 import { isStale, silenceReason } from './freshness.js';
 import {
   badFixes,
@@ -133,33 +134,61 @@ test('a driver is on site only while a position says so', () => {
     assert.equal(presence(arrived, row, START), 'unknown');
 });
 
-test('the estimate grows with distance and shrinks with speed', () => {
+function minutesTo(tasks, row, measure = straightLeg) {
+  const legs = legsAhead(inDrivingOrder(tasks), row, START).map((leg) => ({
+    ...leg,
+    ...measure(leg.from, leg.to),
+  }));
+  return [...estimateArrivals(legs, START)].map(([id, { at }]) => [id, (at - START) / MINUTE]);
+}
+
+test('a later stop waits for the roads, doors and windows before it', () => {
+  const stop = (id, status, opens, more) => ({ ...task, id, status, windowStart: iso(opens), ...more });
+  const stops = [
+    stop('last', 'accepted', 70),
+    stop('opens late', 'accepted', 60),
+    stop('not accepted', 'assigned', -20),
+    stop('next', 'accepted', -10),
+    stop('at the door', 'in_progress', 90, { arrivedAt: iso(-3) }),
+  ];
+  const row = rowAt(0, { recentSpeedKmh: 90 });
+  const byRoad = (from, to) => ({ basis: 'roads', distanceKm: 1, minutes: from === to ? 0 : 10 });
+  assert.deepEqual(minutesTo(stops, row, byRoad), [
+    ['at the door', 0],
+    ['next', 12],
+    ['opens late', 27],
+    ['last', 75],
+  ]);
+});
+
+test('with no roads, the estimate grows with distance and shrinks with speed', () => {
   check(between(300, 200_000), between(1, 50_000), between(0, 200), (metres, extra, kmh) => {
     const estimate = (distance, recentSpeedKmh) =>
-      estimateArrival(task, rowAt(distance, { recentSpeedKmh }), START).at;
-    assert.ok(estimate(metres, kmh) > START && Number.isFinite(estimate(metres, kmh)));
+      minutesTo([task], rowAt(distance, { recentSpeedKmh }))[0][1];
+    assert.ok(estimate(metres, kmh) > 0 && Number.isFinite(estimate(metres, kmh)));
     assert.ok(estimate(metres + extra, kmh) > estimate(metres, kmh));
     assert.ok(estimate(metres, kmh + 10) <= estimate(metres, kmh));
   });
-  assert.equal(estimateArrival(task, rowAt(9900), START).minutes, 26);
+  assert.equal(Math.ceil(minutesTo([task], rowAt(9900))[0][1]), 26);
 });
 
 test('there is no estimate from a stale position, for an approximate address, or on site', () => {
   check(between(0, 20 * MINUTE), (age) => {
     assert.equal(isStale(rowAt(900), START + age), age > 10 * MINUTE);
-    assert.equal(estimateArrival(task, rowAt(900), START + age) === null, age > 10 * MINUTE);
+    assert.equal(canEstimate(task, rowAt(900), START + age), age <= 10 * MINUTE);
   });
   const arrived = { ...task, arrivedAt: iso(-5) };
-  assert.equal(estimateArrival({ ...task, approximate: true }, rowAt(900), START), null);
-  assert.equal(estimateArrival({ ...task, status: 'assigned' }, rowAt(900), START), null);
-  assert.equal(estimateArrival(task, undefined, START), null);
-  assert.equal(estimateArrival(arrived, rowAt(150), START), null);
-  assert.ok(estimateArrival(arrived, rowAt(900), START));
+  assert.equal(canEstimate({ ...task, approximate: true }, rowAt(900), START), false);
+  assert.equal(canEstimate({ ...task, status: 'assigned' }, rowAt(900), START), false);
+  assert.equal(canEstimate(task, undefined, START), false);
+  assert.equal(canEstimate(arrived, rowAt(150), START), false);
+  assert.ok(canEstimate(arrived, rowAt(900), START));
 });
 
 test('a task is at risk when the estimate cuts its window fine, and late once that has closed', () => {
-  assert.equal(punctuality(task, rowAt(5000), START), null);
-  assert.equal(punctuality(task, rowAt(22_000), START), 'at_risk');
+  assert.equal(punctuality(task, rowAt(5000), START, iso(55)), null);
+  assert.equal(punctuality(task, rowAt(5000), START, iso(56)), 'at_risk');
+  assert.equal(punctuality(task, rowAt(5000), after(11), iso(56)), null);
   assert.equal(punctuality(task, undefined, after(61)), 'late');
   assert.equal(punctuality({ ...task, arrivedAt: iso(61) }, undefined, after(61)), 'late');
   assert.equal(punctuality({ ...task, arrivedAt: iso(59) }, undefined, after(61)), null);

@@ -1,5 +1,5 @@
 import { isActive, isOpen } from '../tasks/statuses.js';
-import { estimateArrival } from './eta.js';
+import { canEstimate } from './eta.js';
 import { silenceReason } from './freshness.js';
 
 const ESTIMATE_MARGIN_MS = 5 * 60_000;
@@ -21,19 +21,19 @@ export function lateByMs(task, nowMs) {
 }
 
 /** Why a task that is not yet late may be: `not_accepted`, `estimate`, a key of SILENCE_LABELS; or null. */
-export function riskOf(task, row, nowMs) {
+export function riskOf(task, row, nowMs, eta) {
   const windowEnd = Date.parse(task.windowEnd);
   if (!isOpen(task) || task.arrivedAt || nowMs > windowEnd) return null;
-  const estimate = estimateArrival(task, row, nowMs);
-  if (estimate) return estimate.at > windowEnd - ESTIMATE_MARGIN_MS ? 'estimate' : null;
+  if (eta && canEstimate(task, row, nowMs))
+    return Date.parse(eta) > windowEnd - ESTIMATE_MARGIN_MS ? 'estimate' : null;
   if (nowMs < windowEnd - BLIND_MARGIN_MS) return null;
   if (!isActive(task)) return 'not_accepted';
   return row ? silenceReason(row, nowMs) : null;
 }
 
-/** How an open task stands, given its driver's position row: `late`, `at_risk` or null. */
-export function punctuality(task, row, nowMs) {
+/** How an open task stands, given its driver's position row and its `eta` if it has one: `late`, `at_risk` or null. */
+export function punctuality(task, row, nowMs, eta) {
   if (!isOpen(task)) return null;
   if (lateByMs(task, nowMs) > 0) return 'late';
-  return riskOf(task, row, nowMs) && 'at_risk';
+  return riskOf(task, row, nowMs, eta) && 'at_risk';
 }

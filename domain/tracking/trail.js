@@ -3,6 +3,7 @@ import { canReach } from './believable.js';
 import { STALE_AFTER_MS } from './freshness.js';
 import { believedFixes, splitWhere } from './log.js';
 import { samePhone } from './phones.js';
+import { SAMPLE_EVERY_MS } from './sampler.js';
 import { covers } from './shift.js';
 
 // The day on which clocks go back.
@@ -79,4 +80,19 @@ export function buildTrail(log, range = { from: 0, to: null }) {
     stops: stretches.flatMap(({ stops }) => stops),
     gaps,
   };
+}
+
+/** A trail's fixes in runs that hold no stop, gap or break. As in `measure`, they reach to a stop's centre. */
+export function drivesOf({ fixes, stops, gaps }) {
+  const pauses = [...stops, ...gaps].sort((a, b) => b.from - a.from);
+  const isPaused = (from, to) => {
+    while (pauses.length > 0 && pauses.at(-1).to < to.at) pauses.pop();
+    return pauses.length > 0 && pauses.at(-1).from <= from.at;
+  };
+  const centres = (end, shiftMs) =>
+    new Map(stops.map((stop) => [stop[end], { lat: stop.lat, lng: stop.lng, at: stop[end] + shiftMs }]));
+  const [reached, left] = [centres('from', SAMPLE_EVERY_MS), centres('to', -SAMPLE_EVERY_MS)];
+  return splitWhere(fixes, isPaused)
+    .map((run) => [left.get(run[0].at), ...run, reached.get(run.at(-1).at)].filter(Boolean))
+    .filter((drive) => drive.length > 1);
 }

@@ -17,7 +17,9 @@ export const boxOf = (page, color) =>
       for (let at = 0; at < data.length; at += 4) {
         if (data[at + 3] < 255 || wanted.some((channel, index) => data[at + index] !== channel)) continue;
         const row = y + Math.floor(at / 4 / width);
-        box ??= { x: x + ((at / 4) % width), top: row, rows: 0 };
+        const column = x + ((at / 4) % width);
+        box ??= { x: column, left: column, right: column, top: row, rows: 0 };
+        [box.left, box.right] = [Math.min(box.left, column), Math.max(box.right, column)];
         if (row !== box.bottom) box.rows += 1;
         box.bottom = row;
       }

@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { distanceM } from '../../domain/places/distance.js';
-import { createChance } from './chance.js';
+import { lengthM, pointsOf } from '../../domain/places/lines.js';
+import { NEEDS_VALHALLA } from '../places/roads/town.fixture.js';
 import { clientFor } from './client.js';
 import { startDemo } from './demo.js';
-import { driveAlong, generateTown, routeBetween } from './town.js';
 
 let demo;
 before(async () => {
@@ -12,16 +11,6 @@ before(async () => {
   demo = await startDemo();
 });
 after(() => demo.close());
-
-test('a seed gives one town, in which every house can be driven to', () => {
-  const town = generateTown(createChance(1));
-  assert.deepEqual(generateTown(createChance(1)).geojson, town.geojson);
-  assert.notDeepEqual(generateTown(createChance(2)).geojson, town.geojson);
-  const [start] = town.houses;
-  for (const house of town.houses) {
-    assert.equal(distanceM(driveAlong(start, routeBetween(start, house), 20_000).place, house), 0);
-  }
-});
 
 test('the demo offers a working sign-in for each role, and a fleet that has moved and delivered', async () => {
   const guest = clientFor(demo.url);
@@ -41,4 +30,14 @@ test('the demo offers a working sign-in for each role, and a fleet that has move
     (await dispatcher.get('/geocode?q=13 market st')).items[0].address,
     '13 Market Street, Larkhaven',
   );
+});
+
+test('the town is an imported map, and its fleet drives by its roads', NEEDS_VALHALLA, async () => {
+  const dispatcher = clientFor(demo.url, await clientFor(demo.url).post('/auth/login', demo.signIns[0]));
+  assert.equal((await dispatcher.get('/map')).roads, true);
+  for (const { userId } of (await dispatcher.get('/positions')).items) {
+    const { roads, distanceKm } = await dispatcher.get(`/users/${userId}/trail`);
+    const onRoadsKm = roads.reduce((sum, { line }) => sum + lengthM(pointsOf(line)), 0) / 1000;
+    assert.ok(onRoadsKm > 0.9 * distanceKm, `${onRoadsKm} of ${distanceKm} km are on roads`);
+  }
 });

@@ -250,6 +250,8 @@ export const ROUTES = {
     (world) => ({ params: world.pod, body: { note: 'Left', at: now(world) } }),
   ],
   'GET /geocode': [ANY_DISPATCH, () => ({ query: { q: '1 Confi' } })],
+  'GET /directions': [SIGNED_IN, () => ({ query: { from: '53.3,-6.2', to: '53.4,-6.3' } })],
+  'GET /estimates': [SIGNED_IN],
   'GET /basemap': [SIGNED_IN],
   'GET /basemap/tiles/:mapId/:z/:x/:y': [ANYONE, () => ({ params: { mapId: 'any', z: 1, x: 1, y: 0 } })],
   'GET /map': [SIGNED_IN],

@@ -35,4 +35,5 @@ export const trail = z.object({
   distanceKm: z.number(),
   stops: z.array(period.extend(place)),
   gaps: z.array(period.extend({ break: z.enum(BREAK_REASONS).optional() })),
+  roads: z.array(period.extend({ line: z.array(z.array(z.number()).length(3)) })),
 });

@@ -3,13 +3,14 @@ import { MAX_AHEAD_MS } from '../../domain/tracking/fix.js';
 import { CONTEXT_MS } from '../../domain/tracking/log.js';
 import { LONGEST_TRAIL_MS } from '../../domain/tracking/trail.js';
 import { DAY, toMs } from '../clock.js';
-import { asBuffer, createThreads } from '../heavy/threads.js';
+import { createThreads } from '../heavy/threads.js';
 import { createTurns } from '../heavy/turns.js';
 import { found } from '../http/errors.js';
+import { followRoads } from '../places/roads/followRoads.js';
 import { fixesBetween, timeAfterFixes } from './fixes.js';
 import { readLog, readLogContext } from './log.js';
 import { keptFrom } from './retention.js';
-import { trailReply } from './trailReply.js';
+import { draftTrail, trailReply } from './trailReply.js';
 
 // As many as the main thread handles in one go.
 const SLICE_FIXES = 10_000;
@@ -42,7 +43,7 @@ export function createTrails(app) {
   const longTrailTurn = createTurns({ atOnce: 1, mostWaiting: 200 });
   const build = createThreads(app, new URL('./trailReply.js', import.meta.url), { count: 1, heapMb: 192 });
 
-  return async function readTrail(caller, orgId, userId, query) {
+  async function readDraft(caller, orgId, userId, query) {
     const range = rangeOf(query, clock.now());
     const org = await app.db
       .selectFrom('users')
@@ -57,7 +58,7 @@ export function createTrails(app) {
 
     const short = await readInTurn(caller, async (db) => {
       if (await timeAfterFixes(db, userId, from, to, SLICE_FIXES)) return null;
-      return JSON.stringify(trailReply(await readLog(db, userId, from, to), request));
+      return draftTrail(await readLog(db, userId, from, to), request);
     });
     if (short) return short;
     return longTrailTurn(caller, async () => {
@@ -65,7 +66,12 @@ export function createTrails(app) {
         slices: await readSlices(db, userId, from, to),
         context: await readLogContext(db, userId, from, to),
       }));
-      return asBuffer(await build({ ...log, request }, caller.signal));
+      return build({ ...log, request }, caller.signal);
     });
+  }
+
+  return async function readTrail(caller, orgId, userId, query) {
+    const draft = await readDraft(caller, orgId, userId, query);
+    return trailReply(draft, await followRoads(app.roads, caller, draft.drives));
   };
 }

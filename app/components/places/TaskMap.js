@@ -6,12 +6,13 @@ import MapSurface, { canShowMap } from './MapSurface';
 import { palette } from './palette';
 import { createScene } from './scene';
 import { useMapCamera } from './useMapCamera';
+import { wayLines } from './wayLines';
 
 /**
  * A small map of `pins`, each `{id, lat, lng, color, label}`. With `onMovePin({lat, lng})` the first pin
- * can be dragged, and a tap on the map places it.
+ * can be dragged, and a tap on the map places it. `way` is a `driver`'s marker with their `road` to the first pin.
  */
-export default function TaskMap({ pins, onMovePin, height = 200, style }) {
+export default function TaskMap({ pins, way, onMovePin, height = 200, style }) {
   const [scene] = useState(createScene);
   const camera = useMapCamera();
   const [dragged, setDragged] = useState(null);
@@ -26,10 +27,17 @@ export default function TaskMap({ pins, onMovePin, height = 200, style }) {
   }, [scene, steadyPins, dragged]);
 
   useEffect(() => {
+    scene.setDrivers(way ? [way.driver] : [], performance.now());
+    scene.setRoute(way ? wayLines(way.driver.id, steadyPins[0], way.road) : [], []);
+  }, [scene, steadyPins, way]);
+
+  // The view closes in each time that the road left has halved, and is the user's in between.
+  const wayScale = way ? Math.floor(Math.log2(way.road.distanceKm)) : null;
+  useEffect(() => {
     // A pin that was just put down stays under the finger; a new address brings the map to it.
-    if (!placedByHand.current) camera.fit(JSON.parse(places));
+    if (!placedByHand.current) camera.fit(wayScale === null ? JSON.parse(places) : scene.places());
     placedByHand.current = false;
-  }, [camera, places]);
+  }, [scene, camera, places, wayScale]);
 
   function place(position) {
     setDragged(null);

@@ -1,4 +1,5 @@
 import { wrapLongitude } from '../../../domain/places/distance.js';
+import { between } from '../../../domain/places/lines.js';
 
 const TILE_SIZE = 256;
 const MAX_LATITUDE = 85.05;
@@ -135,8 +136,3 @@ export function isWellInside(place, view, size) {
 }
 
 export const zoomOfSpan = (longitudeSpan, width) => Math.log2((360 * width) / (TILE_SIZE * longitudeSpan));
-
-export const between = (from, to, share) => ({
-  lat: from.lat + (to.lat - from.lat) * share,
-  lng: wrapLongitude(from.lng + wrapLongitude(to.lng - from.lng) * share),
-});

@@ -1,4 +1,5 @@
-import { between, clamp } from './geometry';
+import { between } from '../../../domain/places/lines.js';
+import { clamp } from './geometry';
 
 const LONGEST_GLIDE_MS = 1500;
 // After a silence or a leap, a smooth move would show a journey that nobody recorded.

@@ -10,6 +10,7 @@ export function mapSummary({ maps }) {
   const map = maps.current();
   return {
     bounds: map?.bounds ?? null,
+    regions: map?.regions,
     addresses: map?.addresses ?? 0,
     roads: Boolean(map?.roads) && !maps.roadsProblem,
   };

@@ -27,14 +27,6 @@ async function readHeader(file) {
   };
 }
 
-function boundsOf({ features }) {
-  const points = features.flatMap(({ geometry }) =>
-    geometry.coordinates.flat(geometry.type === 'Polygon' ? 1 : 0),
-  );
-  const extreme = (pick, axis) => points.reduce((best, point) => pick(best, point[axis]), points[0][axis]);
-  return [extreme(Math.min, 0), extreme(Math.min, 1), extreme(Math.max, 0), extreme(Math.max, 1)];
-}
-
 /**
  * Reads the BASEMAP setting. Gives the `description` that the browser gets, and what this server has to
  * serve for it: a `file`, or a function that makes `shapes`.
@@ -43,13 +35,6 @@ export async function resolveBasemap({ basemap, basemapAttribution }) {
   if (!basemap) {
     const description = { kind: 'geojson', url: SHAPES_URL, streets: false, attribution: 'Natural Earth' };
     return { description, shapes: countryOutlines };
-  }
-  if (basemap.geojson) {
-    const description = { kind: 'geojson', url: SHAPES_URL, streets: true, attribution: 'A fictional town' };
-    return {
-      description: { ...description, bounds: boundsOf(basemap.geojson) },
-      shapes: () => basemap.geojson,
-    };
   }
   const streets = { streets: true, attribution: basemapAttribution ?? OPENSTREETMAP };
   if (/^https?:\/\//.test(basemap)) {

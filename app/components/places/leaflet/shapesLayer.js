@@ -1,23 +1,16 @@
 import L from 'leaflet';
-import { fonts } from '../../../constants/theme';
-import { clamp, extentOf, project, worldSize } from '../geometry';
+import { extentOf, project, worldSize } from '../geometry';
 import { palette } from '../palette';
-import { placeStreetNames } from './streetNames';
 
 const TILE = 256;
 const GRID = 64;
 const BLEED = 120;
-const NAMES_FROM_ZOOM = 14;
 // Outlines are a few kilometres out: any closer, and a harbour town would lie in the sea.
 const COASTS_UP_TO_ZOOM = 10;
-const NAME_FONT = `11px ${fonts.medium}, sans-serif`;
 
-function shapeOf({ geometry, properties }) {
-  const isStreet = geometry.type === 'LineString';
-  const rings = (isStreet ? [geometry.coordinates] : geometry.coordinates).map((ring) =>
-    ring.map(([lng, lat]) => project({ lat, lng })),
-  );
-  return { kind: isStreet ? 'street' : properties.kind, name: properties.name, rings, ...extentOf(rings[0]) };
+function shapeOf({ geometry }) {
+  const rings = geometry.coordinates.map((ring) => ring.map(([lng, lat]) => project({ lat, lng })));
+  return { rings, ...extentOf(rings[0]) };
 }
 
 // Every task and editor has a map of its own, and reading the shapes again would be felt at each.
@@ -42,33 +35,8 @@ function paintGrid(pen) {
   }
 }
 
-function paintName(pen, { name, x, y, angle }) {
-  pen.save();
-  pen.translate(x, y);
-  pen.rotate(angle);
-  Object.assign(pen, { font: NAME_FONT, textAlign: 'center', textBaseline: 'middle' });
-  Object.assign(pen, { strokeStyle: palette.land, lineWidth: 3 }).strokeText(name, 0, 0);
-  Object.assign(pen, { fillStyle: palette.name }).fillText(name, 0, 0);
-  pen.restore();
-}
-
-/** Shapes as canvas tiles, each drawn once: countries (`kind: land`), or a town's streets, parks and water. */
+/** The countries as canvas tiles, each drawn once. */
 export function shapesLayer(shapes) {
-  const isWorld = shapes.some(({ kind }) => kind === 'land');
-  const namedStreets = shapes.filter(({ kind, name }) => kind === 'street' && name);
-  const namesByZoom = new Map();
-
-  function namesAt(zoom, pen) {
-    pen.font = NAME_FONT;
-    if (!namesByZoom.has(zoom)) {
-      namesByZoom.set(
-        zoom,
-        placeStreetNames(namedStreets, zoom, (name) => pen.measureText(name).width),
-      );
-    }
-    return namesByZoom.get(zoom);
-  }
-
   function paint(pen, { x, y, z: zoom }) {
     const scale = worldSize(zoom);
     const [left, top] = [x * TILE, y * TILE];
@@ -78,42 +46,19 @@ export function shapesLayer(shapes) {
         near(shape.left * scale, shape.right * scale, left) &&
         near(shape.top * scale, shape.bottom * scale, top),
     );
-    const outline = (kind) => {
-      const path = new Path2D();
-      for (const ring of shown.flatMap((shape) => (shape.kind === kind ? shape.rings : []))) {
+    if (zoom <= COASTS_UP_TO_ZOOM) {
+      const land = new Path2D();
+      for (const ring of shown.flatMap(({ rings }) => rings)) {
         ring.forEach((point, i) =>
-          path[i ? 'lineTo' : 'moveTo'](point.x * scale - left, point.y * scale - top),
+          land[i ? 'lineTo' : 'moveTo'](point.x * scale - left, point.y * scale - top),
         );
       }
-      return path;
-    };
-    const fill = (path, fillStyle) => Object.assign(pen, { fillStyle }).fill(path);
-    const stroke = (path, strokeStyle, lineWidth) =>
-      Object.assign(pen, { strokeStyle, lineWidth }).stroke(path);
-    Object.assign(pen, { lineCap: 'round', lineJoin: 'round' });
-
-    if (isWorld) {
-      if (zoom <= COASTS_UP_TO_ZOOM) {
-        const land = outline('land');
-        Object.assign(pen, { fillStyle: palette.water }).fillRect(0, 0, TILE, TILE);
-        fill(land, palette.land);
-        stroke(land, palette.border, 1);
-      }
-      // With no streets, the grid is what shows that the map has moved.
-      return paintGrid(pen);
+      Object.assign(pen, { fillStyle: palette.water }).fillRect(0, 0, TILE, TILE);
+      Object.assign(pen, { fillStyle: palette.land }).fill(land);
+      Object.assign(pen, { strokeStyle: palette.border, lineWidth: 1, lineJoin: 'round' }).stroke(land);
     }
-    fill(outline('park'), palette.park);
-    fill(outline('water'), palette.water);
-    const streets = outline('street');
-    const width = clamp(1.7 ** (zoom - 11.6), 0.5, 30);
-    stroke(streets, palette.streetEdge, width + 2);
-    stroke(streets, palette.street, width);
-    if (zoom < NAMES_FROM_ZOOM) return;
-    for (const name of namesAt(zoom, pen)) {
-      if (near(name.x, name.x, left) && near(name.y, name.y, top)) {
-        paintName(pen, { ...name, x: name.x - left, y: name.y - top });
-      }
-    }
+    // With no streets, the grid is what shows that the map has moved.
+    paintGrid(pen);
   }
 
   const layer = L.gridLayer({ updateWhenIdle: false });

@@ -1,13 +1,12 @@
 import Pill from '../../../components/ui/Pill';
 import Row from '../../../components/ui/Row';
 import { usePositionFeed } from '../../../services/positions.service';
-import { taskOutlook } from '../../tracking/board/liveText';
-import useLive from '../../tracking/board/useLive';
+import { useOutlook } from '../../tracking/board/useLive';
 
 /** For a dispatcher: whether a task has been seen, when its driver should arrive, and whether that is or was late. */
 export default function LiveLines({ task }) {
   usePositionFeed();
-  const lines = useLive(task.assigneeId, (row, now) => taskOutlook(task, row, now));
+  const lines = useOutlook(task);
   if (lines.length === 0) return null;
   return (
     <Row wrap>

@@ -4,7 +4,6 @@ import { isOpen } from '../../../../domain/tasks/statuses';
 import { allows } from '../../../../domain/tasks/transitions';
 import Button from '../../../components/ui/Button';
 import EmptyState from '../../../components/ui/EmptyState';
-import TaskMap from '../../../components/places/TaskMap';
 import Notice from '../../../components/ui/Notice';
 import Pill from '../../../components/ui/Pill';
 import ProofSection from '../../../components/proofs/ProofSection';
@@ -18,13 +17,14 @@ import TaskMarks from '../../../components/tasks/TaskMarks';
 import useTickStep from '../../../components/tasks/useTickStep';
 import Text from '../../../components/ui/Text';
 import useRoom from '../../../components/ui/useRoom';
-import { space, statusLooks } from '../../../constants/theme';
+import { space } from '../../../constants/theme';
 import { goHome, goTo } from '../../../services/navigation.service';
 import { useTask } from '../../../services/tasks.service';
 import { useAccount } from '../../../stores/session';
 import LiveLines from './LiveLines';
 import BottomBar, { mainButton } from './BottomBar';
 import Costs from './Costs';
+import Directions from './Directions';
 import DispatcherActions from './DispatcherActions';
 import DriverActions from './DriverActions';
 import LateRecords from './LateRecords';
@@ -47,19 +47,12 @@ function Actions({ task, dispatching, readOnly }) {
 function Body({ task, showMap, ...viewer }) {
   const tick = useTickStep(task);
   // On a small screen the map would push who, where and when out of sight.
-  const mapLast = useRoom().low;
+  const mapLast = useRoom().low || !showMap;
   // A completed task's History entry is the task as it is now.
   const pastAttempt = viewer.readOnly && task.status !== 'completed';
   const working = !viewer.dispatching && !viewer.readOnly;
   const may = (action) => working && allows(task, action);
-  const pin = {
-    id: task.id,
-    lat: task.lat,
-    lng: task.lng,
-    color: statusLooks[task.status].color,
-    label: task.address,
-  };
-  const map = showMap && <TaskMap pins={[pin]} height={160} />;
+  const map = <Directions task={task} showMap={showMap} {...viewer} />;
 
   return (
     <>

@@ -10,7 +10,9 @@ import MapSurface, { canShowMap } from '../../../components/places/MapSurface';
 import { palette } from '../../../components/places/palette';
 import { createScene } from '../../../components/places/scene';
 import { useMapCamera } from '../../../components/places/useMapCamera';
+import { wayLines } from '../../../components/places/wayLines';
 import { statusLooks } from '../../../constants/theme';
+import { useRoad } from '../../../services/directions.service';
 import { useTask } from '../../../services/tasks.service';
 import {
   requestFit,
@@ -22,6 +24,7 @@ import {
 } from '../../../stores/board';
 import { usePositions } from '../../../stores/positions';
 import { formatAge } from './liveText';
+import { useDriverPlace } from './useLive';
 
 // A lone first task leaves room around it for its driver.
 const OPENING_ZOOM = 14;
@@ -121,12 +124,10 @@ export default function LiveMap({ board, style, children }) {
   useEffect(() => scene.select(pinId, driverId), [scene, pinId, driverId]);
   useDriverMarkers(scene, drivers);
   useFollowing(scene, camera, following ? driverId : null);
+  const { road } = useRoad(useDriverPlace(underWay ? driverId : null), goal);
   useEffect(() => {
-    scene.setRoute(
-      underWay ? [{ ...pinOf(goal), points: [goal], fromDriverId: driverId, dashed: true }] : [],
-      [],
-    );
-  }, [scene, driverId, goal, underWay]);
+    scene.setRoute(underWay ? wayLines(driverId, pinOf(goal), road) : [], []);
+  }, [scene, driverId, goal, underWay, road]);
 
   const revealSelection = useEffectEvent(() => {
     const { pickedOn } = useBoard.getState();

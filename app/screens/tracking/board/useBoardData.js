@@ -16,16 +16,17 @@ import useToday from './useToday';
 const NONE = [];
 const REVIEW_EVERY_MS = 1000;
 
-/** The ids among `items` for which `test(item, rows, now)` holds. The set changes only when its members do. */
+/** The ids among `items` for which `test(item, live)` holds. The set changes only when its members do. */
 function useLiveIds(items, test) {
   const [ids, setIds] = useState(() => new Set());
   const known = useRef(ids);
   useEffect(() => {
     let reviewedAt = 0;
-    function review({ rows, now }) {
+    function review(live) {
+      const { now } = live;
       if (Math.abs(now - reviewedAt) < REVIEW_EVERY_MS) return;
       reviewedAt = now;
-      const found = items.filter((item) => test(item, rows, now)).map(({ id }) => id);
+      const found = items.filter((item) => test(item, live)).map(({ id }) => id);
       // Compared here: React would keep every updater that changed nothing, and the rows in its scope with it.
       if (known.current.size === found.length && found.every((id) => known.current.has(id))) return;
       known.current = new Set(found);
@@ -37,8 +38,9 @@ function useLiveIds(items, test) {
   return ids;
 }
 
-const isBehind = (task, rows, now) => punctuality(task, rows.get(task.assigneeId), now);
-const isSilent = ({ id }, rows, now) => rows.has(id) && silenceReason(rows.get(id), now);
+const isBehind = (task, { rows, now, estimates }) =>
+  punctuality(task, rows.get(task.assigneeId), now, estimates.get(task.id)?.eta);
+const isSilent = ({ id }, { rows, now }) => rows.has(id) && silenceReason(rows.get(id), now);
 
 /** Today's tasks, which the drivers are described by, and the list to show: the same unless filters reach further. */
 function useLists({ fromDay, toDay, status }) {

@@ -1,5 +1,5 @@
+import { between } from '../../../../domain/places/lines.js';
 import { bearingDeg } from '../../../../domain/tracking/marker.js';
-import { between } from '../../../components/places/geometry';
 
 const STATUS_AFTER = {
   accepted: 'accepted',
@@ -24,6 +24,16 @@ export function legStart(events, taskId) {
 
 const timed = (span) => ({ ...span, from: Date.parse(span.from), to: Date.parse(span.to) });
 
+/** The line that was driven: along the `roads` where the server found them, and from fix to fix elsewhere. */
+function pathOf(fixes, roads = []) {
+  const spans = roads.map(timed);
+  const onRoads = spans.flatMap(({ from, line }) =>
+    line.map(([lat, lng, ms]) => ({ lat, lng, atMs: from + ms })),
+  );
+  const elsewhere = fixes.filter(({ atMs }) => !spans.some(({ from, to }) => from <= atMs && atMs <= to));
+  return [...onRoads, ...elsewhere].sort((a, b) => a.atMs - b.atMs);
+}
+
 /** A trail and its TaskEvents, with times as numbers, as the unbroken `stretches` and one `timeline`. */
 export function prepareReplay(trail, events) {
   const fixes = trail.items.map((fix) => ({ ...fix, atMs: Date.parse(fix.at) }));
@@ -35,9 +45,10 @@ export function prepareReplay(trail, events) {
   }));
   const gapEnds = new Set(gaps.map(({ to }) => to));
   const stretches = [];
-  for (const fix of fixes) {
-    if (stretches.length === 0 || gapEnds.has(fix.atMs)) stretches.push([]);
-    stretches.at(-1).push(fix);
+  const path = pathOf(fixes, trail.roads);
+  for (const point of path) {
+    if (gapEnds.delete(point.atMs) || stretches.length === 0) stretches.push([]);
+    stretches.at(-1).push(point);
   }
   const timeline = [
     ...events.map((event) => ({ id: event.id, atMs: Date.parse(event.at), event })).reverse(),
@@ -47,14 +58,24 @@ export function prepareReplay(trail, events) {
   const times = [fixes[0], fixes.at(-1), timeline[0], timeline.at(-1)]
     .filter(Boolean)
     .map(({ atMs }) => atMs);
-  return { fixes, stretches, stops, gaps, timeline, startMs: Math.min(...times), endMs: Math.max(...times) };
+  return {
+    fixes,
+    path,
+    stretches,
+    stops,
+    gaps,
+    timeline,
+    startMs: Math.min(...times),
+    endMs: Math.max(...times),
+  };
 }
 
 /** Where the driver was. In a gap nobody knows, so that is the last fix before it, with that gap as `inGap`. */
-export function whereAt({ fixes, gaps }, atMs) {
-  const index = fixes.findLastIndex((fix) => fix.atMs <= atMs);
+export function whereAt({ fixes, path, gaps }, atMs) {
+  const isPast = (point) => point.atMs <= atMs;
+  const index = path.findLastIndex(isPast);
   if (index < 0) return null;
-  const [fix, next] = [fixes[index], fixes[index + 1]];
+  const [fix, next] = [{ ...fixes.findLast(isPast), ...path[index] }, path[index + 1]];
   const inGap = gaps.find(({ from, to }) => from < atMs && atMs < to);
   if (!next || gaps.some(({ from }) => from === fix.atMs)) return { ...fix, inGap };
   const moving = next.lat !== fix.lat || next.lng !== fix.lng;

@@ -1,4 +1,5 @@
 import { storeMapAddresses } from '../../addresses/mapAddresses.js';
+import { buildRoads } from '../../roads/buildRoads.js';
 import { drawStreets } from './streets.js';
 
 /**
@@ -9,4 +10,5 @@ import { drawStreets } from './streets.js';
 export const STEPS = [
   { label: 'Drawing the streets', share: 6, run: drawStreets },
   { label: 'Indexing the addresses', share: 1, run: storeMapAddresses },
+  { label: 'Working out the roads', share: 4, run: buildRoads },
 ];

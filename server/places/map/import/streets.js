@@ -1,4 +1,5 @@
 import { OperatorError } from '../../../operatorError.js';
+import { createDrivingSide } from '../../roads/drivingSide.js';
 import { readFeatures } from '../osm/features.js';
 import { isStreet } from '../osm/tags.js';
 import { drawingsOf } from '../tiles/layers.js';
@@ -20,6 +21,7 @@ function countNames(entries) {
 export async function drawStreets({ file, folder, scratch, progress, addressCollector }) {
   const tiles = createTileWriter({ folder, scratch });
   const extent = createStreetExtent();
+  const side = createDrivingSide();
   const coastlines = [];
 
   await readFeatures(file, {
@@ -29,6 +31,7 @@ export async function drawStreets({ file, folder, scratch, progress, addressColl
       addressCollector.add(feature);
       if (geometry.type !== 'MultiLineString') return;
       if (isStreet(tags)) geometry.coordinates.forEach(extent.add);
+      side.add(feature);
       if (tags.natural === 'coastline') coastlines.push(...geometry.coordinates);
     },
     onRelation: addressCollector.addRelation,
@@ -40,5 +43,10 @@ export async function drawStreets({ file, folder, scratch, progress, addressColl
   for (const region of regions) tiles.addSea(seaOf(coastlines, region));
   await tiles.finish((fraction) => progress(READING_SHARE + (1 - READING_SHARE) * fraction));
   addressCollector.finish();
-  return { bounds: regions[0].bounds, ...countNames(addressCollector.list()) };
+  return {
+    bounds: regions[0].bounds,
+    regions: regions.map(({ bounds }) => bounds),
+    drivesOnLeft: side.isLeft(),
+    ...countNames(addressCollector.list()),
+  };
 }

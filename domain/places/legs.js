@@ -1,0 +1,25 @@
+import { distanceKm } from './distance.js';
+
+// Where the roads are not known, they are taken to be this much longer than the straight line.
+const ROAD_FACTOR = 1.3;
+const TOWN_SPEED_KMH = 30;
+
+/** A guess at the drive between two places: `{distanceKm, minutes, basis}`. */
+export function straightLeg(from, to) {
+  const km = distanceKm(from, to) * ROAD_FACTOR;
+  return { distanceKm: km, minutes: (km / TOWN_SPEED_KMH) * 60, basis: 'straight' };
+}
+
+// A map's bounds are those of its streets, and the outermost doors stand beyond them.
+const MARGIN_DEGREES = 0.002;
+
+/** A map's `regions` are the bounds of its separate parts, such as a mainland and its islands. */
+export const isOnMap = ({ regions }, { lat, lng }) =>
+  regions.some(
+    ([west, south, east, north]) =>
+      Math.max(west - lng, lng - east, south - lat, lat - north) <= MARGIN_DEGREES,
+  );
+
+const asParam = ({ lat, lng }) => `${lat.toFixed(6)},${lng.toFixed(6)}`;
+
+export const directionsPath = (from, to) => `/directions?from=${asParam(from)}&to=${asParam(to)}`;

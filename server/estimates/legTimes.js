@@ -1,0 +1,56 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { LRUCache } from 'lru-cache';
+import { distanceKm } from '../../domain/places/distance.js';
+import { straightLeg } from '../../domain/places/legs.js';
+import { SECOND } from '../clock.js';
+
+// After this a reply makes do with what is known, and the rest is ready for the next one.
+const PATIENCE_MS = 2 * SECOND;
+// How far from where it was routed a driver's leg still holds, and how far it is still better than a guess.
+const HOLDS_KM = 0.15;
+const STANDS_IN_KM = 2;
+
+/**
+ * Gives `measure(orgId, legs)`, which resolves to a function from each `{from, to}` to its distance and time. A leg
+ * between two tasks is routed once, so a moving driver costs one route at a time however many stops they have.
+ */
+export function createLegTimes({ roads, maps }) {
+  const known = new LRUCache({ maxSize: 100_000, sizeCalculation: () => 1 });
+  const queues = new Map();
+
+  const nameOf = (place) => place.userId ?? `${place.lat},${place.lng}`;
+  const keyOf = ({ from, to }) => `${nameOf(from)} ${nameOf(to)}`;
+  function recall(leg, withinKm) {
+    const found = known.get(keyOf(leg));
+    const holds = found && found.mapId === maps.current()?.id && distanceKm(found, leg.from) <= withinKm;
+    return holds ? found.measured : null;
+  }
+
+  // One at a time, which leaves the organisation a router for directions.
+  async function workThrough(orgId, waiting) {
+    try {
+      for (const [key, { from, to }] of waiting) {
+        const mapId = maps.current()?.id;
+        waiting.delete(key);
+        const measured = await roads.leg({ owner: orgId }, from, to);
+        known.set(key, { lat: from.lat, lng: from.lng, mapId, measured });
+      }
+    } finally {
+      queues.delete(orgId);
+    }
+  }
+
+  return async function measure(orgId, legs) {
+    const due = legs.filter(
+      (leg) => roads.covers(leg.from) && roads.covers(leg.to) && !recall(leg, HOLDS_KM),
+    );
+    if (due.length > 0) {
+      if (!queues.has(orgId)) queues.set(orgId, { waiting: new Map() });
+      const queue = queues.get(orgId);
+      for (const leg of due) queue.waiting.set(keyOf(leg), leg);
+      queue.done ??= workThrough(orgId, queue.waiting);
+      await Promise.race([queue.done, sleep(PATIENCE_MS, null, { ref: false })]);
+    }
+    return (leg) => recall(leg, STANDS_IN_KM) ?? straightLeg(leg.from, leg.to);
+  };
+}

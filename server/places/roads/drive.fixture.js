@@ -1,0 +1,49 @@
+import { lengthM, moveAlong, pointsOf } from '../../../domain/places/lines.js';
+import { sample } from '../../../domain/tracking/sampler.js';
+import { SECOND } from '../../clock.js';
+
+const METRES_PER_DEGREE = 111_195;
+// A receiver's error drifts: this much of it is left a second later.
+const DRIFT = 0.97;
+
+function createReceiver(chance, noiseM) {
+  const jolt = () => (chance.between(-1000, 1000) / 1000) * Math.sqrt(3 * (1 - DRIFT ** 2)) * noiseM;
+  let [east, north] = [0, 0];
+  return ({ lat, lng }) => {
+    [east, north] = [east * DRIFT + jolt(), north * DRIFT + jolt()];
+    return {
+      lat: lat + north / METRES_PER_DEGREE,
+      lng: lng + east / METRES_PER_DEGREE / Math.cos((lat * Math.PI) / 180),
+      accuracyM: noiseM * 1.5,
+    };
+  };
+}
+
+/**
+ * A van's round from door to door by `directions(from, to)`, with waits in traffic and 1 to 8 minutes at each door.
+ * Gives the `fixes` that the app would record, with an error of `noiseM` on each axis, and the true `distanceKm`.
+ */
+export async function simulateRound({ directions, doors, chance, startMs, noiseM = 5 }) {
+  const read = createReceiver(chance, noiseM);
+  const readings = [];
+  let [place, metres] = [doors[0], 0];
+  const note = (speedKmh) =>
+    readings.push({ ...read(place), speedKmh, at: startMs + readings.length * SECOND });
+  const wait = (seconds) => Array.from({ length: seconds }, () => note(0));
+
+  for (const door of doors.slice(1)) {
+    const { basis, line, distanceKm, minutes } = await directions(place, door);
+    if (basis !== 'roads' || minutes === 0) continue;
+    let route = pointsOf(line);
+    if (readings.length === 0) [place] = route;
+    metres += lengthM([place, ...route]);
+    while (route.length > 0) {
+      const speedKmh = ((distanceKm / minutes) * 60 * chance.between(70, 130)) / 100;
+      ({ place, route } = moveAlong(place, route, speedKmh / 3.6));
+      note(speedKmh);
+      if (chance.oneIn(150)) wait(chance.between(10, 70));
+    }
+    wait(chance.between(60, 480));
+  }
+  return { fixes: sample(readings), distanceKm: metres / 1000 };
+}
