@@ -161,13 +161,12 @@ export function matchOwnAddresses(query, places) {
     const cost = fit && numberCost(query, fit, numberKey);
     if (cost === null) return [];
     const roughness = place.approximate ? COST.noSuchDoor : 0;
+    // With no number, only the whole text will do. With several, the house's may be a later one.
+    const namesSameSpot =
+      number.length > 0 ? !fit.town.untyped.some(isNumber) : fit.town.untyped.length + fit.stray.length === 0;
     const match = {
       ...matchAt(place, fit, (fit.number.length > 0 ? cost : 0) + roughness + COST.ownAddress),
-      // With no number, only the whole text says that the same spot is meant.
-      exact:
-        fit.exact &&
-        cost === 0 &&
-        (number.length > 0 || fit.town.untyped.length + fit.details.untyped.length + fit.stray.length === 0),
+      exact: fit.exact && cost === 0 && namesSameSpot,
       name,
       numberKey,
       city: city.join(' '),

@@ -11,7 +11,7 @@ import { readQuery } from './query.js';
 import { MAX_RESULTS, bestOf, checkedAgainstTowns, isSure } from './ranking.js';
 import { wordsIn } from './tokens.js';
 import { loadTownIndex } from './townIndex.js';
-import { searchTowns, townOfTimeZone } from './towns.js';
+import { searchTowns, townAround, townOfTimeZone } from './towns.js';
 import { wordingOf } from './wording.js';
 
 const MAX_TOWNS_BESIDE_ADDRESSES = 2;
@@ -81,8 +81,9 @@ async function search(app, org, text, view) {
   return bestOf(matches, near).map((match, position) => {
     if (!match.fit) return townItem(query, match);
     const { lat, lng, approximate } = match;
+    const nearestTown = match.city || match.isOwn || match.isTown ? '' : townAround(townIndex, match);
     return {
-      ...wordingOf(query, match),
+      ...wordingOf(query, match, nearestTown),
       lat,
       lng,
       approximate,

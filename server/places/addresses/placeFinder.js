@@ -16,6 +16,8 @@ const MOST_PIECES = 6;
 // More than all the numbers and unit words of a query together.
 const WORD_WEIGHT = 32;
 
+const isWorthFinding = (word) => word.length >= 3 && maySlip(word);
+
 function substringsOf(word) {
   const found = [];
   for (let from = 0; from < word.length; from += 1)
@@ -50,14 +52,16 @@ async function counted(source, term) {
 async function mended(source, term, spellings) {
   const [typed, ...others] = spellings;
   const forms = [typed, ...others.filter((form) => form.length >= typed.length - 1).slice(0, 1)];
-  const slips = forms.flatMap(slipsOf).filter(maySlip);
+  const slips = forms.flatMap(slipsOf).filter(isWorthFinding);
   const stored = await storedWords(source, [...slips, ...forms.flatMap(substringsOf)]);
   const words = new Set([
     ...term.words,
     ...slips.filter((slip) => stored.has(slip) && !slip.startsWith(typed)),
   ]);
   const pieces = new Set(
-    forms.flatMap((form) => piecesOf(form, stored)).filter((piece) => maySlip(piece) && !words.has(piece)),
+    forms
+      .flatMap((form) => piecesOf(form, stored))
+      .filter((piece) => isWorthFinding(piece) && !words.has(piece)),
   );
   const terms = [
     { ...term, words: [...words] },
@@ -88,7 +92,7 @@ async function termsOf(source, query, wellSpelt) {
     const term = await counted(source, { token, words, prefix, weight: isMinor ? 1 : WORD_WEIGHT });
     if (spelt.length > 0 || (alone.isLast && term.count > 0)) wellSpelt.add(token);
     const needsMending =
-      !wellSpelt.has(token) && !role && maySlip(word) && word.length <= LONGEST_MENDED_WORD;
+      !wellSpelt.has(token) && !role && isWorthFinding(word) && word.length <= LONGEST_MENDED_WORD;
     terms.push(...(needsMending && mendsLeft-- > 0 ? await mended(source, term, alone.spellings) : [term]));
   }
   return terms.filter(({ count }) => count > 0);

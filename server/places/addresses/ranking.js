@@ -3,12 +3,12 @@ import { distanceKm } from '../../../domain/places/distance.js';
 import { CLEAR_LEAD, COST } from './costs.js';
 import { areSameName } from './spellings.js';
 import { wordsIn } from './tokens.js';
+import { TOWN_RADIUS_KM } from './towns.js';
 import { isNumber, wordsOf } from './words.js';
 
 export const MAX_RESULTS = 8;
 const SAME_DOOR_KM = 0.2;
 const SAME_STREET_KM = 2;
-const TOWN_RADIUS_KM = 5;
 const CITY_RADIUS_KM = 30;
 
 /** Too small to outweigh a word, except across the world. */

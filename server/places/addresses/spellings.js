@@ -56,7 +56,7 @@ export function spellingsOf(word) {
   ]);
 }
 
-export const maySlip = (word) => word.length >= 3 && !/\d/.test(word);
+export const maySlip = (word) => word.length >= 2 && !/\d/.test(word);
 
 /** Everything one slip of the keys away: a letter lost, added or wrong, or two swapped. */
 export function slipsOf(word) {

@@ -7,7 +7,7 @@ import { deserialize, serialize } from 'node:v8';
 import { Worker } from 'node:worker_threads';
 import { version } from '../../version.js';
 
-const FORMAT = 2;
+const FORMAT = 3;
 
 /** Changes with the program and with its town data. */
 async function currentEdition() {
@@ -17,8 +17,8 @@ async function currentEdition() {
 
 async function build() {
   const thread = new Worker(new URL('./townIndexThread.js', import.meta.url));
-  const [{ text, starts }] = await once(thread, 'message');
-  return { text: Buffer.from(text.buffer), starts };
+  const [{ text, ...pointers }] = await once(thread, 'message');
+  return { text: Buffer.from(text.buffer), ...pointers };
 }
 
 async function save(file, index) {

@@ -1,7 +1,11 @@
+import Flatbush from 'flatbush';
 import { LRUCache } from 'lru-cache';
 import { distanceKm } from '../../../domain/places/distance.js';
 import { afterPrefix, isNumber, wordsOf } from './words.js';
 
+export const TOWN_RADIUS_KM = 5;
+// The spatial index measures in degrees, so its nearest is not always the nearest on the ground.
+const NEIGHBOURS = 8;
 const TOWNS_PER_WORD = 300;
 const NEWLINE = 0x0a;
 const SPACE = 0x20;
@@ -18,6 +22,29 @@ function firstAtOrAfter({ text, starts }, word) {
   return low;
 }
 
+function townAt(text, start) {
+  const [name, address, lat, lng, prominence, codes] = text
+    .toString('utf8', start, text.indexOf(NEWLINE, start))
+    .split('\t');
+  return {
+    name: name.split(' '),
+    address,
+    lat: Number(lat),
+    lng: Number(lng),
+    prominence: Number(prominence),
+    codes,
+  };
+}
+
+/** The name of the nearest town, or '' if none is near. */
+export function townAround({ text, lineStarts, spots }, point) {
+  const [nearest] = Flatbush.from(spots)
+    .neighbors(point.lng, point.lat, NEIGHBOURS)
+    .map((line) => townAt(text, lineStarts[line]))
+    .sort((a, b) => distanceKm(a, point) - distanceKm(b, point));
+  return distanceKm(nearest, point) < TOWN_RADIUS_KM ? nearest.address.split(',')[0] : '';
+}
+
 function candidates(index, words) {
   const { text, starts } = index;
   const lineStarts = new Set();
@@ -29,19 +56,7 @@ function candidates(index, words) {
       lineStarts.add(text.lastIndexOf(NEWLINE, start) + 1);
     }
   });
-  return [...lineStarts].map((start) => {
-    const [name, address, lat, lng, prominence, codes] = text
-      .toString('utf8', start, text.indexOf(NEWLINE, start))
-      .split('\t');
-    return {
-      name: name.split(' '),
-      address,
-      lat: Number(lat),
-      lng: Number(lng),
-      prominence: Number(prominence),
-      codes,
-    };
-  });
+  return [...lineStarts].map((start) => townAt(text, start));
 }
 
 /** How well a town fits the query, or null. It fits when its name is there, or when nothing else is. */

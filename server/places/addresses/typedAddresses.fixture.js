@@ -54,7 +54,8 @@ export const GUESSES = {
   'Mühlestraße 23': /^Mühlestraße 23,/,
   'Mühlestraße 2': /^Mühlestraße 2, 9490 Vaduz/,
   'Mühlestraße 2, Schaan': /^Mühlestraße, 9494 Schaan/,
-  'Bergweg 7': /^Bergweg 7/,
+  'Bergweg 7': /^Bergweg 7,/,
+  'Bergweg 7, Triesenberg': /^Bergweg 7, Triesenberg$/,
   '12 Quince Road, Galway': /^12 Quince Street/,
   '3/12 Quince Street': /^12 Quince Street/,
   '1200 S Persimmon Ave, Springfield': /^1200 N Persimmon/,
@@ -71,5 +72,6 @@ export const COMPLETED = {
   '2/12 Quince Street': '2/12 Quince Street, Galway',
   '99 Quince Street, Galway': '99 Quince Street, Galway',
   'Flat 3, 9 Nowhere Row, Limerick': 'Flat 3, 9 Nowhere Row, Limerick',
+  'Bergweg 7, 9495 Triesen': 'Bergweg 7, 9495 Triesen',
   limerick: 'Limerick, Munster, Ireland',
 };

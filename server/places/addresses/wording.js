@@ -9,29 +9,33 @@ export const doorText = (street, number, numberFirst) =>
 export const townText = ({ postcode, city }) => `${postcode} ${city}`.trim();
 
 /** A match's `address`, with the unit or floor that was typed, and `completed`, with every other word that it lacks too. */
-export function wordingOf(query, { fit, door, doorAsTyped = door, town, asStored, isStreet }) {
+export function wordingOf(query, { fit, door, doorAsTyped = door, town, asStored, isStreet }, nearestTown) {
   if (asStored) return { address: asStored };
   const first = Math.min(...fit.name.tokens.map(({ index }) => index));
   const last = Math.max(first, ...[...fit.postcode.tokens, ...fit.town.tokens].map(({ index }) => index));
 
-  function keeping(tokens, doorWords) {
+  function keeping(tokens, doorWords, townWords) {
     const texts = (test) => runsOf(tokens.filter(test)).map((run) => textOf(query.text, run));
     const endsIt = ({ index, role }) => role === 'country' || (last > first && index > last);
     return joined([
       ...texts((token) => token.index < first && !endsIt(token)),
       doorWords,
       ...texts((token) => token.index > first && !endsIt(token)),
-      town,
+      townWords,
       ...texts(endsIt),
     ]);
   }
 
   const kept = fit.unexplained.filter(({ role }) => role !== 'sign');
+  const fullTown = `${town} ${nearestTown}`.trim();
   const address = keeping(
     kept.filter(({ role }) => role === 'unit'),
     door,
+    fullTown,
   );
+  // Words after the street may be the town, which the user knows better.
+  const typedTown = fit.stray.some(({ index }) => index > first) ? town : fullTown;
   // The driver needs the house number, also where the data lacks it.
-  const completed = isStreet && fit.number.length > 0 ? query.text : keeping(kept, doorAsTyped);
+  const completed = isStreet && fit.number.length > 0 ? query.text : keeping(kept, doorAsTyped, typedTown);
   return completed === address ? { address } : { address, completed };
 }
