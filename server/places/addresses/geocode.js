@@ -36,6 +36,14 @@ function townMatch(town, position) {
   return { ...town, cost, isTown: true };
 }
 
+function findTowns(townIndex, { tokens }, near) {
+  const country = wordsIn(tokens.filter(({ role }) => role === 'country'));
+  const words = [...wordsIn(tokens.filter(({ role }) => !role)), ...country];
+  // Monaco is a town of Monaco, but "USA" does not mean Usa in Japan.
+  const isNamesake = (town) => town.name.join() === country.join() && town.words.at(-1) !== country.at(-1);
+  return searchTowns(townIndex, words, near).filter((town) => !isNamesake(town));
+}
+
 async function findMatches({ db, maps }, org, query, near) {
   const mapDb = await mapAddressesOf(maps);
   const sources = [
@@ -60,8 +68,7 @@ async function search(app, org, text, view) {
   const query = readQuery(text.trim());
   if (query.tokens.length === 0) return [];
   const near = view ?? (await lastUsedPlace(app.db, org.id)) ?? townOfTimeZone(townIndex, org.timeZone);
-  const townWords = wordsIn(query.tokens.filter(({ role }) => !role || role === 'country'));
-  const towns = searchTowns(townIndex, townWords, near);
+  const towns = findTowns(townIndex, query, near);
   const namedTowns = towns.filter(({ named }) => named);
   const found = (await findMatches(app, org, query, near)).map((match) =>
     checkedAgainstTowns(match, namedTowns),

@@ -8,8 +8,8 @@ import { afterPrefix, isNumber } from './words.js';
 // These caps bound a keystroke's cost. A search that hits one is too vague yet, and the next word narrows it.
 const ROWS_TO_SCAN = 4000;
 const MOST_SCANS = 6;
-const MOST_PLACES = 100;
-const MOST_FURTHER_PLACES = 30;
+const MOST_PLACES = 60;
+const MOST_FURTHER_PLACES = 20;
 const MOST_MENDED_WORDS = 4;
 const LONGEST_MENDED_WORD = 36;
 const MOST_PIECES = 6;
@@ -107,7 +107,7 @@ export function placeFinder(query) {
 
   return async function find(source) {
     const terms = (await hasPlaces(source)) ? await termsOf(source, query, wellSpelt) : [];
-    const fullScore = WORD_WEIGHT * terms.filter(({ weight }) => weight === WORD_WEIGHT).length;
+    let untriedWords = terms.filter(({ weight }) => weight === WORD_WEIGHT).length;
     // Any word may be a firm's, which the right place lacks. So each is tried, from the rarest on.
     const rarestFirst = terms
       .filter(({ token }) => !isNumber(token.word) || mayBePostcode(token) || query.tokens.length === 1)
@@ -126,7 +126,9 @@ export function placeFinder(query) {
         if (rows.length === limit) crowdedScore = Math.max(crowdedScore, Math.min(...scores));
       }
       scanned += term.count;
-      isSettled ||= term.weight === WORD_WEIGHT && bestScore >= fullScore;
+      if (term.weight === WORD_WEIGHT) untriedWords -= 1;
+      // A place that has not been seen has none of the words that were tried.
+      isSettled = Math.floor(bestScore / WORD_WEIGHT) > untriedWords;
     }
     return { places: [...places.values()], crowded: crowdedScore >= bestScore };
   };

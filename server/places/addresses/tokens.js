@@ -52,15 +52,16 @@ export function runsOf(tokens) {
   return runs;
 }
 
+const withoutUmlauts = (text) =>
+  text
+    .normalize()
+    .replace(/[äöüø]/gi, '$&e')
+    .replace(/å/gi, 'aa');
+
 function split(text) {
   const tokens = [];
   for (const { 0: typed, index: start } of text.matchAll(/\p{N}+|[\p{L}\p{M}\p{Cf}]+/gu)) {
-    const speltOut = wordsOf(
-      typed
-        .normalize()
-        .replace(/[äöüø]/gi, '$&e')
-        .replace(/å/gi, 'aa'),
-    );
+    const speltOut = /[^ -~]/.test(typed) ? wordsOf(withoutUmlauts(typed)) : [];
     wordsOf(typed).forEach((word, position) => {
       const last = tokens.at(-1);
       const gap = text.slice(last?.end ?? 0, start);

@@ -66,7 +66,11 @@ function fit(town, words, near) {
   const untyped = town.name.filter((word) => !isTyped(word)).length;
   if (untyped > 0 && words.length > town.name.length) return null;
 
-  const label = wordsOf(town.address);
+  const afterName = words[words.lastIndexOf(town.name.at(-1)) + 1];
+  const label = [
+    ...wordsOf(town.address),
+    ...wordsOf(town.codes).filter((code) => code === afterName && !isNumber(code)),
+  ];
   const explains = (word) => label.some((own) => own === word || (word === last && own.startsWith(last)));
   const rest = words.filter((word) => !explains(word));
   const named = town.name.every((word) => words.includes(word));
@@ -78,12 +82,12 @@ function fit(town, words, near) {
   const outsideName = words.filter((word) => !town.name.some((own) => own.startsWith(word))).length;
   const unfinished = named ? 0 : 8 + 3 * untyped + 12 * outsideName;
   const rank = 12 * rest.length + 6 * wordsAfter + unfinished + remoteness - town.prominence;
-  return { ...town, approximate: true, words: [...label, ...wordsOf(town.codes)], rest, named, rank };
+  return { ...town, approximate: true, words: label, rest, named, rank };
 }
 
 /**
  * World towns that fit the words, best first. `rest` holds the words that a town does not account for, `named`
- * says that its whole name was typed, and `words` has the names and codes of its state and country too.
+ * says that its whole name was typed, and `words` has its state and country too.
  */
 export function searchTowns(index, words, near) {
   return candidates(index, words)

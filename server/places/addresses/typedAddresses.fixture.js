@@ -61,6 +61,7 @@ export const GUESSES = {
   '1200 S Persimmon Ave, Springfield': /^1200 N Persimmon/,
   '1200 N Persimmon Ave, Springfield, OH': /^Springfield, Ohio/,
   'https://www.google.com/maps/@47.12,9.51,13z': /^47.12000, 9.51000$/,
+  '5 Nowhere Row, Chester, IL, USA': /^Chester, Illinois/,
   '4GRC+C9 Vaduz': /^4GRC\+C9 Vaduz/,
 };
 
