@@ -175,9 +175,10 @@ test('two dispatchers who edit the same lists both keep their work', async () =>
 test('Enter after adding a flat keeps the pin, and another address after moving the pin is questioned', async () => {
   const firm = await newFirm();
   const task = await firm.addTask({ address: '9 Nowhere Row, Vaduz', lat: 47.1, lng: 9.5 });
+  await firm.addTask({ address: task.address, lat: 47.11, lng: 9.51 });
   await launchApp(firm.admin, 'TaskEditor', { taskId: task.id });
   await type('Address', '9 Nowhere Row, Vaduz, Flat 2');
-  await screen.findByText('Vaduz, Liechtenstein');
+  await screen.findByText('9 Nowhere Row, Flat 2, Vaduz');
   fireEvent(screen.getByLabelText('Address'), 'submitEditing');
   await screen.findByDisplayValue('47.10000, 9.50000');
 
