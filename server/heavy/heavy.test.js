@@ -11,7 +11,7 @@ import { eventually } from '../test/mixedLoad.js';
 import { proofOf } from '../test/proofFixtures.js';
 import { fileFixes } from '../tracking/fixes.js';
 import { readLog } from '../tracking/log.js';
-import { trailReply } from '../tracking/trailReply.js';
+import { draftTrail, trailReply } from '../tracking/trailReply.js';
 import { createThreads } from './threads.js';
 import { ALWAYS_ADMITTED, createTurns } from './turns.js';
 
@@ -169,7 +169,8 @@ onBothDatabases('heavy requests', (server) => {
     const log = await readLog(server.app.db, driver.id, from, range.to);
     const trail = await org.admin.get(`/users/${driver.id}/trail`);
     assert.equal(trail.items.length, 11_000);
-    assert.deepEqual(trail, trailReply(log, { userId: driver.id, range }));
+    const draft = draftTrail(log, { userId: driver.id, range });
+    assert.deepEqual(trail, JSON.parse(trailReply(draft, { stretches: [], addedM: 0 })));
 
     const fixes = times(90_000, (ms) => ({ ...log.fixes[0], at: from + ms }));
     await server.app.write((trx) => fileFixes(trx, [{ row: { userId: driver.id, unfiled: '' }, fixes }]));
