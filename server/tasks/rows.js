@@ -30,19 +30,24 @@ const insertTask = prepared((db) => db.insertInto('tasks').values(placeholdersFo
 const updateTask = prepared((db, $) =>
   db.updateTable('tasks').set(placeholdersFor(TASK_COLUMNS)).where('id', '=', $.id),
 );
-const upsertAssignment = prepared((db) =>
-  db
-    .insertInto('assignments')
-    .values(placeholdersFor(['id', ...ASSIGNMENT_COLUMNS]))
-    .onConflict((conflict) =>
-      conflict.column('id').doUpdateSet((eb) => ({
-        ...Object.fromEntries(ASSIGNMENT_COLUMNS.map((name) => [name, eb.ref(`excluded.${name}`)])),
-        // A late proof reopens nothing: the shift stays as it was driven.
-        acceptedAt: eb.fn.coalesce('assignments.acceptedAt', 'excluded.acceptedAt'),
-        endedAt: eb.fn.coalesce('assignments.endedAt', 'excluded.endedAt'),
-      })),
-    ),
-);
+// SQLite rewrites the index of every column that an update names, so these name only what can change.
+const upsertAssignment = (times) =>
+  prepared((db) =>
+    db
+      .insertInto('assignments')
+      .values(placeholdersFor(['id', ...ASSIGNMENT_COLUMNS]))
+      .onConflict((conflict) =>
+        conflict.column('id').doUpdateSet((eb) =>
+          Object.fromEntries([
+            ...LISTED.map((name) => [name, eb.ref(`excluded.${name}`)]),
+            // A late proof reopens nothing: the shift stays as it was driven.
+            ...times.map((name) => [name, eb.fn.coalesce(`assignments.${name}`, `excluded.${name}`)]),
+          ]),
+        ),
+      ),
+  );
+const upsertOpen = upsertAssignment(['acceptedAt']);
+const upsertEnded = upsertAssignment(['acceptedAt', 'endedAt']);
 const insertEvent = prepared((db) =>
   db
     .insertInto('task_events')
@@ -84,7 +89,7 @@ export const assignmentTask = sql`coalesce(assignments.task,
   (select task from tasks where tasks.id = assignments."taskId" and assignments.status = 'completed'))`;
 
 const writeAssignment = (trx, task, row, changes) =>
-  upsertAssignment(trx, {
+  (changes.endedAt ? upsertEnded : upsertOpen)(trx, {
     ...row,
     id: assignmentId(task),
     taskId: task.id,
@@ -121,8 +126,11 @@ export async function writeTask(trx, before, task, now) {
 }
 
 /** The `event` column holds the fields that have no column of their own. */
-export const writeEvent = (trx, orgId, { id, taskId, attempt, type, actorId, at, ...rest }) =>
-  insertEvent(trx, { id, orgId, taskId, attempt, type, actorId, at: toMs(at), event: JSON.stringify(rest) });
+export function toEventRow(orgId, { id, taskId, attempt, type, actorId, at, ...rest }) {
+  return { id, orgId, taskId, attempt, type, actorId, at: toMs(at), event: JSON.stringify(rest) };
+}
+
+export const writeEvent = (trx, orgId, event) => insertEvent(trx, toEventRow(orgId, event));
 
 export function toEvent({ id, taskId, attempt, type, actorId, at, event }) {
   return { id, taskId, attempt, type, actorId, at: toIso(at), ...JSON.parse(event) };

@@ -10,10 +10,12 @@ function copierOf(schema) {
   }
   if (!shape) return (value) => value;
   const fields = Object.entries(shape).map(([name, field]) => ({ name, copy: copierOf(field) }));
+  // V8 makes a slow hash table of an object that gains many fields one by one.
+  const blank = Object.fromEntries(fields.map(({ name }) => [name, undefined]));
   return (source) => {
     if (!source) return source;
-    const view = {};
-    for (const { name, copy } of fields) if (name in source) view[name] = copy(source[name]);
+    const view = { ...blank };
+    for (const { name, copy } of fields) view[name] = copy(source[name]);
     return view;
   };
 }

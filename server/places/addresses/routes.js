@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { text } from '../../../domain/fields.js';
 import { orgRow } from '../../accounts/orgs.js';
 import { DISPATCHERS } from '../../http/access.js';
-import { geocode } from './geocode.js';
 
 const suggestion = z.object({
   address: z.string(),
@@ -24,6 +23,10 @@ export default async function geocodeRoutes(app) {
         response: { 200: z.object({ items: z.array(suggestion) }) },
       },
     },
-    async ({ user, query }) => ({ items: await geocode(app, await orgRow(app.db, user.orgId), query.q) }),
+    async ({ user, query }) => {
+      // Loaded on first use, to keep the start short.
+      const { geocode } = await import('./geocode.js');
+      return { items: await geocode(app, await orgRow(app.db, user.orgId), query.q) };
+    },
   );
 }
