@@ -5,7 +5,7 @@ import { rowsOfDrivers, rowsWithoutFix } from './rows.js';
 import { driversConcerned } from './shifts.js';
 
 // Less than the time between commits of fixes, so that each commit goes out at once.
-const SEND_EVERY_MS = 50;
+const SEND_EVERY_MS = 30;
 const CONTACT_EVERY_MS = 15 * SECOND;
 
 /**

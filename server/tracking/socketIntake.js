@@ -5,6 +5,8 @@ import { paced } from './paced.js';
 import { phoneOf } from './phones.js';
 
 const COMMIT_EVERY_MS = 75;
+// So many share the cost of a commit well enough, and waiting for more would only delay them.
+const ENOUGH_FOR_A_COMMIT = 500;
 const MOST_IN_A_COMMIT = 5000;
 // Past this the database is stuck. A fix that is not acknowledged stays with its phone, which sends it again.
 const MOST_WAITING = 100_000;
@@ -51,6 +53,6 @@ export function takeSocketFixes(app, record) {
     const fix = readFix(sent, app.clock.now(), connection.phone);
     if (!fix) return acknowledge(connection, readableTime(sent));
     if (waiting.length < MOST_WAITING) waiting.push({ connection, fix });
-    commitSoon();
+    commitSoon({ urgent: waiting.length >= ENOUGH_FOR_A_COMMIT });
   });
 }
