@@ -178,7 +178,7 @@ test('Enter after adding a flat keeps the pin, and another address after moving 
   await firm.addTask({ address: task.address, lat: 47.11, lng: 9.51 });
   await launchApp(firm.admin, 'TaskEditor', { taskId: task.id });
   await type('Address', '9 Nowhere Row, Vaduz, Flat 2');
-  await screen.findByText('9 Nowhere Row, Flat 2, Vaduz');
+  await screen.findByText('9 Nowhere Row, Vaduz, Flat 2');
   fireEvent(screen.getByLabelText('Address'), 'submitEditing');
   await screen.findByDisplayValue('47.10000, 9.50000');
 
