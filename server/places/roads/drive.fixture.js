@@ -33,7 +33,7 @@ export async function simulateRound({ directions, doors, chance, startMs, noiseM
 
   for (const door of doors.slice(1)) {
     const { basis, line, distanceKm, minutes } = await directions(place, door);
-    if (basis !== 'roads' || minutes === 0) continue;
+    if (basis !== 'roads' || distanceKm === 0) continue;
     let route = pointsOf(line);
     if (readings.length === 0) [place] = route;
     metres += lengthM([place, ...route]);
