@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, renderHook, screen, waitFor, within } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import fc from 'fast-check';
 import { Platform } from 'react-native';
@@ -15,6 +15,7 @@ import {
 } from '../components/places/geometry';
 import { glideTo, placeAlong } from '../components/places/glide';
 import { createScene } from '../components/places/scene';
+import { useMapCamera } from '../components/places/useMapCamera';
 import { taskOutlook } from '../screens/tracking/board/liveText';
 import { inHeldOrder } from '../screens/tracking/board/steadyOrder';
 import { prepareReplay, statusesAt } from '../screens/tracking/trail/replay';
@@ -297,4 +298,15 @@ describe('on generated input', () => {
       for (const row of shown) expect(row.gone ?? items.includes(row)).toBe(true);
     });
   });
+});
+
+test('a map that was hidden while its streets were imported goes to them, once, when it is back', async () => {
+  const { onReady, onResize, onHome } = (await renderHook(useMapCamera)).result.current.surfaceProps;
+  const [show, corners, size] = [jest.fn(), [DEPOT, north(DEPOT, 2)], { width: 600, height: 700 }];
+  onReady({ show });
+  onResize({ width: 0, height: 0 });
+  onHome(corners);
+  onResize(size);
+  onResize({ ...size, width: 500 });
+  expect(show.mock.calls).toEqual([[viewOf(corners, size), 0]]);
 });

@@ -8,6 +8,8 @@ function createCamera() {
   let size = null;
   let view = WHOLE_WORLD;
   let waiting = null;
+  let home = [];
+  let homeIsNew = false;
   let moved = false;
   let buttonsAt = () => null;
   const frame = () => ({ ...size, buttons: buttonsAt(size.height) });
@@ -19,9 +21,16 @@ function createCamera() {
     surface.show(view, moved ? glideMs : 0);
     moved = true;
   }
-  const resume = () => waiting && move(waiting, 0);
+  function resume() {
+    if (waiting) move(waiting, 0);
+    if (moved || !homeIsNew || !size) return;
+    surface.show((view = viewOf(home, size)), 0);
+    homeIsNew = false;
+  }
 
   return {
+    /** The corners of the basemap's streets, if it has any. */
+    home: () => home,
     shows: (place) => moved && Boolean(size) && isWellInside(place, view, frame()),
     fit: (places, maxZoom) => places.length > 0 && move(() => viewOf(places, frame(), maxZoom)),
     /** Moves to the places, keeping the zoom if it shows streets and holds them all. */
@@ -51,7 +60,9 @@ function createCamera() {
       },
       // Where the basemap has streets: the place to wait until there is something to show.
       onHome(corners) {
-        if (!moved && !waiting && size) surface.show((view = viewOf(corners, size)), 0);
+        home = corners;
+        homeIsNew = true;
+        resume();
       },
       onViewChange(nextView) {
         view = nextView;

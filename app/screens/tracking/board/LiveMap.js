@@ -152,7 +152,7 @@ export default function LiveMap({ board, style, children }) {
   }, [scene, camera, board.loaded, tasks, drivers]);
 
   useEffect(() => {
-    if (fitRequests > 0) camera.fit(scene.places());
+    if (fitRequests > 0) camera.fit(scene.places().length > 0 ? scene.places() : camera.home());
   }, [scene, camera, fitRequests]);
 
   function press(item) {
