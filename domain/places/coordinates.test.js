@@ -41,6 +41,11 @@ test('reads coordinates as people paste them', () => {
     'https://www.openstreetmap.org/?mlat=47.14&mlon=-9.52#map=9/1.5/2.5',
     'https://www.openstreetmap.org/directions?route=1.5%2C2.5%3B47.14%2C-9.52#map=9/3.5/4.5',
     'https://maps.apple.com/?ll=47.14%2C-9.52',
+    'google.com/maps/dir/1.5,2.5/47.14,-9.52/@3.5,4.5,13z',
+    'Weir Bakery\nhttps://maps.google.com/?q=47.14,-9.52',
+    'https://maps.google.com/?q=47.14, -9.52 back door',
+    '<https://maps.google.com/?q=47.14,-9.52>',
+    'https://maps.apple.com/?q=Weir Bakery&ll=47.14,-9.52',
     'https://www.openstreetmap.org/#map=17/47.14/-9.52',
   ]) {
     assert.equal(read(text), '47.14000, -9.52000', text);
@@ -80,6 +85,7 @@ test('a full Plus Code is its place', () => {
 test('a link that names an address gives that text, and never the middle of its view', () => {
   for (const link of [
     'geo:0,0?q=1+Mill+Lane',
+    'geo:0,0?q=1 Mill Lane',
     'geo:47.1,9.5?q=1%20Mill%20Lane',
     'https://www.google.com/maps/dir/47.10,9.52/1+Mill+Lane/@47.12,9.51,13z',
     'https://www.google.com/maps/place/1+Mill+Lane/@47.12,9.51,13z',

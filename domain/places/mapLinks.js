@@ -1,8 +1,11 @@
 // Links are only read. None is ever opened, so a short link names nothing.
 import { readPlusCode } from './plusCodes.js';
 
-const LINK =
-  /^(?:(?:https?|maps|comgooglemaps|waze):\/\/|(?:geo|google\.navigation):|(?:www|maps)\.[a-z.]+\/)/i;
+const SCHEME = String.raw`(?:https?|maps|comgooglemaps|waze)://|(?:geo|google\.navigation): ?`;
+const BARE_HOST = String.raw`(?:www|maps|google|waze|bing|yandex|openstreetmap|plus)\.[a-z.]+/`;
+// A link ends at a space, unless that is before a further parameter, in a label's brackets or between coordinates.
+const REST = String.raw`(?:.*(?:&\w+=|/@))?(?:\([^()]*\)|, (?=-?\d+\.\d)|[^\s>])*`;
+const LINK = new RegExp(String.raw`(?:<|(?<!\S))((?:${SCHEME}|${BARE_HOST})${REST})>?`, 'i');
 const DEGREES = String.raw`(-?\d{1,3}(?:\.\d+)?)`;
 // Also as Google's "loc:47.1,9.5" and "Depot@47.1,9.5", Waze's "ll.47.1,9.5" and Bing's "pos.47.1_9.5_Depot".
 const PAIR = new RegExp(
@@ -81,13 +84,22 @@ function statementsOf(link) {
 }
 
 /**
- * Null unless the text is a link. Otherwise `{pin, text, view}`, any of which may be null: the point that it marks or
- * leads to, the address that it names, and the middle of the map that it shows.
+ * Null unless the text holds a link. Otherwise `{pin, text, view}`, any of which may be null: the point that it marks
+ * or leads to, the address that it names, and the middle of the map that it shows. Map apps share a link with words
+ * `beside` it. Those are part of the `text`, and are all there is to read if the link says nothing.
  */
 export function readMapLink(typed) {
-  const link = typed.trim();
-  if (!LINK.test(link)) return null;
-  const { place, view } = statementsOf(link);
-  const text = place.find((statement) => statement && !PAIR.test(statement)) ?? null;
-  return { pin: firstPointIn(place), text, view: firstPointIn(view) };
+  const link = LINK.exec(typed)?.[1];
+  if (!link) return null;
+  const statements = statementsOf(link);
+  const [pin, view] = [statements.place, statements.view].map(firstPointIn);
+  const named = statements.place.find((statement) => statement && !PAIR.test(statement)) ?? '';
+  const withLinkAs = (words) =>
+    typed
+      .replace(LINK, () => words)
+      .trim()
+      .replace(/\s*\n\s*/g, ', ');
+  const beside = withLinkAs('');
+  if (beside && !pin && !view && !named) return null;
+  return { pin, text: withLinkAs(named) || null, view, beside };
 }

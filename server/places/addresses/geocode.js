@@ -99,8 +99,11 @@ async function search(app, org, text, view) {
   });
 }
 
-async function searchLink(app, org, { pin, text, view }) {
-  if (pin) return [pinItem(pin, { sure: true })];
+async function searchLink(app, org, { pin, text, view, beside }) {
+  if (pin)
+    return [
+      pinItem(pin, { sure: true, ...(beside && { completed: `${beside} (${formatCoordinates(pin)})` }) }),
+    ];
   if (!text) return view ? [pinItem(view)] : [];
   const items = await geocode(app, org, text, view);
   if (!view || items[0]?.approximate === false) return items;

@@ -37,6 +37,7 @@ export const SURE = {
   '1200 North Persimmon Avenue Suite 12, Springfield, IL 62701, USA':
     '1200 N Persimmon Ave, Suite 12, 62701 Springfield',
   'https://www.google.com/maps/dir/47.10,9.52/47.1410,9.5209/@47.12,9.51,13z': '47.14100, 9.52090',
+  'Föhrengässle 8, Vaduz https://maps.app.goo.gl/abc': 'Föhrengässle 8, 9490 Vaduz',
   '8FVF4GRC+C9': '47.14106, 9.52094',
 };
 
@@ -74,5 +75,6 @@ export const COMPLETED = {
   '99 Quince Street, Galway': '99 Quince Street, Galway',
   'Flat 3, 9 Nowhere Row, Limerick': 'Flat 3, 9 Nowhere Row, Limerick',
   'Bergweg 7, 9495 Triesen': 'Bergweg 7, 9495 Triesen',
+  'Weir Bakery\nhttps://maps.google.com/?q=47.14,9.52': 'Weir Bakery (47.14000, 9.52000)',
   limerick: 'Limerick, Munster, Ireland',
 };
