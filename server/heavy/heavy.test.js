@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import http from 'node:http';
 import { before, describe, test } from 'node:test';
 import { setImmediate as settled } from 'node:timers/promises';
+import { promisify } from 'node:util';
 import { MAX_STEPS } from '../../domain/tasks/schemas.js';
 import { HOUR, toIso } from '../clock.js';
 import { PAGE_BYTES } from '../db/paging.js';
@@ -177,4 +179,16 @@ onBothDatabases('heavy requests', (server) => {
     await org.admin.refused('too_large', 'GET', `/users/${driver.id}/trail`);
     await org.admin.get(`/users/${driver.id}/trail?from=${toIso(from + 3 * HOUR)}`);
   });
+});
+
+test('a child process never asks for a higher priority than its server has', async () => {
+  const lowestServer = `
+    import { getPriority, setPriority } from 'node:os';
+    import { forkAtLowPriority } from '${import.meta.resolve('./processes.js')}';
+    setPriority(19);
+    const child = forkAtLowPriority('unused', [], { execArgv: ['-e', 'process.on("message", () => {})'] });
+    process.stdout.write(String(getPriority(child.pid)));
+    child.kill();`;
+  const { stdout } = await promisify(execFile)(process.execPath, ['--input-type=module', '-e', lowestServer]);
+  assert.equal(stdout, '19');
 });

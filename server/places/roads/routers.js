@@ -1,21 +1,15 @@
-import { fork } from 'node:child_process';
-import { constants, setPriority } from 'node:os';
 import { MINUTE, SECOND } from '../../clock.js';
+import { forkAtLowPriority } from '../../heavy/processes.js';
 
 const IDLE_MS = 5 * MINUTE;
 const LONGEST_ANSWER_MS = 30 * SECOND;
 
 function startRouter(folder) {
-  const child = fork(new URL('./routerProcess.js', import.meta.url), [folder], {
+  const child = forkAtLowPriority(new URL('./routerProcess.js', import.meta.url), [folder], {
     execArgv: [],
     env: { ...process.env, UV_THREADPOOL_SIZE: '1' },
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
   });
-  try {
-    if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
-  } catch {
-    // The server itself runs lower still.
-  }
   let waiting, timer;
   const stop = () => child.kill('SIGKILL');
   function stopAfter(ms) {

@@ -1,7 +1,6 @@
-import { fork } from 'node:child_process';
 import { mkdir, rm, utimes } from 'node:fs/promises';
-import { constants, setPriority } from 'node:os';
 import path from 'node:path';
+import { forkAtLowPriority } from '../../../heavy/processes.js';
 import { OperatorError } from '../../../operatorError.js';
 import { ABANDONED_AFTER_MS, publishMap, removeUnusedMaps, unfinishedFolder } from '../folders.js';
 
@@ -10,13 +9,12 @@ const DISK_FULL = 'The server’s disk is full. Make room, or try a smaller regi
 
 function buildInChild(file, folder, { onProgress, signal }) {
   return new Promise((resolve, reject) => {
-    const child = fork(new URL('./child.js', import.meta.url), [file, folder], {
+    const child = forkAtLowPriority(new URL('./child.js', import.meta.url), [file, folder], {
       // Nearly all that an import allocates is short-lived, and V8 would otherwise let it pile up.
       execArgv: ['--max-semi-space-size=64', '--heap-growing-percent=50'],
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
       signal,
     });
-    if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
     let outcome;
     child.on('message', (message) =>
       message.progress ? onProgress?.(message.progress) : (outcome = message),
