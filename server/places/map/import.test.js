@@ -129,13 +129,17 @@ describe('reading an extract', () => {
 
   test('a file that is not a whole extract is refused, with the cause', async () => {
     const whole = await readFile(await fileOf(testhaven()));
+    const nodes = testhaven().filter(({ type }) => type === 'node');
+    const street = testhaven().find(({ tags }) => tags?.highway);
+    const fullBlock = Array.from({ length: 8000 }, (_, index) => ({ ...street, id: index + 1 }));
     const cases = [
       ['', /is empty/],
       ['<?xml version="1.0"?><osm version="0.6"></osm>', /not an OpenStreetMap .osm.pbf/],
       [gzipSync(whole), /do not zip it/],
       ...[20, 100, whole.length - 1].map((length) => [whole.subarray(0, length), /is cut off/]),
       [Buffer.from(whole).fill(0, 200, 220), /is damaged/],
-      [testhaven().filter(({ type }) => type === 'node'), /holds no streets/],
+      [[...nodes, ...fullBlock], /is cut off/],
+      [nodes, /holds no streets/],
     ];
     for (const [content, sentence] of cases) await assert.rejects(read(await fileOf(content)), sentence);
     const huge = await fileOf(whole);

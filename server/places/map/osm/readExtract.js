@@ -8,6 +8,8 @@ import { OperatorError } from '../../../operatorError.js';
 // The format's own limits.
 const MAX_HEADER_BYTES = 64 * 1024;
 const MAX_BLOCK_BYTES = 32 * 1024 * 1024;
+/** How many objects the common writers put in each block but the last of a type. */
+export const OBJECTS_IN_BLOCK = 8000;
 
 export const NOT_AN_EXTRACT =
   'This is not an OpenStreetMap .osm.pbf file. Download the region in the PBF format, and do not zip it.';
@@ -71,6 +73,9 @@ async function findBlocks(handle) {
   return blocks.slice(1);
 }
 
+// The format has no end mark. Relations come last, so a file that ends on a full block of ways had more to come.
+const stopsAmongWays = (last) => last.length === OBJECTS_IN_BLOCK && last.at(-1).type === 'way';
+
 /** Runs `work({blocks, objectsIn})` on a checked `.osm.pbf`. Objects are as `writeExtract` takes them. */
 export async function withExtract(file, work) {
   const handle = await open(file).catch((error) => {
@@ -81,7 +86,9 @@ export async function withExtract(file, work) {
     return orDamaged(() => parse(bytes, {}));
   }
   try {
-    return await work({ blocks: await findBlocks(handle), objectsIn });
+    const blocks = await findBlocks(handle);
+    if (blocks.length > 0 && stopsAmongWays(await objectsIn(blocks.at(-1)))) throw new OperatorError(CUT_OFF);
+    return await work({ blocks, objectsIn });
   } finally {
     await handle.close();
   }

@@ -2,9 +2,9 @@ import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { deflateSync } from 'node:zlib';
 import Pbf from 'pbf';
+import { OBJECTS_IN_BLOCK } from './readExtract.js';
 
 // Field numbers are those of OpenStreetMap's fileformat.proto and osmformat.proto.
-const OBJECTS_IN_BLOCK = 8000;
 const MEMBER_TYPES = ['node', 'way', 'relation'];
 
 const differences = (numbers) => numbers.map((number, index) => number - (numbers[index - 1] ?? 0));
