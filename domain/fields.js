@@ -56,9 +56,10 @@ export const latitude = degrees('Latitude', 90);
 export const longitude = degrees('Longitude', 180);
 
 /** `lat,lng` in a query string. */
+const POINT_SENTENCE = 'Give a point as latitude,longitude.';
 export const point = z
-  .string()
-  .regex(/^\s*-?[\d.]+\s*,\s*-?[\d.]+\s*$/, 'Give a point as latitude,longitude.')
+  .string(POINT_SENTENCE)
+  .regex(/^\s*-?[\d.]+\s*,\s*-?[\d.]+\s*$/, POINT_SENTENCE)
   .transform((value) => {
     const [lat, lng] = value.split(',').map(Number);
     return { lat, lng };
