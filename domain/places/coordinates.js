@@ -1,5 +1,6 @@
 import { plainDigits } from '../numbers.js';
 import { readMapLink } from './mapLinks.js';
+import { pinAt } from './pin.js';
 import { readPlusCode } from './plusCodes.js';
 
 const NUMBER = String.raw`\d{1,3}(?:[.,]\d+)?`;
@@ -13,10 +14,6 @@ const BARE_PAIR = /^([+-]?\d{1,3}[.,]\d+)°?(?:\s*[,;/]\s*|\s+)([+-]?\d{1,3}[.,]
 
 const toNumber = (text = '0') => Number(text.replace(',', '.'));
 
-function point(lat, lng) {
-  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : null;
-}
-
 function fromLettered(angles) {
   const axes = {};
   for (const [letter, ...parts] of angles) {
@@ -25,7 +22,7 @@ function fromLettered(angles) {
     const size = degrees + minutes / 60 + seconds / 3600;
     axes['NS'.includes(letter) ? 'lat' : 'lng'] = 'SW'.includes(letter) ? -size : size;
   }
-  return point(axes.lat, axes.lng);
+  return pinAt(axes.lat, axes.lng);
 }
 
 /** `{lat, lng}` from decimal degrees, degrees with minutes and seconds, a Plus Code or a map link; otherwise null. */
@@ -45,7 +42,7 @@ export function parseCoordinates(text) {
     .replace(/[″”]|''/g, '"');
 
   const bare = BARE_PAIR.exec(plain);
-  if (bare) return point(toNumber(bare[1]), toNumber(bare[2]));
+  if (bare) return pinAt(toNumber(bare[1]), toNumber(bare[2]));
   // Without a degree sign or decimals, "N7 E20" is a pair of roads.
   if (!/[°.]|\d,\d/.test(plain)) return null;
   const before = LETTERS_BEFORE.exec(plain);

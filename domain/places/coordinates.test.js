@@ -64,6 +64,8 @@ test('leaves addresses and impossible places alone', () => {
     '47.1N 9.5S',
     `47°61'N 9°31'E`,
     'geo:0,0',
+    '0.0, 0.0',
+    '0°N 0°E',
     '4GRC+C9',
     'https://maps.google.com/?q=%E0%A4',
     'https://maps.app.goo.gl/abc',

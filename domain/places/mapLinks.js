@@ -1,4 +1,5 @@
 // Links are only read. None is ever opened, so a short link names nothing.
+import { pinAt } from './pin.js';
 import { readPlusCode } from './plusCodes.js';
 
 const SCHEME = String.raw`(?:https?|maps|comgooglemaps|waze)://|(?:geo|google\.navigation): ?`;
@@ -24,8 +25,7 @@ function decoded(text = '') {
 
 function pointIn(text) {
   const [lat, lng] = PAIR.exec(text)?.slice(1).map(Number) ?? [];
-  // "geo:0,0" is how a link says that it has no coordinates.
-  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat || lng) ? { lat, lng } : readPlusCode(text);
+  return pinAt(lat, lng) ?? readPlusCode(text);
 }
 
 const firstPointIn = (texts) => texts.map(pointIn).find(Boolean) ?? null;
