@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { execFileSync, spawn, spawnSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { chmodSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import https from 'node:https';
@@ -9,6 +10,7 @@ import path from 'node:path';
 import { json } from 'node:stream/consumers';
 import { after, describe, test } from 'node:test';
 import WebSocket from 'ws';
+import { MAP_PART_BYTES } from '../../domain/places/mapFile.js';
 import { runPostgresTool } from '../backup/postgresTools.js';
 import { startServer } from '../serve.js';
 import { runCommand } from './command.js';
@@ -46,9 +48,10 @@ describe('TLS', () => {
     return response.resume();
   }
 
-  async function post(url, body, headers) {
-    const encoded = body instanceof FormData ? new Response(body) : Response.json(body);
-    const options = { method: 'POST', ca, headers: { ...Object.fromEntries(encoded.headers), ...headers } };
+  async function post(url, body, headers, method = 'POST') {
+    const encoded =
+      body instanceof FormData || body instanceof Blob ? new Response(body) : Response.json(body);
+    const options = { method, ca, headers: { ...Object.fromEntries(encoded.headers), ...headers } };
     const bytes = Buffer.from(await encoded.arrayBuffer());
     const [response] = await once(https.request(url, options).end(bytes), 'response');
     return { status: response.statusCode, body: await json(response) };
@@ -121,12 +124,12 @@ describe('TLS', () => {
     return url;
   }
 
-  test('nginx logs that the server is down, and no token', NEEDS_NGINX, async (t) => {
+  test('nginx logs that the server is down, and no token or position', NEEDS_NGINX, async (t) => {
     const broken = net.createServer((socket) => socket.destroy()).listen(0, '127.0.0.1');
     await once(broken, 'listening');
     t.after(() => broken.close());
     const url = await startNginx(t, `http://127.0.0.1:${broken.address().port}`);
-    for (const address of ['ws?', 'app/invite?', 'app/setup?', 'app/invite#', 'tasks#']) {
+    for (const address of ['ws?', 'app/invite?', 'app/setup?', 'app/invite#', 'tasks#', 'directions?']) {
       const { statusCode, headers } = await get(`${url}/${address}token=SECRET`, {
         authorization: 'Bearer SECRET',
       });
@@ -142,6 +145,20 @@ describe('TLS', () => {
     await serve(t);
     const url = await startNginx(t, server.url);
     await assertWorksAt(url);
+
+    const part = new Blob([Buffer.alloc(MAP_PART_BYTES, '......OSMHeader')], {
+      type: 'application/octet-stream',
+    });
+    const upload = `${url}/map/uploads/${randomUUID()}?size=${5 * part.size}`;
+    for (let offset = 0; offset < 5 * part.size; offset += part.size) {
+      const { body } = await post(
+        `${upload}&offset=${offset}`,
+        part,
+        { authorization: `Bearer ${admin.token}` },
+        'PUT',
+      );
+      assert.deepEqual(body, { received: offset + part.size });
+    }
 
     const guess = { email: 'nobody@example.com', password: 'guess' };
     const statuses = [];
