@@ -13,6 +13,8 @@ import { utcMinutesOf } from './zones.js';
 
 // Up to this many matches are fetched by id; with more, walking the list in order fills a page sooner.
 export const FEW_MATCHES = 2000;
+// A short word with more uses than this soon shows in a scan that its matches are not few.
+const RARE_USES = 10 * FEW_MATCHES;
 const UNSAMPLED_MINUTE = -1;
 const COLUMNS = ['taskId', 'orgId', 'priority', 'windowStart', 'lat', 'lng', 'searchText'];
 
@@ -39,10 +41,35 @@ function trigramsOf(word) {
   return letters.slice(2).map((_, at) => letters.slice(at, at + 3).join(''));
 }
 
-/** PostgreSQL turns to its trigrams for any `like`. SQLite has to be asked, and a cross join makes it start there. */
-function rowsToSearch(db, q = '') {
-  const trigrams = searchWords(q).flatMap(trigramsOf);
-  if (isPostgres(db) || trigrams.length === 0) return db.selectFrom('task_search');
+/** The rows that hold a word of one or two letters, as the uses of the trigrams that begin with it. */
+const usesOf = (db, word) =>
+  db
+    .selectFrom('task_trigram_uses')
+    .select('doc')
+    .where((eb) => eb.between('term', word, `${word}\u{10ffff}\u{10ffff}`))
+    .limit(RARE_USES)
+    .as('uses');
+
+async function rareShortWord(db, words) {
+  for (const word of words.filter((each) => trigramsOf(each).length === 0)) {
+    const { count } = await db
+      .selectFrom(usesOf(db, word))
+      .select(db.fn.countAll().as('count'))
+      .executeTakeFirst();
+    if (count < RARE_USES) return word;
+  }
+}
+
+/** SQLite has to be asked for its trigrams, and a cross join makes it start there. */
+function rowsToSearch(db, words, rareWord) {
+  if (rareWord) {
+    return db
+      .selectFrom(usesOf(db, rareWord))
+      .crossJoin('task_search')
+      .whereRef('task_search.id', '=', 'doc');
+  }
+  const trigrams = words.flatMap(trigramsOf);
+  if (trigrams.length === 0) return db.selectFrom('task_search');
   return db
     .selectFrom('task_trigrams')
     .crossJoin('task_search')
@@ -54,7 +81,9 @@ function rowsToSearch(db, q = '') {
 export async function searchCandidates(db, orgId, query) {
   const { q, priority, maxKm, timeFrom, timeTo, weekdays } = query;
   if (!(q || priority || maxKm || timeFrom || timeTo || weekdays)) return null;
-  const rows = await narrow(rowsToSearch(db, q), [
+  // PostgreSQL turns to its trigrams for any `like`.
+  const words = isPostgres(db) ? [] : searchWords(q ?? '');
+  const rows = await narrow(rowsToSearch(db, words, await rareShortWord(db, words)), [
     ['orgId', '=', orgId],
     (timeFrom || timeTo) && [isAmong(db, sql.ref('startMinute'), [UNSAMPLED_MINUTE, ...utcMinutesOf(query)])],
     // Both indexes begin with the priority.

@@ -121,7 +121,8 @@ async function everyPage(db, list, user, query) {
   let cursor;
   do {
     const page = await listTasks(db, list, user, { ...query, limit: 40, cursor });
-    items.push(...page.items);
+    // As a client gets them, without the fields that these sparse tasks lack.
+    items.push(...JSON.parse(JSON.stringify(page.items)));
     cursor = page.next;
   } while (cursor);
   return items;

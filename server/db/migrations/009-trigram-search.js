@@ -37,15 +37,20 @@ async function fillSearchTable(db) {
   await insert.expression(editedSince).execute();
 }
 
-const ADD_TEXT = 'insert into task_trigrams (rowid, "searchText") values (new.id, new."searchText");';
+// With two spaces after the text, each of its letters begins a trigram.
+const padded = (row) => `${row}.id, ${row}."searchText" || '  '`;
+const ADD_TEXT = `insert into task_trigrams (rowid, "searchText") values (${padded('new')});`;
 const REMOVE_TEXT = `insert into task_trigrams (task_trigrams, rowid, "searchText")
-  values ('delete', old.id, old."searchText");`;
+  values ('delete', ${padded('old')});`;
 
 const SQLITE_TRIGRAMS = [
+  'drop table if exists task_trigram_uses',
   'drop table if exists task_trigrams',
-  `create virtual table task_trigrams using fts5("searchText", content = task_search, content_rowid = id,
+  `create virtual table task_trigrams using fts5("searchText", content = '',
     tokenize = 'trigram case_sensitive 1', detail = none, columnsize = 0)`,
-  `insert into task_trigrams (task_trigrams) values ('rebuild'), ('optimize')`,
+  'create virtual table task_trigram_uses using fts5vocab(task_trigrams, instance)',
+  `insert into task_trigrams (rowid, "searchText") select ${padded('task_search')} from task_search order by id`,
+  `insert into task_trigrams (task_trigrams) values ('optimize')`,
   `create trigger task_search_insert after insert on task_search begin ${ADD_TEXT} end`,
   `create trigger task_search_update after update on task_search begin ${REMOVE_TEXT} ${ADD_TEXT} end`,
   `create trigger task_search_delete after delete on task_search begin ${REMOVE_TEXT} end`,
