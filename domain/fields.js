@@ -36,6 +36,8 @@ export const choice = (label, values) =>
 export const list = (label, item, max) =>
   z.array(item, { error: `${label} must be a list.` }).max(max, `${label} can be ${max} at most.`);
 
+export const allDifferent = (values) => new Set(values).size === values.length;
+
 export const id = z.string({ error: 'An id is required.' }).regex(/^[\w.-]{1,128}$/, 'That is not an id.');
 
 /** An ISO 8601 time with any offset, given back in UTC with milliseconds. */

@@ -1,5 +1,5 @@
 import iso4217 from 'currency-codes';
-import { plainDigits } from './numbers.js';
+import { splitNumber } from './numbers.js';
 
 export const MAX_AMOUNT_MINOR = 999_999_999_999;
 
@@ -7,27 +7,13 @@ const DIGITS = new Map(iso4217.data.map(({ code, digits }) => [code, digits]));
 
 export const CURRENCIES = [...DIGITS.keys()];
 export const isCurrency = (code) => DIGITS.has(code);
-
-const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
-const GROUPED = /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$|^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/;
-
-function splitAmount(number, digits) {
-  const plain = number.match(PLAIN);
-  const grouped = number.match(GROUPED);
-  // "1,234" fits both forms. It can only mean thousands where the currency has no decimals.
-  if (grouped && (!plain || digits === 0)) {
-    return { whole: (grouped[1] ?? grouped[3]).replace(/\D/g, ''), fraction: grouped[2] ?? grouped[4] ?? '' };
-  }
-  return plain && /\d/.test(number) ? { whole: plain[1], fraction: plain[2] ?? '' } : null;
-}
+export const currencyDigits = (code) => DIGITS.get(code);
 
 /** Reads an amount as people type it (`12.50`, `12,50`, `1 234,50`). Gives `{amountMinor}` or `{error}`. */
 export function parseAmount(typed, currency) {
   const digits = DIGITS.get(currency);
   if (digits === undefined) return { error: 'Choose a currency first.' };
-  const signed = plainDigits(typed).replace(/[\s'’]/g, '');
-  const number = signed.replace(/^[-−]/, '');
-  const parts = splitAmount(number, digits);
+  const parts = splitNumber(typed, { wholeOnly: digits === 0 });
   if (!parts) return { error: `Enter an amount such as ${amountText(125 * 10 ** digits, currency)}.` };
   if (parts.fraction.length > digits) {
     const allowed = digits === 0 ? 'no decimals' : `${digits} decimals`;
@@ -35,7 +21,7 @@ export function parseAmount(typed, currency) {
   }
   const size = Number(parts.whole + parts.fraction.padEnd(digits, '0'));
   if (size > MAX_AMOUNT_MINOR) return { error: 'That amount is too large.' };
-  return { amountMinor: number === signed ? size : 0 - size };
+  return { amountMinor: parts.negative ? 0 - size : size };
 }
 
 /** The bare number, as it would be typed: `12.50`. */

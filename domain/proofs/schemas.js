@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {
+  allDifferent,
   choice,
   counter,
   flag,
@@ -22,7 +23,6 @@ export const PROOF_LIMITS = {
   quantity: MAX_QUANTITY,
 };
 
-const allDifferent = (values) => new Set(values).size === values.length;
 const note = optionalText('The note', PROOF_LIMITS.note);
 
 const fix = {

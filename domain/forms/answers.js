@@ -1,0 +1,54 @@
+// A proof's `answers` against the `form` that asked for them. Either may be missing.
+import { ANSWER_KINDS } from './kinds.js';
+
+export const fieldsOf = (form) => form?.fields ?? [];
+export const photoFields = (form) => fieldsOf(form).filter(({ kind }) => kind === 'photo');
+
+export const isSameForm = (one, other) => one?.id === other?.id && one?.version === other?.version;
+
+/** `false` and `0` are answers; blank text is none. */
+export const hasValue = (answer) => answer?.value != null && String(answer.value).trim() !== '';
+
+export const answerTo = (field, answers) => answers?.find(({ fieldId }) => fieldId === field.id);
+
+/** The required fields that have no answer. A photo that was taken and then lost counts as one. */
+export const unanswered = (form, answers) =>
+  fieldsOf(form).filter((field) => {
+    const answer = answerTo(field, answers);
+    return field.required && !hasValue(answer) && !(answer?.lost && field.kind === 'photo');
+  });
+
+/** A proof's answers as they are stored, and `problems`: sentences by field, empty if they fit the form. */
+export function readAnswers(form, proof) {
+  const [answers, problems] = [[], {}];
+  if (!proof.answers) return { answers, problems };
+  for (const [index, answer] of proof.answers.entries()) {
+    const { fieldId, value, scanned, lost } = answer;
+    const field = fieldsOf(form).find(({ id }) => id === fieldId);
+    if (!field) {
+      problems[`answers.${index}.fieldId`] = 'An answer is for a question that this task does not have.';
+    } else if (hasValue(answer)) {
+      const { data, error } = ANSWER_KINDS[field.kind].schema(field, proof).safeParse(value);
+      if (error) problems[`answers.${index}.value`] = error.issues[0].message;
+      answers.push({ fieldId, value: data, ...(field.kind === 'barcode' && scanned != null && { scanned }) });
+    } else if (lost && field.kind === 'photo') {
+      answers.push({ fieldId, value: null, lost });
+    }
+  }
+  const [lacking] = unanswered(form, proof.answers);
+  if (lacking) problems.answers = `“${lacking.label}” is required.`;
+  return { answers, problems };
+}
+
+export const hasFlaggedAnswer = ({ form, answers }) =>
+  fieldsOf(form).some((field) => {
+    const answer = answerTo(field, answers);
+    return hasValue(answer) && Boolean(ANSWER_KINDS[field.kind].flagged?.(answer, field));
+  });
+
+/** Why answers to `form` cannot complete a task that now has `currentForm` by themselves, or null when they can. */
+export function answersReviewReason(currentForm, { form, answers }) {
+  if (unanswered(form, answers).length > 0) return 'answers_missing';
+  if (answers.some(({ lost }) => lost)) return 'photo_lost';
+  return unanswered(currentForm, answers).length > 0 ? 'form_edited' : null;
+}
