@@ -52,7 +52,17 @@ export const radii = { control: 10, card: 16, dialog: 20, pill: 20, banner: 40, 
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 };
 
-export const sizes = { target: 48, input: 50, content: 720, form: 440, wide: 1024, roomy: 360, tall: 700 };
+export const sizes = {
+  target: 48,
+  input: 50,
+  content: 720,
+  form: 440,
+  wide: 1024,
+  roomy: 360,
+  tall: 700,
+  byMouse: { control: 32, row: 30, typed: 14 },
+  byTouch: { control: 44, row: 44, typed: 16 },
+};
 
 /** The most that large text multiplies a size. Like the platforms' own styles, what is already big grows less. */
 export const textGrowth = { pinned: 1.3, title: 1.5, section: 1.8 };

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { colors, sizes, space, type } from '../../constants/theme';
 import FieldFrame from './FieldFrame';
+import { deskSizes } from '../ui/deskSizes';
 import IconButton from '../ui/IconButton';
 import { usePinnedGrowth } from '../ui/Pinned';
 
@@ -13,6 +14,7 @@ export default function Field({
   hint,
   error,
   trailing,
+  dense,
   style,
   inputStyle,
   inputRef,
@@ -34,7 +36,10 @@ export default function Field({
     />
   );
   return (
-    <FieldFrame {...{ label, hideLabel, icon, hint, error, focused, style }} trailing={trailing ?? reveal}>
+    <FieldFrame
+      {...{ label, hideLabel, icon, hint, error, focused, dense, style }}
+      trailing={trailing ?? reveal}
+    >
       <TextInput
         ref={inputRef}
         aria-label={label}
@@ -54,7 +59,7 @@ export default function Field({
         maxFontSizeMultiplier={usePinnedGrowth()}
         keyboardAppearance="dark"
         {...(secret && { secureTextEntry: !revealed, autoCapitalize: 'none', autoCorrect: false })}
-        style={[styles.input, input.multiline && styles.multiline, inputStyle]}
+        style={[styles.input, dense && styles.dense, input.multiline && styles.multiline, inputStyle]}
         {...input}
       />
     </FieldFrame>
@@ -72,5 +77,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  dense: { minHeight: deskSizes.control, paddingHorizontal: space.sm, fontSize: deskSizes.typed },
   multiline: { minHeight: 96, paddingVertical: space.md, textAlignVertical: 'top' },
 });

@@ -20,6 +20,7 @@ export default function FieldFrame({
   hint,
   error,
   focused,
+  dense,
   trailing,
   style,
   children,
@@ -27,8 +28,15 @@ export default function FieldFrame({
   return (
     <View style={[styles.field, style]}>
       {!hideLabel && <Text variant="label">{label}</Text>}
-      <View style={[styles.box, focused && styles.focused, error && styles.invalid]}>
-        {icon && <Icon name={icon} color={colors.label} style={styles.icon} />}
+      <View style={[styles.box, dense && styles.dense, focused && styles.focused, error && styles.invalid]}>
+        {icon && (
+          <Icon
+            name={icon}
+            size={dense ? 16 : 20}
+            color={colors.label}
+            style={dense ? styles.denseIcon : styles.icon}
+          />
+        )}
         {children}
         {trailing}
       </View>
@@ -52,4 +60,6 @@ const styles = StyleSheet.create({
   focused: { borderColor: colors.accent, boxShadow: `0 0 0 2px ${colors.accentRule}` },
   invalid: { borderColor: colors.danger },
   icon: { marginLeft: space.md, marginTop: 14 },
+  dense: { minHeight: 0, alignItems: 'center' },
+  denseIcon: { marginLeft: space.sm },
 });

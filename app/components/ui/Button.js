@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, radii, sizes, space } from '../../constants/theme';
+import { deskSizes } from './deskSizes';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -10,6 +11,7 @@ const VARIANTS = {
   secondary: { edge: colors.accent, ink: colors.text },
   danger: { ground: colors.dangerFill, edge: colors.dangerFill, ink: colors.text },
   dangerOutline: { edge: colors.danger, ink: colors.danger },
+  quiet: { edge: colors.controlBorder, ink: colors.text },
   link: { edge: 'transparent', ink: colors.accent },
 };
 
@@ -19,7 +21,8 @@ export default function Button({
   variant = 'primary',
   loading,
   disabled,
-  compact,
+  dense,
+  compact = dense,
   style,
   ...rest
 }) {
@@ -35,12 +38,17 @@ export default function Button({
         styles.button,
         compact && styles.compact,
         (compact || cramped) && styles.snug,
+        dense && styles.dense,
         { backgroundColor: ground, borderColor: edge },
         style,
       ]}
       {...rest}
     >
-      {loading ? <ActivityIndicator aria-hidden color={ink} /> : icon && <Icon name={icon} color={ink} />}
+      {loading ? (
+        <ActivityIndicator aria-hidden color={ink} />
+      ) : (
+        icon && <Icon name={icon} size={dense ? 16 : 20} color={ink} />
+      )}
       <Text variant={compact ? 'strong' : 'button'} color={ink} center style={styles.title}>
         {title}
       </Text>
@@ -63,5 +71,6 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: sizes.target },
   snug: { paddingHorizontal: space.md },
+  dense: { minHeight: deskSizes.control, gap: 6, paddingHorizontal: 10, paddingVertical: 0 },
   title: { flexShrink: 1 },
 });

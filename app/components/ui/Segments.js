@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, space } from '../../constants/theme';
 import CountBadge from './CountBadge';
+import { deskSizes } from './deskSizes';
 import Text from './Text';
 import Touchable from './Touchable';
 
 /** One choice of a few: `options` are `{value, label, count?}`. */
-export default function Segments({ label, options, value, onChange, style }) {
+export default function Segments({ label, options, value, onChange, dense, style }) {
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
@@ -17,7 +18,7 @@ export default function Segments({ label, options, value, onChange, style }) {
             aria-label={option.count ? `${option.label}, ${option.count}` : option.label}
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && styles.chosen]}
+            style={[styles.segment, dense && styles.dense, chosen && styles.chosen]}
           >
             <Text
               variant="strong"
@@ -57,6 +58,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  dense: { minHeight: deskSizes.control - 2, paddingHorizontal: space.md },
   chosen: { backgroundColor: colors.banner, borderColor: colors.accentRule },
   label: { flexShrink: 1 },
 });

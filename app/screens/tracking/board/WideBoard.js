@@ -1,69 +1,20 @@
 import { useEffect, useRef } from 'react';
 import { Platform, StyleSheet, View, useWindowDimensions } from 'react-native';
 import Button from '../../../components/ui/Button';
-import IconButton from '../../../components/ui/IconButton';
-import Row from '../../../components/ui/Row';
 import Screen from '../../../components/frame/Screen';
-import Text from '../../../components/ui/Text';
-import { colors, radii, space } from '../../../constants/theme';
+import { space } from '../../../constants/theme';
 import { goTo } from '../../../services/navigation.service';
-import { closeSelection, selectTask, setPane, useBoard } from '../../../stores/board';
-import TaskPanel from '../../tasks/detail/TaskPanel';
-import ActivityFeed from './ActivityFeed';
+import { closeSelection, setPane, useBoard } from '../../../stores/board';
+import BoardDetail from './BoardDetail';
 import BoardSearch from './BoardSearch';
 import Counters from './Counters';
 import DriverList from './DriverList';
-import DriverPanel, { DriverHeading } from './DriverPanel';
-import LiveMap from './LiveMap';
-import MapNotes from './MapNotes';
+import MapColumn from './MapColumn';
 import PaneSwitch from './PaneSwitch';
 import TaskList from './TaskList';
 import useBoardData from './useBoardData';
 
 const ROOMY = 1280;
-
-const openEventTask = (event) => selectTask(event.taskId, 'map');
-const openDriverTask = (task) => selectTask(task.id, 'list', { keepDriver: true });
-
-function PaneHeading({ title, children }) {
-  return (
-    <Row spread style={styles.heading}>
-      <Text variant="label" role="heading" aria-level={2} numberOfLines={1} style={styles.fill}>
-        {title}
-      </Text>
-      {children}
-    </Row>
-  );
-}
-
-function Detail({ taskId, driver }) {
-  const close = <IconButton icon="close" label="Close detail" onPress={closeSelection} />;
-  if (taskId) {
-    const back = driver && (
-      <IconButton icon="arrow-back" label={`Back to ${driver.name}`} onPress={closeSelection} />
-    );
-    return (
-      <>
-        <PaneHeading title="Task">{back ?? close}</PaneHeading>
-        <TaskPanel key={taskId} taskId={taskId} showMap={false} />
-      </>
-    );
-  }
-  if (driver) {
-    return (
-      <>
-        <DriverHeading driver={driver}>{close}</DriverHeading>
-        <DriverPanel key={driver.id} driver={driver} onOpenTask={openDriverTask} />
-      </>
-    );
-  }
-  return (
-    <>
-      <PaneHeading title="Activity" />
-      <ActivityFeed arrowKeys onOpen={openEventTask} />
-    </>
-  );
-}
 
 /** List, map and detail side by side. The detail pane holds the activity feed while nothing is selected. */
 export default function WideBoard() {
@@ -122,9 +73,7 @@ export default function WideBoard() {
           </View>
           {pane === 'tasks' ? <TaskList board={board} /> : <DriverList board={board} arrowKeys />}
         </View>
-        <LiveMap board={board} style={styles.map}>
-          <MapNotes />
-        </LiveMap>
+        <MapColumn board={board} />
         <View
           ref={detail}
           role="region"
@@ -132,7 +81,7 @@ export default function WideBoard() {
           tabIndex={-1}
           style={{ width: (roomy ? 360 : 310) * fontScale }}
         >
-          <Detail taskId={taskId} driver={board.selectedDriver} />
+          <BoardDetail board={board} />
         </View>
       </View>
     </Screen>
@@ -140,16 +89,7 @@ export default function WideBoard() {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   newTask: { marginRight: space.md },
   panes: { flex: 1, flexDirection: 'row', paddingTop: space.sm },
   controls: { gap: space.sm, paddingBottom: space.sm, paddingHorizontal: space.gutter },
-  map: {
-    flex: 1,
-    marginBottom: space.gutter,
-    borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-  },
-  heading: { minHeight: 48, paddingLeft: space.gutter, paddingRight: space.sm },
 });

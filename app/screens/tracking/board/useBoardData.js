@@ -11,6 +11,7 @@ import { useBoard } from '../../../stores/board';
 import { NO_FILTERS, filtersToQuery, useFilters } from '../../../stores/filters';
 import { usePositions } from '../../../stores/positions';
 import { COUNTERS, describeDrivers, searchBoard } from './boardModel';
+import useBoardDay from './useBoardDay';
 import useToday from './useToday';
 
 const NONE = [];
@@ -72,6 +73,7 @@ export default function useBoardData() {
   const search = useBoard((board) => board.search);
   const counter = useBoard((board) => board.counter);
   const driverId = useBoard((board) => board.driverId);
+  const day = useBoardDay();
   const feed = usePositionFeed();
   const { today, list } = useLists(filters);
   const users = useUsers();
@@ -111,6 +113,7 @@ export default function useBoardData() {
   );
 
   return {
+    day,
     list,
     users,
     loaded: Boolean(list.data && users.data) && !feed.isPending,

@@ -1,0 +1,3 @@
+import { sizes } from '../../constants/theme';
+
+export const deskSizes = window.matchMedia('(pointer: coarse)').matches ? sizes.byTouch : sizes.byMouse;

@@ -1,0 +1,16 @@
+import Groups from '../../fleet/Groups';
+import Vehicles from '../../fleet/Vehicles';
+import MapAdmin from '../../places/MapAdmin';
+import General from './General';
+import People from './People';
+
+/** Admin opens on the first. One that is `broad` takes a desk's whole width, as a table needs. */
+export const SECTIONS = [
+  { value: 'people', group: 'Team', label: 'People', icon: 'person-outline', Content: People, broad: true },
+  { value: 'groups', group: 'Team', label: 'Groups', icon: 'people-outline', Content: Groups },
+  { value: 'vehicles', group: 'Team', label: 'Vehicles', icon: 'car-outline', Content: Vehicles },
+
+  { value: 'map', group: 'Work', label: 'Map', icon: 'map-outline', Content: MapAdmin },
+
+  { value: 'general', group: 'Firm', label: 'General', icon: 'business-outline', Content: General },
+];
