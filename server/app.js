@@ -11,6 +11,7 @@ import userRoutes from './accounts/userRoutes.js';
 import { MINUTE, SECOND } from './clock.js';
 import { watchClock } from './clockJumps.js';
 import { openStore } from './db/store.js';
+import { createLegTimes } from './estimates/legTimes.js';
 import estimateRoutes from './estimates/routes.js';
 import fleetRoutes from './fleet/routes.js';
 import { createReadTurns } from './heavy/reads.js';
@@ -88,6 +89,7 @@ async function addServices(app, config) {
   app.decorate('jobs', createJobs(app));
   app.decorate('maps', await createMaps(app));
   app.decorate('roads', await createRoads(app));
+  app.decorate('legs', createLegTimes(app));
   await watchClock(app);
 }
 

@@ -10,6 +10,10 @@ export function straightLeg(from, to) {
   return { distanceKm: km, minutes: (km / TOWN_SPEED_KMH) * 60, basis: 'straight' };
 }
 
+/** A drive is by `roads` only if all its legs are. */
+export const basisOf = (legs) =>
+  legs.length > 0 && legs.every(({ basis }) => basis === 'roads') ? 'roads' : 'straight';
+
 // A map's bounds are those of its streets, and the outermost doors stand beyond them.
 const MARGIN_DEGREES = 0.002;
 

@@ -11,8 +11,8 @@ const HOLDS_KM = 0.15;
 const STANDS_IN_KM = 2;
 
 /**
- * Gives `measure(orgId, legs)`, which resolves to a function from each `{from, to}` to its distance and time. A leg
- * between two tasks is routed once, so a moving driver costs one route at a time however many stops they have.
+ * `app.legs`: the `{distanceKm, minutes, basis}` of drives, remembered. A leg between two places is routed once, so a
+ * moving driver costs one route at a time however many stops they have.
  */
 export function createLegTimes({ roads, maps }) {
   const known = new LRUCache({ maxSize: 100_000, sizeCalculation: () => 1 });
@@ -25,32 +25,49 @@ export function createLegTimes({ roads, maps }) {
     const holds = found && found.mapId === maps.current()?.id && distanceKm(found, leg.from) <= withinKm;
     return holds ? found.measured : null;
   }
+  const needsRoute = (leg) => roads.covers(leg.from) && roads.covers(leg.to) && !recall(leg, HOLDS_KM);
+  const bestKnown = (leg) => recall(leg, STANDS_IN_KM) ?? straightLeg(leg.from, leg.to);
+
+  async function route(orgId, leg) {
+    const { from, to } = leg;
+    const mapId = maps.current()?.id;
+    const measured = await roads.leg({ owner: orgId }, from, to);
+    known.set(keyOf(leg), { lat: from.lat, lng: from.lng, mapId, measured });
+    return measured;
+  }
 
   // One at a time, which leaves the organisation a router for directions.
   async function workThrough(orgId, waiting) {
     try {
-      for (const [key, { from, to }] of waiting) {
-        const mapId = maps.current()?.id;
+      for (const [key, leg] of waiting) {
         waiting.delete(key);
-        const measured = await roads.leg({ owner: orgId }, from, to);
-        known.set(key, { lat: from.lat, lng: from.lng, mapId, measured });
+        await route(orgId, leg);
       }
     } finally {
       queues.delete(orgId);
     }
   }
 
-  return async function measure(orgId, legs) {
-    const due = legs.filter(
-      (leg) => roads.covers(leg.from) && roads.covers(leg.to) && !recall(leg, HOLDS_KM),
-    );
-    if (due.length > 0) {
-      if (!queues.has(orgId)) queues.set(orgId, { waiting: new Map() });
-      const queue = queues.get(orgId);
-      for (const leg of due) queue.waiting.set(keyOf(leg), leg);
-      queue.done ??= workThrough(orgId, queue.waiting);
-      await Promise.race([queue.done, sleep(PATIENCE_MS, null, { ref: false })]);
-    }
-    return (leg) => recall(leg, STANDS_IN_KM) ?? straightLeg(leg.from, leg.to);
+  return {
+    /** The leg from each place to the next, however long the routing takes. */
+    async along(orgId, places) {
+      const legs = [];
+      for (const leg of places.slice(1).map((to, index) => ({ from: places[index], to })))
+        legs.push(needsRoute(leg) ? await route(orgId, leg) : bestKnown(leg));
+      return legs;
+    },
+
+    /** Routes each `{from, to}` for a short while, and resolves to a function from one to the best that is known. */
+    async measure(orgId, legs) {
+      const due = legs.filter(needsRoute);
+      if (due.length > 0) {
+        if (!queues.has(orgId)) queues.set(orgId, { waiting: new Map() });
+        const queue = queues.get(orgId);
+        for (const leg of due) queue.waiting.set(keyOf(leg), leg);
+        queue.done ??= workThrough(orgId, queue.waiting);
+        await Promise.race([queue.done, sleep(PATIENCE_MS, null, { ref: false })]);
+      }
+      return bestKnown;
+    },
   };
 }

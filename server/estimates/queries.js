@@ -6,7 +6,6 @@ import { punctuality } from '../../domain/tracking/punctuality.js';
 import { HOUR, toIso, toMs } from '../clock.js';
 import { tasksWithStatus, toTask } from '../tasks/rows.js';
 import { rowsOfDrivers, rowsOfOrg } from '../tracking/rows.js';
-import { createLegTimes } from './legTimes.js';
 
 const LONGEST_DAY_MS = 25 * HOUR;
 
@@ -51,8 +50,6 @@ function byDriver(tasks) {
 
 /** Gives `readEstimates(caller, user)`: the items of `GET /estimates`, from which every ETA comes. */
 export function createEstimates(app) {
-  const measure = createLegTimes(app);
-
   return async function readEstimates(caller, user) {
     const now = app.clock.now();
     const tasks = await app.readInTurn(caller, (db) => dueTasks(db, user, now));
@@ -62,7 +59,7 @@ export function createEstimates(app) {
       const row = rows.get(stops[0].assigneeId);
       return { stops, row, legs: legsAhead(stops, row, now) };
     });
-    const measured = await measure(
+    const measured = await app.legs.measure(
       user.orgId,
       days.flatMap(({ legs }) => legs),
     );
