@@ -25,6 +25,11 @@ export const wholeNumber = (label, min, max) => {
   return z.int({ error }).min(min, error).max(max, error);
 };
 
+export const amount = (label, max) => {
+  const error = `${label} must be a number from 0 to ${max}.`;
+  return z.number({ error }).min(0, error).max(max, error);
+};
+
 /** A task's `version` or `attempt`, which has to fit a database integer. */
 export const counter = (label) => wholeNumber(label, 0, 2 ** 31 - 1);
 

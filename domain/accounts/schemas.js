@@ -1,6 +1,19 @@
 import * as z from 'zod';
 import { ROLES } from './access.js';
-import { choice, email, flag, id, list, text, time, timeZone, wholeNumber } from '../fields.js';
+import {
+  choice,
+  email,
+  flag,
+  id,
+  latitude,
+  list,
+  longitude,
+  optionalText,
+  text,
+  time,
+  timeZone,
+  wholeNumber,
+} from '../fields.js';
 import { PAUSE_REASONS } from '../tracking/workday.js';
 
 const typedPassword = z
@@ -14,6 +27,7 @@ const newPassword = z
 const linkToken = text('The link’s token', 1, 500);
 const displayName = text('Name', 1, 80);
 const orgName = text('Organisation name', 1, 80);
+const phone = optionalText('Phone', 40);
 const role = choice('Role', ROLES);
 const groupIds = list('Groups', id, 100);
 
@@ -42,11 +56,12 @@ export const settingsSchema = z
   })
   .partial();
 
-export const newUserSchema = z.object({ email, displayName, role, groupIds: groupIds.optional() });
+export const newUserSchema = z.object({ email, displayName, phone, role, groupIds: groupIds.optional() });
 export const userChangeSchema = z
   .object({
     email,
     displayName,
+    phone,
     role,
     groupIds,
     addGroupIds: groupIds,
@@ -59,6 +74,12 @@ export const orgSchema = z.object({
   name: orgName,
   timeZone,
   positionRetentionDays: wholeNumber('Days to keep positions', 1, 3650).nullable(),
+  depot: z
+    .object(
+      { address: text('Address', 1, 300), lat: latitude, lng: longitude },
+      'The depot needs an address and a pin.',
+    )
+    .nullish(),
 });
 export const orgChangeSchema = orgSchema.partial();
 

@@ -3,6 +3,7 @@ import { hasOneCurrency, isCurrency, MAX_AMOUNT_MINOR, MIXED_CURRENCIES } from '
 import { FAIL_REASONS, REJECT_REASONS } from './reasons.js';
 import { PRIORITIES } from './statuses.js';
 import {
+  amount,
   choice,
   counter,
   flag,
@@ -21,6 +22,7 @@ export const MAX_STOCK_LINES = 200;
 export const MAX_COSTS = 100;
 export const MAX_PHOTOS = 10;
 export const MAX_QUANTITY = 1_000_000_000;
+export const DEFAULT_SERVICE_MINUTES = 5;
 
 const version = counter('The version');
 const attempt = counter('The attempt');
@@ -33,6 +35,7 @@ const stockLineSchema = z.object({
   sku: text('SKU', 1, 64),
   description: text('Description', 0, 200),
   expectedQty: wholeNumber('Quantity', 0, MAX_QUANTITY),
+  barcode: optionalText('Barcode', 128),
 });
 
 const CURRENCY_SENTENCE = 'Use an ISO 4217 currency code such as EUR.';
@@ -46,6 +49,7 @@ const costSchema = z.object({
 /** What a dispatcher writes about a task, apart from who gets it. */
 export const taskDetailsSchema = z.object({
   title: text('Title', 3, 80),
+  reference: optionalText('Reference', 60),
   customerName: text('Customer', 1, 120),
   customerPhone: optionalText('Phone', 40),
   address: text('Address', 1, 300),
@@ -55,6 +59,8 @@ export const taskDetailsSchema = z.object({
   windowStart: time('The start'),
   windowEnd: time('The end'),
   priority: choice('Priority', PRIORITIES).optional(),
+  serviceMinutes: amount('Time at the door', 1440).optional(),
+  load: amount('Load', MAX_QUANTITY).optional(),
   instructions: text('Instructions', 0, 2000).optional(),
   requiresSignature: flag('Signature required').optional(),
   steps: list('Steps', stepSchema, MAX_STEPS).optional(),
@@ -64,6 +70,9 @@ export const taskDetailsSchema = z.object({
 
 /** What a new task has for each detail that may be left out. */
 export const defaultDetails = () => ({
+  reference: null,
+  serviceMinutes: DEFAULT_SERVICE_MINUTES,
+  load: 0,
   customerPhone: null,
   approximate: false,
   priority: 'normal',

@@ -151,6 +151,7 @@ export const freshAttempt = (task) => ({
   status: 'draft',
   assigneeId: null,
   groupId: null,
+  roundId: null,
   vehicleId: null,
   rejectReason: null,
   failReason: null,

@@ -146,7 +146,8 @@ export async function changeSettings(trx, user, { at, ...changes }) {
 
 export async function changeOrg(trx, user, changes) {
   if (Object.keys(changes).length > 0) {
-    await trx.updateTable('orgs').set(changes).where('id', '=', user.orgId).execute();
+    const columns = { ...changes, ...(changes.depot && { depot: JSON.stringify(changes.depot) }) };
+    await trx.updateTable('orgs').set(columns).where('id', '=', user.orgId).execute();
     announceDirectory(trx, user.orgId, 'org');
   }
   return toOrg(await orgRow(trx, user.orgId));

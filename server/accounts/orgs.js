@@ -3,11 +3,12 @@ import { newId } from '../db/ids.js';
 import { prepared } from '../db/queries.js';
 import { insertUser } from './users.js';
 
-export const toOrg = ({ id, name, timeZone, positionRetentionDays, createdAt }) => ({
+export const toOrg = ({ id, name, timeZone, positionRetentionDays, depot, createdAt }) => ({
   id,
   name,
   timeZone,
   positionRetentionDays,
+  depot: JSON.parse(depot),
   createdAt: toIso(createdAt),
 });
 

@@ -11,6 +11,7 @@ export const toUser = (row) => ({
   role: row.role,
   displayName: row.displayName,
   email: row.email,
+  phone: row.phone,
   groupIds: JSON.parse(row.groupIds),
   vehicleId: row.vehicleId,
   pushEnabled: Boolean(row.pushEnabled),

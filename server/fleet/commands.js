@@ -72,9 +72,10 @@ async function freeKey(trx, orgId, registration) {
   return keyOf(registration);
 }
 
-const vehicleColumns = ({ registration, label, active }) => ({
+const vehicleColumns = ({ registration, label, capacity, active }) => ({
   registration,
   label,
+  capacity,
   active: active === undefined ? undefined : Number(active),
 });
 

@@ -1,11 +1,12 @@
 import { BY_ID, page } from '../db/paging.js';
 import { locked, prepared } from '../db/queries.js';
 
-export const toVehicle = ({ id, orgId, registration, label, active }) => ({
+export const toVehicle = ({ id, orgId, registration, label, capacity = null, active }) => ({
   id,
   orgId,
   registration,
   label,
+  capacity,
   active: Boolean(active),
 });
 

@@ -26,6 +26,7 @@ export const org = named('Organisation', {
   name: text,
   timeZone: text,
   positionRetentionDays: count.nullable(),
+  depot: z.object({ address: text, lat: z.number(), lng: z.number() }).nullable(),
   createdAt: time,
 });
 
@@ -35,6 +36,7 @@ export const user = named('User', {
   role: z.enum(ROLES),
   displayName: text,
   email: text,
+  phone: maybeText,
   groupIds: z.array(text),
   vehicleId: maybeText,
   pushEnabled: flag,
@@ -53,6 +55,7 @@ export const vehicle = named('Vehicle', {
   orgId: text,
   registration: text,
   label: text,
+  capacity: z.number().nullable(),
   active: flag,
 });
 
@@ -104,6 +107,7 @@ export const driverTask = z.object({
   id: text,
   orgId: text,
   title: text,
+  reference: maybeText,
   customerName: text,
   customerPhone: maybeText,
   address: text,
@@ -113,14 +117,23 @@ export const driverTask = z.object({
   windowStart: time,
   windowEnd: time,
   priority: z.enum(PRIORITIES),
+  serviceMinutes: z.number(),
+  load: z.number(),
   instructions: text,
   requiresSignature: flag,
   steps: lines({ order: count, text, done: flag, doneAt: maybeTime }),
-  stock: lines({ sku: text, description: text, expectedQty: count, deliveredQty: count.nullable() }),
+  stock: lines({
+    sku: text,
+    barcode: maybeText,
+    description: text,
+    expectedQty: count,
+    deliveredQty: count.nullable(),
+  }),
   costs: lines({ ...cost, addedBy: maybeText, addedByName: text.optional(), attempt: count.optional() }),
   status: z.enum(STATUSES),
   assigneeId: maybeText,
   groupId: maybeText,
+  roundId: maybeText,
   vehicleId: maybeText,
   rejectReason: maybeText,
   failReason: maybeText,
@@ -151,7 +164,11 @@ export const driverTask = z.object({
 });
 
 /** What dispatchers are shown. A field that is theirs alone goes here. */
-export const task = named('Task', { ...driverTask.shape, lateRecords: z.array(lateRecord).optional() });
+export const task = named('Task', {
+  ...driverTask.shape,
+  draftRoundId: text.optional(),
+  lateRecords: z.array(lateRecord).optional(),
+});
 
 export const message = named('Message', {
   id: text,

@@ -1,6 +1,7 @@
 // How a Task is stored: whole, as JSON, beside the columns that lists filter on.
 import { sql } from 'kysely';
 import { taskSearchText } from '../../domain/tasks/filters.js';
+import { DEFAULT_SERVICE_MINUTES } from '../../domain/tasks/schemas.js';
 import { isFinished, isOpen } from '../../domain/tasks/statuses.js';
 import { allows, EXPIRY_GRACE_MS } from '../../domain/tasks/transitions.js';
 import { toIso, toMs } from '../clock.js';
@@ -55,7 +56,16 @@ const insertEvent = prepared((db) =>
 );
 
 /** The one reader of a stored Task, from `tasks`, `assignments` or `task_edits`. Give a new field its default here. */
-export const toTask = (row) => JSON.parse(row.task);
+export function toTask(row) {
+  const task = JSON.parse(row.task);
+  task.reference ??= null;
+  task.serviceMinutes ??= DEFAULT_SERVICE_MINUTES;
+  task.load ??= 0;
+  task.roundId ??= null;
+  for (const line of task.stock) line.barcode ??= null;
+  return task;
+}
+
 export const readTask = async (db, id) => (await selectTask(db, { id })).rows.map(toTask)[0];
 export const readLockedTask = async (trx, id) => (await selectLockedTask(trx, { id })).rows.map(toTask)[0];
 

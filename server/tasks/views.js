@@ -39,7 +39,15 @@ function asOffer(task) {
 
 const driversCopy = copierOf(replies.driverTask);
 const forDrivers = (task) => driversCopy(task.status === 'offered' ? asOffer(task) : task);
-const forDispatchers = copierOf(replies.task);
+const dispatchersCopy = copierOf(replies.task);
+
+/** A stored task's `roundId` is its sent round alone, so that no draft can reach a driver. */
+function forDispatchers(task) {
+  const view = dispatchersCopy(task);
+  view.roundId ??= task.draftRoundId ?? null;
+  return view;
+}
+
 const VIEWS = { driver: forDrivers, dispatcher: forDispatchers, admin: forDispatchers };
 
 /** What a reader is shown of a task. No task leaves the server any other way. */

@@ -27,7 +27,7 @@ function mergeSteps(task, given) {
 }
 
 const mergeStock = (task, given) =>
-  merge(task.id, task.stock, given, { sameBy: ['sku'], fresh: { deliveredQty: null } });
+  merge(task.id, task.stock, given, { sameBy: ['sku'], fresh: { deliveredQty: null, barcode: null } });
 
 function mergeCosts(task, given) {
   const costs = merge(task.id, task.costs, given, {
