@@ -9,7 +9,7 @@ const {
   BUILD_NUMBER = '1',
 } = process.env;
 
-const CAMERA = 'The camera takes the photos that prove a delivery.';
+const CAMERA = 'The camera takes the photos that prove a delivery, and scans parcels.';
 const LOCATION = 'Your position is shared with your dispatcher while you are on a task and sharing is on.';
 // Never asked for, but expo-location links the API, and App Store Connect refuses a build without the words.
 const MOTION = 'Motion data can tell driving from standing still while you share your location.';
@@ -43,7 +43,7 @@ module.exports = {
     // A backup would carry one phone's unsent work onto another.
     allowBackup: false,
     // expo-task-manager persists its jobs without declaring this.
-    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED', 'android.permission.VIBRATE'],
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -65,7 +65,6 @@ module.exports = {
         cameraPermission: CAMERA,
         microphonePermission: false,
         recordAudioAndroid: false,
-        barcodeScannerEnabled: false,
       },
     ],
     [

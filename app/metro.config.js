@@ -3,6 +3,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [...config.watchFolders, path.join(__dirname, '../domain')];
+// The browser's barcode reader.
+config.resolver.assetExts.push('wasm');
 
 // Metro drops no unused exports. These two would be a fifth of the browser's script: zod's translations,
 // and Reanimated, which gesture-handler asks for but works without and only the phone's sheets need.

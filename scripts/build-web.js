@@ -29,7 +29,9 @@ async function buildWeb(sources, output) {
   const built = await fs.readdir(WEB_DIR, { recursive: true });
   await listFilesInWorker(sources, built);
   await Promise.all(
-    built.filter((name) => /\.(js|css|ttf)$/.test(name)).map((name) => precompress(path.join(WEB_DIR, name))),
+    built
+      .filter((name) => /\.(js|css|ttf|wasm)$/.test(name))
+      .map((name) => precompress(path.join(WEB_DIR, name))),
   );
 }
 

@@ -16,7 +16,8 @@ self.addEventListener('install', (event) => {
 self.addEventListener('activate', (event) => {
   const dropOlder = (names) =>
     Promise.all(names.filter((other) => other !== name).map((other) => caches.delete(other)));
-  event.waitUntil(caches.keys().then(dropOlder));
+  // The page of a first visit is claimed too: it may lose its signal before it first needs the scanner.
+  event.waitUntil(Promise.all([caches.keys().then(dropOlder), self.clients.claim()]));
 });
 
 /** The server's page while it answers, so that an upgrade shows at once; a proxy's error page is no answer. */

@@ -26,6 +26,8 @@ export async function servePages(scope) {
         formAction: ["'self'"],
         frameAncestors: ["'none'"],
         objectSrc: ["'none'"],
+        // The barcode reader is WebAssembly. This allows no eval of JavaScript.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
         styleSrc: ["'self'", "'unsafe-inline'"],
         fontSrc: local,
         mediaSrc: local,

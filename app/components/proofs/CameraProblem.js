@@ -13,6 +13,7 @@ const PROBLEMS = {
   denied: { title: 'Camera access is off', remedy: HOW_TO_ALLOW },
   missing: { title: 'No camera found', remedy: 'Connect a camera, or use a phone.' },
   busy: { title: 'The camera will not start', remedy: 'Close any other app that is using it.' },
+  reader: { title: 'The scanner did not load', remedy: 'Try again with a signal, or type the code.' },
   insecure: {
     title: 'The camera needs a secure address',
     remedy: 'Browsers allow it only over HTTPS. Ask your admin for an https:// address.',

@@ -9,6 +9,15 @@ const ZOOM_LEVELS = Platform.OS === 'ios' ? [0, 0.14, 0.28] : [0, 0.25, 0.5];
 // which leaves room above a proof's 1600 pixels. iOS knows only its own presets.
 const PICTURE_SIZE = Platform.select({ android: '2560x1920' });
 const FEATURES = { flash: true, torch: true, zoom: true, flip: true };
+const SCANNING = {
+  barcodeTypes: [
+    ...['ean13', 'ean8', 'upc_a', 'upc_e', 'itf14', 'code128', 'code39', 'code93', 'codabar'],
+    ...['qr', 'datamatrix', 'pdf417', 'aztec'],
+  ],
+};
+
+// On Android expo-camera passes on only the first code of each frame.
+export const READS_ONE_CODE_AT_A_TIME = Platform.OS === 'android';
 
 export const openCameraSettings = () => Linking.openSettings();
 
@@ -22,9 +31,9 @@ export function onCameraChance(callback) {
 
 /**
  * The live picture, filling its parent. It reports `onReady(features)` or `onProblem(kind)`.
- * The ref's `shoot()` gives a picture for `keepFile`, one at a time.
+ * The ref's `shoot()` gives a picture for `keepFile`, one at a time. `onCode(text)` hears every reading of a barcode.
  */
-export function Viewfinder({ ref, facing, flash, torch, zoomLevel, onReady, onProblem }) {
+export function Viewfinder({ ref, facing, flash, torch, zoomLevel, onReady, onProblem, onCode }) {
   const camera = useRef(null);
   const [stage, setStage] = useState('asking');
   const report = useEffectEvent(onProblem);
@@ -58,6 +67,9 @@ export function Viewfinder({ ref, facing, flash, torch, zoomLevel, onReady, onPr
       enableTorch={torch}
       zoom={ZOOM_LEVELS[zoomLevel]}
       responsiveOrientationWhenOrientationLocked
+      barcodeScannerSettings={onCode && SCANNING}
+      // Android's `data` is tidied for display, and `raw` is what the code holds.
+      onBarcodeScanned={onCode && (({ raw, data }) => onCode(raw ?? data))}
       onCameraReady={() => {
         setStage('open');
         onReady(FEATURES);

@@ -4,8 +4,13 @@ import { fitWithin, PHOTO_LONG_SIDE } from './photoSize';
 
 // expo-camera's browser view cannot ask for a size, and so shoots 640 by 480.
 const LARGEST = { width: { ideal: 4096 }, height: { ideal: 3072 } };
+const FOR_SCANNING = { width: { ideal: 1280 }, height: { ideal: 960 } };
+// Between two readings, so that the page stays quick to the touch.
+const READER_REST_MS = 40;
 const ZOOM_LEVELS = [1, 2, 4];
 const PROBLEMS = { NotAllowedError: 'denied', SecurityError: 'denied', NotFoundError: 'missing' };
+
+export const READS_ONE_CODE_AT_A_TIME = false;
 
 // A page cannot open the browser's settings.
 export const openCameraSettings = null;
@@ -28,16 +33,38 @@ async function featuresOf(track) {
   return { flash: false, torch: Boolean(torch), zoom: Boolean(zoom), flip: cameras.length > 1 };
 }
 
-export function Viewfinder({ ref, facing, torch, zoomLevel, onReady, onProblem }) {
+/** The part of the picture that shows when it covers its box: a code that the driver cannot see must not count. */
+function visiblePart({ videoWidth, videoHeight, clientWidth, clientHeight }) {
+  const scale = Math.max(clientWidth / videoWidth, clientHeight / videoHeight);
+  const [width, height] = [clientWidth / scale, clientHeight / scale];
+  return [(videoWidth - width) / 2, (videoHeight - height) / 2, width, height];
+}
+
+async function readCodes(video, signal, onCode) {
+  const reader = await (await import('./barcodeReader')).openReader();
+  while (!signal.aborted) {
+    if (video.readyState >= video.HAVE_CURRENT_DATA && video.clientHeight > 0) {
+      const frame = await createImageBitmap(video, ...visiblePart(video));
+      const codes = await reader.detect(frame).finally(() => frame.close());
+      if (!signal.aborted) codes.forEach(({ rawValue }) => onCode(rawValue));
+    }
+    await new Promise((resolve) => setTimeout(resolve, READER_REST_MS));
+  }
+}
+
+export function Viewfinder({ ref, facing, torch, zoomLevel, onReady, onProblem, onCode }) {
   const video = useRef(null);
   const [track, setTrack] = useState(null);
   const report = useEffectEvent(onProblem);
+  const hear = useEffectEvent((code) => onCode(code));
+  const scanning = Boolean(onCode);
 
   useEffect(() => {
     if (!window.isSecureContext) return void report('insecure');
     let wanted = true;
+    const size = scanning ? FOR_SCANNING : LARGEST;
     const opening = navigator.mediaDevices
-      .getUserMedia({ video: { ...LARGEST, facingMode: facing === 'front' ? 'user' : 'environment' } })
+      .getUserMedia({ video: { ...size, facingMode: facing === 'front' ? 'user' : 'environment' } })
       .then((stream) => {
         const [opened] = stream.getVideoTracks();
         opened.onended = () => report('busy');
@@ -50,7 +77,15 @@ export function Viewfinder({ ref, facing, torch, zoomLevel, onReady, onProblem }
       wanted = false;
       opening.then((opened) => opened?.stop());
     };
-  }, [facing]);
+  }, [facing, scanning]);
+
+  useEffect(() => {
+    if (!scanning) return undefined;
+    const reading = new AbortController();
+    const { signal } = reading;
+    readCodes(video.current, signal, (code) => hear(code)).catch(() => signal.aborted || report('reader'));
+    return () => reading.abort();
+  }, [scanning]);
 
   useEffect(() => {
     const able = track?.getCapabilities?.() ?? {};
@@ -78,7 +113,12 @@ export function Viewfinder({ ref, facing, torch, zoomLevel, onReady, onProblem }
       playsInline
       aria-hidden
       onLoadedData={async () => onReady(await featuresOf(video.current.srcObject.getVideoTracks()[0]))}
-      style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'contain' }}
+      style={{
+        position: 'absolute',
+        width: '100%',
+        height: '100%',
+        objectFit: scanning ? 'cover' : 'contain',
+      }}
     />
   );
 }
