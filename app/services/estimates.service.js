@@ -1,42 +1,60 @@
 import { useQuery } from '@tanstack/react-query';
-import { isDispatcher } from '../../domain/accounts/access.js';
-import { showEstimates, usePositions } from '../stores/positions';
+import { clearPositions, showEstimates, usePositions } from '../stores/positions';
 import { useAccount } from '../stores/session';
 
 const ESTIMATES_KEY = ['estimates'];
-// The ETA of a driver who stands still moves on with the clock.
-const REFRESH_MS = 30_000;
-// News is gathered for this long before asking again. A larger board has more of it, and a dearer answer.
-const GATHER_MS = { least: 1000, eachTask: 10, most: 15_000 };
+// The server renews every estimate within a minute, so after this long it is out of reach.
+const BELIEVED_MS = 120_000;
+const followed = new WeakSet();
 
-/** Asks for the estimates again after drivers move or tasks change, until the account closes. */
-export function followEstimates({ socket, live, onClose }) {
-  let timer = null;
-  function refetchSoon() {
-    const { least, eachTask, most } = GATHER_MS;
-    const waitMs = Math.min(most, least + eachTask * usePositions.getState().estimates.size);
-    timer ??= setTimeout(() => {
-      timer = null;
-      live.refetch(ESTIMATES_KEY);
-    }, waitMs);
-  }
-  for (const news of ['position.update', 'task.updated']) socket.on(news, refetchSoon);
-  onClose(() => clearTimeout(timer));
+/** A frame replaces all that is known of its `driverIds`. */
+function withNews(known, { driverIds, items, drivers }) {
+  const renewed = new Set(driverIds);
+  const ofOthers = ({ driverId }) => !renewed.has(driverId);
+  return {
+    items: known.items.filter(ofOthers).concat(items),
+    drivers: known.drivers.filter(ofOthers).concat(drivers),
+  };
 }
 
-/** Keeps the server's estimates in the positions store, and redraws no caller. */
+const withoutTimes = ({ items, drivers }) => ({
+  items: items.map((item) => ({ ...item, eta: null, leaveAt: null })),
+  drivers: drivers.map((progress) => ({ ...progress, behindMinutes: null, finishAt: null })),
+});
+
+/** Feeds the store until the account closes. */
+function followEstimates({ socket, live, queryClient, onClose }) {
+  let timer;
+  socket.on('estimates.updated', (news) => live.patch(ESTIMATES_KEY, (known) => withNews(known, news)));
+  queryClient.getQueryCache().subscribe(({ action, query }) => {
+    if (action?.type !== 'success' || query.queryKey[0] !== ESTIMATES_KEY[0]) return;
+    const { data } = query.state;
+    showEstimates(data);
+    clearTimeout(timer);
+    timer = setTimeout(() => showEstimates(withoutTimes(data)), BELIEVED_MS);
+  });
+  onClose(() => {
+    clearTimeout(timer);
+    clearPositions();
+  });
+}
+
+/** Keeps the server's estimates in the positions store, and redraws no caller. A driver gets their own. */
 export function useEstimateFeed() {
   const account = useAccount();
   useQuery({
     queryKey: ESTIMATES_KEY,
-    async queryFn({ signal }) {
-      const { items } = await account.api.get('/estimates', { signal });
-      if (!account.closed) showEstimates(new Map(items.map((item) => [item.taskId, item])));
-      return null;
+    queryFn({ signal }) {
+      if (!followed.has(account)) followEstimates(account);
+      followed.add(account);
+      return account.api.get('/estimates', { signal });
     },
     notifyOnChangeProps: [],
-    staleTime: REFRESH_MS,
-    refetchInterval: REFRESH_MS,
-    enabled: isDispatcher(account),
+    structuralSharing: false,
+    gcTime: Infinity,
+    staleTime: Infinity,
   });
 }
+
+export const useEstimate = (taskId) => usePositions(({ estimates }) => estimates.get(taskId));
+export const useProgress = (driverId) => usePositions(({ progress }) => progress.get(driverId));

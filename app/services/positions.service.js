@@ -3,7 +3,7 @@ import { isDispatcher } from '../../domain/accounts/access.js';
 import { clearPositions, showPositions, tickPositions } from '../stores/positions';
 import { useAccount } from '../stores/session';
 import { serverNow } from '../sync/core/clock';
-import { followEstimates, useEstimateFeed } from './estimates.service';
+import { useEstimateFeed } from './estimates.service';
 
 const TICK_MS = 1000;
 const RETRY_MS = 5000;
@@ -23,7 +23,6 @@ function withChanges(rows, changes) {
 /** Feeds the store until the account closes. */
 function followPositions(account) {
   const { socket, live, queryClient, onClose } = account;
-  followEstimates(account);
   const ticker = setInterval(tickPositions, TICK_MS);
   tickPositions();
   socket.on('position.update', (changes) => live.patch(POSITIONS_KEY, (rows) => withChanges(rows, changes)));

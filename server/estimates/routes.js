@@ -21,6 +21,6 @@ export default async function estimateRoutes(app) {
   const readEstimates = createEstimates(app);
   app.get('/estimates', { schema }, async ({ user }, reply) => {
     await expireDue(app);
-    return { items: await readEstimates(callerOf(reply), user) };
+    return { items: await readEstimates(callerOf(reply), user), drivers: [] };
   });
 }
