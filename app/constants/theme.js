@@ -81,6 +81,7 @@ export const type = {
   strong: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 20, color: colors.text },
   body: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 20, color: colors.text },
   secondary: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 20, color: colors.secondary },
+  cell: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 18, color: colors.text },
   caption: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16, color: colors.label },
   label: {
     fontFamily: fonts.semibold,

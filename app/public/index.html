@@ -23,6 +23,9 @@
         position: relative;
         overflow: hidden;
       }
+      [role='grid'] {
+        scrollbar-gutter: stable;
+      }
       * {
         scrollbar-width: thin;
         scrollbar-color: #444 transparent;

@@ -16,8 +16,8 @@ import {
 import { glideTo, placeAlong } from '../components/places/glide';
 import { createScene } from '../components/places/scene';
 import { useMapCamera } from '../components/places/useMapCamera';
+import { inHeldOrder } from '../components/table/steadyOrder';
 import { taskOutlook } from '../screens/tracking/board/liveText';
-import { inHeldOrder } from '../screens/tracking/board/steadyOrder';
 import { prepareReplay, statusesAt } from '../screens/tracking/trail/replay';
 import { selectDriver, setMapCentre } from '../stores/board';
 import { clearFilters, setFilters } from '../stores/filters';

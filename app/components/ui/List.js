@@ -9,11 +9,15 @@ import WhileShown from './WhileShown';
 const inBrowser = Platform.OS === 'web';
 const idOf = (item) => item.id;
 const Gap = () => <View style={styles.gap} />;
+const SnugGap = () => <View style={styles.snugGap} />;
 
 export const REFRESH_HINT = inBrowser ? 'Press Refresh to check again.' : 'Pull down to refresh.';
 
-/** A FlashList with the gutter and gaps. `onRefresh` returns a promise, such as a query's `refetch`. `flush` drops the space above. */
-export default function List({ onRefresh, flush, header, footer, empty, ...list }) {
+/**
+ * A FlashList with the gutter and gaps. `onRefresh` returns a promise, such as a query's `refetch`.
+ * `flush` drops the space above, and `snug` narrows the gaps.
+ */
+export default function List({ onRefresh, flush, snug, header, footer, empty, ...list }) {
   const [refreshing, setRefreshing] = useState(false);
 
   async function refresh() {
@@ -30,7 +34,7 @@ export default function List({ onRefresh, flush, header, footer, empty, ...list 
     <WhileShown>
       <FlashList
         keyExtractor={idOf}
-        ItemSeparatorComponent={Gap}
+        ItemSeparatorComponent={snug ? SnugGap : Gap}
         ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
         ListEmptyComponent={empty}
         ListFooterComponent={
@@ -63,6 +67,7 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: space.gutter, paddingVertical: space.md },
   flush: { paddingHorizontal: space.gutter, paddingBottom: space.md },
   gap: { height: space.md },
+  snugGap: { height: space.sm },
   header: { gap: space.md, paddingBottom: space.md },
   footer: { gap: space.md, paddingTop: space.sm },
 });

@@ -2,7 +2,14 @@ import { Pressable, StyleSheet } from 'react-native';
 import useOwnTaps from './useOwnTaps';
 
 /** Whatever can be tapped: a button by default, dimmed while pressed or disabled. For `meaning`, see useOwnTaps. */
-export default function Touchable({ style, disabled, onPress, meaning, ...rest }) {
+export default function Touchable({
+  style,
+  hoveredStyle = styles.hovered,
+  disabled,
+  onPress,
+  meaning,
+  ...rest
+}) {
   const taps = useOwnTaps(onPress, meaning);
   // In a browser Pressable answers the space bar only on a button, but checkboxes and radios must too.
   function toggleOnSpace(event) {
@@ -17,7 +24,7 @@ export default function Touchable({ style, disabled, onPress, meaning, ...rest }
       onKeyDown={'aria-checked' in rest && !disabled ? toggleOnSpace : undefined}
       style={({ pressed, hovered }) => [
         style,
-        hovered && styles.hovered,
+        hovered && hoveredStyle,
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}

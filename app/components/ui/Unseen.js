@@ -1,0 +1,11 @@
+import { StyleSheet } from 'react-native';
+import Text from './Text';
+
+/** Words for screen readers alone, where the eye has a column or a colour to go by. */
+export default function Unseen({ children }) {
+  return <Text style={styles.unseen}>{children}</Text>;
+}
+
+const styles = StyleSheet.create({
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
+});
