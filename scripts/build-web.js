@@ -23,9 +23,19 @@ async function listFilesInWorker(name, built) {
   await fs.writeFile(worker, `self.BUILD = ${JSON.stringify(build)};\n${await fs.readFile(worker)}`);
 }
 
+/** See app/device/network/sharedScript.web.js. */
+async function postponeSharedScript() {
+  const page = path.join(WEB_DIR, 'index.html');
+  const html = await fs.readFile(page, 'utf8');
+  const [tag, address] = /<script src="([^"]*\/__common-[^"]*)"[^>]*><\/script>/.exec(html);
+  const meta = `<meta name="shared-script" content="${address}" />`;
+  await fs.writeFile(page, html.replace(tag, '').replace('</head>', `${meta}</head>`));
+}
+
 async function buildWeb(sources, output) {
   (output ?? process.stdout).write('Building the browser app. The first time takes a minute or two.\n');
   await expo(['export', '--platform', 'web', '--output-dir', WEB_DIR], { output });
+  await postponeSharedScript();
   const built = await fs.readdir(WEB_DIR, { recursive: true });
   await listFilesInWorker(sources, built);
   await Promise.all(

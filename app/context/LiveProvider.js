@@ -56,7 +56,7 @@ function LiveAccount({ account }) {
   useReportSeen(useConnection().state === 'online');
   useTracking();
   usePushNotifications();
-  useEffect(prepareOfflineStart, []);
+  useEffect(() => prepareOfflineStart(account.role), [account.role]);
   useEffect(() => account.queue.on('dropped', (_action, { message }) => showToast(message)), [account]);
   return null;
 }

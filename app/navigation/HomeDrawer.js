@@ -2,9 +2,8 @@ import { createDrawerNavigator, useDrawerStatus } from '@react-navigation/drawer
 import { Platform } from 'react-native';
 import useIsWide from '../components/ui/useIsWide';
 import { colors } from '../constants/theme';
-import { useAccount } from '../stores/session';
+import { useHomeScreens } from './homeScreens';
 import Menu from './Menu';
-import { sectionsFor } from './sections';
 
 const Drawer = createDrawerNavigator();
 
@@ -35,13 +34,14 @@ function DrawerMenu({ state, navigation }) {
 
 export default function HomeDrawer() {
   const wide = useIsWide();
+  const { sections } = useHomeScreens();
   return (
     <Drawer.Navigator
       backBehavior="history"
       drawerContent={(drawer) => (wide ? null : <DrawerMenu {...drawer} />)}
       screenOptions={{ headerShown: false, drawerPosition: 'right', ...(wide ? ABSENT : SLIDING) }}
     >
-      {sectionsFor(useAccount()).map(({ name, component, title }) => (
+      {sections.map(({ name, component, title }) => (
         <Drawer.Screen key={name} name={name} component={component} options={{ title }} />
       ))}
     </Drawer.Navigator>

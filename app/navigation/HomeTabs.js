@@ -6,12 +6,9 @@ import Icon from '../components/ui/Icon';
 import Touchable from '../components/ui/Touchable';
 import useIsWide from '../components/ui/useIsWide';
 import { colors, fonts, textGrowth } from '../constants/theme';
-import BoardMap from '../screens/tracking/board/BoardMap';
-import BoardTasks from '../screens/tracking/board/BoardTasks';
-import GroupTasks from '../screens/tasks/driver/GroupTasks';
-import MyTasks from '../screens/tasks/driver/MyTasks';
 import { useDriverTasks } from '../services/tasks.service';
 import { useAccount } from '../stores/session';
+import { useHomeScreens } from './homeScreens';
 
 // The bar comes up under a thumb that has just pressed Submit, so its buttons must know a double tap too.
 const tabBarButton = ({ href, hoverEffect, pressOpacity, ...button }) => <Touchable {...button} />;
@@ -20,15 +17,6 @@ const Tabs = createBottomTabNavigator();
 const ICON_ROOM = 44;
 const LABEL_HEIGHT = 16;
 const BADGE_SIZE = 18;
-
-const DRIVER_TABS = [
-  { name: 'MyTasks', component: MyTasks, title: 'My tasks', icon: 'list-circle' },
-  { name: 'GroupTasks', component: GroupTasks, title: 'Group tasks', icon: 'people' },
-];
-const DISPATCHER_TABS = [
-  { name: 'BoardTasks', component: BoardTasks, title: 'Tasks', icon: 'list-circle' },
-  { name: 'BoardMap', component: BoardMap, title: 'Map', icon: 'map' },
-];
 
 /** The library scales a badge's digits with the user's text size, but not the badge. */
 function badgeStyle(fontScale) {
@@ -52,7 +40,7 @@ export default function HomeTabs() {
   const { bottom } = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
   const height = ICON_ROOM + LABEL_HEIGHT * fontScale + bottom;
-  const tabs = dispatching ? DISPATCHER_TABS.slice(0, oneBoard ? 1 : undefined) : DRIVER_TABS;
+  const tabs = useHomeScreens().tabs.slice(0, oneBoard ? 1 : undefined);
   const offers = useDriverTasks().data?.filter((task) => task.status === 'offered').length;
   const badges = { GroupTasks: offers || undefined };
   return (

@@ -13,8 +13,7 @@ import { colors, radii, space } from '../constants/theme';
 import SignOutDialog from '../screens/accounts/settings/SignOutDialog';
 import { useMe } from '../services/me.service';
 import { useUnreadCount } from '../services/messages.service';
-import { useAccount } from '../stores/session';
-import { sectionsFor } from './sections';
+import { useHomeScreens } from './homeScreens';
 
 function MenuLink({
   icon,
@@ -56,7 +55,7 @@ function Identity() {
 
 /** A full menu in a phone's drawer, or a narrow `rail` beside a wide screen. */
 export default function Menu({ current, onChoose, rail, hidden }) {
-  const sections = sectionsFor(useAccount());
+  const { sections } = useHomeScreens();
   const insets = useSafeAreaInsets();
   const unread = useUnreadCount();
   const [signingOut, setSigningOut] = useState(false);

@@ -1,6 +1,6 @@
 import { getStateFromPath } from '@react-navigation/native';
 import { Platform } from 'react-native';
-import { APP_SCHEME } from '../constants/links';
+import { APP_SCHEME, DRAWER_PATHS, TAB_PATHS } from '../constants/links';
 import { clearFragment } from '../device/links/fragment';
 import { currentAccount } from '../stores/session';
 
@@ -13,17 +13,7 @@ const config = {
     Setup: 'setup',
     Invite: 'invite',
     DemoRequest: 'request-demo',
-    Home: {
-      screens: {
-        Tabs: {
-          screens: { MyTasks: 'my-tasks', GroupTasks: 'group-tasks', BoardTasks: 'board', BoardMap: 'map' },
-        },
-        Messages: 'messages',
-        History: 'history',
-        Settings: 'settings',
-        Admin: 'admin',
-      },
-    },
+    Home: { screens: { Tabs: { screens: TAB_PATHS }, ...DRAWER_PATHS } },
     TaskDetail: { path: 'tasks/:taskId', parse: { attempt: Number } },
     TaskEditor: 'editor/:taskId?',
     ProofCapture: 'tasks/:taskId/capture',

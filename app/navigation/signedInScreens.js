@@ -1,29 +1,37 @@
-import { isDispatcher } from '../../domain/accounts/access';
-import Invite from '../screens/accounts/signedOut/Invite';
-import TaskEditor from '../screens/tasks/editor/TaskEditor';
-import Trail from '../screens/tracking/trail/Trail';
-import Thread from '../screens/messages/Thread';
-import ProofCapture from '../screens/proofs/ProofCapture';
-import ProofView from '../screens/proofs/ProofView';
 import Settings from '../screens/accounts/settings/Settings';
+import Invite from '../screens/accounts/signedOut/Invite';
+import Messages from '../screens/messages/Messages';
+import Thread from '../screens/messages/Thread';
+import ProofView from '../screens/proofs/ProofView';
 import TaskDetail from '../screens/tasks/detail/TaskDetail';
+import History from '../screens/tasks/history/History';
 import HomeDrawer from './HomeDrawer';
+import { HomeScreens } from './homeScreens';
+import HomeTabs from './HomeTabs';
 import RailFrame from './RailFrame';
 
-const EVERYONE = [
+const FIRST_SECTIONS = [
+  { name: 'Tabs', component: HomeTabs, title: 'Tasks', icon: 'grid-outline' },
+  { name: 'Messages', component: Messages, title: 'Messages', icon: 'chatbubbles-outline' },
+  { name: 'History', component: History, title: 'History', icon: 'time-outline' },
+];
+const SETTINGS = { name: 'Settings', component: Settings, title: 'Settings', icon: 'settings-outline' };
+
+const PUSHED = [
   ['Home', HomeDrawer, 'Tasks'],
   ['TaskDetail', TaskDetail, 'Task'],
   ['ProofView', ProofView, 'Proof of delivery'],
   ['Thread', Thread, 'Messages'],
   ['Invite', Invite, 'Invitation'],
 ];
-const DRIVER = [
-  ...EVERYONE,
-  ['ProofCapture', ProofCapture, 'Complete task'],
-  ['SettingsForTask', Settings, 'Settings'],
-];
-const DISPATCHER = [...EVERYONE, ['TaskEditor', TaskEditor, 'Task editor'], ['Trail', Trail, 'Trail']];
 
-const layout = ({ state, children }) => <RailFrame home={state.routes[0]}>{children}</RailFrame>;
-
-export const stackFor = (account) => ({ screens: isDispatcher(account) ? DISPATCHER : DRIVER, layout });
+/** Everyone's screens together with one role's own. Its `sections` come before Settings, and `lastSections` after. */
+export function stackWith({ tabs, sections = [], lastSections = [], pushed }) {
+  const home = { tabs, sections: [...FIRST_SECTIONS, ...sections, SETTINGS, ...lastSections] };
+  const layout = ({ state, children }) => (
+    <HomeScreens value={home}>
+      <RailFrame home={state.routes[0]}>{children}</RailFrame>
+    </HomeScreens>
+  );
+  return { screens: [...PUSHED, ...pushed], layout };
+}

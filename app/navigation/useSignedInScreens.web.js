@@ -1,10 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
+import { isDispatcher } from '../../domain/accounts/access';
 
-/** Most of the app's script is for signed-in people, so a browser fetches it only then. */
+const screensOf = (account) =>
+  isDispatcher(account) ? import('./dispatcherScreens') : import('./driverScreens');
+
+/** Most of the app's script is for signed-in people, so a browser fetches it only then, and only their role's. */
 export default function useSignedInScreens(account) {
   return useQuery({
     queryKey: ['screens'],
-    queryFn: async () => (await import('./signedInScreens')).stackFor(account),
+    queryFn: async () => (await screensOf(account)).stackFor(account),
     enabled: Boolean(account),
     staleTime: 'static',
     structuralSharing: false,

@@ -1,6 +1,8 @@
 // Lets the browser app open with no signal. It keeps the app's own files only, never anybody's data.
 // The build puts `self.BUILD = {name, files}` above this line.
-const { name, files } = self.BUILD;
+const { name } = self.BUILD;
+const forDriver = new URLSearchParams(self.location.search).get('role') === 'driver';
+const files = self.BUILD.files.filter((file) => !(forDriver && file.includes('/dispatcherScreens-')));
 const PAGE = 'index.html';
 const PATIENCE_MS = 5_000;
 

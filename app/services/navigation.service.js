@@ -1,12 +1,10 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
+import { DRAWER_PATHS, TAB_PATHS } from '../constants/links';
 
 export const navigator = createNavigationContainerRef();
 
-const TAB_ROUTES = ['MyTasks', 'GroupTasks', 'BoardTasks', 'BoardMap'];
-const DRAWER_ROUTES = ['Tabs', 'Messages', 'History', 'Settings', 'Admin'];
-
-export const isTabRoute = (name) => TAB_ROUTES.includes(name);
-export const isDrawerRoute = (name) => DRAWER_ROUTES.includes(name);
+export const isTabRoute = (name) => name in TAB_PATHS;
+export const isDrawerRoute = (name) => name === 'Tabs' || name in DRAWER_PATHS;
 
 function nested(screen, params) {
   // Opened from a task, Settings lies over it, so that Back returns there.

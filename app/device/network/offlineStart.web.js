@@ -1,4 +1,4 @@
-/** Asks the browser to keep the app's files. Plain HTTP has no service workers; the app then needs a signal to open. */
-export function prepareOfflineStart() {
-  if (!__DEV__) navigator.serviceWorker?.register('/app/offline-worker.js').catch(console.warn);
+/** Asks the browser to keep the role's files. Plain HTTP has no service workers; the app then needs a signal to open. */
+export function prepareOfflineStart(role) {
+  if (!__DEV__) navigator.serviceWorker?.register(`/app/offline-worker.js?role=${role}`).catch(console.warn);
 }

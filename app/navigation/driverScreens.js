@@ -1,0 +1,17 @@
+import Settings from '../screens/accounts/settings/Settings';
+import ProofCapture from '../screens/proofs/ProofCapture';
+import GroupTasks from '../screens/tasks/driver/GroupTasks';
+import MyTasks from '../screens/tasks/driver/MyTasks';
+import { stackWith } from './signedInScreens';
+
+const tabs = [
+  { name: 'MyTasks', component: MyTasks, title: 'My tasks', icon: 'list-circle' },
+  { name: 'GroupTasks', component: GroupTasks, title: 'Group tasks', icon: 'people' },
+];
+
+const pushed = [
+  ['ProofCapture', ProofCapture, 'Complete task'],
+  ['SettingsForTask', Settings, 'Settings'],
+];
+
+export const stackFor = () => stackWith({ tabs, pushed });
