@@ -48,6 +48,20 @@ export const tones = {
   danger: { ...statusLooks.failed, ground: '#2B100E' },
 };
 
+/** For a round's line and chip. None is a status colour, and neighbours differ most. */
+export const roundColors = [
+  '#B388FF',
+  '#2EE6D6',
+  '#FF7AC6',
+  '#D4F06A',
+  '#FFB08A',
+  '#9BDCFF',
+  '#E45CFF',
+  '#A8F5C4',
+  '#8C93FF',
+  '#C9A06B',
+];
+
 export const radii = { control: 10, card: 16, dialog: 20, pill: 20, banner: 40, round: 999 };
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 };

@@ -1,10 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useQueries, useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
 import { distanceM } from '../../domain/places/distance.js';
-import { directionsPath, isOnMap } from '../../domain/places/legs.js';
+import { MOST_LEGS, directionsPath, isOnMap, legName, legsPath } from '../../domain/places/legs.js';
 import { nearestPart, pointsOf } from '../../domain/places/lines.js';
 import { useAccount } from '../stores/session';
 import { directoryKey } from '../sync/accounts/cache';
+import { KEPT_OFFLINE } from '../sync/core/cache';
 
 // Sooner off the road, or near its end.
 const ASK_AGAIN_AFTER_M = { usually: 150, sooner: 50 };
@@ -53,4 +54,43 @@ export function useRoad(from, task) {
     if (progress?.outdated) refetch({ cancelRefetch: false });
   }, [progress, refetch]);
   return { road: progress?.road ?? null, loading: isLoading, error };
+}
+
+function inRequests(places) {
+  const count = Math.ceil((places.length - 1) / MOST_LEGS);
+  return Array.from({ length: count }, (_, index) =>
+    places.slice(index * MOST_LEGS, (index + 1) * MOST_LEGS + 1),
+  );
+}
+
+async function fetchRoads(api, places, signal) {
+  const { items } = await api.get(legsPath(places), { signal });
+  const named = items.map((leg, index) => ({ ...leg, name: legName(places[index], places[index + 1]) }));
+  return Object.fromEntries(
+    named.filter(({ basis }) => basis === 'roads').map(({ name, line }) => [name, line]),
+  );
+}
+
+const together = (queries) => ({
+  roads: Object.assign({}, ...queries.map(({ data }) => data)),
+  complete: queries.every(({ data }) => data),
+});
+
+/** The roads along some lists of places, as lines by `legName`. Those of an earlier order stay while the next load. */
+export function useRoadsAlong(tours) {
+  const { api, role } = useAccount();
+  const byPath = new Map(tours.flatMap(inRequests).map((places) => [legsPath(places), places]));
+  const { roads, complete } = useQueries({
+    queries: [...byPath].map(([path, places]) => ({
+      queryKey: [...directoryKey('basemap'), path],
+      queryFn: ({ signal }) => fetchRoads(api, places, signal),
+      staleTime: Infinity,
+      // A whole day's roads would crowd a dispatcher's tasks out of the device's cache.
+      ...(role === 'driver' && KEPT_OFFLINE),
+    })),
+    combine: together,
+  });
+  const [earlier, setEarlier] = useState(roads);
+  if (complete && earlier !== roads) setEarlier(roads);
+  return useMemo(() => ({ ...earlier, ...roads }), [earlier, roads]);
 }

@@ -26,4 +26,10 @@ export const isOnMap = ({ regions }, { lat, lng }) =>
 
 const asParam = ({ lat, lng }) => `${lat.toFixed(6)},${lng.toFixed(6)}`;
 
+export const MOST_LEGS = 100;
+
+export const legName = (from, to) => `${asParam(from)};${asParam(to)}`;
+
+export const legsPath = (places) => `/legs?through=${places.map(asParam).join(';')}`;
+
 export const directionsPath = (from, to) => `/directions?from=${asParam(from)}&to=${asParam(to)}`;

@@ -250,6 +250,7 @@ export const ROUTES = {
     (world) => ({ params: world.pod, body: { note: 'Left', at: now(world) } }),
   ],
   'GET /geocode': [ANY_DISPATCH, () => ({ query: { q: '1 Confi' } })],
+  'GET /legs': [SIGNED_IN, () => ({ query: { through: '53.3,-6.2;53.4,-6.3;53.3,-6.3' } })],
   'GET /directions': [SIGNED_IN, () => ({ query: { from: '53.3,-6.2', to: '53.4,-6.3' } })],
   'GET /estimates': [SIGNED_IN],
   'GET /basemap': [SIGNED_IN],

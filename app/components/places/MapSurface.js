@@ -4,6 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Circle, PROVIDER_GOOGLE, Polyline } from 'react-native-maps';
 import MapNotice from './MapNotice';
 import { WHOLE_WORLD, boundsOf, metresPerPixel, splitAtMeridian, zoomOfSpan } from './geometry';
+import { lineWidthOf } from './markerShapes';
 import SceneMarker, { coordinateOf, markerKey, placeOf } from './native/SceneMarker';
 import { darkStyle } from './native/darkStyle';
 
@@ -104,13 +105,14 @@ function PhoneMap({ scene, label, embedded, onReady, onResize, onViewChange, onP
           nativeEvent.action !== 'marker-press' && press(null, placeOf(nativeEvent.coordinate))
         }
       >
-        {lines.flatMap((line) =>
+        {lines.flatMap((line, layer) =>
           splitAtMeridian(line.points).map((piece, index) => (
             <Polyline
               key={`${line.id} ${index}`}
               coordinates={piece.map(coordinateOf)}
+              zIndex={layer}
               strokeColor={line.color}
-              strokeWidth={line.dashed ? 2 : 4}
+              strokeWidth={lineWidthOf(line)}
               lineDashPattern={line.dashed ? dotsAt(view) : undefined}
             />
           )),

@@ -46,7 +46,7 @@ export default function TaskMap({ pins, way, onMovePin, height = 200, style }) {
   }
 
   return (
-    <View style={[styles.frame, canShowMap() && { height }, style]}>
+    <View style={[mapFrame, canShowMap() && { height }, style]}>
       <MapSurface
         embedded
         scene={scene}
@@ -60,8 +60,8 @@ export default function TaskMap({ pins, way, onMovePin, height = 200, style }) {
   );
 }
 
-const styles = StyleSheet.create({
-  frame: {
+export const { mapFrame } = StyleSheet.create({
+  mapFrame: {
     overflow: 'hidden',
     borderRadius: radii.card,
     borderWidth: 1,

@@ -1,10 +1,11 @@
 import Supercluster from 'supercluster';
-import { wrapLongitude } from '../../../domain/places/distance.js';
+import { distanceM, wrapLongitude } from '../../../domain/places/distance.js';
 import { project, unproject, worldSize } from './geometry';
 
 const SMALLEST_CLUSTER = 3;
 const BUSY_MAP = 300;
-const RADIUS = { quiet: 30, busy: 72 };
+const RADIUS = { hiding: 8, numbered: 24, quiet: 30, busy: 72 };
+const BUILDING_M = 20;
 const CLUSTER_WIDTH = 44;
 // A phone's map may stand half a zoom level further out than the level that was grouped.
 const CLUSTER_SPACING = CLUSTER_WIDTH * Math.SQRT2;
@@ -43,26 +44,45 @@ const isWithin =
   ({ lat, lng }) =>
     lat >= south && lat <= north && Math.abs(wrapLongitude(lng - (west + east) / 2)) <= (east - west) / 2;
 
+const isLone = (group) => group.members.length === 1;
+
+/** Crowds become clusters, and so do two members of which one would hide the other. */
+export function crowdsOf(singles, zoom) {
+  const radius = singles.length > BUSY_MAP ? RADIUS.busy : RADIUS.quiet;
+  const groups = join(singles, zoom, radius, SMALLEST_CLUSTER);
+  const rest = join(groups.filter(isLone), zoom, RADIUS.hiding, 2);
+  const several = [...groups, ...rest].filter((group) => !isLone(group));
+  return [...rest.filter(isLone), ...joinOverlapping(several, zoom)];
+}
+
+/** A round's stops join only where their numbers could not be read. */
+export const stacksOf = (singles, zoom) => join(singles, zoom, RADIUS.numbered, 2);
+
 /**
- * Groups the members that would overlap at one zoom level. Indexing that level alone keeps
+ * Groups the members at one zoom level, by `crowdsOf` or `stacksOf`. Indexing that level alone keeps
  * regrouping thousands of moving drivers within a frame.
  */
-export function clusterMembers(members, zoom) {
-  const radius = members.length > BUSY_MAP ? RADIUS.busy : RADIUS.quiet;
+export function clusterMembers(members, zoom, groupsOf) {
   const singles = members.map((member) => ({ lat: member.lat, lng: member.lng, members: [member] }));
-  const groups = join(singles, zoom, radius, SMALLEST_CLUSTER);
-  const lone = groups.filter((group) => group.members.length === 1).map((group) => group.members[0]);
-  const several = groups.filter((group) => group.members.length > 1);
-  const clusters = joinOverlapping(several, zoom).map((cluster) => ({
-    ...cluster,
-    id: cluster.members[0].id,
-    shares: colorShares(cluster.members),
-  }));
+  const groups = groupsOf(singles, zoom);
+  const lone = groups.filter(isLone).map((group) => group.members[0]);
+  const clusters = groups
+    .filter((group) => !isLone(group))
+    .map((cluster) => ({
+      ...cluster,
+      id: cluster.members[0].id,
+      shares: colorShares(cluster.members),
+      ticked: cluster.members.some(({ ticked }) => ticked),
+    }));
   return (bounds) => ({
     clusters: clusters.filter(isWithin(bounds)),
     loneIds: lone.filter(isWithin(bounds)).map(({ id }) => id),
   });
 }
+
+/** Whether no zoom would part a cluster's members by much. */
+export const isOneBuilding = ({ members }) =>
+  members.every((member) => distanceM(member, members[0]) <= BUILDING_M);
 
 // In pixels, the shortest first.
 const SIDESTEPS = [0, 0.5, 1, 1.5].flatMap((widths) =>
@@ -94,6 +114,3 @@ function colorShares(members) {
   for (const { color } of members) counts.set(color, (counts.get(color) ?? 0) + 1);
   return [...counts].sort(([a], [b]) => (a < b ? -1 : 1));
 }
-
-export const clusterLabel = ({ members: { length } }) =>
-  length < 1000 ? String(length) : `${(length / 1000).toFixed(1)}k`;

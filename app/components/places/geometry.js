@@ -77,7 +77,7 @@ export function middleOf(places) {
   return unproject({ x: (left + right) / 2, y: (top + bottom) / 2 });
 }
 
-function pixelOf(place, view, { width, height }) {
+export function pixelOf(place, view, { width, height }) {
   const centre = project(view);
   const point = nearestCopy(project(place), centre.x);
   const scale = worldSize(view.zoom);

@@ -7,7 +7,7 @@ export const palette = {
   border: '#3A4A58',
   street: '#313F4C',
   streetEdge: '#0A0E12',
-  name: '#A9B8C4',
+  name: '#C6D2DC',
   routeAhead: '#B4C1CC',
   ink: '#000',
   paper: '#FFF',
@@ -33,7 +33,7 @@ export const streetPalette = {
   names: {
     town: '#E8EEF3',
     district: '#9FB0BF',
-    street: '#C6D2DC',
+    street: '#D9E2EA',
     door: '#B4C1CC',
     business: '#A89F8A',
     water: '#6FA3CC',

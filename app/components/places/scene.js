@@ -1,11 +1,15 @@
-import { clearOfDrivers, clusterMembers } from './clusters';
+import { distanceM } from '../../../domain/places/distance.js';
+import { clearOfDrivers, clusterMembers, crowdsOf, stacksOf } from './clusters';
 import { glideTo, placeAlong } from './glide';
 
 // Clusters that re-formed with every fix would flicker.
 const REGROUP_MS = 2000;
+const SAME_DOOR_M = 3;
+
+const northFirst = (a, b) => b.lat - a.lat;
 
 /** The members of one kind, grouped into clusters. The selected one always stands alone. */
-function createLayer(kind) {
+function createLayer(kind, groupsOf = crowdsOf) {
   let byId = new Map();
   let selectedId = null;
   let grouping = null;
@@ -28,7 +32,7 @@ function createLayer(kind) {
     within(bounds, zoom, now) {
       if (grouping?.zoom !== zoom || (movedSinceGrouping && now - grouping.at >= REGROUP_MS)) {
         const others = this.all().filter(({ id }) => id !== selectedId);
-        grouping = { zoom, at: now, search: clusterMembers(others, zoom) };
+        grouping = { zoom, at: now, search: clusterMembers(others, zoom, groupsOf) };
         movedSinceGrouping = false;
       }
       const { clusters, loneIds } = grouping.search(bounds);
@@ -44,16 +48,23 @@ function createLayer(kind) {
 /**
  * Everything on a map, apart from how it is drawn. Both renderers ask it for a frame.
  *
- * pin: `{id, lat, lng, color, label}`
+ * pin: `{id, lat, lng, color, label, detail?, ticked?}`
+ * numbered: a pin with its `number` in a round
+ * depot: `{id, lat, lng, label}`, where a round starts or ends
  * driver: a pin with `initials, atMs?, headingDeg?, accuracyM?, stale?`
- * line: `{id, points, color, dashed?}`, which with `fromDriverId` starts at that marker
- * stop: `{id, lat, lng, label}`
+ * line: `{id, points, color, width?, dashed?}`, which with `fromDriverId` starts at that marker
+ * stop: `{id, lat, lng, label}`, where a trail stood still
  */
 export function createScene() {
-  const layers = { pin: createLayer('pin'), driver: createLayer('driver') };
+  const layers = {
+    pin: createLayer('pin'),
+    numbered: createLayer('numbered', stacksOf),
+    driver: createLayer('driver'),
+  };
   const listeners = new Set();
   let glides = new Map();
   let route = { lines: [], stops: [] };
+  let rounds = { lines: [], depots: [] };
   const changed = () => listeners.forEach((listener) => listener());
 
   return {
@@ -74,14 +85,29 @@ export function createScene() {
       route = { lines, stops };
       changed();
     },
+    /** Takes what `drawRounds` gives. With `fadesPins` the other tasks step back. */
+    setRounds({ numbered, ...rest }) {
+      layers.numbered.set(numbered, { onlyMoved: false });
+      rounds = rest;
+      changed();
+    },
     select(pinId, driverId) {
+      layers.numbered.select(pinId);
       layers.pin.select(pinId);
       layers.driver.select(driverId);
       changed();
     },
+    /** A round's stop, joined by the tasks at its door that are not in the round and lie hidden under it. */
+    withHidden(item) {
+      if ((item.of ?? item.kind) !== 'numbered') return item;
+      const hidden = layers.pin.all().filter((pin) => distanceM(pin, item) < SAME_DOOR_M);
+      return hidden.length > 0 ? { of: 'pin', members: [...(item.members ?? [item]), ...hidden] } : item;
+    },
     glideOf: (driverId) => glides.get(driverId),
     places: () => [
       ...layers.pin.all(),
+      ...layers.numbered.all(),
+      ...rounds.depots,
       ...layers.driver.all(),
       ...route.lines.flatMap((line) => line.points),
     ],
@@ -89,6 +115,7 @@ export function createScene() {
     /** Items come bottom first. `redrawInMs` says when the frame goes out of date by itself, if it does. */
     frame(bounds, zoom, now) {
       const pins = layers.pin.within(bounds, Math.round(zoom), now);
+      const numbered = layers.numbered.within(bounds, Math.round(zoom), now);
       const drivers = layers.driver.within(bounds, Math.round(zoom), now);
       let redrawInMs = layers.driver.awaitsRegrouping() ? REGROUP_MS : null;
       const gliding = (driver) => {
@@ -96,16 +123,20 @@ export function createScene() {
         if (now < glide.endsAt) redrawInMs = 0;
         return Object.assign(driver, placeAlong(glide, now));
       };
+      const fading = (pin) => Object.assign(pin, { faded: rounds.fadesPins && !pin.ticked });
       const items = [
-        ...pins.lone.sort((a, b) => b.lat - a.lat),
-        ...clearOfDrivers(pins.clusters, drivers.clusters, zoom),
+        ...pins.lone.sort(northFirst).map(fading),
+        ...clearOfDrivers(pins.clusters, drivers.clusters, zoom).map(fading),
+        ...rounds.depots.map((depot) => ({ ...depot, kind: 'depot' })),
+        ...[...numbered.lone, ...numbered.clusters].sort(northFirst),
         ...route.stops.map((stop) => ({ ...stop, kind: 'stop' })),
         ...drivers.clusters,
         ...drivers.lone.map(gliding),
         ...pins.selected,
+        ...numbered.selected,
         ...drivers.selected.map(gliding),
       ];
-      const lines = route.lines.map((line) => {
+      const lines = [...rounds.lines, ...route.lines].map((line) => {
         const glide = glides.get(line.fromDriverId);
         return glide ? { ...line, points: [placeAlong(glide, now), ...line.points] } : line;
       });

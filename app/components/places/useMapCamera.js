@@ -1,5 +1,15 @@
 import { useState } from 'react';
-import { MAX_ZOOM, MIN_ZOOM, STREET_ZOOM, WHOLE_WORLD, clamp, isWellInside, viewOf } from './geometry';
+import { isOneBuilding } from './clusters';
+import {
+  MAX_ZOOM,
+  MIN_ZOOM,
+  STREET_ZOOM,
+  WHOLE_WORLD,
+  clamp,
+  isWellInside,
+  pixelOf,
+  viewOf,
+} from './geometry';
 
 const CLOSE_ENOUGH_ZOOM = 13;
 
@@ -32,6 +42,8 @@ function createCamera() {
     /** The corners of the basemap's streets, if it has any. */
     home: () => home,
     shows: (place) => moved && Boolean(size) && isWellInside(place, view, frame()),
+    /** Where on the map a place is just now. */
+    pixelOf: (place) => pixelOf(place, view, size),
     fit: (places, maxZoom) => places.length > 0 && move(() => viewOf(places, frame(), maxZoom)),
     /** Moves to the places, keeping the zoom if it shows streets and holds them all. */
     centreOn: (...places) =>
@@ -39,7 +51,7 @@ function createCamera() {
     panTo: ({ lat, lng }, glideMs) => move(() => ({ lat, lng, zoom: view.zoom }), glideMs),
     /** Zooms in on a cluster. False when its members stand too close together for that to help. */
     openCluster({ members }) {
-      if (Math.round(view.zoom) >= MAX_ZOOM - 1) return false;
+      if (isOneBuilding({ members }) || Math.round(view.zoom) >= MAX_ZOOM - 1) return false;
       const closer = viewOf(members, frame(), MAX_ZOOM);
       move(() => ({ ...closer, zoom: clamp(closer.zoom, Math.round(view.zoom) + 1, MAX_ZOOM - 1) }));
       return true;

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { before, describe, test } from 'node:test';
 import { distanceKm, distanceM } from '../../../domain/places/distance.js';
-import { directionsPath } from '../../../domain/places/legs.js';
+import { directionsPath, legsPath } from '../../../domain/places/legs.js';
 import { lengthM, pointsOf } from '../../../domain/places/lines.js';
 import { eventually } from '../../../e2e/support/eventually.js';
 import { DAY, HOUR, MINUTE, SECOND, toIso } from '../../clock.js';
@@ -64,6 +64,17 @@ describe('roads', NEEDS_VALHALLA, () => {
     );
     near((await directions(NORTH, SOUTH)).distanceKm, 0.51, 0.02);
     assert.equal((await directions(NORTH, NORTH)).distanceKm, 0);
+  });
+
+  test('legs are the directions from each place to the next', async () => {
+    const { items } = await driver.get(legsPath([SOUTH, NORTH, SOUTH, ISLAND]));
+    assert.deepEqual(
+      items.map(({ basis }) => basis),
+      ['roads', 'roads', 'straight'],
+    );
+    assert.deepEqual(items[1].line, (await directions(NORTH, SOUTH)).line);
+    for (const length of [1, 102])
+      await driver.refused('validation', 'GET', legsPath(Array(length).fill(SOUTH)));
   });
 
   test('outside the map, far from a road or with no way through, they are straight', async () => {

@@ -1,7 +1,9 @@
 const STEP = 12;
 const MARGIN = 6;
 const MOST_BEND = 7;
-const HALF_HEIGHT = 7;
+const HALF_HEIGHT = 8;
+// A name stands beside its street, where a round's line does not strike it out.
+const ASIDE = 11;
 
 /** Points a fixed number of pixels apart along a line. */
 export function stepsAlong(line, step, first = 0) {
@@ -29,9 +31,10 @@ function straightStretches(line, width) {
     const offsets = covered.map(({ x, y }) => (x - covered[0].x) * across.x + (y - covered[0].y) * across.y);
     const [least, most] = [Math.min(...offsets), Math.max(...offsets)];
     if (chord.mag() < width || most - least > MOST_BEND) continue;
+    const upwards = across.mult(across.y < 0 ? most + ASIDE : least - ASIDE);
     stretches.push({
-      covered,
-      middle: covered[0].add(chord.div(2)).add(across.mult((least + most) / 2)),
+      covered: covered.map((point) => point.add(upwards)),
+      middle: covered[0].add(chord.div(2)).add(upwards),
       angle: Math.atan(chord.y / chord.x),
       flaw: most - least + (8 * Math.abs(2 * first + span - points.length)) / points.length,
     });

@@ -1,13 +1,14 @@
 import { shorten } from '../../../../domain/text.js';
 import { PIN_CLUSTER_LIFT } from '../clusters';
 import { clamp, metresPerPixel, nearestCopy, project, projectTogether, worldSize } from '../geometry';
+import { FADED, lineWidthOf } from '../markerShapes';
 import { palette } from '../palette';
 import { canvasFont, headingSprite, spriteOf } from './sprites';
 
 const HIT_RADIUS = 22;
 const WIDEST_LABEL = 250;
 // How far above its place the body of each kind is.
-const LIFT = { pin: 18, pinCluster: PIN_CLUSTER_LIFT };
+const LIFT = { pin: 18, numbered: 19, pinCluster: PIN_CLUSTER_LIFT, numberedCluster: PIN_CLUSTER_LIFT };
 
 const projectedLines = new WeakMap();
 
@@ -18,7 +19,7 @@ function strokeLine(pen, line, toScreen, middleX) {
   pen.beginPath();
   for (const { x, y } of points) pen.lineTo(...toScreen({ x: x + worldsAside, y }));
   pen.setLineDash(line.dashed ? [2, 8] : []);
-  Object.assign(pen, { strokeStyle: line.color, lineWidth: line.dashed ? 3 : 4 });
+  Object.assign(pen, { strokeStyle: line.color, lineWidth: lineWidthOf(line) });
   Object.assign(pen, { lineCap: 'round', lineJoin: 'round' }).stroke();
 }
 
@@ -73,7 +74,9 @@ export function paintFrame(pen, { items, lines }, { corner, zoom, isNamed }) {
   pen.resetTransform();
   for (const { item, x, y } of placed) {
     if (item.headingDeg != null) stamp(headingSprite(item), x, y);
+    pen.globalAlpha = item.faded ? FADED : 1;
     stamp(spriteOf(item), x, y);
+    pen.globalAlpha = 1;
   }
 
   pen.scale(ratio, ratio);

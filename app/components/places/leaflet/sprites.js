@@ -1,9 +1,11 @@
-import { fonts } from '../../../constants/theme';
-import { clusterLabel } from '../clusters';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { colors, fonts } from '../../../constants/theme';
+import { CAPSULE, arrowShift, clusterLabel } from '../markerShapes';
 import { palette } from '../palette';
 
 const TURN = 2 * Math.PI;
 const MOST_CACHED = 2000;
+const SELECTED_SCALE = 1.2;
 const cache = new Map();
 
 export const canvasFont = (size) => `${size}px ${fonts.bold}, sans-serif`;
@@ -31,58 +33,88 @@ function disc(pen, y, radius, fill, stroke) {
   finish(pen, fill, stroke);
 }
 
-function finish(pen, fill, stroke = fill) {
-  Object.assign(pen, { fillStyle: fill, strokeStyle: stroke, lineWidth: 2, lineJoin: 'round' });
+function finish(pen, fill, stroke = fill, lineWidth = 2) {
+  Object.assign(pen, { fillStyle: fill, strokeStyle: stroke, lineWidth, lineJoin: 'round' });
   pen.fill();
   pen.stroke();
 }
 
-function write(pen, text, size, color, y = 0) {
-  Object.assign(pen, {
-    font: canvasFont(size),
-    fillStyle: color,
-    textAlign: 'center',
-    textBaseline: 'middle',
-  });
-  pen.fillText(text, 0, y + 0.5);
+function box(pen, y, { width, height, radius = height / 2 }) {
+  pen.beginPath();
+  pen.roundRect(-width / 2, y - height / 2, width, height, radius);
+}
+
+function write(pen, text, font, color, x = 0, y = 0) {
+  Object.assign(pen, { font, fillStyle: color, textAlign: 'center', textBaseline: 'middle' });
+  pen.fillText(text, x, y + 0.5);
+}
+
+function icon(pen, name, size, ...colorAndPlace) {
+  const font = `${size}px ${Ionicons.getFontFamily()}`;
+  write(pen, String.fromCodePoint(Ionicons.glyphMap[name]), font, ...colorAndPlace);
 }
 
 function driver({ color, initials, stale, selected }) {
-  return sprite(`driver ${color} ${stale} ${selected} ${initials}`, 22, (pen) => {
-    const radius = selected ? 18 : 15;
-    if (stale) {
-      disc(pen, 0, radius, palette.cluster);
-      pen.setLineDash([4, 3]);
-      disc(pen, 0, radius, palette.cluster, color);
-    } else disc(pen, 0, radius, color, selected ? palette.paper : palette.ink);
-    write(pen, initials, selected ? 14 : 12, stale ? palette.paper : palette.ink);
+  return sprite(`driver ${color} ${stale} ${selected} ${initials}`, selected ? 35 : 29, (pen) => {
+    if (selected) pen.scale(SELECTED_SCALE, SELECTED_SCALE);
+    const [ground, ink] = stale ? [palette.cluster, palette.paper] : [palette.paper, palette.ink];
+    box(pen, 0, CAPSULE);
+    finish(pen, ground, palette.ink, 5);
+    if (stale) pen.setLineDash([4, 3]);
+    finish(pen, ground, color, stale ? 2 : 3);
+    icon(pen, 'car', 15, ink, -12);
+    write(pen, initials, canvasFont(11), ink, 8);
   });
 }
 
 /** The arrowhead beside a driver, in steps of 10 degrees. */
 export function headingSprite({ color, headingDeg, selected }) {
   const step = Math.round(headingDeg / 10);
-  return sprite(`heading ${color} ${step} ${selected}`, 30, (pen) => {
-    const base = selected ? -17 : -14;
+  return sprite(`heading ${color} ${step} ${selected}`, selected ? 47 : 39, (pen) => {
+    const base = 2 - CAPSULE.height / 2;
+    if (selected) pen.scale(SELECTED_SCALE, SELECTED_SCALE);
+    pen.translate(arrowShift(step * 10), 0);
     pen.rotate((step * TURN) / 36);
     pen.beginPath();
     pen.moveTo(-8, base);
-    pen.lineTo(0, base - 11);
+    pen.lineTo(0, base - 13);
     pen.lineTo(8, base);
     pen.closePath();
     finish(pen, color, palette.ink);
   });
 }
 
-function pin({ color, selected }) {
-  return sprite(`pin ${color} ${selected}`, selected ? 42 : 30, (pen) => {
+/** A head of this `radius` at height `y`, drawn down to a point on the place. */
+function teardrop(pen, y, radius) {
+  pen.beginPath();
+  pen.arc(0, y, radius, 0.8 * Math.PI, 0.2 * Math.PI);
+  pen.lineTo(0, 0);
+  pen.closePath();
+}
+
+function tick(pen, x, y) {
+  pen.translate(x, y);
+  disc(pen, 0, 6, palette.paper);
+  icon(pen, 'checkmark-sharp', 12, palette.ink);
+}
+
+function pin({ color, selected, ticked }) {
+  return sprite(`pin ${color} ${selected} ${ticked}`, selected ? 42 : 30, (pen) => {
     if (selected) pen.scale(1.4, 1.4);
-    pen.beginPath();
-    pen.arc(0, -18, 10, 0.8 * Math.PI, 0.2 * Math.PI);
-    pen.lineTo(0, 0);
-    pen.closePath();
+    teardrop(pen, -18, 10);
+    finish(pen, color, selected || ticked ? palette.paper : palette.ink);
+    if (ticked) tick(pen, 0, -18);
+    else disc(pen, -18, 2.5, palette.ink);
+  });
+}
+
+function numbered({ color, number, selected, ticked }) {
+  return sprite(`numbered ${color} ${number} ${selected} ${ticked}`, 46, (pen) => {
+    if (selected) pen.scale(SELECTED_SCALE, SELECTED_SCALE);
+    teardrop(pen, -19, 12);
     finish(pen, color, selected ? palette.paper : palette.ink);
-    disc(pen, -18, 2.5, palette.ink);
+    write(pen, number, canvasFont(number < 100 ? 13 : 10), palette.ink, 0, -19);
+    if (ticked) tick(pen, 11, -29);
   });
 }
 
@@ -98,39 +130,60 @@ function eachShare({ shares, members }, draw) {
 
 function driverCluster(cluster) {
   return sprite(`drivers ${cluster.shares}`, 23, (pen) => {
-    disc(pen, 0, 21, palette.cluster, palette.ink);
+    disc(pen, 0, 21, palette.paper, palette.ink);
     eachShare(cluster, (color, from, to) => {
       pen.beginPath();
-      pen.arc(0, 0, 18, (from - 0.25) * TURN, (to - 0.25) * TURN);
-      Object.assign(pen, { strokeStyle: color, lineWidth: 4 }).stroke();
+      pen.arc(0, 0, 18.5, (from - 0.25) * TURN, (to - 0.25) * TURN);
+      Object.assign(pen, { strokeStyle: color, lineWidth: 3 }).stroke();
     });
-    write(pen, clusterLabel(cluster), 13, palette.paper);
+    icon(pen, 'car', 14, palette.ink, 0, -7);
+    write(pen, clusterLabel(cluster), canvasFont(12), palette.ink, 0, 6);
   });
 }
 
-// Square, and above its place like a pin, so that it differs from a cluster of drivers there.
+/** A sign that points at its place like a pin, with its members' statuses as a bar. */
 function pinCluster(cluster) {
-  return sprite(`pins ${cluster.shares}`, 36, (pen) => {
-    pen.beginPath();
-    pen.roundRect(-17, -34, 34, 28, 7);
+  const label = clusterLabel(cluster);
+  const inRound = cluster.of === 'numbered';
+  return sprite(`pins ${label} ${cluster.shares} ${cluster.ticked}`, 42, (pen) => {
+    pen.font = canvasFont(12);
+    const width = Math.max(34, pen.measureText(label).width + 12);
+    box(pen, -20, { width, height: 28, radius: inRound ? 12 : 7 });
     pen.moveTo(-5, -6);
     pen.lineTo(0, -1);
     pen.lineTo(5, -6);
-    finish(pen, palette.cluster, palette.border);
+    finish(pen, palette.cluster, cluster.ticked || inRound ? palette.paper : palette.border);
     eachShare(cluster, (color, from, to) => {
       pen.fillStyle = color;
-      pen.fillRect(-12 + 24 * from, -14, 24 * (to - from), 4);
+      pen.fillRect(-11 + 22 * from, -14, 22 * (to - from), 4);
     });
-    write(pen, clusterLabel(cluster), 12, palette.paper, -23);
+    write(pen, label, canvasFont(12), palette.paper, 0, -23);
+    if (cluster.ticked) tick(pen, width / 2 - 1, -33);
   });
 }
+
+const depot = () =>
+  sprite('depot', 16, (pen) => {
+    box(pen, 0, { width: 26, height: 26, radius: 6 });
+    finish(pen, colors.panel, palette.paper);
+    icon(pen, 'home', 15, palette.paper);
+  });
 
 const stop = ({ label }) =>
   sprite(`stop ${label}`, 12, (pen) => {
     disc(pen, 0, 10, palette.paper, palette.ink);
-    write(pen, label, 11, palette.ink);
+    write(pen, label, canvasFont(11), palette.ink);
   });
 
-const SPRITES = { driver, pin, driverCluster, pinCluster, stop };
+const SPRITES = {
+  driver,
+  driverCluster,
+  pin,
+  pinCluster,
+  numbered,
+  numberedCluster: pinCluster,
+  depot,
+  stop,
+};
 
 export const spriteOf = (item) => SPRITES[item.kind](item);

@@ -135,7 +135,7 @@ const lineName = (dataLayer, kinds, minzoom, color = names.street) => ({
   minzoom,
   filter: (_zoom, { props }) => kinds.includes(props.kind) && !props.tunnel,
   symbolizer: lineLabel({
-    font: (zoom) => font(zoom < 17 ? 11 : 12.5, fonts.semibold),
+    font: (zoom) => font(zoom < 17 ? 12 : 13.5, fonts.semibold),
     color,
     halo: palette.land,
     repeatEvery: 340,
@@ -148,9 +148,10 @@ const LABEL_RULES = [
   placeName('town', { font: (zoom) => font(zoom < 12 ? 13 : 16, fonts.bold), fill: names.town }, 15),
   placeName('village', { font: (zoom) => font(zoom < 13 ? 12 : 14, fonts.semibold), fill: names.town }, 15),
   placeName('suburb', { font: font(11, fonts.bold), fill: names.district, textTransform: 'uppercase' }, 16),
-  lineName('roads', ['motorway', 'primary', 'secondary'], 14),
+  lineName('roads', ['motorway', 'primary', 'secondary'], 13),
   placeName('hamlet', { font: font(12), fill: names.district }, 17),
-  lineName('roads', ['tertiary', 'street'], 15),
+  lineName('roads', ['tertiary'], 14),
+  lineName('roads', ['street'], 15),
   lineName('waterways', ['river', 'canal'], 13, names.water),
   pointName(
     'doors',

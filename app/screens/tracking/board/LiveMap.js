@@ -10,8 +10,9 @@ import MapSurface, { canShowMap } from '../../../components/places/MapSurface';
 import { palette } from '../../../components/places/palette';
 import { createScene } from '../../../components/places/scene';
 import { useMapCamera } from '../../../components/places/useMapCamera';
+import useMarkerPress from '../../../components/places/useMarkerPress';
 import { wayLines } from '../../../components/places/wayLines';
-import { statusLooks } from '../../../constants/theme';
+import { pinOf } from '../../../components/rounds/roundDrawing';
 import { useRoad } from '../../../services/directions.service';
 import { useTask } from '../../../services/tasks.service';
 import {
@@ -30,14 +31,6 @@ import { useDriverPlace } from './useLive';
 const OPENING_ZOOM = 14;
 // Leaves room for the position's age in a map label.
 const LONGEST_NAME = 20;
-
-export const pinOf = ({ id, lat, lng, status, title }) => ({
-  id,
-  lat,
-  lng,
-  color: statusLooks[status].color,
-  label: title,
-});
 
 function markerOf(driver, row, now) {
   const stale = Boolean(silenceReason(row, now));
@@ -155,16 +148,11 @@ export default function LiveMap({ board, style, children }) {
     if (fitRequests > 0) camera.fit(scene.places().length > 0 ? scene.places() : camera.home());
   }, [scene, camera, fitRequests]);
 
-  function press(item) {
-    if (!item) return;
-    if (item.members && camera.openCluster(item)) return setFollowing(false);
-    // Where several share one spot, each press goes on to the next of them.
-    const chosenId = item.of === 'pin' ? taskId : driverId;
-    const ids = item.members?.map(({ id }) => id).sort() ?? [item.id];
-    const id = ids.find((one) => one > chosenId) ?? ids[0];
-    if ((item.of ?? item.kind) === 'driver') selectDriver(id, 'map');
+  function choose({ kind, id }) {
+    if (kind === 'driver') selectDriver(id, 'map');
     else selectTask(id, 'map', { keepDriver: board.byDistance });
   }
+  const { onPress, memberList } = useMarkerPress(scene, camera, choose, () => setFollowing(false));
 
   return (
     <View style={[canShowMap() && styles.map, style]}>
@@ -185,7 +173,7 @@ export default function LiveMap({ board, style, children }) {
           settled.current = true;
           if (following) setFollowing(false);
         }}
-        onPress={press}
+        onPress={onPress}
       />
       <MapButtons camera={camera}>
         <IconButton variant="circled" icon="scan-outline" label="Fit all" onPress={requestFit} />
@@ -199,6 +187,7 @@ export default function LiveMap({ board, style, children }) {
         )}
       </MapButtons>
       {children}
+      {memberList}
     </View>
   );
 }

@@ -7,8 +7,8 @@ import MapSurface, { canShowMap } from '../../../components/places/MapSurface';
 import { palette } from '../../../components/places/palette';
 import { createScene } from '../../../components/places/scene';
 import { useMapCamera } from '../../../components/places/useMapCamera';
+import { pinOf } from '../../../components/rounds/roundDrawing';
 import { colors, statusLooks } from '../../../constants/theme';
-import { pinOf } from '../board/LiveMap';
 import { statusesAt, whereAt } from './replay';
 
 function wholeRoute({ stretches, gaps }) {
