@@ -1,5 +1,6 @@
 import { MAX_AHEAD_MS } from '../tracking/fix.js';
 import { changedAfterSigning, quantityDifferences } from './quantities.js';
+import { scansDiffer } from './scans.js';
 
 const FAR_CAPTURE_M = 250;
 const LATE_UPLOAD_MS = 15 * 60_000;
@@ -10,6 +11,7 @@ export const FLAG_LABELS = {
   no_location: 'No location',
   short_delivery: 'Short delivery',
   over_delivery: 'Extra delivered',
+  scans_differ: 'Scans differ from quantities',
   changed_after_signing: 'Changed after signing',
   late_upload: 'Late upload',
   clock_ahead: 'Dated in the future',
@@ -29,6 +31,7 @@ export function proofFlags(pod) {
     no_location: pod.lat == null,
     short_delivery: differences.some((line) => line.difference < 0),
     over_delivery: differences.some((line) => line.difference > 0),
+    scans_differ: scansDiffer(pod),
     changed_after_signing: pod.delivered.some(changedAfterSigning),
     late_upload: Date.parse(pod.receivedAt) - Date.parse(pod.capturedAt) > LATE_UPLOAD_MS,
     clock_ahead: [

@@ -12,11 +12,12 @@ export const typingError = ({ typed }) => (typed === undefined ? undefined : par
  */
 export function deliveredLines(stock, delivered = []) {
   const entries = new Map(delivered.map((entry) => [entry.stockLineId, entry]));
-  return stock.map(({ id, sku, description, expectedQty }) => {
+  return stock.map(({ id, sku, barcode, description, expectedQty }) => {
     const { deliveredQty = expectedQty, signedQty, reason } = entries.get(id) ?? {};
     return {
       stockLineId: id,
       sku,
+      ...(barcode && { barcode }),
       description,
       expectedQty,
       deliveredQty,

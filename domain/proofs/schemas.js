@@ -9,11 +9,13 @@ import {
   list,
   longitude,
   optionalText,
+  text,
   time,
   wholeNumber,
 } from '../fields.js';
 import { decision, MAX_QUANTITY, MAX_STEPS, MAX_STOCK_LINES } from '../tasks/schemas.js';
 import { MAX_PHOTOS, PHOTO_SENTENCE } from './requirements.js';
+import { MAX_CODE_LENGTH, MAX_SCANS } from './scans.js';
 
 export const PROOF_LIMITS = {
   signerName: 200,
@@ -46,6 +48,12 @@ const photoDetail = z.object({
   quality: choice('The quality', ['dark', 'blurred']).nullish(),
 });
 
+const scan = z.object({
+  code: text('A code', 1, MAX_CODE_LENGTH),
+  scanned: flag('“Scanned”'),
+  at: time('The time of a scan').nullish(),
+});
+
 export const podSchema = z.object({
   taskId: id,
   photoKeys: z
@@ -65,6 +73,7 @@ export const podSchema = z.object({
   delivered: list('Stock lines', deliveredLine, MAX_STOCK_LINES)
     .refine((lines) => allDifferent(lines.map((line) => line.stockLineId)), 'List each stock line once.')
     .default([]),
+  scans: list('Scans', scan, MAX_SCANS).nullish(),
   doneSteps: list('Steps', z.object({ id, doneAt: time('The time of a step').nullish() }), MAX_STEPS).default(
     [],
   ),

@@ -51,12 +51,14 @@ export const podReply = z
     delivered: listOf({
       stockLineId: text,
       sku: text,
+      barcode: text.optional(),
       description: text,
       expectedQty: count,
       deliveredQty: count,
       signedQty: count.optional(),
       reason: maybeText,
     }),
+    scans: listOf({ code: text, scanned: z.boolean(), at: time, stockLineId: maybeText }),
     steps: listOf({ id: text, text, done: z.boolean(), doneAt: time.nullable() }),
     costs: listOf({
       id: text,

@@ -26,7 +26,7 @@ export const storedPod = (pod) => deflateSync(JSON.stringify(pod), { dictionary 
 const jsonOf = ({ pod }) =>
   pod.startsWith('{') ? pod : inflateSync(Buffer.from(pod, 'base64'), { dictionary });
 
-export const toPod = (row) => JSON.parse(jsonOf(row));
+export const toPod = (row) => ({ scans: [], ...JSON.parse(jsonOf(row)) });
 export const bytesOfPod = (row) => Buffer.byteLength(jsonOf(row));
 
 export const readPod = async (db, orgId, id) => (await byId(db, { id, orgId })).rows.map(toPod)[0];

@@ -1,6 +1,7 @@
 import { distanceM } from '../../domain/places/distance.js';
 import { proofFlags } from '../../domain/proofs/flags.js';
 import { deliveredLines } from '../../domain/proofs/quantities.js';
+import { matchScans } from '../../domain/proofs/scans.js';
 import { newId } from '../db/ids.js';
 
 export const TASK_FIELDS = [
@@ -73,6 +74,10 @@ export function snapshot({ proof, seen, driver, vehicle, uploads, reviewReason, 
     note: proof.note ?? null,
     task: pick(seen, TASK_FIELDS),
     delivered: deliveredLines(seen.stock, proof.delivered),
+    scans: matchScans(seen.stock, proof.scans ?? []).map((scan) => ({
+      ...scan,
+      at: scan.at ?? proof.capturedAt,
+    })),
     steps: seen.steps.map((step) => stepOf(step, proof.doneSteps)),
     costs: seen.costs.map((cost) => pick(cost, ['id', 'label', 'amountMinor', 'currency', 'addedByName'])),
     additions: [],

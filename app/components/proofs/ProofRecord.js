@@ -24,6 +24,7 @@ import Text from '../ui/Text';
 import Gallery from './Gallery';
 import ProofAdditions from './ProofAdditions';
 import ProofReview from './ProofReview';
+import ProofScans from './ProofScans';
 import { formatExactly } from './proofWords';
 
 const STATE_TONES = { accepted: 'success', review: 'warning', set_aside: 'neutral' };
@@ -132,6 +133,7 @@ export default function ProofRecord({ pod }) {
         </LabelledValue>
       )}
       <Quantities delivered={pod.delivered} />
+      <ProofScans pod={pod} />
       {pod.note && <LabelledValue icon="document-text-outline" label="Driver’s note" value={pod.note} />}
       <LabelledValue icon="time-outline" label="Captured" value={formatExactly(pod.capturedAt)}>
         <Text variant="caption">{`Received ${formatExactly(pod.receivedAt)}`}</Text>

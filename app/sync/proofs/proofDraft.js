@@ -6,6 +6,7 @@ import {
   typingError,
 } from '../../../domain/proofs/quantities.js';
 import { missingFromProof, SIGNER_SENTENCE } from '../../../domain/proofs/requirements.js';
+import { MAX_SCANS, withoutLastScan } from '../../../domain/proofs/scans.js';
 import { newId } from '../../device/storage/ids';
 import { isSignature } from '../../device/signature/ink';
 import { serverNow, serverNowIso } from '../core/clock';
@@ -37,8 +38,10 @@ export function linesOf({ task, quantities, signedQuantities }) {
 /** What the office has done to the stock since the driver last said that they had seen it. */
 export const unseenStockChanges = ({ task, stockSeen = task.stock }) => stockChanges(stockSeen, task.stock);
 
-export const hasWork = ({ photos, strokes, quantities, signerName, note }) =>
-  Boolean(photos.length || strokes.length || Object.keys(quantities).length || signerName || note);
+export const hasWork = ({ photos, strokes, quantities, scans, signerName, note }) =>
+  Boolean(
+    photos.length || scans?.length || strokes.length || Object.keys(quantities).length || signerName || note,
+  );
 
 /** Where the goods were photographed, if that is known: the driver may press Submit back in the van. */
 export function capturePoint({ photos }, position) {
@@ -124,6 +127,12 @@ export function draftEditor(account, taskId) {
         signedQuantities: isSignature(strokes) ? (signedQuantities ?? quantities) : null,
       })),
 
+    addScan: (scan) =>
+      change(({ scans = [] }) => ({
+        scans: [...scans, { ...scan, at: serverNowIso() }].slice(0, MAX_SCANS),
+      })),
+    removeScan: (code) => change(({ scans }) => ({ scans: withoutLastScan(scans, code) })),
+
     /** The photo is safe before `locating` says where it was taken. */
     async addPhoto(picture, { replacedId, locating }) {
       const id = await roll.add(picture, replacedId, placeOf(null));
@@ -148,7 +157,8 @@ export function draftEditor(account, taskId) {
         capturedAt: captureTime(draft),
         ...placeOf(capturePoint(draft, position)),
         photos: photos.map(({ id, original, kept, ...photo }) => photo),
-        delivered: linesOf(draft).map(({ sku, description, expectedQty, ...line }) => line),
+        delivered: linesOf(draft).map(({ sku, barcode, description, expectedQty, ...line }) => line),
+        scans: draft.scans,
         doneSteps: task.steps.filter(({ done }) => done).map(({ id, doneAt }) => ({ id, doneAt })),
         signatureFile,
         signedAt: signatureFile && draft.signedAt,
