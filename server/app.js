@@ -14,6 +14,7 @@ import { openStore } from './db/store.js';
 import { createLegTimes } from './estimates/legTimes.js';
 import estimateRoutes from './estimates/routes.js';
 import fleetRoutes from './fleet/routes.js';
+import formRoutes from './forms/routes.js';
 import { createReadTurns } from './heavy/reads.js';
 import { addAccessControl } from './http/access.js';
 import { addBodyLimits } from './http/bodyLimits.js';
@@ -52,6 +53,7 @@ const FEATURES = [
   userRoutes,
   orgRoutes,
   fleetRoutes,
+  formRoutes,
   taskRoutes,
   messageRoutes,
   pushService,

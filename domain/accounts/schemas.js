@@ -14,6 +14,7 @@ import {
   timeZone,
   wholeNumber,
 } from '../fields.js';
+import { photoRulesSchema } from '../proofs/failurePhotos.js';
 import { PAUSE_REASONS } from '../tracking/workday.js';
 
 const typedPassword = z
@@ -80,6 +81,8 @@ export const orgSchema = z.object({
       'The depot needs an address and a pin.',
     )
     .nullish(),
+  defaultFormId: id.nullish(),
+  failPhotoRules: photoRulesSchema.optional(),
 });
 export const orgChangeSchema = orgSchema.partial();
 

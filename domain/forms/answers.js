@@ -40,15 +40,19 @@ export function readAnswers(form, proof) {
   return { answers, problems };
 }
 
-export const hasFlaggedAnswer = ({ form, answers }) =>
-  fieldsOf(form).some((field) => {
-    const answer = answerTo(field, answers);
-    return hasValue(answer) && Boolean(ANSWER_KINDS[field.kind].flagged?.(answer, field));
-  });
+/** The proof's flag that this answer raises, if any. */
+export function flagOf(field, answer) {
+  if (answer?.lost) return 'photo_missing';
+  return (hasValue(answer) && ANSWER_KINDS[field.kind].flag?.(answer, field)) || null;
+}
+
+export const answerFlags = ({ form, answers }) =>
+  fieldsOf(form).flatMap((field) => flagOf(field, answerTo(field, answers)) ?? []);
 
 /** Why answers to `form` cannot complete a task that now has `currentForm` by themselves, or null when they can. */
 export function answersReviewReason(currentForm, { form, answers }) {
   if (unanswered(form, answers).length > 0) return 'answers_missing';
-  if (answers.some(({ lost }) => lost)) return 'photo_lost';
+  if (fieldsOf(form).some(({ required }) => required) && answers.some(({ lost }) => lost))
+    return 'photo_lost';
   return unanswered(currentForm, answers).length > 0 ? 'form_edited' : null;
 }

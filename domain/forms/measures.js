@@ -1,7 +1,7 @@
 // The numbers that a form asks for. One whose unit is a currency code is an amount of money.
 import * as z from 'zod';
 import { currencyDigits, isCurrency, parseAmount } from '../money.js';
-import { parseDecimal } from '../numbers.js';
+import { mayMeanThousands, parseDecimal } from '../numbers.js';
 
 const LARGEST = 999_999_999_999_999;
 
@@ -35,4 +35,14 @@ export function describeRange(field) {
   if (min != null && max != null) return `${figure(min, field)} to ${withUnit(max, field)}`;
   if (min != null) return `at least ${withUnit(min, field)}`;
   return max == null ? null : `at most ${withUnit(max, field)}`;
+}
+
+/** What a driver should know of a number that they have typed. It never stops them. */
+export function doubtAbout(typed, value, field) {
+  if (!isCurrency(field.unit) && mayMeanThousands(typed))
+    return `Read as ${withUnit(value, field)}. For thousands, leave out the separator.`;
+  return (
+    isOutOfRange(value, field) &&
+    `Should be ${describeRange(field)}. You can still submit: it will be flagged.`
+  );
 }

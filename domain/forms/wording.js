@@ -1,5 +1,5 @@
 // The screen and the receipt say these alike.
-import { answerTo, fieldsOf, hasValue, photoFields } from './answers.js';
+import { answerTo, fieldsOf, flagOf, hasValue, photoFields } from './answers.js';
 import { ANSWER_KINDS } from './kinds.js';
 
 const NOT_ANSWERED = { answered: false, text: 'Not answered', remark: null, flagged: false, photoKey: null };
@@ -8,12 +8,12 @@ const LOST = { ...NOT_ANSWERED, text: 'No photo', remark: 'Lost on the driver’
 function wordsFor(field, pod) {
   const answer = answerTo(field, pod.answers);
   if (!hasValue(answer)) return answer?.lost ? LOST : NOT_ANSWERED;
-  const { words, remark, flagged } = ANSWER_KINDS[field.kind];
+  const { words, remark } = ANSWER_KINDS[field.kind];
   return {
     answered: true,
     text: words(answer, field, pod),
     remark: remark?.(answer, field) || null,
-    flagged: flagged?.(answer, field) ?? false,
+    flagged: Boolean(flagOf(field, answer)),
     photoKey: field.kind === 'photo' ? answer.value : null,
   };
 }

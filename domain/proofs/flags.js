@@ -1,3 +1,4 @@
+import { answerFlags } from '../forms/answers.js';
 import { MAX_AHEAD_MS } from '../tracking/fix.js';
 import { changedAfterSigning, quantityDifferences } from './quantities.js';
 import { scansDiffer } from './scans.js';
@@ -7,6 +8,8 @@ const LATE_UPLOAD_MS = 15 * 60_000;
 
 export const FLAG_LABELS = {
   poor_photo: 'Poor photo',
+  photo_missing: 'Photo missing',
+  out_of_range: 'Out of range',
   far_capture: 'Far from the address',
   no_location: 'No location',
   short_delivery: 'Short delivery',
@@ -26,6 +29,7 @@ export function proofFlags(pod) {
   const differences = quantityDifferences(pod.delivered);
   const isAhead = (time) => Date.parse(time) - Date.parse(pod.receivedAt) > MAX_AHEAD_MS;
   const raised = {
+    ...Object.fromEntries(answerFlags(pod).map((flag) => [flag, true])),
     poor_photo: pod.photos.some((photo) => photo.quality),
     far_capture: isFarCapture(pod),
     no_location: pod.lat == null,
@@ -43,3 +47,6 @@ export function proofFlags(pod) {
   };
   return Object.keys(FLAG_LABELS).filter((flag) => raised[flag]);
 }
+
+/** Those of a task's proofs, and of its failure. */
+export const taskFlags = ({ proofFlags, failFlags = [] }) => [...new Set([...proofFlags, ...failFlags])];

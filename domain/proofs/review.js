@@ -13,6 +13,9 @@ export const REVIEW_REASON_LABELS = {
   stock_edited: 'The stock was edited after the driver last saw it',
   signature_edited: 'The signature rule was edited after the driver last saw it',
   signature_lost: 'The signature could not be read on the driver’s device',
+  answers_missing: 'The task’s form was not filled in',
+  photo_lost: 'A photo that the form asks for could not be read on the driver’s device',
+  form_edited: 'The task’s form was changed after the driver began',
 };
 
 const stockTerms = (task) =>

@@ -13,6 +13,7 @@ import {
   time,
   wholeNumber,
 } from '../fields.js';
+import { answersShape } from '../forms/schemas.js';
 import { decision, MAX_QUANTITY, MAX_STEPS, MAX_STOCK_LINES } from '../tasks/schemas.js';
 import { MAX_PHOTOS, PHOTO_SENTENCE } from './requirements.js';
 import { MAX_CODE_LENGTH, MAX_SCANS } from './scans.js';
@@ -78,6 +79,7 @@ export const podSchema = z.object({
     [],
   ),
   photoDetails: list('Photos', photoDetail, MAX_PHOTOS).default([]),
+  ...answersShape,
 });
 
 export const reviewSchema = z.object({ decision });

@@ -14,6 +14,7 @@ const DETAILS = {
   load: { label: 'Load', fields: ['load'] },
   instructions: { label: 'Instructions', fields: ['instructions'] },
   signature: { label: 'Signature rule', fields: ['requiresSignature'] },
+  form: { label: 'Form', fields: ['form'] },
   steps: { label: 'Steps', fields: ['steps'] },
   stock: { label: 'Stock', fields: ['stock'] },
   costs: { label: 'Costs', fields: ['costs'] },

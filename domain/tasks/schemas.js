@@ -63,6 +63,7 @@ export const taskDetailsSchema = z.object({
   load: amount('Load', MAX_QUANTITY).optional(),
   instructions: text('Instructions', 0, 2000).optional(),
   requiresSignature: flag('Signature required').optional(),
+  formId: id.nullish(),
   steps: list('Steps', stepSchema, MAX_STEPS).optional(),
   stock: list('Stock lines', stockLineSchema, MAX_STOCK_LINES).optional(),
   costs: list('Costs', costSchema, MAX_COSTS).refine(hasOneCurrency, MIXED_CURRENCIES).optional(),
@@ -115,7 +116,12 @@ const throughReassign = z.never({ error: 'Change who has a task with reassign.' 
 
 export const taskEditSchema = taskDetailsSchema
   .partial()
-  .extend({ version, assigneeId: throughReassign, groupId: throughReassign })
+  .extend({
+    version,
+    latestForm: flag('“Latest form”').nullish(),
+    assigneeId: throughReassign,
+    groupId: throughReassign,
+  })
   .superRefine(windowRule(orderProblem));
 
 export const reassignSchema = z

@@ -103,15 +103,17 @@ export const acceptLateProof = (task, { driverId, vehicleId = null, ...proof }) 
     failReason: null,
     reasonNote: null,
     failPhotoKeys: [],
+    failFlags: [],
     withdrawnAt: null,
     takenBack: false,
   });
 
-const failure = ({ reason, note = null, photoKeys = [], at }) => ({
+const failure = ({ reason, note = null, photoKeys = [], flags = [], at }) => ({
   status: 'failed',
   failReason: reason,
   reasonNote: note,
   failPhotoKeys: photoKeys,
+  failFlags: flags,
   finishedAt: at,
   needsAction: true,
 });
@@ -157,6 +159,7 @@ export const freshAttempt = (task) => ({
   failReason: null,
   reasonNote: null,
   failPhotoKeys: [],
+  failFlags: [],
   ...(task.changes && { changes: [] }),
   ...(task.dispatchNote && { dispatchNote: null }),
   seenAt: null,

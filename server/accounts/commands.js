@@ -3,6 +3,7 @@ import { fieldRefusal, Refusal } from '../../domain/errors.js';
 import { toMs } from '../clock.js';
 import { locked } from '../db/queries.js';
 import { findVehicle } from '../fleet/queries.js';
+import { assertInUse, lockForm } from '../forms/queries.js';
 import { found } from '../http/errors.js';
 import { skipEarlierMessages } from '../messages/reads.js';
 import { announce } from '../realtime/hub.js';
@@ -11,7 +12,7 @@ import { removal } from '../tasks/frames.js';
 import { offersTo, toTask } from '../tasks/rows.js';
 import { changeShift } from '../tracking/commands.js';
 import { invite, invitedUser } from './invitations.js';
-import { orgRow, toOrg } from './orgs.js';
+import { lockOrg, orgRow, toOrg } from './orgs.js';
 import { endSignIns } from './signIns.js';
 import {
   announceDirectory,
@@ -147,6 +148,12 @@ export async function changeSettings(trx, user, { at, ...changes }) {
 export async function changeOrg(trx, user, changes) {
   if (Object.keys(changes).length > 0) {
     const columns = { ...changes, ...(changes.depot && { depot: JSON.stringify(changes.depot) }) };
+    if (changes.defaultFormId)
+      assertInUse(await lockForm(trx, user.orgId, changes.defaultFormId), 'defaultFormId');
+    if (changes.failPhotoRules) {
+      const { failPhotoRules } = toOrg(await lockOrg(trx, user.orgId));
+      columns.failPhotoRules = JSON.stringify({ ...failPhotoRules, ...changes.failPhotoRules });
+    }
     await trx.updateTable('orgs').set(columns).where('id', '=', user.orgId).execute();
     announceDirectory(trx, user.orgId, 'org');
   }

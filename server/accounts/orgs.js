@@ -1,20 +1,35 @@
+import { DEFAULT_PHOTO_RULES } from '../../domain/proofs/failurePhotos.js';
 import { toIso } from '../clock.js';
 import { newId } from '../db/ids.js';
-import { prepared } from '../db/queries.js';
+import { locked, prepared } from '../db/queries.js';
+import { insertForms, starterForms } from '../forms/rows.js';
 import { insertUser } from './users.js';
 
-export const toOrg = ({ id, name, timeZone, positionRetentionDays, depot, createdAt }) => ({
+export const toOrg = ({
+  id,
+  name,
+  timeZone,
+  positionRetentionDays,
+  depot,
+  defaultFormId,
+  failPhotoRules,
+  createdAt,
+}) => ({
   id,
   name,
   timeZone,
   positionRetentionDays,
   depot: JSON.parse(depot),
+  defaultFormId,
+  failPhotoRules: { ...DEFAULT_PHOTO_RULES, ...JSON.parse(failPhotoRules) },
   createdAt: toIso(createdAt),
 });
 
-const orgById = prepared((db, $) => db.selectFrom('orgs').selectAll().where('id', '=', $.id));
+const byId = (db, $) => db.selectFrom('orgs').selectAll().where('id', '=', $.id);
+const orgById = prepared(byId);
 
 export const orgRow = async (db, id) => (await orgById(db, { id })).rows[0];
+export const lockOrg = (trx, id) => locked(trx, byId(trx, { id })).executeTakeFirst();
 
 export const needsSetup = async (db) =>
   !(await db.selectFrom('orgs').select('id').limit(1).executeTakeFirst());
@@ -23,5 +38,6 @@ export const needsSetup = async (db) =>
 export async function createOrg(trx, { name, timeZone, admin }, now) {
   const orgId = newId();
   await trx.insertInto('orgs').values({ id: orgId, name, timeZone, createdAt: now }).execute();
+  await insertForms(trx, starterForms(orgId));
   return insertUser(trx, { ...admin, orgId, role: 'admin' }, now);
 }

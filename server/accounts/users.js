@@ -32,11 +32,12 @@ export const asDuplicate = (field, sentence) => (error) => {
 
 export const duplicateEmail = asDuplicate('email', 'Someone already uses this e-mail address.');
 
-/** Drivers do not read the list of users, so only dispatchers hear that it changed. */
+/** Drivers do not read these lists, so only dispatchers hear that they changed. */
+const DISPATCHERS_ONLY = ['users', 'forms'];
+const readersOf = (kind) => (DISPATCHERS_ONLY.includes(kind) ? 'dispatchers' : 'everyone');
+
 export const announceDirectory = (trx, orgId, kind) =>
-  announce(trx, { orgId, [kind === 'users' ? 'dispatchers' : 'everyone']: true }, 'directory.changed', {
-    kind,
-  });
+  announce(trx, { orgId, [readersOf(kind)]: true }, 'directory.changed', { kind });
 
 const lockedUser = prepared((db, $) =>
   locked(db, db.selectFrom('users').selectAll().where('id', '=', $.id).where('orgId', '=', $.orgId)),

@@ -17,8 +17,12 @@ const NOT_COMPARED = new Set([
 ]);
 
 /** Of the parsed body, so that the order and spacing of its fields do not count. */
-const digestOfBody = (body) =>
-  digestOf(JSON.stringify(body ?? {}, (name, value) => (NOT_COMPARED.has(name) ? undefined : value)));
+function digestOfBody(body) {
+  // The answer to a photo question is one of the `photoKeys`.
+  const photoKeys = new Set([body?.photoKeys].flat());
+  const isCompared = (name, value) => !NOT_COMPARED.has(name) && !(name === 'value' && photoKeys.has(value));
+  return digestOf(JSON.stringify(body ?? {}, (name, value) => (isCompared(name, value) ? value : undefined)));
+}
 
 /**
  * `return reply.write(job)`, or `reply.code(201).write(job)`: `app.write` for a signed-in JSON route.

@@ -2,10 +2,12 @@
 import { z } from 'zod';
 import { ROLES } from '../../domain/accounts/access.js';
 import { ERRORS } from '../../domain/errors.js';
+import { photoRulesSchema } from '../../domain/proofs/failurePhotos.js';
 import { CHANGEABLE_DETAILS } from '../../domain/tasks/changes.js';
 import { RECORD_KIND_LABELS, RECORD_STATE_LABELS } from '../../domain/tasks/lateRecords.js';
 import { PRIORITIES, STATUSES } from '../../domain/tasks/statuses.js';
 import { PAUSE_REASONS } from '../../domain/tracking/workday.js';
+import { form, formCopy } from '../forms/replies.js';
 
 const text = z.string();
 const maybeText = text.nullable();
@@ -26,6 +28,8 @@ export const org = named('Organisation', {
   name: text,
   timeZone: text,
   positionRetentionDays: count.nullable(),
+  defaultFormId: maybeText,
+  failPhotoRules: photoRulesSchema,
   depot: z.object({ address: text, lat: z.number(), lng: z.number() }).nullable(),
   createdAt: time,
 });
@@ -85,6 +89,7 @@ export const lateRecord = named('LateRecord', {
   reason: maybeText,
   note: maybeText,
   photoKeys: z.array(text),
+  flags: z.array(text).optional(),
   cost: z.object({ id: text, ...cost }).nullable(),
   at: time,
   receivedAt: time,
@@ -121,6 +126,8 @@ export const driverTask = z.object({
   load: z.number(),
   instructions: text,
   requiresSignature: flag,
+  formId: maybeText,
+  form: formCopy.nullable(),
   steps: lines({ order: count, text, done: flag, doneAt: maybeTime }),
   stock: lines({
     sku: text,
@@ -139,6 +146,7 @@ export const driverTask = z.object({
   failReason: maybeText,
   reasonNote: maybeText,
   failPhotoKeys: z.array(text),
+  failFlags: z.array(text),
   needsAction: flag,
   proofCount: count,
   proofsInReview: count,
@@ -202,4 +210,5 @@ export const error = named('Error', {
   message: text,
   fields: z.record(text, text).optional(),
   task: task.optional(),
+  form: form.optional(),
 });

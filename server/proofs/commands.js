@@ -1,10 +1,12 @@
 import { createHash } from 'node:crypto';
 import { fieldRefusal, Refusal } from '../../domain/errors.js';
+import { answersReviewReason } from '../../domain/forms/answers.js';
 import { reviewReason, STATE_LABELS } from '../../domain/proofs/review.js';
 import { toIso, toMs } from '../clock.js';
 import { newId } from '../db/ids.js';
 import { placeholdersFor, prepared } from '../db/queries.js';
 import { findVehicle } from '../fleet/queries.js';
+import { formAsSeen } from '../forms/formAsSeen.js';
 import { assertRole, DISPATCHERS } from '../http/access.js';
 import { found } from '../http/errors.js';
 import { attachMedia } from '../media/attachments.js';
@@ -49,15 +51,18 @@ export const proofCommands = {
     if (repeat) return toPod(repeat);
 
     const seen = await taskAsSeen(trx, task, driver.id, proof);
+    const answered = await formAsSeen(trx, task, seen, proof);
     const pod = snapshot({
       proof,
       seen,
+      answered,
       driver,
       vehicle: await findVehicle(trx, task.orgId, seen.vehicleId ?? driver.vehicleId),
       uploads: await attach(trx, driver, task, [...proof.photoKeys, proof.signatureKey].filter(Boolean)),
       reviewReason:
         reviewReason(task, { ...seen, attempt: proof.attempt ?? seen.attempt }, driver.id) ??
-        (seen.requiresSignature && !proof.signatureKey ? 'signature_lost' : null),
+        (seen.requiresSignature && !proof.signatureKey ? 'signature_lost' : null) ??
+        answersReviewReason(task.form, answered),
       receivedAt: toIso(trx.now()),
     });
     await insertPod(trx, { ...pod, orgId: task.orgId, fingerprint, pod: storedPod(pod) });

@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { FLAG_LABELS } from '../../domain/proofs/flags.js';
 import { REVIEW_REASON_LABELS, STATE_LABELS } from '../../domain/proofs/review.js';
+import { answer, formCopy } from '../forms/replies.js';
 import { task } from '../http/replies.js';
 import { TASK_FIELDS } from './snapshot.js';
 
@@ -59,6 +60,8 @@ export const podReply = z
       reason: maybeText,
     }),
     scans: listOf({ code: text, scanned: z.boolean(), at: time, stockLineId: maybeText }),
+    form: formCopy.nullable(),
+    answers: z.array(answer),
     steps: listOf({ id: text, text, done: z.boolean(), doneAt: time.nullable() }),
     costs: listOf({
       id: text,

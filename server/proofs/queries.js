@@ -26,7 +26,15 @@ export const storedPod = (pod) => deflateSync(JSON.stringify(pod), { dictionary 
 const jsonOf = ({ pod }) =>
   pod.startsWith('{') ? pod : inflateSync(Buffer.from(pod, 'base64'), { dictionary });
 
-export const toPod = (row) => ({ scans: [], ...JSON.parse(jsonOf(row)) });
+/** The one reader of a stored Pod. Give a new field its default here. */
+export function toPod(row) {
+  const pod = JSON.parse(jsonOf(row));
+  pod.form ??= null;
+  pod.answers ??= [];
+  pod.scans ??= [];
+  return pod;
+}
+
 export const bytesOfPod = (row) => Buffer.byteLength(jsonOf(row));
 
 export const readPod = async (db, orgId, id) => (await byId(db, { id, orgId })).rows.map(toPod)[0];

@@ -47,7 +47,7 @@ function stepOf({ id, text, done, doneAt }, doneSteps) {
 }
 
 /** A Pod holds its own copy of everything, so that no later change to a task, user or vehicle alters it. */
-export function snapshot({ proof, seen, driver, vehicle, uploads, reviewReason, receivedAt }) {
+export function snapshot({ proof, seen, answered, driver, vehicle, uploads, reviewReason, receivedAt }) {
   const fix = fixOf(proof);
   const pod = {
     id: newId(),
@@ -78,6 +78,8 @@ export function snapshot({ proof, seen, driver, vehicle, uploads, reviewReason, 
       ...scan,
       at: scan.at ?? proof.capturedAt,
     })),
+    form: answered?.form ?? null,
+    answers: answered?.answers ?? [],
     steps: seen.steps.map((step) => stepOf(step, proof.doneSteps)),
     costs: seen.costs.map((cost) => pick(cost, ['id', 'label', 'amountMinor', 'currency', 'addedByName'])),
     additions: [],

@@ -61,6 +61,9 @@ export function toTask(row) {
   task.reference ??= null;
   task.serviceMinutes ??= DEFAULT_SERVICE_MINUTES;
   task.load ??= 0;
+  task.formId ??= null;
+  task.form ??= null;
+  task.failFlags ??= [];
   task.roundId ??= null;
   for (const line of task.stock) line.barcode ??= null;
   return task;

@@ -139,11 +139,14 @@ function suite(server) {
     const groupId = (await foreignAdmin.post('/groups', { name: 'Theirs' })).id;
     const task = await foreign.taskFor(foreignDriver, 'assigned', world.details());
     const key = await upload(foreignDriver);
+    const formId = (await foreignAdmin.get('/forms')).items[0].id;
     const cases = [
       ['PATCH /me', { vehicleId }],
+      ['PATCH /org', { defaultFormId: formId }],
+      ['PATCH /tasks/:id', { formId }],
       ['POST /users', { groupIds: [groupId] }],
       ['PATCH /users/:id', { groupIds: [groupId] }],
-      ['POST /tasks', { assigneeId: foreignDriver.id }, { groupId }],
+      ['POST /tasks', { assigneeId: foreignDriver.id }, { groupId }, { formId }],
       ['POST /tasks/:id/reassign', { assigneeId: foreignDriver.id }, { assigneeId: null, groupId }],
       ['POST /tasks/:id/start', { vehicleId }],
       ['POST /tasks/:id/fail', { photoKeys: [key] }],

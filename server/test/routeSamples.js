@@ -8,6 +8,13 @@ const unique = () => randomUUID().slice(0, 8);
 const now = ({ server }) => toIso(server.clock.now());
 const newGroup = ({ admin }) => admin.post('/groups', { name: unique() });
 const newVehicle = ({ admin }) => admin.post('/vehicles', { registration: unique(), label: 'Van' });
+const newForm = () => ({
+  name: unique(),
+  fields: [
+    { kind: 'number', label: 'Cash', required: true, unit: 'EUR', min: 0, max: 500 },
+    { kind: 'choice', label: 'Left with', options: ['Customer', 'Neighbour'] },
+  ],
+});
 const newUser = () => ({ email: `${unique()}@example.com`, displayName: 'Pat', role: 'driver' });
 const invitation = ({ admin }) => admin.post('/users', newUser());
 export const newFix = (world) => ({
@@ -132,6 +139,15 @@ export const ROUTES = {
   'PATCH /vehicles/:id': [
     ['admin'],
     async (world) => ({ params: await newVehicle(world), body: { registration: unique(), label: 'Lorry' } }),
+  ],
+  'GET /forms': [ANY_DISPATCH, page],
+  'POST /forms': [ANY_ADMIN, () => ({ body: newForm() })],
+  'PATCH /forms/:id': [
+    ['admin'],
+    async ({ admin }) => ({
+      params: await admin.post('/forms', newForm()),
+      body: { ...newForm(), active: true },
+    }),
   ],
   'GET /tasks': [SIGNED_IN, filters],
   'GET /history': [SIGNED_IN, filters],

@@ -96,6 +96,13 @@ function upgradeSuite(release, database) {
     }
   });
 
+  test('the firm gains the starter forms, and its old tasks and proofs have none', async () => {
+    const names = (await list('/forms')).map(({ name }) => name);
+    assert.deepEqual(names, ['Left in a safe place', 'Chilled goods', 'Van check']);
+    const [pod] = await list(`/tasks/${record.tasks.sugar}/pods`);
+    assert.deepEqual([(await task('sugar')).form, pod.form, pod.answers], [null, null, []]);
+  });
+
   test('a thread goes on from its read marks', async () => {
     await clients.dispatcher.post('/messages', { threadId: ben.id, text: 'After the upgrade' });
     const [{ unread, lastMessage }] = (await ben.get('/threads')).items;

@@ -8,6 +8,7 @@ import { toIso } from '../../clock.js';
 import { newId } from '../../db/ids.js';
 import { locked } from '../../db/queries.js';
 import { lockGroup } from '../../fleet/queries.js';
+import { chosenForm, formChange } from '../../forms/queries.js';
 import { ADMINS, assertRole, DISPATCHERS } from '../../http/access.js';
 import { postMessage } from '../../messages/commands.js';
 import { pushTaskEdited, pushTaskSentOut } from '../../push/pushService.js';
@@ -66,7 +67,8 @@ const change =
 export async function createTask(trx, actor, { assigneeId, groupId, ...details }) {
   assertRole(actor, DISPATCHERS);
   const blank = blankTask(actor, toIso(trx.now()));
-  const draft = { ...blank, ...withLines(blank, details) };
+  const form = await chosenForm(trx, actor.orgId, details.formId);
+  const draft = { ...blank, ...withLines(blank, details), ...form };
   const created = { type: 'created', actor };
   if (!assigneeId && !groupId)
     return taskView(actor, await saveTask(trx, null, { ...draft, version: 1 }, created));
@@ -78,7 +80,9 @@ export async function createTask(trx, actor, { assigneeId, groupId, ...details }
 }
 
 export const editTask = change(async (trx, actor, task, details) => {
-  const edited = edit(task, withLines(task, details));
+  const { formId, latestForm, ...others } = details;
+  const form = await formChange(trx, task, { formId, latestForm });
+  const edited = edit(task, { ...withLines(task, others), ...form });
   const problem = windowProblem(edited, task);
   if (problem) throw fieldRefusal('windowEnd', problem);
   const changes = changesBetween(task, edited);

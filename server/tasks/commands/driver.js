@@ -1,8 +1,10 @@
 import { canReadTask, holdsTask, lostOffer } from '../../../domain/accounts/access.js';
 import { fieldRefusal, Refusal } from '../../../domain/errors.js';
+import { failureFlags } from '../../../domain/proofs/failurePhotos.js';
 import { reasonText } from '../../../domain/tasks/reasons.js';
 import { isOpen } from '../../../domain/tasks/statuses.js';
 import { accept, addCost, fail, reject, start, tickStep } from '../../../domain/tasks/transitions.js';
+import { orgRow, toOrg } from '../../accounts/orgs.js';
 import { lockUser, toUser } from '../../accounts/users.js';
 import { toIso } from '../../clock.js';
 import { newId } from '../../db/ids.js';
@@ -58,7 +60,8 @@ export const startTask = action(async (trx, driver, task, { vehicleId, at }) => 
 });
 
 export const failTask = action(async (trx, driver, task, input) => {
-  const next = fail(task, input);
+  const flags = failureFlags(toOrg(await orgRow(trx, task.orgId)), input);
+  const next = fail(task, { ...input, flags });
   const keys = next.failPhotoKeys;
   if (keys.length > 0) await attachMedia(trx, { actor: driver, keys, taskId: task.id });
   return { next, type: 'failed', note: reasonText(input.reason, input.note) };

@@ -1,4 +1,5 @@
 import { fieldRefusal, Refusal } from '../../../domain/errors.js';
+import { failureFlags } from '../../../domain/proofs/failurePhotos.js';
 import {
   describeRecord,
   lateRecordsOf,
@@ -15,6 +16,7 @@ import {
   withNeedsAction,
   withoutCost,
 } from '../../../domain/tasks/transitions.js';
+import { orgRow, toOrg } from '../../accounts/orgs.js';
 import { toIso } from '../../clock.js';
 import { newId } from '../../db/ids.js';
 import { assertRole, DISPATCHERS } from '../../http/access.js';
@@ -63,6 +65,7 @@ export async function submitLateRecord(trx, driver, { taskId, ...input }) {
   if (repeat) return found(repeat.driverId === driver.id && repeat);
 
   const record = newRecord(task, held, driver, input, trx.now());
+  if (record.kind === 'failure') record.flags = failureFlags(toOrg(await orgRow(trx, task.orgId)), record);
   const { cost, photoKeys: keys, attempt } = record;
   if (task.costs.some(({ id, addedBy }) => id === cost?.id && addedBy !== driver.id))
     throw fieldRefusal('cost.id', 'That is the id of somebody else’s cost.');

@@ -2,18 +2,14 @@
 import { fieldRefusal } from '../../../domain/errors.js';
 import { hasOneCurrency, MIXED_CURRENCIES } from '../../../domain/money.js';
 import { newId } from '../../db/ids.js';
+import { earlierLines } from '../../db/lines.js';
 
 /** A line keeps its id if it names that id or, naming none, still reads the same. */
-function merge(taskId, existing, given, { sameBy, fresh }) {
-  const unclaimed = new Map(existing.map((line) => [line.id, line]));
-  const claim = (line) => (line && unclaimed.delete(line.id) ? line : undefined);
-  const named = given.map((line) => claim(unclaimed.get(line.id)));
-  return given.map(({ id, ...line }, index) => {
-    const alike = (old) => !id && sameBy.every((field) => old[field] === line[field]);
-    const kept = named[index] ?? claim([...unclaimed.values()].find(alike));
+const merge = (taskId, existing, given, { sameBy, fresh }) =>
+  earlierLines(existing, given, sameBy).map((kept, index) => {
+    const { id: _given, ...line } = given[index];
     return { ...(kept ?? { id: newId(), taskId, ...fresh }), ...line };
   });
-}
 
 const NOT_DONE = { done: false, doneAt: null };
 
