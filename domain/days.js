@@ -24,3 +24,11 @@ export function dayIn(timeZone, time) {
   }
   return days.get(quarter);
 }
+
+/** When the calendar day of an epoch ms began in a zone. */
+export function dayStartIn(timeZone, ms) {
+  const day = dayIn(timeZone, ms);
+  let start = Math.floor(ms / QUARTER_HOUR_MS) * QUARTER_HOUR_MS;
+  while (dayIn(timeZone, start - 1) === day) start -= QUARTER_HOUR_MS;
+  return start;
+}

@@ -11,8 +11,10 @@ import userRoutes from './accounts/userRoutes.js';
 import { MINUTE, SECOND } from './clock.js';
 import { watchClock } from './clockJumps.js';
 import { openStore } from './db/store.js';
+import { createEstimates } from './estimates/estimates.js';
 import { createLegTimes } from './estimates/legTimes.js';
 import estimateRoutes from './estimates/routes.js';
+import exceptionRoutes from './exceptions/routes.js';
 import fleetRoutes from './fleet/routes.js';
 import formRoutes from './forms/routes.js';
 import { createReadTurns } from './heavy/reads.js';
@@ -64,6 +66,7 @@ const FEATURES = [
   mapRoutes,
   roadRoutes,
   estimateRoutes,
+  exceptionRoutes,
   browserApp,
 ];
 
@@ -92,6 +95,7 @@ async function addServices(app, config) {
   app.decorate('maps', await createMaps(app));
   app.decorate('roads', await createRoads(app));
   app.decorate('legs', createLegTimes(app));
+  app.decorate('estimates', createEstimates(app));
   await watchClock(app);
 }
 

@@ -2,8 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { findArrival, presence } from './arrival.js';
-import { straightLeg } from '../places/legs.js';
-import { canEstimate, estimateArrivals, inDrivingOrder, legsAhead } from './eta.js';
+import { canEstimate } from './eta.js';
 import { isStale, silenceReason } from './freshness.js';
 import {
   badFixes,
@@ -132,44 +131,6 @@ test('a driver is on site only while a position says so', () => {
   assert.equal(presence(arrived, rowAt(0), after(60)), 'unknown');
   for (const row of [undefined, { sharing: false, at: null }, rowAt(0, { locationState: 'signed_out' })])
     assert.equal(presence(arrived, row, START), 'unknown');
-});
-
-function minutesTo(tasks, row, measure = straightLeg) {
-  const legs = legsAhead(inDrivingOrder(tasks), row, START).map((leg) => ({
-    ...leg,
-    ...measure(leg.from, leg.to),
-  }));
-  return [...estimateArrivals(legs, START)].map(([id, { at }]) => [id, (at - START) / MINUTE]);
-}
-
-test('a later stop waits for the roads, doors and windows before it', () => {
-  const stop = (id, status, opens, more) => ({ ...task, id, status, windowStart: iso(opens), ...more });
-  const stops = [
-    stop('last', 'accepted', 70),
-    stop('opens late', 'accepted', 60),
-    stop('not accepted', 'assigned', -20),
-    stop('next', 'accepted', -10),
-    stop('at the door', 'in_progress', 90, { arrivedAt: iso(-3) }),
-  ];
-  const row = rowAt(0, { recentSpeedKmh: 90 });
-  const byRoad = (from, to) => ({ basis: 'roads', distanceKm: 1, minutes: from === to ? 0 : 10 });
-  assert.deepEqual(minutesTo(stops, row, byRoad), [
-    ['at the door', 0],
-    ['next', 12],
-    ['opens late', 27],
-    ['last', 75],
-  ]);
-});
-
-test('with no roads, the estimate grows with distance and shrinks with speed', () => {
-  check(between(300, 200_000), between(1, 50_000), between(0, 200), (metres, extra, kmh) => {
-    const estimate = (distance, recentSpeedKmh) =>
-      minutesTo([task], rowAt(distance, { recentSpeedKmh }))[0][1];
-    assert.ok(estimate(metres, kmh) > 0 && Number.isFinite(estimate(metres, kmh)));
-    assert.ok(estimate(metres + extra, kmh) > estimate(metres, kmh));
-    assert.ok(estimate(metres, kmh + 10) <= estimate(metres, kmh));
-  });
-  assert.equal(Math.ceil(minutesTo([task], rowAt(9900))[0][1]), 26);
 });
 
 test('there is no estimate from a stale position, for an approximate address, or on site', () => {

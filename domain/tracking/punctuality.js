@@ -24,8 +24,8 @@ export function lateByMs(task, nowMs) {
 export function riskOf(task, row, nowMs, eta) {
   const windowEnd = Date.parse(task.windowEnd);
   if (!isOpen(task) || task.arrivedAt || nowMs > windowEnd) return null;
-  if (eta && canEstimate(task, row, nowMs))
-    return Date.parse(eta) > windowEnd - ESTIMATE_MARGIN_MS ? 'estimate' : null;
+  if (eta && Date.parse(eta) > windowEnd - ESTIMATE_MARGIN_MS && canEstimate(task, row, nowMs))
+    return 'estimate';
   if (nowMs < windowEnd - BLIND_MARGIN_MS) return null;
   if (!isActive(task)) return 'not_accepted';
   return row ? silenceReason(row, nowMs) : null;

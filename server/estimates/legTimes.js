@@ -69,5 +69,8 @@ export function createLegTimes({ roads, maps }) {
       }
       return bestKnown;
     },
+
+    /** Whether a straight line stands in for a leg that has yet to be routed. */
+    isGuess: (leg) => !recall(leg, STANDS_IN_KM) && needsRoute(leg),
   };
 }

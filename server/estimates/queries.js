@@ -1,80 +1,78 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { isDispatcher } from '../../domain/accounts/access.js';
-import { OPEN_STATUSES } from '../../domain/tasks/statuses.js';
-import { canEstimate, estimateArrivals, inDrivingOrder, legsAhead } from '../../domain/tracking/eta.js';
-import { punctuality } from '../../domain/tracking/punctuality.js';
-import { HOUR, toIso, toMs } from '../clock.js';
-import { tasksWithStatus, toTask } from '../tasks/rows.js';
-import { rowsOfDrivers, rowsOfOrg } from '../tracking/rows.js';
+import { dayStartIn } from '../../domain/days.js';
+import { driversDay, isCurrentRound } from '../../domain/estimates/day.js';
+import { LOG_SPAN_MS } from '../../domain/estimates/movements.js';
+import { ACTIVE_STATUSES } from '../../domain/tasks/statuses.js';
+import { MAX_AHEAD_MS } from '../../domain/tracking/fix.js';
+import { VISITED_STATUSES } from '../../domain/tracking/progress.js';
+import { HOUR, toMs } from '../clock.js';
+import { idList } from '../db/bulk.js';
+import { assignmentTask, tasksWithStatus, toTask } from '../tasks/rows.js';
+import { timeAfterFixes } from '../tracking/fixes.js';
+import { readLog, readLogContext } from '../tracking/log.js';
 
 const LONGEST_DAY_MS = 25 * HOUR;
+// Ten times what the app sends.
+const MOST_RECENT_FIXES = 6000;
 
-/** `flatMap` in slices, between which positions get their turn. */
-async function flatMapInSlices(items, sliceLength, change) {
-  const slices = [];
-  for (let start = 0; start < items.length; start += sliceLength) {
-    if (start > 0) await letOthersRun();
-    slices.push(items.slice(start, start + sliceLength).flatMap(change));
-  }
-  return slices.flat();
+const toRound = (row) => JSON.parse(row.round);
+
+/** Everybody who may have a day's work, and null, who stands for the offers to groups. */
+export async function everyDriverId(db, orgId) {
+  const users = await db.selectFrom('users').select('id').where('orgId', '=', orgId).orderBy('id').execute();
+  return [...users.map(({ id }) => id), null];
 }
 
-/** The open tasks that are in progress, or whose window opens by the end of the organisation's day. */
-async function dueTasks(db, user, now) {
+/** The `driversDay` of each of these drivers, given the position `rows` of those who have one. */
+export async function readDays(db, { orgId, driverIds, rows, now }) {
+  const ids = idList(db, JSON.stringify(driverIds));
   const { timeZone } = await db
     .selectFrom('orgs')
     .select('timeZone')
-    .where('id', '=', user.orgId)
+    .where('id', '=', orgId)
     .executeTakeFirst();
-  const rows = await tasksWithStatus(db, OPEN_STATUSES)
-    .where(...(isDispatcher(user) ? ['orgId', '=', user.orgId] : ['assigneeId', '=', user.id]))
-    .where((eb) => eb('windowStart', '<', now + LONGEST_DAY_MS).or('status', '=', 'in_progress'))
+  const nearTasks = (statuses, ...whose) =>
+    tasksWithStatus(db, statuses)
+      .where(...whose)
+      .where((eb) => eb('windowStart', '<', now + LONGEST_DAY_MS).or('status', '=', 'in_progress'))
+      .execute();
+
+  // The finished ones are read last: a task that ends meanwhile is then seen twice, instead of never.
+  const held = await nearTasks(['assigned', ...ACTIVE_STATUSES], 'assigneeId', 'in', ids);
+  const offered = driverIds.includes(null) ? await nearTasks(['offered'], 'orgId', '=', orgId) : [];
+  const rounds = (
+    await db
+      .selectFrom('rounds')
+      .select('round')
+      .where('driverId', 'in', ids)
+      .where('underWay', '=', 1)
+      .execute()
+  ).map(toRound);
+  const starts = rounds.filter((round) => isCurrentRound(round, now)).map(({ startAt }) => toMs(startAt));
+  const finished = await db
+    .selectFrom('assignments')
+    .select(assignmentTask.as('task'))
+    .where('driverId', 'in', ids)
+    .where('status', 'in', VISITED_STATUSES)
+    .where('finishedAt', '>=', Math.max(now - LONGEST_DAY_MS, Math.min(dayStartIn(timeZone, now), ...starts)))
     .execute();
-  const dayOf = new Intl.DateTimeFormat('en', { timeZone }).format;
-  const today = dayOf(now);
-  const isDue = ({ status, windowStart }) =>
-    status === 'in_progress' || toMs(windowStart) <= now || dayOf(toMs(windowStart)) === today;
-  return flatMapInSlices(rows, 500, (row) => [toTask(row)].filter(isDue));
+
+  const attempts = new Map(
+    [...offered, ...held, ...finished]
+      .map(toTask)
+      .map((task) => [`${task.id} ${task.attempt} ${task.assigneeId}`, task]),
+  );
+  const work = new Map(
+    driverIds.map((driverId) => [driverId, { driverId, timeZone, tasks: [], rounds: [] }]),
+  );
+  for (const task of attempts.values()) work.get(task.assigneeId)?.tasks.push(task);
+  for (const round of rounds) work.get(round.driverId).rounds.push(round);
+  for (const row of rows) work.get(row.userId).row = row;
+  return [...work.values()].map((own) => driversDay(own, now));
 }
 
-/** Each driver's tasks in their order. An offer to a group has no driver yet, and stands alone. */
-function byDriver(tasks) {
-  const lists = new Map();
-  for (const task of tasks) {
-    const key = task.assigneeId ?? task.id;
-    if (!lists.has(key)) lists.set(key, []);
-    lists.get(key).push(task);
-  }
-  return [...lists.values()].map(inDrivingOrder);
-}
-
-/** Gives `readEstimates(caller, user)`: the items of `GET /estimates`, from which every ETA comes. */
-export function createEstimates(app) {
-  return async function readEstimates(caller, user) {
-    const now = app.clock.now();
-    const tasks = await app.readInTurn(caller, (db) => dueTasks(db, user, now));
-    const positions = await (isDispatcher(user) ? rowsOfOrg(app, user.orgId) : rowsOfDrivers(app, [user.id]));
-    const rows = new Map(positions.map((row) => [row.userId, row]));
-    const days = byDriver(tasks).map((stops) => {
-      const row = rows.get(stops[0].assigneeId);
-      return { stops, row, legs: legsAhead(stops, row, now) };
-    });
-    const measured = await app.legs.measure(
-      user.orgId,
-      days.flatMap(({ legs }) => legs),
-    );
-
-    return flatMapInSlices(days, 50, ({ stops, row, legs }) => {
-      const arrivals = estimateArrivals(
-        legs.map((leg) => ({ ...leg, ...measured(leg) })),
-        now,
-      );
-      return stops.map((task, stopsBefore) => {
-        const arrival = arrivals.get(task.id);
-        const eta = canEstimate(task, row, now) ? toIso(arrival.at) : null;
-        const basis = arrival?.basis ?? (app.roads.covers(task) ? 'roads' : 'straight');
-        return { taskId: task.id, eta, stopsBefore, risk: punctuality(task, row, now, eta), basis };
-      });
-    });
-  };
+/** A driver's recent log. One that has been flooded is left without its fixes, since it is read so often. */
+export async function readRecentLog(db, driverId, now) {
+  const span = [driverId, now - LOG_SPAN_MS, now + MAX_AHEAD_MS];
+  if (!(await timeAfterFixes(db, ...span, MOST_RECENT_FIXES))) return readLog(db, ...span);
+  return { fixes: [], ...(await readLogContext(db, ...span)) };
 }

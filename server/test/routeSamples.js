@@ -269,6 +269,8 @@ export const ROUTES = {
   'GET /legs': [SIGNED_IN, () => ({ query: { through: '53.3,-6.2;53.4,-6.3;53.3,-6.3' } })],
   'GET /directions': [SIGNED_IN, () => ({ query: { from: '53.3,-6.2', to: '53.4,-6.3' } })],
   'GET /estimates': [SIGNED_IN],
+  'GET /exceptions': [ANY_DISPATCH, page],
+  'POST /exceptions/acknowledge': [ANY_DISPATCH, () => ({ body: { ids: [randomUUID()] } })],
   'GET /basemap': [SIGNED_IN],
   'GET /basemap/tiles/:mapId/:z/:x/:y': [ANYONE, () => ({ params: { mapId: 'any', z: 1, x: 1, y: 0 } })],
   'GET /map': [SIGNED_IN],
