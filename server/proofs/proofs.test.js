@@ -37,6 +37,32 @@ onBothDatabases('proofs', (server) => {
   const decide = (pod, decision) => admin.post(`/pods/${pod.id}/review`, { decision });
   const lastMessage = async (driver) => (await driver.get(`/threads/${driver.id}/messages`)).items[0].text;
 
+  test('scans are kept with their stock lines, and flagged where they differ from the quantities', async () => {
+    const prove = async (scans) => {
+      const task = await started({
+        stock: [{ sku: 'FL', barcode: '0036000291452', description: 'Flour', expectedQty: 2 }],
+      });
+      return [
+        task.stock[0].id,
+        (await ann.request('POST', '/pods', await proofOf(ann, task, { scans }))).body,
+      ];
+    };
+    const sack = { code: '036000291452', scanned: true };
+    const [lineId, pod] = await prove([sack, { ...sack, scanned: false }, { code: 'STRAY', scanned: true }]);
+    assert.deepEqual(podReply.parse(pod), pod);
+    assert.deepEqual(
+      pod.scans.map(({ scanned, stockLineId }) => [scanned, stockLineId]),
+      [
+        [true, lineId],
+        [false, lineId],
+        [true, null],
+      ],
+    );
+    assert.deepEqual(pod.flags, []);
+    assert.deepEqual((await prove([sack]))[1].flags, ['scans_differ']);
+    assert.equal((await prove([{ code: 'FL' }]))[1].code, 'validation');
+  });
+
   test('a proof completes the task and keeps its own copy of everything', async () => {
     const task = await started({ requiresSignature: true });
     await ann.put(`/tasks/${task.id}/steps/${task.steps[0].id}`, { done: true });
