@@ -35,6 +35,9 @@ export const counter = (label) => wholeNumber(label, 0, 2 ** 31 - 1);
 
 export const flag = (label) => z.boolean({ error: `${label} must be true or false.` });
 
+/** A flag in a query string. */
+export const yesOrNo = z.stringbool({ error: 'Use true or false.' });
+
 export const choice = (label, values) =>
   z.enum(values, { error: `${label} must be one of: ${values.join(', ')}.` });
 

@@ -42,6 +42,7 @@ import proofRoutes from './proofs/routes.js';
 import pushService from './push/pushService.js';
 import { createHub } from './realtime/hub.js';
 import socketRoute from './realtime/socketRoute.js';
+import roundRoutes from './rounds/routes.js';
 import taskRoutes from './tasks/routes.js';
 import tracking from './tracking/plugin.js';
 import browserApp from './web/browserApp.js';
@@ -57,6 +58,7 @@ const FEATURES = [
   fleetRoutes,
   formRoutes,
   taskRoutes,
+  roundRoutes,
   messageRoutes,
   pushService,
   tracking,

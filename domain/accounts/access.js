@@ -23,5 +23,9 @@ export const canReadTask = (user, task) =>
 export const canReadEvidence = (user, task) =>
   canReadTask(user, task) && (isDispatcher(user) || holdsTask(user, task));
 
+export const canReadRound = (user, round) =>
+  user.orgId === round.orgId &&
+  (isDispatcher(user) || (round.state === 'sent' && round.driverId === user.id));
+
 export const canReadThread = (user, driver) =>
   user.orgId === driver.orgId && (isDispatcher(user) || user.id === driver.id);

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { counter, id, text, time } from '../fields.js';
+import { counter, flag, id, text, time } from '../fields.js';
 
 export const messageSchema = z.object({
   threadId: id,
@@ -10,3 +10,10 @@ export const messageSchema = z.object({
 });
 
 export const readSchema = z.object({ upTo: counter('The position').optional() });
+
+export const broadcastSchema = z
+  .object({ text: messageSchema.shape.text, groupId: id.optional(), onShift: flag('On shift').optional() })
+  .refine(({ groupId, onShift }) => groupId || onShift, {
+    path: ['groupId'],
+    error: 'Choose a group, or everyone on shift.',
+  });

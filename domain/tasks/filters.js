@@ -1,6 +1,8 @@
 import { distanceKm, isWithinKm } from '../places/distance.js';
-import { foldText, searchWords } from '../text.js';
+import { searchMatcher } from './search.js';
 import { isActive, isOpen } from './statuses.js';
+
+export { taskSearchText } from './search.js';
 
 const DAY_NUMBERS = { Mon: 1, Tue: 2, Wed: 3, Thu: 4, Fri: 5, Sat: 6, Sun: 7 };
 
@@ -16,8 +18,6 @@ export function wallClock(timeZone) {
 
 const withinTimeOfDay = (time, from = '00:00', to = '23:59') =>
   from <= to ? time >= from && time <= to : time >= from || time <= to;
-
-export const taskSearchText = (task) => foldText(`${task.title} ${task.customerName} ${task.address}`);
 
 function dateRule({ from, to, outstanding, status }) {
   const overlaps = (task) => (!from || task.windowEnd >= from) && (!to || task.windowStart <= to);
@@ -43,13 +43,9 @@ export function taskMatcher(query) {
   if (assigneeId) rules.push((task) => task.assigneeId === assigneeId);
   if (needsAction != null) rules.push((task) => task.needsAction === needsAction);
   if (near && maxKm) rules.push((task) => isWithinKm(distanceKm(near, task), maxKm));
-  if (q) {
-    const words = searchWords(q);
-    rules.push((task) => {
-      const searched = taskSearchText(task);
-      return words.every((word) => searched.includes(word));
-    });
-  }
+  if (query.reference) rules.push((task) => task.reference === query.reference);
+  if (query.roundId) rules.push((task) => [task.roundId, task.draftRoundId].includes(query.roundId));
+  if (q) rules.push(searchMatcher(q));
   if (weekdays?.length || timeFrom || timeTo) {
     const read = wallClock(query.timeZone);
     rules.push((task) => {

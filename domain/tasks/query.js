@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { PRIORITIES, STATUSES } from './statuses.js';
-import { choice, id, pageQuery, point, text, time, timeZone } from '../fields.js';
+import { choice, id, pageQuery, point, text, time, timeZone, yesOrNo } from '../fields.js';
 
 const commaList = (item) =>
   z
@@ -25,7 +25,6 @@ const weekday = z
 const timeOfDay = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Give a time of day such as 08:30.');
 
 const DISTANCE_SENTENCE = 'The distance must be a number of kilometres above 0.';
-const yesOrNo = z.stringbool({ error: 'Use true or false.' });
 
 const filters = z
   .object({
@@ -34,6 +33,8 @@ const filters = z
     from: time('From'),
     to: time('To'),
     assigneeId: id,
+    roundId: id,
+    reference: text('The reference', 0, 60),
     q: text('The search', 0, 200),
     needsAction: yesOrNo,
     outstanding: yesOrNo,

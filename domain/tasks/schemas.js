@@ -20,6 +20,7 @@ import {
 export const MAX_STEPS = 100;
 export const MAX_STOCK_LINES = 200;
 export const MAX_COSTS = 100;
+export const MAX_BULK_TASKS = 1000;
 export const MAX_PHOTOS = 10;
 export const MAX_QUANTITY = 1_000_000_000;
 export const DEFAULT_SERVICE_MINUTES = 5;
@@ -124,15 +125,29 @@ export const taskEditSchema = taskDetailsSchema
   })
   .superRefine(windowRule(orderProblem));
 
-export const reassignSchema = z
-  .object({ version, ...recipient, note })
-  .refine(notBoth, notBothRule)
-  .refine(({ assigneeId, groupId }) => Boolean(assigneeId || groupId), {
-    path: ['assigneeId'],
-    error: 'Choose a driver or a group.',
-  });
+const withRecipient = (base) =>
+  base
+    .extend({ ...recipient, note })
+    .refine(notBoth, notBothRule)
+    .refine(({ assigneeId, groupId }) => Boolean(assigneeId || groupId), {
+      path: ['assigneeId'],
+      error: 'Choose a driver or a group.',
+    });
 
+export const reassignSchema = withRecipient(z.object({ version }));
 export const withdrawSchema = z.object({ version, note });
+
+const bulk = (action) =>
+  z.object({ action: z.literal(action), tasks: list('Tasks', z.object({ id, version }), MAX_BULK_TASKS) });
+export const bulkChangeSchema = z.discriminatedUnion(
+  'action',
+  [
+    withRecipient(bulk('reassign')),
+    bulk('withdraw').extend({ note }),
+    bulk('move').extend({ days: wholeNumber('Days', -366, 366).refine(Boolean, 'Choose another day.') }),
+  ],
+  { error: 'The action must be one of: reassign, withdraw, move.' },
+);
 
 const driverWrite = z.object({ attempt: attempt.optional(), at: time('The time').optional() });
 

@@ -67,6 +67,7 @@ export const accept = (task, { driverId, at }) =>
 export const reject = (task, { reason, note = null, at }) =>
   advance(task, 'reject', {
     status: 'rejected',
+    roundId: null,
     rejectReason: reason,
     reasonNote: note,
     finishedAt: at,

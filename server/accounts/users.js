@@ -1,4 +1,4 @@
-import { Refusal } from '../../domain/errors.js';
+import { fieldRefusal, Refusal } from '../../domain/errors.js';
 import { toIso } from '../clock.js';
 import { isUniqueViolation } from '../db/failures.js';
 import { newId } from '../db/ids.js';
@@ -45,6 +45,13 @@ const lockedUser = prepared((db, $) =>
 
 /** The row of one of the organisation's users, locked until the commit, or undefined. */
 export const lockUser = async (trx, orgId, id) => (await lockedUser(trx, { id, orgId })).rows[0];
+
+/** As `lockUser`, for someone who is to be given work. Anyone else is refused as a bad `field`. */
+export async function lockActiveDriver(trx, orgId, id, field) {
+  const row = await lockUser(trx, orgId, id);
+  if (row?.role !== 'driver' || !row.active) throw fieldRefusal(field, 'Choose one of your active drivers.');
+  return row;
+}
 
 export async function insertUser(trx, { groupIds = [], ...fields }, now) {
   const row = await trx

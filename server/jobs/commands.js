@@ -7,17 +7,29 @@ const FIRST_RETRY_MS = 5 * SECOND;
 const LONGEST_RETRY_MS = 6 * HOUR;
 const KEPT_MS = 7 * DAY;
 
-/** Stores a job with the change that calls for it. It starts at the commit. Adding an `id` again does nothing. */
-export async function addJob(trx, { id = newId(), kind, orgId, input = {} }) {
+/** Stores a job with the change that calls for it. It starts `delayMs` after the commit. Adding an `id` again does nothing. */
+export async function addJob(trx, { id = newId(), kind, orgId, input = {}, delayMs = 0 }) {
   const now = trx.now();
   await trx
     .insertInto('jobs')
-    .values({ id, kind, orgId, input: JSON.stringify(input), state: 'waiting', dueAt: now, createdAt: now })
+    .values({
+      id,
+      kind,
+      orgId,
+      input: JSON.stringify(input),
+      state: 'waiting',
+      dueAt: now + delayMs,
+      createdAt: now,
+    })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   trx.publish('job.added', { kind });
   return id;
 }
+
+/** Deletes a job and gives it, for a write that does the job's work itself. */
+export const takeJob = (trx, id) =>
+  trx.deleteFrom('jobs').where('id', '=', id).returningAll().executeTakeFirst().then(toJob);
 
 /** Gives the job, or nothing when another server was quicker. */
 export const claimJob = (trx, id) =>

@@ -1,11 +1,15 @@
 import { canReadTask } from '../../domain/accounts/access.js';
 import { fieldRefusal } from '../../domain/errors.js';
-import { lockUser } from '../accounts/users.js';
+import { isOnShift } from '../../domain/tracking/shift.js';
+import { lockUser, toUser } from '../accounts/users.js';
 import { notAfter } from '../clock.js';
 import { newId } from '../db/ids.js';
+import { lockGroup } from '../fleet/queries.js';
+import { assertRole, DISPATCHERS } from '../http/access.js';
 import { attachMedia } from '../media/attachments.js';
 import { announce } from '../realtime/hub.js';
 import { assignmentsOf, readTask, toTask } from '../tasks/rows.js';
+import { readOpenShifts } from '../tracking/shifts.js';
 import { threadOwner, toMessage } from './queries.js';
 
 /** Adds a message to a driver's thread. `sender` is a User, and `task` an optional Task to link. */
@@ -58,4 +62,26 @@ export async function sendMessage(trx, user, { threadId, text, photoKey, taskId,
   const task = taskId ? await linkedTask(trx, user, taskId) : null;
   if (photoKey) await attachMedia(trx, { actor: user, keys: [photoKey], threadId });
   return postMessage(trx, { sender: user, threadId, text, task, photoKey, clientId, at });
+}
+
+async function driverIdsAmong(trx, orgId, { groupId, onShift }) {
+  const rows = await trx
+    .selectFrom('users')
+    .selectAll()
+    .where((eb) => eb.and({ orgId, role: 'driver', active: 1 }))
+    .orderBy('id')
+    .execute();
+  const ids = rows.filter((row) => !groupId || toUser(row).groupIds.includes(groupId)).map(({ id }) => id);
+  const shifts = onShift && (await readOpenShifts(trx, ids));
+  return ids.filter((id) => !onShift || isOnShift(shifts.get(id)));
+}
+
+/** Puts one text into the thread of each driver of a group, or on shift, or both. Each answers in their own. */
+export async function broadcastMessage(trx, sender, { text, groupId, onShift }) {
+  assertRole(sender, DISPATCHERS);
+  if (groupId && !(await lockGroup(trx, sender.orgId, groupId)))
+    throw fieldRefusal('groupId', 'Choose one of your groups.');
+  const driverIds = await driverIdsAmong(trx, sender.orgId, { groupId, onShift });
+  for (const threadId of driverIds) await postMessage(trx, { sender, threadId, text });
+  return { driverIds };
 }

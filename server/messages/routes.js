@@ -1,9 +1,10 @@
 import { id, pageQuery } from '../../domain/fields.js';
-import { messageSchema, readSchema } from '../../domain/messages/schemas.js';
+import { broadcastSchema, messageSchema, readSchema } from '../../domain/messages/schemas.js';
 import { callerOf } from '../heavy/callers.js';
+import { DISPATCHERS } from '../http/access.js';
 import { commandRoutes } from '../http/commandRoutes.js';
 import * as replies from '../http/replies.js';
-import { sendMessage } from './commands.js';
+import { broadcastMessage, sendMessage } from './commands.js';
 import { listMessages, listThreads } from './queries.js';
 import { markThreadRead } from './reads.js';
 
@@ -40,6 +41,12 @@ export default async function messageRoutes(app) {
         .code(201)
         .write((trx) => sendMessage(trx, user, { ...body, clientId: headers['idempotency-key'] })),
   );
+
+  commandRoutes(app, { config: DISPATCHERS })('POST /messages/broadcast', broadcastMessage, {
+    summary: 'Send one message to a group, or to everyone on shift',
+    body: broadcastSchema,
+    status: 201,
+  });
 
   commandRoutes(app)('POST /threads/:driverId/read', markThreadRead, {
     summary: 'Mark a thread read',

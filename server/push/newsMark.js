@@ -21,11 +21,16 @@ const selectCounts = prepared((db, $) => {
     .where('status', '=', 'offered')
     .where('groupId', 'in', idList(db, $.groupIds));
   const messages = db.selectFrom('users').select(['id', 'messageCount as count']).where('id', '=', $.id);
-  return own.unionAll(offered).unionAll(messages);
+  const rounds = db
+    .selectFrom('rounds')
+    .select(['id', 'version as count'])
+    .where('driverId', '=', $.id)
+    .where('underWay', '=', 1);
+  return own.unionAll(offered).unionAll(messages).unionAll(rounds);
 });
 
 /**
- * A short text that changes with a driver's open tasks, offers, messages and settings, so that a phone with no
+ * A short text that changes with a driver's open tasks, offers, rounds, messages and settings, so that a phone with no
  * socket knows when to fetch them. No server keeps it, so each gives the same one.
  */
 export async function readNewsMark(db, { id, orgId, groupIds, pushEnabled, sharingLocation }) {

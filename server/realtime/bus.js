@@ -4,7 +4,9 @@ import { EventEmitter } from 'node:events';
  * Carries what `trx.publish` announces to the listeners of every server, after the commit. Data is JSON.
  *
  * - `task.changed` `{task, before, event}`; `before` is the earlier `{status, assigneeId, groupId, attempt}`
- *   or null, and `event` the new TaskEvent or null
+ *   or null, and `event` the new TaskEvent or null. It is `officeOnly` when only its draft round changed.
+ * - `round.changed` `{round, before}`; `before` is the earlier `{driverId, state, version}` or null. A deleted round
+ *   is `removed`.
  * - `user.changed` `{user, at}`; `at` is the time that a change of sharing counts from
  * - `signIns.ended` `{ids}`
  * - `frame` `{to, type, data}`: see `announce` in hub.js

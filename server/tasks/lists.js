@@ -15,6 +15,7 @@ import {
   PAGE_BYTES,
   unindexed,
 } from '../db/paging.js';
+import { tasksOfRound } from '../rounds/queries.js';
 import { detailFilters } from './narrowing.js';
 import { assignmentTask, toTask } from './rows.js';
 import { searchCandidates } from './searchIndex.js';
@@ -62,6 +63,7 @@ const listedStatuses = (all, query) => all.filter((status) => query.status?.incl
 
 /** Where a walk could be long, the few tasks that may match, as the right side of an `in`. Otherwise null. */
 async function fewMatches(db, user, query) {
+  if (query.roundTaskIds) return idList(db, JSON.stringify(query.roundTaskIds));
   const isShort = query.from && query.to && toMs(query.to) - toMs(query.from) <= QUICK_TO_WALK_MS;
   if (isShort || listedDriver(user, query)) return null;
   const ids = await searchCandidates(db, user.orgId, query);
@@ -171,7 +173,9 @@ function nextRows(db, { table, task, order }, branches, query, cursor, count) {
 /** One page of `TASKS` or `HISTORY`, as `{items, next}`, in the user's view. Weekdays fall back on the organisation's zone. */
 export async function listTasks(db, list, user, filters) {
   const org = await orgRow(db, user.orgId);
-  const query = { timeZone: org.timeZone, ...filters };
+  const roundTaskIds = filters.roundId && (await tasksOfRound(db, user, filters.roundId));
+  if (roundTaskIds?.length === 0) return { items: [], next: null };
+  const query = { timeZone: org.timeZone, ...filters, roundTaskIds };
   const { cursor, limit } = query;
   const matches = taskMatcher(query);
   const branches = await list.branches(db, user, query);

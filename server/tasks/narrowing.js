@@ -1,7 +1,7 @@
 // SQL that narrows a list before domain/tasks/filters.js decides. Each test may let too much through, never too little.
 import { expressionBuilder, sql } from 'kysely';
 import { ROUNDING_KM } from '../../domain/places/distance.js';
-import { searchWords } from '../../domain/text.js';
+import { indexedWords } from '../../domain/tasks/search.js';
 import { DAY, MINUTE } from '../clock.js';
 import { boundingBox } from './area.js';
 import { minutesOfDay, offsetsOf, SAMPLED } from './zones.js';
@@ -43,11 +43,11 @@ function wallClockTest(eb, query) {
 
 /** The filters that `tasks`, `assignments` and `task_search` answer alike, the quickest first. */
 export function detailFilters(table, query) {
-  const { priority, q = '', near, maxKm, weekdays, timeFrom, timeTo } = query;
+  const { priority, near, maxKm, weekdays, timeFrom, timeTo } = query;
   const eb = expressionBuilder();
   const tests = [
     priority && eb('priority', 'in', priority),
-    ...searchWords(q).map((word) => eb(`${table}.searchText`, 'like', likePattern(word))),
+    ...indexedWords(query).map((word) => eb(`${table}.searchText`, 'like', likePattern(word))),
     maxKm && distanceTest(eb, near, maxKm + ROUNDING_KM),
     (weekdays || timeFrom || timeTo) && wallClockTest(eb, query),
   ];

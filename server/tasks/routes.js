@@ -10,7 +10,11 @@ import * as replies from '../http/replies.js';
 import * as commands from './commands.js';
 import { sendTaskFrames } from './frames.js';
 import { HISTORY, listTasks, TASKS } from './lists.js';
+import { tellNewsLeftBehind } from './news.js';
 import { listActivity, listEvents, listLateRecords, visibleTask } from './queries.js';
+
+// So many hold up other writes for a moment only.
+const TASKS_A_COMMIT = 100;
 
 const attemptQuery = z.object({
   attempt: z.preprocess(Number, counter('The attempt')).optional(),
@@ -69,6 +73,26 @@ function addChanges(app) {
   });
 }
 
+function addBulkChanges(app) {
+  tellNewsLeftBehind(app);
+  const result = z.object({
+    id: z.string(),
+    ok: z.boolean(),
+    code: z.string().optional(),
+    message: z.string().optional(),
+  });
+  const schema = {
+    summary: 'Reassign, withdraw or move many tasks',
+    body: schemas.bulkChangeSchema,
+    response: { 200: z.object({ results: z.array(result) }) },
+  };
+  app.post('/tasks/bulk', { config: DISPATCHERS, schema }, async ({ user, body }, reply) => ({
+    results: await reply.writeInParts(body.tasks, TASKS_A_COMMIT, (trx, tasks, batch) =>
+      commands.changeTasks(trx, user, { ...body, tasks, batch }),
+    ),
+  }));
+}
+
 function addCorrections(app) {
   const onTask = commandRoutes(app, { idName: 'taskId', result: replies.task });
   onTask('PUT /tasks/:id/costs/:costId', commands.correctTaskCost, {
@@ -108,6 +132,7 @@ export default async function taskRoutes(app) {
   sendTaskFrames(app);
   app.every(MINUTE, () => commands.expireDue(app));
   addChanges(app);
+  addBulkChanges(app);
   addCorrections(app);
   addLateRecords(app);
 

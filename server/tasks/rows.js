@@ -1,6 +1,6 @@
 // How a Task is stored: whole, as JSON, beside the columns that lists filter on.
 import { sql } from 'kysely';
-import { taskSearchText } from '../../domain/tasks/filters.js';
+import { taskSearchText } from '../../domain/tasks/search.js';
 import { DEFAULT_SERVICE_MINUTES } from '../../domain/tasks/schemas.js';
 import { isFinished, isOpen } from '../../domain/tasks/statuses.js';
 import { allows, EXPIRY_GRACE_MS } from '../../domain/tasks/transitions.js';

@@ -1,9 +1,8 @@
 // `task_search` finds tasks by text, priority, place and time of day, for the task list and History alike.
 // It has a row for each version of those details, since a History entry keeps the ones that it ended with.
 import { sql } from 'kysely';
-import { taskSearchText } from '../../domain/tasks/filters.js';
+import { indexedWords, taskSearchText } from '../../domain/tasks/search.js';
 import { PRIORITIES } from '../../domain/tasks/statuses.js';
-import { searchWords } from '../../domain/text.js';
 import { toMs } from '../clock.js';
 import { isAmong } from '../db/bulk.js';
 import { narrow } from '../db/paging.js';
@@ -79,10 +78,10 @@ function rowsToSearch(db, words, rareWord) {
 
 /** The ids of the tasks whose details may match a query, now or in History; or null when they are not few. */
 export async function searchCandidates(db, orgId, query) {
-  const { q, priority, maxKm, timeFrom, timeTo, weekdays } = query;
-  if (!(q || priority || maxKm || timeFrom || timeTo || weekdays)) return null;
+  const { q, reference, priority, maxKm, timeFrom, timeTo, weekdays } = query;
+  if (!(q || reference || priority || maxKm || timeFrom || timeTo || weekdays)) return null;
   // PostgreSQL turns to its trigrams for any `like`.
-  const words = isPostgres(db) ? [] : searchWords(q ?? '');
+  const words = isPostgres(db) ? [] : indexedWords(query);
   const rows = await narrow(rowsToSearch(db, words, await rareShortWord(db, words)), [
     ['orgId', '=', orgId],
     (timeFrom || timeTo) && [isAmong(db, sql.ref('startMinute'), [UNSAMPLED_MINUTE, ...utcMinutesOf(query)])],

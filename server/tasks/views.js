@@ -1,7 +1,7 @@
 import * as replies from '../http/replies.js';
 
 /** Gives a function that copies, at every depth, only the fields that a schema names. */
-function copierOf(schema) {
+export function copierOf(schema) {
   const { shape, element, innerType } = schema.def;
   if (innerType) return copierOf(innerType);
   if (element) {

@@ -24,9 +24,10 @@ const KNOWS_THE_TASK = ['admin', 'dispatcher', 'driver'];
 const IN_THE_ORG = [...KNOWS_THE_TASK, 'former', 'colleague'];
 const EVERY_SOCKET = [...IN_THE_ORG, 'foreignAdmin', 'foreignDriver'];
 
-/** Who hears each event when a task goes from `former` to `driver`, who then moves, reads and changes a setting. */
+/** Who hears each event when a task goes from `former`'s round to `driver`, who then moves, reads and changes a setting. */
 const HEARD_BY = {
   'task.updated': [...KNOWS_THE_TASK, 'former'],
+  'round.updated': ['admin', 'dispatcher', 'former'],
   'message.new': [...KNOWS_THE_TASK, 'former'],
   'message.read': ['admin', 'dispatcher'],
   'thread.read': ['driver'],
@@ -117,7 +118,11 @@ function suite(server) {
       for (const name of ANYONE.filter((each) => !allowed.includes(each))) {
         const { status, what } = await call(name);
         const expected = ['signedOut', 'deactivated'].includes(name) ? [401] : [403, 404];
-        const special = { 'POST /setup': 400, 'POST /pods': name === 'former' && 409 }[route];
+        const special = {
+          'POST /setup': 400,
+          'POST /rounds': name === 'foreignAdmin' && 400,
+          'POST /pods': name === 'former' && 409,
+        }[route];
         assert.ok(special ? status === special : expected.includes(status), what);
       }
       for (const [index, name] of allowed.entries()) {
@@ -151,6 +156,15 @@ function suite(server) {
       ['PATCH /users/:id', { groupIds: [groupId] }],
       ['POST /tasks', { assigneeId: foreignDriver.id }, { groupId }, { formId }],
       ['POST /tasks/:id/reassign', { assigneeId: foreignDriver.id }, { assigneeId: null, groupId }],
+      [
+        'POST /tasks/bulk',
+        { action: 'reassign', assigneeId: foreignDriver.id },
+        { action: 'reassign', groupId },
+      ],
+      ['POST /rounds', { driverId: foreignDriver.id }, { taskIds: [task.id] }],
+      ['PATCH /rounds/:id', { driverId: foreignDriver.id }, { taskIds: [task.id] }],
+      ['POST /rounds/arrange', { returns: [{ taskId: task.id }] }],
+      ['POST /messages/broadcast', { groupId }],
       ['POST /tasks/:id/start', { vehicleId }],
       ['POST /tasks/:id/fail', { photoKeys: [key] }],
       ['POST /messages', { threadId: foreignDriver.id }, { taskId: task.id }, { photoKey: key }],
@@ -186,6 +200,12 @@ function suite(server) {
     for (const name of ['signedOut', 'deactivated'])
       assert.equal(await (await actors[name].socket()).closed, 4401);
     const task = await world.org.taskFor(former);
+    const round = await admin.post('/rounds', {
+      driverId: former.id,
+      startAt: task.windowStart,
+      taskIds: [task.id],
+    });
+    await admin.post(`/rounds/${round.id}/send`, round);
     const sockets = await Promise.all(EVERY_SOCKET.map((name) => actors[name].socket()));
     const heard = sockets.map(({ raw }) => {
       const types = new Set();

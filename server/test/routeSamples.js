@@ -38,6 +38,17 @@ const onCost = (body) => async (world) => {
   await world.driver.post(`/tasks/${id}/costs`, cost);
   return { params: { id, costId: cost.id }, body };
 };
+const newRound = async (world) => ({
+  driverId: world.driver.id,
+  startAt: now(world),
+  taskIds: [(await world.org.addTask(world.details())).id],
+  start: { lat: 53.3, lng: -6.3, address: PRIVATE },
+});
+const onRound = (state, more) => async (world) => {
+  const draft = await world.admin.post('/rounds', await newRound(world));
+  const round = state === 'sent' ? await world.admin.post(`/rounds/${draft.id}/send`, draft) : draft;
+  return { params: round, body: more && { version: round.version, ...(await more(world)) } };
+};
 const ofPodsTask = ({ pod }) => ({ params: { id: pod.taskId }, query: { limit: 5 } });
 const page = () => ({ query: { limit: 5, cursor: '' } });
 const filters = (world) => ({
@@ -46,6 +57,7 @@ const filters = (world) => ({
     ...{ status: 'accepted,failed', priority: 'normal', q: PRIVATE, assigneeId: '', from: '', to: '' },
     ...{ weekdays: '1,2,3,4,5,6,7', timeFrom: '00:00', timeTo: '23:59', timeZone: 'Europe/Dublin' },
     ...{ near: `${newFix(world).lat},${newFix(world).lng}`, maxKm: 500, needsAction: '', outstanding: '' },
+    ...{ reference: '', roundId: '' },
   },
 });
 
@@ -214,6 +226,34 @@ export const ROUTES = {
     },
   ],
   'POST /tasks/seen': [ANY_DRIVER, ({ pod }) => ({ body: { ids: [pod.taskId] } })],
+  // Another organisation's dispatcher is answered too, with `not_found` for each task.
+  'POST /tasks/bulk': [
+    ANY_DISPATCH,
+    async ({ org }) => ({
+      body: { action: 'move', days: 1, tasks: [{ id: (await org.addTask()).id, version: 1 }] },
+    }),
+  ],
+  'GET /rounds': [
+    SIGNED_IN,
+    (world) => ({
+      query: { ...page().query, from: now(world), to: '', driverId: world.driver.id, outstanding: true },
+    }),
+  ],
+  'POST /rounds': [DISPATCH, async (world) => ({ body: await newRound(world) })],
+  'GET /rounds/:id': [READERS, onRound('sent')],
+  'PATCH /rounds/:id': [DISPATCH, onRound('sent', newRound)],
+  'DELETE /rounds/:id': [DISPATCH, onRound('draft')],
+  'POST /rounds/:id/send': [DISPATCH, onRound('draft', () => ({}))],
+  'POST /rounds/:id/accept': [['driver'], onRound('sent', (world) => ({ at: now(world) }))],
+  'POST /rounds/arrange': [
+    DISPATCH,
+    async (world) => {
+      const { id, version, stops } = (await onRound('sent')(world)).params;
+      const returns = [{ taskId: stops[0].taskId }];
+      return { body: { rounds: [{ id, version, taskIds: [] }, await newRound(world)], returns } };
+    },
+  ],
+  'POST /messages/broadcast': [ANY_DISPATCH, () => ({ body: { text: 'The bridge is shut', onShift: true } })],
   'GET /threads': [SIGNED_IN, page],
   'GET /threads/:driverId/messages': [
     READERS,

@@ -1,7 +1,7 @@
 // Search now also folds apostrophes, dashes, digits and the marks of Arabic and Hebrew.
 // Only the rows whose folded text comes out differently are written.
 import { sql } from 'kysely';
-import { taskSearchText } from '../../../domain/tasks/filters.js';
+import { taskSearchText } from '../../../domain/tasks/search.js';
 import { identify, wordRows } from '../../places/addresses/places.js';
 import { wordsOf } from '../../places/addresses/words.js';
 import { idList } from '../bulk.js';
@@ -12,7 +12,7 @@ const BATCH_ROWS = 500;
 const beyondAscii = (text) => sql`octet_length(${text}) <> length(${text})`;
 const ifNew = (conflict) => conflict.doNothing();
 
-async function* inBatches(query) {
+export async function* inBatches(query) {
   let rows = [];
   do {
     rows = await query

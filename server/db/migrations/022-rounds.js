@@ -10,6 +10,7 @@ export async function up(db) {
     .addColumn('orgId', keyText(db), required)
     .addColumn('driverId', keyText(db), required)
     .addColumn('state', 'text', required)
+    .addColumn('version', 'integer', required)
     .addColumn('startAt', 'bigint', required)
     // Its planned end, or its last finish if that came later.
     .addColumn('lastsUntil', 'bigint', required)

@@ -7,6 +7,7 @@ import { CONTEXT_MS } from '../../../domain/tracking/log.js';
 import { toIso, toMs } from '../../clock.js';
 import { prepared } from '../../db/queries.js';
 import { podRowsOf, toPod } from '../../proofs/queries.js';
+import { followInSentRound } from '../../rounds/follow.js';
 import { changeShift } from '../../tracking/commands.js';
 import { readLog } from '../../tracking/log.js';
 import { stampShift } from '../../tracking/markers.js';
@@ -78,6 +79,7 @@ async function saveArrival(trx, attempt, arrivedAt) {
     const updatedAt = arrivedAt > ended.updatedAt ? arrivedAt : ended.updatedAt;
     const task = JSON.stringify({ ...ended, arrivedAt, updatedAt });
     await trx.updateTable('assignments').set({ task }).where('id', '=', row.id).execute();
+    if (ended.roundId) await followInSentRound(trx, ended, { ...ended, arrivedAt });
   }
   await storeTask(trx, live, tellsOfIt(live) ? { ...live, arrivedAt, lastEvent } : live);
   await stampShift(trx, driver.id);

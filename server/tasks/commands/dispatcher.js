@@ -3,30 +3,25 @@ import { changesBetween, nameChanges, withChanges } from '../../../domain/tasks/
 import { defaultDetails, windowProblem } from '../../../domain/tasks/schemas.js';
 import { isOpen, OPEN_STATUSES } from '../../../domain/tasks/statuses.js';
 import { edit, freshAttempt, release, sendOut, withdraw } from '../../../domain/tasks/transitions.js';
-import { lockUser } from '../../accounts/users.js';
+import { lockActiveDriver } from '../../accounts/users.js';
 import { toIso } from '../../clock.js';
 import { newId } from '../../db/ids.js';
 import { locked } from '../../db/queries.js';
 import { lockGroup } from '../../fleet/queries.js';
 import { chosenForm, formChange } from '../../forms/queries.js';
 import { ADMINS, assertRole, DISPATCHERS } from '../../http/access.js';
-import { postMessage } from '../../messages/commands.js';
-import { pushTaskEdited, pushTaskSentOut } from '../../push/pushService.js';
 import { changeable, readable } from '../guards.js';
+import { newsOfTask, tellDrivers } from '../news.js';
 import { offersTo, tasksWithStatus, toTask } from '../rows.js';
 import { taskView } from '../views.js';
 import { lockTask } from './expiry.js';
 import { withLines } from './lines.js';
 import { saveTask } from './save.js';
+import { storeDraftRound } from './store.js';
 
 /** The name of the driver or group, who must be able to take a task. */
-async function checkedRecipientName(trx, orgId, { assigneeId, groupId }) {
-  if (assigneeId) {
-    const row = await lockUser(trx, orgId, assigneeId);
-    if (row?.role !== 'driver' || !row.active)
-      throw fieldRefusal('assigneeId', 'Choose one of your active drivers.');
-    return row.displayName;
-  }
+export async function checkedRecipientName(trx, orgId, { assigneeId, groupId }) {
+  if (assigneeId) return (await lockActiveDriver(trx, orgId, assigneeId, 'assigneeId')).displayName;
   const group = await lockGroup(trx, orgId, groupId);
   if (!group) throw fieldRefusal('groupId', 'Choose one of your groups.');
   return group.name;
@@ -49,37 +44,45 @@ function blankTask(creator, now) {
   return { ...task, ...freshAttempt(task) };
 }
 
-async function tellFormerDriver(trx, before, after, sender, news) {
-  if (!isOpen(before) || !before.assigneeId || before.assigneeId === after.assigneeId) return;
-  const text = `“${before.title}” ${news} and is no longer yours.`;
-  await postMessage(trx, { sender, threadId: before.assigneeId, text, task: before });
-}
+const newsOfSending = (task, type) => newsOfTask(task.groupId ? 'offered' : type, task, task.address);
 
-/** A command on one task. `apply(trx, actor, task, input)` gives the stored Task. */
-const change =
-  (apply) =>
-  async (trx, actor, { taskId, version, ...input }) => {
-    assertRole(actor, DISPATCHERS);
-    const task = changeable(actor, await lockTask(trx, taskId), { version });
-    return taskView(actor, await apply(trx, actor, task, input));
-  };
+const newsOfLoss = (kind, before, after) =>
+  isOpen(before) && before.assigneeId && before.assigneeId !== after.assigneeId
+    ? [newsOfTask(kind, before)]
+    : [];
 
-export async function createTask(trx, actor, { assigneeId, groupId, ...details }) {
+/**
+ * A dispatcher's command. `apply(trx, actor, input, news)` gives the stored Task, and adds what drivers should hear to
+ * `news`. They hear it at once, unless the caller passes a list of its own, to tell them once about many tasks.
+ */
+const command = (apply) => async (trx, actor, input, gathered) => {
   assertRole(actor, DISPATCHERS);
+  const news = gathered ?? [];
+  const task = await apply(trx, actor, input, news);
+  if (!gathered) await tellDrivers(trx, actor, news);
+  return taskView(actor, task);
+};
+
+/** The same for one task that exists, which `apply(trx, actor, task, input, news)` gets locked and checked. */
+const change = (apply) =>
+  command(async (trx, actor, { taskId, version, ...input }, news) =>
+    apply(trx, actor, changeable(actor, await lockTask(trx, taskId), { version }), input, news),
+  );
+
+export const createTask = command(async (trx, actor, { assigneeId, groupId, ...details }, news) => {
   const blank = blankTask(actor, toIso(trx.now()));
   const form = await chosenForm(trx, actor.orgId, details.formId);
   const draft = { ...blank, ...withLines(blank, details), ...form };
   const created = { type: 'created', actor };
-  if (!assigneeId && !groupId)
-    return taskView(actor, await saveTask(trx, null, { ...draft, version: 1 }, created));
+  if (!assigneeId && !groupId) return saveTask(trx, null, { ...draft, version: 1 }, created);
   const recipientName = await checkedRecipientName(trx, actor.orgId, { assigneeId, groupId });
   const sent = sendOut(draft, { assigneeId, groupId });
   const task = await saveTask(trx, null, sent, created, { type: sent.status, actor, recipientName });
-  pushTaskSentOut(trx, task);
-  return taskView(actor, task);
-}
+  news.push(newsOfSending(task, sent.status));
+  return task;
+});
 
-export const editTask = change(async (trx, actor, task, details) => {
+export async function editLocked(trx, actor, task, details, news) {
   const { formId, latestForm, ...others } = details;
   const form = await formChange(trx, task, { formId, latestForm });
   const edited = edit(task, { ...withLines(task, others), ...form });
@@ -94,26 +97,45 @@ export const editTask = change(async (trx, actor, task, details) => {
   const event = { type: 'edited', actor, note: nameChanges(changes) };
   if (!isOpen(task)) return saveTask(trx, task, edited, event);
   const saved = await saveTask(trx, task, withChanges(edited, changes), event);
-  pushTaskEdited(trx, saved, changes);
+  news.push(newsOfTask('edited', saved, nameChanges(changes)));
   return saved;
-});
+}
 
-export const reassignTask = change(async (trx, actor, before, { note, ...recipient }) => {
-  const sent = { ...sendOut(before, recipient), ...(note && { dispatchNote: note }) };
-  const recipientName = await checkedRecipientName(trx, actor.orgId, recipient);
+/** `place` is as for `placeInRound`. A caller with many tasks has checked the recipient, and gives their name. */
+export async function reassignLocked(trx, actor, before, { note, place, recipientName, ...recipient }, news) {
+  const sent = { ...sendOut(before, recipient), ...place, ...(note && { dispatchNote: note }) };
+  recipientName ??= await checkedRecipientName(trx, actor.orgId, recipient);
   const type = before.status === 'draft' ? sent.status : 'reassigned';
   const task = await saveTask(trx, before, sent, { type, actor, note, recipientName });
-  await tellFormerDriver(trx, before, task, actor, 'was reassigned');
-  pushTaskSentOut(trx, task);
+  news.push(...newsOfLoss('passed_on', before, task), newsOfSending(task, type));
   return task;
-});
+}
 
-export const withdrawTask = change(async (trx, actor, before, { note }) => {
+export async function withdrawLocked(trx, actor, before, { note }, news) {
   const withdrawn = withdraw(before, { at: toIso(trx.now()) });
   const task = await saveTask(trx, before, withdrawn, { type: 'withdrawn', actor, note });
-  await tellFormerDriver(trx, before, task, actor, 'was withdrawn');
+  news.push(...newsOfLoss('withdrawn', before, task));
   return task;
-});
+}
+
+async function releaseLocked(trx, actor, before, { note }, news = []) {
+  const task = await saveTask(trx, before, release(before), { type: 'released', actor, note });
+  news.push(...newsOfLoss('released', before, task));
+  return task;
+}
+
+export const editTask = change(editLocked);
+export const reassignTask = change(reassignLocked);
+export const withdrawTask = change(withdrawLocked);
+export const releaseTask = change(releaseLocked);
+
+/** For server/rounds, which keeps the stops. `place` is the task's `{roundId, draftRoundId?}`. No version rises. */
+export const placeInRound = change((trx, _actor, task, { place }) =>
+  saveTask(trx, task, { ...task, ...place }),
+);
+export const placeInDraft = change((trx, _actor, task, { draftRoundId }) =>
+  storeDraftRound(trx, task, draftRoundId),
+);
 
 /** Returns a driver's open tasks, or a group's offers, to the dispatchers as drafts that need action. */
 export async function releaseTasks(trx, actor, { assigneeId, groupId, note }) {
@@ -122,5 +144,5 @@ export async function releaseTasks(trx, actor, { assigneeId, groupId, note }) {
     ? tasksWithStatus(trx, OPEN_STATUSES).where('assigneeId', '=', assigneeId)
     : offersTo(trx, actor.orgId, [groupId]);
   for (const task of (await locked(trx, open).execute()).map(toTask))
-    await saveTask(trx, task, release(readable(actor, task)), { type: 'released', actor, note });
+    await releaseLocked(trx, actor, readable(actor, task), { note });
 }

@@ -30,7 +30,11 @@ async function completedBy(trx, task, pod) {
   return {
     ...acceptLateProof(task, { driverId: pod.driverId, vehicleId: pod.vehicle?.id, delivered, at }),
     // Once the task has gone out again, the completion needs a number of its own: every attempt stays as it ended.
-    ...(pod.attempt !== task.attempt && { attempt: task.attempt + 1, provenAttempt: pod.attempt }),
+    ...(pod.attempt !== task.attempt && {
+      attempt: task.attempt + 1,
+      provenAttempt: pod.attempt,
+      roundId: null,
+    }),
     sentAt: attempt.sentAt,
     seenAt: attempt.seenAt,
     acceptedAt: attempt.acceptedAt,

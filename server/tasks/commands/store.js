@@ -1,5 +1,6 @@
 import { toIso } from '../../clock.js';
 import { newId } from '../../db/ids.js';
+import { followInRounds } from '../../rounds/follow.js';
 import { writeEvent, writeTask } from '../rows.js';
 
 export const eventOf = (task, { type, actor, note, recipientName, at, attempt = task.attempt }, now) => ({
@@ -16,20 +17,8 @@ export const eventOf = (task, { type, actor, note, recipientName, at, attempt = 
   receivedAt: now,
 });
 
-/**
- * Stores `after` in place of `before` (null for a new task), raises `revision` and tells every socket.
- * Each of `events`, `{type, actor?, note?, recipientName?, at?, attempt?}`, becomes a TaskEvent. Gives the stored Task.
- */
-export async function storeTask(trx, before, after, ...events) {
-  const nowMs = trx.now();
-  const now = toIso(nowMs);
-  const task = { ...after, revision: (before?.revision ?? 0) + 1, updatedAt: now };
-  if (task.attempt > (before?.attempt ?? 0) && !task.provenAttempt) task.sentAt = now;
-  for (const event of events) {
-    task.lastEvent = eventOf(task, event, now);
-    await writeEvent(trx, task.orgId, task.lastEvent);
-  }
-  await writeTask(trx, before, task, nowMs);
+async function writeAndTell(trx, before, task, news) {
+  await writeTask(trx, before, task, trx.now());
   trx.publish('task.changed', {
     task,
     before: before && {
@@ -39,7 +28,32 @@ export async function storeTask(trx, before, after, ...events) {
       attempt: before.attempt,
       takenBack: before.takenBack,
     },
-    event: events.length > 0 ? task.lastEvent : null,
+    ...news,
   });
+  await followInRounds(trx, before, task);
   return task;
+}
+
+/** Notes which draft round a task is in. Its driver hears nothing of that. */
+export const storeDraftRound = (trx, task, draftRoundId) =>
+  writeAndTell(
+    trx,
+    task,
+    { ...task, draftRoundId, revision: task.revision + 1 },
+    { event: null, officeOnly: true },
+  );
+
+/**
+ * Stores `after` in place of `before` (null for a new task), raises `revision` and tells every socket.
+ * Each of `events`, `{type, actor?, note?, recipientName?, at?, attempt?}`, becomes a TaskEvent. Gives the stored Task.
+ */
+export async function storeTask(trx, before, after, ...events) {
+  const now = toIso(trx.now());
+  const task = { ...after, revision: (before?.revision ?? 0) + 1, updatedAt: now };
+  if (task.attempt > (before?.attempt ?? 0) && !task.provenAttempt) task.sentAt = now;
+  for (const event of events) {
+    task.lastEvent = eventOf(task, event, now);
+    await writeEvent(trx, task.orgId, task.lastEvent);
+  }
+  return writeAndTell(trx, before, task, { event: events.length > 0 ? task.lastEvent : null });
 }

@@ -1,0 +1,83 @@
+import { DateTime } from 'luxon';
+import { Refusal } from '../../../domain/errors.js';
+import { isHeldBy, isLongOverdue, SKIPS } from '../../../domain/rounds/skips.js';
+import { isOpen } from '../../../domain/tasks/statuses.js';
+import { orgRow } from '../../accounts/orgs.js';
+import { toIso } from '../../clock.js';
+import { assertRole, DISPATCHERS } from '../../http/access.js';
+import { editRounds } from '../../rounds/edits.js';
+import { changeable } from '../guards.js';
+import { tellWhenDone } from '../news.js';
+import { checkedRecipientName, editLocked, reassignLocked, withdrawLocked } from './dispatcher.js';
+import { lockTask } from './expiry.js';
+
+const OUT_OF_ROUNDS = { roundId: null, draftRoundId: undefined };
+
+function assertNotLongOverdue(trx, window) {
+  if (isLongOverdue(window, trx.now())) throw new Refusal(SKIPS.overdue.code, SKIPS.overdue.message);
+}
+
+/** The same times on the wall clock. A start in the hour that summer time skips could pass its end. */
+function windowAfter(task, days, zone) {
+  const [start, end] = [task.windowStart, task.windowEnd].map((time) =>
+    DateTime.fromISO(time, { zone }).plus({ days }).toMillis(),
+  );
+  return { windowStart: toIso(start), windowEnd: toIso(Math.max(start, end)) };
+}
+
+/** Each gives what to do to one task, which refuses before it writes. */
+const ACTIONS = {
+  async reassign(trx, actor, { assigneeId, groupId, note }) {
+    const recipientName = await checkedRecipientName(trx, actor.orgId, { assigneeId, groupId });
+    const isTheirs = (task) =>
+      assigneeId ? isHeldBy(task, assigneeId) : task.status === 'offered' && task.groupId === groupId;
+    return async (task, news) => {
+      if (isTheirs(task)) return;
+      assertNotLongOverdue(trx, task);
+      await reassignLocked(trx, actor, task, { assigneeId, groupId, note, recipientName }, news);
+    };
+  },
+
+  withdraw:
+    (trx, actor, { note }) =>
+    (task, news) =>
+      withdrawLocked(trx, actor, task, { note }, news),
+
+  async move(trx, actor, { days }) {
+    const { timeZone } = await orgRow(trx, actor.orgId);
+    return async (task, news) => {
+      const window = windowAfter(task, days, timeZone);
+      if (isOpen(task)) assertNotLongOverdue(trx, window);
+      const edits = [];
+      await editLocked(trx, actor, task, { ...window, ...OUT_OF_ROUNDS }, edits);
+      const day = DateTime.fromISO(window.windowStart, { zone: timeZone, locale: 'en' }).toFormat(
+        'cccc d LLLL',
+      );
+      news.push(...edits.map((edit) => ({ ...edit, kind: 'moved', detail: day })));
+    };
+  },
+};
+
+/**
+ * One part of a bulk change, which gives `{id, ok, code?, message?}` for each of its `tasks`.
+ * `batch` is `{id, done}`, as for `tellWhenDone`.
+ */
+export async function changeTasks(trx, actor, { action, tasks, batch, ...input }) {
+  assertRole(actor, DISPATCHERS);
+  const apply = await ACTIONS[action](trx, actor, input);
+  const [results, news] = [[], []];
+  await editRounds(trx, async () => {
+    for (const { id, version } of tasks) {
+      try {
+        await apply(changeable(actor, await lockTask(trx, id), { version }), news);
+        results.push({ id, ok: true });
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        const message = error.code === 'stale_version' ? 'It has changed meanwhile.' : error.message;
+        results.push({ id, ok: false, code: error.code, message });
+      }
+    }
+  });
+  await tellWhenDone(trx, actor, { ...batch, news });
+  return results;
+}
