@@ -26,9 +26,8 @@ export function writerOfOne(request) {
 }
 
 /** `post` and `delete` for what is not queued. Trying the same again after a lost reply takes effect once. */
-export function useRepeatableApi() {
-  const { api } = useAccount();
-  const [keys] = useState(() => new Map());
+export function repeatableApi(api) {
+  const keys = new Map();
 
   async function send(method, ...request) {
     const name = JSON.stringify([method, request]);
@@ -39,4 +38,9 @@ export function useRepeatableApi() {
   }
 
   return { post: (path, body) => send('post', path, body), delete: (path) => send('delete', path) };
+}
+
+export function useRepeatableApi() {
+  const { api } = useAccount();
+  return useState(() => repeatableApi(api))[0];
 }

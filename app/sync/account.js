@@ -8,6 +8,7 @@ import { followAccounts } from './accounts/cache';
 import { followMessages } from './messages/cache';
 import { messageActions } from './messages/actions';
 import { proofActions } from './proofs/actions';
+import { createRoundCache, followRounds } from './rounds/cache';
 import { openQueue } from './core/queue';
 import { settingsActions } from './accounts/actions';
 import { createSocket } from './core/socket';
@@ -48,13 +49,14 @@ export async function openAccount({ serverUrl, token, onUnauthenticated }) {
   account.queryClient = account.cache.client;
   account.live = createLiveQueries(account.queryClient, account.socket);
   account.tasks = createTaskCache(account);
+  account.rounds = createRoundCache(account);
   account.queue = await openQueue(account, {
     ...taskActions,
     ...settingsActions,
     ...proofActions,
     ...messageActions,
   });
-  for (const follow of [followAccounts, followTasks, followMessages]) follow(account);
+  for (const follow of [followAccounts, followTasks, followRounds, followMessages]) follow(account);
   account.socket.on('open', account.queue.flush);
   account.onClose(forgetFetched);
   return account;

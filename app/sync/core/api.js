@@ -52,6 +52,9 @@ export function createApi({ serverUrl, getToken = () => null, onUnauthenticated,
   const get = (path, options) => request('get', path, undefined, options);
   return {
     get,
+    /** As `get`, but null for what is gone or not this user's to see. */
+    find: (path, options) =>
+      get(path, options).catch((error) => (error.code === 'not_found' ? null : Promise.reject(error))),
     post: (path, body = {}, options) => request('post', path, body, options),
     put: (path, body, options) => request('put', path, body, options),
     patch: (path, body, options) => request('patch', path, body, options),

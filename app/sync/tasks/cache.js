@@ -119,10 +119,7 @@ export function createTaskCache({ api, live, queryClient, onClose }) {
     },
 
     /** The Task, or null if this user may not see it. */
-    fetchOne: (id, signal) =>
-      api
-        .get(`/tasks/${encodeURIComponent(id)}`, { signal })
-        .catch((error) => (error.code === 'not_found' ? null : Promise.reject(error))),
+    fetchOne: (id, signal) => api.find(`/tasks/${encodeURIComponent(id)}`, { signal }),
   };
 }
 
