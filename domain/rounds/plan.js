@@ -7,6 +7,8 @@ const toIso = (ms) => new Date(ms).toISOString();
 // Rounded, so that loads of 0.1 and 0.2 fit a capacity of 0.3.
 const sumOf = (items, field) => Number(items.reduce((sum, item) => sum + item[field], 0).toFixed(6));
 
+export const loadOf = (stops) => sumOf(stops, 'load');
+
 const isPlace = (place) => typeof place?.lat === 'number';
 export const driveKey = ({ from, to }) => `${from.lat},${from.lng} ${to.lat},${to.lng}`;
 
@@ -49,7 +51,7 @@ export function planRound(round, legOf) {
     distanceKm: sumOf(legs, 'distanceKm'),
     driveMinutes: sumOf(legs, 'minutes'),
     basis: basisOf(legs.filter((leg) => leg.distanceKm > 0)),
-    load: sumOf(stops, 'load'),
+    load: loadOf(stops),
     missedWindows: stops.filter((stop) => stop.missesWindow).length,
   };
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, space } from '../../constants/theme';
+import { colors, sizes, space } from '../../constants/theme';
 import Sheet from '../overlays/Sheet';
+import StopNumber from '../rounds/StopNumber';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
@@ -26,15 +27,7 @@ export default function MemberList({ cluster: { of, members }, onChoose, onClose
           .slice(0, MOST_LISTED)
           .map((member) => (
             <Touchable key={member.id} style={styles.row} onPress={() => choose(member)}>
-              <View style={[styles.disc, { backgroundColor: member.color }]}>
-                {member.number ? (
-                  <Text variant="strong" color={colors.onAccent}>
-                    {member.number}
-                  </Text>
-                ) : (
-                  <Icon name={icon} size={16} color={colors.onAccent} />
-                )}
-              </View>
+              <StopNumber number={member.number} look={{ color: member.color, icon }} />
               <View style={styles.words}>
                 <Text variant="strong">{member.label}</Text>
                 {member.detail ? <Text variant="caption">{member.detail}</Text> : null}
@@ -59,13 +52,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderTopWidth: 1,
     borderColor: colors.border,
-  },
-  disc: {
-    minWidth: 28,
-    minHeight: 28,
-    borderRadius: radii.round,
-    alignItems: 'center',
-    justifyContent: 'center',
   },
   words: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import { legName } from '../../../domain/places/legs.js';
 import { nearestPart, pointsOf } from '../../../domain/places/lines.js';
 import { STATUS_LABELS, isFinished } from '../../../domain/tasks/statuses.js';
+import { VISITED_STATUSES } from '../../../domain/tracking/progress.js';
 import { statusLooks } from '../../constants/theme';
 
 const ON_THE_ROAD_M = 80;
@@ -20,15 +21,18 @@ export const pinOf = ({ id, lat, lng, status, title, customerName }) => ({
   detail: [STATUS_LABELS[status], customerName].filter(Boolean).join(' · '),
 });
 
-const wasVisited = ({ status }) => status === 'completed' || status === 'failed';
+const wasVisited = ({ status }) => VISITED_STATUSES.includes(status);
 
-/** The places that a round passes through: its stops as they were visited, the one under way, and then the rest. */
+/** A round's stops as its driver takes them: the finished ones as they were done, the one under way, and then the rest. */
+export const asDriven = (stops) => [
+  ...stops.filter(isFinished).sort((a, b) => Date.parse(a.finishedAt) - Date.parse(b.finishedAt)),
+  ...stops.filter(({ status }) => status === 'in_progress'),
+  ...stops.filter((stop) => stop.status !== 'in_progress' && !isFinished(stop)),
+];
+
+/** The places that a round passes through. */
 export function tourOf({ start, end, stops }) {
-  const visits = [
-    ...stops.filter(wasVisited).sort((a, b) => Date.parse(a.finishedAt) - Date.parse(b.finishedAt)),
-    ...stops.filter(({ status }) => status === 'in_progress'),
-    ...stops.filter((stop) => stop.status !== 'in_progress' && !isFinished(stop)),
-  ];
+  const visits = asDriven(stops).filter((stop) => wasVisited(stop) || !isFinished(stop));
   return visits.length > 0 ? [start, ...visits, end].filter(Boolean) : [];
 }
 

@@ -28,6 +28,14 @@ export function formatWindow({ windowStart, windowEnd }, now) {
     : `${start} ${offsetBefore} – ${formatClock(windowEnd)} ${offsetAfter}`;
 }
 
+/** "09:00–11:00", with the day only if it is not that of `time`. */
+export function formatWindowOn(task, time) {
+  const ends = [task.windowStart, task.windowEnd];
+  return ends.every((end) => isSameDay(end, time))
+    ? [...new Set(ends.map(formatClock))].join('–')
+    : formatWindow(task);
+}
+
 export function formatDistance(km, approximate) {
   if (km === null) return '—';
   return `${approximate ? 'about ' : ''}${km.toFixed(1)} km`;

@@ -1,0 +1,90 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { isBehind } from '../../../../domain/tracking/progress.js';
+import { colors } from '../../../constants/theme';
+import { formatClock } from '../../tasks/formatting';
+import Touchable from '../../ui/Touchable';
+import useDragging from '../../ui/useDragging';
+import StopBlock from './StopBlock';
+import { blocksOf, landingAt } from './timeScale';
+
+const PLAN_Y = 3.5;
+const UNDER_BLOCKS = 3;
+
+const hasSlipped = ({ fromMs, plannedMs }) => isBehind({ behindMinutes: (fromMs - plannedMs) / 60_000 });
+
+/** The hours, each round's plan, and a thread from where each stop was planned to where it stands. */
+function Plan({ rounds, blocks, scale: { width, hours, xOf }, height, blockTop }) {
+  const planned = blocks.filter(({ plannedMs }) => plannedMs);
+  const bar = (fromMs, toMs) => `M${xOf(fromMs)} ${PLAN_Y}H${xOf(toMs)}`;
+  const threads = (some) =>
+    some.map(({ plannedMs, left }) => `M${xOf(plannedMs) + 1} ${PLAN_Y}L${left + 1} ${blockTop}`).join('');
+  const overruns = rounds.map(({ endMs, overrunMs }) => (overrunMs ? bar(endMs, endMs + overrunMs) : ''));
+  return (
+    <Svg width={width} height={height} style={styles.drawn}>
+      <Path d={hours.map((ms) => `M${xOf(ms)} 0V${height}`).join('')} stroke={colors.disc} />
+      <Path d={threads(planned.filter((block) => !hasSlipped(block)))} stroke={colors.label} />
+      <Path d={threads(planned.filter(hasSlipped))} stroke={colors.danger} />
+      {rounds.map(({ id, color, startMs, endMs, draft }) => (
+        <Path
+          key={id}
+          d={bar(startMs, endMs)}
+          stroke={color}
+          strokeWidth={3}
+          strokeDasharray={draft ? '5 3' : undefined}
+        />
+      ))}
+      <Path d={overruns.join('')} stroke={colors.danger} strokeWidth={3} />
+    </Svg>
+  );
+}
+
+/** One driver's part of the timeline. */
+export default function Track(props) {
+  const { line, scale, shape, nowMs, selectedStopId, onPressRound, onPressStop, onMoveStop } = props;
+  const { rounds } = line;
+  const { xOf } = scale;
+  const blocks = blocksOf(line.stops, scale, shape.block);
+  const blockTop = shape.line - shape.block - UNDER_BLOCKS;
+  const { ref, spot } = useDragging({
+    spotAt: ({ x }) => ({ lineId: line.id, ...landingAt(x, { rounds, blocks }, scale) }),
+    onDrop: onMoveStop,
+  });
+
+  return (
+    <View ref={ref} testID={`track of ${line.name}`} style={[styles.track, { width: scale.width }]}>
+      <Plan {...{ rounds, blocks, scale, blockTop }} height={shape.line} />
+      {rounds.map(({ id, startMs, endMs, overrunMs = 0, draft }) => (
+        <Touchable
+          key={id}
+          aria-label={`${draft ? 'Draft round' : 'Round'} of ${line.name}, ${formatClock(startMs)} to ${formatClock(endMs)}`}
+          onPress={() => onPressRound(id)}
+          style={[
+            styles.upright,
+            { left: xOf(startMs), width: xOf(endMs + overrunMs) - xOf(startMs), minWidth: shape.block },
+          ]}
+        />
+      ))}
+      {nowMs && <View style={[styles.upright, styles.now, { left: xOf(nowMs) }]} />}
+      {blocks.map((block) => (
+        <StopBlock
+          key={`${block.roundId} ${block.id} ${block.attempt}`}
+          block={block}
+          selected={block.id === selectedStopId}
+          draggable={Boolean(onMoveStop && block.movable)}
+          style={{ top: blockTop, height: shape.block }}
+          onPress={onPressStop}
+        />
+      ))}
+      {spot && <View style={[styles.upright, styles.landing, { left: spot.x - 3 }]} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { overflow: 'hidden' },
+  drawn: { position: 'absolute', pointerEvents: 'none' },
+  upright: { position: 'absolute', top: 0, bottom: 0, outlineOffset: -2 },
+  now: { width: 1, backgroundColor: colors.text, pointerEvents: 'none' },
+  landing: { width: 3, backgroundColor: colors.accent, pointerEvents: 'none' },
+});

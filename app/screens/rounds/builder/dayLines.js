@@ -1,0 +1,79 @@
+import { lastsUntil } from '../../../../domain/rounds/filters.js';
+import { isOpen } from '../../../../domain/tasks/statuses.js';
+import { VISITED_STATUSES, countStops, isBehind } from '../../../../domain/tracking/progress.js';
+import { progressTone, progressWords } from '../../../components/tracking/progress';
+import { timesOf } from './stopTimes';
+
+const MINUTE_MS = 60_000;
+
+/** A stop with no estimate stands where it was planned, but no sooner than now or than the stop before it ends. */
+function placeStops(stops, { estimates, nowMs, isToday }) {
+  let freeMs = isToday ? nowMs : -Infinity;
+  return stops.map((stop) => {
+    const { source, fromMs, toMs, lateMs } = timesOf(stop, estimates, nowMs);
+    const unsure = source === 'plan';
+    const pushedMs =
+      unsure && isOpen(stop) ? Math.max(0, freeMs + (stop.leg?.minutes ?? 0) * MINUTE_MS - fromMs) : 0;
+    if (isOpen(stop)) freeMs = Math.max(freeMs, toMs + pushedMs);
+    const plannedMs = stop.beginAt && Date.parse(stop.beginAt);
+    return { ...stop, fromMs: fromMs + pushedMs, toMs: toMs + pushedMs, plannedMs, late: lateMs > 0, unsure };
+  });
+}
+
+function barOf(round, stops) {
+  const { id, color, state, startAt, endAt, endLeg } = round;
+  const endMs = Date.parse(endAt);
+  const last = stops.findLast((stop) => stop.roundId === id && isOpen(stop));
+  const overMs = (last ? last.toMs + endLeg.minutes * MINUTE_MS : lastsUntil(round)) - endMs;
+  const overrunMs = isBehind({ behindMinutes: overMs / MINUTE_MS }) ? overMs : 0;
+  return { id, color, draft: state === 'draft', startMs: Date.parse(startAt), endMs, overrunMs };
+}
+
+function byDriver(items) {
+  const lists = new Map();
+  for (const item of items) {
+    if (!lists.has(item.driverId)) lists.set(item.driverId, []);
+    lists.get(item.driverId).push(item);
+  }
+  return lists;
+}
+
+function wordsOf(progress, hasDraft) {
+  if (progress.total === 0) return { note: hasDraft ? 'Draft' : 'Free' };
+  return {
+    note: `${progress.done}/${progress.total}`,
+    summary: progressWords(progress),
+    tone: progressTone(progress),
+  };
+}
+
+/** The timeline's lines, those with work first. `live` is `{estimates, progress, nowMs, isToday}`. */
+export function dayLines({ drivers, tasksByDriver }, rounds, live) {
+  const roundsOf = byDriver(rounds);
+  // A round that was handed over leaves its finished stops on the line of whoever did them.
+  const stopsOf = byDriver(rounds.flatMap(({ driven }) => driven));
+
+  const lines = drivers.map(({ id, name }) => {
+    const inRounds = stopsOf.get(id) ?? [];
+    const isStop = (task) => inRounds.some((stop) => stop.id === task.id && stop.attempt === task.attempt);
+    const others = (tasksByDriver.get(id) ?? [])
+      .filter((task) => (isOpen(task) || VISITED_STATUSES.includes(task.status)) && !isStop(task))
+      .map((task) => ({ ...task, roundId: undefined, movable: isOpen(task) && !task.startedAt }));
+    const stops = placeStops([...inRounds, ...others], live);
+    const bars = (roundsOf.get(id) ?? []).map((round) => barOf(round, stops));
+    const progress = (live.isToday && live.progress.get(id)) || countStops(stops);
+    return {
+      id,
+      name,
+      stops,
+      rounds: bars,
+      ...wordsOf(
+        progress,
+        bars.some(({ draft }) => draft),
+      ),
+    };
+  });
+  return [...lines.filter(hasWork), ...lines.filter((line) => !hasWork(line))];
+}
+
+export const hasWork = ({ stops, rounds }) => stops.length + rounds.length > 0;

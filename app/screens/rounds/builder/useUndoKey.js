@@ -1,0 +1,20 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { Platform } from 'react-native';
+
+/** Ctrl+Z or ⌘Z in a browser, unless text is being typed or a sheet is open. */
+export default function useUndoKey(undo) {
+  const listening = useIsFocused() && Platform.OS === 'web';
+  const onKey = useEffectEvent((event) => {
+    const { key, ctrlKey, metaKey, shiftKey, repeat, target } = event;
+    if (key !== 'z' || !(ctrlKey || metaKey) || shiftKey || repeat) return;
+    if (target.closest('input, textarea, [aria-modal]')) return;
+    event.preventDefault();
+    undo();
+  });
+  useEffect(() => {
+    if (!listening) return undefined;
+    document.addEventListener('keydown', onKey);
+    return () => document.removeEventListener('keydown', onKey);
+  }, [listening]);
+}
