@@ -1,12 +1,14 @@
 // The steps of a shift that the open app and the system's tasks share.
+import { isOnShift, openPeriods } from '../../domain/tracking/shift.js';
 import {
   startBackgroundLocation,
   stopBackgroundLocation,
   tracksInBackground,
 } from '../device/location/background';
 import { dismissNotification, notify } from '../device/notifications/notifications';
-import { useLocation } from '../stores/location';
+import { canLocate, useLocation } from '../stores/location';
 import { trackerOf } from '../sync/tracking/tracker';
+import { knownWork } from '../sync/tracking/work';
 import { onAccountChange } from './accountChanges';
 import { announce } from './push.service';
 import { cancelSilenceWarning, dismissSilenceWarning, postponeSilenceWarning } from './reminders.service';
@@ -59,6 +61,16 @@ export async function reviewSharing(account, options) {
   const notice = { topic: SHARING_TOPIC, title: 'Location sharing paused', body, opens: ['MyTasks'] };
   await Promise.all([announce(account, notice), endShift(tracker)]);
   return true;
+}
+
+/** Only the open app can begin a shift, so call this between a Start and opening another app. */
+export async function beginDueShift(account) {
+  await reviewSharing(account);
+  const work = knownWork(account);
+  if (!work || !isOnShift(openPeriods(work.me, work.tasks))) return;
+  await (await trackerOf(account)).setOnShift(true);
+  const { state, inBackground } = useLocation.getState();
+  if (canLocate(state) && !inBackground) await trackInBackground(account);
 }
 
 onAccountChange({

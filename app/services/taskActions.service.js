@@ -57,4 +57,8 @@ export function driverActions(account, task) {
   };
 }
 
+/** An accept in each task's own lane, so that its Start cannot overtake it. One that is refused stops no other. */
+export const acceptAll = (account, tasks) =>
+  Promise.all(tasks.map((task) => driverActions(account, task).accept()));
+
 export const useTaskActions = (task) => driverActions(useAccount(), task);

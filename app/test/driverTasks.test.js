@@ -1,10 +1,14 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { lens } from 'expo-camera';
+import { receiver } from 'expo-location';
+import { Linking, Platform, Vibration } from 'react-native';
+import { doorstep } from '../../e2e/support/doorstep';
+import { roundOfShops, SACK_CODE, sendRound, YEAST } from '../../e2e/support/roundOfShops';
 import { openDirections } from '../device/otherApps/otherApps';
 import { numberToDial } from '../device/otherApps/phoneNumber';
 import { Steps } from '../screens/tasks/detail/TaskLines';
 import { choose, press, touch, type } from './gestures';
-import { launchApp, newFirm, open, radio, setOnline } from './harness';
+import { launchApp, newFirm, open, radio, relaunchApp, setOnline } from './harness';
 
 async function driverWithTask(fields, ...actions) {
   const firm = await newFirm();
@@ -259,4 +263,101 @@ test('a driver who was offline is told of edits and sees what changed, and their
     windowEnd: '2058-01-07T12:00:00Z',
   });
   await screen.findByText(/^Time window: .*2058.*\(was /);
+});
+
+test('a driver works a round offline and out of order, and their scans outlive a kill and a reassignment', async () => {
+  const firm = await newFirm();
+  const { admin, driver, tasks, round } = await roundOfShops(firm, 4);
+  const inThreeDays = Date.now() + 72 * 3_600_000;
+  const later = await firm.addTask({
+    customerName: 'Later shop',
+    windowEnd: new Date(inThreeDays).toISOString(),
+  });
+  await sendRound(admin, driver, [later], inThreeDays);
+  await driver.patch('/me', { sharingLocation: false, pausedFor: 'later_day' });
+  const buzz = jest.spyOn(Vibration, 'vibrate');
+  const trackedOnLeaving = [];
+  const openURL = jest.spyOn(Linking, 'openURL');
+  openURL.mockImplementationOnce(async () => trackedOnLeaving.push(...receiver.tasks.keys()));
+  const scan = async (code, verdict) => {
+    await screen.findByText(/^Point at|^Move on/);
+    await act(async () => lens.show(code));
+    await screen.findByText(verdict);
+  };
+  lens.picture = await doorstep(400).jpeg().toBuffer();
+
+  const { queue, cache } = await launchApp(driver);
+  await screen.findByText('Today: 4 stops');
+  await setOnline(false);
+  fireEvent.press(await screen.findByText('Shop 4'));
+  await press('Reject');
+  await choose('Reason', 'out_of_area');
+  await press('Reject task');
+  await press('Accept all');
+  expect(queue.actions().map(({ kind, lane }) => [kind, lane])).toEqual(
+    [
+      ['reject', 3],
+      ['accept', 0],
+      ['accept', 1],
+      ['accept', 2],
+    ].map(([kind, at]) => [kind, `task:${tasks[at].id}`]),
+  );
+
+  await press('Loading list');
+  await press('Yeast, 0 of 1', 'checkbox');
+  await press('Scan the load');
+  await scan(SACK_CODE, 'Flour: 1 of 4');
+  await scan(SACK_CODE, 'Flour: 1 of 4');
+  expect(buzz).toHaveBeenCalledTimes(1);
+  await press('Done');
+  await press('Map of the stops');
+  await press('Start stop 1');
+  await waitFor(() => expect(trackedOnLeaving).toHaveLength(1));
+  expect(openURL).toHaveBeenLastCalledWith(expect.stringContaining(`${tasks[0].lat},${tasks[0].lng}`));
+
+  for (const tap of ['Complete', 'Take photo', 'Done', 'Scan parcels']) await press(tap);
+  await scan(YEAST.sku, 'This is for stop 3, Shop 3');
+  await scan(SACK_CODE, 'Flour: 1 of 3');
+  await press('Type a code');
+  await type('Code under the barcode', ` ${SACK_CODE}`);
+  await press('Add code');
+  await screen.findByText('Flour: 2 of 3');
+  await cache.save();
+  await relaunchApp();
+
+  const unseen = await firm.addTask({ customerName: 'New shop' });
+  const taskIds = [tasks[0], tasks[2], tasks[1], tasks[3], unseen].map(({ id }) => id);
+  await admin.patch(`/rounds/${round.id}`, { version: round.version, taskIds });
+  await admin.act(tasks[0], 'reassign', { assigneeId: (await firm.addDriver('Ben Second')).id });
+  await press('Finish proof');
+  await press('Record 2 as delivered: Flour');
+  await press('Not loaded', 'checkbox');
+  await press('Submit proof');
+  await screen.findByText('Start stop 2');
+  fireEvent.press(await screen.findByText('Shop 2'));
+  await press('Start');
+  await open('MyTasks');
+
+  await setOnline(true);
+  await waitFor(async () => {
+    const { items } = await admin.get(`/tasks/${tasks[0].id}/pods`);
+    expect(items).toMatchObject([{ state: 'review', scans: [{ scanned: true }, { scanned: false }] }]);
+    const now = await Promise.all(
+      [...tasks.slice(1), unseen, later].map(({ id }) => admin.get(`/tasks/${id}`)),
+    );
+    expect(now.map(({ status }) => status)).toEqual([
+      'in_progress',
+      'accepted',
+      'rejected',
+      'assigned',
+      'assigned',
+    ]);
+  });
+  await screen.findByText('Accept 1 new stop');
+  const { stops } = await admin.get(`/rounds/${round.id}`);
+  expect(stops.map(({ taskId }) => taskId)).toEqual([tasks[2].id, tasks[1].id, unseen.id]);
+  await waitFor(() => expect(screen.getByTestId('next-stop')).toHaveTextContent(/^2Shop 2/));
+  for (const name of [/^1 ?Shop 3/, /^3 ?New shop/]) await screen.findByRole('button', { name });
+  fireEvent.press(within(screen.getByLabelText('Other days')).getByRole('button'));
+  await screen.findByText('Later shop');
 });

@@ -14,21 +14,30 @@ const HIGH = { color: colors.text, text: colors.text, icon: 'flag' };
 // Beside “Completed”, a bare “Not sent” would read as the proof.
 const UNSENT = { accept: 'Accept', reject: 'Reject', start: 'Start', tickStep: 'Step', proof: 'Proof' };
 
+/** What needs somebody's attention. */
+export function WarningMarks({ task }) {
+  return (
+    <>
+      {changesOf(task).length > 0 && <ChangedMark task={task} />}
+      {task.proofsInReview > 0 && isOpen(task) && (
+        <Pill label="May be delivered" icon="images-outline" tone="warning" />
+      )}
+      {[...new Set(task.refusals?.map(({ kind }) => UNSENT[kind] ?? 'Change'))].map((what) => (
+        <Pill key={what} label={`${what} not sent`} icon="warning-outline" tone="danger" />
+      ))}
+    </>
+  );
+}
+
 /** A task's status, with whatever else about it should be seen at a glance. */
 export default function TaskMarks({ task, children }) {
   return (
     <Row wrap style={styles.marks}>
       <StatusPill status={task.status} />
       {task.pending ? <PendingMark /> : null}
-      {changesOf(task).length > 0 && <ChangedMark task={task} />}
       {task.priority === 'high' && <Pill label="High priority" look={HIGH} />}
-      {task.proofsInReview > 0 && isOpen(task) && (
-        <Pill label="May be delivered" icon="images-outline" tone="warning" />
-      )}
       {task.withdrawnAt && <Pill label="Withdrawn" icon="archive-outline" />}
-      {[...new Set(task.refusals?.map(({ kind }) => UNSENT[kind] ?? 'Change'))].map((what) => (
-        <Pill key={what} label={`${what} not sent`} icon="warning-outline" tone="danger" />
-      ))}
+      <WarningMarks task={task} />
       {children}
     </Row>
   );

@@ -34,18 +34,21 @@ async function featuresOf(track) {
 }
 
 /** The part of the picture that shows when it covers its box: a code that the driver cannot see must not count. */
-function visiblePart({ videoWidth, videoHeight, clientWidth, clientHeight }) {
+function visiblePart(video, context) {
+  const { videoWidth, videoHeight, clientWidth, clientHeight } = video;
   const scale = Math.max(clientWidth / videoWidth, clientHeight / videoHeight);
-  const [width, height] = [clientWidth / scale, clientHeight / scale];
-  return [(videoWidth - width) / 2, (videoHeight - height) / 2, width, height];
+  const [width, height] = [clientWidth / scale, clientHeight / scale].map(Math.ceil);
+  Object.assign(context.canvas, { width, height });
+  context.drawImage(video, (width - videoWidth) >> 1, (height - videoHeight) >> 1);
+  return context.getImageData(0, 0, width, height);
 }
 
 async function readCodes(video, signal, onCode) {
   const reader = await (await import('./barcodeReader')).openReader();
+  const context = document.createElement('canvas').getContext('2d', { willReadFrequently: true });
   while (!signal.aborted) {
     if (video.readyState >= video.HAVE_CURRENT_DATA && video.clientHeight > 0) {
-      const frame = await createImageBitmap(video, ...visiblePart(video));
-      const codes = await reader.detect(frame).finally(() => frame.close());
+      const codes = await reader.detect(visiblePart(video, context));
       if (!signal.aborted) codes.forEach(({ rawValue }) => onCode(rawValue));
     }
     await new Promise((resolve) => setTimeout(resolve, READER_REST_MS));

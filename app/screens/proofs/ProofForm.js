@@ -29,6 +29,7 @@ import {
   missingFromDraft,
   unseenStockChanges,
 } from '../../sync/proofs/proofDraft';
+import DoorScans from './DoorScans';
 
 export const TITLE = 'Proof of delivery';
 
@@ -140,6 +141,8 @@ export default function ProofForm({ draft, editor, roll, reviewAhead, earlierVis
             />
           </View>
         )}
+
+        <DoorScans draft={draft} editor={editor} warning={roll.warning} />
 
         {task.stock.length > 0 && (
           <Section title="Delivered">

@@ -5,7 +5,7 @@ import { recordsInReview } from '../../../domain/tasks/lateRecords';
 import { isOpen } from '../../../domain/tasks/statuses';
 import { keepFile } from '../../device/files/files';
 import { newId } from '../../device/storage/ids';
-import { driverActions } from '../../services/taskActions.service';
+import { acceptAll, driverActions } from '../../services/taskActions.service';
 import { ApiError } from '../../sync/core/api';
 import { draftEditor } from '../../sync/proofs/proofDraft';
 import { storedDrafts } from '../../sync/proofs/storedDrafts';
@@ -74,7 +74,11 @@ export async function driverMove({ account, person }, tasks, world) {
     assigned: [
       actions.accept,
       actions.accept,
-      actions.accept,
+      () =>
+        acceptAll(
+          account,
+          open.filter(({ status }) => status === 'assigned'),
+        ),
       () => actions.reject({ reason: 'out_of_area', note: newId() }),
     ],
     accepted: [actions.start, actions.start, tick],

@@ -1,18 +1,19 @@
 import { StyleSheet } from 'react-native';
 import { allows } from '../../../../domain/tasks/transitions';
+import showDirections from '../../../components/tasks/showDirections';
 import IconDisc from '../../../components/ui/IconDisc';
 import Row from '../../../components/ui/Row';
 import Text from '../../../components/ui/Text';
 import { showToast } from '../../../stores/toasts';
 import Touchable from '../../../components/ui/Touchable';
 import { colors, sizes, space } from '../../../constants/theme';
-import { callNumber, openDirections } from '../../../device/otherApps/otherApps';
+import { callNumber } from '../../../device/otherApps/otherApps';
 import { numberToDial } from '../../../device/otherApps/phoneNumber';
 import { goTo } from '../../../services/navigation.service';
 
 const orSay = (sentence) => () => showToast(sentence, { tone: 'danger' });
 
-function shortcutsFor(task, { dispatching, readOnly }) {
+export function shortcutsFor(task, { dispatching, readOnly }) {
   const { id: taskId, assigneeId: driverId, customerPhone, acceptedAt, finishedAt } = task;
   const number = numberToDial(customerPhone ?? '');
   return [
@@ -20,7 +21,7 @@ function shortcutsFor(task, { dispatching, readOnly }) {
       title: 'Navigate',
       icon: 'navigate',
       shown: !dispatching && !readOnly,
-      onPress: () => openDirections(task).catch(orSay('No app on this device can show directions.')),
+      onPress: () => showDirections(task),
     },
     {
       title: 'Call',

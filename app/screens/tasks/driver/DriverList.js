@@ -1,8 +1,10 @@
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { taskMatcher } from '../../../../domain/tasks/filters';
 import EmptyState from '../../../components/ui/EmptyState';
 import List, { REFRESH_HINT } from '../../../components/ui/List';
 import QueryState from '../../../components/ui/QueryState';
+import Row from '../../../components/ui/Row';
 import Screen from '../../../components/frame/Screen';
 import FilterBar from '../../../components/tasks/FilterBar';
 import FilterSheet from '../../../components/tasks/FilterSheet';
@@ -11,21 +13,45 @@ import useTaskFiltering from '../../../components/tasks/useTaskFiltering';
 import LocationBanner from '../../../components/tracking/LocationBanner';
 import { goTo } from '../../../services/navigation.service';
 import { useOwnPosition } from '../../../services/location.service';
+import { useRefreshStops } from '../../../services/ownStops.service';
 import { useDriverTasks } from '../../../services/tasks.service';
 import { clearFilters } from '../../../stores/filters';
 import ThreadKeeper from '../../messages/ThreadKeeper';
 
 const openTask = (task) => goTo('TaskDetail', { taskId: task.id });
 
-/** One tab of Driver Home. `pick` takes its tasks, in order, from all that the driver can see. */
-export default function DriverList({ title, scope, pick, emptyHint, notices, cardFooter }) {
+/**
+ * One tab of Driver Home. Filters search all its `tasks`. With none in force it lists the `unfiltered` ones,
+ * or shows `inPlaceOfCards({notices, filterBar, distanceTo, onRefresh})`.
+ */
+export default function DriverList({
+  title,
+  scope,
+  tasks,
+  unfiltered = tasks,
+  inPlaceOfCards,
+  emptyHint,
+  notices,
+  besideFilters,
+  cardFooter,
+}) {
   const all = useDriverTasks();
-  const { query, distanceTo, bar, sheet } = useTaskFiltering(scope, useOwnPosition().position);
-  const picked = useMemo(() => pick(all.data ?? []), [all.data, pick]);
-  const shown = useMemo(() => picked.filter(taskMatcher(query)), [picked, query]);
+  const onRefresh = useRefreshStops();
+  const { query, filtered, distanceTo, bar, sheet } = useTaskFiltering(scope, useOwnPosition().position);
+  const shown = useMemo(
+    () => (filtered ? tasks.filter(taskMatcher(query)) : unfiltered),
+    [filtered, tasks, query, unfiltered],
+  );
+  const filterBar = <FilterBar {...bar} style={styles.filters} />;
+  const leading = (
+    <>
+      <LocationBanner />
+      {notices}
+    </>
+  );
 
   const empty =
-    picked.length > 0 ? (
+    filtered && tasks.length > 0 ? (
       <EmptyState
         icon="options-outline"
         title="No tasks match"
@@ -39,30 +65,40 @@ export default function DriverList({ title, scope, pick, emptyHint, notices, car
   return (
     <Screen title={title} scroll={false}>
       <QueryState query={all}>
-        <List
-          data={shown}
-          flush
-          onRefresh={all.refetch}
-          header={
-            <>
-              <LocationBanner />
-              {notices}
-              <FilterBar {...bar} />
-            </>
-          }
-          empty={empty}
-          renderItem={({ item }) => (
-            <TaskCard
-              task={item}
-              distanceKm={distanceTo(item)}
-              onPress={openTask}
-              footer={cardFooter?.(item)}
-            />
-          )}
-        />
+        {inPlaceOfCards && !filtered ? (
+          inPlaceOfCards({ notices: leading, filterBar, distanceTo, onRefresh })
+        ) : (
+          <List
+            data={shown}
+            flush
+            onRefresh={onRefresh}
+            header={
+              <>
+                {leading}
+                <Row spread wrap gap={0}>
+                  {filterBar}
+                  {!filtered && besideFilters}
+                </Row>
+              </>
+            }
+            empty={empty}
+            renderItem={({ item }) => (
+              <TaskCard
+                task={item}
+                distanceKm={distanceTo(item)}
+                onPress={openTask}
+                footer={cardFooter?.(item)}
+              />
+            )}
+          />
+        )}
       </QueryState>
       <FilterSheet {...sheet} />
       <ThreadKeeper />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  filters: { flexShrink: 1 },
+});

@@ -1,28 +1,45 @@
-import { isFinished } from '../../../../domain/tasks/statuses';
+import { useMemo, useState } from 'react';
+import { inListOrder } from '../../../../domain/rounds/driversDays';
 import ProofNotices from '../../../components/proofs/ProofNotices';
 import LateRecordNotices from '../../../components/tasks/LateRecordNotices';
+import { useDaysOf, useOwnStops } from '../../../services/ownStops.service';
+import DaySwitch, { nameDay } from '../../rounds/driver/DaySwitch';
+import RoundDay from '../../rounds/driver/RoundDay';
 import DriverList from './DriverList';
 import UnfinishedForms from './UnfinishedForms';
 
-const rank = (task) => (task.status === 'in_progress' ? 0 : 1 + Number(isFinished(task)));
+const notices = (
+  <>
+    <ProofNotices />
+    <LateRecordNotices />
+    <UnfinishedForms />
+  </>
+);
 
-// What is under way comes first and what is finished last; within each, the list's order by window holds.
-const ownTasks = (tasks) => tasks.filter((task) => task.assigneeId).sort((a, b) => rank(a) - rank(b));
+const tasksOf = (stops) => stops.map(({ task }) => task);
 
 export default function MyTasks() {
+  const stops = useOwnStops();
+  const days = useDaysOf(stops);
+  const [date, setDate] = useState(null);
+  const day =
+    days.find((each) => each.date === date) ??
+    days.find((each) => each.stops.length + each.later.length) ??
+    days[0];
+  const daySwitch = <DaySwitch days={days} day={day} onChange={setDate} />;
+  const roundDay = (list) => (
+    <RoundDay key={day.date} day={day} name={nameDay(day, days)} daySwitch={daySwitch} {...list} />
+  );
   return (
     <DriverList
       title="My tasks"
       scope="driver"
-      pick={ownTasks}
+      tasks={useMemo(() => tasksOf(stops), [stops])}
+      unfiltered={useMemo(() => tasksOf(inListOrder(day)), [day])}
       emptyHint="Tasks assigned to you appear here."
-      notices={
-        <>
-          <ProofNotices />
-          <LateRecordNotices />
-          <UnfinishedForms />
-        </>
-      }
+      notices={notices}
+      besideFilters={daySwitch}
+      inPlaceOfCards={day.rounds.length > 0 && roundDay}
     />
   );
 }
