@@ -40,7 +40,12 @@ test('an admin adds a vehicle and a group, invites a driver and sets the organis
   assert.match(await field(page, 'Invitation link').inputValue(), /\/app\/invite#token=/);
   await assertAccessible(page);
   await button(page, 'Done').click();
-  await sees(page, 'Driver · North side');
+  const people = page.getByRole('grid', { name: 'People' }).locator('[role=row]');
+  await people.filter({ hasText: /Sam Rivers.*Driver.*North side.*Invited/ }).waitFor();
+  for (const first of [admin.displayName, 'Sam Rivers']) {
+    await button(page, 'Sort by Role').click();
+    await people.and(page.locator('[aria-rowindex="2"]')).filter({ hasText: first }).waitFor();
+  }
   await assertAccessible(page);
 
   await choose(page, 'Groups');
@@ -85,7 +90,7 @@ test('deactivating a driver shows their last contact and signs them out at once'
   await sees(phone, 'Connected');
   const desk = await suite.open(firm.admin, { path: 'admin' });
 
-  await button(desk, /Alex Wheeler/).click();
+  await desk.getByRole('row', { name: /Alex Wheeler/ }).click();
   await button(desk, 'Deactivate').click();
   await seesNo(desk, 'Never', { exact: true });
   await assertAccessible(desk);

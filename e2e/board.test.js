@@ -6,6 +6,7 @@ import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
+import { openActivity } from './support/board.js';
 import { PHONE, assertAccessible, button, eventually, field, sees, seesNo } from './support/browser.js';
 import { doorstep } from './support/doorstep.js';
 import { DEPOT, createFirm, north } from './support/firm.js';
@@ -62,6 +63,7 @@ test('a driver moves and a status changes with no reload, and the view stays put
   await driver.put(`/tasks/${task.id}/steps/${task.steps[0].id}`, { done: true });
   await row(page, title).getByText('1 of 2').waitFor();
   await counter(page, 'In progress, 1').waitFor();
+  await openActivity(page);
   await sees(page, 'Started by Alex Wheeler');
   await sees(page, 'Assigned to Alex Wheeler');
   await assertAccessible(page);
@@ -99,7 +101,8 @@ test('no row moves under the pointer, and the keyboard alone works the list', as
   await page.keyboard.press('ArrowDown');
   await detail.getByRole('heading', { name: 'Deliver flour' }).waitFor();
   for (const key of ['Enter', 'Tab', 'Enter']) await page.keyboard.press(key);
-  await page.getByRole('group', { name: 'Tasks' }).and(page.locator(':focus')).waitFor();
+  await page.getByRole('grid', { name: 'Tasks' }).and(page.locator(':focus')).waitFor();
+  await openActivity(page);
   await page.getByRole('group', { name: 'Activity' }).focus();
   for (const key of ['ArrowDown', 'Enter']) await page.keyboard.press(key);
   await detail.and(page.locator(':focus')).getByRole('heading', { name: 'Collect crates' }).waitFor();
@@ -303,6 +306,7 @@ test('a position goes stale after ten minutes, and the trail replays with its st
     at: new Date(Date.parse(task.acceptedAt) + 5 * MINUTE_MS).toISOString(),
   });
   const page = await openBoard(firm.admin);
+  await openActivity(page);
   await sees(page, /^Done offline, received/);
   await page.getByRole('radio', { name: 'Drivers' }).click();
   const driverRow = page.getByTestId('driver-row');

@@ -72,6 +72,7 @@ export const sizes = {
   content: 720,
   form: 440,
   wide: 1024,
+  rail: 76,
   roomy: 360,
   tall: 700,
   byMouse: { control: 32, row: 30, typed: 14 },

@@ -1,11 +1,9 @@
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import useIsWide from '../components/ui/useIsWide';
-import { colors } from '../constants/theme';
+import { colors, sizes } from '../constants/theme';
 import Menu from './Menu';
 import { goTo } from '../services/navigation.service';
-
-const RAIL_WIDTH = 88;
 
 /** Around the whole stack, so that on a wide screen the menu stays beside pushed screens too. */
 export default function RailFrame({ home, children }) {
@@ -15,7 +13,7 @@ export default function RailFrame({ home, children }) {
     <View style={styles.frame}>
       <View style={styles.stack}>{children}</View>
       {wide && (
-        <View style={[styles.rail, { width: RAIL_WIDTH * fontScale }]}>
+        <View style={[styles.rail, { width: sizes.rail * fontScale }]}>
           <Menu rail current={getFocusedRouteNameFromRoute(home) ?? 'Tabs'} onChoose={goTo} />
         </View>
       )}

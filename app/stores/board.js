@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { setFilters } from './filters';
 import { useSession } from './session';
 
 const NOTHING_SELECTED = { taskId: null, roundId: null, driverId: null, pickedOn: null, following: false };
@@ -34,8 +35,11 @@ export const setGroupBy = (groupBy) => useBoard.setState({ groupBy });
 export const setFollowing = (following) => useBoard.setState({ following });
 export const setMapCentre = ({ lat, lng }) => useBoard.setState({ mapCentre: { lat, lng } });
 
-/** Ticks and a selected round belong to the day that is left. */
-export const setDay = (day) => useBoard.setState({ day, ticked: new Set(), roundId: null });
+/** Ticks and a selected round belong to the day that is left, and the filters' dates would hide the new one. */
+export function setDay(day) {
+  setFilters('board', { fromDay: '', toDay: '' });
+  useBoard.setState({ day, ticked: new Set(), roundId: null });
+}
 
 export const setTicked = (ids, on = true) =>
   useBoard.setState((board) => {

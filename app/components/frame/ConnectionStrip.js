@@ -4,11 +4,13 @@ import { useUnsentActions } from '../../services/queue.service';
 import { useConnection } from '../../services/socket.service';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
+import Unseen from '../ui/Unseen';
 import { momentWords } from '../ui/words';
 
 const DOTS = { online: colors.success, connecting: colors.label, offline: tones.danger.color };
 
-export default function ConnectionStrip({ onlyWhenLost, style }) {
+/** `brief` is for a crowded bar: only the dot, until there is something to say. */
+export default function ConnectionStrip({ onlyWhenLost, brief, style }) {
   const { state, since } = useConnection();
   const waiting = useUnsentActions().filter((action) => action.waited && !action.refusal).length;
   const lost = state === 'offline';
@@ -16,20 +18,25 @@ export default function ConnectionStrip({ onlyWhenLost, style }) {
   const words = lost
     ? `Offline since ${momentWords(since)}`
     : { online: 'Connected', connecting: 'Connecting…' }[state];
+  const dotOnly = brief && !lost && waiting === 0;
+  const Words = dotOnly ? Unseen : Text;
   return (
-    <Row role="status" aria-live="polite" style={[styles.strip, lost && styles.lost, style]}>
+    <Row
+      role="status"
+      aria-live="polite"
+      style={[!dotOnly && styles.strip, !brief && styles.apart, lost && styles.lost, style]}
+    >
       <View style={[styles.dot, { backgroundColor: DOTS[state] }]} />
-      <Text variant="caption" color={lost ? colors.text : colors.secondary} style={styles.words}>
+      <Words variant="caption" color={lost ? colors.text : colors.secondary} style={styles.words}>
         {waiting > 0 ? `${words} · ${waiting} to send` : words}
-      </Text>
+      </Words>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  apart: { marginHorizontal: space.gutter, marginBottom: space.sm },
   strip: {
-    marginHorizontal: space.gutter,
-    marginBottom: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: 6,
     borderRadius: radii.control,

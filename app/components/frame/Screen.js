@@ -11,12 +11,13 @@ import SharingIndicator from '../tracking/SharingIndicator';
 import useIsWide from '../ui/useIsWide';
 
 /**
- * The frame of every signed-in screen. Tabs get the home header, the rest a back header with `title`; `actions` sit at its right.
+ * The frame of every signed-in screen. Tabs get the `homeHeader`, the rest a back header with `title`; `actions` sit at its right.
  * It scrolls inside the gutter unless `scroll` is false (lists, maps), and `fullWidth` lifts the width limit.
  */
 export default function Screen({
   title,
   actions,
+  homeHeader = <HomeHeader actions={actions} />,
   onBack = goBack,
   footer,
   scroll = true,
@@ -34,7 +35,7 @@ export default function Screen({
     <KeyboardAvoidingView behavior="padding" style={[styles.page, edges]}>
       <Pinned style={column}>
         {home ? (
-          <HomeHeader actions={actions} />
+          homeHeader
         ) : (
           <>
             <BackHeader

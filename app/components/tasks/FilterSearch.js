@@ -7,18 +7,28 @@ import useRoom from '../ui/useRoom';
 import FilterBar from './FilterBar';
 import FilterSheet from './FilterSheet';
 
-/** A search field with the filters beside it. `filtering` is from useTaskFiltering; other props go to the field. */
-export default function FilterSearch({ filtering, originName, placeholder, style, ...field }) {
+/**
+ * A search field with the filters beside it. `filtering` is from useTaskFiltering; other props go to the field.
+ * A `dense` one keeps to its line, and leaves the FilterBar to its screen.
+ */
+export default function FilterSearch({ filtering, originName, placeholder, dense, style, ...field }) {
   const { filtered, bar, sheet } = filtering;
   const { cramped } = useRoom();
   const clear = (
-    <IconButton icon="close" label="Clear search" color={colors.label} onPress={() => field.onChange('')} />
+    <IconButton
+      dense={dense}
+      icon="close"
+      label="Clear search"
+      color={colors.label}
+      onPress={() => field.onChange('')}
+    />
   );
   return (
     <View style={style}>
       <Row gap={space.xs}>
         <Field
           hideLabel
+          dense={dense}
           icon="search-outline"
           placeholder={cramped ? 'Search' : placeholder}
           enterKeyHint="search"
@@ -29,9 +39,15 @@ export default function FilterSearch({ filtering, originName, placeholder, style
           style={styles.field}
           {...field}
         />
-        <IconButton variant="circled" icon="options-outline" label="Filter" onPress={bar.onOpen} />
+        <IconButton
+          dense={dense}
+          variant="circled"
+          icon="options-outline"
+          label="Filter"
+          onPress={bar.onOpen}
+        />
       </Row>
-      {filtered && <FilterBar {...bar} onOpen={null} />}
+      {filtered && !dense && <FilterBar {...bar} onOpen={null} />}
       <FilterSheet {...sheet} originName={originName} />
     </View>
   );

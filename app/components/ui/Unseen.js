@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 import Text from './Text';
 
 /** Words for screen readers alone, where the eye has a column or a colour to go by. */
-export default function Unseen({ children }) {
-  return <Text style={styles.unseen}>{children}</Text>;
+export default function Unseen(text) {
+  return <Text {...text} style={styles.unseen} />;
 }
 
 const styles = StyleSheet.create({

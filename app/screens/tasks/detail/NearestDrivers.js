@@ -3,18 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { distanceKm } from '../../../../domain/places/distance';
 import { isOpen } from '../../../../domain/tasks/statuses';
 import { silenceReason } from '../../../../domain/tracking/freshness';
-import Avatar from '../../../components/ui/Avatar';
-import Icon from '../../../components/ui/Icon';
+import RadioRow from '../../../components/forms/RadioRow';
 import { formatDistance } from '../../../components/tasks/formatting';
 import Text from '../../../components/ui/Text';
-import Touchable from '../../../components/ui/Touchable';
 import { countWords } from '../../../components/ui/words';
-import { colors, space } from '../../../constants/theme';
 import { useUsers } from '../../../services/directory.service';
 import { usePositionFeed } from '../../../services/positions.service';
 import { useTaskList } from '../../../services/tasks.service';
 import { usePositions } from '../../../stores/positions';
-import { rowStyles } from '../../tracking/board/rowStyles';
 import useToday from '../../tracking/board/useToday';
 
 const SHOWN = 3;
@@ -42,28 +38,10 @@ export default function NearestDrivers({ task: { lat, lng, approximate, assignee
   function choice({ id, km }) {
     const name = users.find((user) => user.id === id)?.displayName;
     const load = tasks?.filter((task) => task.assigneeId === id && isOpen(task)).length;
-    const chosen = id === chosenId;
-    return (
-      <Touchable
-        key={id}
-        role="radio"
-        aria-checked={chosen}
-        onPress={() => onChoose(id)}
-        style={[rowStyles.row, styles.choice, chosen && rowStyles.selected]}
-      >
-        <Avatar name={name} size={32} />
-        <View style={rowStyles.fills}>
-          <Text variant="strong">{name}</Text>
-          <Text variant="caption" color={colors.secondary}>
-            {formatDistance(km, approximate)} away{tasks && ` · ${countWords(load, 'open task')}`}
-          </Text>
-        </View>
-        <Icon
-          name={chosen ? 'radio-button-on' : 'radio-button-off'}
-          color={chosen ? colors.accent : colors.label}
-        />
-      </Touchable>
-    );
+    const detail = [`${formatDistance(km, approximate)} away`, tasks && countWords(load, 'open task')]
+      .filter(Boolean)
+      .join(' · ');
+    return <RadioRow key={id} {...{ name, detail }} chosen={id === chosenId} onPress={() => onChoose(id)} />;
   }
 
   return (
@@ -76,5 +54,4 @@ export default function NearestDrivers({ task: { lat, lng, approximate, assignee
 
 const styles = StyleSheet.create({
   choices: { gap: 6 },
-  choice: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: 6 },
 });

@@ -8,8 +8,8 @@ export default function BoardSearch({ board: { origin, originName }, ...field })
     <FilterSearch
       filtering={useTaskFiltering('board', origin)}
       originName={originName}
-      label="Search by driver, vehicle, customer or address"
-      placeholder="Name, plate, address"
+      label="Search by driver, vehicle, customer, address, reference or phone"
+      placeholder="Name, reference, phone"
       value={useBoard((board) => board.search)}
       onChange={setSearch}
       onSubmitEditing={requestFit}

@@ -1,12 +1,18 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import IconButton from '../../../components/ui/IconButton';
+import Pinned from '../../../components/ui/Pinned';
+import Row from '../../../components/ui/Row';
 import Screen from '../../../components/frame/Screen';
 import useIsWide from '../../../components/ui/useIsWide';
 import useRoom from '../../../components/ui/useRoom';
-import { space } from '../../../constants/theme';
+import { colors, space } from '../../../constants/theme';
 import { goTo } from '../../../services/navigation.service';
+import { clearTicks } from '../../../stores/board';
+import BoardMenu from './BoardMenu';
 import BoardSearch from './BoardSearch';
 import Counters from './Counters';
+import DaySwitcher from './DaySwitcher';
 import TaskList from './TaskList';
 import WideBoard from './WideBoard';
 import useBoardData from './useBoardData';
@@ -18,10 +24,27 @@ function TasksTab() {
   const newTask = (
     <IconButton variant="accent" icon="add" label="New task" onPress={() => goTo('TaskEditor')} />
   );
+  // Tick boxes would always take an eighth of a card's width.
+  const [tickingAsked, setTickingAsked] = useState(false);
+  const ticking = tickingAsked || board.ticked.length > 0;
+  function toggleTicking() {
+    setTickingAsked(!ticking);
+    clearTicks();
+  }
   // With little height they scroll away with the list.
   const { low } = useRoom();
   const tools = (
     <View style={low && styles.inList}>
+      <Pinned as={Row} gap={0} style={styles.day}>
+        <DaySwitcher style={styles.fill} />
+        <IconButton
+          icon={ticking ? 'checkbox' : 'checkbox-outline'}
+          color={ticking ? colors.accent : undefined}
+          label={ticking ? 'Stop ticking' : 'Tick tasks'}
+          onPress={toggleTicking}
+        />
+        <BoardMenu board={board} />
+      </Pinned>
       <Counters board={board} />
       <BoardSearch board={board} style={styles.search} />
     </View>
@@ -29,7 +52,7 @@ function TasksTab() {
   return (
     <Screen title="Tasks" scroll={false} actions={newTask}>
       {!low && tools}
-      <TaskList board={board} onOpen={openTask} header={low && tools} />
+      <TaskList board={board} onOpen={openTask} header={low && tools} ticking={ticking} />
     </Screen>
   );
 }
@@ -40,5 +63,7 @@ export default function BoardTasks() {
 
 const styles = StyleSheet.create({
   inList: { marginHorizontal: -space.gutter, marginTop: -space.md },
+  day: { paddingHorizontal: space.sm, paddingBottom: space.xs },
+  fill: { flex: 1 },
   search: { paddingHorizontal: space.gutter },
 });

@@ -1,14 +1,11 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import Icon from '../../../components/ui/Icon';
-import Row from '../../../components/ui/Row';
 import Text from '../../../components/ui/Text';
 import Touchable from '../../../components/ui/Touchable';
-import { colors, fonts, radii, space } from '../../../constants/theme';
+import { colors, fonts, radii, sizes, space } from '../../../constants/theme';
 import { toggleCounter, useBoard } from '../../../stores/board';
 import { COUNTERS } from './boardModel';
 
-function Counter({ counter: { key, label, look, urgent }, count, chosen }) {
-  const alarming = urgent && count > 0;
+function Counter({ counter: { key, label, look, urgent }, count, chosen, dense }) {
   const ink = chosen ? colors.onAccent : count > 0 ? look.text : colors.label;
   return (
     <Touchable
@@ -16,19 +13,23 @@ function Counter({ counter: { key, label, look, urgent }, count, chosen }) {
       aria-checked={chosen}
       aria-label={`${label}, ${count ?? 'loading'}`}
       onPress={() => toggleCounter(key)}
+      hoveredStyle={!chosen && styles.hovered}
       style={[
         styles.counter,
-        alarming && { backgroundColor: look.ground, borderColor: look.color },
+        dense && styles.dense,
+        urgent && count > 0 && { backgroundColor: look.ground, borderColor: look.color },
         chosen && styles.chosen,
       ]}
     >
-      <Row gap={6}>
-        <Icon name={look.icon} size={16} color={ink} />
-        <Text color={chosen || alarming || !count ? ink : colors.text} style={styles.count}>
-          {count ?? '–'}
-        </Text>
-      </Row>
-      <Text variant="caption" color={chosen ? ink : colors.secondary} numberOfLines={1}>
+      <Text color={ink} style={styles.count}>
+        {count ?? '–'}
+      </Text>
+      <Text
+        variant="caption"
+        color={chosen ? ink : colors.secondary}
+        numberOfLines={1}
+        style={dense && styles.denseLabel}
+      >
         {label}
       </Text>
     </Touchable>
@@ -36,7 +37,7 @@ function Counter({ counter: { key, label, look, urgent }, count, chosen }) {
 }
 
 /** How many tasks stand where. Pressing a counter shows only those; pressing it again shows all. */
-export default function Counters({ board: { counted, list } }) {
+export default function Counters({ board: { counted, list }, dense, style }) {
   const chosen = useBoard((board) => board.counter);
   // "Needs action 0" must never be read from half a list.
   const whole = list.data && !list.isPlaceholderData;
@@ -47,8 +48,8 @@ export default function Counters({ board: { counted, list } }) {
       aria-label="Counters"
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.counters}
+      style={[styles.strip, style]}
+      contentContainerStyle={dense ? styles.denseCounters : styles.counters}
     >
       {COUNTERS.map((counter) => (
         <Counter
@@ -56,6 +57,7 @@ export default function Counters({ board: { counted, list } }) {
           counter={counter}
           count={whole ? counted[counter.key].length : null}
           chosen={counter.key === chosen}
+          dense={dense}
         />
       ))}
     </ScrollView>
@@ -64,17 +66,30 @@ export default function Counters({ board: { counted, list } }) {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
-  counters: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.sm },
+  counters: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.sm },
+  denseCounters: { flexGrow: 1, gap: 2 },
   counter: {
     flexGrow: 1,
-    minWidth: 84,
-    paddingHorizontal: space.md,
-    paddingVertical: 7,
+    minWidth: sizes.target,
+    minHeight: sizes.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 10,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
+    outlineOffset: -2,
   },
+  dense: {
+    minWidth: 44,
+    minHeight: 44,
+    paddingHorizontal: space.xs,
+    borderColor: colors.input,
+    backgroundColor: colors.input,
+  },
+  denseLabel: { fontSize: 11, lineHeight: 14 },
+  hovered: { borderColor: colors.controlBorder },
   chosen: { backgroundColor: colors.accent, borderColor: colors.accent },
-  count: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24, fontVariant: ['tabular-nums'] },
+  count: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 20, fontVariant: ['tabular-nums'] },
 });

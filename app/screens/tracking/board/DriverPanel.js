@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { allows } from '../../../../domain/tasks/transitions.js';
 import { vehicleName } from '../../../../domain/fleet/vehicles.js';
+import { diallerFor } from '../../../components/accounts/dialler';
+import ProgressLine from '../../../components/tracking/ProgressLine';
 import Avatar from '../../../components/ui/Avatar';
 import Button from '../../../components/ui/Button';
 import Card from '../../../components/ui/Card';
@@ -64,8 +66,11 @@ function Readings({ driver }) {
           <LabelledValue
             label="Vehicle"
             value={vehicle ? vehicleName(vehicle) : 'None picked'}
-            style={styles.vehicle}
+            style={styles.wholeLine}
           />
+          {driver.phone ? (
+            <LabelledValue label="Phone" value={driver.phone} style={styles.wholeLine} />
+          ) : null}
         </Row>
       </Card>
     </>
@@ -95,14 +100,17 @@ export default function DriverPanel({ driver, onOpenTask }) {
   const [reassigningId, setReassigningId] = useState(null);
   const reassigning = driver.tasks.find(({ id }) => id === reassigningId);
   const driverId = driver.id;
+  const call = diallerFor(driver.phone);
   const action = {
     variant: 'secondary',
     compact: true,
-    style: useStackedRows() ? rowStyles.wholeLine : rowStyles.fills,
+    style: useStackedRows() ? rowStyles.wholeLine : styles.action,
   };
   const header = (
     <>
-      <Row wrap>
+      <ProgressLine driverId={driverId} variant="body" />
+      <Row wrap gap={6}>
+        {call && <Button {...action} icon="call-outline" title="Call" onPress={call} />}
         <Button
           {...action}
           icon="chatbubble-outline"
@@ -153,6 +161,7 @@ export default function DriverPanel({ driver, onOpenTask }) {
 const styles = StyleSheet.create({
   heading: { paddingLeft: space.gutter, paddingRight: space.sm, paddingVertical: space.sm },
   readings: { alignItems: 'flex-start' },
-  vehicle: { flexBasis: '100%' },
+  action: { flexGrow: 1, gap: space.xs, paddingHorizontal: 6 },
+  wholeLine: { flexBasis: '100%' },
   reassign: { marginVertical: -space.md },
 });

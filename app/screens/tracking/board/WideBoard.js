@@ -1,95 +1,114 @@
-import { useEffect, useRef } from 'react';
-import { Platform, StyleSheet, View, useWindowDimensions } from 'react-native';
-import Button from '../../../components/ui/Button';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Screen from '../../../components/frame/Screen';
-import { space } from '../../../constants/theme';
-import { goTo } from '../../../services/navigation.service';
-import { closeSelection, setPane, useBoard } from '../../../stores/board';
+import FilterBar from '../../../components/tasks/FilterBar';
+import Button from '../../../components/ui/Button';
+import CountBadge from '../../../components/ui/CountBadge';
+import Row from '../../../components/ui/Row';
+import { countWords } from '../../../components/ui/words';
+import { colors, sizes, space } from '../../../constants/theme';
+import { hideActivity, setPane, showActivity, useBoard } from '../../../stores/board';
+import { useExceptionCount } from '../../../stores/exceptions';
 import BoardDetail from './BoardDetail';
-import BoardSearch from './BoardSearch';
-import Counters from './Counters';
 import DriverList from './DriverList';
+import GroupSwitch from './GroupSwitch';
 import MapColumn from './MapColumn';
 import PaneSwitch from './PaneSwitch';
 import TaskList from './TaskList';
+import TopBar from './TopBar';
+import { WORDY_FROM } from './taskColumns';
 import useBoardData from './useBoardData';
+import useBoardKeys from './useBoardKeys';
 
-const ROOMY = 1280;
+const SIDE = { least: 560, most: 1000 };
+const PANEL_WIDTH = 340;
+const NARROWEST_LIST = 240;
 
-/** List, map and detail side by side. The detail pane holds the activity feed while nothing is selected. */
+/** The list and the panel share just under half of the window, so the map keeps its place and size when a panel opens. */
+function useWidths() {
+  const { width, fontScale } = useWindowDimensions();
+  const underHalf = width / 2 / fontScale - sizes.rail - space.xs;
+  const side = Math.max(SIDE.least, Math.min(SIDE.most, underHalf));
+  const panel = Math.min(PANEL_WIDTH, side - NARROWEST_LIST);
+  return { side: side * fontScale, panel: panel * fontScale, roomForBoth: side - panel >= WORDY_FROM };
+}
+
+function ActivityButton({ open }) {
+  const count = useExceptionCount();
+  return (
+    <View style={styles.activity}>
+      <Button
+        dense
+        variant={open ? 'secondary' : 'quiet'}
+        icon="pulse-outline"
+        title="Activity"
+        aria-label={count ? `Activity, ${countWords(count, 'exception')}` : 'Activity'}
+        aria-expanded={open}
+        onPress={open ? hideActivity : showActivity}
+      />
+      <CountBadge count={count} style={styles.count} />
+    </View>
+  );
+}
+
+/** List, panel and map side by side. The panel holds whatever is selected, or else the activity if that is open. */
 export default function WideBoard() {
   const board = useBoardData();
+  const widths = useWidths();
   const pane = useBoard((state) => state.pane);
-  const taskId = useBoard((state) => state.taskId);
-  const { width, fontScale } = useWindowDimensions();
-  const roomy = width >= ROOMY * fontScale;
-  const panes = useRef(null);
-  const detail = useRef(null);
+  const selectedId = useBoard((state) => state.taskId ?? state.roundId) ?? board.selectedDriver?.id;
+  const activityOpen = useBoard((state) => state.activityOpen) ?? widths.roomForBoth;
+  const panelOpen = Boolean(selectedId) || activityOpen;
+  const { panes, detail, onKeyDown, onSearchKey } = useBoardKeys(selectedId);
 
-  const listElement = () => panes.current.querySelector('[role=group][tabindex="0"]');
-
-  // Whatever was pressed in the detail pane goes when the pane changes, and the keyboard must not go with it.
-  const shownId = taskId ?? board.selectedDriver?.id;
-  const shownBefore = useRef(shownId);
-  useEffect(() => {
-    const lostFocus = Platform.OS === 'web' && document.activeElement === document.body;
-    if (lostFocus && shownBefore.current !== shownId) (shownId ? detail.current : listElement())?.focus();
-    shownBefore.current = shownId;
-  }, [shownId]);
-
-  function leaveSearch(event) {
-    if (event.nativeEvent.key !== 'ArrowDown' || Platform.OS !== 'web') return;
-    event.preventDefault();
-    listElement()?.focus();
-  }
-
-  function onKeyDown({ key, target }) {
-    if (key !== 'Enter' && key !== 'Escape') return;
-    // Sheets and dialogs are drawn elsewhere in the page, but their keys bubble up to here.
-    if (!panes.current.contains(target) || target.tagName === 'INPUT') return;
-    const list = listElement();
-    if (key === 'Enter' && target === list) detail.current.focus();
-    if (key !== 'Escape') return;
-    closeSelection();
-    list?.focus();
-  }
-
-  const newTask = (
-    <Button compact icon="add" title="New task" style={styles.newTask} onPress={() => goTo('TaskEditor')} />
-  );
   return (
-    <Screen title="Board" scroll={false} fullWidth actions={newTask}>
-      <Counters board={board} />
+    <Screen scroll={false} fullWidth homeHeader={<TopBar board={board} onSearchKey={onSearchKey} />}>
       <View ref={panes} style={styles.panes} onKeyDown={onKeyDown}>
-        <View role="region" aria-label="Lists" style={{ width: (roomy ? 380 : 320) * fontScale }}>
-          <View style={styles.controls}>
-            <BoardSearch board={board} onKeyPress={leaveSearch} blurOnSubmit={false} />
+        <View style={{ width: widths.side }}>
+          <Row wrap style={styles.tools}>
             <PaneSwitch
+              dense
               panes={['tasks', 'drivers']}
               silentCount={board.silentIds.size}
               value={pane}
               onChange={setPane}
             />
+            {pane === 'tasks' && <GroupSwitch dense />}
+            <ActivityButton open={activityOpen && !selectedId} />
+          </Row>
+          <FilterBar scope="board" origin={board.origin} style={styles.filters} />
+          <View style={styles.panes}>
+            <View role="region" aria-label="Lists" style={styles.lists}>
+              {pane === 'tasks' ? (
+                <TaskList ticking board={board} brief={panelOpen && !widths.roomForBoth} />
+              ) : (
+                <DriverList board={board} arrowKeys />
+              )}
+            </View>
+            {panelOpen && (
+              <View
+                ref={detail}
+                role="region"
+                aria-label="Detail"
+                tabIndex={-1}
+                style={[styles.panel, { width: widths.panel }]}
+              >
+                <BoardDetail board={board} />
+              </View>
+            )}
           </View>
-          {pane === 'tasks' ? <TaskList board={board} /> : <DriverList board={board} arrowKeys />}
         </View>
         <MapColumn board={board} />
-        <View
-          ref={detail}
-          role="region"
-          aria-label="Detail"
-          tabIndex={-1}
-          style={{ width: (roomy ? 360 : 310) * fontScale }}
-        >
-          <BoardDetail board={board} />
-        </View>
       </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  newTask: { marginRight: space.md },
-  panes: { flex: 1, flexDirection: 'row', paddingTop: space.sm },
-  controls: { gap: space.sm, paddingBottom: space.sm, paddingHorizontal: space.gutter },
+  panes: { flex: 1, flexDirection: 'row' },
+  lists: { flex: 1 },
+  tools: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  filters: { paddingHorizontal: space.md },
+  activity: { marginLeft: 'auto' },
+  count: { position: 'absolute', top: -6, right: -8, pointerEvents: 'none' },
+  panel: { borderLeftWidth: 1, borderTopWidth: 1, borderColor: colors.border },
 });

@@ -1,3 +1,5 @@
+import { groupBy } from '../../../../domain/lists.js';
+import { inDriversOrder } from '../../../../domain/rounds/order.js';
 import { taskSearchText } from '../../../../domain/tasks/filters.js';
 import { STATUS_LABELS, isActive, isFinished, isOpen } from '../../../../domain/tasks/statuses.js';
 import { foldText, searchWords } from '../../../../domain/text.js';
@@ -10,7 +12,7 @@ const byStatus = (key, label = STATUS_LABELS[key]) => ({
   test: (task) => task.status === key,
 });
 
-/** `test(task, behindIds)`, the second being the tasks that are late or at risk just now. */
+/** `test(task, {behindIds, onSiteIds})`: those are the tasks that are late or at risk, or have their driver there, just now. */
 export const COUNTERS = [
   {
     key: 'action',
@@ -24,7 +26,13 @@ export const COUNTERS = [
     label: 'Late or at risk',
     look: tones.warning,
     urgent: true,
-    test: (task, behindIds) => behindIds.has(task.id),
+    test: (task, { behindIds }) => behindIds.has(task.id),
+  },
+  {
+    key: 'on_site',
+    label: 'On site',
+    look: tones.success,
+    test: (task, { onSiteIds }) => onSiteIds.has(task.id),
   },
   byStatus('in_progress'),
   byStatus('accepted'),
@@ -36,21 +44,31 @@ export const COUNTERS = [
 ];
 
 const byName = (a, b) => (a.sortKey < b.sortKey ? -1 : 1);
-const urgency = (task) => ['in_progress', 'accepted', 'assigned'].indexOf(task.status) >>> 0;
 
-/** Each active driver by name, with their `vehicle`, their `tasks` (most pressing first) and the `current` one. */
-export function describeDrivers(users, vehicles, tasks) {
+/** Each driver's tasks by the driver's id, in the order that the driver sees. */
+export function tasksOfDrivers(tasks, rounds, timeZone) {
+  const roundsOf = groupBy(rounds, (round) => round.driverId);
+  const held = groupBy(
+    tasks.filter((task) => task.assigneeId),
+    (task) => task.assigneeId,
+  );
+  return new Map(
+    [...held].map(([id, own]) => [id, inDriversOrder(own, { rounds: roundsOf.get(id) ?? [], timeZone })]),
+  );
+}
+
+/** Each active driver by name, with their `vehicle`, their `tasks` (from `tasksOfDrivers`) and the `current` one. */
+export function describeDrivers(users, vehicles, tasksByDriver) {
   const vehicleById = new Map(vehicles.map((vehicle) => [vehicle.id, vehicle]));
-  const tasksByDriver = new Map(users.map(({ id }) => [id, []]));
-  for (const task of tasks) tasksByDriver.get(task.assigneeId)?.push(task);
   return users
     .filter((user) => user.role === 'driver' && user.active)
     .map((user) => {
-      const own = tasksByDriver.get(user.id).sort((a, b) => urgency(a) - urgency(b));
+      const own = tasksByDriver.get(user.id) ?? [];
       const current = own.find(isActive) ?? null;
       return {
         id: user.id,
         name: user.displayName,
+        phone: user.phone,
         sortKey: sortKeyOf(user),
         invited: user.invited,
         groupIds: user.groupIds,
@@ -103,16 +121,6 @@ const underHeadings = (groups) =>
   groups.flatMap(([heading, members]) =>
     members.length ? [{ id: heading, heading, count: members.length }, ...members] : [],
   );
-
-export function taskListOf(tasks) {
-  const rest = tasks.filter((task) => !task.needsAction);
-  return underHeadings([
-    ['Needs action', tasks.filter((task) => task.needsAction)],
-    ['Under way', rest.filter(isActive)],
-    ['Waiting', rest.filter((task) => !isActive(task) && !isFinished(task))],
-    ['Finished', rest.filter(isFinished).sort((a, b) => (a.finishedAt < b.finishedAt ? 1 : -1))],
-  ]);
-}
 
 export const driverListOf = (drivers, silentIds) =>
   underHeadings([

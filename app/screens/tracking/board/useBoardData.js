@@ -1,18 +1,20 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { taskMatcher } from '../../../../domain/tasks/filters.js';
-import { STATUSES } from '../../../../domain/tasks/statuses.js';
+import { isOpen } from '../../../../domain/tasks/statuses.js';
+import { allows } from '../../../../domain/tasks/transitions.js';
+import { presence } from '../../../../domain/tracking/arrival.js';
 import { punctuality } from '../../../../domain/tracking/punctuality.js';
 import { silenceReason } from '../../../../domain/tracking/freshness.js';
 import { middleOf } from '../../../components/places/geometry';
 import { useGroups, useUsers, useVehicles } from '../../../services/directory.service';
 import { usePositionFeed } from '../../../services/positions.service';
-import { useTaskList } from '../../../services/tasks.service';
 import { useBoard } from '../../../stores/board';
-import { NO_FILTERS, filtersToQuery, useFilters } from '../../../stores/filters';
+import { filtersToQuery, useFilters } from '../../../stores/filters';
 import { usePositions } from '../../../stores/positions';
 import { COUNTERS, describeDrivers, searchBoard } from './boardModel';
+import { stopsOf } from './taskGroups';
 import useBoardDay from './useBoardDay';
-import useToday from './useToday';
+import useBoardLists from './useBoardLists';
 
 const NONE = [];
 const REVIEW_EVERY_MS = 1000;
@@ -41,21 +43,9 @@ function useLiveIds(items, test) {
 
 const isBehind = (task, { rows, now, estimates }) =>
   punctuality(task, rows.get(task.assigneeId), now, estimates.get(task.id)?.eta);
+const isOnSite = (task, { rows, now }) =>
+  isOpen(task) && presence(task, rows.get(task.assigneeId), now) === 'on_site';
 const isSilent = ({ id }, { rows, now }) => rows.has(id) && silenceReason(rows.get(id), now);
-
-/** Today's tasks, which the drivers are described by, and the list to show: the same unless filters reach further. */
-function useLists({ fromDay, toDay, status }) {
-  const todayQuery = useToday();
-  const today = useTaskList(todayQuery);
-  const dated = Boolean(fromDay || toDay);
-  // Withdrawn tasks come only when a status is asked for.
-  const wider = dated
-    ? filtersToQuery({ ...NO_FILTERS, fromDay, toDay })
-    : { ...todayQuery, status: STATUSES };
-  const enabled = dated || status.length > 0;
-  const other = useTaskList(wider, { enabled });
-  return { today, list: enabled ? other : today };
-}
 
 /** Distance is from where the selected driver was when picked, so that their driving does not churn the list. */
 function useOrigin(driver, tasks, inUse) {
@@ -73,9 +63,10 @@ export default function useBoardData() {
   const search = useBoard((board) => board.search);
   const counter = useBoard((board) => board.counter);
   const driverId = useBoard((board) => board.driverId);
+  const tickedIds = useBoard((board) => board.ticked);
   const day = useBoardDay();
   const feed = usePositionFeed();
-  const { today, list } = useLists(filters);
+  const { list, rounds, tasksByDriver, todaysByDriver } = useBoardLists(day, filters);
   const users = useUsers();
   const vehicles = useVehicles().data ?? NONE;
   const groups = useGroups().data ?? NONE;
@@ -83,8 +74,8 @@ export default function useBoardData() {
   const allTasks = list.data ?? NONE;
 
   const allDrivers = useMemo(
-    () => describeDrivers(people, vehicles, today.data ?? NONE),
-    [people, vehicles, today.data],
+    () => describeDrivers(people, vehicles, todaysByDriver),
+    [people, vehicles, todaysByDriver],
   );
   const names = useMemo(
     () =>
@@ -103,13 +94,22 @@ export default function useBoardData() {
     [search, allTasks, filters, origin, allDrivers, groups],
   );
   const behindIds = useLiveIds(allTasks, isBehind);
+  const onSiteIds = useLiveIds(allTasks, isOnSite);
   const silentIds = useLiveIds(allDrivers, isSilent);
   const counted = useMemo(
     () =>
       Object.fromEntries(
-        COUNTERS.map(({ key, test }) => [key, found.tasks.filter((task) => test(task, behindIds))]),
+        COUNTERS.map(({ key, test }) => [
+          key,
+          found.tasks.filter((task) => test(task, { behindIds, onSiteIds })),
+        ]),
       ),
-    [found.tasks, behindIds],
+    [found.tasks, behindIds, onSiteIds],
+  );
+  const stopOf = useMemo(() => stopsOf(rounds), [rounds]);
+  const ticked = useMemo(
+    () => allTasks.filter((task) => tickedIds.has(task.id) && allows(task, 'sendOut')),
+    [allTasks, tickedIds],
   );
 
   return {
@@ -121,6 +121,10 @@ export default function useBoardData() {
     allDrivers,
     tasks: counter ? counted[counter] : found.tasks,
     drivers: found.drivers,
+    tasksByDriver,
+    rounds,
+    stopOf,
+    ticked,
     counted,
     silentIds,
     names,
@@ -129,7 +133,7 @@ export default function useBoardData() {
     originName,
     byDistance: Boolean(filters.maxKm && origin),
     /** Changes when the dispatcher, and not the world, has changed what is listed. */
-    filterKey: JSON.stringify([search, counter, filters, list.isPlaceholderData]),
+    filterKey: JSON.stringify([day.day, search, counter, filters, list.isPlaceholderData]),
     narrowed: Boolean(search.trim() || counter || Object.keys(filtersToQuery(filters, origin)).length),
   };
 }

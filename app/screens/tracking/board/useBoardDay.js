@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { endOfDay } from 'date-fns/endOfDay';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -7,6 +8,8 @@ import { usePositions } from '../../../stores/positions';
 import { serverNow } from '../../../sync/core/clock';
 
 export const dayOf = (time) => format(time, 'yyyy-MM-dd');
+
+export const dayAfter = (day, days = 1) => dayOf(addDays(parseISO(day), days));
 
 export const boundsOf = (day) => ({
   from: parseISO(day).toISOString(),
