@@ -2,8 +2,6 @@ import { distanceKm, isWithinKm } from '../places/distance.js';
 import { searchMatcher } from './search.js';
 import { isActive, isOpen } from './statuses.js';
 
-export { taskSearchText } from './search.js';
-
 const DAY_NUMBERS = { Mon: 1, Tue: 2, Wed: 3, Thu: 4, Fri: 5, Sat: 6, Sun: 7 };
 
 /** Reads an ISO time as `{weekday (1 is Monday), time ('08:30')}` in a zone, or in the device's without one. */

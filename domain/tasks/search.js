@@ -19,16 +19,20 @@ function isSamePhone(stored, typed) {
   return stored.includes(typed) || (shorter.length >= LOCAL_DIGITS && longer.endsWith(shorter));
 }
 
-/** A test for tasks that hold every word typed, or whose phone number it is, however either is written. */
+/** A test for tasks whose phone number is what was typed, however either is written. */
+export function phoneMatcher(typed) {
+  const phone = mayBePhone(typed) && digitsOf(typed);
+  return ({ customerPhone }) =>
+    Boolean(phone && customerPhone) && isSamePhone(digitsOf(customerPhone), phone);
+}
+
+/** A test for tasks that hold every word typed, or whose phone number it is. */
 export function searchMatcher(typed) {
   const words = searchWords(typed);
-  const phone = mayBePhone(typed) && digitsOf(typed);
+  const hasPhone = phoneMatcher(typed);
   return (task) => {
     const searched = taskSearchText(task);
-    return (
-      words.every((word) => searched.includes(word)) ||
-      (phone && isSamePhone(digitsOf(task.customerPhone), phone))
-    );
+    return words.every((word) => searched.includes(word)) || hasPhone(task);
   };
 }
 

@@ -8,7 +8,16 @@ import Text from '../../../components/ui/Text';
 const MOST_SHOWN = 12;
 
 /** One of `items`, by its id. `describe(item)` gives the rest of its ChoiceRow. A long list gets a search. */
-export default function Choices({ label, items, titleOf, describe, empty, value, onChange }) {
+export default function Choices({
+  label,
+  searchLabel = 'Find a driver',
+  items,
+  titleOf,
+  describe,
+  empty,
+  value,
+  onChange,
+}) {
   const [search, setSearch] = useState('');
   if (items.length === 0) return <Text variant="secondary">{empty}</Text>;
   const words = searchWords(search);
@@ -19,7 +28,7 @@ export default function Choices({ label, items, titleOf, describe, empty, value,
     <>
       {items.length > MOST_SHOWN && (
         <Field
-          label="Find a driver"
+          label={searchLabel}
           icon="search-outline"
           autoComplete="off"
           autoCorrect={false}

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { distanceKm } from '../../../../domain/places/distance';
 import { isOpen } from '../../../../domain/tasks/statuses';
 import { silenceReason } from '../../../../domain/tracking/freshness';
-import RadioRow from '../../../components/forms/RadioRow';
+import ChoiceRow from '../../../components/forms/ChoiceRow';
+import Avatar from '../../../components/ui/Avatar';
 import { formatDistance } from '../../../components/tasks/formatting';
 import Text from '../../../components/ui/Text';
 import { countWords } from '../../../components/ui/words';
@@ -41,7 +42,16 @@ export default function NearestDrivers({ task: { lat, lng, approximate, assignee
     const detail = [`${formatDistance(km, approximate)} away`, tasks && countWords(load, 'open task')]
       .filter(Boolean)
       .join(' · ');
-    return <RadioRow key={id} {...{ name, detail }} chosen={id === chosenId} onPress={() => onChoose(id)} />;
+    return (
+      <ChoiceRow
+        key={id}
+        leading={<Avatar name={name} size={32} />}
+        title={name}
+        detail={detail}
+        chosen={id === chosenId}
+        onPress={() => onChoose(id)}
+      />
+    );
   }
 
   return (

@@ -1,21 +1,17 @@
 import { StyleSheet } from 'react-native';
 import { allows } from '../../../../domain/tasks/transitions';
 import showDirections from '../../../components/tasks/showDirections';
+import { diallerFor } from '../../../components/accounts/dialler';
 import IconDisc from '../../../components/ui/IconDisc';
 import Row from '../../../components/ui/Row';
 import Text from '../../../components/ui/Text';
-import { showToast } from '../../../stores/toasts';
 import Touchable from '../../../components/ui/Touchable';
 import { colors, sizes, space } from '../../../constants/theme';
-import { callNumber } from '../../../device/otherApps/otherApps';
-import { numberToDial } from '../../../device/otherApps/phoneNumber';
 import { goTo } from '../../../services/navigation.service';
-
-const orSay = (sentence) => () => showToast(sentence, { tone: 'danger' });
 
 export function shortcutsFor(task, { dispatching, readOnly }) {
   const { id: taskId, assigneeId: driverId, customerPhone, acceptedAt, finishedAt } = task;
-  const number = numberToDial(customerPhone ?? '');
+  const call = diallerFor(customerPhone);
   return [
     {
       title: 'Navigate',
@@ -26,8 +22,8 @@ export function shortcutsFor(task, { dispatching, readOnly }) {
     {
       title: 'Call',
       icon: 'call',
-      shown: number && !readOnly,
-      onPress: () => callNumber(number).catch(orSay('This device cannot make calls.')),
+      shown: call && !readOnly,
+      onPress: call,
     },
     {
       title: 'Message',

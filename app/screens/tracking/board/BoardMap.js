@@ -1,19 +1,22 @@
-import { useState } from 'react';
+import { parseISO } from 'date-fns/parseISO';
+import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Chip from '../../../components/ui/Chip';
 import IconButton from '../../../components/ui/IconButton';
 import Row from '../../../components/ui/Row';
 import Screen from '../../../components/frame/Screen';
 import { canShowMap } from '../../../components/places/MapSurface';
+import { formatDay } from '../../../components/tasks/formatting';
 import TaskCard from '../../../components/tasks/TaskCard';
 import Text from '../../../components/ui/Text';
 import useWindowHeight from '../../../components/ui/useWindowHeight';
 import { colors, radii, space } from '../../../constants/theme';
 import { goTo } from '../../../services/navigation.service';
-import { closeSelection, toggleCounter, useBoard } from '../../../stores/board';
+import { closeSelection, hideActivity, setDay, toggleCounter, useBoard } from '../../../stores/board';
 import LiveLines from '../../tasks/detail/LiveLines';
 import ActivityFeed from './ActivityFeed';
 import BoardSearch from './BoardSearch';
+import BulkBar from './bulk/BulkBar';
 import DriverList from './DriverList';
 import DriverPanel, { DriverHeading } from './DriverPanel';
 import LiveMap from './LiveMap';
@@ -61,6 +64,13 @@ export default function BoardMap() {
     setPane(chosen);
     setListOpen(true);
   }
+
+  // A tapped notification asks for the activity, once.
+  const activityAsked = useBoard((state) => state.activityOpen);
+  if (activityAsked && !(listOpen && pane === 'activity')) choosePane('activity');
+  useEffect(() => {
+    if (activityAsked) hideActivity();
+  }, [activityAsked]);
 
   function panel() {
     if (task) {
@@ -117,16 +127,17 @@ export default function BoardMap() {
       {(!low || board.narrowed || (open && !selectedId)) && (
         <BoardSearch board={board} style={styles.search} />
       )}
-      {mapped && counter && (
-        <Chip
-          removable
-          label={counter.label}
-          style={styles.counter}
-          onPress={() => toggleCounter(counter.key)}
-        />
+      {mapped && (
+        <Row wrap style={styles.narrowings}>
+          {!board.day.isToday && (
+            <Chip removable label={formatDay(parseISO(board.day.day))} onPress={() => setDay(null)} />
+          )}
+          {counter && <Chip removable label={counter.label} onPress={() => toggleCounter(counter.key)} />}
+        </Row>
       )}
       <LiveMap board={board} style={coversMap && styles.covered} />
       <View style={[styles.panel, open && (low || !task) && styles.fill]}>{panel()}</View>
+      <BulkBar board={board} />
     </Screen>
   );
 }
@@ -135,7 +146,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   covered: { flex: 0, height: 0 },
   search: { paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: space.sm },
-  counter: { alignSelf: 'flex-start', marginLeft: space.gutter },
+  narrowings: { paddingHorizontal: space.gutter },
   panel: {
     borderWidth: 1,
     borderBottomWidth: 0,

@@ -11,6 +11,7 @@ import { goTo } from '../../../services/navigation.service';
 import { clearTicks } from '../../../stores/board';
 import BoardMenu from './BoardMenu';
 import BoardSearch from './BoardSearch';
+import BulkBar from './bulk/BulkBar';
 import Counters from './Counters';
 import DaySwitcher from './DaySwitcher';
 import TaskList from './TaskList';
@@ -53,6 +54,7 @@ function TasksTab() {
     <Screen title="Tasks" scroll={false} actions={newTask}>
       {!low && tools}
       <TaskList board={board} onOpen={openTask} header={low && tools} ticking={ticking} />
+      <BulkBar board={board} />
     </Screen>
   );
 }

@@ -1,7 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { countStops } from '../../../../domain/tracking/progress.js';
 import { diallerFor } from '../../../components/accounts/dialler';
+import { colorOfRound } from '../../../components/rounds/roundColors';
+import { formatClock } from '../../../components/tasks/formatting';
 import ProgressLine from '../../../components/tracking/ProgressLine';
+import Icon from '../../../components/ui/Icon';
 import IconButton from '../../../components/ui/IconButton';
 import Row from '../../../components/ui/Row';
 import Text from '../../../components/ui/Text';
@@ -12,14 +15,40 @@ import { countWords } from '../../../components/ui/words';
 import { colors, sizes, space } from '../../../constants/theme';
 import { goTo } from '../../../services/navigation.service';
 import { selectDriver } from '../../../stores/board';
+import useOpenRound from '../../rounds/builder/useOpenRound';
 import { rowStyles } from './rowStyles';
 
-/** Over a driver's rows, or those of a draft round: who it is and how far they are. `brief` leaves out the buttons. */
+function RoundLink({ round, board, brief }) {
+  const openRound = useOpenRound();
+  const color = colorOfRound(round, board.rounds);
+  const title = `Round ${formatClock(round.startAt)}`;
+  return (
+    <Touchable
+      aria-label={`${title}, ${board.names.get(round.driverId)}`}
+      onPress={() => openRound(round.id)}
+      style={styles.round}
+    >
+      <Icon name="analytics" size={18} color={color} />
+      {!brief && (
+        <Text variant="caption" color={color}>
+          {title}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+/** Over a driver's rows, or those of a draft round: who it is and how far they are. `brief` is for a narrow table. */
 export default function DriverGroupHead({ group, board, brief }) {
   const { driverId, heading, daysTasks, draft } = group;
   const wide = useIsWide();
   const driver = board.allDrivers.find(({ id }) => id === driverId);
   const call = !brief && !draft && diallerFor(driver?.phone);
+  const rounds = draft
+    ? [draft]
+    : board.rounds.filter(
+        (round) => round.driverId === driverId && round.state === 'sent' && round.stops.length > 0,
+      );
   const words = { numberOfLines: wide ? 1 : undefined, style: wide && rowStyles.fills };
 
   function open() {
@@ -38,7 +67,7 @@ export default function DriverGroupHead({ group, board, brief }) {
         </Text>
         {draft ? (
           <Text variant="caption" {...words}>
-            {countWords(draft.stops.length, 'stop')}
+            {countWords(draft.stops.length, 'stop')}, not sent
           </Text>
         ) : (
           <ProgressLine
@@ -48,6 +77,9 @@ export default function DriverGroupHead({ group, board, brief }) {
           />
         )}
       </Who>
+      {rounds.map((round) => (
+        <RoundLink key={round.id} {...{ round, board }} brief={brief || !wide || rounds.length > 1} />
+      ))}
       {call && (
         <IconButton
           dense={wide}
@@ -64,5 +96,13 @@ export default function DriverGroupHead({ group, board, brief }) {
 const styles = StyleSheet.create({
   inLine: { minHeight: deskSizes.control, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   stacked: { minHeight: sizes.target, justifyContent: 'center' },
+  round: {
+    minWidth: deskSizes.control,
+    minHeight: deskSizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+  },
   name: { maxWidth: '60%' },
 });

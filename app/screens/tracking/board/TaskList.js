@@ -50,8 +50,7 @@ function NoTasks({ board, note }) {
  * and `brief` says that a panel has taken most of the width.
  */
 export default function TaskList({ board, onOpen, header, ticking, brief }) {
-  const { list, tasks, allTasks, tasksByDriver, rounds, stopOf, allDrivers, names, origin, byDistance } =
-    board;
+  const { list, tasks, allTasks, tasksByDriver, stopOf, allDrivers, names, origin, byDistance } = board;
   const taskId = useBoard((state) => state.taskId);
   const pickedOn = useBoard((state) => state.pickedOn);
   const groupBy = useBoard((state) => state.groupBy);
@@ -59,8 +58,8 @@ export default function TaskList({ board, onOpen, header, ticking, brief }) {
   const ticked = useBoard((state) => state.ticked);
   const { tasks: elsewhere, note } = useOtherDays(allTasks);
   const groups = useMemo(
-    () => taskGroupsOf(groupBy, { tasks, tasksByDriver, rounds, stopOf, allDrivers, names }, elsewhere),
-    [groupBy, tasks, tasksByDriver, rounds, stopOf, allDrivers, names, elsewhere],
+    () => taskGroupsOf(groupBy, { tasks, tasksByDriver, stopOf, allDrivers, names }, elsewhere),
+    [groupBy, tasks, tasksByDriver, stopOf, allDrivers, names, elsewhere],
   );
 
   // While distances are measured from a driver, that driver stays selected.

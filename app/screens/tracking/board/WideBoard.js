@@ -9,6 +9,7 @@ import { colors, sizes, space } from '../../../constants/theme';
 import { hideActivity, setPane, showActivity, useBoard } from '../../../stores/board';
 import { useExceptionCount } from '../../../stores/exceptions';
 import BoardDetail from './BoardDetail';
+import BulkBar from './bulk/BulkBar';
 import DriverList from './DriverList';
 import GroupSwitch from './GroupSwitch';
 import MapColumn from './MapColumn';
@@ -96,6 +97,7 @@ export default function WideBoard() {
               </View>
             )}
           </View>
+          <BulkBar board={board} />
         </View>
         <MapColumn board={board} />
       </View>

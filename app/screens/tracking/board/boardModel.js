@@ -1,6 +1,6 @@
 import { groupBy } from '../../../../domain/lists.js';
 import { inDriversOrder } from '../../../../domain/rounds/order.js';
-import { taskSearchText } from '../../../../domain/tasks/filters.js';
+import { phoneMatcher, taskSearchText } from '../../../../domain/tasks/search.js';
 import { STATUS_LABELS, isActive, isFinished, isOpen } from '../../../../domain/tasks/statuses.js';
 import { foldText, searchWords } from '../../../../domain/text.js';
 import { statusLooks, tones } from '../../../constants/theme';
@@ -108,8 +108,9 @@ export function searchBoard(search, tasks, drivers, groups) {
   const found = (...texts) => words.every((word) => texts.some((text) => text?.includes(word)));
   const textByDriver = new Map(drivers.map((driver) => [driver.id, driverText(driver)]));
   const textByGroup = new Map(groups.map(({ id, name }) => [id, foldText(name)]));
+  const hasPhone = phoneMatcher(search);
   const taskFound = (task) =>
-    found(taskText(task), textByDriver.get(task.assigneeId), textByGroup.get(task.groupId));
+    found(taskText(task), textByDriver.get(task.assigneeId), textByGroup.get(task.groupId)) || hasPhone(task);
   const driverFound = (driver) =>
     found(driverText(driver), ...driver.groupIds.map((id) => textByGroup.get(id))) ||
     driver.tasks.filter(isOpen).some(taskFound);

@@ -1,4 +1,5 @@
 import { groupBy } from '../../../../domain/lists.js';
+import { byStart } from '../../../../domain/rounds/filters.js';
 import { sentRoundsOf } from '../../../../domain/rounds/order.js';
 import { isActive, isFinished } from '../../../../domain/tasks/statuses.js';
 import { colors } from '../../../constants/theme';
@@ -34,33 +35,34 @@ function byStatus({ tasks }) {
 }
 
 /** What nobody holds comes first. A driver's draft rounds follow what they have been sent. */
-function byDriver({ tasks, tasksByDriver, rounds, stopOf, allDrivers, names }) {
+function byDriver({ tasks, tasksByDriver, stopOf, allDrivers, names }) {
   function homeOf(task) {
     if (task.needsAction) return 'action';
     if (task.assigneeId) return 'held';
-    return stopOf(task)?.round.id ?? (task.status === 'offered' ? 'offered' : 'nobody');
+    if (task.status === 'offered') return 'offered';
+    return stopOf(task) ? 'drafted' : 'nobody';
   }
   const homes = groupBy(tasks, homeOf);
   const held = new Set(homes.get('held'));
-  const roundsOf = groupBy(rounds, (round) => round.driverId);
+  const drafted = groupBy(homes.get('drafted') ?? [], (task) => stopOf(task).round);
+  const draftsOf = groupBy([...drafted.keys()].sort(byStart), (draft) => draft.driverId);
 
   function groupsOf(driverId) {
     const name = names.get(driverId) ?? '…';
     const daysTasks = tasksByDriver.get(driverId) ?? [];
-    const drafts = (roundsOf.get(driverId) ?? []).filter(({ id }) => homes.has(id));
     return [
       { id: driverId, heading: name, items: daysTasks.filter((task) => held.has(task)), driverId, daysTasks },
-      ...drafts.map((draft) => ({
+      ...(draftsOf.get(driverId) ?? []).map((draft) => ({
         id: draft.id,
-        heading: `${name}, not sent`,
-        items: homes.get(draft.id).sort((a, b) => stopOf(a).index - stopOf(b).index),
+        heading: `Draft for ${name}`,
+        items: drafted.get(draft).sort((a, b) => stopOf(a).index - stopOf(b).index),
         driverId,
         draft,
       })),
     ];
   }
   // Whoever has left the firm still has what they did.
-  const driverIds = new Set([...allDrivers.map(({ id }) => id), ...tasksByDriver.keys(), ...roundsOf.keys()]);
+  const driverIds = new Set([...allDrivers.map(({ id }) => id), ...tasksByDriver.keys(), ...draftsOf.keys()]);
   return [
     needingAction(homes.get('action')),
     named('No driver yet', homes.get('nobody')),

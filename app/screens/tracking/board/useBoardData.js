@@ -12,7 +12,6 @@ import { useBoard } from '../../../stores/board';
 import { filtersToQuery, useFilters } from '../../../stores/filters';
 import { usePositions } from '../../../stores/positions';
 import { COUNTERS, describeDrivers, searchBoard } from './boardModel';
-import { stopsOf } from './taskGroups';
 import useBoardDay from './useBoardDay';
 import useBoardLists from './useBoardLists';
 
@@ -66,7 +65,7 @@ export default function useBoardData() {
   const tickedIds = useBoard((board) => board.ticked);
   const day = useBoardDay();
   const feed = usePositionFeed();
-  const { list, rounds, tasksByDriver, todaysByDriver } = useBoardLists(day, filters);
+  const { list, rounds, stopOf, tasksByDriver, todaysByDriver } = useBoardLists(day, filters);
   const users = useUsers();
   const vehicles = useVehicles().data ?? NONE;
   const groups = useGroups().data ?? NONE;
@@ -106,7 +105,6 @@ export default function useBoardData() {
       ),
     [found.tasks, behindIds, onSiteIds],
   );
-  const stopOf = useMemo(() => stopsOf(rounds), [rounds]);
   const ticked = useMemo(
     () => allTasks.filter((task) => tickedIds.has(task.id) && allows(task, 'sendOut')),
     [allTasks, tickedIds],

@@ -1,10 +1,13 @@
 import { useMemo } from 'react';
+import { roundMatcher } from '../../../../domain/rounds/filters.js';
 import { taskMatcher } from '../../../../domain/tasks/filters.js';
 import { STATUSES } from '../../../../domain/tasks/statuses.js';
 import { useOrg } from '../../../services/directory.service';
+import { useRounds } from '../../../services/rounds.service';
 import { useTaskList } from '../../../services/tasks.service';
 import { NO_FILTERS, filtersToQuery } from '../../../stores/filters';
 import { tasksOfDrivers } from './boardModel';
+import { stopsOf } from './taskGroups';
 import useToday from './useToday';
 
 const NONE = [];
@@ -32,22 +35,30 @@ function useShownList(today, todayQuery, { from, to, isToday }, { fromDay, toDay
   return query ? { ...other, data } : today;
 }
 
-/** The `list` to show with its `rounds`, and each driver's tasks: those listed, and today's whatever is shown. */
+/**
+ * The `list` to show, the day's `rounds`, the `stopOf` a task, and each driver's tasks: those listed, and today's
+ * whatever is shown.
+ */
 export default function useBoardLists(day, filters) {
   const timeZone = useOrg().data?.timeZone;
   const todayQuery = useToday();
   const today = useTaskList(todayQuery);
   const list = useShownList(today, todayQuery, day, filters);
-  const todaysRounds = NONE;
-  const rounds = NONE;
+  // Later rounds order the accepted stops of later days, which today's list holds too.
+  const comingRounds = useRounds({ from: todayQuery.from, outstanding: true }).data ?? NONE;
+  const otherRounds = useRounds({ from: day.from, to: day.to }, { enabled: !day.isToday }).data ?? NONE;
+  const knownRounds = day.isToday ? comingRounds : otherRounds;
 
   const todaysByDriver = useMemo(
-    () => tasksOfDrivers(today.data ?? NONE, todaysRounds, timeZone),
-    [today.data, todaysRounds, timeZone],
+    () => tasksOfDrivers(today.data ?? NONE, comingRounds, timeZone),
+    [today.data, comingRounds, timeZone],
   );
   const tasksByDriver = useMemo(
-    () => (list.data === today.data ? todaysByDriver : tasksOfDrivers(list.data ?? NONE, rounds, timeZone)),
-    [list.data, today.data, todaysByDriver, rounds, timeZone],
+    () =>
+      list.data === today.data ? todaysByDriver : tasksOfDrivers(list.data ?? NONE, knownRounds, timeZone),
+    [list.data, today.data, todaysByDriver, knownRounds, timeZone],
   );
-  return { list, rounds, tasksByDriver, todaysByDriver };
+  const rounds = useMemo(() => knownRounds.filter(roundMatcher({ to: day.to })), [knownRounds, day.to]);
+  const stopOf = useMemo(() => stopsOf(knownRounds), [knownRounds]);
+  return { list, rounds, stopOf, tasksByDriver, todaysByDriver };
 }
