@@ -1,5 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { photoFields } from '../../domain/forms/answers.js';
 import { MAX_PHOTOS } from '../../domain/proofs/requirements.js';
 import { reviewReason } from '../../domain/proofs/review.js';
 import { allows } from '../../domain/tasks/transitions.js';
@@ -76,10 +77,12 @@ export function useProofDraft(taskId) {
       photos: draft.photos,
       subject: `${draft.task.customerName} · ${draft.task.address}`,
       limit: MAX_PHOTOS,
+      shots: photoFields(draft.form),
       required: true,
       captioned: true,
       warning: unsaved ? NOT_SAVED : null,
-      add: (picture, replacedId) => editor.addPhoto(picture, { replacedId, locating: captureFix() }),
+      add: (picture, replacedId, details) =>
+        editor.addPhoto(picture, { ...details, replacedId, locating: captureFix() }),
     },
   };
 }

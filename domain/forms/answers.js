@@ -3,6 +3,8 @@ import { ANSWER_KINDS } from './kinds.js';
 
 export const fieldsOf = (form) => form?.fields ?? [];
 export const photoFields = (form) => fieldsOf(form).filter(({ kind }) => kind === 'photo');
+/** The fields that are answered on the page, and not with the camera. */
+export const questionsOf = (form) => fieldsOf(form).filter(({ kind }) => ANSWER_KINDS[kind].input);
 
 export const isSameForm = (one, other) => one?.id === other?.id && one?.version === other?.version;
 
@@ -10,6 +12,16 @@ export const isSameForm = (one, other) => one?.id === other?.id && one?.version 
 export const hasValue = (answer) => answer?.value != null && String(answer.value).trim() !== '';
 
 export const answerTo = (field, answers) => answers?.find(({ fieldId }) => fieldId === field.id);
+
+/** What the driver has `entered` for a question: its `value` and any `doubt` about it, or an `error`. */
+export function readEntry(field, { entered } = {}) {
+  if (!hasValue({ value: entered })) return field.required ? { error: 'This needs an answer.' } : {};
+  const { read, schema, doubt } = ANSWER_KINDS[field.kind];
+  const reading = read?.(entered, field) ?? { value: entered };
+  if (reading.error) return reading;
+  const { data: value, error } = schema(field).safeParse(reading.value);
+  return error ? { error: error.issues[0].message } : { value, doubt: doubt?.(entered, value, field) };
+}
 
 /** The required fields that have no answer. A photo that was taken and then lost counts as one. */
 export const unanswered = (form, answers) =>

@@ -18,6 +18,7 @@ async function formsEverHeld(db, task) {
  * `seen`, or else any that the task has had. Refuses answers that fit none of them.
  */
 export async function formAsSeen(db, task, seen, proof) {
+  if (!task.form && !proof.answers?.length) return { form: null, answers: [] };
   const read = (form) => ({ form, ...readAnswers(form, proof) });
   const fits = ({ problems }) => Object.keys(problems).length === 0;
   const isNamed = (form) => isSameForm(form, { id: proof.formId, version: proof.formVersion });

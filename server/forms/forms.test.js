@@ -209,6 +209,10 @@ onBothDatabases('forms', (server) => {
       }
     }
 
+    const freed = await started();
+    await edit(freed, { formId: null });
+    assert.equal((await ann.post('/pods', await proofOf(ann, freed))).state, 'accepted');
+
     const plain = await org.taskFor(ann, 'in_progress');
     await edit(plain, { formId: other.id });
     const pod = await ann.post('/pods', await proofOf(ann, plain, { answers: [] }));

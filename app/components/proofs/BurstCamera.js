@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { colors, radii, sizes, space } from '../../constants/theme';
 import { Viewfinder } from '../../device/camera/camera';
 import { useLocation } from '../../stores/location';
+import ShotPrompt from '../answers/ShotPrompt';
 import Button from '../ui/Button';
 import Icon from '../ui/Icon';
 import Notice from '../ui/Notice';
@@ -16,9 +17,19 @@ import PhotoThumb from './PhotoThumb';
 import QualityWarning from './QualityWarning';
 
 const SHOT_FAILED = 'The camera gave no photo. Try again, and check that the device has free space.';
+const NO_PLACE_LEFT = 'There is no place left for this photo. Remove another one first.';
 
-/** Stays open for a burst. With `retaking`, the next shot takes the place of the photo with that id. */
-export default function BurstCamera({ roll, retaking, onRetake, onReview, onDone, problem, onProblem }) {
+/** Stays open for a burst, and asks for the named `shots`. With `retaking`, the next replaces the photo with that id. */
+export default function BurstCamera({
+  roll,
+  shots,
+  retaking,
+  onRetake,
+  onReview,
+  onDone,
+  problem,
+  onProblem,
+}) {
   const viewfinder = useRef(null);
   const strip = useRef(null);
   const lastShot = useRef(null);
@@ -31,7 +42,9 @@ export default function BurstCamera({ roll, retaking, onRetake, onReview, onDone
   const sideways = useWindowDimensions().width > height;
   const layout = sideways ? beside : beneath;
   const { photos, limit } = roll;
-  const full = photos.length >= limit && !retaking;
+  const retaken = photos.find(({ id }) => id === retaking);
+  const shot = retaking ? null : shots.current;
+  const full = !shots.roomForCurrent && !retaking;
 
   const changeLens = (changes) => setLens({ ...lens, ...changes });
   const retry = useCallback(() => onProblem(null), [onProblem]);
@@ -41,12 +54,18 @@ export default function BurstCamera({ roll, retaking, onRetake, onReview, onDone
     setError(null);
     try {
       const picture = await viewfinder.current.shoot().catch(() => Promise.reject(new Error(SHOT_FAILED)));
-      await roll.add(picture, retaking);
+      await roll.add(picture, retaking, shot && { fieldId: shot.id });
       onRetake(null);
     } catch ({ message }) {
       setError(message);
     }
     setShooting(false);
+  }
+
+  function heading() {
+    if (retaken) return `Retake ${shots.nameOf(retaken) ?? `photo ${photos.indexOf(retaken) + 1}`}`;
+    if (shot) return shot.required ? 'Required' : 'Optional';
+    return `${photos.length} of ${limit}`;
   }
 
   const subject = photos.length === 0 && roll.subject && (
@@ -87,10 +106,8 @@ export default function BurstCamera({ roll, retaking, onRetake, onReview, onDone
             {onShift && (
               <Icon name="radio-outline" size={16} color={colors.success} label="Sharing location" />
             )}
-            <Text variant="strong" center aria-live="polite" style={styles.shrinks}>
-              {retaking
-                ? `Retake photo ${photos.findIndex(({ id }) => id === retaking) + 1}`
-                : `${photos.length} of ${limit}`}
+            <Text variant="strong" center aria-live="polite" numberOfLines={2} style={styles.shrinks}>
+              {heading()}
             </Text>
           </Row>
           <View style={styles.lights}>
@@ -101,6 +118,8 @@ export default function BurstCamera({ roll, retaking, onRetake, onReview, onDone
           <Notice tone="danger" message={error ?? roll.warning} />
           {!retaking && <QualityWarning roll={roll} onRetake={onRetake} />}
           {sideways && !problem && subject}
+          <Notice tone="warning" message={shot && full && NO_PLACE_LEFT} />
+          {!retaking && !problem && <ShotPrompt shots={shots} />}
           {features?.zoom && <ZoomPicker lens={lens} onChange={changeLens} />}
         </View>
       </View>
@@ -120,6 +139,7 @@ export default function BurstCamera({ roll, retaking, onRetake, onReview, onDone
               key={photo.id}
               photo={photo}
               number={index + 1}
+              name={shots.nameOf(photo)}
               size={THUMB}
               onPress={afterShot(() => onReview(photo.id))}
             />

@@ -2,6 +2,9 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { PROOF_LIMITS } from '../../../domain/proofs/schemas';
 import { colors, radii, space } from '../../constants/theme';
+import { photoOfShot } from '../../sync/forms/draftAnswers';
+import ShotRow, { SHOT_SIZE } from '../answers/ShotRow';
+import useShots from '../answers/useShots';
 import Button from '../ui/Button';
 import Field from '../forms/Field';
 import Icon from '../ui/Icon';
@@ -15,7 +18,7 @@ import { CameraProblemNotice } from './CameraProblem';
 import PhotoThumb from './PhotoThumb';
 import QualityWarning from './QualityWarning';
 
-function PhotoReview({ roll, index, onShow, onRetake, onClose }) {
+function PhotoReview({ roll, index, name, onShow, onRetake, onClose }) {
   const { id, caption } = roll.photos[index];
   function remove() {
     onClose();
@@ -28,6 +31,11 @@ function PhotoReview({ roll, index, onShow, onRetake, onClose }) {
       onIndex={(next) => onShow(roll.photos[next].id)}
       onClose={onClose}
     >
+      {name && (
+        <Text variant="button" center numberOfLines={2}>
+          {name}
+        </Text>
+      )}
       {roll.captioned && (
         <Field
           hideLabel
@@ -61,20 +69,26 @@ function PhotoReview({ roll, index, onShow, onRetake, onClose }) {
 
 /**
  * Thumbnails that open the camera and each photo, over whatever holds them.
- * `roll` is `{photos, limit, add(picture, replacedId), update(id, changes), remove(id)}`, and may have
- * `required`, `captioned`, and a `subject` and `warning` to show.
+ * `roll` is `{photos, limit, add(picture, replacedId, details), update(id, changes), remove(id)}`, and may have
+ * `required`, `captioned`, a form's named `shots`, and a `subject` and `warning` to show.
  */
 export default function PhotoRoll({ roll, startInCamera = false }) {
   const [inCamera, setInCamera] = useState(startInCamera);
   const [reviewing, setReviewing] = useState(null);
   const [retaking, setRetaking] = useState(null);
   const [problemKind, setProblemKind] = useState(null);
+  const shots = useShots(roll);
   const problem = problemKind && { kind: problemKind, required: roll.required && roll.photos.length === 0 };
   const reviewIndex = roll.photos.findIndex(({ id }) => id === reviewing);
 
   function openCamera() {
     setProblemKind(null);
     setInCamera(true);
+  }
+
+  function take(shot) {
+    shots.startAt(shot);
+    openCamera();
   }
 
   function retake(id) {
@@ -90,20 +104,32 @@ export default function PhotoRoll({ roll, startInCamera = false }) {
     else setInCamera(false);
   }
 
+  const thumbnailOf = (photo, size) =>
+    photo && (
+      <PhotoThumb
+        key={photo.id}
+        photo={photo}
+        number={roll.photos.indexOf(photo) + 1}
+        name={shots.nameOf(photo)}
+        size={size}
+        onPress={() => setReviewing(photo.id)}
+      />
+    );
+
   return (
     <>
+      {shots.all.map((shot) => (
+        <ShotRow
+          key={shot.id}
+          shot={shot}
+          thumbnail={thumbnailOf(photoOfShot(roll.photos, shot), SHOT_SIZE)}
+          onTake={() => take(shot)}
+        />
+      ))}
       <Row wrap>
-        {roll.photos.map((photo, index) => (
-          <PhotoThumb
-            key={photo.id}
-            photo={photo}
-            number={index + 1}
-            size={TILE}
-            onPress={() => setReviewing(photo.id)}
-          />
-        ))}
-        {roll.photos.length < roll.limit && (
-          <Touchable aria-label="Add photo" style={styles.add} onPress={openCamera}>
+        {roll.photos.map((photo) => !shots.nameOf(photo) && thumbnailOf(photo, TILE))}
+        {shots.roomForMore && (
+          <Touchable aria-label="Add photo" style={styles.add} onPress={() => take(null)}>
             <Icon name="camera" size={26} color={colors.accent} />
             <Text variant="caption" color={colors.text} center>
               Add photo
@@ -119,6 +145,7 @@ export default function PhotoRoll({ roll, startInCamera = false }) {
             <PhotoReview
               roll={roll}
               index={reviewIndex}
+              name={shots.nameOf(roll.photos[reviewIndex])}
               onShow={setReviewing}
               onRetake={retake}
               onClose={stepBack}
@@ -126,6 +153,7 @@ export default function PhotoRoll({ roll, startInCamera = false }) {
           ) : (
             <BurstCamera
               roll={roll}
+              shots={shots}
               retaking={retaking}
               onRetake={retake}
               onReview={setReviewing}

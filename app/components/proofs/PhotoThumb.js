@@ -12,17 +12,17 @@ function uploadLook(progress) {
 }
 
 /** A photo that is still on the device, with how far its upload has got. */
-export default function PhotoThumb({ photo, number, size, onPress }) {
+export default function PhotoThumb({ photo, number, name = `Photo ${number}`, size, onPress }) {
   const progress = useUploadProgress(photo.file);
   const { words, icon, color } = uploadLook(progress);
-  const label = [`Photo ${number}`, photo.quality, words].filter(Boolean).join(', ');
+  const label = [name, photo.quality, words].filter(Boolean).join(', ');
   return (
     <Touchable
       aria-label={label}
       onPress={onPress}
       style={[styles.thumb, { width: size, height: size }, photo.quality && styles.poor]}
     >
-      <LocalImage file={photo.file} label={`Photo ${number}`} style={StyleSheet.absoluteFill} />
+      <LocalImage file={photo.file} label={name} style={StyleSheet.absoluteFill} />
       {photo.quality && (
         <View style={[styles.badge, styles.left]}>
           <Icon name="warning" size={12} color={colors.accent} />

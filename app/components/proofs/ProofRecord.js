@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { FLAG_LABELS } from '../../../domain/proofs/flags';
+import { photoTitle } from '../../../domain/forms/wording';
 import {
   changedAfterSigning,
   describeDifference,
@@ -12,6 +12,7 @@ import { colors, radii, space, statusLooks } from '../../constants/theme';
 import { PAD_ASPECT_RATIO } from '../../device/signature/ink';
 import { useReceipt } from '../../services/proofs.service';
 import Button from '../ui/Button';
+import AnswerList from '../answers/AnswerList';
 import Icon from '../ui/Icon';
 import LabelledValue from '../ui/LabelledValue';
 import TaskMap from '../places/TaskMap';
@@ -21,6 +22,7 @@ import Pill from '../ui/Pill';
 import Row from '../ui/Row';
 import Section from '../ui/Section';
 import Text from '../ui/Text';
+import Flags from './Flags';
 import Gallery from './Gallery';
 import ProofAdditions from './ProofAdditions';
 import ProofReview from './ProofReview';
@@ -97,6 +99,7 @@ export default function ProofRecord({ pod }) {
   const photos = pod.photos.map((photo) => ({
     ...photo,
     mediaKey: photo.key,
+    caption: photoTitle(pod, photo),
     detail: `${formatExactly(photo.takenAt ?? pod.capturedAt)} · ${describePlace(photo)}`,
   }));
   return (
@@ -107,14 +110,9 @@ export default function ProofRecord({ pod }) {
       trailing={pod.reviewReason && <Pill label={STATE_LABELS[pod.state]} tone={STATE_TONES[pod.state]} />}
     >
       <ProofReview pod={pod} />
-      {pod.flags.length > 0 && (
-        <Row wrap>
-          {pod.flags.map((flag) => (
-            <Pill key={flag} tone="warning" icon="flag-outline" label={FLAG_LABELS[flag]} />
-          ))}
-        </Row>
-      )}
+      <Flags flags={pod.flags} />
       <Gallery photos={photos} />
+      <AnswerList pod={pod} />
       {pod.signatureKey && (
         <RemoteImage
           mediaKey={pod.signatureKey}

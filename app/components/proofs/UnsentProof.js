@@ -1,5 +1,7 @@
 import { useState } from 'react';
+import { photoName } from '../../../domain/forms/wording';
 import { useActionControls } from '../../services/queue.service';
+import AnswerList from '../answers/AnswerList';
 import PhotoViewer from '../media/PhotoViewer';
 import Notice from '../ui/Notice';
 import Row from '../ui/Row';
@@ -12,6 +14,7 @@ export default function UnsentProof({ action }) {
   const { retry, canDismiss, dismiss } = useActionControls();
   const lost = canDismiss(action);
   const [shown, setShown] = useState(null);
+  const asPod = { ...payload, photoKeys: payload.photos.map(({ file }) => file) };
   return (
     <Section title="Proof of delivery">
       <Notice
@@ -35,11 +38,13 @@ export default function UnsentProof({ action }) {
             key={photo.file}
             photo={photo}
             number={index + 1}
+            name={photoName(asPod, photo.file) ?? undefined}
             size={80}
             onPress={() => setShown(index)}
           />
         ))}
       </Row>
+      <AnswerList pod={asPod} />
       {shown !== null && <PhotoViewer photos={payload.photos} start={shown} onClose={() => setShown(null)} />}
     </Section>
   );

@@ -5,7 +5,7 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 /** A checkbox when `selected` is given, else a button. `removable` draws it filled, with a cross. */
-export default function Chip({ label, icon, selected, removable, style, ...rest }) {
+export default function Chip({ label, icon, selected, removable, wraps, style, ...rest }) {
   const filled = selected || removable;
   const ink = filled ? colors.onAccent : colors.text;
   return (
@@ -17,7 +17,12 @@ export default function Chip({ label, icon, selected, removable, style, ...rest 
     >
       <View style={[styles.chip, filled && styles.filled]}>
         {icon && <Icon name={icon} size={16} color={ink} />}
-        <Text variant="strong" color={ink} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="strong"
+          color={ink}
+          numberOfLines={wraps ? undefined : 1}
+          style={[styles.label, wraps && styles.wrapped]}
+        >
           {label}
         </Text>
         {removable && <Icon name="close" size={16} color={ink} />}
@@ -50,4 +55,5 @@ const styles = StyleSheet.create({
   },
   filled: { backgroundColor: colors.accent, borderColor: colors.accent },
   label: { flexShrink: 1 },
+  wrapped: { paddingVertical: space.sm },
 });

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { changedAfterSigning } from '../../../domain/proofs/quantities';
 import { PROOF_LIMITS } from '../../../domain/proofs/schemas';
+import Questions from '../../components/answers/Questions';
 import Button from '../../components/ui/Button';
 import Dialog from '../../components/overlays/Dialog';
 import Field from '../../components/forms/Field';
@@ -30,6 +31,7 @@ import {
   unseenStockChanges,
 } from '../../sync/proofs/proofDraft';
 import DoorScans from './DoorScans';
+import FormChange from './FormChange';
 
 export const TITLE = 'Proof of delivery';
 
@@ -119,6 +121,7 @@ export default function ProofForm({ draft, editor, roll, reviewAhead, earlierVis
           place={capturePoint(draft, position)}
           reviewAhead={!earlierVisit && reviewAhead}
         />
+        <FormChange draft={draft} task={tickable} onSwitch={editor.switchForm} />
 
         <Section
           {...part('photoKeys')}
@@ -128,6 +131,14 @@ export default function ProofForm({ draft, editor, roll, reviewAhead, earlierVis
           <PhotoRoll roll={roll} startInCamera={photos.length === 0} />
           <FieldError error={errors.photoKeys} />
         </Section>
+
+        <Questions
+          form={draft.form}
+          entries={draft.entries}
+          showErrors={tried}
+          onEnter={editor.enter}
+          propsOf={part}
+        />
 
         {tickable && <OpenSteps task={tickable} />}
 
@@ -193,7 +204,7 @@ export default function ProofForm({ draft, editor, roll, reviewAhead, earlierVis
         tone="danger"
         icon="trash-outline"
         title="Discard this proof?"
-        message="Its photos and signature are deleted from this device. To finish later, just go back: it is saved."
+        message="Its photos, answers and signature are deleted from this device. To finish later, just go back: it is saved."
         confirm={{ title: 'Discard', onPress: discard }}
         onClose={() => setDiscarding(false)}
       />

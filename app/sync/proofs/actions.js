@@ -3,6 +3,7 @@ import { REVIEW_REASON_LABELS } from '../../../domain/proofs/review.js';
 import { PROOF_LIMITS } from '../../../domain/proofs/schemas.js';
 import { ApiError } from '../core/api';
 import { withItem } from '../core/liveQueries';
+import { answersBody } from '../forms/draftAnswers';
 import { storedDrafts, releaseDraft } from './storedDrafts';
 import { taskLane } from '../tasks/actions';
 import { discardFiles, sendWithFiles, uploadIfUsable } from '../core/uploads';
@@ -15,7 +16,7 @@ export const receivePod = ({ live }, pod) => live.patch(proofsKey(pod.taskId), (
 const filesOfProof = ({ photos, signatureFile }) =>
   [...photos.map((photo) => photo.file), signatureFile].filter(Boolean);
 
-function podBody({ photos, signatureFile, draftId, taskTitle, note, ...fields }, keys) {
+function podBody({ photos, signatureFile, draftId, taskTitle, note, form, answers, ...fields }, keys) {
   const photoDetails = photos
     .map(({ file, ...details }, index) => ({ ...details, key: keys[index] }))
     .filter(({ key }) => key);
@@ -34,6 +35,7 @@ function podBody({ photos, signatureFile, draftId, taskTitle, note, ...fields },
   ];
   return {
     ...fields,
+    ...answersBody({ form, answers }, (file) => keys[photos.findIndex((photo) => photo.file === file)]),
     photoDetails,
     photoKeys: photoDetails.map(({ key }) => key),
     signatureKey,

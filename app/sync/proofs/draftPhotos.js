@@ -59,7 +59,8 @@ export function draftPhotos(account, { current, change }) {
       const takenAt = serverNowIso();
       const file = await keepFile(picture, 'jpg').catch(() => Promise.reject(new Error(NO_ROOM_FOR_PHOTO)));
       const replaced = byId(replacedId);
-      const photo = { id: newId(), file, original: true, takenAt, caption: replaced?.caption, ...details };
+      const { caption, fieldId } = replaced ?? {};
+      const photo = { id: newId(), file, original: true, takenAt, caption, fieldId, ...details };
       const saved = await change(({ photos }) => ({
         photos: replaced ? photos.map((old) => (old === replaced ? photo : old)) : [...photos, photo],
       }));

@@ -10,6 +10,7 @@ import { MAX_SCANS, withoutLastScan } from '../../../domain/proofs/scans.js';
 import { newId } from '../../device/storage/ids';
 import { isSignature } from '../../device/signature/ink';
 import { serverNow, serverNowIso } from '../core/clock';
+import { answersOf, formToAnswer, hasAnswers, missingAnswers, withOtherForm } from '../forms/draftAnswers';
 import { draftPhotos } from './draftPhotos';
 import { discardDraft, storedDrafts, releaseDraft, unsubmitted } from './storedDrafts';
 
@@ -38,10 +39,19 @@ export function linesOf({ task, quantities, signedQuantities }) {
 /** What the office has done to the stock since the driver last said that they had seen it. */
 export const unseenStockChanges = ({ task, stockSeen = task.stock }) => stockChanges(stockSeen, task.stock);
 
-export const hasWork = ({ photos, strokes, quantities, scans, signerName, note }) =>
-  Boolean(
-    photos.length || scans?.length || strokes.length || Object.keys(quantities).length || signerName || note,
+export function hasWork(draft) {
+  const { photos, strokes, quantities, scans, signerName, note } = draft;
+  return (
+    Boolean(
+      photos.length ||
+      scans?.length ||
+      strokes.length ||
+      Object.keys(quantities).length ||
+      signerName ||
+      note,
+    ) || hasAnswers(draft)
   );
+}
 
 /** Where the goods were photographed, if that is known: the driver may press Submit back in the van. */
 export function capturePoint({ photos }, position) {
@@ -75,6 +85,7 @@ export function missingFromDraft(draft) {
     .filter(([, error]) => error);
   return {
     ...(photoKeys && { photoKeys }),
+    ...missingAnswers(draft),
     ...(unseenStockChanges(draft).length > 0 && { stock: 'Check what the office changed' }),
     ...Object.fromEntries([...unexplained, ...unreadable]),
     ...signing,
@@ -106,12 +117,13 @@ export function draftEditor(account, taskId) {
       if (draft && !current()) return;
       // What was taken on an earlier visit never passes for this one.
       if (draft && hasWork(draft) && task.attempt !== draft.task.attempt) return;
+      const form = formToAnswer(draft, task);
       if (draft && isSignature(draft.strokes)) {
-        change(() => ({ task: { ...draft.task, steps: task.steps } }));
+        change(() => ({ form, task: { ...draft.task, steps: task.steps } }));
         return;
       }
       const blank = { id: newId(), photos: [], quantities: {}, strokes: [], signerName: '', note: '' };
-      drafts.put(taskId, { stockSeen: (draft?.task ?? task).stock, ...(draft ?? blank), task });
+      drafts.put(taskId, { stockSeen: (draft?.task ?? task).stock, ...(draft ?? blank), task, form });
     },
 
     /** A signature dates from the stroke that made it one: a stroke added later signs for nothing new. */
@@ -127,6 +139,9 @@ export function draftEditor(account, taskId) {
         signedQuantities: isSignature(strokes) ? (signedQuantities ?? quantities) : null,
       })),
 
+    enter: (fieldId, entry) => change(({ entries }) => ({ entries: { ...entries, [fieldId]: entry } })),
+    switchForm: (form) => change((draft) => withOtherForm(draft, form)),
+
     addScan: (scan) =>
       change(({ scans = [] }) => ({
         scans: [...scans, { ...scan, at: serverNowIso() }].slice(0, MAX_SCANS),
@@ -134,8 +149,8 @@ export function draftEditor(account, taskId) {
     removeScan: (code) => change(({ scans }) => ({ scans: withoutLastScan(scans, code) })),
 
     /** The photo is safe before `locating` says where it was taken. */
-    async addPhoto(picture, { replacedId, locating }) {
-      const id = await roll.add(picture, replacedId, placeOf(null));
+    async addPhoto(picture, { replacedId, locating, ...details }) {
+      const id = await roll.add(picture, replacedId, { ...placeOf(null), ...details });
       locating.then((fix) => account.closed || roll.update(id, placeOf(fix)));
     },
 
@@ -156,7 +171,9 @@ export function draftEditor(account, taskId) {
         version: task.confirmedVersion ?? task.version,
         capturedAt: captureTime(draft),
         ...placeOf(capturePoint(draft, position)),
-        photos: photos.map(({ id, original, kept, ...photo }) => photo),
+        photos: photos.map(({ id, original, kept, fieldId, ...photo }) => photo),
+        form: draft.form,
+        answers: answersOf(draft),
         delivered: linesOf(draft).map(({ sku, barcode, description, expectedQty, ...line }) => line),
         scans: draft.scans,
         doneSteps: task.steps.filter(({ done }) => done).map(({ id, doneAt }) => ({ id, doneAt })),

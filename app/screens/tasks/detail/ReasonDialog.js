@@ -19,6 +19,7 @@ export default function ReasonDialog({
   confirmTitle,
   outcome,
   values,
+  incomplete,
   onChange,
   onSubmit,
   onDiscard,
@@ -54,7 +55,7 @@ export default function ReasonDialog({
     <Dialog
       holdsInput
       tone="danger"
-      confirm={{ title: confirmTitle, disabled: !data, loading: sending, onPress: submit }}
+      confirm={{ title: confirmTitle, disabled: !data || incomplete, loading: sending, onPress: submit }}
       onClose={close}
       {...dialog}
     >

@@ -1,5 +1,6 @@
 import { distanceKm } from '../../../../domain/places/distance';
 import { vehicleName } from '../../../../domain/fleet/vehicles';
+import { describeForm } from '../../../components/answers/formWords';
 import Card from '../../../components/ui/Card';
 import Icon from '../../../components/ui/Icon';
 import LabelledValue from '../../../components/ui/LabelledValue';
@@ -43,6 +44,11 @@ export default function TaskFacts({ task, dispatching, readOnly }) {
         {task.approximate && <Text variant="caption">The pin is approximate. Go by the address.</Text>}
       </LabelledValue>
       <LabelledValue icon="calendar-outline" label="Time window" value={formatWindow(task)} />
+      {task.form && (
+        <LabelledValue icon="clipboard-outline" label="Form" value={task.form.name}>
+          <Text variant="caption">{describeForm(task.form)}</Text>
+        </LabelledValue>
+      )}
 
       {task.groupId && !task.assigneeId && (
         <LabelledValue icon="people-outline" label="Offered to" value={holder} />
