@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
+import { parcel } from './support/barcodes.js';
 import {
   assertAccessible,
   button,
@@ -118,6 +119,74 @@ test('Acceptance 4: ePOD without a photo', async () => {
   await button(page, 'Add').click();
   await sees(desk, 'Pallet left in the yard');
   assert.deepEqual([...page.problems, ...desk.problems], []);
+});
+
+test('a form is built, becomes the default, and is filled in offline and through a reload', async (t) => {
+  const firm = await suite.firm();
+  const desk = await suite.open(firm.admin, { path: 'admin?section=forms' });
+  await button(desk, 'New form').click();
+  await field(desk, 'Name').fill('Cold drop');
+  const questions = [
+    ['Photo', 'Parcel'],
+    ['Photo', 'Front door'],
+    ['Number', 'Temperature'],
+    ['Choice', 'Left with'],
+    ['Barcode', 'Seal'],
+  ];
+  for (const [index, [kind, label]] of questions.entries()) {
+    await button(desk, kind).click();
+    const question = desk.getByRole('group', { name: `Question ${index + 1}` });
+    await question.getByRole('textbox').first().fill(label);
+    await question.getByRole('checkbox', { name: 'Required' }).click();
+  }
+  await field(desk, 'Question 3 unit').fill('°C');
+  await field(desk, 'Question 3 highest').fill('5');
+  await button(desk, 'Save form').click();
+  await sees(desk, 'Give the choices to pick from.');
+  await field(desk, 'Question 4 choices').fill('Customer\n\n Neighbour ');
+  await desk.getByRole('group', { name: 'Preview' }).getByRole('radio', { name: 'Neighbour' }).click();
+  await assertAccessible(desk);
+  await button(desk, 'Save form').click();
+  await field(desk, 'Default form').selectOption('Cold drop');
+  await eventually(async () => assert.ok((await firm.admin.get('/org')).defaultFormId));
+
+  const job = await startedTask(firm);
+  const page = await suite.open(job.driver, { path: detailOf(job.task), serviceWorkers: 'allow' });
+  await button(page, 'Complete').click();
+  await sees(page, 'Parcel, 1 of 2');
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await page.context().setOffline(true);
+  await button(page, 'Take photo').click();
+  await sees(page, 'Front door, 2 of 2');
+  await button(page, 'Done').click();
+  await field(page, 'Temperature').fill('7,5');
+  await page.getByRole('radio', { name: 'Neighbour' }).click();
+  await button(page, 'Submit proof').click();
+  await sees(page, 'This needs an answer.');
+
+  await page.reload();
+  await sees(page, 'Take 1 more photo · Answer 1 more question');
+  await assertAccessible(page);
+  await button(page, 'Photograph: Front door').click();
+  await button(page, 'Take photo').click();
+  await sees(page, 'That is every photo needed');
+  await button(page, 'Done').click();
+  t.after(async () => camera.show(await doorstep(1920).jpeg().toBuffer()));
+  camera.show(await parcel(['Code128', 'SEAL-7']));
+  await button(page, 'Scan: Seal').click();
+  await sees(page, 'Ready to submit');
+  await submitProof(page);
+  await page.context().setOffline(false);
+
+  const { state, answers, photoKeys } = await onlyPod(job);
+  assert.deepEqual(
+    [state, ...answers.map(({ value }) => value)],
+    ['accepted', ...photoKeys, 7.5, 'Neighbour', 'SEAL-7'],
+  );
+  await desk.goto(detailOf(job.task));
+  for (const words of ['Front door', 'Out of range', 'Should be at most 5 °C', 'Scanned'])
+    await sees(desk, words);
+  assert.deepEqual(desk.problems, []);
 });
 
 test('a draft survives a reload, and a proof submitted offline survives another', async () => {

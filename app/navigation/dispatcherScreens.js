@@ -1,6 +1,7 @@
 // In a browser, whatever only this file leads to is a script of its own, which no driver downloads.
 import { isAdmin } from '../../domain/accounts/access';
 import Admin from '../screens/accounts/admin/Admin';
+import FormEditor from '../screens/forms/FormEditor';
 import TaskEditor from '../screens/tasks/editor/TaskEditor';
 import BoardMap from '../screens/tracking/board/BoardMap';
 import BoardTasks from '../screens/tracking/board/BoardTasks';
@@ -19,6 +20,12 @@ const pushed = [
   ['TaskEditor', TaskEditor, 'Task editor'],
   ['Trail', Trail, 'Trail'],
 ];
+const PUSHED_FOR_ADMINS = [...pushed, ['FormEditor', FormEditor, 'Form builder']];
 
 export const stackFor = (account) =>
-  stackWith({ tabs, sections, lastSections: isAdmin(account) ? [ADMIN] : [], pushed });
+  stackWith({
+    tabs,
+    sections,
+    pushed,
+    ...(isAdmin(account) && { lastSections: [ADMIN], pushed: PUSHED_FOR_ADMINS }),
+  });

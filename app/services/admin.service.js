@@ -1,8 +1,9 @@
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useAccount } from '../stores/session';
 import { directoryKey } from '../sync/accounts/cache';
 import { withItem } from '../sync/core/liveQueries';
-import { useUsers } from './directory.service';
+import { useOrg, useUsers } from './directory.service';
 import { useRepeatableApi, writerOfOne } from './repeatable.service';
 
 /** An admin's changes from one sheet. Each needs a connection, and resolves to the server's reply. */
@@ -46,8 +47,21 @@ export function useAdmin() {
         groups.filter((group) => group.id !== id),
       ),
     saveVehicle: saveIn('vehicles'),
+    // An edit names its `version`, so a plain repeat after a lost reply would look like a conflict.
+    saveForm: (id, values) =>
+      id ? change('forms', repeatable.patch(`/forms/${id}`, values), withItem) : saveIn('forms')(id, values),
     changeOrg: (values) => change('org', api.patch('/org', values), (_before, org) => org),
   };
+}
+
+/** For a setting of the `org` that is saved as soon as it is chosen. `saving` holds the change that is on its way. */
+export function useOrgSetting() {
+  const { changeOrg } = useAdmin();
+  const { mutate, isPending, variables, error } = useMutation({
+    mutationFn: changeOrg,
+    scope: { id: 'org' },
+  });
+  return { org: useOrg(), save: mutate, saving: isPending ? variables : null, error: error?.message };
 }
 
 /** One user, read again now: no event announces a change of `lastContactAt`. */

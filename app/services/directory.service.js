@@ -15,8 +15,10 @@ function useDirectory(kind, method, enabled = true) {
   });
 }
 
-/** Never loads for a driver, who may not read it. */
+// These two never load for a driver, who may not read them.
 export const useUsers = () => useDirectory('users', 'getAll', isDispatcher(useAccount()));
+export const useForms = () => useDirectory('forms', 'getAll', isDispatcher(useAccount()));
+
 export const useGroups = () => useDirectory('groups', 'getAll');
 export const useVehicles = () => useDirectory('vehicles', 'getAll');
 export const useOrg = () => useDirectory('org', 'get');

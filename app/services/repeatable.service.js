@@ -25,7 +25,7 @@ export function writerOfOne(request) {
   };
 }
 
-/** `post` and `delete` for what is not queued. Trying the same again after a lost reply takes effect once. */
+/** `post`, `patch` and `delete` for what is not queued. Trying the same again after a lost reply takes effect once. */
 export function repeatableApi(api) {
   const keys = new Map();
 
@@ -37,7 +37,11 @@ export function repeatableApi(api) {
     return reply;
   }
 
-  return { post: (path, body) => send('post', path, body), delete: (path) => send('delete', path) };
+  return {
+    post: (path, body) => send('post', path, body),
+    patch: (path, body) => send('patch', path, body),
+    delete: (path) => send('delete', path),
+  };
 }
 
 export function useRepeatableApi() {

@@ -1,7 +1,7 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import SearchedChoice from '../components/forms/SearchedChoice';
 import { choose, press, type } from './gestures';
-import { launchApp, newFirm, radio } from './harness';
+import { launchApp, newFirm, open, radio } from './harness';
 
 const allTasks = async (firm) => (await firm.admin.get('/tasks')).items;
 
@@ -99,6 +99,26 @@ test('a task is reassigned to a group, then withdrawn, and an edit of it is disc
   await press('Discard');
   await screen.findByRole('button', { name: 'Send out' });
   expect(await allTasks(firm)).toMatchObject([{ title: 'Deliver flour', status: 'draft' }]);
+});
+
+test('a task keeps its form as it was until the dispatcher asks for the edited one, or for none', async () => {
+  const firm = await newFirm();
+  const { admin } = firm;
+  const [{ id: formId }] = (await admin.get('/forms')).items;
+  const { id: taskId } = await firm.addTask({ formId });
+  await admin.patch(`/forms/${formId}`, { name: 'Doorstep' });
+  const saved = (form) =>
+    waitFor(async () => expect(await admin.get(`/tasks/${taskId}`)).toMatchObject({ form }));
+  await launchApp(admin, 'TaskEditor', { taskId });
+  await press(/^Use the form as it is now/, 'checkbox');
+  await press('Save draft');
+  await screen.findByText(/is saved/);
+  await saved({ name: 'Doorstep' });
+
+  await open('TaskEditor', { taskId });
+  await choose('Form', '');
+  await press('Save draft');
+  await saved(null);
 });
 
 test('an expired task gets a new window as it is sent out again', async () => {

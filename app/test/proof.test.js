@@ -5,6 +5,7 @@ import { manipulator } from 'expo-image-manipulator';
 import { shareAsync } from 'expo-sharing';
 import { AppState, Linking, Platform } from 'react-native';
 import sharp from 'sharp';
+import { answerLines } from '../../domain/forms/wording';
 import { doorstep, FLOUR, isInkOnWhite, startedTask } from '../../e2e/support/doorstep';
 import { signOut } from '../services/auth.service';
 import { currentAccount } from '../stores/session';
@@ -330,12 +331,128 @@ test('a draft outlives its task, and goes to review', async () => {
   await gone('Proof set aside by the dispatcher');
 });
 
+const wordsOf = (pod) =>
+  answerLines(pod).map(({ text, remark }) => [text, remark].filter(Boolean).join(' · '));
+
+test('answers and named shots outlive an edit of the form, a kill and a reassignment, all offline', async () => {
+  const firm = await newFirm();
+  const chilled = (await firm.admin.get('/forms')).items[1];
+  const job = await startedTask(firm, { formId: chilled.id });
+  await launchApp(job.driver, 'ProofCapture', { taskId: job.task.id });
+  await screen.findByText('Goods at handover, 1 of 2');
+  await setOnline(false);
+  await press('Take photo');
+  await screen.findByText('Thermometer, 2 of 2');
+  await press('Skip');
+  await press('Done');
+  await type('Temperature', '1,5');
+  await press('Plus or minus: Temperature');
+  await screen.findByText(/^Should be 0 to 5 °C/);
+  await press('Scan: Batch code');
+  await screen.findByText('Point at a barcode or QR code');
+  await act(() => lens.show('LOT-0042'));
+  await screen.findByText('Answer 1 more question');
+
+  const fields = [{ kind: 'text', label: 'Gate code', required: true }];
+  await job.admin.patch(`/forms/${chilled.id}`, { fields });
+  await job.admin.patch(`/tasks/${job.task.id}`, { version: job.task.version, latestForm: true });
+  await job.admin.act(job.task, 'reassign', { assigneeId: (await firm.addDriver('Bea')).id });
+  await restart();
+  await press('Finish proof');
+  await screen.findByDisplayValue('-1,5');
+  fireEvent.press(screen.getByRole('radio', { name: 'No' }));
+  await press('Submit proof');
+  await screen.findByText('Proof submitted');
+
+  await setOnline(true);
+  const pod = await delivered(job);
+  expect([pod.reviewReason, pod.flags[0]]).toEqual(['reassigned', 'out_of_range']);
+  expect(wordsOf(pod)).toEqual([
+    'Photo 1',
+    'Not answered',
+    '-1.5 °C · Should be 0 to 5 °C',
+    'No',
+    'LOT-0042 · Scanned',
+  ]);
+});
+
+test('moving to the task’s new form drops no answer, and a lost shot holds nothing back', async () => {
+  const firm = await newFirm();
+  const form = (fields) =>
+    firm.admin.post('/forms', {
+      name: 'Door',
+      fields: Object.entries(fields).map(([label, kind]) => ({ label, kind, required: true })),
+    });
+  const job = await startedTask(firm, {
+    formId: (await form({ Porch: 'photo', Weight: 'number', Gate: 'text' })).id,
+  });
+  await launchApp(job.driver, 'ProofCapture', { taskId: job.task.id });
+  await shoot(1);
+  await press('Done');
+  await type('Weight', '7');
+  await type('Gate', 'Code 1234');
+  const formId = (await form({ Weight: 'number', Label: 'photo' })).id;
+  await job.admin.patch(`/tasks/${job.task.id}`, { version: job.task.version, formId });
+  await press('Use the new form');
+  await screen.findByLabelText('Photo 1, uploaded');
+  await setOnline(false);
+  await press('Photograph: Label');
+  await shoot(2);
+  await press('Done');
+  await press('Submit proof');
+  await screen.findByText('Proof submitted');
+  const { file } = currentAccount().queue.actions()[0].payload.photos[1];
+  disk
+    .documents()
+    .find(({ uri }) => uri.endsWith(file))
+    .delete();
+
+  await setOnline(true);
+  const pod = await delivered(job);
+  expect(pod).toMatchObject({
+    reviewReason: 'photo_lost',
+    photos: [{ caption: 'Porch' }],
+    note: expect.stringMatching(/^Gate: Code 1234/),
+  });
+  expect(wordsOf(pod)).toEqual(['7', 'No photo · Lost on the driver’s device']);
+});
+
+test('an admin builds a form on a phone, tries it, and is told of another admin’s edit', async () => {
+  const { admin } = await newFirm();
+  const { id, fields } = await admin.post('/forms', {
+    name: 'Door',
+    fields: [{ kind: 'tick', label: 'Rang' }],
+  });
+  await launchApp(admin, 'FormEditor', { formId: id });
+  await press('Number');
+  await type('Question 2 number', 'Weight');
+  await type('Question 2 highest', '1,500');
+  await press('Save form');
+  await screen.findByText(/^For thousands, leave out the separator/);
+  await type('Question 2 highest', '1500');
+  await press('Move question 2 up');
+  fireEvent.press(screen.getByRole('radio', { name: 'Preview' }));
+  await type('Weight', '1600');
+  await screen.findByText(/^Should be at most 1500/);
+
+  await admin.patch(`/forms/${id}`, { name: 'Theirs' });
+  await press('Save form');
+  await screen.findByText(/changed after you opened it/);
+  await press('Save form');
+  await screen.findByText('“Door” is saved.');
+  expect((await admin.get('/forms')).items.at(-1).fields).toMatchObject([
+    { label: 'Weight', max: 1500 },
+    ...fields,
+  ]);
+});
+
 test('the Fail form outlives a restart, and is sent once though the app dies as it is queued', async () => {
   const job = await startedTask(await newFirm());
   await launchApp(job.driver, 'TaskDetail', { taskId: job.task.id });
   await press('Mark failed');
   await setOnline(false);
   await choose('Reason', 'damaged');
+  await screen.findByText('The office asks for a photo');
   await type('Note (optional)', 'Split sack');
   await photographInForm();
   await restart();
@@ -353,6 +470,21 @@ test('the Fail form outlives a restart, and is sent once though the app dies as 
     reasonNote: 'Split sack',
     failPhotoKeys: [expect.any(String)],
   });
+});
+
+test('a reason that requires a photo waits for one, or for the driver’s word that none can be taken', async () => {
+  const job = await startedTask(await newFirm());
+  await job.admin.patch('/org', { failPhotoRules: { refused: 'require' } });
+  await launchApp(job.driver, 'TaskDetail', { taskId: job.task.id });
+  await press('Mark failed');
+  await choose('Reason', 'refused');
+  const cannot = await screen.findByRole('checkbox', { name: 'I cannot take a photo' });
+  expect(screen.getByRole('button', { name: 'Mark task failed' })).toBeDisabled();
+  fireEvent.press(cannot);
+  await press('Mark task failed');
+  await waitFor(async () =>
+    expect((await job.admin.get(`/tasks/${job.task.id}`)).failFlags).toEqual(['photo_missing']),
+  );
 });
 
 test('a Fail form whose task is taken away goes to the office, and the driver hears the decision', async () => {

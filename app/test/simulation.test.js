@@ -9,7 +9,7 @@ import { newFirm, wipePhone } from './phone';
 import { radio } from './radio';
 import { orderAtTwoDesks } from './simulation/desks';
 import { badNetwork } from './simulation/faults';
-import { dispatcherMove, driverMove, unlessRefused, visitInVain } from './simulation/moves';
+import { answerUnawares, dispatcherMove, driverMove, unlessRefused, visitInVain } from './simulation/moves';
 import { SimulatedPhone } from './simulation/phone';
 import { expectReadsKept, readingMove } from './simulation/reads';
 
@@ -37,6 +37,7 @@ async function playDay(world, drivers, desks) {
     const phone = chance.pick(drivers);
     await phone.signInAgainIfAsked();
     if (move % 50 === 30) await visitInVain(phone, world);
+    else if (move % 50 === 45) await answerUnawares(phone, world);
     else if (move < 4 || chance.oneIn(6)) await dispatcherMove(world).catch(unlessRefused);
     else if (chance.oneIn(7)) await chance.pick(mishaps)(chance.pick(phones));
     else await driverMove(phone, phone.tasks(), world).catch(unlessRefused);
@@ -75,8 +76,13 @@ async function timesApplied({ kind, payload }, driver, { admin }) {
     const kept = (await admin.get(`${path}/${kind === 'proof' ? 'pods' : 'late-records'}`)).items.filter(
       (item) => contentOf(item) === contentOf(payload),
     );
-    for (const { photoKeys } of kept) {
+    for (const { photoKeys, form, answers } of kept) {
       expect(photoKeys).toHaveLength(payload.photos.length);
+      const asEntered = (answer) => ({
+        ...answer,
+        value: payload.photos[photoKeys.indexOf(answer.value)]?.file ?? answer.value,
+      });
+      expect([form, answers?.map(asEntered)]).toEqual([payload.form, payload.answers]);
       const headers = { authorization: `Bearer ${admin.token}` };
       for (const key of photoKeys) {
         expect((await globalThis.host.fetch(`${admin.serverUrl}/media/${key}`, { headers })).status).toBe(
@@ -132,6 +138,7 @@ test.each(SEEDS)(
     const chance = createChance(seed);
     const firm = await newFirm();
     const group = await firm.addGroup();
+    const forms = (await firm.admin.get('/forms')).items;
     const people = [];
     for (const name of ['Ann', 'Bob', 'Cy'])
       people.push(await firm.addDriver(name, { groupIds: [group.id] }));
@@ -149,7 +156,7 @@ test.each(SEEDS)(
       chance,
       (header) => phones.find(({ token }) => header === `Bearer ${token}`)?.signal,
     );
-    await playDay({ chance, firm, group, drivers: people, shot }, drivers, desks);
+    await playDay({ chance, firm, forms, group, drivers: people, shot }, drivers, desks);
     radio.intercept = null;
     for (const phone of phones) await settle(phone);
 

@@ -1,6 +1,7 @@
 // What the people of the simulation do. Each move picks its own details and does nothing if it has no chance to.
 import { disk } from 'expo-file-system';
 import { Refusal } from '../../../domain/errors';
+import { photoFields, questionsOf } from '../../../domain/forms/answers';
 import { recordsInReview } from '../../../domain/tasks/lateRecords';
 import { isOpen } from '../../../domain/tasks/statuses';
 import { keepFile } from '../../device/files/files';
@@ -19,10 +20,26 @@ export function unlessRefused(error) {
   if (!(error instanceof Refusal || error instanceof ApiError || error.code)) throw error;
 }
 
+const ENTERED = {
+  tick: (_field, chance) => chance.oneIn(2),
+  text: () => newId(),
+  number: (_field, chance) => `${chance.between(0, 9)},5`,
+  choice: ({ options }, chance) => chance.pick(options),
+  barcode: () => newId(),
+};
+
+async function fillInForm(draft, form, { chance, shot }) {
+  for (const { id: fieldId } of photoFields(form).filter(({ required }) => required))
+    await draft.addPhoto(disk.writeToCache(shot, 'jpg').uri, { fieldId, locating: Promise.resolve(null) });
+  for (const field of questionsOf(form))
+    await draft.enter(field.id, { entered: ENTERED[field.kind](field, chance) });
+}
+
 async function submitProof(account, task, { chance, shot }) {
   await storedDrafts(account).drafts.ready;
   const draft = draftEditor(account, task.id);
   draft.follow(task);
+  await fillInForm(draft, storedDrafts(account).drafts.get(task.id)?.form, { chance, shot });
   for (let count = chance.between(1, 2); count > 0; count -= 1) {
     await draft.addPhoto(disk.writeToCache(shot, 'jpg').uri, { locating: Promise.resolve(null) });
   }
@@ -39,15 +56,31 @@ const failWithPhoto = async (actions, { shot }) =>
 
 const newCost = (task) => ({ label: newId(), amountMinor: 250, currency: task.costs[0]?.currency ?? 'EUR' });
 
-/** A whole failed visit with no signal, to a task that has been withdrawn meanwhile. */
-export async function visitInVain(phone, world) {
+async function setOutWithNoSignal(phone, world, details) {
   const { account, person } = phone;
-  const task = await world.firm.addTask({ assigneeId: person.id, steps: STEPS });
+  const task = await world.firm.addTask({ assigneeId: person.id, steps: STEPS, ...details });
   const actions = () =>
     driverActions(account, taskWithPending(task, account.queue.actions(), account.queue.kinds));
   phone.setSignal(false);
   await actions().accept();
   await actions().start();
+  return { task, actions };
+}
+
+/** A form filled in with no signal, for a task that has been given another form, or driver, meanwhile. */
+export async function answerUnawares(phone, world) {
+  const { firm, forms, drivers, chance } = world;
+  const { task } = await setOutWithNoSignal(phone, world, { formId: chance.pick(forms).id });
+  await submitProof(phone.account, task, world);
+  await (chance.oneIn(2)
+    ? firm.admin.patch(`/tasks/${task.id}`, { version: task.version, formId: chance.pick(forms).id })
+    : firm.admin.act(task, 'reassign', { assigneeId: chance.pick(drivers).id }));
+  phone.setSignal(true);
+}
+
+/** A whole failed visit with no signal, to a task that has been withdrawn meanwhile. */
+export async function visitInVain(phone, world) {
+  const { task, actions } = await setOutWithNoSignal(phone, world);
   await actions().addCost(newCost(task));
   await failWithPhoto(actions(), world);
   await world.firm.admin.act(task, 'withdraw');
@@ -87,12 +120,13 @@ export async function driverMove({ account, person }, tasks, world) {
   return chance.pick(choices[task.status])();
 }
 
-export async function dispatcherMove({ firm, group, drivers, chance }) {
+export async function dispatcherMove({ firm, forms, group, drivers, chance }) {
   const { admin } = firm;
   const recipient = () => (chance.oneIn(5) ? { groupId: group.id } : { assigneeId: chance.pick(drivers).id });
+  const formId = chance.pick([null, ...forms])?.id ?? null;
   const tasks = (await admin.get('/tasks')).items.filter((task) => task.status !== 'completed');
   if (tasks.length < 4) {
-    return firm.addTask({ ...recipient(), steps: STEPS, stock: STOCK });
+    return firm.addTask({ ...recipient(), steps: STEPS, stock: STOCK, formId });
   }
   const task = chance.pick(tasks);
   const [record] = recordsInReview(task);
@@ -103,6 +137,9 @@ export async function dispatcherMove({ firm, group, drivers, chance }) {
   const edit = (changes) => () => admin.patch(`/tasks/${task.id}`, { version: task.version, ...changes });
   return chance.pick([
     edit({ instructions: newId() }),
+    edit({ formId }),
+    () =>
+      admin.patch(`/forms/${task.formId ?? forms[0].id}`, { name: newId() }).then(edit({ latestForm: true })),
     edit({ stock: [{ ...STOCK[0], expectedQty: chance.between(1, 9) }] }),
     edit({ costs: [{ label: 'Carriage', amountMinor: 900, currency: chance.pick(['EUR', 'GBP']) }] }),
     edit({ requiresSignature: false, priority: 'high' }),

@@ -1,5 +1,7 @@
 import Groups from '../../fleet/Groups';
 import Vehicles from '../../fleet/Vehicles';
+import FailurePhotos from '../../forms/FailurePhotos';
+import Forms from '../../forms/Forms';
 import MapAdmin from '../../places/MapAdmin';
 import General from './General';
 import People from './People';
@@ -10,6 +12,14 @@ export const SECTIONS = [
   { value: 'groups', group: 'Team', label: 'Groups', icon: 'people-outline', Content: Groups },
   { value: 'vehicles', group: 'Team', label: 'Vehicles', icon: 'car-outline', Content: Vehicles },
 
+  { value: 'forms', group: 'Work', label: 'Forms', icon: 'clipboard-outline', Content: Forms },
+  {
+    value: 'failures',
+    group: 'Work',
+    label: 'Failure photos',
+    icon: 'camera-outline',
+    Content: FailurePhotos,
+  },
   { value: 'map', group: 'Work', label: 'Map', icon: 'map-outline', Content: MapAdmin },
 
   { value: 'general', group: 'Firm', label: 'General', icon: 'business-outline', Content: General },

@@ -6,6 +6,7 @@ import Button from '../../../components/ui/Button';
 import Checkbox from '../../../components/forms/Checkbox';
 import { FieldError } from '../../../components/forms/FieldFrame';
 import FormField, { submitting } from '../../../components/forms/FormField';
+import LeaveGuard from '../../../components/forms/LeaveGuard';
 import Notice from '../../../components/ui/Notice';
 import Pinned from '../../../components/ui/Pinned';
 import Row from '../../../components/ui/Row';
@@ -23,7 +24,7 @@ import useRoom from '../../../components/ui/useRoom';
 import { space } from '../../../constants/theme';
 import { goBack } from '../../../services/navigation.service';
 import { serverNow } from '../../../sync/core/clock';
-import LeaveGuard from './LeaveGuard';
+import FormChoice from './FormChoice';
 import { CostLines, StepFields, StockFields } from './LineFields';
 import PlaceFields from './PlaceFields';
 import { followingValues, readValues } from './taskForm';
@@ -38,13 +39,14 @@ const SEND_TITLES = { assigneeId: 'Save and assign', groupId: 'Save and offer' }
 const savedWords = ({ title }) => `“${title}” is saved.`;
 
 /** What carries over may lie below the fold. */
-function keptWords({ assigneeId, groupId, priority, requiresSignature }) {
+function keptWords({ assigneeId, groupId, priority, requiresSignature, form }) {
   const kept = [
     'time window',
     assigneeId && 'driver',
     groupId && 'group',
     priority !== 'normal' && `${priority} priority`,
     requiresSignature && 'signature required',
+    form && 'form',
   ];
   return `Kept for the next: ${kept.filter(Boolean).join(', ')}.`;
 }
@@ -192,6 +194,7 @@ export default function EditorForm({ title, initialValues, task }) {
               label="Priority"
               options={PRIORITY_CHOICES}
             />
+            <FormChoice control={control} task={task} />
             <FormField control={control} name="requiresSignature" as={Checkbox} label="Signature required" />
           </Section>
           <StepFields control={control} />

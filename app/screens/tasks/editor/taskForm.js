@@ -44,6 +44,7 @@ export const valuesOf = (task) => ({
   priority: task.priority,
   instructions: task.instructions,
   requiresSignature: task.requiresSignature,
+  formId: task.formId,
   steps: task.steps.map(({ id, text }) => ({ id, text })),
   stock: task.stock.map(({ id, sku, description, expectedQty }) => ({
     id,
@@ -75,12 +76,16 @@ export function copiedValues(task, now) {
   };
 }
 
-/** The next task of a batch keeps the window, priority, signature rule and recipient. */
-export const followingValues = ({ windowStart, windowEnd, priority, requiresSignature, recipient }, now) => ({
+/** The next task of a batch keeps the window, priority, form, signature rule and recipient. */
+export const followingValues = (
+  { windowStart, windowEnd, priority, formId, requiresSignature, recipient },
+  now,
+) => ({
   ...blankValues(now),
   windowStart,
   windowEnd,
   priority,
+  formId,
   requiresSignature,
   recipient,
 });
@@ -140,5 +145,5 @@ export function readValues(values) {
     if (cost.error) errors[`costs.${cost.row}.amount`] = cost.error;
     if (!hasOneCurrency([typed.costs[0], cost])) errors[`costs.${cost.row}.currency`] ??= MIXED_CURRENCIES;
   }
-  return { data: result.data, errors };
+  return { data: result.data && { ...result.data, ...(values.latestForm && { latestForm: true }) }, errors };
 }

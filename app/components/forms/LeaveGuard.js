@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import DiscardDialog from '../../../components/overlays/DiscardDialog';
+import DiscardDialog from '../overlays/DiscardDialog';
 import useUnloadWarning from './useUnloadWarning';
 
 /** Asks before the screen is left while it holds `unsaved` text. */
