@@ -303,14 +303,14 @@ test('a driver works a round offline and out of order, and their scans outlive a
     ].map(([kind, at]) => [kind, `task:${tasks[at].id}`]),
   );
 
-  await press('Loading list');
+  await press('Load');
   await press('Yeast, 0 of 1', 'checkbox');
   await press('Scan the load');
   await scan(SACK_CODE, 'Flour: 1 of 4');
   await scan(SACK_CODE, 'Flour: 1 of 4');
   expect(buzz).toHaveBeenCalledTimes(1);
   await press('Done');
-  await press('Map of the stops');
+  await press('Map');
   await press('Start stop 1');
   await waitFor(() => expect(trackedOnLeaving).toHaveLength(1));
   expect(openURL).toHaveBeenLastCalledWith(expect.stringContaining(`${tasks[0].lat},${tasks[0].lng}`));

@@ -56,7 +56,7 @@ export default function Scanner({ title, onCode, onClose, children }) {
     if (counted) lastCounted.current = code;
     if (scanned) setHeld(code);
     else if (counted) setTyped('');
-    setVerdict(answer);
+    setVerdict({ ...answer, code });
     Vibration.vibrate(counted ? BUZZES.counted : BUZZES.refused);
   }
 
@@ -68,7 +68,10 @@ export default function Scanner({ title, onCode, onClose, children }) {
   const addTyped = () => cleanCode(typed) && offer(cleanCode(typed), false);
   const action = verdict?.action && {
     title: verdict.action.title,
-    onPress: () => setVerdict(verdict.action.onPress()),
+    onPress() {
+      if (typed && cleanCode(typed) === verdict.code) setTyped('');
+      setVerdict(verdict.action.onPress());
+    },
   };
 
   return (

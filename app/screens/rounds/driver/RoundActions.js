@@ -18,9 +18,9 @@ import { showToast } from '../../../stores/toasts';
 import BottomBar from '../../tasks/detail/BottomBar';
 
 const PANES = {
-  stops: { title: 'Stops', label: 'List of stops', icon: 'list-outline' },
-  map: { title: 'Map', label: 'Map of the stops', icon: 'map-outline' },
-  load: { title: 'Load', label: 'Loading list', icon: 'cube-outline' },
+  stops: { title: 'Stops', icon: 'list-outline' },
+  map: { title: 'Map', icon: 'map-outline' },
+  load: { title: 'Load', icon: 'cube-outline' },
 };
 
 /** A Button's props, if the round ends anywhere but at its last stop. */
@@ -28,9 +28,9 @@ export const wayBack = ({ end }) =>
   end && { title: 'Navigate back', icon: 'navigate', onPress: () => showDirections(end) };
 
 function PaneButton({ pane, onPane }) {
-  const { title, label, icon } = PANES[pane];
+  const { title, icon } = PANES[pane];
   return (
-    <Touchable aria-label={label} onPress={() => onPane(pane)} style={styles.pane}>
+    <Touchable aria-label={title} onPress={() => onPane(pane)} style={styles.pane}>
       <Icon name={icon} color={colors.accent} />
       <Text variant="caption" color={colors.text}>
         {title}
