@@ -167,7 +167,7 @@ test('a form is built, becomes the default, and is filled in offline and through
   await page.reload();
   await sees(page, 'Take 1 more photo · Answer 1 more question');
   await assertAccessible(page);
-  await button(page, 'Photograph: Front door').click();
+  await button(page, 'Photograph: Front door, Required').click();
   await button(page, 'Take photo').click();
   await sees(page, 'That is every photo needed');
   await button(page, 'Done').click();

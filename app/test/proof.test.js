@@ -350,7 +350,7 @@ test('answers and named shots outlive an edit of the form, a kill and a reassign
   await screen.findByText(/^Should be 0 to 5 °C/);
   await press('Scan: Batch code');
   await screen.findByText('Point at a barcode or QR code');
-  await act(() => lens.show('LOT-0042'));
+  lens.show('LOT-0042');
   await screen.findByText('Answer 1 more question');
 
   const fields = [{ kind: 'text', label: 'Gate code', required: true }];
@@ -396,7 +396,7 @@ test('moving to the task’s new form drops no answer, and a lost shot holds not
   await press('Use the new form');
   await screen.findByLabelText('Photo 1, uploaded');
   await setOnline(false);
-  await press('Photograph: Label');
+  await press('Photograph: Label, Required');
   await shoot(2);
   await press('Done');
   await press('Submit proof');

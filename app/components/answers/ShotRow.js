@@ -9,9 +9,13 @@ export const SHOT_SIZE = 64;
 /** A named photo in a form: its `thumbnail`, or the place for one, which `onTake` fills. */
 export default function ShotRow({ shot: { label, required }, thumbnail, onTake }) {
   const pressable = onTake && !thumbnail;
+  const need = required ? 'Required' : 'Optional';
   const Frame = pressable ? Touchable : View;
   return (
-    <Frame {...(pressable && { 'aria-label': `Photograph: ${label}`, onPress: onTake })} style={styles.row}>
+    <Frame
+      {...(pressable && { 'aria-label': `Photograph: ${label}, ${need}`, onPress: onTake })}
+      style={styles.row}
+    >
       {thumbnail || (
         <View style={[styles.place, required && styles.needed]}>
           <Icon name="camera" size={24} color={required ? colors.accent : colors.label} />
@@ -19,7 +23,7 @@ export default function ShotRow({ shot: { label, required }, thumbnail, onTake }
       )}
       <View style={styles.words}>
         <Text variant="strong">{label}</Text>
-        {!thumbnail && <Text variant="caption">{required ? 'Required' : 'Optional'}</Text>}
+        {!thumbnail && <Text variant="caption">{need}</Text>}
       </View>
     </Frame>
   );

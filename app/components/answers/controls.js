@@ -68,6 +68,7 @@ function Figure({ unit, range, ...control }) {
       <Button
         variant="quiet"
         title="±"
+        style={styles.sign}
         aria-label={`Plus or minus: ${field.label}`}
         onPress={() => onChange({ entered: withOtherSign(entry.entered ?? '') })}
       />
@@ -113,5 +114,6 @@ const styles = StyleSheet.create({
   option: { minWidth: 72 },
   words: { minHeight: sizes.target },
   unit: { alignSelf: 'center', maxWidth: '40%', marginRight: space.md },
+  sign: { minWidth: sizes.input },
   code: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
 });

@@ -128,7 +128,10 @@ export default function PhotoRoll({ roll, startInCamera = false }) {
       ))}
       <Row wrap>
         {roll.photos.map((photo) => !shots.nameOf(photo) && thumbnailOf(photo, TILE))}
-        {shots.roomForMore && (
+        {shots.roomForMore && shots.all.length > 0 && (
+          <Button variant="quiet" compact icon="add" title="Add photo" onPress={() => take(null)} />
+        )}
+        {shots.roomForMore && shots.all.length === 0 && (
           <Touchable aria-label="Add photo" style={styles.add} onPress={() => take(null)}>
             <Icon name="camera" size={26} color={colors.accent} />
             <Text variant="caption" color={colors.text} center>

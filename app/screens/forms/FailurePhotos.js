@@ -24,7 +24,6 @@ function ReasonRule({ reason }) {
       </Stretch>
       <Stretch least={260}>
         <Segments
-          dense
           label={FAIL_REASONS[reason]}
           options={RULES}
           value={photoRule(saving ?? org.data, reason)}
@@ -40,7 +39,8 @@ export default function FailurePhotos() {
     <QueryState query={useOrg()}>
       <ScrollView contentContainerStyle={styles.content}>
         <Text variant="secondary">
-          When a task fails, Ask prompts the driver for a photo. With Require they must take one, or say that they cannot. Either way, a failure with no photo is accepted and flagged.
+          When a task fails, Ask prompts the driver for a photo. With Require they must take one, or say that
+          they cannot. Either way, a failure with no photo is accepted and flagged.
         </Text>
         <Card>
           {Object.keys(FAIL_REASONS).map((reason) => (

@@ -10,6 +10,7 @@ import {
   wouldFailTask,
 } from '../../../../domain/tasks/lateRecords';
 import ConfirmDialog from '../../../components/overlays/ConfirmDialog';
+import Flags from '../../../components/proofs/Flags';
 import Gallery from '../../../components/proofs/Gallery';
 import { formatMoment } from '../../../components/tasks/formatting';
 import Button from '../../../components/ui/Button';
@@ -85,6 +86,7 @@ function LateRecord({ task, record, readOnly }) {
       <Text selectable variant="strong">
         {describeRecord(record)}
       </Text>
+      <Flags flags={record.flags} />
       {photoKeys.length > 0 && (
         <Gallery name="Report photo" photos={photoKeys.map((mediaKey) => ({ mediaKey }))} />
       )}
