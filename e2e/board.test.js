@@ -8,6 +8,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { openActivity } from './support/board.js';
 import { PHONE, assertAccessible, button, eventually, field, sees, seesNo } from './support/browser.js';
+import { NOON_ZONE } from './support/clock.js';
 import { doorstep } from './support/doorstep.js';
 import { DEPOT, createFirm, north } from './support/firm.js';
 import { AMBER, BLUE, RED, boxOf, drawn } from './support/map.js';
@@ -18,9 +19,7 @@ import { browserSuite } from './support/suite.js';
 const MINUTE_MS = 60_000;
 const MONACO = path.join(process.env.TEST_DATA_DIR ?? '', 'places/monaco.pmtiles');
 
-// It is about noon in this zone, so that "today" holds the whole of a test.
-const hoursWest = new Date().getUTCHours() - 12;
-const AT_NOON = { timezoneId: `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}` };
+const AT_NOON = { timezoneId: NOON_ZONE };
 
 const suite = browserSuite();
 const openBoard = (person, options) => suite.open(person, { ...AT_NOON, ...options });

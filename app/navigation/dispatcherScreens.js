@@ -2,6 +2,7 @@
 import { isAdmin } from '../../domain/accounts/access';
 import Admin from '../screens/accounts/admin/Admin';
 import FormEditor from '../screens/forms/FormEditor';
+import Round from '../screens/rounds/builder/Round';
 import TaskEditor from '../screens/tasks/editor/TaskEditor';
 import BoardMap from '../screens/tracking/board/BoardMap';
 import BoardTasks from '../screens/tracking/board/BoardTasks';
@@ -18,6 +19,7 @@ const ADMIN = { name: 'Admin', component: Admin, title: 'Admin', icon: 'shield-c
 
 const pushed = [
   ['TaskEditor', TaskEditor, 'Task editor'],
+  ['Round', Round, 'Round'],
   ['Trail', Trail, 'Trail'],
 ];
 const PUSHED_FOR_ADMINS = [...pushed, ['FormEditor', FormEditor, 'Form builder']];

@@ -20,6 +20,7 @@ const config = {
     ProofCapture: 'tasks/:taskId/capture',
     SettingsForTask: 'tasks/:returnToTask/settings',
     ProofView: 'tasks/:taskId/proof',
+    Round: 'rounds/:roundId',
     Trail: 'drivers/:driverId/trail',
     Thread: 'messages/:driverId',
   },

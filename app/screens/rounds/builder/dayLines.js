@@ -1,3 +1,4 @@
+import { groupBy } from '../../../../domain/lists.js';
 import { lastsUntil } from '../../../../domain/rounds/filters.js';
 import { isOpen } from '../../../../domain/tasks/statuses.js';
 import { VISITED_STATUSES, countStops, isBehind } from '../../../../domain/tracking/progress.js';
@@ -29,14 +30,7 @@ function barOf(round, stops) {
   return { id, color, draft: state === 'draft', startMs: Date.parse(startAt), endMs, overrunMs };
 }
 
-function byDriver(items) {
-  const lists = new Map();
-  for (const item of items) {
-    if (!lists.has(item.driverId)) lists.set(item.driverId, []);
-    lists.get(item.driverId).push(item);
-  }
-  return lists;
-}
+const byDriver = (items) => groupBy(items, ({ driverId }) => driverId);
 
 function wordsOf(progress, hasDraft) {
   if (progress.total === 0) return { note: hasDraft ? 'Draft' : 'Free' };

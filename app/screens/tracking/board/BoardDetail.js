@@ -4,6 +4,7 @@ import Row from '../../../components/ui/Row';
 import Text from '../../../components/ui/Text';
 import { sizes, space } from '../../../constants/theme';
 import { closeSelection, selectTask, useBoard } from '../../../stores/board';
+import RoundPanel from '../../rounds/builder/RoundPanel';
 import TaskPanel from '../../tasks/detail/TaskPanel';
 import ActivityFeed from './ActivityFeed';
 import DriverPanel, { DriverHeading } from './DriverPanel';
@@ -39,11 +40,12 @@ export default function BoardDetail({ board }) {
       </>
     );
   }
+  if (roundId) return <RoundPanel roundId={roundId} board={board} />;
   if (driver) {
     return (
       <>
         <DriverHeading driver={driver}>{close}</DriverHeading>
-        <DriverPanel key={driver.id} driver={driver} onOpenTask={openOverSelection} />
+        <DriverPanel key={driver.id} driver={driver} rounds={board.rounds} onOpenTask={openOverSelection} />
       </>
     );
   }

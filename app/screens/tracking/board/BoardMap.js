@@ -13,6 +13,7 @@ import useWindowHeight from '../../../components/ui/useWindowHeight';
 import { colors, radii, space } from '../../../constants/theme';
 import { goTo } from '../../../services/navigation.service';
 import { closeSelection, hideActivity, setDay, toggleCounter, useBoard } from '../../../stores/board';
+import DayTimeline from '../../rounds/builder/DayTimeline';
 import LiveLines from '../../tasks/detail/LiveLines';
 import ActivityFeed from './ActivityFeed';
 import BoardSearch from './BoardSearch';
@@ -100,7 +101,9 @@ export default function BoardMap() {
             {fold}
             {close}
           </DriverHeading>
-          {open && <DriverPanel key={driver.id} driver={driver} onOpenTask={openTask} />}
+          {open && (
+            <DriverPanel key={driver.id} driver={driver} rounds={board.rounds} onOpenTask={openTask} />
+          )}
         </>
       );
     }
@@ -108,7 +111,7 @@ export default function BoardMap() {
       <>
         <Row gap={space.xs} style={[styles.switch, !mapped && styles.alone]}>
           <PaneSwitch
-            panes={['drivers', 'activity']}
+            panes={['drivers', 'rounds', 'activity']}
             silentCount={board.silentIds.size}
             value={pane}
             onChange={choosePane}
@@ -116,8 +119,9 @@ export default function BoardMap() {
           />
           {fold}
         </Row>
-        {open &&
-          (pane === 'drivers' ? <DriverList board={board} /> : <ActivityFeed onOpen={openEventTask} />)}
+        {open && pane === 'drivers' && <DriverList board={board} />}
+        {open && pane === 'rounds' && <DayTimeline board={board} />}
+        {open && pane === 'activity' && <ActivityFeed onOpen={openEventTask} />}
       </>
     );
   }

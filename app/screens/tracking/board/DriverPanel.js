@@ -15,6 +15,7 @@ import Text from '../../../components/ui/Text';
 import TaskCard from '../../../components/tasks/TaskCard';
 import { space, tones } from '../../../constants/theme';
 import { goTo } from '../../../services/navigation.service';
+import DriverRounds from '../../rounds/builder/DriverRounds';
 import LiveLines from '../../tasks/detail/LiveLines';
 import ReassignSheet from '../../tasks/detail/ReassignSheet';
 import { workOf } from './DriverRow';
@@ -96,7 +97,7 @@ export function DriverHeading({ driver, children }) {
 }
 
 /** One driver: how far to trust their position, their tasks, and what a dispatcher can do about them. */
-export default function DriverPanel({ driver, onOpenTask }) {
+export default function DriverPanel({ driver, rounds, onOpenTask }) {
   const [reassigningId, setReassigningId] = useState(null);
   const reassigning = driver.tasks.find(({ id }) => id === reassigningId);
   const driverId = driver.id;
@@ -124,6 +125,7 @@ export default function DriverPanel({ driver, onOpenTask }) {
           onPress={() => goTo('Trail', { driverId })}
         />
       </Row>
+      <DriverRounds driverId={driverId} rounds={rounds} />
       <Readings driver={driver} />
       <Text variant="label">Tasks today · {driver.tasks.length}</Text>
     </>

@@ -1,10 +1,12 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isActive, isOpen } from '../../../../domain/tasks/statuses.js';
+import { allows } from '../../../../domain/tasks/transitions.js';
 import { shorten } from '../../../../domain/text.js';
 import { silenceReason } from '../../../../domain/tracking/freshness.js';
 import { initialsOf } from '../../../components/ui/Avatar';
 import IconButton from '../../../components/ui/IconButton';
+import AreaPicker from '../../../components/places/AreaPicker';
 import MapButtons from '../../../components/places/MapButtons';
 import MapSurface, { canShowMap } from '../../../components/places/MapSurface';
 import { palette } from '../../../components/places/palette';
@@ -12,7 +14,7 @@ import { createScene } from '../../../components/places/scene';
 import { useMapCamera } from '../../../components/places/useMapCamera';
 import useMarkerPress from '../../../components/places/useMarkerPress';
 import { wayLines } from '../../../components/places/wayLines';
-import { pinOf } from '../../../components/rounds/roundDrawing';
+import { pinOf, placesOf } from '../../../components/rounds/roundDrawing';
 import { useRoad } from '../../../services/directions.service';
 import { useTask } from '../../../services/tasks.service';
 import {
@@ -21,9 +23,12 @@ import {
   selectTask,
   setFollowing,
   setMapCentre,
+  setTicked,
   useBoard,
 } from '../../../stores/board';
 import { usePositions } from '../../../stores/positions';
+import { showToast } from '../../../stores/toasts';
+import { useFocusedRound, useRoundsOnMap } from '../../rounds/builder/useRoundsOnMap';
 import { formatAge } from './liveText';
 import { useDriverPlace } from './useLive';
 
@@ -92,7 +97,10 @@ export default function LiveMap({ board, style, children }) {
   const camera = useMapCamera();
   const settled = useRef(false);
   const [size, setSize] = useState({});
+  const [drawing, setDrawing] = useState(false);
   const taskId = useBoard((state) => state.taskId);
+  const roundId = useBoard((state) => state.roundId);
+  const ticked = useBoard((state) => state.ticked);
   const following = useBoard((state) => state.following);
   const fitRequests = useBoard((state) => state.fitRequests);
   const picks = useBoard((state) => state.picks);
@@ -101,17 +109,22 @@ export default function LiveMap({ board, style, children }) {
   // The activity feed also opens tasks of other days.
   const unlisted = useTask(listed ? null : taskId).data;
   const task = listed ?? unlisted;
-  const driver =
-    board.selectedDriver ??
-    (task && isOpen(task) ? board.allDrivers.find(({ id }) => id === task.assigneeId) : null);
+  const round = useFocusedRound(board, task);
+  const holderId = task ? isOpen(task) && task.assigneeId : round?.driverId;
+  const driver = board.selectedDriver ?? board.allDrivers.find(({ id }) => id === holderId);
   const driverId = driver?.id ?? null;
-  const goal = task ?? driver?.current;
+  const goal = task ?? board.selectedDriver?.current;
   const underWay = goal && isActive(goal) && goal.assigneeId === driverId;
   const locatable = usePositions(({ rows }) => Boolean(rows.get(driverId)?.at));
   const tasks = useMemo(() => including(board.tasks, goal), [board.tasks, goal]);
   const drivers = useMemo(() => including(board.drivers, driver), [board.drivers, driver]);
 
-  useEffect(() => scene.setPins(tasks.map(pinOf)), [scene, tasks]);
+  useEffect(() => {
+    const numbered = new Set(round?.stops.map(({ id }) => id));
+    const others = tasks.filter(({ id }) => !numbered.has(id));
+    scene.setPins(others.map((other) => ({ ...pinOf(other), ticked: ticked.has(other.id) })));
+  }, [scene, tasks, round, ticked]);
+  useRoundsOnMap(scene, board, round);
   // A selected driver's destination stands out too, or it could hide in a cluster or behind another pin.
   const pinId = underWay ? goal.id : taskId;
   useEffect(() => scene.select(pinId, driverId), [scene, pinId, driverId]);
@@ -138,6 +151,13 @@ export default function LiveMap({ board, style, children }) {
     // On a phone the panel that opens for a selection can cover it.
   }, [picks, task?.lat, task?.lng, size.width, size.height]);
 
+  const revealRound = useEffectEvent(() => {
+    if (!roundId || !round || taskId || !useBoard.getState().pickedOn) return;
+    settled.current = true;
+    camera.fit(placesOf(round));
+  });
+  useEffect(() => revealRound(), [picks, round?.id]);
+
   useEffect(() => {
     if (settled.current || !board.loaded || scene.places().length === 0) return;
     settled.current = true;
@@ -150,9 +170,16 @@ export default function LiveMap({ board, style, children }) {
 
   function choose({ kind, id }) {
     if (kind === 'driver') selectDriver(id, 'map');
-    else selectTask(id, 'map', { keepDriver: board.byDistance });
+    else selectTask(id, 'map', { keepDriver: board.byDistance || Boolean(roundId) });
   }
   const { onPress, memberList } = useMarkerPress(scene, camera, choose, () => setFollowing(false));
+
+  function tickWithin(isInside) {
+    const inside = board.tasks.filter((each) => allows(each, 'sendOut') && isInside(each));
+    if (inside.length === 0) return showToast('No task in that area can be ticked.');
+    setTicked(inside.map(({ id }) => id));
+    setDrawing(false);
+  }
 
   return (
     <View style={[canShowMap() && styles.map, style]}>
@@ -175,8 +202,17 @@ export default function LiveMap({ board, style, children }) {
         }}
         onPress={onPress}
       />
+      {drawing && (
+        <AreaPicker camera={camera} size={size} hint="Draw round the tasks to tick." onPick={tickWithin} />
+      )}
       <MapButtons camera={camera}>
         <IconButton variant="circled" icon="scan-outline" label="Fit all" onPress={requestFit} />
+        <IconButton
+          variant={drawing ? 'accent' : 'circled'}
+          icon="brush-outline"
+          label={drawing ? 'Stop drawing' : 'Draw an area'}
+          onPress={() => setDrawing(!drawing)}
+        />
         {locatable && (
           <IconButton
             variant={following ? 'accent' : 'circled'}
@@ -186,7 +222,7 @@ export default function LiveMap({ board, style, children }) {
           />
         )}
       </MapButtons>
-      {children}
+      {!drawing && children}
       {memberList}
     </View>
   );

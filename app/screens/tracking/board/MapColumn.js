@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../../constants/theme';
+import TimelineFold from '../../rounds/builder/TimelineFold';
 import LiveMap from './LiveMap';
 import MapNotes from './MapNotes';
 
@@ -10,6 +11,7 @@ export default function MapColumn({ board }) {
       <LiveMap board={board} style={styles.map}>
         <MapNotes />
       </LiveMap>
+      <TimelineFold board={board} />
     </View>
   );
 }

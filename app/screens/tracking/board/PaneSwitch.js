@@ -6,6 +6,7 @@ export default function PaneSwitch({ panes, silentCount, ...segments }) {
   const options = [
     { value: 'tasks', label: 'Tasks' },
     { value: 'drivers', label: 'Drivers', count: silentCount },
+    { value: 'rounds', label: 'Rounds' },
     { value: 'activity', label: 'Activity', count: useExceptionCount() },
   ];
   return (
