@@ -15,6 +15,7 @@ import { createEstimates } from './estimates/estimates.js';
 import { createLegTimes } from './estimates/legTimes.js';
 import estimateRoutes from './estimates/routes.js';
 import exceptionRoutes from './exceptions/routes.js';
+import downloadRoutes from './exports/downloadRoutes.js';
 import fleetRoutes from './fleet/routes.js';
 import formRoutes from './forms/routes.js';
 import { createReadTurns } from './heavy/reads.js';
@@ -38,6 +39,7 @@ import { createMaps } from './places/map/currentMap.js';
 import mapRoutes from './places/map/routes.js';
 import { createRoads } from './places/roads/roads.js';
 import roadRoutes from './places/roads/routes.js';
+import { createReceipts } from './proofs/receipt/receipts.js';
 import proofRoutes from './proofs/routes.js';
 import pushService from './push/pushService.js';
 import { createHub } from './realtime/hub.js';
@@ -64,6 +66,7 @@ const FEATURES = [
   tracking,
   mediaRoutes,
   proofRoutes,
+  downloadRoutes,
   geocodeRoutes,
   mapRoutes,
   roadRoutes,
@@ -94,6 +97,7 @@ async function addServices(app, config) {
   app.decorate('signIns', createSignIns(app));
   app.decorate('contacts', createContacts(app));
   app.decorate('jobs', createJobs(app));
+  app.decorate('receiptOf', createReceipts(app));
   app.decorate('maps', await createMaps(app));
   app.decorate('roads', await createRoads(app));
   app.decorate('legs', createLegTimes(app));

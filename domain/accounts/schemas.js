@@ -74,6 +74,8 @@ export const userChangeSchema = z
 export const orgSchema = z.object({
   name: orgName,
   timeZone,
+  contactLine: optionalText('The contact line', 200),
+  logoKey: id.nullish(),
   positionRetentionDays: wholeNumber('Days to keep positions', 1, 3650).nullable(),
   depot: z
     .object(

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { PRIORITIES, STATUSES } from './statuses.js';
 import { choice, id, pageQuery, point, text, time, timeZone, yesOrNo } from '../fields.js';
 
-const commaList = (item) =>
+export const commaList = (item) =>
   z
     .string()
     .max(200)

@@ -5,6 +5,7 @@ import { locked } from '../db/queries.js';
 import { findVehicle } from '../fleet/queries.js';
 import { assertInUse, lockForm } from '../forms/queries.js';
 import { found } from '../http/errors.js';
+import { attachMedia } from '../media/attachments.js';
 import { skipEarlierMessages } from '../messages/reads.js';
 import { announce } from '../realtime/hub.js';
 import { releaseTasks, reviewArrivals } from '../tasks/commands.js';
@@ -154,6 +155,9 @@ export async function changeOrg(trx, user, changes) {
       const { failPhotoRules } = toOrg(await lockOrg(trx, user.orgId));
       columns.failPhotoRules = JSON.stringify({ ...failPhotoRules, ...changes.failPhotoRules });
     }
+    // The present logo may be another admin's upload.
+    if (changes.logoKey && changes.logoKey !== (await orgRow(trx, user.orgId)).logoKey)
+      await attachMedia(trx, { actor: user, keys: [changes.logoKey], orgId: user.orgId });
     await trx.updateTable('orgs').set(columns).where('id', '=', user.orgId).execute();
     announceDirectory(trx, user.orgId, 'org');
   }

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { isPostgres, prepared } from './queries.js';
 
 const ROW_COUNTS = [256, 128, 64, 32, 16, 8, 4, 2, 1];
+const BATCH_ROWS = 500;
 
 /** The right side of an `in`, from one parameter that holds a JSON array of ids. */
 export const idList = (db, json) =>
@@ -39,4 +40,17 @@ export function bulkInsert(table, columns, onConflict) {
     }
     return written;
   };
+}
+
+/** Every row of a select that has an `id`, read a few at a time. */
+export async function* inBatches(query) {
+  let rows = [];
+  do {
+    rows = await query
+      .where('id', '>', rows.at(-1)?.id ?? '')
+      .orderBy('id')
+      .limit(BATCH_ROWS)
+      .execute();
+    yield* rows;
+  } while (rows.length === BATCH_ROWS);
 }

@@ -27,6 +27,8 @@ export const org = named('Organisation', {
   id: text,
   name: text,
   timeZone: text,
+  contactLine: maybeText,
+  logoKey: maybeText,
   positionRetentionDays: count.nullable(),
   defaultFormId: maybeText,
   failPhotoRules: photoRulesSchema,

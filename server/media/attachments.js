@@ -10,10 +10,10 @@ const mediaMissing = (keys) =>
   });
 
 /**
- * Ties the actor's own uploads to a task or a thread, for good, and gives their rows by key.
+ * Ties the actor's own uploads to a task, a thread or their organisation, for good, and gives their rows by key.
  * The update locks each row, so the sweep either took it already or never will.
  */
-export async function attachMedia(trx, { actor, keys, taskId, threadId }) {
+export async function attachMedia(trx, { actor, keys, taskId, threadId, orgId }) {
   const rows = await trx
     .updateTable('media')
     .set({ unattachedSince: null })
@@ -27,10 +27,12 @@ export async function attachMedia(trx, { actor, keys, taskId, threadId }) {
   const missing = keys.filter((key) => !uploads.has(key) || !isWhole(uploads.get(key)));
   if (missing.length > 0) throw mediaMissing(missing);
 
-  const holder = taskId ? { holder: 'task', holderId: taskId } : { holder: 'thread', holderId: threadId };
+  const [holder, holderId] = Object.entries({ task: taskId, thread: threadId, org: orgId }).find(
+    ([, id]) => id,
+  );
   await trx
     .insertInto('attachments')
-    .values(rows.map(({ id }) => ({ mediaId: id, ...holder })))
+    .values(rows.map(({ id }) => ({ mediaId: id, holder, holderId })))
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   return uploads;
@@ -41,11 +43,12 @@ const uploadByKey = prepared((db, $) =>
 );
 const holdersOf = prepared((db, $) => db.selectFrom('attachments').selectAll().where('mediaId', '=', $.key));
 
-/** The upload's row, if the user sent it or may read the thread, or the evidence of the task, that holds it. */
+/** The upload's row, if it is a logo, or the user sent it or may read the thread, or the task's evidence, that holds it. */
 export async function readableUpload(db, user, key) {
   const [upload] = (await uploadByKey(db, { key, orgId: user.orgId })).rows;
   if (!upload || upload.uploaderId === user.id) return upload;
   for (const { holder, holderId } of (await holdersOf(db, { key })).rows) {
+    if (holder === 'org') return upload;
     const allowed =
       holder === 'task'
         ? canReadEvidence(user, await readTask(db, holderId))

@@ -4,7 +4,6 @@ import { answersReviewReason } from '../../domain/forms/answers.js';
 import { reviewReason, STATE_LABELS } from '../../domain/proofs/review.js';
 import { toIso, toMs } from '../clock.js';
 import { newId } from '../db/ids.js';
-import { placeholdersFor, prepared } from '../db/queries.js';
 import { findVehicle } from '../fleet/queries.js';
 import { formAsSeen } from '../forms/formAsSeen.js';
 import { assertRole, DISPATCHERS } from '../http/access.js';
@@ -12,22 +11,12 @@ import { found } from '../http/errors.js';
 import { attachMedia } from '../media/attachments.js';
 import { applyProof, applyProofAddition, applyProofReview, lockTask } from '../tasks/commands.js';
 import { announceDecision, announceReview } from './announcements.js';
-import { podRowsOf, readPod, storedPod, toPod } from './queries.js';
+import { insertPod, updatePod } from './outcomes/store.js';
+import { podRowsOf, readPod, toPod } from './queries.js';
 import { snapshot } from './snapshot.js';
 import { taskAsSeen } from './taskAsSeen.js';
 
 const MAX_ADDITIONS = 50;
-
-const insertPod = prepared((db) =>
-  db.insertInto('pods').values(placeholdersFor(['id', 'orgId', 'taskId', 'driverId', 'fingerprint', 'pod'])),
-);
-
-const updatePod = (trx, pod) =>
-  trx
-    .updateTable('pods')
-    .set({ pod: storedPod(pod) })
-    .where('id', '=', pod.id)
-    .execute();
 
 const fingerprintOf = (driver, proof) =>
   createHash('sha256')
@@ -65,7 +54,7 @@ export const proofCommands = {
         answersReviewReason(task.form, answered),
       receivedAt: toIso(trx.now()),
     });
-    await insertPod(trx, { ...pod, orgId: task.orgId, fingerprint, pod: storedPod(pod) });
+    await insertPod(trx, task.orgId, pod, fingerprint);
     await applyProof(trx, driver, { podId: pod.id });
     if (pod.reviewReason) await announceReview(trx, task, pod, driver);
     return pod;
@@ -87,7 +76,7 @@ export const proofCommands = {
       reviewedBy: actor.id,
       reviewedByName: actor.displayName,
     };
-    await updatePod(trx, pod);
+    await updatePod(trx, task.orgId, pod);
     await applyProofReview(trx, actor, { podId });
     await announceDecision(trx, task, pod, actor);
     return pod;
@@ -109,8 +98,14 @@ export const proofCommands = {
       at: toIso(Math.min(now, Math.max(toMs(at) ?? now, toMs(before.capturedAt)))),
       receivedAt: toIso(now),
     };
-    const pod = { ...before, additions: [...before.additions, addition] };
-    await updatePod(trx, pod);
+    // The office has not seen this yet.
+    const pod = {
+      ...before,
+      additions: [...before.additions, addition],
+      checkedAt: null,
+      checkedByName: null,
+    };
+    await updatePod(trx, task.orgId, pod);
     await applyProofAddition(trx, actor, { podId });
     return pod;
   },

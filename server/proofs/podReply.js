@@ -24,6 +24,8 @@ export const podReply = z
     reviewedAt: time.nullable(),
     reviewedBy: maybeText,
     reviewedByName: maybeText,
+    checkedAt: time.nullable(),
+    checkedByName: maybeText,
     driverId: text,
     driverName: text,
     vehicle: z.object({ id: text, registration: text, label: text }).nullable(),

@@ -32,6 +32,9 @@ export function toPod(row) {
   pod.form ??= null;
   pod.answers ??= [];
   pod.scans ??= [];
+  pod.task.reference ??= null;
+  pod.checkedAt ??= null;
+  pod.checkedByName ??= null;
   return pod;
 }
 

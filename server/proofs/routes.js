@@ -4,30 +4,23 @@ import { additionSchema, podSchema, reviewSchema } from '../../domain/proofs/sch
 import { pageQuery } from '../../domain/fields.js';
 import { isFinished } from '../../domain/tasks/statuses.js';
 import { BY_ID, page } from '../db/paging.js';
-import { callerOf, limitDownloads } from '../heavy/callers.js';
 import { DISPATCHERS } from '../http/access.js';
 import { commandRoutes } from '../http/commandRoutes.js';
 import { found } from '../http/errors.js';
 import { pageOf } from '../http/replies.js';
-import { createFileStore } from '../media/files.js';
 import { findTask } from '../tasks/queries.js';
 import { proofCommands as commands } from './commands.js';
+import exportRoutes from './export/routes.js';
+import outcomeRoutes from './outcomes/routes.js';
 import { podReply } from './podReply.js';
-import { bytesOfPod, readPod, toPod } from './queries.js';
-import { createReceipts } from './receipt/receipts.js';
-import { attemptOf, attemptsHeld, everHeldTask } from './taskAsSeen.js';
+import { bytesOfPod, toPod } from './queries.js';
+import { readablePod } from './readable.js';
+import receiptRoutes from './receipt/routes.js';
+import { attemptsHeld, everHeldTask } from './taskAsSeen.js';
 
 export default async function proofRoutes(app) {
   const { db } = app;
-  const files = createFileStore(app.config.dataDir);
-  const receiptOf = createReceipts(app, files);
-
-  async function readablePod({ user, params }) {
-    const pod = found(await readPod(db, user.orgId, params.id));
-    const task = await findTask(app, pod.taskId);
-    found(canReadEvidence(user, task) || pod.driverId === user.id);
-    return { pod, task };
-  }
+  for (const routes of [outcomeRoutes, receiptRoutes, exportRoutes]) app.register(routes);
 
   // A driver who is made a dispatcher may still have a proof on their phone.
   async function onlyAuthors({ user }) {
@@ -75,23 +68,6 @@ export default async function proofRoutes(app) {
   app.get(
     '/pods/:id',
     { schema: { summary: 'A proof', response: { 200: podReply } } },
-    async (request) => (await readablePod(request)).pod,
-  );
-
-  app.get(
-    '/pods/:id/pdf',
-    {
-      preHandler: limitDownloads({ atOnce: 4, mostWaiting: 500 }),
-      schema: { summary: 'A proof’s receipt, as a PDF' },
-    },
-    async (request, reply) => {
-      const { pod, task } = await readablePod(request);
-      const lastSeen = canReadEvidence(request.user, task) ? null : await attemptOf(db, task, pod);
-      const pdf = await receiptOf(pod, { orgId: task.orgId, lastSeen }, callerOf(reply));
-      return reply
-        .type('application/pdf')
-        .header('content-disposition', `attachment; filename="proof-${pod.id}.pdf"`)
-        .send(pdf);
-    },
+    async ({ user, params }) => (await readablePod(app, user, params.id)).pod,
   );
 }

@@ -6,6 +6,7 @@ import { newId } from '../db/ids.js';
 
 export const TASK_FIELDS = [
   'title',
+  'reference',
   'customerName',
   'customerPhone',
   'address',
@@ -58,6 +59,8 @@ export function snapshot({ proof, seen, answered, driver, vehicle, uploads, revi
     reviewedAt: null,
     reviewedBy: null,
     reviewedByName: null,
+    checkedAt: null,
+    checkedByName: null,
     driverId: driver.id,
     driverName: driver.displayName,
     vehicle: vehicle ? pick(vehicle, ['id', 'registration', 'label']) : null,

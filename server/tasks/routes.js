@@ -16,7 +16,7 @@ import { listActivity, listEvents, listLateRecords, visibleTask } from './querie
 // So many hold up other writes for a moment only.
 const TASKS_A_COMMIT = 100;
 
-const attemptQuery = z.object({
+export const attemptQuery = z.object({
   attempt: z.preprocess(Number, counter('The attempt')).optional(),
 });
 

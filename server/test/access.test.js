@@ -37,6 +37,7 @@ const HEARD_BY = {
   'position.ack': EVERY_SOCKET,
   pong: EVERY_SOCKET,
   'directory.changed': IN_THE_ORG,
+  'outcome.updated': ['admin', 'dispatcher'],
 };
 
 // These follow in their own time. Who hears them is checked in estimates/liveDay.test.js.
@@ -152,6 +153,7 @@ function suite(server) {
       ['PATCH /me', { vehicleId }],
       ['PATCH /org', { defaultFormId: formId }],
       ['PATCH /tasks/:id', { formId }],
+      ['PATCH /org', { logoKey: key }],
       ['POST /users', { groupIds: [groupId] }],
       ['PATCH /users/:id', { groupIds: [groupId] }],
       ['POST /tasks', { assigneeId: foreignDriver.id }, { groupId }, { formId }],
@@ -218,6 +220,7 @@ function suite(server) {
     await driver.post(`/threads/${driver.id}/read`);
     await driver.patch('/me', { pushEnabled: true });
     await admin.post('/groups', { name: 'North' });
+    await admin.post(`/pods/${world.pod.id}/check`);
     for (const [index, socket] of sockets.entries()) {
       const accuracyM = EVERY_SOCKET[index] === 'driver' ? 7 : 9;
       socket.send('position', { ...newFix(world), userId: driver.id, accuracyM });

@@ -61,6 +61,17 @@ const filters = (world) => ({
   },
 });
 
+const proofFilters = ({ driver }) => ({
+  from: '',
+  to: '',
+  driverId: driver.id,
+  flag: '',
+  checked: false,
+  q: PRIVATE,
+});
+const unchecking = ({ pod }) => ({ params: pod, body: { checked: false } });
+const downloadOf = ({ colleague }) => ({ path: `/exports/proofs?driverId=${colleague.id}` });
+
 const SIGNED_IN = ['admin', 'dispatcher', 'driver', 'former', 'colleague', 'foreignAdmin', 'foreignDriver'];
 export const ANYONE = [...SIGNED_IN, 'signedOut', 'deactivated'];
 const DISPATCH = ['admin', 'dispatcher'];
@@ -296,7 +307,31 @@ export const ROUTES = {
     },
   ],
   'GET /pods/:id': [READERS, ({ pod }) => ({ params: pod })],
-  'GET /pods/:id/pdf': [READERS, ({ pod }) => ({ params: pod })],
+  'GET /pods/:id/pdf': [READERS, ({ pod }) => ({ params: pod, query: { copy: 'customer' } })],
+  'GET /tasks/:id/pdf': [
+    DISPATCH,
+    async ({ taskAfter, driver }) => {
+      const { id, version, attempt } = await taskAfter('accept', 'start');
+      await driver.post(`/tasks/${id}/fail`, { version, reason: 'refused' });
+      return { params: { id }, query: { attempt, copy: 'full' } };
+    },
+  ],
+  'GET /pods': [ANY_DISPATCH, (world) => ({ query: { ...page().query, ...proofFilters(world) } })],
+  'GET /outcomes': [
+    ANY_DISPATCH,
+    (world) => ({ query: { ...page().query, ...proofFilters(world), kind: 'all', ids: world.pod.id } }),
+  ],
+  'POST /pods/:id/check': [DISPATCH, unchecking],
+  'POST /outcomes/:id/check': [DISPATCH, unchecking],
+  'GET /exports/proofs': [ANY_DISPATCH, ({ pod }) => ({ query: { ids: pod.id, copy: 'customer' } })],
+  'POST /exports/proofs/preview': [ANY_DISPATCH, ({ pod }) => ({ body: { ids: pod.id, flag: 'any' } })],
+  'POST /downloads': [ANY_DISPATCH, (world) => ({ body: downloadOf(world) })],
+  'GET /downloads/:token': [
+    ANYONE,
+    async (world) => ({
+      params: { token: (await world.admin.post('/downloads', downloadOf(world))).path.split('/')[2] },
+    }),
+  ],
   'POST /pods/:id/review': [
     DISPATCH,
     async ({ newPod }) => ({ params: await newPod(), body: { decision: 'accept' } }),

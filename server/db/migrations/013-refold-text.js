@@ -4,25 +4,11 @@ import { sql } from 'kysely';
 import { taskSearchText } from '../../../domain/tasks/search.js';
 import { identify, wordRows } from '../../places/addresses/places.js';
 import { wordsOf } from '../../places/addresses/words.js';
-import { idList } from '../bulk.js';
+import { idList, inBatches } from '../bulk.js';
 import { rebuildSearchIndex } from './009-trigram-search.js';
-
-const BATCH_ROWS = 500;
 
 const beyondAscii = (text) => sql`octet_length(${text}) <> length(${text})`;
 const ifNew = (conflict) => conflict.doNothing();
-
-export async function* inBatches(query) {
-  let rows = [];
-  do {
-    rows = await query
-      .where('id', '>', rows.at(-1)?.id ?? '')
-      .orderBy('id')
-      .limit(BATCH_ROWS)
-      .execute();
-    yield* rows;
-  } while (rows.length === BATCH_ROWS);
-}
 
 async function refoldTasks(db) {
   // Of the two accents that are typed for an apostrophe, one is ASCII and the other was folded to a space.

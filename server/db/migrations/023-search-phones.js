@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { taskSearchText } from '../../../domain/tasks/search.js';
 import { prepared } from '../queries.js';
 import { rebuildSearchIndex } from './009-trigram-search.js';
-import { inBatches } from './013-refold-text.js';
+import { inBatches } from '../bulk.js';
 
 // An assignment with no copy of its own tells of the task as it is.
 const TASK_IN = {

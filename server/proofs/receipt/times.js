@@ -1,3 +1,5 @@
+import { dayIn } from '../../../domain/days.js';
+
 /** Times in the organisation's zone, each with the offset in force at that moment. */
 export function timeFormats(timeZone) {
   const format = new Intl.DateTimeFormat('en-US', {
@@ -24,7 +26,17 @@ export function timeFormats(timeZone) {
     };
   }
 
+  /** "2030-01-31 09:05:00", which a spreadsheet reads as a time in any language. */
+  function forSpreadsheet(iso) {
+    const { time, second } = split(iso);
+    return `${dayIn(timeZone, iso)} ${time}:${second}`;
+  }
+
   return {
+    timeZone,
+    forSpreadsheet,
+    /** A Date whose UTC time is what the clock showed, as a ZIP has no zones. */
+    onTheClock: (iso) => new Date(`${forSpreadsheet(iso)}Z`),
     moment(iso) {
       const { date, time, second, offset } = split(iso);
       return `${date}, ${time}:${second} ${offset}`;

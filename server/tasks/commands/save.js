@@ -1,5 +1,6 @@
 import { MAX_AHEAD_MS } from '../../../domain/tracking/fix.js';
 import { toIso, toMs } from '../../clock.js';
+import { followFailure } from '../../proofs/outcomes/store.js';
 import { readTask } from '../rows.js';
 import { trackChange } from './arrivals.js';
 import { storeTask } from './store.js';
@@ -17,9 +18,10 @@ export function clampAt(task, at, now) {
 /** The driver who sent a Pod or a LateRecord, as the actor of an event. */
 export const authorOf = ({ driverId, driverName }) => ({ id: driverId, displayName: driverName });
 
-/** As `storeTask`, and then has its driver's shift and arrivals follow the change. */
+/** As `storeTask`, and then has the list of failures and its driver's shift and arrivals follow the change. */
 export async function saveTask(trx, before, after, ...events) {
   const task = await storeTask(trx, before, after, ...events);
+  await followFailure(trx, before, task);
   const arrivalChanged = before && (await trackChange(trx, before, task, events[0]?.actor));
   return arrivalChanged ? readTask(trx, task.id) : task;
 }

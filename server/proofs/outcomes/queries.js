@@ -1,0 +1,113 @@
+// As with tasks, a list is the union of branches, each a walk along one index, so a page costs the same at any size.
+import { sql } from 'kysely';
+import { ANY_FLAG } from '../../../domain/proofs/query.js';
+import { toMs } from '../../clock.js';
+import { idList } from '../../db/bulk.js';
+import { afterCursor, cursorOf, fillPage, narrow, ordered, unindexed } from '../../db/paging.js';
+import { detailFilters } from '../../tasks/narrowing.js';
+import { toTask } from '../../tasks/rows.js';
+import { searchCandidates } from '../../tasks/searchIndex.js';
+import { toPod } from '../queries.js';
+import { flagsText, toFailure } from './rows.js';
+
+const NEWEST_FIRST = { keys: { capturedAt: 'number', id: 'string' }, direction: 'desc' };
+const TABLES = { proof: ['pods'], failure: ['failures'], all: ['pods', 'failures'] };
+const RECORDS_AT_ONCE = 50;
+
+const hasFlag = (flags) => (eb) =>
+  eb.or(flags.map((flag) => eb('flags', 'like', flag === ANY_FLAG ? '%' : `%${flagsText([flag])}%`)));
+
+// Not `exists`, which PostgreSQL would answer by searching every task first.
+const taskMatches = (q) => [
+  sql`(select count(*) from tasks where tasks.id = "taskId" and ${detailFilters('tasks', { q })}) > 0`,
+];
+
+async function branchesOf(db, orgId, { ids, q, driverId, flag, checked, from, to }) {
+  const checks = checked === undefined ? [0, 1] : [Number(checked)];
+  const ofDriver = driverId && [unindexed('driverId'), '=', driverId];
+  const others = [[unindexed('orgId'), '=', orgId], ofDriver, [sql`(checked + 0)`, 'in', checks]];
+  const taskIds = !ids && (await searchCandidates(db, orgId, { q }));
+  const wanted = [
+    from && ['capturedAt', '>=', toMs(from)],
+    to && ['capturedAt', '<=', toMs(to)],
+    flag && [hasFlag(flag)],
+    q && taskMatches(q),
+    ...others,
+  ];
+  if (ids) return [[['id', 'in', idList(db, JSON.stringify(ids))], ...wanted]];
+  if (taskIds) return [[['taskId', 'in', idList(db, JSON.stringify(taskIds))], ...wanted]];
+  if (flag) return [[['orgId', '=', orgId], ['flags', 'is not', null], ...wanted]];
+  const owner = driverId ? ['driverId', '=', driverId] : ['orgId', '=', orgId];
+  return checks.map((value) => [owner, ['checked', '=', value], ...wanted]);
+}
+
+/** The `{id, capturedAt}` of the first `count` outcomes that a query chooses, newest first. */
+export async function chooseOutcomes(db, orgId, query, count) {
+  const firstOf = (rows) => ordered(rows, NEWEST_FIRST).limit(count);
+  const branches = await branchesOf(db, orgId, query);
+  const union = TABLES[query.kind]
+    .map((table) =>
+      afterCursor(db.selectFrom(table).select(['capturedAt', 'id']), query.cursor, NEWEST_FIRST),
+    )
+    .flatMap((source) => branches.map((branch) => firstOf(narrow(source, branch))))
+    .map((branch) => db.selectFrom(branch.as('branch')).selectAll())
+    .reduce((all, branch) => all.unionAll(branch));
+  return firstOf(union).execute();
+}
+
+/** The Pods and failures with these ids, in that order. */
+export async function readRecords(db, orgId, ids) {
+  const rowsOf = (table) =>
+    db
+      .selectFrom(table)
+      .where(`${table}.id`, 'in', ids)
+      .where(unindexed(`${table}.orgId`), '=', orgId);
+  const pods = await rowsOf('pods').select('pod').execute();
+  const failures = await rowsOf('failures')
+    .innerJoin('users', 'users.id', 'failures.driverId')
+    .innerJoin('assignments', 'assignments.taskId', 'failures.taskId')
+    .whereRef('assignments.attempt', '=', 'failures.attempt')
+    .where('assignments.status', '=', 'failed')
+    .select(['displayName as driverName', 'checkedAt', 'checkedByName', 'task'])
+    .execute();
+  const records = [...pods.map(toPod), ...failures.map((row) => toFailure(row, toTask(row)))];
+  return records.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+}
+
+export const readRecord = async (db, orgId, id) => (await readRecords(db, orgId, [id]))[0];
+
+/** One failed attempt of a task, or its latest. */
+export async function readFailure(db, orgId, taskId, attempt) {
+  const rows = await db
+    .selectFrom('failures')
+    .select(['id', 'attempt'])
+    .where('taskId', '=', taskId)
+    .orderBy('attempt')
+    .execute();
+  const row = rows.findLast((each) => each.attempt === (attempt ?? each.attempt));
+  return row && readRecord(db, orgId, row.id);
+}
+
+/** The records of what `chooseOutcomes` gave, in arrays of a few. */
+export async function* recordsOf(db, orgId, chosen) {
+  for (let first = 0; first < chosen.length; first += RECORDS_AT_ONCE) {
+    const ids = chosen.slice(first, first + RECORDS_AT_ONCE).map(({ id }) => id);
+    yield readRecords(db, orgId, ids);
+  }
+}
+
+/** One page, as `{items, next}`, of what `toItem` makes of each record. */
+export function listOutcomes(db, orgId, query, toItem) {
+  async function* batchesAfter(cursor) {
+    const chosen = await chooseOutcomes(db, orgId, { ...query, cursor }, query.limit + 1);
+    for await (const records of recordsOf(db, orgId, chosen))
+      yield records.map((record) => ({
+        id: record.id,
+        capturedAt: toMs(record.capturedAt),
+        item: toItem(record),
+      }));
+    if (chosen.length > query.limit) yield* batchesAfter(cursorOf(chosen.at(-1), NEWEST_FIRST));
+  }
+  const sizeOf = ({ item }) => Buffer.byteLength(JSON.stringify(item));
+  return fillPage(batchesAfter(query.cursor), query.limit, NEWEST_FIRST, ({ item }) => item, sizeOf);
+}
