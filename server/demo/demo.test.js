@@ -28,6 +28,10 @@ test('the demo offers a working sign-in for each role, and a fleet that has move
   assert.ok(located.length >= 10, `${located.length} drivers are on the map`);
   const [delivered] = (await dispatcher.get('/tasks?status=completed')).items;
   assert.equal((await dispatcher.get(`/tasks/${delivered.id}/pods`)).items[0].state, 'accepted');
+  const rounds = (await dispatcher.get('/rounds')).items;
+  const underWay = rounds.filter(({ stops }) => stops[0].state !== 'open' && stops.at(-1).state === 'open');
+  assert.ok(underWay.length >= 10, `${underWay.length} rounds are under way`);
+  assert.equal((await clientFor(demo.url, people[1]).get('/rounds')).items.length, 2);
   assert.equal(
     (await dispatcher.get('/geocode?q=13 market st')).items[0].address,
     '13 Market Street, Larkhaven',
