@@ -19,16 +19,29 @@ function createReceiver(chance, noiseM) {
   };
 }
 
+const JAMS = { oneSecondIn: 150, seconds: [10, 70] };
+/** How much longer the waits in traffic make a drive, on average. */
+export const TRAFFIC_FACTOR = 1 + (JAMS.seconds[0] + JAMS.seconds[1]) / 2 / JAMS.oneSecondIn;
+
 /**
- * A van's round from door to door by `directions(from, to)`, with waits in traffic and 1 to 8 minutes at each door.
- * Gives the `fixes` that the app would record, with an error of `noiseM` on each axis, and the true `distanceKm`.
+ * A van's round from door to door by `directions(from, to)`, each drive at `speedFactor()` times the map's speed and
+ * with waits in traffic. Gives the `fixes` that the app would record, with an error of `noiseM` on each axis, the true
+ * `distanceKm`, and the `visits`: `{door, setOffAt, arrivedAt, leftAt}`.
  */
-export async function simulateRound({ directions, doors, chance, startMs, noiseM = 5 }) {
+export async function simulateRound({
+  directions,
+  doors,
+  chance,
+  startMs,
+  noiseM = 5,
+  speedFactor = () => 1,
+  doorSeconds = [60, 480],
+}) {
   const read = createReceiver(chance, noiseM);
-  const readings = [];
+  const [readings, visits] = [[], []];
+  const now = () => startMs + readings.length * SECOND;
   let [place, metres] = [doors[0], 0];
-  const note = (speedKmh) =>
-    readings.push({ ...read(place), speedKmh, at: startMs + readings.length * SECOND });
+  const note = (speedKmh) => readings.push({ ...read(place), speedKmh, at: now() });
   const wait = (seconds) => Array.from({ length: seconds }, () => note(0));
 
   for (const door of doors.slice(1)) {
@@ -37,13 +50,16 @@ export async function simulateRound({ directions, doors, chance, startMs, noiseM
     let route = pointsOf(line);
     if (readings.length === 0) [place] = route;
     metres += lengthM([place, ...route]);
+    const [setOffAt, usualKmh] = [now(), (distanceKm / minutes) * 60 * speedFactor()];
     while (route.length > 0) {
-      const speedKmh = ((distanceKm / minutes) * 60 * chance.between(70, 130)) / 100;
+      const speedKmh = (usualKmh * chance.between(70, 130)) / 100;
       ({ place, route } = moveAlong(place, route, speedKmh / 3.6));
       note(speedKmh);
-      if (chance.oneIn(150)) wait(chance.between(10, 70));
+      if (chance.oneIn(JAMS.oneSecondIn)) wait(chance.between(...JAMS.seconds));
     }
-    wait(chance.between(60, 480));
+    const arrivedAt = now();
+    wait(chance.between(...doorSeconds));
+    visits.push({ door, setOffAt, arrivedAt, leftAt: now() });
   }
-  return { fixes: sample(readings), distanceKm: metres / 1000 };
+  return { fixes: sample(readings), distanceKm: metres / 1000, visits };
 }
