@@ -6,6 +6,7 @@ import { MAX_AHEAD_MS } from '../../domain/tracking/fix.js';
 import { VISITED_STATUSES } from '../../domain/tracking/progress.js';
 import { HOUR, toMs } from '../clock.js';
 import { idList } from '../db/bulk.js';
+import { toRound } from '../rounds/rows.js';
 import { assignmentTask, tasksWithStatus, toTask } from '../tasks/rows.js';
 import { timeAfterFixes } from '../tracking/fixes.js';
 import { readLog, readLogContext } from '../tracking/log.js';
@@ -13,8 +14,6 @@ import { readLog, readLogContext } from '../tracking/log.js';
 const LONGEST_DAY_MS = 25 * HOUR;
 // Ten times what the app sends.
 const MOST_RECENT_FIXES = 6000;
-
-const toRound = (row) => JSON.parse(row.round);
 
 /** Everybody who may have a day's work, and null, who stands for the offers to groups. */
 export async function everyDriverId(db, orgId) {
