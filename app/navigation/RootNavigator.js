@@ -9,6 +9,7 @@ import Invite from '../screens/accounts/signedOut/Invite';
 import Setup from '../screens/accounts/signedOut/Setup';
 import SignIn from '../screens/accounts/signedOut/SignIn';
 import Welcome from '../screens/accounts/signedOut/Welcome';
+import { useExceptionCount } from '../stores/exceptions';
 import { useAccount, useSession } from '../stores/session';
 import BackClosesLayers from './BackClosesLayers';
 import { followFocus } from './followFocus';
@@ -32,9 +33,10 @@ const theme = {
 // iOS 26 would go back on a swipe anywhere, such as a stroke of a signature or a drag of the map.
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
-const documentTitle = {
-  formatter: (options, route) => `${options?.title ?? route?.name ?? 'Welcome'} · Driver Dispatch`,
-};
+const titleWith = (count) => ({
+  formatter: (options, route) =>
+    `${count ? `(${count}) ` : ''}${options?.title ?? route?.name ?? 'Welcome'} · Driver Dispatch`,
+});
 
 // Each is [name, component, page title]; the first of a list is where its user starts.
 const SIGNED_OUT = [
@@ -50,6 +52,7 @@ const subjectOf = ({ params = {} }) => params.driverId ?? params.taskId ?? param
 
 export default function RootNavigator() {
   const account = useAccount();
+  const exceptionCount = useExceptionCount();
   const signedIn = useSignedInScreens(account);
   const [start] = useState(takeStart);
   useEffect(
@@ -65,7 +68,7 @@ export default function RootNavigator() {
       theme={theme}
       linking={linking}
       initialState={start}
-      documentTitle={documentTitle}
+      documentTitle={titleWith(exceptionCount)}
       onStateChange={followFocus}
     >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS} layout={layout}>

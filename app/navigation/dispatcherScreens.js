@@ -4,8 +4,10 @@ import Admin from '../screens/accounts/admin/Admin';
 import FormEditor from '../screens/forms/FormEditor';
 import Round from '../screens/rounds/builder/Round';
 import TaskEditor from '../screens/tasks/editor/TaskEditor';
+import Activity from '../screens/tracking/board/Activity';
 import BoardMap from '../screens/tracking/board/BoardMap';
 import BoardTasks from '../screens/tracking/board/BoardTasks';
+import ExceptionAlerts from '../screens/tracking/exceptions/ExceptionAlerts';
 import Trail from '../screens/tracking/trail/Trail';
 import { stackWith } from './signedInScreens';
 
@@ -21,6 +23,7 @@ const pushed = [
   ['TaskEditor', TaskEditor, 'Task editor'],
   ['Round', Round, 'Round'],
   ['Trail', Trail, 'Trail'],
+  ['Activity', Activity, 'Activity'],
 ];
 const PUSHED_FOR_ADMINS = [...pushed, ['FormEditor', FormEditor, 'Form builder']];
 
@@ -29,5 +32,6 @@ export const stackFor = (account) =>
     tabs,
     sections,
     pushed,
+    always: <ExceptionAlerts />,
     ...(isAdmin(account) && { lastSections: [ADMIN], pushed: PUSHED_FOR_ADMINS }),
   });

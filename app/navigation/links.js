@@ -22,6 +22,7 @@ const config = {
     ProofView: 'tasks/:taskId/proof',
     Round: 'rounds/:roundId',
     Trail: 'drivers/:driverId/trail',
+    Activity: 'activity',
     Thread: 'messages/:driverId',
   },
 };

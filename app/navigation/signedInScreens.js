@@ -25,12 +25,16 @@ const PUSHED = [
   ['Invite', Invite, 'Invitation'],
 ];
 
-/** Everyone's screens together with one role's own. Its `sections` come before Settings, and `lastSections` after. */
-export function stackWith({ tabs, sections = [], lastSections = [], pushed }) {
+/**
+ * Everyone's screens together with one role's own. Its `sections` come before Settings, and `lastSections` after.
+ * `always` stays mounted whichever screen shows.
+ */
+export function stackWith({ tabs, sections = [], lastSections = [], pushed, always }) {
   const home = { tabs, sections: [...FIRST_SECTIONS, ...sections, SETTINGS, ...lastSections] };
   const layout = ({ state, children }) => (
     <HomeScreens value={home}>
       <RailFrame home={state.routes[0]}>{children}</RailFrame>
+      {always}
     </HomeScreens>
   );
   return { screens: [...PUSHED, ...pushed], layout };

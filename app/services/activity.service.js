@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
+import { MAX_PAGE } from '../../domain/fields.js';
 import { useAccount } from '../stores/session';
 import { useSocketEvent } from './socket.service';
 
 const FEED_KEY = ['activity', 'feed'];
-const FEED_LENGTH = 200;
+const FEED_LENGTH = MAX_PAGE;
 
 const newestFirst = (a, b) => (a.receivedAt + a.id < b.receivedAt + b.id ? 1 : -1);
 

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { dayStartIn } from '../days.js';
 import { straightLeg } from '../places/legs.js';
 import { between, check, logOf } from '../tracking/journeys.fixture.js';
-import { describeProgress } from '../tracking/progress.js';
+import { describeBriefly, describeProgress } from '../tracking/progress.js';
 import { asRound, at, done, estimateAt, minutesOf, standing, started, stop } from './day.fixture.js';
 import { itineraryNeedsLog } from './itinerary.js';
 
@@ -36,6 +36,7 @@ test('a round is behind by what its next visit is, and finishes back at the depo
     [50, 20, started(15, 25), '1 of 3 done, 20 min behind, finishing about 09:35'],
   ])
     assert.equal(wordsOf(estimateAt(now, where, threeStops(first, second))), words);
+  assert.equal(describeBriefly(estimateAt(29, 12, threeStops(first)).progress), '1/3 +12 min');
   assert.match(wordsOf(estimateAt(-20, 0, threeStops(started(-20)))), /^0 of 3 done, 20 min ahead/);
   const over = threeStops(first, { ...done(15, 25, 30), status: 'failed' }, done(30, 40, 45));
   assert.equal(wordsOf(estimateAt(50, null, over)), '3 of 3 done, 1 failed');

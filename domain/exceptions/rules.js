@@ -7,11 +7,6 @@ import { isReporting } from '../tracking/eta.js';
 import { silenceReason, STALE_AFTER_MS } from '../tracking/freshness.js';
 import { riskOf } from '../tracking/punctuality.js';
 
-/** The most pressing first. */
-export const EXCEPTION_KINDS = ['round_waiting', 'silent', 'stopped', 'will_miss', 'late', 'failed'];
-/** Each new spell of these is a new exception. The others are raised once, however often they come and go. */
-export const SPELLS = ['silent', 'stopped'];
-
 const MINUTE_MS = 60_000;
 export const FAILED_STANDS_MS = 3 * 24 * 60 * MINUTE_MS;
 const TO_ACCEPT_MS = 5 * MINUTE_MS;

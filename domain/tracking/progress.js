@@ -41,3 +41,10 @@ export function describeProgress(progress, formatTime) {
     .filter(Boolean)
     .join(', ');
 }
+
+/** "6/11 +12 min", where there is no room for more. */
+export function describeBriefly(progress) {
+  const count = `${progress.done}/${progress.total}`;
+  if (isBehind(progress)) return `${count} +${formatSpan(progress.behindMinutes * 60_000)}`;
+  return progress.silence ? `${count} no ETA` : count;
+}

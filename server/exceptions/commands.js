@@ -1,4 +1,4 @@
-import { SPELLS } from '../../domain/exceptions/rules.js';
+import { SPELLS } from '../../domain/exceptions/kinds.js';
 import { DAY, toMs } from '../clock.js';
 import { idList } from '../db/bulk.js';
 import { newId } from '../db/ids.js';

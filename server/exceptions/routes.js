@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { EXCEPTION_KINDS } from '../../domain/exceptions/rules.js';
+import { EXCEPTION_KINDS } from '../../domain/exceptions/kinds.js';
 import { acknowledgeSchema } from '../../domain/exceptions/schemas.js';
 import { pageQuery } from '../../domain/fields.js';
 import { HOUR } from '../clock.js';

@@ -74,6 +74,7 @@ export const taskEvent = named('TaskEvent', {
   actorId: maybeText,
   actorName: maybeText,
   recipientName: text.optional(),
+  roundId: text.optional(),
   note: maybeText,
   at: time,
   receivedAt: time,

@@ -13,6 +13,9 @@ Notifications.setNotificationHandler({
   }),
 });
 
+/** A phone is asked at sign-in. */
+export const waitsToBeAsked = () => false;
+
 export async function askToNotify() {
   // Android 13 shows its question only once a channel exists.
   await Notifications.setNotificationChannelAsync(CHANNEL, {

@@ -12,6 +12,7 @@ export const eventOf = (task, { type, actor, note, recipientName, at, attempt = 
   actorId: actor?.id ?? null,
   actorName: actor?.displayName ?? null,
   ...(recipientName && { recipientName }),
+  ...(task.roundId && { roundId: task.roundId }),
   note: note ?? null,
   at: at ?? now,
   receivedAt: now,

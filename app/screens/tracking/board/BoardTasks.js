@@ -9,6 +9,7 @@ import useRoom from '../../../components/ui/useRoom';
 import { colors, space } from '../../../constants/theme';
 import { goTo } from '../../../services/navigation.service';
 import { clearTicks } from '../../../stores/board';
+import ActivityShortcut from '../exceptions/ActivityShortcut';
 import BoardMenu from './BoardMenu';
 import BoardSearch from './BoardSearch';
 import BulkBar from './bulk/BulkBar';
@@ -47,7 +48,10 @@ function TasksTab() {
         <BoardMenu board={board} />
       </Pinned>
       <Counters board={board} />
-      <BoardSearch board={board} style={styles.search} />
+      <Row gap={0} style={styles.search}>
+        <BoardSearch board={board} style={styles.fill} />
+        <ActivityShortcut />
+      </Row>
     </View>
   );
   return (
@@ -67,5 +71,5 @@ const styles = StyleSheet.create({
   inList: { marginHorizontal: -space.gutter, marginTop: -space.md },
   day: { paddingHorizontal: space.sm, paddingBottom: space.xs },
   fill: { flex: 1 },
-  search: { paddingHorizontal: space.gutter },
+  search: { paddingLeft: space.gutter, paddingRight: space.md },
 });

@@ -73,6 +73,7 @@ export default function DriverGroupHead({ group, board, brief }) {
           <ProgressLine
             driverId={board.day.isToday ? driverId : null}
             fallback={countStops(daysTasks)}
+            brief={brief}
             {...words}
           />
         )}

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { STATUS_LABELS } from '../../../../domain/tasks/statuses.js';
+import ProgressLine from '../../../components/tracking/ProgressLine';
 import Avatar from '../../../components/ui/Avatar';
 import Row from '../../../components/ui/Row';
 import Text from '../../../components/ui/Text';
@@ -43,6 +44,7 @@ function DriverRow({ driver, selected, onPress, tabIndex }) {
             {age}
           </Text>
         </Row>
+        <ProgressLine driverId={driver.id} numberOfLines={stacked ? undefined : 2} />
         <Text variant="caption" color={colors.secondary} numberOfLines={1}>
           {workOf(driver)}
         </Text>

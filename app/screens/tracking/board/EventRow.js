@@ -42,7 +42,7 @@ export function TimelineRow({ icon, color, title, time, details, current, childr
   );
 }
 
-function whoDidWhat(event) {
+export function whoDidWhat(event) {
   if (!event.actorName || event.recipientName) return describeEvent(event);
   return event.type === 'arrived'
     ? `${event.actorName} arrived`

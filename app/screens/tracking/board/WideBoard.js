@@ -4,10 +4,10 @@ import FilterBar from '../../../components/tasks/FilterBar';
 import Button from '../../../components/ui/Button';
 import CountBadge from '../../../components/ui/CountBadge';
 import Row from '../../../components/ui/Row';
-import { countWords } from '../../../components/ui/words';
 import { colors, sizes, space } from '../../../constants/theme';
 import { hideActivity, setPane, showActivity, useBoard } from '../../../stores/board';
 import { useExceptionCount } from '../../../stores/exceptions';
+import { activityLabel } from '../exceptions/wording';
 import BoardDetail from './BoardDetail';
 import BulkBar from './bulk/BulkBar';
 import DriverList from './DriverList';
@@ -42,7 +42,7 @@ function ActivityButton({ open }) {
         variant={open ? 'secondary' : 'quiet'}
         icon="pulse-outline"
         title="Activity"
-        aria-label={count ? `Activity, ${countWords(count, 'exception')}` : 'Activity'}
+        aria-label={activityLabel(count)}
         aria-expanded={open}
         onPress={open ? hideActivity : showActivity}
       />
