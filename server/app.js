@@ -40,6 +40,7 @@ import mapRoutes from './places/map/routes.js';
 import { createRoads } from './places/roads/roads.js';
 import roadRoutes from './places/roads/routes.js';
 import { createReceipts } from './proofs/receipt/receipts.js';
+import planningRoutes from './planning/routes.js';
 import proofRoutes from './proofs/routes.js';
 import pushService from './push/pushService.js';
 import { createHub } from './realtime/hub.js';
@@ -71,6 +72,7 @@ const FEATURES = [
   mapRoutes,
   roadRoutes,
   estimateRoutes,
+  planningRoutes,
   exceptionRoutes,
   browserApp,
 ];

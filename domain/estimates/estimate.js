@@ -27,7 +27,7 @@ function driveMinutes({ recentSpeedKmh }, { basis, minutes, distanceKm }, pace) 
 }
 
 /** Each call ahead with its `arriveAt`, `beginAt` and `leaveAt`, and whether a `straight` leg led to it. */
-function timesOf({ nowMs, lastFinishMs }, { ahead, made }, legOf) {
+export function timesOf({ nowMs, lastFinishMs }, { ahead, made }, legOf) {
   const pace = paceOf(made, legOf);
   let straight = false;
   const visits = ahead.map((call, index) => {

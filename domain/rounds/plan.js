@@ -5,7 +5,7 @@ const NO_DRIVE = { distanceKm: 0, minutes: 0, basis: null };
 
 const toIso = (ms) => new Date(ms).toISOString();
 // Rounded, so that loads of 0.1 and 0.2 fit a capacity of 0.3.
-const sumOf = (items, field) => Number(items.reduce((sum, item) => sum + item[field], 0).toFixed(6));
+export const sumOf = (items, field) => Number(items.reduce((sum, item) => sum + item[field], 0).toFixed(6));
 
 export const loadOf = (stops) => sumOf(stops, 'load');
 

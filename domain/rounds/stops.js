@@ -17,7 +17,7 @@ export function withStopsAt(round, taskIds, position = Infinity) {
 export const finishedTaskIds = (round) =>
   round.stops.filter((stop) => !isOpenStop(stop)).map((stop) => stop.taskId);
 
-const visitOf = ({ id, lat, lng, windowStart, windowEnd, serviceMinutes, load }) => ({
+export const visitOf = ({ id, lat, lng, windowStart, windowEnd, serviceMinutes, load }) => ({
   taskId: id,
   lat,
   lng,

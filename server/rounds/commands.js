@@ -76,10 +76,10 @@ function newsOfChange({ before, after }) {
  * Makes, changes and discards several rounds as one change, which tells each driver once. A task that joins one round
  * leaves another, named or not. Gives the rounds named and then the others that changed, and the input that undoes it.
  */
-export const arrangeRounds = (trx, actor, { rounds: asked, returns = [], legsOf }) =>
+export const arrangeRounds = (trx, actor, { rounds: asked, returns = [], note, legsOf }) =>
   editRounds(trx, async (edits) => {
     assertRole(actor, DISPATCHERS);
-    const work = { trx, actor, edits, news: [], skipped: [], sentOut: [] };
+    const work = { trx, actor, edits, note, news: [], skipped: [], sentOut: [] };
     const named = [];
     for (const change of asked)
       named.push({ change, round: await (change.id ? openRound(work, change) : addDraft(work)) });

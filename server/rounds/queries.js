@@ -8,7 +8,7 @@ const BY_START = { keys: { startAt: 'number', id: 'string' }, direction: 'asc' }
 const ROWS_AT_ONCE = 100;
 
 /** As `roundMatcher`, with times in epoch ms. Each side of the `or` is a range of one index. */
-function roundsWhere(db, { orgId, driverId, state, from, to, outstanding }) {
+export function roundsWhere(db, { orgId, driverId, state, from, to, outstanding }) {
   const reachesFrom = (eb) => {
     const lasts = eb('lastsUntil', '>=', from);
     const underWay = eb('underWay', '=', 1);

@@ -36,7 +36,7 @@ async function toDraftStop({ trx, actor }, round, task, context) {
   return draftStop(task, context);
 }
 
-async function toSentStop({ trx, actor, news, sentOut }, round, task) {
+async function toSentStop({ trx, actor, note, news, sentOut }, round, task) {
   // A round that only changes hands leaves its stops in the drafts that have plans for them.
   const place = { roundId: round.id, ...(task.roundId !== round.id && { draftRoundId: undefined }) };
   if (isHeldBy(task, round.driverId)) {
@@ -45,7 +45,7 @@ async function toSentStop({ trx, actor, news, sentOut }, round, task) {
   }
   sentOut.push(task);
   return sentStop(
-    await reassignTask(trx, actor, { taskId: task.id, assigneeId: round.driverId, place }, news),
+    await reassignTask(trx, actor, { taskId: task.id, assigneeId: round.driverId, note, place }, news),
   );
 }
 

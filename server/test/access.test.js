@@ -122,6 +122,7 @@ function suite(server) {
         const special = {
           'POST /setup': 400,
           'POST /rounds': name === 'foreignAdmin' && 400,
+          'POST /plans': name === 'foreignAdmin' && 400,
           'POST /pods': name === 'former' && 409,
         }[route];
         assert.ok(special ? status === special : expected.includes(status), what);
@@ -166,6 +167,8 @@ function suite(server) {
       ['POST /rounds', { driverId: foreignDriver.id }, { taskIds: [task.id] }],
       ['PATCH /rounds/:id', { driverId: foreignDriver.id }, { taskIds: [task.id] }],
       ['POST /rounds/arrange', { returns: [{ taskId: task.id }] }],
+      ['POST /plans', { taskIds: [task.id] }],
+      ['POST /tasks/:id/place', { driverId: foreignDriver.id }],
       ['POST /messages/broadcast', { groupId }],
       ['POST /tasks/:id/start', { vehicleId }],
       ['POST /tasks/:id/fail', { photoKeys: [key] }],

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { toIso } from '../clock.js';
+import { HOUR, toIso } from '../clock.js';
+import { planned } from '../planning/plans.fixture.js';
 import { PASSWORD, taskDetails } from './fixtures.js';
 import { formWith, newPhoto, proofOf, upload } from './proofFixtures.js';
 import { PRIVATE } from './world.js';
@@ -49,6 +50,14 @@ const onRound = (state, more) => async (world) => {
   const round = state === 'sent' ? await world.admin.post(`/rounds/${draft.id}/send`, draft) : draft;
   return { params: round, body: more && { version: round.version, ...(await more(world)) } };
 };
+async function newPlan(world) {
+  const { driverId, startAt, taskIds } = await newRound(world);
+  const endAt = toIso(Date.parse(startAt) + HOUR);
+  return { taskIds, drivers: [{ driverId, startAt, endAt, capacity: 5 }], balance: true, seconds: 0.01 };
+}
+const onPlan = async (world) => ({
+  params: { id: (world.planId ??= (await planned(world.admin, await newPlan(world))).id) },
+});
 const ofPodsTask = ({ pod }) => ({ params: { id: pod.taskId }, query: { limit: 5 } });
 const page = () => ({ query: { limit: 5, cursor: '' } });
 const filters = (world) => ({
@@ -263,6 +272,17 @@ export const ROUTES = {
       const returns = [{ taskId: stops[0].taskId }];
       return { body: { rounds: [{ id, version, taskIds: [] }, await newRound(world)], returns } };
     },
+  ],
+  'GET /rounds/:id/best-order': [DISPATCH, onRound('sent')],
+  'GET /plans/setup': [ANY_DISPATCH, () => ({ query: { date: '2030-01-31' } })],
+  'POST /plans': [DISPATCH, async (world) => ({ body: await newPlan(world) })],
+  'GET /plans/:id': [DISPATCH, onPlan],
+  'POST /plans/:id/stop': [DISPATCH, onPlan],
+  'POST /plans/:id/apply': [DISPATCH, onPlan],
+  'GET /tasks/:id/suggestions': [DISPATCH, ({ pod }) => ({ params: { id: pod.taskId } })],
+  'POST /tasks/:id/place': [
+    DISPATCH,
+    onTask([], ({ driver }) => ({ driverId: driver.id, note: 'On your way' })),
   ],
   'POST /messages/broadcast': [ANY_DISPATCH, () => ({ body: { text: 'The bridge is shut', onShift: true } })],
   'GET /threads': [SIGNED_IN, page],

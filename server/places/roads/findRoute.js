@@ -7,15 +7,14 @@ const START_RADIUS_M = 12;
 // Further from the road than this, the rest of the way counts too.
 const ROADSIDE_M = 100;
 
-const offRoad = (from, to) => (distanceM(from, to) > ROADSIDE_M ? [straightLeg(from, to)] : []);
+export const asStart = ({ lat, lng }) => ({ lat, lon: lng, radius: START_RADIUS_M });
+export const asEnd = ({ lat, lng }) => ({ lat, lon: lng });
+export const offRoad = (from, to) => (distanceM(from, to) > ROADSIDE_M ? [straightLeg(from, to)] : []);
 
 /** The quickest drive: `{distanceKm, minutes}`, and `withTurns` also its `line` and `steps`. */
 export async function findRoute(actor, { from, to, withTurns }) {
   const { trip } = await actor.route({
-    locations: [
-      { lat: from.lat, lon: from.lng, radius: START_RADIUS_M },
-      { lat: to.lat, lon: to.lng },
-    ],
+    locations: [asStart(from), asEnd(to)],
     costing: 'auto',
     directions_type: withTurns ? 'instructions' : 'none',
   });

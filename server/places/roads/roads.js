@@ -47,6 +47,9 @@ export async function createRoads(app) {
         line: [from, to].map(({ lat, lng }) => [lat, lng]),
         steps: [],
       },
+    /** As `findRoadsides` and `findTimes`, for places that it `covers`; or nothing when the roads give no answer. */
+    roadsides: (caller, places) => ask(caller, 'findRoadsides', places.map(placeOf)),
+    times: (caller, from, to) => ask(caller, 'findTimes', { from: from.map(placeOf), to: to.map(placeOf) }),
     /** At each index, the road from that fix to the next, if there is one. */
     match: async (caller, fixes) =>
       (fixes.some(covers) && (await ask(caller, 'matchDrive', fixes.map(placeOf)))) || [],

@@ -17,17 +17,17 @@ const LIMITS = {
   max_distance: 2_000_000,
   max_locations: 20,
   max_matrix_distance: 400_000,
-  max_matrix_location_pairs: 2500,
+  max_matrix_location_pairs: 10_000_000,
 };
 
 /** Valhalla has no defaults for its limits, not even for services that are never called. */
-export const routingConfig = (mapFolder) => ({
+export const routingConfig = (mapFolder, { refusesUnconnected = true } = {}) => ({
   // Its log would hold positions.
   logging: { type: '' },
   mjolnir: { tile_dir: roadsFolder(mapFolder), max_cache_size: 200_000_000, use_lru_mem_cache: true },
   loki: {
-    actions: ['route', 'trace_attributes', 'status'],
-    use_connectivity: true,
+    actions: ['route', 'trace_attributes', 'locate', 'sources_to_targets', 'status'],
+    use_connectivity: refusesUnconnected,
     service_defaults: {
       radius: 0,
       minimum_reachability: 50,
@@ -40,7 +40,8 @@ export const routingConfig = (mapFolder) => ({
       mvt_cache_min_zoom: 11,
     },
   },
-  thor: {},
+  // Its default takes ten times as long, and more with more places.
+  thor: { source_to_target_algorithm: 'timedistancematrix' },
   meili: {
     mode: 'auto',
     customizable: [],

@@ -1,0 +1,65 @@
+import { NONE } from './routes.js';
+
+// How fast a stop's absence makes it dearer, as a share of the driving for one stop.
+const REGRET_STEP = 0.1;
+const BULK_WEIGHT = 1;
+
+const sumOf = (items, valueOf) => items.reduce((sum, item) => sum + valueOf(item), 0);
+
+/** The stops that are on no route, and which of them the search would most like to trade for a placed one. */
+export class LeftOut {
+  constructor({ routes, vehicles, stops }) {
+    this.routes = routes;
+    this.stops = stops;
+    this.has = new Uint8Array(routes.stopCount);
+    this.list = new Int32Array(stops.length);
+    this.count = 0;
+
+    const capacity = sumOf(vehicles, (vehicle) => vehicle.capacity);
+    const isShortOfRoom = capacity > 0 && sumOf(stops, (stop) => routes.load[stop]) > capacity;
+    const msPerLoad = isShortOfRoom ? sumOf(vehicles, ({ startAt, endAt }) => endAt - startAt) / capacity : 0;
+    /** How much of the fleet each stop uses up besides driving, as a time. */
+    this.bulk = routes.load.map((load, stop) => routes.serviceMs[stop] + load * msPerLoad);
+    /** How much driving it is worth to place each stop instead of another of its priority. */
+    this.regret = new Float64Array(routes.stopCount);
+    this.regretStep = 0;
+    this.isPressing = false;
+  }
+
+  /** Lists them afresh, and gives their worth. */
+  recount() {
+    const { stops, has, list } = this;
+    const { vehicleOf, worth } = this.routes;
+    let count = 0;
+    let missing = 0;
+    for (let index = 0; index < stops.length; index++) {
+      const stop = stops[index];
+      has[stop] = vehicleOf[stop] === NONE ? 1 : 0;
+      if (!has[stop]) continue;
+      list[count++] = stop;
+      missing += worth[stop];
+    }
+    this.count = count;
+    return missing;
+  }
+
+  /** From now on small stops push out bulky ones, and those long left out push out any that are easier to place. */
+  press(driveMsPerStop) {
+    this.isPressing = true;
+    this.regretStep = REGRET_STEP * driveMsPerStop;
+    this.regret.set(this.bulk.map((ms) => -BULK_WEIGHT * ms));
+  }
+
+  relent() {
+    if (!this.isPressing) return;
+    this.isPressing = false;
+    this.regretStep = 0;
+    this.regret.fill(0);
+  }
+
+  pick(random) {
+    const stop = this.list[random.below(this.count)];
+    this.regret[stop] += this.regretStep / this.count;
+    return stop;
+  }
+}
