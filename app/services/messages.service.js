@@ -5,6 +5,7 @@ import { isFromOwnSide, messagesQuery, threadsQuery } from '../sync/messages/cac
 import { markRead, seenMessages, threadsWithPending } from '../sync/messages/reads';
 import { useInFront } from './appState.service';
 import { usePendingActions } from './queue.service';
+import { useRepeatableApi } from './repeatable.service';
 
 /** The query for the threads; its `data` has queued reads laid over it. */
 export function useThreads() {
@@ -60,6 +61,12 @@ export function useMarkRead(threadId, loaded, onScreen) {
     // With no room to store it, the thread stays unread.
     if (position) markRead(account, { threadId, position }).catch(() => {});
   }, [account, threadId, position]);
+}
+
+/** Gives `send({text, groupId or onShift})`. It is not queued, since who is on shift changes. */
+export function useBroadcast() {
+  const repeatable = useRepeatableApi();
+  return (message) => repeatable.post('/messages/broadcast', message);
 }
 
 /** A thread is named after its other side. */

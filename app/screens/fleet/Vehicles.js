@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { vehicleSchema } from '../../../domain/fleet/schemas';
+import DecimalField from '../../components/forms/DecimalField';
 import FormField, { submitting } from '../../components/forms/FormField';
 import FormSheet from '../../components/forms/FormSheet';
 import IconDisc from '../../components/ui/IconDisc';
@@ -14,8 +15,8 @@ import Register from '../../components/accounts/Register';
 
 function VehicleSheet({ item: vehicle, autoFocus, onClose }) {
   const admin = useAdmin();
-  const { registration = '', label = '', active = true } = vehicle ?? {};
-  const defaultValues = { registration, label, active };
+  const { registration = '', label = '', capacity = null, active = true } = vehicle ?? {};
+  const defaultValues = { registration, label, capacity, active };
   const form = useForm({ resolver: zodResolver(vehicleSchema), defaultValues });
   const changesIn = useChanges(vehicle ? defaultValues : {});
   const { control } = form;
@@ -39,6 +40,15 @@ function VehicleSheet({ item: vehicle, autoFocus, onClose }) {
         hint="What drivers call it, such as “Blue van”."
         onSubmitEditing={submitting(form, save)}
       />
+      <FormField
+        control={control}
+        name="capacity"
+        as={DecimalField}
+        label="Capacity (optional)"
+        icon="cube-outline"
+        hint="In the unit of your tasks’ loads, such as crates or kilograms."
+        onSubmitEditing={submitting(form, save)}
+      />
       {vehicle && (
         <FormField
           control={control}
@@ -52,10 +62,10 @@ function VehicleSheet({ item: vehicle, autoFocus, onClose }) {
   );
 }
 
-const describe = ({ registration, label, active }) => ({
+const describe = ({ registration, label, capacity = null, active }) => ({
   leading: <IconDisc name="car-outline" size={40} color={active ? colors.accent : colors.label} />,
   title: registration,
-  detail: label,
+  detail: [label, capacity !== null && `Capacity ${capacity}`].filter(Boolean).join(' · '),
   trailing: !active && <Pill label="Inactive" />,
 });
 

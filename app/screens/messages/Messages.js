@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isAdmin } from '../../../domain/accounts/access';
+import { isAdmin, isDispatcher } from '../../../domain/accounts/access';
 import Avatar from '../../components/ui/Avatar';
+import Button from '../../components/ui/Button';
 import CountBadge from '../../components/ui/CountBadge';
 import EmptyState from '../../components/ui/EmptyState';
 import List from '../../components/ui/List';
@@ -13,6 +15,7 @@ import { colors, space } from '../../constants/theme';
 import { goTo } from '../../services/navigation.service';
 import { threadTitle, useThreads } from '../../services/messages.service';
 import { useAccount } from '../../stores/session';
+import BroadcastSheet from './BroadcastSheet';
 
 function ThreadCard({ thread }) {
   const account = useAccount();
@@ -42,12 +45,16 @@ function ThreadCard({ thread }) {
 export default function Messages() {
   const account = useAccount();
   const threads = useThreads();
+  const [broadcasting, setBroadcasting] = useState(false);
   const invite = isAdmin(account) && {
     title: 'Invite a driver',
     onPress: () => goTo('Admin', { section: 'people' }),
   };
+  const broadcast = isDispatcher(account) && threads.data?.length > 0 && (
+    <Button icon="megaphone-outline" title="Message several drivers" onPress={() => setBroadcasting(true)} />
+  );
   return (
-    <Screen title="Messages" scroll={false}>
+    <Screen title="Messages" scroll={false} footer={broadcast}>
       <QueryState query={threads}>
         {(items) => (
           <List
@@ -65,6 +72,7 @@ export default function Messages() {
           />
         )}
       </QueryState>
+      {broadcasting && <BroadcastSheet onClose={() => setBroadcasting(false)} />}
     </Screen>
   );
 }

@@ -1,10 +1,12 @@
 import { isDispatcher } from '../../../domain/accounts/access.js';
+import { openTaskIds } from '../../../domain/rounds/stops.js';
 import { changesOf, nameChanges } from '../../../domain/tasks/changes.js';
 import { lateRecordsOf, recordsInReview } from '../../../domain/tasks/lateRecords.js';
-import { NOTICE_TITLES } from '../../../domain/tasks/notices.js';
+import { NOTICE_TITLES, roundInWords } from '../../../domain/tasks/notices.js';
 import { isOpen, OPEN_STATUSES } from '../../../domain/tasks/statuses.js';
 import { createEmitter } from '../core/emitter';
 import { isFromOwnSide, threadsQuery } from '../messages/cache';
+import { driverRoundsQuery } from '../rounds/cache';
 
 const STORED_AS = 'announced';
 
@@ -16,6 +18,20 @@ const taskNotice = ({ kind, taskId, title, body }) => ({
   body,
   opens: ['TaskDetail', { taskId }],
 });
+
+const roundNotice = ({ kind, roundId, title, body }) => ({
+  kind,
+  topic: `round:${roundId}`,
+  title,
+  body,
+  opens: ['Tabs'],
+});
+
+/** A push about several tasks opens the list. */
+function pushNotice(push) {
+  if (push.roundId) return roundNotice(push);
+  return { ...taskNotice(push), ...(push.count > 1 && { opens: ['Tabs'] }) };
+}
 
 const messageNotice = ({ threadId, senderName, text }) => ({
   kind: 'message',
@@ -49,6 +65,17 @@ function newsOfEdits(task, account) {
     key: `${task.id}:edited:${changes.at(-1).version}`,
     notice: taskNotice({ kind: 'edited', taskId: task.id, title: NOTICE_TITLES.edited, body }),
   };
+}
+
+function newsOfRound(round, account) {
+  const stops = round.driverId === account.userId ? openTaskIds(round).length : 0;
+  const words = roundInWords({ kind: 'round_changed', stops });
+  return (
+    stops > 0 && {
+      key: `${round.id}:${round.officeVersion}`,
+      notice: roundNotice({ kind: 'assigned', roundId: round.id, ...words }),
+    }
+  );
 }
 
 function summarised(notices, many, route) {
@@ -92,12 +119,14 @@ export function createPushService(account) {
     await restored;
     const knownBefore = [...known];
     const params = isDispatcher(account) ? { needsAction: true } : { status: OPEN_STATUSES.join() };
-    const [tasks, threads] = await Promise.all([
+    const [tasks, threads, rounds] = await Promise.all([
       api.getAll('/tasks', { params }),
       queryClient.fetchQuery({ ...threadsQuery(account), staleTime: 0 }),
+      isDispatcher(account) ? [] : queryClient.fetchQuery({ ...driverRoundsQuery(account), staleTime: 0 }),
     ]);
     const taskNews = tasks.map((task) => newsOfTask(task, account)).filter(Boolean);
     const editNews = tasks.map((task) => newsOfEdits(task, account)).filter(Boolean);
+    const roundNews = rounds.map((round) => newsOfRound(round, account)).filter(Boolean);
     const threadNews = threads
       .filter(({ unread, lastMessage }) => unread > 0 && !isFromOwnSide(lastMessage, account))
       .map(({ lastMessage }) => ({ key: lastMessage.id, notice: messageNotice(lastMessage) }));
@@ -111,8 +140,11 @@ export function createPushService(account) {
     const edited = missed(editNews).filter(({ topic }) => !newTopics.has(topic));
     summarised(edited, 'tasks changed', 'Tabs').forEach(raise);
     summarised(missed(threadNews), 'drivers have written', 'Messages').forEach(raise);
+    // A round that gained or lost stops has just been told of, by its tasks or by a message.
+    if (missed([...taskNews, ...editNews, ...threadNews]).length === 0)
+      summarised(missed(roundNews), 'rounds changed', 'Tabs').forEach(raise);
     knownBefore.forEach((key) => known.delete(key));
-    [...taskNews, ...editNews, ...threadNews].forEach(({ key }) => known.add(key));
+    [...taskNews, ...editNews, ...roundNews, ...threadNews].forEach(({ key }) => known.add(key));
     listenedBefore = true;
     await save();
   }
@@ -121,9 +153,10 @@ export function createPushService(account) {
     /** Starts listening, and gives the function that stops it. */
     register() {
       const stops = [
-        socket.on('push', (push) => raise(taskNotice(push))),
+        socket.on('push', (push) => raise(pushNotice(push))),
         socket.on('task.updated', (task) => remember(newsOfTask(task, account).key)),
         socket.on('task.updated', (task) => remember(newsOfEdits(task, account).key)),
+        socket.on('round.updated', (round) => remember(newsOfRound(round, account).key)),
         socket.on('message.new', hearMessage),
         // A catch-up that fails is made again at the next connection.
         socket.on('open', () => catchUp().catch(() => {})),

@@ -35,7 +35,7 @@ function RoleChoice({ value, onChange }) {
 }
 
 const NEW_PERSON = { displayName: '', email: '', role: 'driver', groupIds: [] };
-const detailsOf = ({ displayName, email, role }) => ({ displayName, email, role });
+const detailsOf = ({ displayName, email, phone = null, role }) => ({ displayName, email, phone, role });
 
 export default function PersonSheet({ item, autoFocus, onClose }) {
   const admin = useAdmin();
@@ -94,6 +94,14 @@ export default function PersonSheet({ item, autoFocus, onClose }) {
         autoFocus={autoFocus}
       />
       <FormField control={control} name="email" as={EmailField} autoComplete="off" />
+      <FormField
+        control={control}
+        name="phone"
+        label="Phone (optional)"
+        icon="call-outline"
+        inputMode="tel"
+        autoComplete="off"
+      />
       <FormField control={control} name="role" as={RoleChoice} />
       {role === 'driver' && (
         <FormField
