@@ -4,18 +4,23 @@ import { finishedTaskIds, isOpenStop, layoutOf, openTaskIds } from './stops.js';
 export const nameOf = ({ id, version }) => ({ id, version });
 
 /** The fields that make a round what it was. A stop of a sent round that is finished meanwhile does not go out again. */
-function fieldsOf(round) {
+function fieldsOf(round, since) {
   const { driverId, startAt, start, end, state, stops } = round;
   const finished = finishedTaskIds(round);
   const goesAgain = (stop) => (state === 'draft' ? !stop.skip : finished.includes(stop.taskId));
   const again = stops.filter((stop) => isOpenStop(stop) && goesAgain(stop)).map((stop) => stop.taskId);
-  return { driverId, startAt, start, end, taskIds: openTaskIds(round), again };
+  // Added afresh, a stop that another driver has taken would lose its mark, and sending would take it from them.
+  const kept = since ? openTaskIds(since) : [];
+  const open = stops.filter(
+    (stop) => isOpenStop(stop) && (stop.skip !== 'taken' || kept.includes(stop.taskId)),
+  );
+  return { driverId, startAt, start, end, taskIds: open.map((stop) => stop.taskId), again };
 }
 
 function reverse({ before, after }) {
   if (!before) return { ...nameOf(after), discard: true };
   if (after && layoutOf(before) === layoutOf(after)) return [];
-  return { ...(after && nameOf(after)), ...fieldsOf(before), restores: nameOf(before) };
+  return { ...(after && nameOf(after)), ...fieldsOf(before, after), restores: nameOf(before) };
 }
 
 function placeOf(task) {

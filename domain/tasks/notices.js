@@ -57,6 +57,7 @@ export function noticeOf(news) {
   const { title, body } = round ? roundInWords(round) : tasksInWords(lead.kind, named);
   const besides = [
     [round?.kind === 'round_changed' ? gains.length : 0, 'new'],
+    [round?.kind === 'round_sent' ? gains.length - round.stops : 0, 'more'],
     [tasks.length - named.length, 'changed'],
     [lost, 'no longer yours'],
   ].flatMap(([count, words]) => (count > 0 ? `${count} ${words}` : []));

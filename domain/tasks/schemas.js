@@ -142,7 +142,7 @@ const bulk = (action) =>
 export const bulkChangeSchema = z.discriminatedUnion(
   'action',
   [
-    withRecipient(bulk('reassign')),
+    withRecipient(bulk('reassign').extend({ keepRounds: flag('Keep rounds').optional() })),
     bulk('withdraw').extend({ note }),
     bulk('move').extend({ days: wholeNumber('Days', -366, 366).refine(Boolean, 'Choose another day.') }),
   ],

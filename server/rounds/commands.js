@@ -12,8 +12,9 @@ import { assertRole, DISPATCHERS, DRIVERS } from '../http/access.js';
 import { found } from '../http/errors.js';
 import { acceptTask, lockTask, reassignTask, releaseTask } from '../tasks/commands.js';
 import { newsOfRound, tellDrivers } from '../tasks/news.js';
+import { readTask } from '../tasks/rows.js';
 import { editRounds } from './edits.js';
-import { readRound } from './rows.js';
+import { readLockedRound, readRound } from './rows.js';
 import { setStops } from './stops.js';
 import { roundView } from './views.js';
 
@@ -76,7 +77,7 @@ function newsOfChange({ before, after }) {
  * Makes, changes and discards several rounds as one change, which tells each driver once. A task that joins one round
  * leaves another, named or not. Gives the rounds named and then the others that changed, and the input that undoes it.
  */
-export const arrangeRounds = (trx, actor, { rounds: asked, returns = [], note, legsOf }) =>
+export const arrangeRounds = (trx, actor, { rounds: asked, returns = [], note, legsOf }, gathered) =>
   editRounds(trx, async (edits) => {
     assertRole(actor, DISPATCHERS);
     const work = { trx, actor, edits, note, news: [], skipped: [], sentOut: [] };
@@ -96,7 +97,9 @@ export const arrangeRounds = (trx, actor, { rounds: asked, returns = [], note, l
     for (const each of drafts) await apply(each);
 
     const changes = await edits.save(legsOf);
-    await tellDrivers(trx, actor, [...changes.flatMap(newsOfChange), ...work.news]);
+    const news = [...changes.flatMap(newsOfChange), ...work.news];
+    if (gathered) gathered.push(...news);
+    else await tellDrivers(trx, actor, news);
     const latest = new Map(named.map(({ round }) => [round.id, round]));
     for (const { before, after } of changes) latest.set((after ?? before).id, after);
     return {
@@ -121,6 +124,29 @@ export const sendRound = onOneRound({ send: true });
 export async function discardRound(trx, actor, { id }) {
   await arrangeRounds(trx, actor, { rounds: [{ id, discard: true }] });
   return {};
+}
+
+/**
+ * For one part of a bulk change: gives a driver each sent round of these `tasks` whose open stops are `all` listed at
+ * their present versions, so that they keep their order.
+ */
+export async function handOverRounds(trx, actor, { tasks, all, driverId, note }, news) {
+  await lockActiveDriver(trx, actor.orgId, driverId, 'assigneeId');
+  const versions = new Map(all.map(({ id, version }) => [id, version]));
+  async function isWhole(round) {
+    for (const id of openTaskIds(round))
+      if (!versions.has(id) || versions.get(id) !== (await lockTask(trx, id)).version) return false;
+    return true;
+  }
+
+  const roundIds = new Set();
+  for (const { id } of tasks) {
+    const task = await readTask(trx, id);
+    if (task?.orgId === actor.orgId && task.roundId && isOpen(task)) roundIds.add(task.roundId);
+  }
+  const rounds = [];
+  for (const id of roundIds) if (await isWhole(await readLockedRound(trx, id))) rounds.push({ id, driverId });
+  await arrangeRounds(trx, actor, { rounds, note }, news);
 }
 
 /** The driver's own rejections have not made their copy stale: it holds no less than the round does now. */

@@ -1,5 +1,5 @@
 // Gives a round its stops, and does to their tasks what that takes. `work` is one change to any number of rounds:
-// `{trx, actor}` and the lists that it gathers, `news`, `skipped` and `sentOut`.
+// `{trx, actor, note?}` and the lists that it gathers, `news`, `skipped` and `sentOut`.
 import { fieldRefusal } from '../../domain/errors.js';
 import { allDifferent } from '../../domain/fields.js';
 import { isHeldBy, SKIPS, standingOf, whySkipped } from '../../domain/rounds/skips.js';

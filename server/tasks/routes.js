@@ -7,6 +7,7 @@ import { callerOf } from '../heavy/callers.js';
 import { DISPATCHERS, DRIVERS } from '../http/access.js';
 import { commandRoutes } from '../http/commandRoutes.js';
 import * as replies from '../http/replies.js';
+import { handOverRounds } from '../rounds/commands.js';
 import * as commands from './commands.js';
 import { sendTaskFrames } from './frames.js';
 import { HISTORY, listTasks, TASKS } from './lists.js';
@@ -87,9 +88,13 @@ function addBulkChanges(app) {
     response: { 200: z.object({ results: z.array(result) }) },
   };
   app.post('/tasks/bulk', { config: DISPATCHERS, schema }, async ({ user, body }, reply) => ({
-    results: await reply.writeInParts(body.tasks, TASKS_A_COMMIT, (trx, tasks, batch) =>
-      commands.changeTasks(trx, user, { ...body, tasks, batch }),
-    ),
+    results: await reply.writeInParts(body.tasks, TASKS_A_COMMIT, async (trx, tasks, batch) => {
+      const { assigneeId: driverId, note } = body;
+      const keepRounds = Boolean(body.keepRounds && driverId);
+      const news = [];
+      if (keepRounds) await handOverRounds(trx, user, { tasks, all: body.tasks, driverId, note }, news);
+      return commands.changeTasks(trx, user, { ...body, keepRounds, tasks, batch }, news);
+    }),
   }));
 }
 

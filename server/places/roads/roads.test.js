@@ -77,6 +77,28 @@ describe('roads', NEEDS_VALHALLA, () => {
       await driver.refused('validation', 'GET', legsPath(Array(length).fill(SOUTH)));
   });
 
+  test('a planned round goes by the roads, also once a stop has left it', async () => {
+    const org = await server.createOrg();
+    const [far, close] = [await org.addTask(NORTH), await org.addTask(spot(4, 0))];
+    const socket = await org.admin.socket();
+    const kmThrough = async (...places) =>
+      (await Promise.all(places.slice(1).map((to, at) => directions(places[at], to)))).reduce(
+        (sum, leg) => sum + leg.distanceKm,
+        0,
+      );
+    const ends = { driverId: (await org.addDriver()).id, startAt: far.windowStart, start: SOUTH, end: SOUTH };
+    const round = await org.admin.post('/rounds', { ...ends, taskIds: [close.id, far.id] });
+    assert.equal(round.basis, 'roads');
+    near(round.distanceKm, await kmThrough(SOUTH, close, far, SOUTH), 0.01);
+
+    await org.admin.post('/tasks/bulk', { action: 'move', days: 1, tasks: [close] });
+    const shorter = await socket.next(
+      'round.updated',
+      ({ version, basis }) => version === 2 && basis === 'roads',
+    );
+    near(shorter.distanceKm, await kmThrough(SOUTH, far, SOUTH), 0.01);
+  });
+
   test('outside the map, far from a road or with no way through, they are straight', async () => {
     for (const to of [{ lat: -33.9, lng: 151.2 }, spot(-4, 0), spot(30, 0), ISLAND]) {
       const reply = await directions(SOUTH, to);

@@ -6,7 +6,7 @@ import { orgRow } from '../../accounts/orgs.js';
 import { toIso } from '../../clock.js';
 import { assertRole, DISPATCHERS } from '../../http/access.js';
 import { editRounds } from '../../rounds/edits.js';
-import { changeable } from '../guards.js';
+import { changeable, readable } from '../guards.js';
 import { tellWhenDone } from '../news.js';
 import { checkedRecipientName, editLocked, reassignLocked, withdrawLocked } from './dispatcher.js';
 import { lockTask } from './expiry.js';
@@ -62,14 +62,16 @@ const ACTIONS = {
  * One part of a bulk change, which gives `{id, ok, code?, message?}` for each of its `tasks`.
  * `batch` is `{id, done}`, as for `tellWhenDone`.
  */
-export async function changeTasks(trx, actor, { action, tasks, batch, ...input }) {
+export async function changeTasks(trx, actor, { action, tasks, batch, ...input }, news = []) {
   assertRole(actor, DISPATCHERS);
   const apply = await ACTIONS[action](trx, actor, input);
-  const [results, news] = [[], []];
+  const results = [];
   await editRounds(trx, async () => {
     for (const { id, version } of tasks) {
       try {
-        await apply(changeable(actor, await lockTask(trx, id), { version }), news);
+        const task = readable(actor, await lockTask(trx, id));
+        const wentWithItsRound = input.keepRounds && isHeldBy(task, input.assigneeId);
+        if (!wentWithItsRound) await apply(changeable(actor, task, { version }), news);
         results.push({ id, ok: true });
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;

@@ -10,6 +10,7 @@ import { locked } from '../../db/queries.js';
 import { lockGroup } from '../../fleet/queries.js';
 import { chosenForm, formChange } from '../../forms/queries.js';
 import { ADMINS, assertRole, DISPATCHERS } from '../../http/access.js';
+import { editRounds } from '../../rounds/edits.js';
 import { changeable, readable } from '../guards.js';
 import { newsOfTask, tellDrivers } from '../news.js';
 import { offersTo, tasksWithStatus, toTask } from '../rows.js';
@@ -143,6 +144,8 @@ export async function releaseTasks(trx, actor, { assigneeId, groupId, note }) {
   const open = assigneeId
     ? tasksWithStatus(trx, OPEN_STATUSES).where('assigneeId', '=', assigneeId)
     : offersTo(trx, actor.orgId, [groupId]);
-  for (const task of (await locked(trx, open).execute()).map(toTask))
-    await releaseLocked(trx, actor, readable(actor, task), { note });
+  await editRounds(trx, async () => {
+    for (const task of (await locked(trx, open).execute()).map(toTask))
+      await releaseLocked(trx, actor, readable(actor, task), { note });
+  });
 }
