@@ -26,12 +26,21 @@ export const cancelSilenceWarning = () =>
 
 const REMINDER_TOPICS = Array.from({ length: 7 }, (_, day) => `reminder:${day}`);
 
-const reminderOf = ({ task, at }) => ({
+const taskReminder = ({ task, at }) => ({
   at,
   title: `Your first task is ${format(task.windowStart, 'HH:mm')}–${format(task.windowEnd, 'HH:mm')}`,
   body: `${task.title} · ${task.address}`,
   opens: ['TaskDetail', { taskId: task.id }],
 });
+
+const roundReminder = ({ round, at }) => ({
+  at,
+  title: `Your round starts at ${format(round.startAt, 'HH:mm')}`,
+  body: 'Open it to see the stops and load the van.',
+  opens: ['MyTasks'],
+});
+
+const reminderOf = (first) => (first.round ? roundReminder : taskReminder)(first);
 
 function scheduleReminders(reminders) {
   REMINDER_TOPICS.forEach((topic, day) => {
@@ -46,7 +55,7 @@ function keepReminders(account) {
     const work = knownWork(account);
     if (!work) return;
     const reminders = wantsNotices(account)
-      ? dayReminders(work.me, work.tasks, serverNow()).map(reminderOf)
+      ? dayReminders(work.me, work.tasks, serverNow(), work.rounds).map(reminderOf)
       : [];
     if (JSON.stringify(reminders) === scheduled) return;
     scheduled = JSON.stringify(reminders);

@@ -1,5 +1,6 @@
 // Where a driver's working day begins and ends. Days are those of the device that asks.
 import { holdsTask } from '../accounts/access.js';
+import { sentRoundsOf } from '../rounds/order.js';
 import { isActive, isOpen } from '../tasks/statuses.js';
 
 export const PAUSE_REASONS = ['later_day', 'skipped_stop'];
@@ -32,14 +33,19 @@ function beginsAt({ windowStart, windowEnd }) {
   return anyTime ? atHour(start, MORNING_HOUR) : start;
 }
 
-/** `{task, at}` for the first task of each day on which the driver has not yet started one, soonest first. */
-export function dayReminders(driver, tasks, nowMs) {
+/** `{task, round?, at}` for the first task or round of each day on which the driver has started none, soonest first. */
+export function dayReminders(driver, tasks, nowMs, rounds = []) {
   const own = tasks.filter((task) => holdsTask(driver, task));
   const settledDays = new Set(own.filter((task) => task.startedAt).map((task) => atHour(task.startedAt, 0)));
+  const placeOf = sentRoundsOf(rounds);
+  const starts = own.filter(isOpen).map((task) => {
+    const round = placeOf(task)?.round;
+    return { task, round, startMs: round ? Date.parse(round.startAt) : beginsAt(task) };
+  });
   const reminders = [];
-  for (const task of own.filter(isOpen).sort((a, b) => beginsAt(a) - beginsAt(b))) {
-    const day = atHour(task.windowStart, 0);
-    if (!settledDays.has(day)) reminders.push({ task, at: beginsAt(task) - REMIND_AHEAD_MS });
+  for (const { startMs, ...work } of starts.sort((a, b) => a.startMs - b.startMs)) {
+    const day = atHour(startMs, 0);
+    if (!settledDays.has(day)) reminders.push({ ...work, at: startMs - REMIND_AHEAD_MS });
     settledDays.add(day);
   }
   return reminders.filter(({ at }) => at > nowMs);

@@ -48,4 +48,8 @@ test('each day not yet begun has one reminder, half an hour before its first tas
   assert.deepEqual(times([week[0], task('rejected', 9, 10)], 6), [at(13.5)]);
   assert.deepEqual(times([task('offered', 9, 10, { assigneeId: null })], 6), []);
   assert.deepEqual(times([task('accepted', 24, 48)], 6), [at(31.5)]);
+
+  const round = { state: 'sent', driverId: driver.id, startAt: iso(7), stops: [{ taskId: 'far' }] };
+  const [{ at: remindAt }] = dayReminders(driver, [task('accepted', 9, 10, { id: 'far' })], at(6), [round]);
+  assert.equal(remindAt, at(6.5));
 });

@@ -18,16 +18,11 @@ export default function useWhoseParcel() {
     if (!owner) return null;
     const { task } = owner;
     const more = others.filter((other) => isOpen(other.task)).length;
+    const where = `${task.address} · ${isOpen(task) ? formatWindow(task) : STATUS_LABELS[task.status]}`;
     return {
       tone: 'danger',
       title: `This is for ${nameStop(owner)}`,
-      message: [
-        task.address,
-        isOpen(task) ? formatWindow(task) : STATUS_LABELS[task.status],
-        more && `or for ${countWords(more, 'other stop')}`,
-      ]
-        .filter(Boolean)
-        .join(' · '),
+      message: more ? `${where}\nOr for ${countWords(more, 'other stop')}` : where,
     };
   };
 }

@@ -1,19 +1,21 @@
-// A driver's settings and tasks as this device knows them, with or without a screen.
+// A driver's settings, tasks and rounds as this device knows them, with or without a screen.
 import { matchQuery } from '@tanstack/react-query';
 import { knownUser, meQuery } from '../accounts/cache';
+import { driverRoundsQuery } from '../rounds/cache';
 import { driverTasksQuery } from '../tasks/cache';
 import { tasksWithPending } from '../tasks/overlay';
 
-const queriesOf = (account) => [meQuery(account), driverTasksQuery(account)];
+const queriesOf = (account) => [meQuery(account), driverTasksQuery(account), driverRoundsQuery(account)];
 const isWorkQuery = (account, query) =>
   queriesOf(account).some(({ queryKey }) => matchQuery({ queryKey, exact: true }, query));
 
-/** `{me, tasks}` with queued actions laid over them, or undefined while either is unknown. */
+/** `{me, tasks, rounds?}` with queued actions laid over them, or undefined while either of the first two is unknown. */
 export function knownWork(account) {
   const { queryClient, queue } = account;
   const me = knownUser(account);
   const listed = queryClient.getQueryData(driverTasksQuery(account).queryKey);
-  return me && listed && { me, tasks: tasksWithPending(listed, queue.actions(), queue.kinds) };
+  const rounds = queryClient.getQueryData(driverRoundsQuery(account).queryKey);
+  return me && listed && { me, rounds, tasks: tasksWithPending(listed, queue.actions(), queue.kinds) };
 }
 
 export async function refreshWork(account) {

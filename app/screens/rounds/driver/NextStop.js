@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import StopNumber from '../../../components/rounds/StopNumber';
 import { formatDistance } from '../../../components/tasks/formatting';
 import { ChangesNotice } from '../../../components/tasks/TaskChanges';
 import TaskMarks from '../../../components/tasks/TaskMarks';
@@ -11,7 +12,6 @@ import { momentWords } from '../../../components/ui/words';
 import { colors, sizes, space, statusLooks } from '../../../constants/theme';
 import { useEstimate } from '../../../services/estimates.service';
 import { shortcutsFor } from '../../tasks/detail/TaskShortcuts';
-import StopNumber from './StopNumber';
 import { openStop } from './StopRow';
 import { RISKS, stopWindow } from './stopWords';
 
@@ -35,7 +35,7 @@ export default function NextStop({ stop, distanceKm }) {
         <Card flush color={statusLooks[task.status].color} onPress={() => openStop(stop)}>
           <View style={[styles.facts, { minHeight: shortcuts.length * sizes.target - space.sm }]}>
             <Row gap={space.md}>
-              <StopNumber large stop={stop} />
+              <StopNumber number={stop.number} look={statusLooks[task.status]} size={40} />
               <View style={styles.fill}>
                 <Text variant="section" role={undefined} aria-level={undefined} numberOfLines={lines}>
                   {task.customerName}

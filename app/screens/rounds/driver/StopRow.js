@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isOpen, STATUS_LABELS } from '../../../../domain/tasks/statuses';
+import StopNumber from '../../../components/rounds/StopNumber';
 import { formatDistance } from '../../../components/tasks/formatting';
 import PendingMark from '../../../components/tasks/PendingMark';
 import { WarningMarks } from '../../../components/tasks/TaskMarks';
@@ -13,7 +14,6 @@ import useRoom from '../../../components/ui/useRoom';
 import { colors, sizes, space, statusLooks } from '../../../constants/theme';
 import { useEstimate } from '../../../services/estimates.service';
 import { goTo } from '../../../services/navigation.service';
-import StopNumber from './StopNumber';
 import { RISKS, stopWindow } from './stopWords';
 
 export const openStop = ({ id }) => goTo('TaskDetail', { taskId: id });
@@ -25,7 +25,7 @@ function StopRow({ stop, distanceKm }) {
   const lines = useRoom().large ? 3 : 1;
   return (
     <Touchable testID="stop" onPress={() => openStop(stop)} style={styles.row}>
-      <StopNumber stop={stop} />
+      <StopNumber number={stop.number} look={look} />
       <View style={styles.words}>
         <Row wrap style={styles.line}>
           <Stretch least={90}>

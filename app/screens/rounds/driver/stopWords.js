@@ -1,5 +1,4 @@
-import { isSameDay } from 'date-fns/isSameDay';
-import { formatClock, formatWindow } from '../../../components/tasks/formatting';
+import { formatClock, formatWindow, formatWindowOn } from '../../../components/tasks/formatting';
 import { tones } from '../../../constants/theme';
 
 export const RISKS = {
@@ -9,9 +8,5 @@ export const RISKS = {
 
 export const nameRound = (round) => (round ? `Round at ${formatClock(round.startAt)}` : 'Other tasks');
 
-/** "09:00–11:00", with the day only if it is not the round's. */
-export function stopWindow({ task, round }) {
-  const ends = [task.windowStart, task.windowEnd];
-  const plain = round && ends.every((time) => isSameDay(time, round.startAt));
-  return plain ? [...new Set(ends.map(formatClock))].join('–') : formatWindow(task);
-}
+export const stopWindow = ({ task, round }) =>
+  round ? formatWindowOn(task, round.startAt) : formatWindow(task);
