@@ -356,8 +356,11 @@ test('a driver works a round offline and out of order, and their scans outlive a
   await screen.findByText('Accept 1 new stop');
   const { stops } = await admin.get(`/rounds/${round.id}`);
   expect(stops.map(({ taskId }) => taskId)).toEqual([tasks[2].id, tasks[1].id, unseen.id]);
-  await waitFor(() => expect(screen.getByTestId('next-stop')).toHaveTextContent(/^2Shop 2/));
-  for (const name of [/^1 ?Shop 3/, /^3 ?New shop/]) await screen.findByRole('button', { name });
+  await waitFor(() => {
+    expect(screen.getByTestId('next-stop')).toHaveTextContent(/^2Shop 2/);
+    expect(screen.getByRole('button', { name: 'Shop 3' })).toHaveTextContent(/^1Shop 3/);
+    expect(screen.getByRole('button', { name: 'New shop' })).toHaveTextContent(/^3New shop/);
+  });
   fireEvent.press(within(screen.getByLabelText('Other days')).getByRole('button'));
   await screen.findByText('Later shop');
 });
