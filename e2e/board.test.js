@@ -7,7 +7,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
 import { openActivity } from './support/board.js';
-import { PHONE, assertAccessible, button, eventually, field, sees, seesNo } from './support/browser.js';
+import { DESK, PHONE, assertAccessible, button, eventually, field, sees, seesNo } from './support/browser.js';
 import { NOON_ZONE } from './support/clock.js';
 import { doorstep } from './support/doorstep.js';
 import { DEPOT, createFirm, north } from './support/firm.js';
@@ -117,6 +117,97 @@ test('no row moves under the pointer, and the keyboard alone works the list', as
   await focused.and(page.getByRole('heading', { name: 'Alex Wheeler' })).waitFor();
   for (const key of ['Shift+Tab', 'Enter']) await page.keyboard.press(key);
   await focused.and(button(page, 'Message')).waitFor();
+});
+
+test('a desk shows the day in the drivers’ order, changes ticked tasks together and reaches other days', async () => {
+  const firm = await suite.firm({ timeZone: NOON_ZONE });
+  const { admin } = firm;
+  const sick = await firm.addDriver('Alex Wheeler');
+  const stops = [];
+  while (stops.length < 15) stops.unshift(await firm.addTask({ title: `Drop ${24 - stops.length}` }));
+  const taskIds = stops.map(({ id }) => id);
+  const draft = await admin.post('/rounds', { driverId: sick.id, startAt: new Date(), taskIds });
+  await admin.post(`/rounds/${draft.id}/send`, { version: draft.version });
+  const { driver: well, task: atDoor, report } = await putToWork(firm, {}, 'Bo Other');
+  await well.act(atDoor, 'start');
+  await advanceClock(firm, 2 * MINUTE_MS);
+  await report([0, 1], [0, 80]);
+  const spares = [];
+  for (const letter of 'ABC') spares.push(await firm.addTask({ title: `Spare ${letter}` }));
+  const dayLater = (time) => new Date(Date.parse(time) + 24 * 60 * MINUTE_MS).toISOString();
+  await firm.addTask({
+    title: 'Piano',
+    reference: 'SO-77120',
+    customerPhone: '+44 7700 900123',
+    windowStart: dayLater(atDoor.windowStart),
+    windowEnd: dayLater(atDoor.windowEnd),
+  });
+
+  const page = await openBoard(admin);
+  const rowsInView = () =>
+    page.getByTestId('task-card').evaluateAll((rows) =>
+      rows
+        .map((each) => ({ box: each.getBoundingClientRect(), words: each.textContent }))
+        .filter(({ box }) => box.top > 0 && box.bottom <= innerHeight)
+        .sort((a, b) => a.box.top - b.box.top)
+        .map(({ words }) => /Drop \d+|Spare \w|Deliver flour|Piano/.exec(words)[0]),
+    );
+  const lists = (titles) => eventually(async () => assert.deepEqual(await rowsInView(), titles));
+  await lists([...spares, ...stops, atDoor].map(({ title }) => title));
+  await sees(page, /^0 of 15 done/);
+  await counter(page, 'On site, 1').click();
+  await lists(['Deliver flour']);
+  await counter(page, 'On site, 1').click();
+  await row(page, 'Drop 10').click();
+  await button(page, 'Close detail').waitFor();
+  assert.ok((await page.getByRole('application').first().boundingBox()).width > DESK.width / 2);
+
+  await counter(page, 'Tick all: Alex Wheeler').click();
+  await assertAccessible(page);
+  await button(page, 'Assign').click();
+  await page.getByRole('radio', { name: /Bo Other/ }).click();
+  await button(page, 'Assign 15 tasks').click();
+  await sees(page, '15 tasks are assigned to Bo Other.');
+  const handedOver = await well.get(`/rounds/${draft.id}`);
+  assert.deepEqual(
+    handedOver.stops.map(({ taskId }) => taskId),
+    taskIds,
+  );
+
+  // One task is changed under the open sheet, and the first reply is lost.
+  await counter(page, 'Tick Spare A').click();
+  await counter(page, 'Tick Spare C').click({ modifiers: ['Shift'] });
+  await button(page, 'Move day').click();
+  await admin.patch(`/tasks/${spares[1].id}`, { version: spares[1].version, priority: 'high' });
+  await page.route('**/tasks/bulk', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, 'Move 3 tasks').click();
+  await sees(page, 'Cannot reach the server');
+  assert.match(page.problems.pop(), /ERR_FAILED/);
+  await button(page, 'Move 3 tasks').click();
+  await page
+    .getByRole('dialog')
+    .filter({ hasText: /2 tasks are on.*changed meanwhile.*Spare B/ })
+    .waitFor();
+  await button(page, 'Done').click();
+  await sees(page, '1 ticked');
+  assert.equal((await admin.get(`/tasks/${spares[0].id}`)).windowStart, dayLater(spares[0].windowStart));
+
+  for (const sought of ['so-77120', '07700 900123']) {
+    await page.getByLabel(/^Search by/).fill(sought);
+    await lists(['Piano']);
+    await button(page, 'Clear search').click();
+    await row(page, 'Spare B').waitFor();
+  }
+  await button(page, 'Next day, 3 drafts').click();
+  await counter(page, 'Draft, 3').waitFor();
+  await lists(['Piano', 'Spare A', 'Spare C']);
+  await page.getByRole('grid', { name: 'Tasks' }).focus();
+  for (const key of ['ArrowDown', 'ArrowDown', 'Space', 'Shift+ArrowDown']) await page.keyboard.press(key);
+  await button(page.getByRole('toolbar'), 'Withdraw').click();
+  await button(page, 'Withdraw 2 tasks').click();
+  await counter(page, 'Draft, 1').click();
+  await lists(['Piano']);
+  assert.deepEqual(page.problems, []);
 });
 
 test('a group’s name finds its task, whose pin comes into view each time it is picked', async () => {

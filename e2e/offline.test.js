@@ -11,6 +11,31 @@ const clock = (page) => page.getByRole('img', { name: 'Waiting to send' }).first
 const stored = (page, part) =>
   page.evaluate((name) => Object.keys(localStorage).filter((key) => key.includes(name)), part);
 
+const keptFiles = (page) =>
+  page.evaluate(async () => {
+    await navigator.serviceWorker.ready;
+    const cache = await caches.open((await caches.keys())[0]);
+    return [...(await cache.keys()), ...performance.getEntries()].map(({ url, name }) => url ?? name).join();
+  });
+
+test('the board reloads with no signal, from a script that no driver gets', async () => {
+  const firm = await suite.firm();
+  const driver = await firm.addDriver();
+  await firm.addTask({ assigneeId: driver.id });
+  const [phone, desk] = await Promise.all(
+    [driver, firm.admin].map((person) => suite.open(person, { serviceWorkers: 'allow' })),
+  );
+  await sees(phone, 'Deliver flour');
+  assert.doesNotMatch(await keptFiles(phone), /dispatcherScreens/);
+  assert.match(await keptFiles(desk), /dispatcherScreens/);
+  await desk.waitForFunction(() =>
+    Object.values(localStorage).some((value) => value.includes('Deliver flour')),
+  );
+  await desk.context().setOffline(true);
+  await desk.reload();
+  await sees(desk, 'Deliver flour');
+});
+
 test('with no signal the app reloads, shows its tasks and keeps a submitted proof', async () => {
   const job = await startedTask(await suite.firm());
   const page = await suite.open(job.driver, { serviceWorkers: 'allow' });

@@ -1,7 +1,7 @@
 import { fireEvent, renderHook, screen, waitFor, within } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import fc from 'fast-check';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { cameraMoves } from 'react-native-maps';
 import { between } from '../../domain/places/lines';
 import { DEPOT, north } from '../../e2e/support/firm';
@@ -76,6 +76,38 @@ test('the Tasks tab leads with Needs action, follows the work live, and filters 
   fireEvent.changeText(screen.getByLabelText(/^Search by/), 'wheeler FLOUR');
   await screen.findByText('Deliver flour');
   expect(screen.queryByText('Collect crates')).toBeNull();
+});
+
+test('a phone calls a driver, offers their ticked tasks, names a refusal and turns to the next day', async () => {
+  const { firm, driver, task } = await firmAtWork();
+  await firm.admin.patch(`/users/${driver.id}`, { phone: '+44 7700 900123' });
+  const group = await firm.addGroup('Night owls');
+  const crates = await firm.addTask({ title: 'Collect crates', assigneeId: driver.id });
+  const later = inSeconds(5 * 24 * 3600);
+  await firm.addTask({ title: 'Piano', reference: 'SO-77120', windowStart: later, windowEnd: later });
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  await launchApp(firm.admin);
+  await press('button', 'Call Alex Wheeler');
+  expect(openURL).toHaveBeenLastCalledWith('tel:+447700900123');
+
+  await press('button', 'Tick tasks');
+  await press('checkbox', 'Tick all: Alex Wheeler');
+  await press('button', 'Offer');
+  await press('radio', /Night owls/);
+  await driver.act(task, 'start');
+  await press('button', 'Offer 2 tasks');
+  await screen.findByText('1 task is offered to Night owls.');
+  await screen.findByText('Deliver flour · Harbour Bakery');
+  await press('button', 'Done');
+  await screen.findByText('1 ticked');
+  expect(await firm.admin.get(`/tasks/${crates.id}`)).toMatchObject({ status: 'offered', groupId: group.id });
+
+  await press('button', 'Next day');
+  await screen.findByLabelText('Tomorrow. Choose a day');
+  await seesNo('1 ticked');
+  fireEvent.changeText(screen.getByLabelText(/^Search by/), '77120');
+  await screen.findByText('Other days · 1');
+  await screen.findByText('Piano');
 });
 
 test('the distance filter measures from the selected driver, else from the map’s centre', async () => {
