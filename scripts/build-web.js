@@ -11,7 +11,8 @@ const WEB_DIR = path.resolve(process.env.WEB_DIR || path.join(ROOT, 'web'));
 
 async function precompress(file) {
   const bytes = await fs.readFile(file);
-  const brotli = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 } };
+  // The best quality takes seconds a megabyte, which only the scripts are worth.
+  const brotli = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: file.endsWith('.js') ? 11 : 9 } };
   await fs.writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(bytes, brotli));
   await fs.writeFile(`${file}.gz`, await promisify(zlib.gzip)(bytes, { level: 9 }));
 }

@@ -21,17 +21,16 @@ import { rowStyles } from './rowStyles';
 function RoundLink({ round, board, brief }) {
   const openRound = useOpenRound();
   const color = colorOfRound(round, board.rounds);
-  const title = `Round ${formatClock(round.startAt)}`;
   return (
     <Touchable
-      aria-label={`${title}, ${board.names.get(round.driverId)}`}
+      aria-label={`Round at ${formatClock(round.startAt)}, ${board.names.get(round.driverId)}`}
       onPress={() => openRound(round.id)}
       style={styles.round}
     >
       <Icon name="analytics" size={18} color={color} />
       {!brief && (
         <Text variant="caption" color={color}>
-          {title}
+          Round
         </Text>
       )}
     </Touchable>

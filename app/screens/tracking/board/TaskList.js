@@ -73,6 +73,8 @@ export default function TaskList({ board, onOpen, header, ticking, brief }) {
     day: board.day.day,
     recipient: holderName(task, names),
     number: stopOf(task) && stopOf(task).index + 1,
+    // It has left its driver's group, and no column names them.
+    holder: groupBy === 'driver' && task.needsAction && names.get(task.assigneeId),
     reference: searching && task.reference,
     distanceKm: byDistance ? distanceKm(origin, task) : undefined,
   });

@@ -18,7 +18,7 @@ const STATUS_WORD_FROM = 600;
 
 const Figures = (text) => <Text variant="caption" numberOfLines={1} style={styles.figures} {...text} />;
 
-function What({ task, reference, distanceKm }) {
+function What({ task, reference, holder, distanceKm }) {
   const steps =
     task.acceptedAt && !isFinished(task) && task.steps.some(({ done }) => done) && stepProgress(task);
   return (
@@ -26,7 +26,7 @@ function What({ task, reference, distanceKm }) {
       {task.priority === 'high' && <Icon name="flag" size={12} color={colors.accent} label="High priority" />}
       <Text variant="cell" color={colors.label} numberOfLines={1} style={rowStyles.fills}>
         <Text variant="cell">{task.title}</Text>
-        {[reference, task.customerName, task.address]
+        {[reference, holder, task.customerName, task.address]
           .filter(Boolean)
           .map((part) => ` · ${part}`)
           .join('')}
@@ -87,7 +87,6 @@ const STATUS_ICON = {
 const TASK = {
   key: 'task',
   title: 'Task',
-  flex: 1.1,
   sortBy: ({ title }) => title,
   cell: (task, facts) => <What task={task} {...facts} />,
 };
@@ -137,7 +136,7 @@ const STANDING = [
   { key: 'eta', title: 'ETA', width: 44, from: 280, below: WORDY_FROM, cell: (task) => <Eta task={task} /> },
 ];
 
-/** For each way of grouping. Their facts are `day`, `recipient`, `number`, `reference` and `distanceKm`. */
+/** For each way of grouping. Their facts are `day`, `recipient`, `number`, `reference`, `holder` and `distanceKm`. */
 export const TASK_COLUMNS = {
   driver: [NUMBER, STATUS_ICON, TASK, WINDOW, ...STANDING],
   status: [STATUS_ICON, TASK, DRIVER, { ...WINDOW, from: 720 }, ...STANDING],
