@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import { endedRound } from '../../../../domain/rounds/driversDays';
 import { allows } from '../../../../domain/tasks/transitions';
 import AcceptButton from '../../../components/tasks/AcceptButton';
 import showDirections from '../../../components/tasks/showDirections';
@@ -48,7 +47,7 @@ function AcceptAll({ tasks, ...button }) {
 
 function NextStep({ day, unaccepted, ...button }) {
   if (!day.next) {
-    const back = wayBack(endedRound(day) ?? {});
+    const back = wayBack(day.rounds.at(-1));
     return back && <Button {...back} {...button} />;
   }
   const { task, number } = day.next;
