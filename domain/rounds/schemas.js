@@ -53,6 +53,7 @@ export const arrangementSchema = z.object({
   rounds: list('Rounds', arranged, MAX_ARRANGED_ROUNDS)
     .refine((rounds) => allDifferent(rounds.flatMap((round) => round.id ?? [])), 'Name each round once.')
     .refine(isFewStops, `One change can hold ${MAX_ARRANGED_STOPS} stops at most.`),
+  keepDrafts: flag('Keep drafts').optional(),
   returns: list(
     'Returns',
     z.object({ taskId: id, assigneeId: id.optional(), groupId: id.optional() }),

@@ -38,6 +38,7 @@ export function undoOf(changes, sentOut) {
   return {
     rounds: changes.flatMap(reverse),
     returns: sentOut.filter(({ id }) => !wereStops.includes(id)).map(placeOf),
+    keepDrafts: true,
   };
 }
 

@@ -112,7 +112,10 @@ function assertAgree(state) {
 }
 
 function assertFollows(before, after, name) {
-  const toDo = ({ stops }) => openTaskIds({ stops: stops.filter(({ skip }) => !skip) });
+  const marked = before.rounds.flatMap(({ id, stops }) =>
+    stops.filter(({ skip }) => skip).map(({ taskId }) => id + taskId),
+  );
+  const toDo = (round) => openTaskIds(round).filter((taskId) => !marked.includes(round.id + taskId));
   const work = (state) => state.rounds.map((round) => [round.id, round.driverId, toDo(round)]);
   // A stop that is long overdue leaves a round that changes hands, and nothing may send it out again.
   const canGoBack = before.tasks.every((task) => !isOpen(task) || task.windowEnd > task.createdAt);
@@ -160,7 +163,8 @@ onBothDatabases('rounds under any sequence of commands', (server) => {
       }
 
       let before = await read();
-      for (const { name, picks, some, flag } of [{ ...moves[0], name: 'sendNew' }, ...moves]) {
+      for (const { picks, some, flag, ...move } of moves) {
+        const name = before.rounds.length > 0 ? move.name : 'sendNew';
         const [task, driver] = [before.tasks[picks[0]], drivers[picks[1] % 2]];
         const [round, other] = picks
           .slice(2)

@@ -77,10 +77,15 @@ function newsOfChange({ before, after }) {
  * Makes, changes and discards several rounds as one change, which tells each driver once. A task that joins one round
  * leaves another, named or not. Gives the rounds named and then the others that changed, and the input that undoes it.
  */
-export const arrangeRounds = (trx, actor, { rounds: asked, returns = [], note, legsOf }, gathered) =>
+export const arrangeRounds = (
+  trx,
+  actor,
+  { rounds: asked, returns = [], keepDrafts, note, legsOf },
+  gathered,
+) =>
   editRounds(trx, async (edits) => {
     assertRole(actor, DISPATCHERS);
-    const work = { trx, actor, edits, note, news: [], skipped: [], sentOut: [] };
+    const work = { trx, actor, edits, keepDrafts, note, news: [], skipped: [], sentOut: [] };
     const named = [];
     for (const change of asked)
       named.push({ change, round: await (change.id ? openRound(work, change) : addDraft(work)) });

@@ -1,5 +1,5 @@
 // Gives a round its stops, and does to their tasks what that takes. `work` is one change to any number of rounds:
-// `{trx, actor, note?}` and the lists that it gathers, `news`, `skipped` and `sentOut`.
+// `{trx, actor, keepDrafts?, note?}` and the lists that it gathers, `news`, `skipped` and `sentOut`.
 import { fieldRefusal } from '../../domain/errors.js';
 import { allDifferent } from '../../domain/fields.js';
 import { isHeldBy, SKIPS, standingOf, whySkipped } from '../../domain/rounds/skips.js';
@@ -36,9 +36,12 @@ async function toDraftStop({ trx, actor }, round, task, context) {
   return draftStop(task, context);
 }
 
-async function toSentStop({ trx, actor, note, news, sentOut }, round, task) {
-  // A round that only changes hands leaves its stops in the drafts that have plans for them.
-  const place = { roundId: round.id, ...(task.roundId !== round.id && { draftRoundId: undefined }) };
+async function toSentStop({ trx, actor, keepDrafts, note, news, sentOut }, round, task) {
+  // A change of hands, or an undo, leaves stops in the drafts that have plans for them.
+  const place = {
+    roundId: round.id,
+    ...(task.roundId !== round.id && !keepDrafts && { draftRoundId: undefined }),
+  };
   if (isHeldBy(task, round.driverId)) {
     if (task.roundId !== round.id) await placeInRound(trx, actor, { taskId: task.id, place });
     return sentStop(task);
