@@ -20,8 +20,9 @@ test('an admin adds a vehicle and a group, invites a driver and sets the organis
   await page.keyboard.press('Escape');
   await button(page, 'Keep editing').click();
   await field(page, 'Registration').fill('241-D-77');
+  await field(page, 'Capacity (optional)').pressSequentially('12,5');
   await button(page, 'Save').click();
-  await button(page, /241-D-77/).waitFor();
+  await button(page, /241-D-77.*Capacity 12.5/).waitFor();
 
   await choose(page, 'Groups');
   await button(page, 'Add a group').click();
@@ -33,6 +34,7 @@ test('an admin adds a vehicle and a group, invites a driver and sets the organis
   await button(page, 'Invite someone').click();
   await field(page, 'Name').fill('Sam Rivers');
   await field(page, 'E-mail').fill(`sam@${admin.orgId}.example`);
+  await field(page, 'Phone (optional)').fill('087 123 4567');
   await page.getByRole('checkbox', { name: 'North side' }).press('Space');
   await assertAccessible(page);
   await button(page, 'Create invitation').click();
@@ -71,7 +73,7 @@ test('an admin adds a vehicle and a group, invites a driver and sets the organis
   await button(page, 'Save').click();
   await page.getByRole('dialog').waitFor({ state: 'detached' });
   const sam = (await admin.get('/users')).items.find(({ role }) => role === 'driver');
-  assert.equal(sam.groupIds.length, 1);
+  assert.deepEqual([sam.groupIds.length, sam.phone], [1, '087 123 4567']);
   assert.match(page.problems.pop(), /ERR_FAILED/);
 
   await choose(page, 'General');
@@ -80,7 +82,15 @@ test('an admin adds a vehicle and a group, invites a driver and sets the organis
   await field(page, 'Days to keep positions').fill('90');
   await button(page, 'Save').click();
   await sees(page, 'Kept for 90 days');
-  assert.equal((await admin.get('/org')).timeZone, 'Europe/Dublin');
+  await button(page, /Depot/).click();
+  await field(page, 'Address').fill('The Yard');
+  await button(page, 'Save').click();
+  await sees(page, 'Pick a match for the address');
+  await field(page, 'Coordinates').fill('53.3, -6.3');
+  await button(page, 'Save').click();
+  await button(page, /Depot.*The Yard/).waitFor();
+  const { timeZone, depot } = await admin.get('/org');
+  assert.deepEqual([timeZone, depot], ['Europe/Dublin', { address: 'The Yard', lat: 53.3, lng: -6.3 }]);
   assert.deepEqual(page.problems, []);
 });
 

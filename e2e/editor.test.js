@@ -34,6 +34,9 @@ test('every field is checked and saved, and the next task of a batch needs only 
     Address: '7 Sawmill Lane',
     Coordinates: `43°44'18"N 7°25'29"E`,
     'Instructions (optional)': 'Use the side gate.',
+    'Reference (optional)': 'SO-1042',
+    'Minutes at the door': '7,5',
+    'Load (optional)': '1,200',
     'Window start': '2058-01-07T09:00',
   });
   assert.equal(await field(desk, 'Window end').inputValue(), '2058-01-07T11:00');
@@ -51,6 +54,7 @@ test('every field is checked and saved, and the next task of a batch needs only 
   await fill(desk, {
     'Item 1 sku': 'OAK-2',
     'Item 1 quantity': '12',
+    'Item 1 barcode': '5012345678900',
     'Cost 1 label': 'Delivery',
     'Cost 1 amount': '12,50',
     'Cost 1 currency': 'eur',
@@ -61,7 +65,9 @@ test('every field is checked and saved, and the next task of a batch needs only 
   await button(desk, 'Save and add another').click();
   await sees(desk, 'JPY has no decimals.');
   await sees(desk, 'All costs of a task must be in one currency.');
+  await sees(desk, 'For thousands, leave the separator out.');
   await assertAccessible(desk);
+  await field(desk, 'Load (optional)').fill('1200');
   await field(desk, 'Cost 1 currency').fill('JPY');
   await seesNo(desk, 'All costs of a task must be in one currency.');
   await fill(desk, { 'Cost 1 currency': 'eur', 'Cost 2 currency': 'EUR' });
@@ -99,7 +105,8 @@ test('every field is checked and saved, and the next task of a batch needs only 
     task.steps.map((step) => step.text),
     ['Ring the bell', 'Unload'],
   );
-  assert.deepEqual(pick(task.stock[0], 'sku', 'expectedQty'), ['OAK-2', 12]);
+  assert.deepEqual(pick(task.stock[0], 'sku', 'expectedQty', 'barcode'), ['OAK-2', 12, '5012345678900']);
+  assert.deepEqual(pick(task, 'reference', 'serviceMinutes', 'load'), ['SO-1042', 7.5, 1200]);
   assert.deepEqual(
     task.costs.map((cost) => cost.amountMinor),
     [1250, 350],

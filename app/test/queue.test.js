@@ -6,6 +6,8 @@ import { eventually } from '../../e2e/support/eventually';
 import { PASSWORD } from '../../e2e/support/firm';
 import { keepFile } from '../device/files/files';
 import { signOut } from '../services/auth.service';
+import { bulkChanger } from '../services/bulk.service';
+import { createRoundEditor } from '../services/roundEditor.service';
 import { driverActions } from '../services/taskActions.service';
 import { currentAccount, renewSession, restoreSession, useSession } from '../stores/session';
 import { backoffMs } from '../sync/core/backoff';
@@ -14,6 +16,7 @@ import { taskWithPending } from '../sync/tasks/overlay';
 import { draftEditor } from '../sync/proofs/proofDraft';
 import { storedDrafts } from '../sync/proofs/storedDrafts';
 import { RETRY } from '../sync/core/queue';
+import { roundKeys } from '../sync/rounds/cache';
 import { taskKeys } from '../sync/tasks/cache';
 import { killApp, newFirm, signIn, wipePhone } from './phone';
 import { radio } from './radio';
@@ -301,4 +304,45 @@ test('a repeated reply that arrives during a refetch does not bring back a task 
   });
   tasks.refresh(task);
   expect(await refetching).toEqual([]);
+});
+
+test('a dispatcher’s changes to rounds and to many tasks outlast a lost reply, and are undone in turn', async () => {
+  const firm = await newFirm();
+  const driver = await firm.addDriver();
+  const [a, b, c] = [await firm.addTask(), await firm.addTask(), await firm.addTask()];
+  await signIn(firm.admin);
+  const account = currentAccount();
+  const [editor, changeAll] = [createRoundEditor(account), bulkChanger(account)];
+  account.queryClient.setQueryData(roundKeys.list({}), []);
+  const cached = () => account.queryClient.getQueryData(roundKeys.list({}));
+  const shown = () => cached().map(({ stops }) => stops.map(({ taskId }) => taskId));
+  async function loseReplyOf(write) {
+    radio.intercept = (_request, send) => send().then(() => Promise.reject(new Error('The reply was lost')));
+    await expect(write()).rejects.toMatchObject({ code: 'unreachable' });
+    radio.intercept = null;
+  }
+
+  const create = () => editor.create({ driverId: driver.id, startAt: a.windowStart, taskIds: [a.id, b.id] });
+  await loseReplyOf(create);
+  await create();
+  await editor.addStops(cached()[0], [c.id], { position: 0 });
+  await editor.discard(cached()[0]);
+  for (const rounds of [[[c.id, a.id, b.id]], [[a.id, b.id]], []]) {
+    await editor.undo();
+    expect(shown()).toEqual(rounds);
+  }
+
+  await editor.send((await create()).round);
+  const { round } = await editor.removeStops(cached()[0], [a.id], { unassign: true });
+  expect(await firm.admin.get(`/tasks/${a.id}`)).toMatchObject({ status: 'draft', roundId: null });
+  await firm.admin.patch(`/rounds/${round.id}`, { version: round.version, taskIds: [b.id, c.id] });
+  await expect(editor.undo()).rejects.toThrow('can no longer be undone');
+  expect(shown()).toEqual([[b.id, c.id]]);
+
+  const moveOn = async () =>
+    changeAll({ action: 'move', days: 7, tasks: [await firm.admin.get(`/tasks/${b.id}`)] });
+  await loseReplyOf(moveOn);
+  const moved = await firm.admin.get(`/tasks/${b.id}`);
+  expect(await moveOn()).toEqual({ results: [{ id: b.id, ok: true }] });
+  expect(await firm.admin.get(`/tasks/${b.id}`)).toEqual(moved);
 });

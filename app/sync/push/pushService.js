@@ -24,13 +24,14 @@ const roundNotice = ({ kind, roundId, title, body }) => ({
   topic: `round:${roundId}`,
   title,
   body,
-  opens: ['Tabs'],
+  opens: ['MyTasks'],
 });
 
 /** A push about several tasks opens the list. */
 function pushNotice(push) {
   if (push.roundId) return roundNotice(push);
-  return { ...taskNotice(push), ...(push.count > 1 && { opens: ['Tabs'] }) };
+  const list = push.kind === 'offered' ? 'GroupTasks' : 'MyTasks';
+  return { ...taskNotice(push), ...(push.count > 1 && { opens: [list] }) };
 }
 
 const messageNotice = ({ threadId, senderName, text }) => ({
@@ -142,7 +143,7 @@ export function createPushService(account) {
     summarised(missed(threadNews), 'drivers have written', 'Messages').forEach(raise);
     // A round that gained or lost stops has just been told of, by its tasks or by a message.
     if (missed([...taskNews, ...editNews, ...threadNews]).length === 0)
-      summarised(missed(roundNews), 'rounds changed', 'Tabs').forEach(raise);
+      summarised(missed(roundNews), 'rounds changed', 'MyTasks').forEach(raise);
     knownBefore.forEach((key) => known.delete(key));
     [...taskNews, ...editNews, ...roundNews, ...threadNews].forEach(({ key }) => known.add(key));
     listenedBefore = true;

@@ -16,6 +16,7 @@ import { countWords } from '../../../components/ui/words';
 import { space } from '../../../constants/theme';
 import { useAdmin } from '../../../services/admin.service';
 import { useOrg } from '../../../services/directory.service';
+import DepotSheet from './DepotSheet';
 
 function OrganisationSheet({ org: { name, timeZone, positionRetentionDays }, onClose }) {
   const admin = useAdmin();
@@ -54,8 +55,9 @@ function OrganisationSheet({ org: { name, timeZone, positionRetentionDays }, onC
 }
 
 export default function General() {
-  const [editing, setEditing] = useState(false);
-  const edit = () => setEditing(true);
+  const [editing, setEditing] = useState(null);
+  const edit = () => setEditing('organisation');
+  const close = () => setEditing(null);
   return (
     <QueryState query={useOrg()}>
       {(org) => (
@@ -65,6 +67,12 @@ export default function General() {
               <SettingsRow icon="business-outline" label="Name" hint={org.name} onPress={edit} />
               <SettingsRow icon="globe-outline" label="Time zone" hint={org.timeZone} onPress={edit} />
               <SettingsRow
+                icon="home-outline"
+                label="Depot"
+                hint={org.depot?.address ?? 'Not set. Rounds start and end here.'}
+                onPress={() => setEditing('depot')}
+              />
+              <SettingsRow
                 icon="footsteps-outline"
                 label="Position history"
                 hint={`Kept for ${org.positionRetentionDays ? countWords(org.positionRetentionDays, 'day') : 'good'}`}
@@ -72,7 +80,8 @@ export default function General() {
               />
             </SettingsGroup>
           </ScrollView>
-          {editing && <OrganisationSheet org={org} onClose={() => setEditing(false)} />}
+          {editing === 'organisation' && <OrganisationSheet org={org} onClose={close} />}
+          {editing === 'depot' && <DepotSheet depot={org.depot} onClose={close} />}
         </>
       )}
     </QueryState>

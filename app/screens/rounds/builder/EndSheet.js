@@ -1,13 +1,14 @@
 import { useController, useForm } from 'react-hook-form';
-import { formatCoordinates, parseCoordinates } from '../../../../domain/places/coordinates.js';
+import { parseCoordinates } from '../../../../domain/places/coordinates.js';
 import DateTimeField from '../../../components/forms/DateTimeField';
 import FormField from '../../../components/forms/FormField';
 import FormSheet from '../../../components/forms/FormSheet';
 import resolverOf from '../../../components/forms/resolverOf';
+import PlaceFields from '../../../components/places/PlaceFields';
+import { placeValues } from '../../../components/places/typedAddress';
 import Segments from '../../../components/ui/Segments';
 import Text from '../../../components/ui/Text';
 import { useOrg } from '../../../services/directory.service';
-import PlaceFields from '../../tasks/editor/PlaceFields';
 import { ENDS, kindOfPlace } from './roundEnds';
 import useSheetChange from './useSheetChange';
 
@@ -37,10 +38,7 @@ export default function EndSheet({ round, which, onClose }) {
     defaultValues: {
       kind: present,
       startAt: round.startAt,
-      address: other?.address ?? '',
-      pinnedAddress: other?.address ?? '',
-      coordinates: other ? formatCoordinates(other) : '',
-      approximate: false,
+      ...placeValues(other),
     },
   });
   const { field: kind } = useController({ control: form.control, name: 'kind' });
@@ -62,7 +60,9 @@ export default function EndSheet({ round, which, onClose }) {
         <FormField control={form.control} name="startAt" as={DateTimeField} label="Leaves" />
       )}
       <Segments label="Place" options={options} value={kind.value} onChange={kind.onChange} />
-      {kind.value === 'other' && <PlaceFields form={form} />}
+      {kind.value === 'other' && (
+        <PlaceFields form={form} ifApproximate="the round’s times will be a little out" />
+      )}
       {kind.value === 'depot' && <Text variant="secondary">{depot?.address}</Text>}
       {!depot && (
         <Text variant="caption">

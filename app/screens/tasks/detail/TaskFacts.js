@@ -43,7 +43,15 @@ export default function TaskFacts({ task, dispatching, readOnly }) {
         <Text selectable>{task.address}</Text>
         {task.approximate && <Text variant="caption">The pin is approximate. Go by the address.</Text>}
       </LabelledValue>
-      <LabelledValue icon="calendar-outline" label="Time window" value={formatWindow(task)} />
+      <LabelledValue icon="calendar-outline" label="Time window" value={formatWindow(task)}>
+        {dispatching && <Text variant="caption">{task.serviceMinutes} min at the door</Text>}
+      </LabelledValue>
+      {task.reference && (
+        <LabelledValue icon="pricetag-outline" label="Reference">
+          <Text selectable>{task.reference}</Text>
+        </LabelledValue>
+      )}
+      {task.load > 0 && <LabelledValue icon="cube-outline" label="Load" value={String(task.load)} />}
       {task.form && (
         <LabelledValue icon="clipboard-outline" label="Form" value={task.form.name}>
           <Text variant="caption">{describeForm(task.form)}</Text>

@@ -4,11 +4,13 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { isOpen } from '../../../../domain/tasks/statuses';
 import Button from '../../../components/ui/Button';
 import Checkbox from '../../../components/forms/Checkbox';
+import DecimalField from '../../../components/forms/DecimalField';
 import { FieldError } from '../../../components/forms/FieldFrame';
 import FormField, { submitting } from '../../../components/forms/FormField';
 import LeaveGuard from '../../../components/forms/LeaveGuard';
 import Notice from '../../../components/ui/Notice';
 import Pinned from '../../../components/ui/Pinned';
+import PlaceFields from '../../../components/places/PlaceFields';
 import Row from '../../../components/ui/Row';
 import Screen from '../../../components/frame/Screen';
 import Section from '../../../components/ui/Section';
@@ -26,7 +28,6 @@ import { goBack } from '../../../services/navigation.service';
 import { serverNow } from '../../../sync/core/clock';
 import FormChoice from './FormChoice';
 import { CostLines, StepFields, StockFields } from './LineFields';
-import PlaceFields from './PlaceFields';
 import { followingValues, readValues } from './taskForm';
 import useSaveKey from './useSaveKey';
 import useTaskSaving from './useTaskSaving';
@@ -171,8 +172,40 @@ export default function EditorForm({ title, initialValues, task }) {
                 autoComplete="off"
               />
             </FieldPair>
-            <PlaceFields form={form} onReveal={wide ? undefined : scrollTo} />
+            <PlaceFields
+              form={form}
+              onReveal={wide ? undefined : scrollTo}
+              ifApproximate="there will be no ETA and the driver navigates by the address text"
+            />
             <FormField control={control} name="instructions" label="Instructions (optional)" multiline />
+            <FormField
+              control={control}
+              name="reference"
+              label="Reference (optional)"
+              icon="pricetag-outline"
+              placeholder="Your order number"
+              autoCapitalize="none"
+              autoComplete="off"
+              autoCorrect={false}
+            />
+            <FieldPair least={130}>
+              <FormField
+                control={control}
+                name="serviceMinutes"
+                as={DecimalField}
+                label="Minutes at the door"
+                icon="timer-outline"
+                selectTextOnFocus
+              />
+              <FormField
+                control={control}
+                name="load"
+                as={DecimalField}
+                label="Load (optional)"
+                icon="cube-outline"
+                hint="In the unit of your vehicles’ capacity."
+              />
+            </FieldPair>
           </Section>
         </View>
         <View style={column}>

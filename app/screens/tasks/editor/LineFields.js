@@ -108,7 +108,10 @@ export function StepFields({ control }) {
 export function StockFields({ control }) {
   const { fields, append, remove } = useFieldArray({ control, name: 'stock' });
   const add = () =>
-    append({ sku: '', description: '', expectedQty: '1' }, { focusName: `stock.${fields.length}.sku` });
+    append(
+      { sku: '', barcode: '', description: '', expectedQty: '1' },
+      { focusName: `stock.${fields.length}.sku` },
+    );
   return (
     <Lines title="Stock" addTitle="Add item" count={fields.length} most={MAX_STOCK_LINES} onAdd={add}>
       {fields.map(({ id }, index) => {
@@ -125,7 +128,15 @@ export function StockFields({ control }) {
               <FormField {...field('sku', 'SKU')} autoCapitalize="characters" autoCorrect={false} />
               <FormField {...field('expectedQty', 'Quantity')} inputMode="numeric" selectTextOnFocus />
             </FieldPair>
-            <FormField {...field('description', 'Description')} />
+            <FieldPair least={180}>
+              <FormField {...field('description', 'Description')} />
+              <FormField
+                {...field('barcode', 'Barcode')}
+                placeholder="If it is not the SKU"
+                autoCapitalize="none"
+                autoCorrect={false}
+              />
+            </FieldPair>
           </LineCard>
         );
       })}

@@ -1,17 +1,19 @@
 // The editor's fields hold text as typed. This turns a task into such values, and values into a request.
 import { addHours } from 'date-fns/addHours';
 import { startOfHour } from 'date-fns/startOfHour';
-import { formatCoordinates, parseCoordinates } from '../../../../domain/places/coordinates';
 import { sentencesByField } from '../../../../domain/errors';
 import { amountText, hasOneCurrency, MIXED_CURRENCIES } from '../../../../domain/money';
 import { parseQuantity } from '../../../../domain/proofs/quantities';
-import { defaultDetails, taskDetailsSchema, windowProblem } from '../../../../domain/tasks/schemas';
+import {
+  DEFAULT_SERVICE_MINUTES,
+  defaultDetails,
+  taskDetailsSchema,
+  windowProblem,
+} from '../../../../domain/tasks/schemas';
 import { isDueToExpire } from '../../../../domain/tasks/transitions';
+import { placeValues, readPin } from '../../../components/places/typedAddress';
 import { readCost } from '../../../components/tasks/CostFields';
 import { NOBODY } from '../../../components/tasks/RecipientField';
-import { leftPinBehind } from './typedAddress';
-
-const NO_PIN = 'Pick a match for the address, or paste coordinates such as 53.34981, -6.26031.';
 
 export function comingWindow(now) {
   const start = addHours(startOfHour(now), 1);
@@ -23,9 +25,9 @@ export const blankValues = (now) => ({
   title: '',
   customerName: '',
   customerPhone: '',
-  address: '',
-  coordinates: '',
-  pinnedAddress: '',
+  ...placeValues(null),
+  reference: '',
+  load: null,
   ...comingWindow(now),
   recipient: NOBODY,
 });
@@ -35,10 +37,10 @@ export const valuesOf = (task) => ({
   title: task.title,
   customerName: task.customerName,
   customerPhone: task.customerPhone ?? '',
-  address: task.address,
-  coordinates: formatCoordinates(task),
-  pinnedAddress: task.address,
-  approximate: task.approximate,
+  ...placeValues(task),
+  reference: task.reference ?? '',
+  serviceMinutes: task.serviceMinutes,
+  load: task.load || null,
   windowStart: new Date(task.windowStart),
   windowEnd: new Date(task.windowEnd),
   priority: task.priority,
@@ -46,9 +48,10 @@ export const valuesOf = (task) => ({
   requiresSignature: task.requiresSignature,
   formId: task.formId,
   steps: task.steps.map(({ id, text }) => ({ id, text })),
-  stock: task.stock.map(({ id, sku, description, expectedQty }) => ({
+  stock: task.stock.map(({ id, sku, barcode, description, expectedQty }) => ({
     id,
     sku,
+    barcode: barcode ?? '',
     description,
     expectedQty: String(expectedQty),
   })),
@@ -113,12 +116,14 @@ export const expiresAtOnce = (windowEnd, now) => isDueToExpire({ status: 'assign
 
 /** Gives the task's details as `data`, and in `errors` a sentence for each field that is wrong. */
 export function readValues(values) {
-  const pin = parseCoordinates(values.coordinates);
+  const place = readPin(values);
   const window = readWindow(values);
   const typed = {
     ...values,
-    ...(pin ?? { lat: 0, lng: 0 }),
+    ...place.pin,
     ...window.times,
+    serviceMinutes: values.serviceMinutes ?? DEFAULT_SERVICE_MINUTES,
+    load: values.load ?? 0,
     steps: filledLines(values, 'steps'),
     stock: filledLines(values, 'stock').map((line) => {
       const { value, error } = parseQuantity(line.expectedQty);
@@ -134,12 +139,7 @@ export function readValues(values) {
       message,
     }));
 
-  const errors = { ...sentencesByField(issues), ...window.errors };
-  if (!pin) errors.coordinates = NO_PIN;
-  if (pin && leftPinBehind(values)) {
-    errors.address ??= `The pin is still at “${values.pinnedAddress}”. Pick a match, or keep the pin.`;
-  }
-
+  const errors = { ...place.errors, ...sentencesByField(issues), ...window.errors };
   for (const { row, error } of typed.stock) if (error) errors[`stock.${row}.expectedQty`] = error;
   for (const cost of typed.costs) {
     if (cost.error) errors[`costs.${cost.row}.amount`] = cost.error;
