@@ -1,11 +1,11 @@
 /** A driver is a white capsule with a van on it, and a task is always a pin, so neither is taken for the other. */
-export const CAPSULE = { width: 52, height: 26 };
+export const CAPSULE = { width: 46, height: 22 };
 
 /** How far sideways the heading's arrow is moved, so that it stays on the capsule's edge. */
 export const arrowShift = (headingDeg) =>
   ((CAPSULE.width - CAPSULE.height) / 2) * Math.sin((headingDeg * Math.PI) / 180);
 
-/** Tasks outside the selected round step back this far. */
+/** Tasks and drivers outside the selected round step back this far. */
 export const FADED = 0.5;
 
 export const lineWidthOf = ({ width, dashed }) => width ?? (dashed ? 3 : 4);

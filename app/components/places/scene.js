@@ -85,7 +85,7 @@ export function createScene() {
       route = { lines, stops };
       changed();
     },
-    /** Takes what `drawRounds` gives. With `fadesPins` the other tasks step back. */
+    /** Takes what `drawRounds` gives. With `fadesOthers` the other tasks and drivers step back. */
     setRounds({ numbered, ...rest }) {
       layers.numbered.set(numbered, { onlyMoved: false });
       rounds = rest;
@@ -123,15 +123,14 @@ export function createScene() {
         if (now < glide.endsAt) redrawInMs = 0;
         return Object.assign(driver, placeAlong(glide, now));
       };
-      const fading = (pin) => Object.assign(pin, { faded: rounds.fadesPins && !pin.ticked });
+      const fading = (item) => Object.assign(item, { faded: rounds.fadesOthers && !item.ticked });
       const items = [
         ...pins.lone.sort(northFirst).map(fading),
         ...clearOfDrivers(pins.clusters, drivers.clusters, zoom).map(fading),
         ...rounds.depots.map((depot) => ({ ...depot, kind: 'depot' })),
-        ...[...numbered.lone, ...numbered.clusters].sort(northFirst),
         ...route.stops.map((stop) => ({ ...stop, kind: 'stop' })),
-        ...drivers.clusters,
-        ...drivers.lone.map(gliding),
+        ...[...drivers.clusters, ...drivers.lone.map(gliding)].map(fading),
+        ...[...numbered.lone, ...numbered.clusters].sort(northFirst),
         ...pins.selected,
         ...numbered.selected,
         ...drivers.selected.map(gliding),

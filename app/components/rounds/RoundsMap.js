@@ -42,7 +42,10 @@ export default function RoundsMap({ rounds, selectedId, selectedStopId, here, on
       color: round.color ?? roundColor(index),
       here,
     }));
-    scene.setRounds({ ...drawRounds(colored, roads, focused?.id), fadesPins: Boolean(focused) });
+    scene.setRounds({
+      ...drawRounds(colored, roads, focused?.id),
+      fadesOthers: Boolean(focused) && rounds.length > 1,
+    });
     scene.setPins(rounds.flatMap((round) => (round === focused ? [] : round.stops.map(pinOf))));
     scene.setDrivers(here ? [markerAt(here)] : [], performance.now());
     scene.select(selectedStopId, null);

@@ -117,6 +117,5 @@ export function drawRounds(rounds, roads, focusId) {
   };
 }
 
-/** What a map must show to hold the whole of a round. */
-export const placesOf = ({ start, end, stops }) =>
-  [start, ...stops, end].filter(Boolean).map(({ lat, lng }) => ({ lat, lng }));
+/** What a map opens on. A distant depot would leave the numbers too close together to read. */
+export const placesOf = ({ stops }) => stops.map(({ lat, lng }) => ({ lat, lng }));

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
+import useHandler from './useHandler';
 
 // A browser hides what is being dragged until the drop.
 let carried = null;
@@ -11,7 +12,7 @@ export default function useDragging({ carries, spotAt, onDrop }) {
   const [element, ref] = useState(null);
   const [spot, setSpot] = useState(null);
 
-  const follow = useEffectEvent((event) => {
+  const follow = useHandler((event) => {
     const { type, target, dataTransfer, clientX, clientY } = event;
     if (type === 'dragstart' && target === element) {
       carried = carries;
@@ -32,10 +33,10 @@ export default function useDragging({ carries, spotAt, onDrop }) {
   useEffect(() => {
     const listening = new AbortController();
     element?.setAttribute('draggable', draggable);
-    for (const type of ['dragstart', 'dragover', 'dragleave', 'drop'])
-      element?.addEventListener(type, (event) => follow(event), { signal: listening.signal });
+    for (const type of ['dragstart', 'dragenter', 'dragover', 'dragleave', 'drop'])
+      element?.addEventListener(type, follow, { signal: listening.signal });
     return () => listening.abort();
-  }, [element, draggable]);
+  }, [element, draggable, follow]);
 
   return { ref, spot };
 }

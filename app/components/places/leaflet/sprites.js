@@ -59,11 +59,11 @@ function driver({ color, initials, stale, selected }) {
     if (selected) pen.scale(SELECTED_SCALE, SELECTED_SCALE);
     const [ground, ink] = stale ? [palette.cluster, palette.paper] : [palette.paper, palette.ink];
     box(pen, 0, CAPSULE);
-    finish(pen, ground, palette.ink, 5);
+    finish(pen, ground, palette.ink, 4.5);
     if (stale) pen.setLineDash([4, 3]);
     finish(pen, ground, color, stale ? 2 : 3);
-    icon(pen, 'car', 15, ink, -12);
-    write(pen, initials, canvasFont(11), ink, 8);
+    icon(pen, 'car', 13, ink, -11);
+    write(pen, initials, canvasFont(10.5), ink, 7);
   });
 }
 

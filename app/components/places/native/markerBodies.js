@@ -39,7 +39,7 @@ function Driver({ item }) {
           { borderColor: item.color },
         ]}
       >
-        <Icon name="car" size={15} color={ink} />
+        <Icon name="car" size={13} color={ink} />
         <Caption color={ink}>{item.initials}</Caption>
       </View>
     </View>
@@ -129,14 +129,16 @@ const styles = StyleSheet.create({
   arrow: { ...triangle(9), borderBottomWidth: 16 },
   capsule: {
     ...centred,
-    ...CAPSULE,
+    minWidth: CAPSULE.width,
+    minHeight: CAPSULE.height + 2,
+    paddingHorizontal: 3,
     flexDirection: 'row',
     gap: 2,
     borderRadius: radii.round,
     borderWidth: 3,
     backgroundColor: palette.paper,
   },
-  selectedCapsule: { width: CAPSULE.width + 8, height: CAPSULE.height + 8 },
+  selectedCapsule: { minWidth: CAPSULE.width + 10, minHeight: CAPSULE.height + 10 },
   stale: { backgroundColor: palette.cluster, borderWidth: 2, borderStyle: 'dashed' },
   driverCluster: { ...centred, width: 44, height: 44, borderRadius: 22, backgroundColor: palette.paper },
   standing: { height: PIN_HEIGHT, alignItems: 'center', justifyContent: 'flex-end', paddingHorizontal: 5 },

@@ -25,7 +25,7 @@ const layoutOfLine = (_lines, index) => ({ index, length: SHAPE.line, offset: in
  *
  * line: `{id, name, note?, summary?, tone?, rounds, stops}`; at least one has a round or a stop
  * round: `{id, color, startMs, endMs, overrunMs?, draft?}`
- * stop: `{id, roundId?, number?, title, status, fromMs, toMs, plannedMs?, late?, unsure?, movable?}`
+ * stop: `{id, roundId?, number?, title, status, fromMs, toMs, plan?: {fromMs, toMs}, late?, unsure?, movable?}`
  * `onMoveStop(stop, {lineId, roundId?, beforeId?})` hears of a drop. With no `mostHeight` it fills its parent.
  */
 export default function Timeline({ lines, earliestMs, nowMs, zoom = 1, mostHeight, onPressLine, ...track }) {

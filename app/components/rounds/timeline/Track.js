@@ -1,43 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
-import { isBehind } from '../../../../domain/tracking/progress.js';
 import { colors } from '../../../constants/theme';
 import { formatClock } from '../../tasks/formatting';
 import Touchable from '../../ui/Touchable';
 import useDragging from '../../ui/useDragging';
+import PlanLane from './PlanLane';
 import StopBlock from './StopBlock';
 import { blocksOf, landingAt } from './timeScale';
 
-const PLAN_Y = 3.5;
-const UNDER_BLOCKS = 3;
-
-const hasSlipped = ({ fromMs, plannedMs }) => isBehind({ behindMinutes: (fromMs - plannedMs) / 60_000 });
-
-/** The hours, each round's plan, and a thread from where each stop was planned to where it stands. */
-function Plan({ rounds, blocks, scale: { width, hours, xOf }, height, blockTop }) {
-  const planned = blocks.filter(({ plannedMs }) => plannedMs);
-  const bar = (fromMs, toMs) => `M${xOf(fromMs)} ${PLAN_Y}H${xOf(toMs)}`;
-  const threads = (some) =>
-    some.map(({ plannedMs, left }) => `M${xOf(plannedMs) + 1} ${PLAN_Y}L${left + 1} ${blockTop}`).join('');
-  const overruns = rounds.map(({ endMs, overrunMs }) => (overrunMs ? bar(endMs, endMs + overrunMs) : ''));
-  return (
-    <Svg width={width} height={height} style={styles.drawn}>
-      <Path d={hours.map((ms) => `M${xOf(ms)} 0V${height}`).join('')} stroke={colors.disc} />
-      <Path d={threads(planned.filter((block) => !hasSlipped(block)))} stroke={colors.label} />
-      <Path d={threads(planned.filter(hasSlipped))} stroke={colors.danger} />
-      {rounds.map(({ id, color, startMs, endMs, draft }) => (
-        <Path
-          key={id}
-          d={bar(startMs, endMs)}
-          stroke={color}
-          strokeWidth={3}
-          strokeDasharray={draft ? '5 3' : undefined}
-        />
-      ))}
-      <Path d={overruns.join('')} stroke={colors.danger} strokeWidth={3} />
-    </Svg>
-  );
-}
+const UNDER_BLOCKS = 4;
 
 /** One driver's part of the timeline. */
 export default function Track(props) {
@@ -53,7 +23,7 @@ export default function Track(props) {
 
   return (
     <View ref={ref} testID={`track of ${line.name}`} style={[styles.track, { width: scale.width }]}>
-      <Plan {...{ rounds, blocks, scale, blockTop }} height={shape.line} />
+      <PlanLane {...{ rounds, blocks, scale, blockTop }} height={shape.line} />
       {rounds.map(({ id, startMs, endMs, overrunMs = 0, draft }) => (
         <Touchable
           key={id}

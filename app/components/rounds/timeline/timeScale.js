@@ -2,7 +2,7 @@ import { startOfHour } from 'date-fns/startOfHour';
 
 const HOUR_MS = 3_600_000;
 const SPAN_MS = { least: 4 * HOUR_MS, most: 36 * HOUR_MS };
-const MARGIN_MS = HOUR_MS / 6;
+const MARGIN_MS = HOUR_MS / 3;
 const NARROWEST_BLOCK = 4;
 
 const timesOf = ({ rounds, stops }) => [

@@ -17,6 +17,7 @@ import { useShownRounds } from './shownRounds';
 import { noteSkipped } from './skippedStops';
 import { suggestedStart } from './suggestedStart';
 import useOpenRound from './useOpenRound';
+import { announceMove } from './useRoundActions';
 
 const KINDS = [
   { value: 'new', label: 'New round' },
@@ -57,12 +58,13 @@ export default function AddToRoundSheet({ tasks: ticked, board, leaving, onClose
     });
 
   async function submit() {
-    const { round } = noteSkipped(await (target ? append() : create()));
+    const result = noteSkipped(await (target ? append() : create()));
     setTicked(
       tasks.map(({ id }) => id),
       false,
     );
-    openRound(round.id);
+    if (leaving && target) announceMove(tasks[0], target, result);
+    else openRound(result.round.id);
   }
 
   return (

@@ -33,7 +33,7 @@ export default function EndRow({ round, which, onPress }) {
         </Text>
       </View>
       <View style={roundRowStyles.trailing}>
-        <Icon name="pencil" size={14} color={colors.label} />
+        <Icon name="create-outline" size={16} color={colors.label} />
       </View>
     </Touchable>
   );

@@ -21,7 +21,7 @@ function Overview({ round }) {
     <>
       <RoundHeading round={round} />
       {round.stops.length > 0 && (
-        <RoundsMap rounds={rounds} here={here} height={200} onPressStop={openTask} />
+        <RoundsMap rounds={rounds} here={here} height={240} onPressStop={openTask} />
       )}
     </>
   );

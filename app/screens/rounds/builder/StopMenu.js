@@ -26,8 +26,8 @@ export default function StopMenu({ round, stop, onMoveAway, onClose }) {
     <Sheet title={`${stop.number}. ${stop.title}`} onClose={onClose}>
       {stop.movable && places.length > 1 && (
         <View>
-          <Text variant="label">Make it stop</Text>
-          <ChipRow label="Make it stop">
+          <Text variant="label">Place in the round</Text>
+          <ChipRow label="Place in the round">
             {places.map((place) => (
               <Chip
                 key={place.number}

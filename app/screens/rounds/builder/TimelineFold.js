@@ -39,14 +39,14 @@ export default function TimelineFold({ board }) {
           <>
             <IconButton
               dense
-              icon="contract-outline"
+              icon="remove"
               label="Show more hours"
               disabled={zoom === 1}
               onPress={() => setZoom(zoom / 2)}
             />
             <IconButton
               dense
-              icon="expand-outline"
+              icon="add"
               label="Show fewer hours"
               disabled={zoom === MOST_ZOOM}
               onPress={() => setZoom(zoom * 2)}

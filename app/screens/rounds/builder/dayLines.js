@@ -10,14 +10,18 @@ const MINUTE_MS = 60_000;
 /** A stop with no estimate stands where it was planned, but no sooner than now or than the stop before it ends. */
 function placeStops(stops, { estimates, nowMs, isToday }) {
   let freeMs = isToday ? nowMs : -Infinity;
-  return stops.map((stop) => {
-    const { source, fromMs, toMs, lateMs } = timesOf(stop, estimates, nowMs);
+  return stops.map((stop, index) => {
+    const { source, lateMs, ...times } = timesOf(stop, estimates, nowMs);
     const unsure = source === 'plan';
-    const pushedMs =
-      unsure && isOpen(stop) ? Math.max(0, freeMs + (stop.leg?.minutes ?? 0) * MINUTE_MS - fromMs) : 0;
-    if (isOpen(stop)) freeMs = Math.max(freeMs, toMs + pushedMs);
-    const plannedMs = stop.beginAt && Date.parse(stop.beginAt);
-    return { ...stop, fromMs: fromMs + pushedMs, toMs: toMs + pushedMs, plannedMs, late: lateMs > 0, unsure };
+    const soonestMs = freeMs + (stop.leg?.minutes ?? 0) * MINUTE_MS;
+    const pushedMs = unsure && isOpen(stop) ? Math.max(0, soonestMs - times.fromMs) : 0;
+    const toMs = times.toMs + pushedMs;
+    if (isOpen(stop)) freeMs = Math.max(freeMs, toMs);
+    // Two doors in one street are arrived at together, and served in turn.
+    const turnMs = Date.parse(stops[index - 1]?.finishedAt);
+    const fromMs = Math.max(times.fromMs + pushedMs, turnMs < toMs ? turnMs : -Infinity);
+    const plan = stop.beginAt && { fromMs: Date.parse(stop.beginAt), toMs: Date.parse(stop.leaveAt) };
+    return { ...stop, fromMs, toMs, plan, late: lateMs > 0, unsure };
   });
 }
 

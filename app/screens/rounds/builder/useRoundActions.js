@@ -12,8 +12,8 @@ function positionBefore(round, taskId, beforeId) {
   return others.includes(beforeId) ? others.indexOf(beforeId) : others.length;
 }
 
-// The round that a stop went to is not the one on show, so its new totals are said.
-function announceMove(stop, to, { round, skipped }) {
+/** The round that a stop went to is not the one on show, so its new totals are said. */
+export function announceMove(stop, to, { round, skipped }) {
   if (skipped.length > 0)
     return showToast(skipped[0].message, { tone: 'warning', title: `“${stop.title}” was not moved` });
   const missed = missedWords(round);

@@ -31,6 +31,6 @@ export function useRoundsOnMap(scene, board, focused) {
   const roads = useRoadsAlong(rounds.map(tourOf));
   const focusId = focused?.id;
   useEffect(() => {
-    scene.setRounds({ ...drawRounds(rounds, roads, focusId), fadesPins: Boolean(focusId) });
+    scene.setRounds({ ...drawRounds(rounds, roads, focusId), fadesOthers: Boolean(focusId) });
   }, [scene, rounds, roads, focusId]);
 }

@@ -202,9 +202,7 @@ export default function LiveMap({ board, style, children }) {
         }}
         onPress={onPress}
       />
-      {drawing && (
-        <AreaPicker camera={camera} size={size} hint="Draw round the tasks to tick." onPick={tickWithin} />
-      )}
+      {drawing && <AreaPicker camera={camera} size={size} hint="Draw round tasks" onPick={tickWithin} />}
       <MapButtons camera={camera}>
         <IconButton variant="circled" icon="scan-outline" label="Fit all" onPress={requestFit} />
         <IconButton
