@@ -1,5 +1,6 @@
-import { fireEvent, renderHook, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen, waitFor, within } from '@testing-library/react-native';
 import Constants from 'expo-constants';
+import { tray } from 'expo-notifications';
 import fc from 'fast-check';
 import { Linking, Platform } from 'react-native';
 import { cameraMoves } from 'react-native-maps';
@@ -17,6 +18,7 @@ import { glideTo, placeAlong } from '../components/places/glide';
 import { createScene } from '../components/places/scene';
 import { useMapCamera } from '../components/places/useMapCamera';
 import { inHeldOrder } from '../components/table/steadyOrder';
+import { foldEvents } from '../screens/tracking/board/activityLines';
 import { taskOutlook } from '../screens/tracking/board/liveText';
 import { prepareReplay, statusesAt } from '../screens/tracking/trail/replay';
 import { selectDriver, setMapCentre } from '../stores/board';
@@ -330,6 +332,39 @@ describe('on generated input', () => {
       for (const row of shown) expect(row.gone ?? items.includes(row)).toBe(true);
     });
   });
+});
+
+test('an exception is announced, opens from its notification, and is acknowledged only with a signal', async () => {
+  const { firm, driver, task } = await firmAtWork();
+  await launchApp(firm.admin);
+  await screen.findByText(/^0 of 1 done, finishing about/);
+  await driver.act(task, 'start');
+  await driver.act(task, 'fail', { reason: 'refused' });
+  await waitFor(() => expect(tray.shown.map(({ content }) => content.title)).toEqual(['Stop failed']));
+  await act(async () => tray.tap(tray.shown[0]));
+  await screen.findByRole('button', { name: 'Send again' });
+
+  await setOnline(false);
+  await press('button', /^Acknowledge: Stop failed/);
+  await screen.findByText('Not acknowledged');
+  await setOnline(true);
+  await press('button', /^Acknowledge: Stop failed/);
+  await screen.findByText('1 exception not yet over');
+});
+
+test('Activity folds each round where its latest event is, and only a long run of one action', () => {
+  const run = (length, type, roundId) =>
+    Array.from({ length }, (_, index) => ({
+      id: type + index,
+      taskId: type + index,
+      type,
+      roundId,
+      at: new Date(0).toISOString(),
+    }));
+  const lines = foldEvents(
+    [run(1, 'started', 'a'), run(2, 'edited'), run(3, 'accepted', 'a'), run(9, 'created')].flat(),
+  );
+  expect(lines.map(({ id, events }) => events?.length ?? id)).toEqual([4, 'edited0', 'edited1', 9]);
 });
 
 test('a map that was hidden while its streets were imported goes to them, once, when it is back', async () => {

@@ -61,7 +61,7 @@ export default function DriverGroupHead({ group, board, brief }) {
         {...(driver && { onPress: open })}
         style={[rowStyles.fills, wide ? styles.inLine : styles.stacked]}
       >
-        <Text variant="strong" numberOfLines={1} style={wide && styles.name}>
+        <Text variant="strong" numberOfLines={1} style={wide && (brief ? styles.yields : styles.name)}>
           {heading}
         </Text>
         {draft ? (
@@ -72,8 +72,7 @@ export default function DriverGroupHead({ group, board, brief }) {
           <ProgressLine
             driverId={board.day.isToday ? driverId : null}
             fallback={countStops(daysTasks)}
-            brief={brief}
-            {...words}
+            {...(brief ? { brief, style: styles.whole } : words)}
           />
         )}
       </Who>
@@ -105,4 +104,6 @@ const styles = StyleSheet.create({
     gap: space.xs,
   },
   name: { maxWidth: '60%' },
+  yields: { flexShrink: 1, maxWidth: '60%' },
+  whole: { flexShrink: 0 },
 });
