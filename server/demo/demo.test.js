@@ -26,7 +26,7 @@ test('the demo offers a working sign-in for each role, and a fleet that has move
   const dispatcher = clientFor(demo.url, people[0]);
   const located = (await dispatcher.get('/positions')).items.filter((row) => row.at);
   assert.ok(located.length >= 10, `${located.length} drivers are on the map`);
-  const [delivered] = (await dispatcher.get('/tasks?status=completed')).items;
+  const delivered = (await dispatcher.get('/tasks?status=completed')).items.find(({ form }) => form);
   assert.equal((await dispatcher.get(`/tasks/${delivered.id}/pods`)).items[0].state, 'accepted');
   const rounds = (await dispatcher.get('/rounds')).items;
   const underWay = rounds.filter(({ stops }) => stops[0].state !== 'open' && stops.at(-1).state === 'open');
