@@ -11,6 +11,9 @@ export const at = (minutes) => new Date(msAt(minutes)).toISOString();
 export const minutesOf = (time) => time && Math.round((Date.parse(time) - START) / 6000) / 10;
 export const km = (distance) => moved(DEPOT, distance * 1000);
 
+// The organisation's own depot, which no round here starts from.
+const OTHER_YARD = km(-5);
+
 const byRoad = ({ from, to }) => ({ basis: 'roads', minutes: distanceKm(from, to) });
 
 export const stop = (id, distance, more) => ({
@@ -72,7 +75,10 @@ export const standing = (distance, from, to) =>
 /** The estimate at minute `now` of a driver who is `where` km out; with none, they have no position row. */
 export function estimateAt(now, where, { tasks, rounds = [], row: changes, log, legOf = byRoad }) {
   const row = where === null ? undefined : { ...km(where), at: at(now), sharing: true, ...changes };
-  const day = { ...driversDay({ driverId: 'ann', tasks, rounds, row, timeZone: 'UTC' }, msAt(now)), log };
+  const day = {
+    ...driversDay({ driverId: 'ann', tasks, rounds, row, timeZone: 'UTC', depot: OTHER_YARD }, msAt(now)),
+    log,
+  };
   const estimate = estimateDay(day, callsOf(day), { legOf, hasRoads: () => true });
   const etas = estimate.items.map(({ taskId, eta }) => `${taskId} ${minutesOf(eta)}`);
   return { day, ...estimate, etas };

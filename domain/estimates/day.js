@@ -16,7 +16,7 @@ export const isCurrentRound = ({ startAt, endAt }, nowMs) =>
  * the open `stops` in their order, those `visited` as they were finished, and tasks that could be done today but
  * are `putOff` to a later day's round. Offers to groups make a day whose `driverId` is null.
  */
-export function driversDay({ driverId, tasks, rounds, row, timeZone }, nowMs) {
+export function driversDay({ driverId, tasks, rounds, row, timeZone, depot }, nowMs) {
   const placeOf = sentRoundsOf(rounds);
   const roundOf = (task) => placeOf(task)?.round;
   const today = dayIn(timeZone, nowMs);
@@ -33,6 +33,7 @@ export function driversDay({ driverId, tasks, rounds, row, timeZone }, nowMs) {
   return {
     driverId,
     row,
+    depot,
     nowMs,
     roundOf,
     isByToday,

@@ -84,10 +84,10 @@ function ofSilence(day, { stands }) {
   return aboutDriver('silent', day, row.at, silenceReason(row, nowMs));
 }
 
-function isAwayFromWork({ row, stops, visited, roundOf }) {
+function isAwayFromWork({ row, depot, stops, visited, roundOf }) {
   if (stops.some((task) => isStarted(task) && task.approximate)) return false;
   const ends = stops.flatMap((task) => [roundOf(task)?.start, roundOf(task)?.end]);
-  return ![...stops, ...visited, ...new Set(ends)].some((place) => place && isNearby(place, row));
+  return ![depot, ...stops, ...visited, ...new Set(ends)].some((place) => place && isNearby(place, row));
 }
 
 const mayHaveStopped = (day, stands) =>

@@ -60,7 +60,7 @@ test('a long stop counts away from stops and the depot, with no window to wait f
     });
   assert.deepEqual(stopped(15, 14), []);
   assert.deepEqual(stopped(15, 15), ['stopped']);
-  for (const where of [0.2, 10.2, 19.8]) assert.deepEqual(stopped(where, 30), []);
+  for (const where of [-5, 0.2, 10.2, 19.8]) assert.deepEqual(stopped(where, 30), []);
   for (const next of [{ windowStart: at(90) }, { approximate: true }])
     assert.deepEqual(stopped(15, 30, next), []);
 });

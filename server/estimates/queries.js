@@ -4,6 +4,7 @@ import { LOG_SPAN_MS } from '../../domain/estimates/movements.js';
 import { ACTIVE_STATUSES } from '../../domain/tasks/statuses.js';
 import { MAX_AHEAD_MS } from '../../domain/tracking/fix.js';
 import { VISITED_STATUSES } from '../../domain/tracking/progress.js';
+import { orgRow, toOrg } from '../accounts/orgs.js';
 import { HOUR, toMs } from '../clock.js';
 import { idList } from '../db/bulk.js';
 import { toRound } from '../rounds/rows.js';
@@ -24,11 +25,7 @@ export async function everyDriverId(db, orgId) {
 /** The `driversDay` of each of these drivers, given the position `rows` of those who have one. */
 export async function readDays(db, { orgId, driverIds, rows, now }) {
   const ids = idList(db, JSON.stringify(driverIds));
-  const { timeZone } = await db
-    .selectFrom('orgs')
-    .select('timeZone')
-    .where('id', '=', orgId)
-    .executeTakeFirst();
+  const { timeZone, depot } = toOrg(await orgRow(db, orgId));
   const nearTasks = (statuses, ...whose) =>
     tasksWithStatus(db, statuses)
       .where(...whose)
@@ -61,7 +58,7 @@ export async function readDays(db, { orgId, driverIds, rows, now }) {
       .map((task) => [`${task.id} ${task.attempt} ${task.assigneeId}`, task]),
   );
   const work = new Map(
-    driverIds.map((driverId) => [driverId, { driverId, timeZone, tasks: [], rounds: [] }]),
+    driverIds.map((driverId) => [driverId, { driverId, timeZone, depot, tasks: [], rounds: [] }]),
   );
   for (const task of attempts.values()) work.get(task.assigneeId)?.tasks.push(task);
   for (const round of rounds) work.get(round.driverId).rounds.push(round);

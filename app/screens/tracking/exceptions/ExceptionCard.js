@@ -69,7 +69,7 @@ export default function ExceptionCard({ exception, over, current, onOpen, onMend
       {!waiting && (
         <Text variant="caption">
           {over
-            ? 'No longer a problem'
+            ? 'No longer current'
             : `Acknowledged by ${acknowledgedByName}, ${momentWords(acknowledgedAt)}`}
         </Text>
       )}
