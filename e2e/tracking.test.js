@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { openActivity } from './support/board.js';
 import { assertAccessible, button, eventually, moveTo, sees, seesNo } from './support/browser.js';
 import { installMovableClock, passTime } from './support/clock.js';
 import { DEPOT, north } from './support/firm.js';
@@ -117,6 +118,8 @@ test('an arrival in a dead zone is dated from when it happened, and ends the lat
   const { at } = (await trail()).items.at(-36);
   await sees(desk, new RegExp(`^On site since .*${at.slice(11, 16)}$`));
   await seesNo(desk, /^Late by/);
+  await openActivity(desk);
+  await sees(desk, 'Alex Wheeler arrived');
   assert.equal(await desk.getByText('Alex Wheeler arrived').count(), 1);
   assert.equal((await firm.admin.get(`/tasks/${task.id}`)).arrivedAt, at);
 });
