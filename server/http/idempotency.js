@@ -78,6 +78,8 @@ export function addIdempotency(app) {
         job(trx, items.slice(start, start + size), { id, done: start + size >= items.length });
       const remembered = async (trx) =>
         JSON.parse((await once(trx, { ...key, id: `${key.id} ${start}` }, part, this)).reply);
+      // Writes that waited for the last part commit now, and not together with the next.
+      if (start > 0) await app.write(() => {});
       results.push(...(await app.write(key ? remembered : part)));
     }
     return results;

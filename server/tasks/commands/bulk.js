@@ -17,12 +17,13 @@ function assertNotLongOverdue(trx, window) {
   if (isLongOverdue(window, trx.now())) throw new Refusal(SKIPS.overdue.code, SKIPS.overdue.message);
 }
 
-/** The same times on the wall clock. A start in the hour that summer time skips could pass its end. */
-function windowAfter(task, days, zone) {
-  const [start, end] = [task.windowStart, task.windowEnd].map((time) =>
-    DateTime.fromISO(time, { zone }).plus({ days }).toMillis(),
-  );
-  return { windowStart: toIso(start), windowEnd: toIso(Math.max(start, end)) };
+/** Gives a function from a time to the same one on the wall clock, days later. Zones are slow, and windows repeat. */
+function moverBy(days, zone) {
+  const moved = new Map();
+  return (time) => {
+    if (!moved.has(time)) moved.set(time, DateTime.fromISO(time, { zone, locale: 'en' }).plus({ days }));
+    return moved.get(time);
+  };
 }
 
 /** Each gives what to do to one task, which refuses before it writes. */
@@ -45,15 +46,15 @@ const ACTIONS = {
 
   async move(trx, actor, { days }) {
     const { timeZone } = await orgRow(trx, actor.orgId);
+    const later = moverBy(days, timeZone);
     return async (task, news) => {
-      const window = windowAfter(task, days, timeZone);
+      const [start, end] = [task.windowStart, task.windowEnd].map(later);
+      // A start in the hour that summer time skips could pass its end.
+      const window = { windowStart: toIso(start.toMillis()), windowEnd: toIso(Math.max(start, end)) };
       if (isOpen(task)) assertNotLongOverdue(trx, window);
       const edits = [];
       await editLocked(trx, actor, task, { ...window, ...OUT_OF_ROUNDS }, edits);
-      const day = DateTime.fromISO(window.windowStart, { zone: timeZone, locale: 'en' }).toFormat(
-        'cccc d LLLL',
-      );
-      news.push(...edits.map((edit) => ({ ...edit, kind: 'moved', detail: day })));
+      news.push(...edits.map((edit) => ({ ...edit, kind: 'moved', detail: start.toFormat('cccc d LLLL') })));
     };
   },
 };

@@ -188,7 +188,7 @@ export default function EditorForm({ title, initialValues, task }) {
               autoComplete="off"
               autoCorrect={false}
             />
-            <FieldPair least={130}>
+            <FieldPair least={160}>
               <FormField
                 control={control}
                 name="serviceMinutes"
