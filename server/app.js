@@ -31,6 +31,7 @@ import { loggerOptions } from './http/logging.js';
 import { addThrottles } from './http/throttle.js';
 import { SocketUpgradesOnly } from './http/upgrades.js';
 import { addRequestChecks, ZOD_SCHEMAS } from './http/validation.js';
+import importRoutes from './imports/routes.js';
 import { createJobs } from './jobs/runner.js';
 import mediaRoutes from './media/routes.js';
 import messageRoutes from './messages/routes.js';
@@ -72,6 +73,7 @@ const FEATURES = [
   mapRoutes,
   roadRoutes,
   estimateRoutes,
+  importRoutes,
   planningRoutes,
   exceptionRoutes,
   browserApp,

@@ -1,8 +1,13 @@
 export const MAX_ROWS = 20_000;
+export const TOO_MANY_ROWS =
+  'The file has more than 20,000 rows. Split it, or leave out the sheets that hold no orders.';
 export const MAX_COLUMNS = 1000;
 export const MAX_FILE_BYTES = 20 * 1024 * 1024;
 export const FILE_TOO_LARGE = 'The file is larger than 20 MB. Split it, or save only the orders as CSV.';
 export const FILE_EXTENSIONS = ['.csv', '.tsv', '.txt', '.xlsx', '.xls', '.ods'];
+
+/** The column that a download of the rows left behind adds. */
+export const PROBLEM_HEADER = 'Import problem';
 
 export const ROW_STATE_LABELS = { ready: 'Ready', check: 'To check', error: 'Wrong', skipped: 'Skipped' };
 export const ROW_STATES = Object.keys(ROW_STATE_LABELS);

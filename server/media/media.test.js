@@ -62,7 +62,7 @@ onBothDatabases('media', (server) => {
       ['unsupported_media', formWith(photo.subarray(0, -9)), /truncated/],
       ['unsupported_media', { file: 'photo' }, /multipart/],
       ['validation', formWith(photo, { field: 'image' }), /“file”/],
-      ['validation', twice, /one image/],
+      ['validation', twice, /one file/],
       ['validation', new FormData(), /“file”/],
       ['too_large', formWith(Buffer.concat([photo], MAX_BYTES + 1)), /15 MB/],
       ['too_large', formWith(Buffer.concat([photo], MAX_BYTES + 1e6)), /15 MB/],

@@ -1,4 +1,3 @@
-import multipart from '@fastify/multipart';
 import { z } from 'zod';
 import { Refusal } from '../../domain/errors.js';
 import { choice } from '../../domain/fields.js';
@@ -8,7 +7,7 @@ import { found } from '../http/errors.js';
 import { readableUpload } from './attachments.js';
 import { createFileStore } from './files.js';
 import { MAX_BYTES, thumbnailOf } from './intake.js';
-import { withUploadedBytes } from './uploadForm.js';
+import { acceptUploads } from './uploadForm.js';
 import { storeUpload, sweepUploads } from './uploads.js';
 
 /** The form has no JSON body to validate, so it is described for the OpenAPI document alone. */
@@ -36,9 +35,9 @@ export default async function mediaRoutes(app) {
   const wholeThumbnail = async (upload, reply) =>
     (await files.readThumb(upload)) ?? thumbnailOf(await wholeImage(upload, reply), callerOf(reply));
 
-  await app.register(multipart, {
-    isPartAFile: (field) => field === 'file',
-    limits: { fileSize: MAX_BYTES, files: 1, parts: 20, fieldSize: 1024 },
+  const withUploadedBytes = await acceptUploads(app, {
+    maxBytes: MAX_BYTES,
+    ifLarger: 'The file is larger than 15 MB.',
   });
 
   app.post(
@@ -49,7 +48,7 @@ export default async function mediaRoutes(app) {
     },
     async (request, reply) => {
       const caller = callerOf(reply);
-      const key = await withUploadedBytes(request, files, caller, (bytes) =>
+      const key = await withUploadedBytes(request, caller, (bytes) =>
         storeUpload(app, files, request.user, bytes, caller),
       );
       return reply.code(201).send({ key });

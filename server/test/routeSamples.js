@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR, toIso } from '../clock.js';
+import { commit, imported } from '../imports/imports.fixture.js';
 import { planned } from '../planning/plans.fixture.js';
 import { PASSWORD, taskDetails } from './fixtures.js';
 import { formWith, newPhoto, proofOf, upload } from './proofFixtures.js';
@@ -58,6 +59,18 @@ async function newPlan(world) {
 const onPlan = async (world) => ({
   params: { id: (world.planId ??= (await planned(world.admin, await newPlan(world))).id) },
 });
+const newImport = () => ({
+  rows: [
+    ['Reference', 'Coordinates', 'Date', 'Window', 'Quantity'],
+    [unique(), '53.3, -6.2', 'today', '9-12', 2],
+  ],
+});
+const onImport =
+  (body) =>
+  async ({ admin }) => ({
+    params: { id: (await imported(admin, newImport())).id, line: 2 },
+    body,
+  });
 const ofPodsTask = ({ pod }) => ({ params: { id: pod.taskId }, query: { limit: 5 } });
 const page = () => ({ query: { limit: 5, cursor: '' } });
 const filters = (world) => ({
@@ -274,6 +287,35 @@ export const ROUTES = {
     },
   ],
   'GET /rounds/:id/best-order': [DISPATCH, onRound('sent')],
+  'POST /imports': [ANY_DISPATCH, () => ({ body: { ...newImport(), date: '2030-01-31', name: 'Pasted' } })],
+  'GET /imports': [ANY_DISPATCH, () => ({ query: { ...page().query, needsAction: true } })],
+  'GET /imports/:id': [DISPATCH, onImport()],
+  'PATCH /imports/:id': [DISPATCH, onImport({ date: '2030-01-31', dateOrder: 'dmy', headerLine: 1 })],
+  'DELETE /imports/:id': [DISPATCH, onImport()],
+  'GET /imports/:id/rows': [
+    DISPATCH,
+    async (world) => ({
+      ...(await onImport()(world)),
+      query: { ...page().query, state: 'ready', outcome: '' },
+    }),
+  ],
+  'PATCH /imports/:id/rows/:line': [
+    DISPATCH,
+    onImport({
+      cells: [{ field: 'window', value: '8h-10h' }],
+      pin: { lat: 53.3, lng: -6.3 },
+      confirmed: true,
+    }),
+  ],
+  'POST /imports/:id/confirm': [DISPATCH, onImport({ lines: [2] })],
+  'POST /imports/:id/skip': [DISPATCH, onImport({ lines: [2] })],
+  'POST /imports/:id/commit': [DISPATCH, onImport()],
+  'POST /imports/:id/undo': [
+    DISPATCH,
+    async ({ admin }) => ({ params: { id: (await commit(admin, await imported(admin, newImport()))).id } }),
+  ],
+  'GET /exports/imports/:id': [DISPATCH, onImport()],
+  'GET /exports/import-template': [ANY_DISPATCH],
   'GET /plans/setup': [ANY_DISPATCH, () => ({ query: { date: '2030-01-31' } })],
   'POST /plans': [DISPATCH, async (world) => ({ body: await newPlan(world) })],
   'GET /plans/:id': [DISPATCH, onPlan],

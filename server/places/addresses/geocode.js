@@ -67,7 +67,7 @@ async function search(app, org, text, view) {
   const townIndex = await loadTownIndex(app.config.dataDir);
   const query = readQuery(text.trim());
   if (query.tokens.length === 0) return [];
-  const near = view ?? (await lastUsedPlace(app.db, org.id)) ?? townOfTimeZone(townIndex, org.timeZone);
+  const near = view ?? (await landmarksOf(app, org))[0];
   const towns = findTowns(townIndex, query, near);
   const namedTowns = towns.filter(({ named }) => named);
   const found = (await findMatches(app, org, query, near)).map((match) =>
@@ -123,4 +123,10 @@ export async function geocode(app, org, typed, near) {
   if (!shortCode) return search(app, org, typed, near);
   const [town] = await search(app, org, shortCode.town, near);
   return town ? [pinItem(shortCode.pointNear(town), { address: `${shortCode.code} ${town.address}` })] : [];
+}
+
+/** Places that say roughly where an organisation works: its latest task's, and the town that names its time zone. */
+export async function landmarksOf(app, org) {
+  const townIndex = await loadTownIndex(app.config.dataDir);
+  return [await lastUsedPlace(app.db, org.id), townOfTimeZone(townIndex, org.timeZone)].filter(Boolean);
 }

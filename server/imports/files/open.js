@@ -1,0 +1,34 @@
+import chardet from 'chardet';
+import iconv from 'iconv-lite';
+import { Refusal } from '../../../domain/errors.js';
+import { asBuffer } from '../../heavy/threads.js';
+import { sheetOfText } from './delimited.js';
+import { sheetOfRows, withCells } from './sheets.js';
+
+const ZIP = '504b0304';
+const OLD_OFFICE = 'd0cf11e0';
+const MARKUP = /^\s*<(\?xml|!doctype|html|table)/i;
+const NOT_TEXT = /^%PDF|^\{\\rtf|^\s*(\[\s*)?\{\s*"|\0/;
+
+/** A file is known by its bytes: many an ".xls" is CSV or HTML. */
+async function sheetsOfFile(bytes) {
+  const signature = bytes.toString('hex', 0, 4);
+  if ([ZIP, OLD_OFFICE].includes(signature) || MARKUP.test(bytes.toString('utf8', 0, 200))) {
+    const { sheetsOfWorkbook } = await import('./workbook.js');
+    return sheetsOfWorkbook(bytes, signature === ZIP);
+  }
+  const encoding = chardet.detect(bytes);
+  const text = iconv.encodingExists(encoding) ? iconv.decode(bytes, encoding) : null;
+  if (text === null || NOT_TEXT.test(text))
+    throw new Refusal(
+      'unsupported_media',
+      'This is no spreadsheet. Save the orders as .xlsx or “CSV UTF-8”.',
+    );
+  return [sheetOfText(text, 'file')];
+}
+
+/** The sheets that hold anything, from a file's `bytes`, pasted `text` or `rows` of cells. */
+export async function openSource({ bytes, text, rows }) {
+  if (bytes) return withCells(await sheetsOfFile(asBuffer(bytes)), 'file');
+  return rows ? withCells([sheetOfRows(rows)], 'rows') : withCells([sheetOfText(text, 'text')], 'text');
+}
