@@ -45,6 +45,19 @@ export const COUNTERS = [
 
 const byName = (a, b) => (a.sortKey < b.sortKey ? -1 : 1);
 
+const lastOrders = new WeakMap();
+
+/** News is of one driver at a time, and sorting thousands of others again would be felt. */
+function orderedOnce(tasks, rounds, timeZone) {
+  const inputs = [timeZone, ...rounds, ...tasks];
+  const last = lastOrders.get(tasks[0]);
+  if (last?.inputs.length === inputs.length && inputs.every((input, at) => input === last.inputs[at]))
+    return last.ordered;
+  const ordered = inDriversOrder(tasks, { rounds, timeZone });
+  lastOrders.set(tasks[0], { inputs, ordered });
+  return ordered;
+}
+
 /** Each driver's tasks by the driver's id, in the order that the driver sees. */
 export function tasksOfDrivers(tasks, rounds, timeZone) {
   const roundsOf = groupBy(rounds, (round) => round.driverId);
@@ -52,9 +65,7 @@ export function tasksOfDrivers(tasks, rounds, timeZone) {
     tasks.filter((task) => task.assigneeId),
     (task) => task.assigneeId,
   );
-  return new Map(
-    [...held].map(([id, own]) => [id, inDriversOrder(own, { rounds: roundsOf.get(id) ?? [], timeZone })]),
-  );
+  return new Map([...held].map(([id, own]) => [id, orderedOnce(own, roundsOf.get(id) ?? [], timeZone)]));
 }
 
 /** Each active driver by name, with their `vehicle`, their `tasks` (from `tasksOfDrivers`) and the `current` one. */
