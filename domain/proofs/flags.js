@@ -18,6 +18,7 @@ export const FLAG_LABELS = {
   changed_after_signing: 'Changed after signing',
   late_upload: 'Late upload',
   clock_ahead: 'Dated in the future',
+  office_entry: 'Entered by the office',
 };
 
 /** A vague fix gets the benefit of the doubt. `distanceM` is null without a fix or an exact address. */
@@ -32,18 +33,19 @@ export function proofFlags(pod) {
     ...Object.fromEntries(answerFlags(pod).map((flag) => [flag, true])),
     poor_photo: pod.photos.some((photo) => photo.quality),
     far_capture: isFarCapture(pod),
-    no_location: pod.lat == null,
+    no_location: !pod.paper && pod.lat == null,
     short_delivery: differences.some((line) => line.difference < 0),
     over_delivery: differences.some((line) => line.difference > 0),
     scans_differ: scansDiffer(pod),
     changed_after_signing: pod.delivered.some(changedAfterSigning),
-    late_upload: Date.parse(pod.receivedAt) - Date.parse(pod.capturedAt) > LATE_UPLOAD_MS,
+    late_upload: !pod.paper && Date.parse(pod.receivedAt) - Date.parse(pod.capturedAt) > LATE_UPLOAD_MS,
     clock_ahead: [
       pod.capturedAt,
       pod.signedAt,
       ...pod.photos.map((photo) => photo.takenAt),
       ...pod.steps.map((step) => step.doneAt),
     ].some(isAhead),
+    office_entry: pod.paper,
   };
   return Object.keys(FLAG_LABELS).filter((flag) => raised[flag]);
 }

@@ -55,13 +55,16 @@ const scan = z.object({
   at: time('The time of a scan').nullish(),
 });
 
+const photoKeys = (ifNone) =>
+  z
+    .array(id, ifNone)
+    .min(1, ifNone)
+    .max(MAX_PHOTOS, `A proof holds ${MAX_PHOTOS} photos at most.`)
+    .refine(allDifferent, 'List each photo once.');
+
 export const podSchema = z.object({
   taskId: id,
-  photoKeys: z
-    .array(id, PHOTO_SENTENCE)
-    .min(1, PHOTO_SENTENCE)
-    .max(MAX_PHOTOS, `A proof holds ${MAX_PHOTOS} photos at most.`)
-    .refine(allDifferent, 'List each photo once.'),
+  photoKeys: photoKeys(PHOTO_SENTENCE),
   capturedAt: time('The time of capture'),
   signatureKey: id.nullish(),
   signedAt: time('The time of signing').nullish(),
@@ -82,10 +85,20 @@ export const podSchema = z.object({
   ...answersShape,
 });
 
+export const paperProofSchema = podSchema.pick({ signerName: true, delivered: true }).extend({
+  version: counter('The version'),
+  photoKeys: photoKeys('Add a photo of the paper note.'),
+  reason: text('The reason', 1, PROOF_LIMITS.reason),
+  driverId: id.nullish(),
+  deliveredAt: time('The time of delivery').nullish(),
+});
+
 export const reviewSchema = z.object({ decision });
 
+export const photoRequestSchema = z.object({ note: optionalText('The note', PROOF_LIMITS.reason) });
+
 export const additionSchema = z
-  .object({ note, photoKey: id.nullish(), at: time('The time').nullish() })
+  .object({ note, photoKey: id.nullish(), requestId: id.nullish(), at: time('The time').nullish() })
   .refine((addition) => Boolean(addition.note || addition.photoKey), {
     path: ['note'],
     error: 'Write a note or take a photo.',

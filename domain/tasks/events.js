@@ -11,5 +11,5 @@ const LABELS = {
 const labelOf = (type) => LABELS[type] ?? type[0].toUpperCase() + type.slice(1).replaceAll('_', ' ');
 
 /** A TaskEvent in words, such as "Assigned to Ann". */
-export const describeEvent = ({ type, recipientName }) =>
-  [labelOf(type), recipientName].filter(Boolean).join(' to ');
+export const describeEvent = ({ type, recipientName, fromPaper }) =>
+  fromPaper ? 'Completed in the office' : [labelOf(type), recipientName].filter(Boolean).join(' to ');

@@ -6,6 +6,8 @@ export const NOTICE_TITLES = {
   edited: 'Task changed',
   moved: 'Task moved to another day',
   proof_review: 'Proof to review',
+  photo_request: 'The office asks for another photo',
+  photo_answer: 'Photo request answered',
   record_review: 'Driver’s record to review',
 };
 

@@ -18,6 +18,8 @@ const TRANSITIONS = {
   expire: { from: ['assigned', 'offered', 'accepted'], verb: 'expire' },
   restore: { from: ['expired'], verb: 'be restored' },
   acceptLateProof: { from: NOT_COMPLETED, verb: 'be completed' },
+  // Not a failed or rejected task: that would take the place of its driver's own report.
+  completeFromPaper: { from: ['draft', ...OPEN_STATUSES, 'expired'], verb: 'be completed from a paper note' },
   acceptLateFailure: { from: OPEN_STATUSES, verb: 'be marked failed' },
   sendOut: { from: NOT_COMPLETED, verb: 'be reassigned' },
   withdraw: { from: NOT_COMPLETED, verb: 'be withdrawn' },
@@ -31,7 +33,7 @@ export const EXPIRY_GRACE_MS = 24 * 60 * 60 * 1000;
 
 export const allows = (task, action) => TRANSITIONS[action].from.includes(task.status);
 
-function assertAllows(task, action) {
+export function assertAllows(task, action) {
   if (allows(task, action)) return;
   const status = STATUS_LABELS[task.status].toLowerCase();
   throw new Refusal(

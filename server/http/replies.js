@@ -75,6 +75,7 @@ export const taskEvent = named('TaskEvent', {
   actorName: maybeText,
   recipientName: text.optional(),
   roundId: text.optional(),
+  fromPaper: flag.optional(),
   note: maybeText,
   at: time,
   receivedAt: time,

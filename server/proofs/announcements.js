@@ -1,10 +1,12 @@
-// Who hears that a proof is under review, and how it was decided.
+// Who hears that a proof is under review, how it was decided, and that another photo is wanted or has come.
+import { photoRequestNotice, requestForDriver } from '../../domain/proofs/photoRequests.js';
 import { STATE_LABELS } from '../../domain/proofs/review.js';
 import { NOTICE_TITLES } from '../../domain/tasks/notices.js';
 import { isOpen } from '../../domain/tasks/statuses.js';
 import { toMs } from '../clock.js';
 import { postMessage } from '../messages/commands.js';
 import { sendPush } from '../push/pushService.js';
+import { announce } from '../realtime/hub.js';
 import { assignmentsOf } from '../tasks/rows.js';
 import { attemptsHeld } from './taskAsSeen.js';
 
@@ -42,15 +44,37 @@ function outcomeForOther(pod, { title }, stillOnIt) {
   return `“${title}” was already delivered by ${pod.driverName}. ${advice}`;
 }
 
-/** `before` is the task as it stood before the decision. */
+/** `before` is the task as it stood before the decision, or before the office entered the proof. */
 export async function announceDecision(trx, before, pod, sender) {
   const tell = (threadId, { title }, text) =>
     postMessage(trx, { sender, threadId, text, task: { id: pod.taskId, title } });
   const decided = STATE_LABELS[pod.state].toLowerCase();
-  await tell(pod.driverId, pod.task, `Your proof for “${pod.task.title}” was ${decided}.`);
+  const { title } = pod.task;
+  const news = pod.paper
+    ? `The office completed “${title}” from your paper note.`
+    : `Your proof for “${title}” was ${decided}.`;
+  await tell(pod.driverId, pod.task, news);
   for (const driverId of await otherDrivers(trx, before, pod)) {
     const [lastSeen] = await attemptsHeld(trx, before, driverId);
     const stillOnIt = isOpen(before) && before.assigneeId === driverId;
     await tell(driverId, lastSeen, outcomeForOther(pod, lastSeen, stillOnIt));
   }
+}
+
+/** Call when a Pod's request has been made, withdrawn or answered. */
+export function announcePhotoRequest(trx, orgId, pod) {
+  const driver = { orgId, userId: pod.driverId };
+  const request = pod.photoRequest && requestForDriver(pod);
+  announce(trx, driver, 'photo_request.updated', { podId: pod.id, request });
+  if (request) sendPush(trx, driver, photoRequestNotice(request));
+}
+
+export function announceAnswer(trx, orgId, pod, { askedBy }) {
+  announcePhotoRequest(trx, orgId, pod);
+  const body = `${pod.task.title} · ${pod.driverName}`;
+  sendPush(
+    trx,
+    { orgId, userId: askedBy },
+    { kind: 'photo_answer', taskId: pod.taskId, title: NOTICE_TITLES.photo_answer, body },
+  );
 }

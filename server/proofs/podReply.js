@@ -14,6 +14,14 @@ const oneOf = (labels) => z.enum(Object.keys(labels));
 const listOf = (shape) => z.array(z.object(shape));
 const fix = { lat: z.number().nullable(), lng: z.number().nullable(), accuracyM: z.number().nullable() };
 
+export const photoRequest = z.object({
+  id: text,
+  note: maybeText,
+  askedAt: time,
+  askedBy: text,
+  askedByName: text,
+});
+
 export const podReply = z
   .object({
     id: text,
@@ -79,6 +87,9 @@ export const podReply = z
       sha256: maybeText,
       at: time,
       receivedAt: time,
+      request: photoRequest.nullable(),
     }),
+    photoRequest: photoRequest.nullable(),
+    paper: z.object({ reason: text, enteredBy: text, enteredByName: text }).nullable(),
   })
   .meta({ id: 'Pod' });

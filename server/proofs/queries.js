@@ -35,6 +35,9 @@ export function toPod(row) {
   pod.task.reference ??= null;
   pod.checkedAt ??= null;
   pod.checkedByName ??= null;
+  pod.paper ??= null;
+  pod.photoRequest ??= null;
+  for (const addition of pod.additions) addition.request ??= null;
   return pod;
 }
 
@@ -43,3 +46,6 @@ export const bytesOfPod = (row) => Buffer.byteLength(jsonOf(row));
 export const readPod = async (db, orgId, id) => (await byId(db, { id, orgId })).rows.map(toPod)[0];
 
 export const podRowsOf = async (db, taskId) => (await ofTask(db, { taskId })).rows;
+
+export const podsAwaitingPhoto = (db, driverId) =>
+  db.selectFrom('pods').where('driverId', '=', driverId).where('photoRequestId', 'is not', null);

@@ -1,10 +1,18 @@
+import { z } from 'zod';
 import { canReadEvidence, isDispatcher } from '../../domain/accounts/access.js';
 import { Refusal } from '../../domain/errors.js';
-import { additionSchema, podSchema, reviewSchema } from '../../domain/proofs/schemas.js';
+import { requestForDriver } from '../../domain/proofs/photoRequests.js';
+import {
+  additionSchema,
+  paperProofSchema,
+  photoRequestSchema,
+  podSchema,
+  reviewSchema,
+} from '../../domain/proofs/schemas.js';
 import { pageQuery } from '../../domain/fields.js';
 import { isFinished } from '../../domain/tasks/statuses.js';
 import { BY_ID, page } from '../db/paging.js';
-import { DISPATCHERS } from '../http/access.js';
+import { DISPATCHERS, DRIVERS } from '../http/access.js';
 import { commandRoutes } from '../http/commandRoutes.js';
 import { found } from '../http/errors.js';
 import { pageOf } from '../http/replies.js';
@@ -12,11 +20,16 @@ import { findTask } from '../tasks/queries.js';
 import { proofCommands as commands } from './commands.js';
 import exportRoutes from './export/routes.js';
 import outcomeRoutes from './outcomes/routes.js';
-import { podReply } from './podReply.js';
-import { bytesOfPod, toPod } from './queries.js';
+import { photoRequest, podReply } from './podReply.js';
+import { bytesOfPod, podsAwaitingPhoto, toPod } from './queries.js';
 import { readablePod } from './readable.js';
 import receiptRoutes from './receipt/routes.js';
 import { attemptsHeld, everHeldTask } from './taskAsSeen.js';
+
+const text = z.string();
+const driversRequest = photoRequest
+  .extend({ podId: text, taskId: text, taskTitle: text, customerName: text, address: text })
+  .meta({ id: 'PhotoRequest' });
 
 export default async function proofRoutes(app) {
   const { db } = app;
@@ -44,6 +57,39 @@ export default async function proofRoutes(app) {
     body: additionSchema,
     status: 201,
   });
+  dispatcher('POST /pods/:id/photo-requests', commands.askForPhoto, {
+    summary: 'Ask a proof’s driver for another photo',
+    body: photoRequestSchema,
+    status: 201,
+  });
+  dispatcher('DELETE /pods/:id/photo-requests/:requestId', commands.withdrawPhotoRequest, {
+    summary: 'Withdraw a request for another photo',
+  });
+  commandRoutes(app, { ...ofPod, idName: 'taskId', config: DISPATCHERS })(
+    'POST /tasks/:id/paper-proof',
+    commands.enterFromPaper,
+    {
+      summary: 'Complete a task from a photo of its paper note',
+      body: paperProofSchema,
+      status: 201,
+    },
+  );
+
+  app.get(
+    '/photo-requests',
+    {
+      config: DRIVERS,
+      schema: {
+        summary: 'The photos that this driver has been asked for',
+        querystring: pageQuery,
+        response: pageOf(driversRequest),
+      },
+    },
+    ({ user, query }) =>
+      page(podsAwaitingPhoto(db, user.id).select(['id', 'pod']), query, BY_ID, (row) =>
+        requestForDriver(toPod(row)),
+      ),
+  );
 
   app.get(
     '/tasks/:id/pods',

@@ -48,7 +48,17 @@ function stepOf({ id, text, done, doneAt }, doneSteps) {
 }
 
 /** A Pod holds its own copy of everything, so that no later change to a task, user or vehicle alters it. */
-export function snapshot({ proof, seen, answered, driver, vehicle, uploads, reviewReason, receivedAt }) {
+export function snapshot({
+  proof,
+  seen,
+  answered,
+  driver,
+  vehicle,
+  uploads,
+  reviewReason = null,
+  paper = null,
+  receivedAt,
+}) {
   const fix = fixOf(proof);
   const pod = {
     id: newId(),
@@ -86,6 +96,8 @@ export function snapshot({ proof, seen, answered, driver, vehicle, uploads, revi
     steps: seen.steps.map((step) => stepOf(step, proof.doneSteps)),
     costs: seen.costs.map((cost) => pick(cost, ['id', 'label', 'amountMinor', 'currency', 'addedByName'])),
     additions: [],
+    photoRequest: null,
+    paper,
   };
   return { ...pod, flags: proofFlags(pod) };
 }

@@ -1,5 +1,5 @@
 // A proof may arrive days after the doorstep. It is judged against, and records, the task that the signer saw.
-import { Refusal } from '../../domain/errors.js';
+import { fieldRefusal, Refusal } from '../../domain/errors.js';
 import { missingFromProof } from '../../domain/proofs/requirements.js';
 import { toMs } from '../clock.js';
 import { found } from '../http/errors.js';
@@ -31,15 +31,18 @@ function attemptOfProof(held, { attempt, version }) {
   return named ?? held.findLast((task) => task.version >= (version ?? Infinity)) ?? held[0];
 }
 
+const UNKNOWN_LINE = 'A quantity is for a stock line that this task does not have.';
+
+const hasEveryLine = (task, { delivered }) =>
+  delivered.every(({ stockLineId }) => task.stock.some(({ id }) => id === stockLineId));
+
 function misfits(task, proof) {
   const fields = missingFromProof(task, {
     photoCount: proof.photoKeys.length,
     signature: proof.signatureKey ?? proof.signatureLost,
     signerName: proof.signerName,
   });
-  if (!proof.delivered.every(({ stockLineId }) => task.stock.some(({ id }) => id === stockLineId))) {
-    fields.delivered = 'A quantity is for a stock line that this task does not have.';
-  }
+  if (!hasEveryLine(task, proof)) fields.delivered = UNKNOWN_LINE;
   return fields;
 }
 
@@ -61,7 +64,7 @@ async function possibleWordings(trx, task, lastHeld, { version, capturedAt }) {
   return [named ? toTask(named) : lastHeld, lastHeld, ...edits.map(toTask)];
 }
 
-/** An earlier wording, with what the driver went on to do. */
+/** Another wording, with what the driver went on to do. */
 function withProgress(wording, lastHeld) {
   const sameStep = (step) => lastHeld.steps.find(({ id, text }) => id === step.id && text === step.text);
   const addedSince = lastHeld.costs.filter(
@@ -84,4 +87,13 @@ export async function taskAsSeen(trx, task, driverId, proof) {
   if (fitting) return withProgress(fitting, lastHeld);
   const fields = misfits(wordings[0], proof);
   throw new Refusal('validation', Object.values(fields)[0], { fields });
+}
+
+/** For a paper note: the task as the office has it now, in the last attempt that the note's driver held. */
+export async function taskOnPaper(trx, task, driverId, proof) {
+  const [lastHeld] = driverId ? await attemptsHeld(trx, task, driverId) : [];
+  if (!lastHeld)
+    throw fieldRefusal('driverId', 'Choose a driver who has had this task, or send it to them first.');
+  if (!hasEveryLine(task, proof)) throw fieldRefusal('delivered', UNKNOWN_LINE);
+  return withProgress(task, lastHeld);
 }

@@ -1,7 +1,9 @@
 import { createHash } from 'node:crypto';
+import { sql } from 'kysely';
 import { OPEN_STATUSES } from '../../domain/tasks/statuses.js';
 import { idList } from '../db/bulk.js';
 import { prepared } from '../db/queries.js';
+import { podsAwaitingPhoto } from '../proofs/queries.js';
 
 // Sending out, editing and taking back each write an event, so counting those spares reading the tasks.
 const selectCounts = prepared((db, $) => {
@@ -26,12 +28,13 @@ const selectCounts = prepared((db, $) => {
     .select(['id', 'version as count'])
     .where('driverId', '=', $.id)
     .where('underWay', '=', 1);
-  return own.unionAll(offered).unionAll(messages).unionAll(rounds);
+  const photoRequests = podsAwaitingPhoto(db, $.id).select(['photoRequestId as id', sql`1`.as('count')]);
+  return own.unionAll(offered).unionAll(messages).unionAll(rounds).unionAll(photoRequests);
 });
 
 /**
- * A short text that changes with a driver's open tasks, offers, rounds, messages and settings, so that a phone with no
- * socket knows when to fetch them. No server keeps it, so each gives the same one.
+ * A short text that changes with a driver's open tasks, offers, rounds, messages, photo requests and settings, so that a
+ * phone with no socket knows when to fetch them. No server keeps it, so each gives the same one.
  */
 export async function readNewsMark(db, { id, orgId, groupIds, pushEnabled, sharingLocation }) {
   const { rows } = await selectCounts(db, { id, orgId, groupIds: JSON.stringify(groupIds) });

@@ -38,6 +38,7 @@ const HEARD_BY = {
   pong: EVERY_SOCKET,
   'directory.changed': IN_THE_ORG,
   'outcome.updated': ['admin', 'dispatcher'],
+  'photo_request.updated': ['driver'],
 };
 
 // These follow in their own time. Who hears them is checked in estimates/liveDay.test.js.
@@ -124,6 +125,7 @@ function suite(server) {
           'POST /rounds': name === 'foreignAdmin' && 400,
           'POST /plans': name === 'foreignAdmin' && 400,
           'POST /pods': name === 'former' && 409,
+          'POST /tasks/:id/paper-proof': name === 'admin' && 409,
         }[route];
         assert.ok(special ? status === special : expected.includes(status), what);
       }
@@ -224,6 +226,7 @@ function suite(server) {
     await driver.patch('/me', { pushEnabled: true });
     await admin.post('/groups', { name: 'North' });
     await admin.post(`/pods/${world.pod.id}/check`);
+    await admin.post(`/pods/${world.pod.id}/photo-requests`, {});
     for (const [index, socket] of sockets.entries()) {
       const accuracyM = EVERY_SOCKET[index] === 'driver' ? 7 : 9;
       socket.send('position', { ...newFix(world), userId: driver.id, accuracyM });

@@ -1,3 +1,5 @@
+import { parse } from 'csv-parse/sync';
+import { unzipSync } from 'fflate';
 import sharp from 'sharp';
 
 let made = 0;
@@ -30,3 +32,8 @@ export const proofOf = async (driver, task, fields) => ({
   lng: task.lng,
   ...fields,
 });
+
+export async function zipOf(client, path) {
+  const files = unzipSync(await client.get(path));
+  return { files, index: parse(Buffer.from(files['index.csv']), { bom: true, columns: true }) };
+}

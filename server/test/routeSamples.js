@@ -400,7 +400,32 @@ export const ROUTES = {
   ],
   'POST /pods/:id/additions': [
     ['driver'],
-    (world) => ({ params: world.pod, body: { note: 'Left', at: now(world) } }),
+    (world) => ({ params: world.pod, body: { note: 'Left', requestId: unique(), at: now(world) } }),
+  ],
+  'POST /pods/:id/photo-requests': [
+    DISPATCH,
+    async ({ newPod }) => ({ params: await newPod(), body: { note: PRIVATE } }),
+  ],
+  'DELETE /pods/:id/photo-requests/:requestId': [
+    DISPATCH,
+    async ({ admin, pod }) => {
+      const path = `/pods/${pod.id}`;
+      const { photoRequest } = await admin.get(path);
+      const { id } = photoRequest ?? (await admin.post(`${path}/photo-requests`, {})).photoRequest;
+      return { params: { id: pod.id, requestId: id } };
+    },
+  ],
+  'GET /photo-requests': [ANY_DRIVER, page],
+  // An admin may too, but only with photos that they uploaded.
+  'POST /tasks/:id/paper-proof': [
+    ['dispatcher'],
+    onTask([], async (world) => ({
+      photoKeys: [await upload(world.dispatcher)],
+      reason: 'Flat battery',
+      signerName: 'Pat',
+      driverId: world.former.id,
+      deliveredAt: now(world),
+    })),
   ],
   'GET /geocode': [ANY_DISPATCH, () => ({ query: { q: '1 Confi' } })],
   'GET /legs': [SIGNED_IN, () => ({ query: { through: '53.3,-6.2;53.4,-6.3;53.3,-6.3' } })],

@@ -29,16 +29,16 @@ export async function* exportedFiles(app, { org, chosen, copy }, caller) {
   for await (const records of recordsOf(app.db, org.id, chosen)) {
     for (const record of records) {
       const folder = numbered(outcomeFileName(record, org.timeZone));
-      const file = (name, bytes) => ({
+      const file = (name, bytes, time = record.capturedAt) => ({
         name: `${folder}/${name}`,
         bytes,
-        date: times.onTheClock(record.capturedAt),
+        date: times.onTheClock(time),
       });
       const missing = [];
       // Pictures first, so that the download begins while the receipts' thread starts.
-      for (const { name: stem, upload } of await picturesOf(app.db, record)) {
+      for (const { name: stem, upload, addedAt } of await picturesOf(app.db, record)) {
         const [name, bytes] = [`${stem}.${EXTENSIONS[upload.format]}`, await store.read(upload)];
-        if (bytes) yield file(name, bytes);
+        if (bytes) yield file(name, bytes, addedAt);
         else missing.push(name);
       }
       yield file('receipt.pdf', await app.receiptOf(record, { orgId: org.id, copy }, caller));

@@ -21,7 +21,10 @@ const FOR_CUSTOMERS = {
   Reason: ({ reason }) => FAIL_REASONS[reason],
   Driver: ({ driverName }) => driverName,
   'Received by': ({ signerName }) => signerName,
+  'Entered by': ({ paper }) => (paper ? 'Office' : 'Driver'),
   Answers: answersOf,
+  'Photos added': ({ additions }, { times }) =>
+    additions.flatMap(({ photoKey, at }) => (photoKey ? times.forSpreadsheet(at) : [])).join(', '),
   Folder: (_record, { folder }) => folder,
   'Missing files': (_record, { missing }) => missing.join(', '),
   Id: ({ id }) => id,

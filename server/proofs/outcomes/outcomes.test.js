@@ -1,17 +1,13 @@
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
 import { before, test } from 'node:test';
-import { parse } from 'csv-parse/sync';
-import { unzipSync } from 'fflate';
 import { dayIn } from '../../../domain/days.js';
 import { MINUTE } from '../../clock.js';
 import { signInAgain } from '../../test/fixtures.js';
 import { onBothDatabases } from '../../test/harness.js';
-import { NEEDS_POPPLER } from '../../test/poppler.js';
-import { proofOf, upload } from '../../test/proofFixtures.js';
+import { NEEDS_POPPLER, textOf } from '../../test/poppler.js';
+import { proofOf, upload, zipOf } from '../../test/proofFixtures.js';
 
 const ZONE = 'Pacific/Auckland';
-const textOf = (input) => String(execFileSync('pdftotext', ['-', '-'], { input }));
 const idsOf = (items) => items.map(({ id }) => id);
 
 onBothDatabases('outcomes', (server) => {
@@ -27,11 +23,6 @@ onBothDatabases('outcomes', (server) => {
     driver.post('/pods', await proofOf(driver, await started(driver, fields), proof));
   const listed = async (path) => idsOf((await admin.get(path)).items);
   const nameOf = ({ capturedAt }, rest) => `${dayIn(ZONE, capturedAt)} ${rest}`;
-
-  async function zipOf(path, client = admin) {
-    const files = unzipSync(await client.get(path));
-    return { files, index: parse(Buffer.from(files['index.csv']), { bom: true, columns: true }) };
-  }
 
   before(async () => {
     org = await server.createOrg({ timeZone: ZONE });
@@ -110,7 +101,7 @@ onBothDatabases('outcomes', (server) => {
     'a ZIP has a safely named folder for each, with the stored photos, and an index',
     NEEDS_POPPLER,
     async () => {
-      const { files, index } = await zipOf(`/exports/proofs?to=${failure.capturedAt}`);
+      const { files, index } = await zipOf(admin, `/exports/proofs?to=${failure.capturedAt}`);
       const [first, second] = [nameOf(plain, 'SO-1042 Corner Bakery'), nameOf(unplaced, 'Café 王 A B')];
       assert.deepEqual(Object.keys(files), [
         ...['photo-1.jpg', 'signature.jpg', 'receipt.pdf'].map((name) => `${first}/${name}`),
@@ -127,7 +118,7 @@ onBothDatabases('outcomes', (server) => {
         ],
       );
 
-      const customers = await zipOf(`/exports/proofs?ids=${plain.id},${failure.id}&copy=customer`);
+      const customers = await zipOf(admin, `/exports/proofs?ids=${plain.id},${failure.id}&copy=customer`);
       assert.deepEqual(
         customers.index.map((row) => row.Result),
         ['Delivered', 'Not delivered'],
@@ -141,7 +132,7 @@ onBothDatabases('outcomes', (server) => {
     const { capturedAt } = latest;
     const twin = await deliver(bob, { customerName: 'CORNER BAKERY' }, { capturedAt });
     const selection = { ids: `${latest.id},${twin.id}` };
-    const { index } = await zipOf(`/exports/proofs?ids=${selection.ids}`);
+    const { index } = await zipOf(admin, `/exports/proofs?ids=${selection.ids}`);
     assert.deepEqual(
       index.map((row) => row.Folder),
       [nameOf(latest, 'Corner Bakery'), nameOf(latest, 'CORNER BAKERY (2)')],
@@ -158,7 +149,7 @@ onBothDatabases('outcomes', (server) => {
     const newLink = async () => (await dispatcher.post('/downloads', { path })).path;
     const early = await newLink();
     assert.deepEqual(
-      (await zipOf(early, server.guest)).index.map((row) => row.Id),
+      (await zipOf(server.guest, early)).index.map((row) => row.Id),
       [plain.id],
     );
     server.clock.advance(2 * MINUTE);

@@ -13,6 +13,7 @@ import { toOutcome } from './rows.js';
 
 const fieldsOf = ({ shape }, ...names) => Object.fromEntries(names.map((name) => [name, shape[name]]));
 const maybeText = z.string().nullable();
+const maybeTime = z.iso.datetime().nullable();
 
 const outcomeReply = z
   .object({
@@ -22,7 +23,9 @@ const outcomeReply = z
     kind: z.enum(['proof', 'failure']),
     state: z.enum([...Object.keys(STATE_LABELS), 'failed']),
     reason: maybeText,
-    photos: z.array(z.object({ key: z.string(), title: maybeText, addedAt: z.iso.datetime().nullable() })),
+    photos: z.array(z.object({ key: z.string(), title: maybeText, addedAt: maybeTime })),
+    photoAskedAt: maybeTime,
+    lastAddedAt: maybeTime,
   })
   .meta({ id: 'Outcome' });
 

@@ -42,6 +42,8 @@ export function toOutcome(record) {
       ...record.photos.map((photo) => ({ key: photo.key, title: photoTitle(record, photo), addedAt: null })),
       ...added.map(({ photoKey, at }) => ({ key: photoKey, title: null, addedAt: at })),
     ],
+    photoAskedAt: record.photoRequest?.askedAt ?? null,
+    lastAddedAt: record.additions.at(-1)?.at ?? null,
     checkedAt: record.checkedAt,
     checkedByName: record.checkedByName,
   };

@@ -17,7 +17,11 @@ const insertPodRow = prepared((db) =>
 
 const tell = (trx, orgId, outcome) => announce(trx, { orgId, dispatchers: true }, 'outcome.updated', outcome);
 
-const columnsOf = (pod) => ({ ...listedColumns(pod), pod: storedPod(pod) });
+const columnsOf = (pod) => ({
+  ...listedColumns(pod),
+  photoRequestId: pod.photoRequest?.id ?? null,
+  pod: storedPod(pod),
+});
 
 export async function insertPod(trx, orgId, pod, fingerprint) {
   await insertPodRow(trx, { ...pod, ...columnsOf(pod), orgId, fingerprint });

@@ -28,15 +28,17 @@ export async function timelineOf(db, record, lastSeen) {
 export const uploadOf = (db, key) =>
   db.selectFrom('media').selectAll().where('id', '=', key).executeTakeFirst();
 
-/** Every picture of a Pod or a failure, as `{name, upload}`, named as on its receipt. */
+/** Every picture of a Pod or a failure, as `{name, upload, addedAt?}`, named as on its receipt. */
 export function picturesOf(db, { photos, signatureKey, additions }) {
   const named = [
     ...photos.map(({ key }, index) => [`photo-${index + 1}`, key]),
     ['signature', signatureKey],
-    ...additions.map(({ photoKey }, index) => [`addition-${index + 1}`, photoKey]),
+    ...additions.map(({ photoKey, at }, index) => [`addition-${index + 1}`, photoKey, at]),
   ];
   return Promise.all(
-    named.filter(([, key]) => key).map(async ([name, key]) => ({ name, upload: await uploadOf(db, key) })),
+    named
+      .filter(([, key]) => key)
+      .map(async ([name, key, addedAt]) => ({ name, addedAt, upload: await uploadOf(db, key) })),
   );
 }
 

@@ -119,7 +119,8 @@ export async function trackChange(trx, before, task, actor) {
   const changed = (...fields) => fields.some((field) => before[field] !== task[field]);
   const stepped = changed('status') && (isActive(before) || isActive(task));
   const moved = isActive(task) && changed('lat', 'lng', 'approximate');
-  const proved = changed('proofCount');
+  // A paper note has no fix, and its actor is no driver.
+  const proved = changed('proofCount') && !task.lastEvent.fromPaper;
   if (!stepped && !moved && !proved) return false;
 
   const id = proved ? actor.id : (isActive(before) ? before : task).assigneeId;

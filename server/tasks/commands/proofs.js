@@ -1,4 +1,4 @@
-// What a stored proof, its review and its additions do to its task. server/proofs/commands.js stores them.
+// What a stored proof, its review, additions and photo requests do to its task. server/proofs/commands.js stores them.
 import { REVIEW_REASON_LABELS } from '../../../domain/proofs/review.js';
 import { acceptLateProof, complete, withNeedsAction } from '../../../domain/tasks/transitions.js';
 import { toMs } from '../../clock.js';
@@ -44,15 +44,15 @@ async function completedBy(trx, task, pod) {
   };
 }
 
-/** A Pod and its locked task, if the Pod's field `actedAs` names the actor. */
-async function podAndTask(trx, actor, podId, actedAs) {
-  const pod = await readPod(trx, actor.orgId, podId);
-  found(pod?.[actedAs] === actor.id);
+/** A Pod and its locked task, if `whoActed(pod)` is the actor's id. */
+async function podAndTask(trx, actor, podId, whoActed = () => actor.id) {
+  const pod = found(await readPod(trx, actor.orgId, podId));
+  found(whoActed(pod) === actor.id);
   return { pod, task: await lockTask(trx, pod.taskId) };
 }
 
 export async function applyProof(trx, actor, { podId }) {
-  const { pod, task } = await podAndTask(trx, actor, podId, 'driverId');
+  const { pod, task } = await podAndTask(trx, actor, podId, ({ driverId }) => driverId);
   if (pod.reviewReason) {
     const note = REVIEW_REASON_LABELS[pod.reviewReason];
     return saveWithProofs(trx, task, task, { type: 'proof_review', actor, note, attempt: pod.attempt });
@@ -62,9 +62,23 @@ export async function applyProof(trx, actor, { podId }) {
   return saveWithProofs(trx, task, completed, { type: 'completed', actor, at });
 }
 
+export async function applyPaperProof(trx, actor, { podId }) {
+  assertRole(actor, DISPATCHERS);
+  const { pod, task } = await podAndTask(trx, actor, podId, ({ paper }) => paper?.enteredBy);
+  const done = await completedBy(trx, task, pod);
+  const note = `From ${pod.driverName}’s paper note: ${pod.paper.reason}`;
+  return saveWithProofs(trx, task, done, {
+    type: 'completed',
+    fromPaper: true,
+    actor,
+    note,
+    at: done.finishedAt,
+  });
+}
+
 export async function applyProofReview(trx, actor, { podId }) {
   assertRole(actor, DISPATCHERS);
-  const { pod, task } = await podAndTask(trx, actor, podId, 'reviewedBy');
+  const { pod, task } = await podAndTask(trx, actor, podId, ({ reviewedBy }) => reviewedBy);
   const decided = { type: `proof_${pod.state}`, actor, at: pod.reviewedAt, attempt: pod.attempt };
   if (pod.state !== 'accepted' || task.status === 'completed')
     return saveWithProofs(trx, task, task, decided);
@@ -77,11 +91,19 @@ export async function applyProofReview(trx, actor, { podId }) {
 }
 
 export async function applyProofAddition(trx, actor, { podId }) {
-  const { pod, task } = await podAndTask(trx, actor, podId, 'driverId');
+  const { pod, task } = await podAndTask(trx, actor, podId, ({ driverId }) => driverId);
   return saveWithProofs(trx, task, task, {
     type: 'proof_added',
     actor,
     at: pod.additions.at(-1).at,
     attempt: pod.attempt,
   });
+}
+
+export async function applyPhotoRequest(trx, actor, { podId }) {
+  assertRole(actor, DISPATCHERS);
+  const { pod, task } = await podAndTask(trx, actor, podId);
+  const { photoRequest, attempt } = pod;
+  const type = photoRequest ? 'photo_requested' : 'photo_request_withdrawn';
+  return saveWithProofs(trx, task, task, { type, actor, note: photoRequest?.note, attempt });
 }

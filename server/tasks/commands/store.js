@@ -3,7 +3,11 @@ import { newId } from '../../db/ids.js';
 import { followInRounds } from '../../rounds/follow.js';
 import { writeEvent, writeTask } from '../rows.js';
 
-export const eventOf = (task, { type, actor, note, recipientName, at, attempt = task.attempt }, now) => ({
+export const eventOf = (
+  task,
+  { type, actor, note, recipientName, fromPaper, at, attempt = task.attempt },
+  now,
+) => ({
   id: newId(),
   taskId: task.id,
   taskTitle: task.title,
@@ -13,6 +17,7 @@ export const eventOf = (task, { type, actor, note, recipientName, at, attempt = 
   actorName: actor?.displayName ?? null,
   ...(recipientName && { recipientName }),
   ...(task.roundId && { roundId: task.roundId }),
+  ...(fromPaper && { fromPaper }),
   note: note ?? null,
   at: at ?? now,
   receivedAt: now,
@@ -46,7 +51,7 @@ export const storeDraftRound = (trx, task, draftRoundId) =>
 
 /**
  * Stores `after` in place of `before` (null for a new task), raises `revision` and tells every socket.
- * Each of `events`, `{type, actor?, note?, recipientName?, at?, attempt?}`, becomes a TaskEvent. Gives the stored Task.
+ * Each of `events`, `{type, actor?, note?, recipientName?, fromPaper?, at?, attempt?}`, becomes a TaskEvent. Gives the stored Task.
  */
 export async function storeTask(trx, before, after, ...events) {
   const now = toIso(trx.now());

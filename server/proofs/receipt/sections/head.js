@@ -43,18 +43,19 @@ export function letterhead(sheet, { org, logo, kind, isFull }) {
 }
 
 function officeRemarks({ record, times }) {
-  const { flags, state, reviewReason, reviewedAt, reviewedByName } = record;
+  const { flags, state, reviewReason, reviewedAt, reviewedByName, paper } = record;
   const decision =
     reviewedAt && `${STATE_LABELS[state]} by ${isolated(reviewedByName)}, ${times.moment(reviewedAt)}.`;
   return [
-    warning(flags.map((flag) => FLAG_LABELS[flag]).join('  ·  ')),
+    paper && line(`Entered by ${isolated(paper.enteredByName)}. Reason: ${isolated(paper.reason)}`, 'small'),
+    warning(flags.flatMap((flag) => (flag === 'office_entry' ? [] : FLAG_LABELS[flag])).join('  ·  ')),
     reviewReason &&
       line(`Held for review. ${REVIEW_REASON_LABELS[reviewReason]}. ${decision ?? ''}`, 'small'),
   ];
 }
 
 export function title(sheet, receipt) {
-  const { record, isFull } = receipt;
+  const { record, times, isFull } = receipt;
   const { task } = record;
   const stampX = MARGIN + sheet.width - STAMP.width;
   const colour = STAMP_COLOURS[resultOf(record)] ?? COLOURS.bad;
@@ -73,6 +74,8 @@ export function title(sheet, receipt) {
   const heading = [
     line(task.title, 'title'),
     line(task.reference && `Reference ${isolated(task.reference)}`, 'strong'),
+    record.paper &&
+      line(`${FLAG_LABELS.office_entry} from a paper note, ${times.moment(record.receivedAt)}`, 'strong'),
     ...(isFull ? officeRemarks(receipt) : []),
   ];
   sheet.y = sheet.draw(heading, MARGIN, sheet.y, sheet.width - STAMP.width - GUTTER) + 10;
@@ -83,16 +86,19 @@ function timekeeping({ record, events, times }) {
   const ofAttempt = events.filter(({ attempt }) => attempt === record.attempt);
   const arrival = ofAttempt.find(({ type }) => type === 'arrived');
   // This event has the capture's time as the board has it: not before the start, nor in the future.
-  const finish = ofAttempt.find(({ type, actorId }) => type === status && actorId === record.driverId);
+  const finish = ofAttempt.find(
+    ({ type, actorId }) => type === status && actorId === (record.paper?.enteredBy ?? record.driverId),
+  );
   const lateMs = lateByMs({
     ...record.task,
     arrivedAt: arrival?.at,
     status,
     finishedAt: finish?.at ?? record.capturedAt,
   });
+  const evidence = isFailure(record) ? 'report' : record.paper ? 'paper note' : 'capture';
   const basis = arrival
     ? `Arrived ${times.moment(arrival.at)}`
-    : `No arrival on record: judged by the ${isFailure(record) ? 'report' : 'capture'}`;
+    : `No arrival on record: judged by the ${evidence}`;
   return [line(describePunctuality(lateMs), 'strong'), line(basis, 'small')];
 }
 
@@ -116,10 +122,14 @@ function sharedFacts(receipt) {
 }
 
 function signature(sheet, { record, files, times }) {
-  const { signatureKey, signerName, signedAt } = record;
+  const { signatureKey, signerName, signedAt, paper } = record;
   if (!signatureKey)
     return signerName
-      ? fact('Received by', line(signerName, 'strong'), line('No signature on record', 'small'))
+      ? fact(
+          'Received by',
+          line(signerName, 'strong'),
+          line(paper ? 'See the paper note' : 'No signature on record', 'small'),
+        )
       : { cell: [] };
   return {
     picture: framedPicture(sheet, files[signatureKey], SIGNATURE_HEIGHT, '#FFF'),
@@ -134,7 +144,7 @@ export function deliveryFacts(sheet, receipt) {
   const { record, times, isFull } = receipt;
   const { customer, driver, window } = sharedFacts(receipt);
   const captured = fact(
-    'Captured',
+    record.paper ? 'Delivered' : 'Captured',
     line(times.moment(record.capturedAt)),
     isFull && line(`Received ${times.moment(record.receivedAt)}`, 'small'),
   );

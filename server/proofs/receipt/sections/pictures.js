@@ -48,13 +48,17 @@ export function photos(sheet, receipt) {
 
 export function additions(sheet, receipt) {
   const { record, times, isFull } = receipt;
-  record.additions.forEach(({ note, photoKey, at, receivedAt }, index) => {
+  record.additions.forEach(({ note, photoKey, at, receivedAt, request }, index) => {
     if (!isFull && !photoKey) return;
     sheet.section(`Addition ${index + 1}`);
     const picture = photoKey && framedPhoto(sheet, receipt, { key: photoKey });
     const cell = [
       line(`Added ${times.moment(at)}`, 'small'),
       isFull && line(`Received ${times.moment(receivedAt)}`, 'small'),
+      isFull &&
+        request &&
+        line(`Asked for by ${isolated(request.askedByName)}, ${times.moment(request.askedAt)}`, 'small'),
+      isFull && line(request?.note, 'small'),
     ];
     sheet.grid([{ picture, cell }], receipt.photosPerRow, 0);
     if (isFull && note) sheet.paragraph(note);
