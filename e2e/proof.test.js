@@ -107,11 +107,17 @@ test('Acceptance 4: ePOD without a photo', async () => {
   await sees(desk, 'Far from the address');
   await desk.getByRole('img', { name: 'Signature' }).first().waitFor();
   await assertAccessible(desk);
-  const [receipt] = await Promise.all([
-    desk.waitForEvent('download'),
-    button(desk, 'Download PDF receipt').click(),
-  ]);
-  assert.match(await readFile(await receipt.path(), 'latin1'), /^%PDF-/);
+  async function downloaded(title) {
+    const [file] = await Promise.all([desk.waitForEvent('download'), button(desk, title).click()]);
+    return `${file.suggestedFilename()}: ${await readFile(await file.path(), 'latin1')}`;
+  }
+  const named = (rest) => new RegExp(`^[\\d-]{10} ${pod.task.customerName}${rest}`);
+  assert.match(await downloaded('Download customer’s PDF'), named('.pdf: %PDF-'));
+  await button(desk, 'All as ZIP').click();
+  assert.match(await downloaded('Download ZIP'), /^Proofs [\d-]{10}\.zip: PK.*receipt\.pdf.*index\.csv/s);
+  await button(desk, 'Open photo 1').click();
+  assert.match(await downloaded('Download photo'), named(' photo 1.jpg: \xff\xd8'));
+  await button(desk, 'Close photo').click();
 
   await page.goto(detailOf(job.task));
   await button(page, 'Add a photo or note').click();

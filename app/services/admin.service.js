@@ -1,9 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { pickImagePart } from '../device/camera/imagePicker';
 import { useAccount } from '../stores/session';
+import { showToast } from '../stores/toasts';
 import { directoryKey } from '../sync/accounts/cache';
 import { withItem } from '../sync/core/liveQueries';
 import { useOrg, useUsers } from './directory.service';
+import { DOWNLOAD } from './media.service';
 import { useRepeatableApi, writerOfOne } from './repeatable.service';
 
 /** An admin's changes from one sheet. Each needs a connection, and resolves to the server's reply. */
@@ -62,6 +65,31 @@ export function useOrgSetting() {
     scope: { id: 'org' },
   });
   return { org: useOrg(), save: mutate, saving: isPending ? variables : null, error: error?.message };
+}
+
+/** The logo on receipts. `choose` opens the system's picker. */
+export function useLogo() {
+  const { api } = useAccount();
+  const { changeOrg } = useAdmin();
+  async function upload(part) {
+    const form = new FormData();
+    form.append('file', part);
+    return (await api.post('/media', form, { timeout: DOWNLOAD.timeout })).key;
+  }
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: async (part) => changeOrg({ logoKey: part && (await upload(part)) }),
+    scope: { id: 'org' },
+  });
+  return {
+    choose: () =>
+      pickImagePart().then(
+        (part) => part && mutate(part),
+        () => showToast('That file cannot be opened as a picture.', { tone: 'danger' }),
+      ),
+    remove: () => mutate(null),
+    isSaving: isPending,
+    error,
+  };
 }
 
 /** One user, read again now: no event announces a change of `lastContactAt`. */

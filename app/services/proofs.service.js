@@ -1,13 +1,10 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { format } from 'date-fns/format';
 import { useStore } from 'zustand';
-import { HAND_OVER, handOverPdf } from '../device/files/share';
 import { useAccount } from '../stores/session';
 import { KEPT_OFFLINE } from '../sync/core/cache';
 import { serverNowIso } from '../sync/core/clock';
 import { proofsKey, receivePod } from '../sync/proofs/actions';
 import { storedDrafts } from '../sync/proofs/storedDrafts';
-import { DOWNLOAD } from './media.service';
 import { usePendingActions } from './queue.service';
 
 /** A task's Pods: all for a dispatcher, their own for a driver. They change only along with the task's `revision`. */
@@ -53,13 +50,4 @@ export function useAddToProof(subject) {
   const { queue } = useAccount();
   return ({ draftId, note, photos }) =>
     queue.add('proofAddition', { ...subject, draftId, note, file: photos[0]?.file, at: serverNowIso() });
-}
-
-export function useReceipt(pod) {
-  const { api } = useAccount();
-  const name = `proof-${format(pod.capturedAt, 'yyyy-MM-dd')}-${pod.id.slice(-8)}.pdf`;
-  const fetching = useMutation({
-    mutationFn: async () => handOverPdf(await api.get(`/pods/${pod.id}/pdf`, DOWNLOAD), name),
-  });
-  return { ...fetching, ...HAND_OVER };
 }

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { lens } from 'expo-camera';
 import { Directory, disk, File, Paths, resetDouble as wipeDisk } from 'expo-file-system';
 import { manipulator } from 'expo-image-manipulator';
+import { library } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 import { AppState, Linking, Platform } from 'react-native';
 import sharp from 'sharp';
@@ -125,7 +126,7 @@ test('a signed proof goes from the camera to the server, comes back as a PDF, an
   expect(await isInkOnWhite(job.admin, pod.signatureKey, globalThis.host.fetch)).toBe(true);
 
   await open('TaskDetail', { taskId: job.task.id });
-  await press('Share PDF receipt');
+  await press('Share customer’s PDF');
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   expect(Buffer.from(await new File(shareAsync.mock.calls[0][0]).bytes()).toString('latin1', 0, 5)).toBe(
     '%PDF-',
@@ -470,6 +471,36 @@ test('the Fail form outlives a restart, and is sent once though the app dies as 
     reasonNote: 'Split sack',
     failPhotoKeys: [expect.any(String)],
   });
+});
+
+test('an admin puts a logo on receipts, and shares a failed attempt as a PDF and as a ZIP', async () => {
+  const { admin, driver, task } = await startedTask(await newFirm(), {
+    reference: 'SO/7',
+    customerName: 'Café 王',
+  });
+  await driver.act(task, 'fail', { reason: 'refused' });
+  await launchApp(admin, 'Admin', { section: 'receipts' });
+  library.picked = disk.writeToCache(await doorstep(64).png().toBuffer(), 'png').uri;
+  await press(/Add a logo/);
+  await screen.findByLabelText('Your logo');
+
+  async function shared(title) {
+    shareAsync.mockClear();
+    await press(title);
+    await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+    const file = new File(shareAsync.mock.calls[0][0]);
+    return `${file.name}: ${Buffer.from(await file.bytes()).toString('latin1', 0, 2)}`;
+  }
+  await open('TaskDetail', { taskId: task.id });
+  expect(await shared('Full record')).toMatch(/^[\d-]{10} SO-7 Café 王 \(failed\) full record\.pdf: %P$/);
+
+  await press('All as ZIP');
+  await screen.findByText(/^1 receipt with photos/);
+  disk.full = true;
+  await press('Share ZIP');
+  await screen.findByText(/The download stopped/);
+  disk.full = false;
+  expect(await shared('Share ZIP')).toMatch(/^Proofs [\d-]{10}\.zip: PK$/);
 });
 
 test('a reason that requires a photo waits for one, or for the driver’s word that none can be taken', async () => {

@@ -6,15 +6,16 @@ import Row from '../ui/Row';
 import Text from '../ui/Text';
 import LocalImage from './LocalImage';
 import RemoteImage from './RemoteImage';
+import SavePhotoButton from './SavePhotoButton';
 import useZoom from './useZoom';
 
 const ZOOM_STEP = 1.5;
 const KEY_PAN_PX = 80;
 
-/** One of `photos` (`{file}` or `{mediaKey}`) at full size, with `children` beneath it. */
+/** One of `photos` (`{file}` or `{mediaKey}`, which a `fileName` lets the user save) at full size, with `children` beneath it. */
 export default function PhotoPager({ photos, index, onIndex, onClose, children }) {
   const { gesture, zoomed, adjust, reset, percent, transform, onLayout } = useZoom((step) => turn(step));
-  const { file, mediaKey } = photos[index];
+  const { file, mediaKey, fileName } = photos[index];
   const title = `Photo ${index + 1} of ${photos.length}`;
   const picture = { label: title, resizeMode: 'contain', style: styles.fill };
 
@@ -40,9 +41,15 @@ export default function PhotoPager({ photos, index, onIndex, onClose, children }
     <View tabIndex={-1} onKeyDown={({ key }) => keys[key]?.()} style={styles.pager}>
       <Row style={styles.bar}>
         <IconButton variant="circled" icon="close" label="Close photo" onPress={onClose} />
-        <Text variant="section" center aria-live="polite" style={styles.title}>
+        <Text
+          variant="section"
+          center
+          aria-live="polite"
+          style={[styles.title, !fileName && styles.balanced]}
+        >
           {title}
         </Text>
+        {fileName && <SavePhotoButton mediaKey={mediaKey} fileName={fileName} />}
       </Row>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} onLayout={onLayout} style={styles.frame}>
@@ -85,7 +92,8 @@ export default function PhotoPager({ photos, index, onIndex, onClose, children }
 const styles = StyleSheet.create({
   pager: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   bar: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-  title: { flex: 1, marginRight: sizes.target + space.sm },
+  title: { flex: 1 },
+  balanced: { marginRight: sizes.target + space.sm },
   frame: { flex: 1, overflow: 'hidden' },
   picture: { flex: 1, pointerEvents: 'none' },
   fill: { flex: 1, backgroundColor: 'transparent' },

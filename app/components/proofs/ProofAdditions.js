@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { radii, space } from '../../constants/theme';
 import { useAdditions } from '../../services/proofs.service';
+import { useFileName } from '../../services/receipts.service';
 import Button from '../ui/Button';
 import LabelledValue from '../ui/LabelledValue';
 import LocalImage from '../media/LocalImage';
@@ -12,12 +13,18 @@ import { formatExactly } from './proofWords';
 
 export default function ProofAdditions({ pod }) {
   const { allowed, unsent, subject } = useAdditions(pod);
+  const name = useFileName(pod);
   const [adding, setAdding] = useState(false);
   return (
     <>
-      {pod.additions.map(({ id, note, photoKey, at }) => (
+      {pod.additions.map(({ id, note, photoKey, at }, index) => (
         <LabelledValue key={id} icon="add" label={`Added ${formatExactly(at)}`} value={note}>
-          {photoKey && <Gallery name="Added photo" photos={[{ mediaKey: photoKey }]} />}
+          {photoKey && (
+            <Gallery
+              name="Added photo"
+              photos={[{ mediaKey: photoKey, fileName: `${name} addition ${index + 1}` }]}
+            />
+          )}
         </LabelledValue>
       ))}
       {unsent.map(({ id, refusal, payload: { note, file } }) => (

@@ -10,14 +10,12 @@ import { STATE_LABELS } from '../../../domain/proofs/review';
 import { describeDistance, describePlace } from '../../../domain/proofs/wording';
 import { colors, radii, space, statusLooks } from '../../constants/theme';
 import { PAD_ASPECT_RATIO } from '../../device/signature/ink';
-import { useReceipt } from '../../services/proofs.service';
-import Button from '../ui/Button';
+import { useFileName } from '../../services/receipts.service';
 import AnswerList from '../answers/AnswerList';
 import Icon from '../ui/Icon';
 import LabelledValue from '../ui/LabelledValue';
 import TaskMap from '../places/TaskMap';
 import RemoteImage from '../media/RemoteImage';
-import Notice from '../ui/Notice';
 import Pill from '../ui/Pill';
 import Row from '../ui/Row';
 import Section from '../ui/Section';
@@ -28,6 +26,7 @@ import ProofAdditions from './ProofAdditions';
 import ProofReview from './ProofReview';
 import ProofScans from './ProofScans';
 import { formatExactly } from './proofWords';
+import ReceiptButtons from './ReceiptButtons';
 
 const STATE_TONES = { accepted: 'success', review: 'warning', set_aside: 'neutral' };
 
@@ -95,10 +94,11 @@ function Place({ pod }) {
 
 /** One proof as the server holds it, the same for the dispatcher and its author. */
 export default function ProofRecord({ pod }) {
-  const receipt = useReceipt(pod);
-  const photos = pod.photos.map((photo) => ({
+  const name = useFileName(pod);
+  const photos = pod.photos.map((photo, index) => ({
     ...photo,
     mediaKey: photo.key,
+    fileName: `${name} photo ${index + 1}`,
     caption: photoTitle(pod, photo),
     detail: `${formatExactly(photo.takenAt ?? pod.capturedAt)} · ${describePlace(photo)}`,
   }));
@@ -138,14 +138,7 @@ export default function ProofRecord({ pod }) {
       </LabelledValue>
       <Place pod={pod} />
       <ProofAdditions pod={pod} />
-      <Notice tone="danger" message={receipt.error?.message} />
-      <Button
-        variant="secondary"
-        icon={receipt.icon}
-        title={`${receipt.verb} PDF receipt`}
-        loading={receipt.isPending}
-        onPress={() => receipt.mutate()}
-      />
+      <ReceiptButtons outcome={pod} />
     </Section>
   );
 }

@@ -3,9 +3,7 @@ import { useProofs } from '../../services/proofs.service';
 import { useAccount } from '../../stores/session';
 import Notice from '../ui/Notice';
 import { Loading } from '../ui/QueryState';
-import Section from '../ui/Section';
-import Flags from './Flags';
-import Gallery from './Gallery';
+import FailureRecord from './FailureRecord';
 import OtherProofWarning from './OtherProofWarning';
 import ProofList from './ProofList';
 
@@ -32,12 +30,7 @@ export default function ProofSection({ task, pastAttempt }) {
           action={{ title: 'Try again', onPress: () => proofs.refetch() }}
         />
       )}
-      <Flags flags={task.failFlags} />
-      {task.failPhotoKeys?.length > 0 && (
-        <Section title="Photos of the failed attempt">
-          <Gallery photos={task.failPhotoKeys.map((mediaKey) => ({ mediaKey }))} />
-        </Section>
-      )}
+      {task.status === 'failed' && <FailureRecord task={task} />}
     </>
   );
 }

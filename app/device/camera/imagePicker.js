@@ -7,3 +7,12 @@ export const pickImage = async () => uriOf(await launchImageLibraryAsync({ media
 
 /** Android may end the app while its picker is open; this is what the user chose that time. */
 export const recoverPickedImage = async () => uriOf(await getPendingResultAsync());
+
+/** A picture as a multipart part, with any transparency kept. Null when the user backs out. */
+export async function pickImagePart() {
+  // On iOS, `compatible` turns HEIC into JPEG.
+  const options = { mediaTypes: ['images'], preferredAssetRepresentationMode: 'compatible' };
+  const [asset] = (await launchImageLibraryAsync(options)).assets ?? [];
+  if (!asset) return null;
+  return asset.file ?? { uri: asset.uri, name: 'picture', type: 'application/octet-stream' };
+}

@@ -39,6 +39,13 @@ export const FileMode = { ReadOnly: 'r' };
 
 export class File extends Entry {
   static pickFileAsync = async () => ({ result: disk.picked, canceled: !disk.picked });
+  static async downloadFileAsync(url, file, { idempotent } = {}) {
+    if (file.exists && !idempotent) throw new Error('Destination already exists');
+    const response = await globalThis.host.fetch(url);
+    if (!response.ok) throw new Error(`Unable to download a file: ${response.status}`);
+    file.write(new Uint8Array(await response.arrayBuffer()));
+    return file;
+  }
   get size() {
     return fs.statSync(this.path).size;
   }

@@ -3,6 +3,7 @@ import Vehicles from '../../fleet/Vehicles';
 import FailurePhotos from '../../forms/FailurePhotos';
 import Forms from '../../forms/Forms';
 import MapAdmin from '../../places/MapAdmin';
+import ReceiptSettings from '../../proofs/ReceiptSettings';
 import General from './General';
 import People from './People';
 
@@ -23,4 +24,5 @@ export const SECTIONS = [
   { value: 'map', group: 'Work', label: 'Map', icon: 'map-outline', Content: MapAdmin },
 
   { value: 'general', group: 'Firm', label: 'General', icon: 'business-outline', Content: General },
+  { value: 'receipts', group: 'Firm', label: 'Receipts', icon: 'receipt-outline', Content: ReceiptSettings },
 ];
