@@ -3,7 +3,9 @@ import Constants from 'expo-constants';
 import { tray } from 'expo-notifications';
 import fc from 'fast-check';
 import { Linking, Platform } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { cameraMoves } from 'react-native-maps';
+import { distanceKm } from '../../domain/places/distance';
 import { between } from '../../domain/places/lines';
 import { DEPOT, north } from '../../e2e/support/firm';
 import {
@@ -14,9 +16,11 @@ import {
   viewOf,
   worldSize,
 } from '../components/places/geometry';
+import { areaOf, isInArea } from '../components/places/drawnArea';
 import { glideTo, placeAlong } from '../components/places/glide';
 import { createScene } from '../components/places/scene';
 import { useMapCamera } from '../components/places/useMapCamera';
+import { drawRounds } from '../components/rounds/roundDrawing';
 import { inHeldOrder } from '../components/table/steadyOrder';
 import { foldEvents } from '../screens/tracking/board/activityLines';
 import { taskOutlook } from '../screens/tracking/board/liveText';
@@ -172,6 +176,77 @@ test('the Map tab moves a marker and leaves the view alone, until told to follow
   await waitFor(() => expect(cameraMoves.at(-1).latitude).toBe(north(DEPOT, 1.4).lat));
 });
 
+test('a round is drawn on the map, reordered, sent and handed over, and overwrites no other dispatcher', async () => {
+  const firm = await newFirm();
+  const { admin } = firm;
+  await admin.patch('/org', { depot: { address: '1 Depot Lane', ...DEPOT } });
+  const [, sam, kim] = await Promise.all(
+    ['Alex Wheeler', 'Sam Spare', 'Kim Cover'].map((name) => firm.addDriver(name)),
+  );
+  const windowEnd = inSeconds(7200);
+  for (const [title, km] of Object.entries({ 'Flat one': 2, 'Flat two': 2, Bakery: 1, Outlier: 5 }))
+    await firm.addTask({ title, windowEnd, ...north(DEPOT, km) });
+  const stored = async () => (await admin.get('/rounds')).items[0];
+  const showsOrder = (...titles) =>
+    waitFor(() =>
+      expect(
+        screen
+          .getAllByTestId('round-stop')
+          .map((row) => titles.find((title) => within(row).queryByText(title))),
+      ).toEqual(titles),
+    );
+  await launchApp(admin, 'BoardMap');
+  await layOutMap('Map of drivers and tasks');
+
+  fireEvent.press(await screen.findByLabelText('2 tasks'));
+  await screen.findByText('2 tasks here');
+  await press('button', /Flat two/);
+  await press('button', 'Close detail');
+
+  await press('button', 'Draw an area');
+  const [from, to] = [
+    { x: 0, y: 200 },
+    { x: 390, y: 400 },
+  ];
+  await screen.findByText('All in view');
+  fireGestureHandler(getByGestureTestId('area'), [from, to, to]);
+  await press('button', 'Add to round');
+  await press('radio', /Alex Wheeler/);
+  await press('button', 'Make the draft');
+  await showsOrder('Bakery', 'Flat one', 'Flat two');
+  await screen.findByText('5.2 km');
+  await layOutMap('Map of the round');
+  await screen.findByLabelText('Stop 1, Bakery');
+
+  await press('button', 'Move or take out Bakery');
+  await press('radio', '2');
+  await showsOrder('Flat one', 'Bakery', 'Flat two');
+  await screen.findByText('7.8 km');
+  await press('button', 'Undo');
+  await screen.findByText('5.2 km');
+  await press('button', /End: Depot/);
+  await press('radio', 'Last stop');
+  await press('button', 'Save');
+  await screen.findByText('2.6 km');
+  await press('button', 'Send to Alex Wheeler');
+
+  await press('button', 'Hand over');
+  await press('radio', /Sam Spare/);
+  const { id, version } = await stored();
+  await admin.patch(`/rounds/${id}`, { version, driverId: kim.id });
+  await screen.findByText(/^Kim Cover has 3 open stops/);
+  await press('button', 'Give to Sam Spare');
+  await screen.findByText(/has just been changed/);
+  expect((await stored()).driverId).toBe(kim.id);
+  await press('button', 'Give to Sam Spare');
+  await screen.findByText('3 stops handed over to Sam Spare.');
+  expect((await stored()).driverId).toBe(sam.id);
+
+  await open('BoardMap');
+  await press('radio', 'Rounds');
+  await within(await screen.findByTestId('track of Sam Spare')).findByLabelText(/^Stop 1, Bakery, Assigned/);
+});
+
 test('after a reconnection the board equals a fresh load, removals included', async () => {
   const { firm, task } = await firmAtWork();
   await launchApp(firm.admin, 'BoardMap');
@@ -230,6 +305,40 @@ test('a map takes the short way over the 180th meridian', () => {
   expect(splitAtMeridian([west, east]).map((piece) => piece.map(({ lng }) => lng))).toEqual([
     [179.99, 180],
     [-180, -179.99],
+  ]);
+});
+
+test('a drawn loop holds what it goes round, also where it overshoots its start', () => {
+  const loop = Array.from({ length: 15 }, (_, step) => ({
+    x: 50 * Math.cos(step / 2),
+    y: 50 * Math.sin(step / 2),
+  }));
+  const holds = ([x, y]) => isInArea({ x, y }, areaOf(loop));
+  expect(
+    [
+      [0, 0],
+      [44, 17],
+      [45, 45],
+      [-60, 0],
+    ].map(holds),
+  ).toEqual([true, true, false, false]);
+});
+
+test('a round’s line is faint up to its driver, through the stops in the order in which they were done', () => {
+  const stop = (km, status, finishedAt) => ({ id: `${km} km`, ...north(DEPOT, km), status, finishedAt });
+  const stops = [stop(1, 'accepted'), stop(2, 'completed', inSeconds(0)), stop(3, 'in_progress')];
+  const round = { id: 'round', color: '#B388FF', start: DEPOT, stops, here: north(DEPOT, 2.5) };
+  const { lines, numbered } = drawRounds([round], {}, round.id);
+  const kilometres = ({ points }) => points.map((point) => Number(distanceKm(DEPOT, point).toFixed(1)));
+  expect(lines.map(kilometres)).toEqual([
+    [0, 2, 2.5],
+    [2.5, 3, 1],
+  ]);
+  expect(lines[0].width).toBeLessThan(lines[1].width);
+  expect(numbered.map(({ id, number }) => [id, number])).toEqual([
+    ['1 km', 1],
+    ['2 km', 2],
+    ['3 km', 3],
   ]);
 });
 

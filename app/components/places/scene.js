@@ -130,10 +130,10 @@ export function createScene() {
         ...rounds.depots.map((depot) => ({ ...depot, kind: 'depot' })),
         ...route.stops.map((stop) => ({ ...stop, kind: 'stop' })),
         ...[...drivers.clusters, ...drivers.lone.map(gliding)].map(fading),
-        ...[...numbered.lone, ...numbered.clusters].sort(northFirst),
         ...pins.selected,
-        ...numbered.selected,
         ...drivers.selected.map(gliding),
+        ...[...numbered.lone, ...numbered.clusters].sort(northFirst),
+        ...numbered.selected,
       ];
       const lines = [...rounds.lines, ...route.lines].map((line) => {
         const glide = glides.get(line.fromDriverId);

@@ -56,11 +56,11 @@ function partedAt(here, drives) {
   if (!here || !current) return drives;
   const { point, after, offM } = nearestPart(current.points, here);
   if (offM > ON_THE_ROAD_M) return drives;
-  return [
-    ...drives.filter((drive) => drive !== current),
+  const parts = [
     { ...current, points: [...current.points.slice(0, after + 1), point], done: true },
     { ...current, points: [point, ...current.points.slice(after + 1)] },
   ];
+  return drives.flatMap((drive) => (drive === current ? parts : drive));
 }
 
 /** Drives that follow each other and look alike become one line, since a phone's map pays for each. */

@@ -20,11 +20,11 @@ const LAYERS = [
   'pin',
   'pinCluster',
   'depot',
-  'numbered',
-  'numberedCluster',
   'stop',
   'driverCluster',
   'driver',
+  'numbered',
+  'numberedCluster',
 ];
 const DRAWN_WITHIN_MS = 300;
 

@@ -2,21 +2,19 @@ import { StyleSheet } from 'react-native';
 import { space, tones } from '../../../constants/theme';
 import Text from '../../ui/Text';
 import Touchable from '../../ui/Touchable';
+import Unseen from '../../ui/Unseen';
 
 export default function LineName({ line, stacked, onPress }) {
-  const { name, note, summary = note, tone = 'neutral' } = line;
+  const { name, note, summary, tone = 'neutral' } = line;
   return (
-    <Touchable
-      aria-label={[name, summary].filter(Boolean).join(', ')}
-      onPress={() => onPress(line)}
-      style={[styles.whole, stacked ? styles.stacked : styles.beside]}
-    >
+    <Touchable onPress={() => onPress(line)} style={[styles.whole, stacked ? styles.stacked : styles.beside]}>
       <Text variant="cell" numberOfLines={1} style={!stacked && styles.name}>
         {name}
       </Text>
-      <Text variant="caption" color={tones[tone].text} numberOfLines={1}>
+      <Text aria-hidden={Boolean(summary)} variant="caption" color={tones[tone].text} numberOfLines={1}>
         {note}
       </Text>
+      {summary && <Unseen>{summary}</Unseen>}
     </Touchable>
   );
 }

@@ -24,6 +24,8 @@ const KINDS = [
   { value: 'existing', label: 'Existing round' },
 ];
 
+const homeOf = ({ assigneeId, roundId, draftRoundId }) => [assigneeId, roundId, draftRoundId].join();
+
 function describeRound(round, tasks, { allDrivers }) {
   const capacity = allDrivers.find(({ id }) => id === round.driverId)?.vehicle?.capacity;
   return {
@@ -38,9 +40,9 @@ export default function AddToRoundSheet({ tasks: ticked, board, leaving, onClose
   const editor = useRoundEditor();
   const openRound = useOpenRound();
   const depot = useOrg().data?.depot;
-  const [tasks] = useState(ticked);
-  // As they were at opening, so that a stop which another dispatcher has moved since is not taken from them unseen.
-  const [sources, setSources] = useState(() => roundsHolding(tasks, board.rounds));
+  const [seen, setSeen] = useState(ticked);
+  const latest = new Map(board.allTasks.map((task) => [task.id, task]));
+  const tasks = seen.map((task) => latest.get(task.id) ?? task);
   const rounds = useShownRounds(board).filter((round) => notYetIn(round, tasks).length > 0);
   const [kind, setKind] = useState(leaving && rounds.length > 0 ? 'existing' : 'new');
   const [driverId, setDriverId] = useState(null);
@@ -52,12 +54,13 @@ export default function AddToRoundSheet({ tasks: ticked, board, leaving, onClose
   const create = () =>
     editor.create({ driverId, startAt: startAt.toISOString(), taskIds: idsInFirstOrder(tasks, depot) });
   const append = () =>
-    editor.addStops(target, idsToAppend(target, tasks), { from: sources }).catch((error) => {
-      if (!error.transient) setSources([]);
-      throw error;
-    });
+    editor.addStops(target, idsToAppend(target, tasks), { from: roundsHolding(tasks, board.rounds) });
 
   async function submit() {
+    const moved = tasks.find((task, index) => homeOf(task) !== homeOf(seen[index]));
+    setSeen(tasks);
+    if (moved)
+      throw new Error(`“${moved.title}” was moved while this was open. Press again to add it all the same.`);
     const result = noteSkipped(await (target ? append() : create()));
     setTicked(
       tasks.map(({ id }) => id),

@@ -60,10 +60,10 @@ export default function DayTimeline({ board, zoom, mostHeight }) {
   }
 
   async function moveStop(stop, { lineId: driverId, roundId, beforeId }) {
-    const [from, to] = [stop.roundId, roundId].map((id) => rounds.find((round) => round.id === id));
+    const to = rounds.find(({ id }) => id === roundId);
     const startAt = suggestedStart(board, [stop], driverId).toISOString();
     const result = await (to
-      ? actions.moveStop(stop, { from, to, beforeId })
+      ? actions.moveStop(stop, to, beforeId)
       : actions.create({ driverId, startAt, taskIds: [stop.id] }));
     // The panel holds Undo, and Send for a new draft.
     if (result && !(to && selectedRoundId && !selectedStopId)) openRound(result.round.id);

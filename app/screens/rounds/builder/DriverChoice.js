@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { isOpenStop } from '../../../../domain/rounds/stops.js';
+import { groupBy } from '../../../../domain/lists.js';
 import { vehicleName } from '../../../../domain/fleet/vehicles.js';
 import { isOpen } from '../../../../domain/tasks/statuses.js';
 import { formatClock } from '../../../components/tasks/formatting';
@@ -30,7 +31,14 @@ function workOf(driver, board) {
 /** Who is to drive a `load`: the least busy first, each with what they have that day. They keep their order while shown. */
 export default function DriverChoice({ board, load, exceptId, value, onChange }) {
   const [atOpening] = useState(board);
-  const busyness = (driver) => (driver.invited ? Number.MAX_SAFE_INTEGER : openCountOf(driver, atOpening));
+  const drafted = groupBy(
+    atOpening.rounds.flatMap(({ state, stops }) => (state === 'draft' ? stops : [])),
+    (stop) => stop.driverId,
+  );
+  const busyness = (driver) =>
+    driver.invited
+      ? Number.MAX_SAFE_INTEGER
+      : openCountOf(driver, atOpening) + (drafted.get(driver.id)?.length ?? 0);
   return (
     <Choices
       label="Driver"

@@ -16,24 +16,19 @@ export default function EndRow({ round, which, onPress }) {
   const place = round[which];
   const kind = kindOfPlace(place, useOrg().data?.depot);
   const where = { depot: 'Depot', none: nowhere }[kind] ?? place.address ?? formatCoordinates(place);
-  const time = formatClock(round[timeField]);
   return (
-    <Touchable
-      aria-label={`${title}: ${where}, ${time}. Change`}
-      style={roundRowStyles.row}
-      onPress={onPress}
-    >
+    <Touchable style={roundRowStyles.row} onPress={onPress}>
       <View style={roundRowStyles.body}>
         <IconDisc name={kind === 'depot' ? 'home' : 'flag'} size={24} color={colors.text} />
         <Text variant="cell" color={colors.secondary} numberOfLines={2} style={roundRowStyles.words}>
           {title}: {where}
         </Text>
         <Text variant="cell" style={roundRowStyles.clock}>
-          {time}
+          {formatClock(round[timeField])}
         </Text>
       </View>
       <View style={roundRowStyles.trailing}>
-        <Icon name="create-outline" size={16} color={colors.label} />
+        <Icon name="create-outline" label="Change" size={16} color={colors.label} />
       </View>
     </Touchable>
   );

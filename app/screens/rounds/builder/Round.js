@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import Screen from '../../../components/frame/Screen';
 import RoundsMap from '../../../components/rounds/RoundsMap';
+import IconButton from '../../../components/ui/IconButton';
 import { goTo } from '../../../services/navigation.service';
 import useBoardData from '../../tracking/board/useBoardData';
 import { useDriverPlace } from '../../tracking/board/useLive';
@@ -8,8 +9,8 @@ import RoundFooter, { needsFooter } from './RoundFooter';
 import RoundHeading from './RoundHeading';
 import RoundState from './RoundState';
 import RoundStops from './RoundStops';
-import UndoButton from './UndoButton';
 import { forMap, useShownRound } from './shownRounds';
+import useUndo from './useUndo';
 
 const openTask = (taskId) => goTo('TaskDetail', { taskId });
 
@@ -32,11 +33,12 @@ export default function Round({ route }) {
   const { roundId } = route.params;
   const board = useBoardData();
   const query = useShownRound(roundId, board);
+  const undo = useUndo(roundId);
   const footer = query.data && needsFooter(query.data, board) && (
     <RoundFooter round={query.data} board={board} />
   );
   return (
-    <Screen title="Round" scroll={false} actions={<UndoButton roundId={roundId} />} footer={footer}>
+    <Screen title="Round" scroll={false} actions={<IconButton label="Undo" {...undo} />} footer={footer}>
       <RoundState query={query}>
         {(round) => (
           <RoundStops

@@ -8,7 +8,7 @@ export const needsFooter = (round, board) =>
   round.state === 'draft' || notYetIn(round, board.ticked).length > 0;
 
 /** What comes next for a round: taking in the ticked tasks, and being sent. */
-export default function RoundFooter({ round, board, dense }) {
+export default function RoundFooter({ round, board, ...button }) {
   const actions = useRoundActions();
   const joining = notYetIn(round, board.ticked);
 
@@ -21,7 +21,7 @@ export default function RoundFooter({ round, board, dense }) {
     <>
       {joining.length > 0 && (
         <Button
-          dense={dense}
+          {...button}
           variant="secondary"
           icon="add"
           title={`Add ${countWords(joining.length, 'ticked task')}`}
@@ -30,7 +30,7 @@ export default function RoundFooter({ round, board, dense }) {
       )}
       {round.state === 'draft' && (
         <Button
-          dense={dense}
+          {...button}
           icon="paper-plane"
           title={`Send to ${round.driverName}`}
           disabled={round.stops.every(({ skip }) => skip)}

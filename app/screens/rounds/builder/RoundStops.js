@@ -1,53 +1,22 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { isOpenStop, openTaskIds } from '../../../../domain/rounds/stops.js';
+import { isOpenStop } from '../../../../domain/rounds/stops.js';
 import { isUnderWay } from '../../../../domain/rounds/filters.js';
 import ProgressLine from '../../../components/tracking/ProgressLine';
-import Button from '../../../components/ui/Button';
-import Row from '../../../components/ui/Row';
 import Text from '../../../components/ui/Text';
 import useHandler from '../../../components/ui/useHandler';
 import { space } from '../../../constants/theme';
-import { goTo } from '../../../services/navigation.service';
 import { dayOf } from '../../tracking/board/useBoardDay';
 import AddToRoundSheet from './AddToRoundSheet';
 import EndRow from './EndRow';
 import EndSheet from './EndSheet';
 import HandOverSheet from './HandOverSheet';
+import RoundButtons from './RoundButtons';
 import RoundTotals from './RoundTotals';
 import SkippedNotice from './SkippedNotice';
 import StopMenu from './StopMenu';
 import StopRow from './StopRow';
 import useRoundActions from './useRoundActions';
-
-function RoundButtons({ round, onChangeDriver }) {
-  const actions = useRoundActions();
-  const { state, stops, driverId } = round;
-  const look = { dense: true, variant: 'quiet', style: styles.button };
-  return (
-    <Row wrap gap={6}>
-      {(state === 'draft' || stops.some(isOpenStop)) && (
-        <Button
-          {...look}
-          icon="swap-horizontal"
-          title={state === 'draft' ? 'Change driver' : 'Hand over'}
-          onPress={onChangeDriver}
-        />
-      )}
-      {state === 'sent' && (
-        <Button
-          {...look}
-          icon="chatbubble-outline"
-          title="Message"
-          onPress={() => goTo('Thread', { driverId })}
-        />
-      )}
-      {(state === 'draft' || stops.length === 0) && (
-        <Button {...look} icon="trash-outline" title="Delete" onPress={() => actions.discard(round)} />
-      )}
-    </Row>
-  );
-}
 
 /** A round from its totals down to its end, with every way to change it. `above` scrolls with it. */
 export default function RoundStops({ round, board, above, onOpenStop }) {
@@ -64,16 +33,11 @@ export default function RoundStops({ round, board, above, onOpenStop }) {
     onMenu: useHandler((stop) => show({ sheet: 'menu', stopId: stop.id })),
     onStep: useHandler((stop, by) => {
       const other = neighbourOf(stop, by);
-      if (other) actions.placeStop(round, stop, openTaskIds(round).indexOf(other.id));
+      if (other) actions.takePlaceOf(stop, other);
     }),
-    onDrop: useHandler((dragged, stop, side) => {
-      const from = [round, ...board.rounds].find(({ id }) => id === dragged.roundId);
-      actions.moveStop(dragged, {
-        from,
-        to: round,
-        beforeId: neighbourOf(stop, side === 'after' ? 1 : 0)?.id,
-      });
-    }),
+    onDrop: useHandler((dragged, stop, side) =>
+      actions.moveStop(dragged, round, neighbourOf(stop, side === 'after' ? 1 : 0)?.id),
+    ),
   };
 
   const header = (
@@ -130,6 +94,5 @@ export default function RoundStops({ round, board, above, onOpenStop }) {
 
 const styles = StyleSheet.create({
   top: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.sm },
-  button: { flexGrow: 1 },
   empty: { padding: space.md },
 });

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { openTaskIds } from '../../../../domain/rounds/stops.js';
 import Sheet from '../../../components/overlays/Sheet';
 import Chip, { ChipRow } from '../../../components/ui/Chip';
 import SettingsGroup from '../../../components/ui/SettingsGroup';
@@ -14,7 +13,7 @@ export default function StopMenu({ round, stop, onMoveAway, onClose }) {
 
   function moveTo(place) {
     onClose();
-    if (place.id !== stop.id) actions.placeStop(round, stop, openTaskIds(round).indexOf(place.id));
+    if (place.id !== stop.id) actions.takePlaceOf(stop, place);
   }
 
   function takeOut(unassign) {

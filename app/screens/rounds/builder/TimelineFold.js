@@ -21,12 +21,7 @@ export default function TimelineFold({ board }) {
   return (
     <View style={styles.fold}>
       <Row gap={0} style={styles.bar}>
-        <Touchable
-          aria-label="Timeline"
-          aria-expanded={open}
-          style={styles.opener}
-          onPress={() => setOpen(!open)}
-        >
+        <Touchable aria-expanded={open} style={styles.opener} onPress={() => setOpen(!open)}>
           <Icon name={open ? 'chevron-down' : 'chevron-up'} size={16} />
           <Text variant="strong">Timeline</Text>
           {open && (

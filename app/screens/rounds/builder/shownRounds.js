@@ -23,6 +23,7 @@ function showStop(stop, round, task) {
     id: stop.taskId,
     key: stopKey(stop),
     roundId: round.id,
+    round,
     task,
     status,
     title: task?.title ?? 'A task of another day',

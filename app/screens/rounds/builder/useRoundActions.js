@@ -1,4 +1,4 @@
-import { openTaskIds } from '../../../../domain/rounds/stops.js';
+import { openTaskIds, withStopsAt } from '../../../../domain/rounds/stops.js';
 import { countWords } from '../../../components/ui/words';
 import { useRoundEditor } from '../../../services/roundEditor.service';
 import { useRoundEdits } from '../../../stores/roundEdits';
@@ -34,22 +34,24 @@ export default function useRoundActions() {
     return change().then(noteSkipped, (error) => void showToast(error.message, { tone: 'danger' }));
   }
 
-  const placeStop = (round, stop, position) => attempt(() => editor.addStops(round, [stop.id], { position }));
+  const placeStop = (round, stop, position) =>
+    attempt(() => editor.change(round, { taskIds: withStopsAt(round, [stop.id], position) }));
 
   return {
     isPending: editor.isPending,
     canUndo: editor.canUndo,
-    placeStop,
+    takePlaceOf: (stop, other) => placeStop(stop.round, stop, openTaskIds(stop.round).indexOf(other.id)),
     create: (fields) => attempt(() => editor.create(fields)),
     discard: (round) => attempt(() => editor.discard(round)),
     removeStop: (round, stop, options) => attempt(() => editor.removeStops(round, [stop.id], options)),
     addStops: (round, taskIds, from) => attempt(() => editor.addStops(round, taskIds, { from })),
 
-    /** Puts a stop before the one with `beforeId`, or last. `from` is the round that it is in, if any. */
-    async moveStop(stop, { from, to, beforeId }) {
+    /** Puts a stop before the one with `beforeId`, or last, unless its round has changed since it was picked up. */
+    async moveStop(stop, to, beforeId) {
+      const from = stop.round;
       if (beforeId === stop.id) return undefined;
+      if (from?.id === to.id) return placeStop(from, stop, positionBefore(from, stop.id, beforeId));
       const position = positionBefore(to, stop.id, beforeId);
-      if (from?.id === to.id) return placeStop(to, stop, position);
       const result = await attempt(() => editor.addStops(to, [stop.id], { position, from }));
       if (result) announceMove(stop, to, result);
       return result;

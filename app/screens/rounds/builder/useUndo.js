@@ -1,9 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
+import useRoundActions from './useRoundActions';
 
-/** Ctrl+Z or ⌘Z in a browser, unless text is being typed or a sheet is open. */
-export default function useUndoKey(undo) {
+/** An Undo button's props. In a browser Ctrl+Z or ⌘Z does the same, unless text is being typed or a sheet is open. */
+export default function useUndo(shownId) {
+  const actions = useRoundActions();
+  const undo = () => actions.undo(shownId);
   const listening = useIsFocused() && Platform.OS === 'web';
   const onKey = useEffectEvent((event) => {
     const { key, ctrlKey, metaKey, shiftKey, repeat, target } = event;
@@ -17,4 +20,5 @@ export default function useUndoKey(undo) {
     document.addEventListener('keydown', onKey);
     return () => document.removeEventListener('keydown', onKey);
   }, [listening]);
+  return { icon: 'arrow-undo-outline', disabled: !actions.canUndo, onPress: undo };
 }
