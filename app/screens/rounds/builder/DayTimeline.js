@@ -7,7 +7,7 @@ import { space } from '../../../constants/theme';
 import { goTo } from '../../../services/navigation.service';
 import { selectDriver, selectRound, selectTask, useBoard } from '../../../stores/board';
 import { usePositions } from '../../../stores/positions';
-import { dayLines, hasWork } from './dayLines';
+import { MOST_LINES, dayLines, driversWithLines, hasWork } from './dayLines';
 import { presentRoundOf, useShownRounds } from './shownRounds';
 import { suggestedStart } from './suggestedStart';
 import useOpenRound from './useOpenRound';
@@ -15,7 +15,14 @@ import useRoundActions from './useRoundActions';
 
 const MINUTE_MS = 60_000;
 
-function useLines({ drivers, tasksByDriver, day: { isToday } }, rounds) {
+function useLines({ drivers: found, tasksByDriver, day: { isToday } }, rounds) {
+  const wantedId = useBoard(
+    ({ driverId, roundId }) => driverId ?? rounds.find(({ id }) => id === roundId)?.driverId,
+  );
+  const drivers = useMemo(
+    () => driversWithLines({ drivers: found, tasksByDriver }, rounds, wantedId),
+    [found, tasksByDriver, rounds, wantedId],
+  );
   const estimates = usePositions((live) => live.estimates);
   const progress = usePositions((live) => live.progress);
   const nowMs = usePositions(({ now }) => now - (now % MINUTE_MS));
@@ -70,15 +77,25 @@ export default function DayTimeline({ board, zoom, mostHeight }) {
   }
 
   return (
-    <Timeline
-      {...{ lines, nowMs, zoom, mostHeight, selectedRoundId, selectedStopId }}
-      earliestMs={Date.parse(board.day.from)}
-      onPressLine={openLine}
-      onPressRound={openRound}
-      onPressStop={openStop}
-      onMoveStop={moveStop}
-    />
+    <>
+      <Timeline
+        {...{ lines, nowMs, zoom, mostHeight, selectedRoundId, selectedStopId }}
+        earliestMs={Date.parse(board.day.from)}
+        onPressLine={openLine}
+        onPressRound={openRound}
+        onPressStop={openStop}
+        onMoveStop={moveStop}
+      />
+      {board.drivers.length > MOST_LINES && (
+        <Text variant="caption" style={styles.more}>
+          {MOST_LINES} of {board.drivers.length} drivers. Search for another, or select them.
+        </Text>
+      )}
+    </>
   );
 }
 
-const styles = StyleSheet.create({ empty: { padding: space.md } });
+const styles = StyleSheet.create({
+  empty: { padding: space.md },
+  more: { paddingHorizontal: space.md, paddingVertical: space.xs },
+});

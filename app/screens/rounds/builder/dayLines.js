@@ -6,6 +6,8 @@ import { progressTone, progressWords } from '../../../components/tracking/progre
 import { timesOf } from './stopTimes';
 
 const MINUTE_MS = 60_000;
+// Nobody scrolls through more, and each line is worked out again at every change.
+export const MOST_LINES = 100;
 
 /** A stop with no estimate stands where it was planned, but no sooner than now or than the stop before it ends. */
 function placeStops(stops, { estimates, nowMs, isToday }) {
@@ -43,6 +45,15 @@ function wordsOf(progress, hasDraft) {
     summary: progressWords(progress),
     tone: progressTone(progress),
   };
+}
+
+/** The drivers who get a line: the one with `wantedId`, and then those with work before those without. */
+export function driversWithLines({ drivers, tasksByDriver }, rounds, wantedId) {
+  const roundsOf = byDriver(rounds);
+  const rankOf = ({ id }) => (id === wantedId ? 0 : tasksByDriver.has(id) || roundsOf.has(id) ? 1 : 2);
+  const ranks = groupBy(drivers, rankOf);
+  const chosen = new Set([0, 1, 2].flatMap((rank) => ranks.get(rank) ?? []).slice(0, MOST_LINES));
+  return drivers.filter((driver) => chosen.has(driver));
 }
 
 /** The timeline's lines, those with work first. `live` is `{estimates, progress, nowMs, isToday}`. */
