@@ -44,7 +44,9 @@ export default function TaskFacts({ task, dispatching, readOnly }) {
         {task.approximate && <Text variant="caption">The pin is approximate. Go by the address.</Text>}
       </LabelledValue>
       <LabelledValue icon="calendar-outline" label="Time window" value={formatWindow(task)}>
-        {dispatching && <Text variant="caption">{task.serviceMinutes} min at the door</Text>}
+        {dispatching && task.serviceMinutes > 0 && (
+          <Text variant="caption">{task.serviceMinutes} min at the door</Text>
+        )}
       </LabelledValue>
       {task.reference && (
         <LabelledValue icon="pricetag-outline" label="Reference">
