@@ -14,7 +14,7 @@ import { sqliteDialect } from '../db/sqlite.js';
 import { openStore } from '../db/store.js';
 import { createStorage, NEEDS_POSTGRES } from '../test/harness.js';
 import { HISTORY, listTasks, TASKS } from './lists.js';
-import { toRow, writeTask } from './rows.js';
+import { toRow, toTask, writeTask } from './rows.js';
 import { FEW_MATCHES, searchCandidates } from './searchIndex.js';
 
 const sample = (arbitrary, numRuns, seed = 7) => fc.sample(arbitrary, { seed, numRuns, unbiased: true });
@@ -28,6 +28,7 @@ const WORDS = [
   ...['Müller', 'Miller', 'Mill', 'Straße', 'Corner', 'Bakery', '東京商店', 'Пекарня', '🚚', '🚚🚲🚚x'],
   ...['100%', 'a_b\\c', '"Joe"', "O'Neil", '[a]*?', 'NOT', 'a:b^(c'],
 ];
+const PHONES = ['087 123 4567', '+353 (0)87 123-4567', '01/2345'];
 const ZONES = ['UTC', 'America/St_Johns', 'Asia/Kathmandu', 'Pacific/Auckland', 'Europe/Dublin'];
 const CENTRES = [
   { lat: 53.35, lng: -6.26 },
@@ -47,6 +48,7 @@ const finishedTask = fc
     orgId: oneOf(['firm', 'firm', 'firm', 'other']),
     title: fc.subarray(WORDS, { maxLength: 4 }).map((words) => words.join(' ')),
     customerName: steps(1000, 1200, 1).map(String),
+    customerPhone: oneOf([...PHONES, null]),
     status: oneOf(FINISHED_STATUSES),
     priority: oneOf(PRIORITIES),
     assigneeId: oneOf([...DRIVERS, null]),
@@ -64,7 +66,9 @@ const finishedTask = fc
     windowStart: toIso(end - early),
     windowEnd: toIso(end - early + length),
     finishedAt: toIso(end),
-  }));
+    ...(!fields.assigneeId && { status: 'expired' }),
+  }))
+  .map((task) => toTask({ task: JSON.stringify({ ...task, stock: [] }) }));
 
 const clockTime = (minutes) => toIso(minutes * MINUTE).slice(11, 16);
 const partOfWord = fc
@@ -98,10 +102,11 @@ const anyQuery = fc
 async function writeOldDatabase(config, tasks, edits) {
   const db = new Kysely({ dialect: await (config.databaseUrl ? postgresDialect : sqliteDialect)(config) });
   await migrate(db, { upTo: 8 });
-  const rows = tasks.map(toRow);
+  const toOldRow = (task) => ({ ...toRow({ ...task, customerPhone: null }), task: JSON.stringify(task) });
+  const rows = tasks.map(toOldRow);
   const tables = {
     orgs: ['firm', 'other'].map((id) => ({ id, name: id, timeZone: 'UTC', createdAt: 0 })),
-    tasks: tasks.map((task) => toRow({ ...task, ...edits })),
+    tasks: tasks.map((task) => toOldRow({ ...task, ...edits })),
     assignments: rows.map(({ id, assigneeId, groupId, needsAction, expiresAt, ...listed }) => ({
       ...listed,
       ...{ id: `${id} 1 ${assigneeId ?? ''}`, taskId: id, attempt: 1, driverId: assigneeId },
@@ -157,7 +162,7 @@ for (const database of ['SQLite', 'PostgreSQL']) {
       const [old, later] = [sample(finishedTask, 300), sample(finishedTask, 100, 8)];
       const { db, save } = await upgradedStore(t, old);
       await Promise.all(later.map((task) => save(null, task)));
-      const searches = ['', 'depot', 'strasse', ...WORDS].flatMap((q) => [{ q }, { q }]);
+      const searches = ['', 'depot', 'strasse', ...WORDS, ...PHONES].flatMap((q) => [{ q }, { q }]);
       await assertAnswers(db, [...old, ...later], [...searches, ...sample(anyQuery, 80)]);
 
       const days = sample(time, 20).map((from) => ({ from: toIso(from), to: toIso(from + DAY) }));
