@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
 import { after, before, describe, test } from 'node:test';
+import { failureOf } from '../../domain/proofs/outcomes.js';
 import { DAY, SECOND, toIso } from '../clock.js';
 import { loadConfig } from '../config.js';
 import { withStore } from '../db/store.js';
@@ -43,6 +44,18 @@ function upgradeSuite(release, database) {
     const empty = await createStorage(database);
     t.after(empty.remove);
     assert.deepEqual(await columnsOf(server.app), await withStore(loadConfig(empty.env), columnsOf));
+  });
+
+  test('its proofs and failed attempts are listed by their own times', async () => {
+    const failed = (await admin.get('/history?status=failed')).items.map(failureOf);
+    assert.ok(failed.length > 0);
+    for (const { id, capturedAt, flags } of [...failed, ...repliesTo('/pods/').map(({ body }) => body)]) {
+      const { items } = await admin.get(`/outcomes?from=${capturedAt}&to=${capturedAt}&flag=${flags}`);
+      assert.ok(
+        items.some((item) => item.id === id),
+        id,
+      );
+    }
   });
 
   test('each proof’s receipt has its facts and pictures', NEEDS_POPPLER, async () => {

@@ -1,5 +1,5 @@
 // As with tasks, a list is the union of branches, each a walk along one index, so a page costs the same at any size.
-import { sql } from 'kysely';
+import { expressionBuilder, sql } from 'kysely';
 import { ANY_FLAG } from '../../../domain/proofs/query.js';
 import { toMs } from '../../clock.js';
 import { idList } from '../../db/bulk.js';
@@ -14,42 +14,45 @@ const NEWEST_FIRST = { keys: { capturedAt: 'number', id: 'string' }, direction: 
 const TABLES = { proof: ['pods'], failure: ['failures'], all: ['pods', 'failures'] };
 const RECORDS_AT_ONCE = 50;
 
-const hasFlag = (flags) => (eb) =>
-  eb.or(flags.map((flag) => eb('flags', 'like', flag === ANY_FLAG ? '%' : `%${flagsText([flag])}%`)));
-
-// Not `exists`, which PostgreSQL would answer by searching every task first.
-const taskMatches = (q) => [
-  sql`(select count(*) from tasks where tasks.id = "taskId" and ${detailFilters('tasks', { q })}) > 0`,
-];
-
-async function branchesOf(db, orgId, { ids, q, driverId, flag, checked, from, to }) {
-  const checks = checked === undefined ? [0, 1] : [Number(checked)];
-  const ofDriver = driverId && [unindexed('driverId'), '=', driverId];
-  const others = [[unindexed('orgId'), '=', orgId], ofDriver, [sql`(checked + 0)`, 'in', checks]];
-  const taskIds = !ids && (await searchCandidates(db, orgId, { q }));
-  const wanted = [
-    from && ['capturedAt', '>=', toMs(from)],
-    to && ['capturedAt', '<=', toMs(to)],
-    flag && [hasFlag(flag)],
-    q && taskMatches(q),
-    ...others,
+/** What no branch looks up. Shown these bare, PostgreSQL guesses that few rows match, and reads the whole table. */
+function otherFilters(orgId, { q, driverId, flag, checked }) {
+  const eb = expressionBuilder();
+  const hasFlag = (name) => eb('flags', 'like', name === ANY_FLAG ? '%' : `%${flagsText([name])}%`);
+  const tests = [
+    eb('orgId', '=', orgId),
+    driverId && eb('driverId', '=', driverId),
+    checked !== undefined && eb('checked', '=', Number(checked)),
+    flag && eb.or(flag.map(hasFlag)),
+    q && sql`(select count(*) from tasks where tasks.id = "taskId" and ${detailFilters('tasks', { q })}) > 0`,
   ];
-  if (ids) return [[['id', 'in', idList(db, JSON.stringify(ids))], ...wanted]];
-  if (taskIds) return [[['taskId', 'in', idList(db, JSON.stringify(taskIds))], ...wanted]];
-  if (flag) return [[['orgId', '=', orgId], ['flags', 'is not', null], ...wanted]];
-  const owner = driverId ? ['driverId', '=', driverId] : ['orgId', '=', orgId];
-  return checks.map((value) => [owner, ['checked', '=', value], ...wanted]);
+  return sql`case when ${eb.and(tests.filter(Boolean))} then true else false end`;
+}
+
+async function branchesOf(db, orgId, { ids, q, driverId, flag, checked }) {
+  if (ids) return [[['id', 'in', idList(db, JSON.stringify(ids))]]];
+  const taskIds = await searchCandidates(db, orgId, { q });
+  if (taskIds) return [[['taskId', 'in', idList(db, JSON.stringify(taskIds))]]];
+  const inOrg = ['orgId', '=', orgId];
+  if (flag) return [[inOrg, ['flags', 'is not', null]]];
+  const checks = checked === undefined ? [0, 1] : [Number(checked)];
+  return checks.map((value) => [driverId ? ['driverId', '=', driverId] : inOrg, ['checked', '=', value]]);
 }
 
 /** The `{id, capturedAt}` of the first `count` outcomes that a query chooses, newest first. */
 export async function chooseOutcomes(db, orgId, query, count) {
   const firstOf = (rows) => ordered(rows, NEWEST_FIRST).limit(count);
   const branches = await branchesOf(db, orgId, query);
+  const { from, to } = query;
+  const wanted = [
+    from && ['capturedAt', '>=', toMs(from)],
+    to && ['capturedAt', '<=', toMs(to)],
+    [otherFilters(orgId, query)],
+  ];
   const union = TABLES[query.kind]
     .map((table) =>
       afterCursor(db.selectFrom(table).select(['capturedAt', 'id']), query.cursor, NEWEST_FIRST),
     )
-    .flatMap((source) => branches.map((branch) => firstOf(narrow(source, branch))))
+    .flatMap((source) => branches.map((branch) => firstOf(narrow(source, [...branch, ...wanted]))))
     .map((branch) => db.selectFrom(branch.as('branch')).selectAll())
     .reduce((all, branch) => all.unionAll(branch));
   return firstOf(union).execute();
