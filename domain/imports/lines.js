@@ -1,15 +1,16 @@
 // Which lines of a file are orders, and which of them belong together.
 import { groupBy } from '../lists.js';
 import { foldText } from '../text.js';
+import { isAmount } from './cells/amounts.js';
 import { resolveDay } from './cells/dates.js';
 import { hasLostDigits } from './cells/phones.js';
 import { isFilled, isFormulaFault, isNo, oneOf, textOf, wordingOf } from './cells/text.js';
-import { PIN_FIELDS, PLACE_FIELDS, STOCK_FIELDS } from './fields.js';
+import { MENDABLE, PIN_FIELDS, PLACE_FIELDS, STOCK_FIELDS } from './fields.js';
 
 const TOTAL =
   /^((grand|sub|sous)[ -]?)?(totals?|totaux|totale?s|sum|somme|suma|(zwischen|gesamt)?summe|gesamt(ergebnis)?|insgesamt)\b/;
 const isDepot = oneOf('depot warehouse entrepot lager almacen deposito');
-const isNoStop = oneOf('store magasin break rest pause repos descanso');
+const isBreak = oneOf('break rest pause repos descanso');
 const isCancelled =
   oneOf(`cancelled canceled refunded voided failed trash checkoutdraft annule annulee rembourse
   remboursee storniert erstattet cancelado cancelada anulado reembolsado`);
@@ -23,26 +24,29 @@ export const isPickUp = ({ status }) => /pick[ _-]?up|collection|retrait|abholun
 
 const hasAny = (values, fields) => fields.some((field) => isFilled(values[field]));
 
-function isTotal({ cells, values }) {
-  const label = foldText(textOf(cells.find((cell) => /\p{L}/u.test(cell))));
-  if (!TOTAL.test(label)) return false;
-  // "Total Fitness" is a customer, unless nothing says where.
-  const isOnlyLabel = !/\p{L}/u.test(label.replace(TOTAL, ''));
-  if (isFilled(values.address))
-    return isOnlyLabel && !/\p{L}/u.test(foldText(values.address).replace(TOTAL, ''));
-  return isOnlyLabel || !hasAny(values, PIN_FIELDS);
+const NEVER_ADDED_UP = MENDABLE.filter((field) => !['quantity', 'load', 'serviceMinutes'].includes(field));
+const hasWords = (cell) => /\p{L}/u.test(foldText(textOf(cell)).replace(TOTAL, ''));
+
+function isTotal(filled, values) {
+  if (filled.every(isAmount)) return !hasAny(values, NEVER_ADDED_UP);
+  const label = filled.find((cell) => /\p{L}/u.test(cell));
+  if (!TOTAL.test(foldText(textOf(label))) || hasWords(values.address)) return false;
+  // "Total weight" heads a line of sums, and "Total Fitness" is a customer.
+  return (
+    !hasWords(label) ||
+    (label === filled[0] && filled.slice(1).every(isAmount) && !hasAny(values, PLACE_FIELDS))
+  );
 }
 
 /** A sentence if the line is no order. */
-function whyNoOrder(line, headers) {
-  const { cells, values } = line;
+function whyNoOrder({ cells, values }, headers) {
   const filled = cells.filter((cell) => /[\p{L}\d]/u.test(cell));
   if (filled.length === 0) return 'A blank line.';
   const repeated = cells.filter((cell, at) => isFilled(cell) && cell === headers[at]);
   if (repeated.length * 2 > filled.length) return 'The header again.';
-  if (isTotal(line)) return 'A line of totals.';
+  if (isTotal(filled, values)) return 'A line of totals.';
   const kinds = statusesOf(values);
-  if ([values.reference, values.title, values.customerName, ...kinds].some(isDepot) || kinds.some(isNoStop))
+  if ([values.reference, values.title, values.customerName, ...kinds].some(isDepot) || kinds.some(isBreak))
     return 'A depot or a break, not an order.';
   return null;
 }
@@ -52,15 +56,13 @@ const whyCancelled = ({ values }) =>
     ? 'The file marks it as cancelled, or as no order.'
     : null;
 
-/** Whether two lines give different values for one of these fields. */
-export const differIn = (one, other, fields) =>
-  fields.find(
-    (field) =>
-      one[field] !== other[field] &&
-      isFilled(one[field]) &&
-      isFilled(other[field]) &&
-      wordingOf(one[field]) !== wordingOf(other[field]),
-  );
+/** The first of these fields in which a later line contradicts the first. It may give less of the address. */
+export const differIn = (first, later, fields) =>
+  fields.find((field) => {
+    if (first[field] === later[field] || !isFilled(first[field]) || !isFilled(later[field])) return false;
+    const [one, other] = [first, later].map((values) => `${wordingOf(values[field])} `);
+    return field === 'address' ? !one.startsWith(other) : one !== other;
+  });
 
 const IDENTITY = ['customerName', 'address', 'date', 'windowStart', 'windowEnd', 'window'];
 
@@ -113,7 +115,7 @@ export function gatherRows(lines, reading) {
   }
 
   for (const orders of byKey.values())
-    for (const [first, ...others] of groupBy(orders, ({ day }) => day).values()) {
+    for (const [first, ...others] of groupBy(orders, ({ day }) => day ?? reading.date).values()) {
       first.twin = others[0]?.lines[0].line;
       for (const other of others) other.twin = first.lines[0].line;
     }

@@ -76,9 +76,18 @@ export async function withVerdict(db, survey, row) {
   const namesakes = (task.reference && day && survey.tasks.get(referenceKey(task.reference))) || [];
   const other = namesakes.find((each) => each.day !== day);
   const order = { ...row.order, otherDay: other && dayInWords(other.day) };
-  const { outcome, taskId, problems } = judge(
-    { ...row, order },
-    await candidatesOf(db, survey, order, readTask),
-  );
-  return { ...row, order, outcome, taskId, problems };
+  const candidates = await candidatesOf(db, survey, order, readTask);
+  const { outcome, taskId, problems, changes } = judge({ ...row, order }, candidates);
+  // The map shows where a matched task will be, which may be where somebody has moved it.
+  const { lat, lng, approximate } = {
+    ...candidates.find((each) => each.task.id === taskId)?.task,
+    ...changes,
+  };
+  return {
+    ...row,
+    order: { ...order, pinOfTask: taskId && { lat, lng, approximate } },
+    outcome,
+    taskId,
+    problems,
+  };
 }

@@ -120,7 +120,7 @@ export function rowView(
     state,
     confirmed: state === 'ready' && Boolean(confirmed),
     committed,
-    task: isLeftOut ? undefined : task ? importedTask.parse(task) : order.task,
+    task: isLeftOut ? undefined : task ? importedTask.parse(task) : { ...order.task, ...order.pinOfTask },
     driverId: order.driverId ?? null,
     taskId: row.taskId,
     outcome: ['ready', 'check'].includes(state) ? row.outcome : null,

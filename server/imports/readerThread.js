@@ -12,7 +12,8 @@ const ROWS_IN_A_PART = 100;
 const WORK = {
   async open({ source }) {
     const sheets = await openSource(source);
-    checkedLayout(sheets, {}, () => null);
+    if (checkedLayout(sheets, {}, () => null).size === 0)
+      throw new Refusal('validation', 'There is a header, but no order below it.');
     const json = JSON.stringify(sheets);
     if (json.length > 3 * MAX_FILE_BYTES) throw tooMuchInside();
     return { sheets: json, names: sheets.map(({ name }) => name).filter((name) => name !== null) };

@@ -10,6 +10,7 @@ import { found } from '../http/errors.js';
 import { pageOf } from '../http/replies.js';
 import { sha256Of } from '../media/files.js';
 import { acceptUploads } from '../media/uploadForm.js';
+import { loadTownIndex } from '../places/addresses/townIndex.js';
 import * as commands from './commands.js';
 import { addDownloads } from './downloads.js';
 import { forgetOldImports } from './forget.js';
@@ -78,6 +79,8 @@ export default async function importRoutes(app) {
       const caller = callerOf(reply);
       const { rows, text, name, date = request.query.date } = request.body;
       async function create(source, details) {
+        // Begun while the file is opened. A failure meets the job, which needs it.
+        loadTownIndex(app.config.dataDir).catch(() => {});
         const file = await read(caller, { kind: 'open', source });
         return run(commands.createImport, request, reply.code(201), { date, file, ...details });
       }

@@ -10,7 +10,8 @@ export const lostDigits = (cell) =>
   `A spreadsheet has shortened this to ${quoted(cell)}. Format its column as text, and save it again.`;
 
 /** An organisation is taken to be in the country of its time zone. */
-export const countryOf = (timeZone) => getCountryForTimezone(timeZone)?.id;
+export const countryOf = (timeZone) =>
+  getCountryForTimezone(new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone)?.id;
 
 function validNumber(text, country) {
   const number = parsePhoneNumberFromString(text, country);

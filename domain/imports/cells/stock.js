@@ -38,13 +38,14 @@ function itemsIn(cell) {
     });
 }
 
-function readItem({ sku, description, quantity, barcode }, mark, say) {
+function readItem({ sku, description, quantity, barcode }, { mark, hasLoad }, say) {
   for (const [field, cell] of Object.entries({ sku, barcode }))
     if (hasLostDigits(cell)) say.check(field, lostDigits(cell));
   const amount = isFilled(quantity) ? readAmount('quantity', quantity, mark, say) : 1;
   if (amount === null) return null;
   const isWhole = Number.isInteger(amount);
-  if (!isWhole) say.check('quantity', `${amount} is not a whole quantity. Confirm to take it as the load.`);
+  const offer = hasLoad ? 'one item of that size' : 'the load';
+  if (!isWhole) say.check('quantity', `${amount} is not a whole quantity. Confirm to take it as ${offer}.`);
   const [code, name] = [onOneLine(sku), onOneLine(description)];
   const line = {
     sku: code || shorten(name, 32) || 'Items',
@@ -58,6 +59,7 @@ function readItem({ sku, description, quantity, barcode }, mark, say) {
 
 /** `{stock, load}` from each line's values, where `load` adds up the quantities that are not whole. Null if wrong. */
 export function readStock(lines, mark, say) {
+  const hasLoad = lines.some(({ values }) => isFilled(values.load));
   const items = lines.flatMap(({ line, values }) => {
     const { sku, description, quantity, barcode, moreItems = [] } = values;
     const inColumns = [{ sku, description, quantity, barcode }, ...moreItems];
@@ -67,7 +69,7 @@ export function readStock(lines, mark, say) {
       inColumns[0].description = listed.pop().description;
     return [...inColumns, ...listed]
       .filter((item) => Object.values(item).some(isFilled))
-      .map((item) => readItem(item, mark, say.onLine(line)));
+      .map((item) => readItem(item, { mark, hasLoad }, say.onLine(line)));
   });
   if (items.includes(null)) return null;
   return { stock: items.flatMap((item) => item.lines), load: items.reduce((sum, { load }) => sum + load, 0) };

@@ -68,7 +68,9 @@ function parseMoment(text, isDate) {
       [right, left],
     ]) {
       const [itsDay, clock] = [parseDay(dayText), parseZonedClock(clockText, gap === 't')];
-      if (itsDay && clock) return { day: itsDay, ...clock };
+      // Among times, "8-12" and "8.30" are no days.
+      const isDay = itsDay && (isDate || !/^\d+[-. ]+\d+$/.test(dayText));
+      if (isDay && clock) return { day: itsDay, ...clock };
     }
   return null;
 }

@@ -91,7 +91,7 @@ function settleByNeighbours(columns) {
   for (const [field, fallback] of Object.entries(IF_NONE_OTHER)) {
     const sides = new Set(withField(field).map(({ side }) => side));
     // Beside "Shipping address" a plain "Address" is the payer's, but a plain "City" belongs to it.
-    const hasPlain = withField(field).some(({ side, part }) => !side && !part);
+    const hasPlain = withField(field).some(({ side, part, number }) => !side && !part && number === 1);
     const hasShipping = withField(field).some(
       ({ side, part }) => side === 'shipping' && (!part || part === 'last'),
     );

@@ -11,28 +11,38 @@ const PLACE_IN_ADDRESS = { number: 0, detail: 1, postcode: 2, city: 2, state: 3,
 const isHouseNumber = (text) => /^\d{1,4} ?([a-z]|bis|ter|[-/]\d+)?$/i.test(text);
 const holds = (whole, piece) => ` ${wordingOf(whole)} `.includes(` ${wordingOf(piece)} `);
 
-function joinAddress(cells) {
-  const placeOf = ({ part, isKnown }) => PLACE_IN_ADDRESS[part] ?? (isKnown ? 0 : undefined);
-  if (cells.every((cell) => placeOf(cell) >= PLACE_IN_ADDRESS.state)) return '';
-  // A column whose header says nothing stays behind its neighbour.
-  const pieces = [];
-  for (const cell of cells)
-    pieces.push({
-      ...cell,
-      text: onOneLine(cell.cell, ', '),
-      place: placeOf(cell) ?? pieces.at(-1)?.place ?? 0,
-    });
-  pieces.sort((a, b) => a.place - b.place);
+/** A code without what a spreadsheet adds to a number: 1001 for "1,001" and "1001.0". */
+const asCode = (cell) =>
+  /^[1-9]\d{0,2}([ ,.'’])\d{3}(\1\d{3})*$/.test(cell)
+    ? textOf(cell).replace(/\D/g, '')
+    : textOf(cell).replace(/^(\d+)[.,]00?$/, '$1');
 
+/** The pieces in the order of an envelope: "9490 Vaduz", but "Leeds LS1 4AP" and "Austin, TX 78701". */
+function inEnvelopeOrder(cells) {
+  const pieces = cells.map((cell) => ({ ...cell, text: onOneLine(asCode(cell.cell), ', ') }));
+  const hasState = pieces.some(({ part }) => part === 'state');
+  pieces.forEach((piece, at) => {
+    const { part, isKnown, text } = piece;
+    // A column whose header says nothing stays behind its neighbour.
+    piece.place =
+      PLACE_IN_ADDRESS[part === 'postcode' && hasState ? 'state' : part] ??
+      ((!isKnown && pieces[at - 1]?.place) || 0);
+    piece.shift = part !== 'postcode' ? 0 : hasState || /^[A-Z]{1,2}\d/i.test(text) ? 1 : -1;
+  });
+  return pieces.sort((a, b) => a.place - b.place || a.shift - b.shift);
+}
+
+function joinAddress(cells) {
+  const pieces = inEnvelopeOrder(cells);
+  if (pieces.every(({ part }) => part === 'state' || part === 'country')) return '';
   return pieces.reduce((address, piece, at) => {
     if (at === 0) return piece.text;
     const [street, ...rest] = address.split(',');
     if (gistOf(street) === gistOf(piece.text) || holds(rest.join(), piece.text)) return address;
     const before = pieces[at - 1];
     const isDoor = at === 1 && (isHouseNumber(address) || (isHouseNumber(piece.text) && !/\d/.test(address)));
-    const isTown =
-      piece.place === PLACE_IN_ADDRESS.city ? piece.part !== before.part : /^\d{4,5}$/.test(before.text);
-    return `${address}${before.place === piece.place && (isDoor || isTown) ? ' ' : ', '}${piece.text}`;
+    const isPostcode = piece.shift !== before.shift || /^\d{4,5}$/.test(before.text);
+    return `${address}${before.place === piece.place && (isDoor || isPostcode) ? ' ' : ', '}${piece.text}`;
   }, '');
 }
 
@@ -52,12 +62,18 @@ const distinct = (between) => (cells) => [...new Set(cells.map(({ cell }) => cel
 const dayFirst = (cells) =>
   cells.length === 1 ? cells[0].cell : distinct(' ')(cells.toSorted((a, b) => !a.part - !b.part));
 
+/** Onfleet ticks a column for a pick-up, and route planners call a stop at the depot a store. */
+function statusOf({ cell, part }) {
+  if (part === 'pickup' && isYes(cell)) return 'pickup';
+  return part === 'stop' && /^(store|magasin)$/i.test(cell) ? 'depot' : cell;
+}
+
 const JOINS = {
   address: joinAddress,
   billingAddress: joinAddress,
   customerName: joinName,
   billingName: joinName,
-  reference: distinct(' '),
+  reference: (cells) => asCode(distinct(' ')(cells)),
   title: distinct(' '),
   description: distinct(' '),
   driver: distinct(' '),
@@ -66,7 +82,7 @@ const JOINS = {
   items: (cells) => cells.map(({ cell }) => cell).join(';'),
   windowStart: dayFirst,
   windowEnd: dayFirst,
-  status: (cells) => cells.map(({ cell, part }) => (part && isYes(cell) ? part : cell)).join('\n'),
+  status: (cells) => cells.map(statusOf).join('\n'),
 };
 
 /** The day and times among a shop's "Delivery date: 2030-01-31" lines. */

@@ -81,8 +81,9 @@ export const HEADER_WORDS = {
   items: 'items lineitems lineitem products produits articles produkte productos articulos',
 
   attributes: 'noteattributes',
-  status: `status orderstatus financialstatus fulfillmentstatus shippingmethod shippingmethodtitle type stoptype
-    detrackjobtype statut etat typearret typ estado tipo`,
+  status: `status orderstatus financialstatus fulfillmentstatus shippingmethod shippingmethodtitle type
+    detrackjobtype statut etat typ estado tipo`,
+  'status.stop': 'stoptype typearret',
   'status.pickup': 'pickup?',
   leaveOut: 'cancelledat canceledat cancelled canceled skip isdepot depot?',
 };

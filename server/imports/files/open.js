@@ -1,14 +1,15 @@
-import chardet from 'chardet';
+import { PassThrough } from 'node:stream';
 import iconv from 'iconv-lite';
 import { Refusal } from '../../../domain/errors.js';
 import { asBuffer } from '../../heavy/threads.js';
+import { encodingOf } from '../../places/addresses/fileText.js';
 import { sheetOfText } from './delimited.js';
 import { sheetOfRows, withCells } from './sheets.js';
 
 const ZIP = '504b0304';
 const OLD_OFFICE = 'd0cf11e0';
 const MARKUP = /^\s*<(\?xml|!doctype|html|table)/i;
-const NOT_TEXT = /^%PDF|^\{\\rtf|^\s*(\[\s*)?\{\s*"|\0/;
+const NOT_TEXT = /^%PDF|^\{\\rtf|^\s*(\[\s*)?\{\s*"|(\0[^\0]*){3}/;
 
 /** A file is known by its bytes: many an ".xls" is CSV or HTML. */
 async function sheetsOfFile(bytes) {
@@ -17,7 +18,7 @@ async function sheetsOfFile(bytes) {
     const { sheetsOfWorkbook } = await import('./workbook.js');
     return sheetsOfWorkbook(bytes, signature === ZIP);
   }
-  const encoding = chardet.detect(bytes);
+  const encoding = await encodingOf(new PassThrough().end(bytes));
   const text = iconv.encodingExists(encoding) ? iconv.decode(bytes, encoding) : null;
   if (text === null || NOT_TEXT.test(text))
     throw new Refusal(

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { createReadStream } from 'node:fs';
 import { pipeline } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
@@ -25,6 +26,13 @@ async function sampleOf(bytes) {
   return Buffer.from(sample, 'latin1');
 }
 
+/** The encoding of a stream of bytes. */
+export async function encodingOf(bytes) {
+  const sample = await sampleOf(bytes);
+  // chardet takes UTF-8 with three accents or fewer for Latin-1.
+  return sample.length > 0 && isUtf8(sample) ? 'UTF-8' : chardet.detect(sample.subarray(0, SAMPLE_BYTES));
+}
+
 /** The `encoding` of a text file, which may be gzipped, and `stream()`, which reads its text from the start. */
 export async function openText(file) {
   const signature = (await buffer(createReadStream(file, { end: 3 }))).toString('hex');
@@ -34,7 +42,7 @@ export async function openText(file) {
     signature.startsWith(GZIP)
       ? pipeline(createReadStream(file), createGunzip(), () => {})
       : createReadStream(file);
-  const encoding = chardet.detect(await sampleOf(bytes()));
+  const encoding = await encodingOf(bytes());
   if (!iconv.encodingExists(encoding))
     throw new OperatorError('It is not text that can be read. Save it as "CSV UTF-8".');
   return { encoding, stream: () => pipeline(bytes(), iconv.decodeStream(encoding), () => {}) };
