@@ -33,6 +33,7 @@ import { SocketUpgradesOnly } from './http/upgrades.js';
 import { addRequestChecks, ZOD_SCHEMAS } from './http/validation.js';
 import importRoutes from './imports/routes.js';
 import { createJobs } from './jobs/runner.js';
+import { createLinks } from './links/links.js';
 import mediaRoutes from './media/routes.js';
 import messageRoutes from './messages/routes.js';
 import geocodeRoutes from './places/addresses/routes.js';
@@ -101,6 +102,7 @@ async function addServices(app, config) {
   app.decorate('signIns', createSignIns(app));
   app.decorate('contacts', createContacts(app));
   app.decorate('jobs', createJobs(app));
+  app.decorate('links', createLinks(app));
   app.decorate('receiptOf', createReceipts(app));
   app.decorate('maps', await createMaps(app));
   app.decorate('roads', await createRoads(app));

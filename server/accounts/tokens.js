@@ -33,11 +33,14 @@ export async function createTokens({ db, clock }) {
     }
   }
 
+  const seal = (text) => createHmac('sha256', key).update(text).digest();
+
   return {
     forSignIn: (user, sid) => issue({ sub: user.id, orgId: user.orgId, role: user.role, sid }, SIGN_IN_MS),
     forSocket: (sid) => issue({ sid, use: 'socket' }, MINUTE),
     /** The same on every server of one database, and worthless once an organisation exists. */
-    forSetup: createHmac('sha256', key).update('setup').digest('base64url'),
+    forSetup: seal('setup').toString('base64url'),
+    seal,
     hasExpired,
     read,
     readSignIn(token) {

@@ -3,13 +3,14 @@ import { pageQuery } from '../../domain/fields.js';
 import { BY_ID, page } from '../db/paging.js';
 import { ADMINS, DISPATCHERS } from '../http/access.js';
 import { commandRoutes } from '../http/commandRoutes.js';
+import { originOf, publicUrlOf } from '../http/publicUrl.js';
 import * as replies from '../http/replies.js';
 import { addUser, changeUser, inviteUser } from './commands.js';
 import { toUser } from './users.js';
 
 export default async function userRoutes(app) {
-  const newLink = (trx, { user, protocol, host }, id) =>
-    inviteUser(trx, user, { id, publicUrl: app.config.publicUrl ?? `${protocol}://${host}` });
+  const newLink = (trx, request, id) =>
+    inviteUser(trx, request.user, { id, publicUrl: publicUrlOf(app, originOf(request)) });
 
   app.get(
     '/users',
