@@ -1,5 +1,6 @@
 // Every zone's midnight falls on a quarter of an hour.
-const QUARTER_HOUR_MS = 15 * 60_000;
+export const QUARTER_HOUR_MS = 15 * 60_000;
+const QUARTERS_A_DAY = 96;
 const REMEMBERED = 5000;
 
 const zones = new Map();
@@ -25,10 +26,20 @@ export function dayIn(timeZone, time) {
   return days.get(quarter);
 }
 
-/** When the calendar day of an epoch ms began in a zone. */
-export function dayStartIn(timeZone, ms) {
-  const day = dayIn(timeZone, ms);
-  let start = Math.floor(ms / QUARTER_HOUR_MS) * QUARTER_HOUR_MS;
-  while (dayIn(timeZone, start - 1) === day) start -= QUARTER_HOUR_MS;
-  return start;
+/** The first and the last millisecond, `{from, to}`, of a calendar day in a zone. */
+export function dayBounds(timeZone, day) {
+  function firstQuarterWhere(test) {
+    const midnight = Date.parse(day) / QUARTER_HOUR_MS;
+    let [before, after] = [midnight - QUARTERS_A_DAY, midnight + 2 * QUARTERS_A_DAY];
+    while (after - before > 1) {
+      const middle = Math.floor((before + after) / 2);
+      if (test(dayIn(timeZone, middle * QUARTER_HOUR_MS))) after = middle;
+      else before = middle;
+    }
+    return after * QUARTER_HOUR_MS;
+  }
+  return { from: firstQuarterWhere((each) => each >= day), to: firstQuarterWhere((each) => each > day) - 1 };
 }
+
+/** When the calendar day of an epoch ms began in a zone. */
+export const dayStartIn = (timeZone, ms) => dayBounds(timeZone, dayIn(timeZone, ms)).from;

@@ -47,9 +47,12 @@ import proofRoutes from './proofs/routes.js';
 import pushService from './push/pushService.js';
 import { createHub } from './realtime/hub.js';
 import socketRoute from './realtime/socketRoute.js';
+import { createDayMeasurer } from './reports/driverDays/measuring.js';
+import reportRoutes from './reports/routes.js';
 import roundRoutes from './rounds/routes.js';
 import taskRoutes from './tasks/routes.js';
 import tracking from './tracking/plugin.js';
+import { createTrails } from './tracking/trails.js';
 import browserApp from './web/browserApp.js';
 import { addOpenApi } from './web/openApi.js';
 
@@ -77,6 +80,7 @@ const FEATURES = [
   importRoutes,
   planningRoutes,
   exceptionRoutes,
+  reportRoutes,
   browserApp,
 ];
 
@@ -106,6 +110,8 @@ async function addServices(app, config) {
   app.decorate('receiptOf', createReceipts(app));
   app.decorate('maps', await createMaps(app));
   app.decorate('roads', await createRoads(app));
+  app.decorate('trails', createTrails(app));
+  app.decorate('measureDays', createDayMeasurer(app));
   app.decorate('legs', createLegTimes(app));
   app.decorate('estimates', createEstimates(app));
   await watchClock(app);

@@ -1,4 +1,5 @@
 import { distanceKm, isWithinKm } from '../places/distance.js';
+import { lateByMs } from '../tracking/punctuality.js';
 import { searchMatcher } from './search.js';
 import { isActive, isOpen } from './statuses.js';
 
@@ -41,6 +42,10 @@ export function taskMatcher(query) {
   if (assigneeId) rules.push((task) => task.assigneeId === assigneeId);
   if (needsAction != null) rules.push((task) => task.needsAction === needsAction);
   if (near && maxKm) rules.push((task) => isWithinKm(distanceKm(near, task), maxKm));
+  if (query.finishedFrom) rules.push((task) => task.finishedAt && task.finishedAt >= query.finishedFrom);
+  if (query.finishedTo) rules.push((task) => task.finishedAt && task.finishedAt <= query.finishedTo);
+  if (query.onTime != null)
+    rules.push((task) => task.status === 'completed' && (lateByMs(task) === 0) === query.onTime);
   if (query.reference) rules.push((task) => task.reference === query.reference);
   if (query.roundId) rules.push((task) => [task.roundId, task.draftRoundId].includes(query.roundId));
   if (q) rules.push(searchMatcher(q));

@@ -36,3 +36,9 @@ export function shiftsOf({ sharing, working }) {
   }
   return shifts;
 }
+
+/** What lies between two times of some shifts. */
+export const partsWithin = (shifts, start, end) =>
+  shifts
+    .map(({ from, to }) => ({ from: Math.max(from, start), to: Math.min(to, end) }))
+    .filter(({ from, to }) => from < to);

@@ -42,8 +42,8 @@ export function bulkInsert(table, columns, onConflict) {
   };
 }
 
-/** Every row of a select that has an `id`, read a few at a time. */
-export async function* inBatches(query) {
+/** The rows of a select that has an `id`, in arrays of a few. */
+export async function* batchesOf(query) {
   let rows = [];
   do {
     rows = await query
@@ -51,6 +51,11 @@ export async function* inBatches(query) {
       .orderBy('id')
       .limit(BATCH_ROWS)
       .execute();
-    yield* rows;
+    if (rows.length > 0) yield rows;
   } while (rows.length === BATCH_ROWS);
+}
+
+/** The same, row by row. */
+export async function* inBatches(query) {
+  for await (const rows of batchesOf(query)) yield* rows;
 }

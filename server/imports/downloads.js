@@ -1,11 +1,9 @@
 import { Readable } from 'node:stream';
 import { FIELD_LABELS, PROBLEM_HEADER, STOCK_FIELDS } from '../../domain/imports/fields.js';
 import { sendAttachment } from '../exports/attachment.js';
-import { toCsv } from '../exports/csv.js';
+import { CSV_TYPE as type, toCsv } from '../exports/csv.js';
 import { DISPATCHERS } from '../http/access.js';
 import { findRecord, listRows } from './queries.js';
-
-const type = 'text/csv; charset=utf-8';
 
 // A fictional order with two items. It has no date, so it falls on the chosen day.
 const EXAMPLE = {

@@ -49,6 +49,9 @@ const finishedWithin = ({ from, to }, marginMs = 0) => [
   to && ['finishedAt', '<=', toMs(to) + marginMs],
 ];
 
+const finishedAsAsked = ({ finishedFrom: from, finishedTo: to }) =>
+  finishedWithin({ from, to }).filter(Boolean);
+
 /** On a working day's list, a task under way shows whatever its window, and an overdue one stays. */
 function datesFor(status, query) {
   const { outstanding, from, to } = query;
@@ -59,7 +62,8 @@ function datesFor(status, query) {
 }
 
 const listedDriver = (user, query) => (isDispatcher(user) ? query.assigneeId : user.id);
-const listedStatuses = (all, query) => all.filter((status) => query.status?.includes(status) ?? true);
+const listedStatuses = (all, { status, onTime }) =>
+  (onTime == null ? all : ['completed']).filter((each) => status?.includes(each) ?? true);
 
 /** Where a walk could be long, the few tasks that may match, as the right side of an `in`. Otherwise null. */
 async function fewMatches(db, user, query) {
@@ -80,6 +84,8 @@ async function taskBranches(db, user, query) {
   const hasStatus = [unindexed('status'), 'in', statuses];
   const ids = await fewMatches(db, user, query);
   if (ids) return [[['id', 'in', ids], hasStatus]];
+  const finished = finishedAsAsked(query);
+  if (finished.length > 0) return [[...amongFew, hasStatus, ...finished]];
 
   const withStatus = (status) => [['status', '=', status], ...datesFor(status, query)];
   const seesOffers = !isDispatcher(user) && user.groupIds.length > 0 && statuses.includes('offered');
@@ -108,6 +114,7 @@ async function historyBranches(db, user, query) {
   const wanted = [
     driverId && [unindexed('driverId'), '=', driverId],
     [unindexed('status'), 'in', statuses],
+    ...finishedAsAsked(query),
     ...overlapping(query),
   ];
   const ids = await fewMatches(db, user, query);
@@ -118,6 +125,8 @@ async function historyBranches(db, user, query) {
       driverId ? ['driverId', '=', driverId] : inOrg,
       ['status', '=', status],
       FINISHED,
+      ...finishedAsAsked(query),
+      query.onTime != null && ['lateMs', query.onTime ? '=' : '>', 0],
       ...finishedWithin(query, NEAR_MS),
       ...overlapping(query),
     ]),

@@ -79,7 +79,7 @@ const filters = (world) => ({
     ...{ status: 'accepted,failed', priority: 'normal', q: PRIVATE, assigneeId: '', from: '', to: '' },
     ...{ weekdays: '1,2,3,4,5,6,7', timeFrom: '00:00', timeTo: '23:59', timeZone: 'Europe/Dublin' },
     ...{ near: `${newFix(world).lat},${newFix(world).lng}`, maxKm: 500, needsAction: '', outstanding: '' },
-    ...{ reference: '', roundId: '' },
+    ...{ reference: '', roundId: '', finishedFrom: '', finishedTo: '', onTime: '' },
   },
 });
 
@@ -316,6 +316,13 @@ export const ROUTES = {
   ],
   'GET /exports/imports/:id': [DISPATCH, onImport()],
   'GET /exports/import-template': [ANY_DISPATCH],
+  'GET /reports/:kind': [
+    ANY_DISPATCH,
+    ({ driver }) => ({
+      params: { kind: 'tasks' },
+      query: { ...page().query, from: '', to: '', driverId: driver.id, format: 'csv', label: '', sku: '' },
+    }),
+  ],
   'GET /plans/setup': [ANY_DISPATCH, () => ({ query: { date: '2030-01-31' } })],
   'POST /plans': [DISPATCH, async (world) => ({ body: await newPlan(world) })],
   'GET /plans/:id': [DISPATCH, onPlan],

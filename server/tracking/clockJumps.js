@@ -3,7 +3,7 @@
 import { MAX_AHEAD_MS } from '../../domain/tracking/fix.js';
 import { changeShift } from './commands.js';
 import { fileFixes } from './fixes.js';
-import { lockMarkers, publishChanged } from './markers.js';
+import { lockMarkers, publishChanged, stampShift } from './markers.js';
 import { periodStart } from './shifts.js';
 
 const PERIODS = [
@@ -30,7 +30,15 @@ async function redateDriver(trx, userId, { bringBack }) {
   const own = (query) => query.where('userId', '=', userId);
   const row = (await lockMarkers(trx, [userId])).get(userId);
   await fileFixes(trx, [{ row, fixes: [] }]);
-  if (bringBack) await moveFixes(trx, 'positions_ahead', 'positions', own);
+  if (bringBack) {
+    const first = await own(trx.selectFrom('positions_ahead'))
+      .select('at')
+      .orderBy('at')
+      .limit(1)
+      .executeTakeFirst();
+    await stampShift(trx, userId, first?.at);
+    await moveFixes(trx, 'positions_ahead', 'positions', own);
+  }
   if (row.newestAt > trx.now() + MAX_AHEAD_MS)
     await moveFixes(trx, 'positions', 'positions_ahead', (all) => own(all).where('at', '>', trx.now()));
 

@@ -23,7 +23,7 @@ async function rebuildMarker(trx, driver, row, changedAt) {
  * Resolves to the `affected: {from, to}` of stored fixes that may read differently now or, with none, the `lastFix`.
  */
 export async function changeShift(trx, driver, { at, claims, ends }) {
-  const row = await stampShift(trx, driver.id);
+  const row = await stampShift(trx, driver.id, at);
   if (claims && driver.signInId)
     await savePhoneEvent(trx, driver.id, { at, type: 'claim', phone: phoneOf(driver.signInId) });
   if (row.newestAt < at) return { lastFix: toMarker(row.marker).fix };

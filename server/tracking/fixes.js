@@ -77,6 +77,7 @@ export async function storeFixes(trx, reports) {
     const allNew = fixes.every((fix, index) => fix.at > (fixes[index - 1]?.at ?? row.newestAt));
     stored += allNew ? fixes.length : await countNew(trx, report);
     row.newestAt = Math.max(row.newestAt, fixes.at(-1).at);
+    row.changedFrom = Math.min(row.changedFrom ?? Infinity, fixes[0].at);
     const held = row.unfiled || `${fixes[0].phone}\n`;
     const unfiled = allNew && parseInt(held, 10) === fixes[0].phone && held + fixes.map(toLine).join('');
     if (unfiled && unfiled.length <= longestUnfiled(place)) row.unfiled = unfiled;

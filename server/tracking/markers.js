@@ -1,10 +1,11 @@
 import { randomInt } from 'node:crypto';
+import { sql } from 'kysely';
 import { advanceMarker, NO_MARKER } from '../../domain/tracking/marker.js';
 import { samePhone } from '../../domain/tracking/phones.js';
 import { locked, prepared } from '../db/queries.js';
 import { bulkInsert, idList } from '../db/bulk.js';
 
-const COLUMNS = ['marker', 'fixAt', 'unfiled', 'newestAt'];
+const COLUMNS = ['marker', 'fixAt', 'unfiled', 'newestAt', 'changedFrom'];
 
 const upsertOf = (columns) =>
   bulkInsert('markers', ['userId', ...columns], (conflict) =>
@@ -28,17 +29,25 @@ const selectLocked = prepared((db, $) =>
   ),
 );
 
+const EARLIER_CHANGE = sql`case when excluded."changedFrom" < markers."changedFrom" then excluded."changedFrom"
+  else coalesce(markers."changedFrom", excluded."changedFrom") end`;
+
 const upsertStamp = prepared((db, $) =>
   db
     .insertInto('markers')
-    .values({ userId: $.userId, shiftStamp: $.stamp })
-    .onConflict((conflict) => conflict.column('userId').doUpdateSet({ shiftStamp: $.stamp }))
+    .values({ userId: $.userId, shiftStamp: $.stamp, changedFrom: $.changedAt })
+    .onConflict((conflict) =>
+      conflict.column('userId').doUpdateSet({ shiftStamp: $.stamp, changedFrom: EARLIER_CHANGE }),
+    )
     .returning(['userId', ...COLUMNS]),
 );
 
-/** Has every server read the driver's shift afresh. Resolves to their row, locked until the commit. */
-export const stampShift = async (trx, userId) =>
-  (await upsertStamp(trx, { userId, stamp: randomInt(2 ** 30) })).rows[0];
+/**
+ * Has every server read the driver's shift afresh, and reports measure their days again from any `changedAt`.
+ * Resolves to their row, locked until the commit.
+ */
+export const stampShift = async (trx, userId, changedAt) =>
+  (await upsertStamp(trx, { userId, changedAt, stamp: randomInt(2 ** 30) })).rows[0];
 
 export const toMarker = (json) => (json ? JSON.parse(json) : NO_MARKER);
 const toColumns = (marker) => ({ marker: JSON.stringify(marker), fixAt: marker.fix?.at ?? 0 });
@@ -80,7 +89,8 @@ export async function replaceMarker(trx, user, marker) {
 
 export function saveMarkers(trx, rows, heardAt) {
   const values = [];
-  for (const row of rows) values.push(row.userId, row.marker, row.fixAt, row.unfiled, row.newestAt, heardAt);
+  for (const row of rows)
+    values.push(row.userId, row.marker, row.fixAt, row.unfiled, row.newestAt, row.changedFrom, heardAt);
   return upsertRows(trx, values);
 }
 

@@ -1,4 +1,5 @@
 import { DAY } from '../clock.js';
+import { sealDays } from '../reports/driverDays/commands.js';
 import { fileFixes, unfiledFixes } from './fixes.js';
 import { lockMarkers, publishChanged } from './markers.js';
 
@@ -13,6 +14,7 @@ async function forgetDriver(app, user, cutoff) {
   const more = await app.write(async (trx) => {
     const row = (await lockMarkers(trx, [user.id])).get(user.id);
     await fileFixes(trx, [{ row, fixes: [] }]);
+    await sealDays(trx, user.id, cutoff);
     const old = own(trx.selectFrom('positions')).select('at').where('at', '<', cutoff);
     const next = await old.orderBy('at').limit(1).offset(FIXES_IN_A_WRITE).executeTakeFirst();
     await own(trx.deleteFrom('positions'))
@@ -50,7 +52,10 @@ export async function forgetOldPositions(app) {
       .execute();
     for (const driver of drivers) {
       const oldestAt = driver.oldestFiledAt ?? unfiledFixes(driver)[0]?.at;
-      if (oldestAt < cutoff) await forgetDriver(app, driver, cutoff);
+      if (!(oldestAt < cutoff)) continue;
+      // Kilometres in reports outlive the fixes.
+      await app.measureDays({ owner: org.id }, { orgId: org.id, driverId: driver.id, to: cutoff });
+      await forgetDriver(app, driver, cutoff);
     }
   }
 }

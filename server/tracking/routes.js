@@ -12,7 +12,6 @@ import { phoneOf } from './phones.js';
 import * as replies from './replies.js';
 import { rowsOfOrg } from './rows.js';
 import { readOpenShifts } from './shifts.js';
-import { createTrails } from './trails.js';
 
 const newsQuery = z.object({ news: z.stringbool({ error: 'News must be true or false.' }).optional() });
 
@@ -29,7 +28,6 @@ const route = (config, summary, reply, request) => ({
 
 export function addTrackingRoutes(app, record) {
   const writeBatch = createBatchWriter();
-  const readTrail = createTrails(app);
 
   app.post(
     '/positions',
@@ -77,7 +75,7 @@ export function addTrackingRoutes(app, record) {
       querystring: trailQuery,
     }),
     async ({ user, params, query }, reply) => {
-      const json = await readTrail(callerOf(reply), user.orgId, params.id, query);
+      const json = await app.trails.read(callerOf(reply), user.orgId, params.id, query);
       return reply.type('application/json; charset=utf-8').send(json);
     },
   );

@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
 import { fieldRefusal, Refusal } from '../../domain/errors.js';
 import { MAX_AHEAD_MS } from '../../domain/tracking/fix.js';
 import { CONTEXT_MS } from '../../domain/tracking/log.js';
@@ -10,7 +12,7 @@ import { followRoads } from '../places/roads/followRoads.js';
 import { fixesBetween, timeAfterFixes } from './fixes.js';
 import { readLog, readLogContext } from './log.js';
 import { keptFrom } from './retention.js';
-import { draftTrail, trailReply } from './trailReply.js';
+import { draftFor, metresOf, trailReply } from './trailReply.js';
 
 // As many as the main thread handles in one go.
 const SLICE_FIXES = 10_000;
@@ -37,28 +39,18 @@ async function readSlices(db, userId, from, to) {
   return slices;
 }
 
-/** Gives `readTrail(caller, orgId, userId, query)`: the reply of `GET /users/:id/trail`, as JSON. */
+/** `app.trails` */
 export function createTrails(app) {
   const { clock, readInTurn } = app;
   const longTrailTurn = createTurns({ atOnce: 1, mostWaiting: 200 });
   const build = createThreads(app, new URL('./trailReply.js', import.meta.url), { count: 1, heapMb: 192 });
 
-  async function readDraft(caller, orgId, userId, query) {
-    const range = rangeOf(query, clock.now());
-    const org = await app.db
-      .selectFrom('users')
-      .innerJoin('orgs', 'orgs.id', 'users.orgId')
-      .select('positionRetentionDays')
-      .where('users.id', '=', userId)
-      .where('orgId', '=', orgId)
-      .executeTakeFirst();
-    const from = Math.max(range.from - CONTEXT_MS, keptFrom(found(org), clock.now()));
-    const to = range.to + CONTEXT_MS;
-    const request = { userId, range, raw: query.raw };
-
+  async function readDraft(caller, request, earliest = 0) {
+    const { userId, range } = request;
+    const [from, to] = [Math.max(range.from - CONTEXT_MS, earliest), range.to + CONTEXT_MS];
     const short = await readInTurn(caller, async (db) => {
       if (await timeAfterFixes(db, userId, from, to, SLICE_FIXES)) return null;
-      return draftTrail(await readLog(db, userId, from, to), request);
+      return draftFor(await readLog(db, userId, from, to), request);
     });
     if (short) return short;
     return longTrailTurn(caller, async () => {
@@ -70,8 +62,64 @@ export function createTrails(app) {
     });
   }
 
-  return async function readTrail(caller, orgId, userId, query) {
-    const draft = await readDraft(caller, orgId, userId, query);
-    return trailReply(draft, await followRoads(app.roads, caller, draft.drives));
+  // Today's trail is measured again and again, and only its last drive is new.
+  const addedByRoads = new LRUCache({ max: 20_000 });
+  async function addedTo(caller, drive) {
+    if (!drive.some(app.roads.covers)) return 0;
+    const key = hash('sha256', JSON.stringify([app.maps.current()?.id, drive]), 'base64');
+    const addedM = addedByRoads.get(key) ?? (await followRoads(app.roads, caller, [drive])).addedM;
+    addedByRoads.set(key, addedM);
+    return addedM;
+  }
+
+  /** A range with too many fixes for one trail is taken in halves. */
+  async function outlinesOf(caller, userId, { from, to }) {
+    try {
+      return [await readDraft(caller, { userId, range: { from, to }, outline: true })];
+    } catch (error) {
+      if (error.code !== 'too_large') throw error;
+      if (to - from < CONTEXT_MS) return [];
+      const middle = Math.floor((from + to) / 2);
+      const earlier = await outlinesOf(caller, userId, { from, to: middle });
+      return earlier.concat(await outlinesOf(caller, userId, { from: middle + 1, to }));
+    }
+  }
+
+  return {
+    /** The reply of `GET /users/:id/trail`, as JSON. */
+    async read(caller, orgId, userId, query) {
+      const range = rangeOf(query, clock.now());
+      const org = await app.db
+        .selectFrom('users')
+        .innerJoin('orgs', 'orgs.id', 'users.orgId')
+        .select('positionRetentionDays')
+        .where('users.id', '=', userId)
+        .where('orgId', '=', orgId)
+        .executeTakeFirst();
+      const draft = await readDraft(
+        caller,
+        { userId, range, raw: query.raw },
+        keptFrom(found(org), clock.now()),
+      );
+      return trailReply(draft, await followRoads(app.roads, caller, draft.drives));
+    },
+
+    /** That trail's length in `metres`, from its `firstFixAt` to its `lastFixAt`, and the `shifts` in its range. */
+    async measure(caller, userId, range) {
+      const measured = { metres: 0, firstFixAt: null, lastFixAt: null, shifts: [] };
+      for (const { distanceKm, drives, firstFixAt, lastFixAt, shifts } of await outlinesOf(
+        caller,
+        userId,
+        range,
+      )) {
+        let addedM = 0;
+        for (const drive of drives) addedM += await addedTo(caller, drive);
+        measured.metres += metresOf(distanceKm, addedM);
+        measured.shifts.push(...shifts);
+        measured.firstFixAt ??= firstFixAt;
+        measured.lastFixAt = lastFixAt ?? measured.lastFixAt;
+      }
+      return measured;
+    },
   };
 }

@@ -1,13 +1,10 @@
 import { answerLines } from '../../../domain/forms/wording.js';
 import { FLAG_LABELS } from '../../../domain/proofs/flags.js';
 import { RESULT_LABELS, resultOf } from '../../../domain/proofs/outcomes.js';
+import { answersText } from '../../../domain/reports/wording.js';
 import { FAIL_REASONS } from '../../../domain/tasks/reasons.js';
 
-const answersOf = (record) =>
-  answerLines(record)
-    .filter(({ answered }) => answered)
-    .map(({ label, text }) => `${label}: ${text}`)
-    .join(' | ');
+const answersOf = (record) => answersText(answerLines(record).filter(({ answered }) => answered));
 
 // Each heading, and its cell for `(record, {folder, times, missing})`.
 const FOR_CUSTOMERS = {

@@ -14,6 +14,7 @@ import { stampShift } from '../../tracking/markers.js';
 import { keptFrom } from '../../tracking/retention.js';
 import { periodStart } from '../../tracking/shifts.js';
 import { assignmentsOf, readLockedTask, toEvent, toTask, writeEvent } from '../rows.js';
+import { recount } from './figures.js';
 import { eventOf, storeTask } from './store.js';
 
 const attemptsOfDriver = (db, $) =>
@@ -79,6 +80,7 @@ async function saveArrival(trx, attempt, arrivedAt) {
     const updatedAt = arrivedAt > ended.updatedAt ? arrivedAt : ended.updatedAt;
     const task = JSON.stringify({ ...ended, arrivedAt, updatedAt });
     await trx.updateTable('assignments').set({ task }).where('id', '=', row.id).execute();
+    await recount(trx, live);
     if (ended.roundId) await followInSentRound(trx, ended, { ...ended, arrivedAt });
   }
   await storeTask(trx, live, tellsOfIt(live) ? { ...live, arrivedAt, lastEvent } : live);

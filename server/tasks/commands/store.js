@@ -2,6 +2,7 @@ import { toIso } from '../../clock.js';
 import { newId } from '../../db/ids.js';
 import { followInRounds } from '../../rounds/follow.js';
 import { writeEvent, writeTask } from '../rows.js';
+import { followInFigures } from './figures.js';
 
 export const eventOf = (
   task,
@@ -25,6 +26,7 @@ export const eventOf = (
 
 async function writeAndTell(trx, before, task, news) {
   await writeTask(trx, before, task, trx.now());
+  await followInFigures(trx, before, task);
   trx.publish('task.changed', {
     task,
     before: before && {

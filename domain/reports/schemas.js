@@ -1,0 +1,20 @@
+import * as z from 'zod';
+import { choice, id, pageQuery, text, time, yesOrNo } from '../fields.js';
+
+const dayOrTime = (label) =>
+  z.union([z.iso.date({ abort: true }), time(label)], {
+    error: `${label} must be a day such as 2030-01-31, or a time such as 2030-01-31T09:00:00Z.`,
+  });
+
+export const reportQuery = z
+  .object({
+    from: dayOrTime('From'),
+    to: dayOrTime('To'),
+    driverId: id,
+    label: text('The label', 1, 120),
+    currency: text('The currency', 3, 3),
+    sku: text('The SKU', 1, 64),
+    provisional: yesOrNo,
+  })
+  .partial()
+  .extend({ format: choice('The format', ['json', 'csv', 'xlsx']).default('json'), ...pageQuery.shape });
