@@ -48,6 +48,7 @@ export default [
       'expo/no-env-var-destructuring': 'off',
     },
   },
+  { files: ['server/links/page/*.js'], languageOptions: { globals: globals.browser } },
   { files: ['app/public/*.js'], languageOptions: { globals: globals.serviceworker } },
   { files: ['app/test/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   {

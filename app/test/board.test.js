@@ -7,15 +7,9 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { cameraMoves } from 'react-native-maps';
 import { distanceKm } from '../../domain/places/distance';
 import { between } from '../../domain/places/lines';
+import { project } from '../../domain/places/mercator.js';
 import { DEPOT, north } from '../../e2e/support/firm';
-import {
-  boundsOf,
-  isWellInside,
-  project,
-  splitAtMeridian,
-  viewOf,
-  worldSize,
-} from '../components/places/geometry';
+import { boundsOf, isWellInside, splitAtMeridian, viewOf, worldSize } from '../components/places/geometry';
 import { areaOf, isInArea } from '../components/places/drawnArea';
 import { glideTo, placeAlong } from '../components/places/glide';
 import { createScene } from '../components/places/scene';

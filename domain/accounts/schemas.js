@@ -85,6 +85,7 @@ export const orgSchema = z.object({
     .nullish(),
   defaultFormId: id.nullish(),
   failPhotoRules: photoRulesSchema.optional(),
+  linksShowVan: flag('Showing the van').optional(),
 });
 export const orgChangeSchema = orgSchema.partial();
 

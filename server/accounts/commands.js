@@ -149,6 +149,7 @@ export async function changeSettings(trx, user, { at, ...changes }) {
 export async function changeOrg(trx, user, changes) {
   if (Object.keys(changes).length > 0) {
     const columns = { ...changes, ...(changes.depot && { depot: JSON.stringify(changes.depot) }) };
+    if ('linksShowVan' in changes) columns.linksShowVan = Number(changes.linksShowVan);
     if (changes.defaultFormId)
       assertInUse(await lockForm(trx, user.orgId, changes.defaultFormId), 'defaultFormId');
     if (changes.failPhotoRules) {

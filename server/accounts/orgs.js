@@ -15,6 +15,7 @@ export const toOrg = ({
   depot,
   defaultFormId,
   failPhotoRules,
+  linksShowVan,
   createdAt,
 }) => ({
   id,
@@ -26,6 +27,7 @@ export const toOrg = ({
   depot: JSON.parse(depot),
   defaultFormId,
   failPhotoRules: { ...DEFAULT_PHOTO_RULES, ...JSON.parse(failPhotoRules) },
+  linksShowVan: Boolean(linksShowVan),
   createdAt: toIso(createdAt),
 });
 

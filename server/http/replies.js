@@ -32,6 +32,7 @@ export const org = named('Organisation', {
   positionRetentionDays: count.nullable(),
   defaultFormId: maybeText,
   failPhotoRules: photoRulesSchema,
+  linksShowVan: flag,
   depot: z.object({ address: text, lat: z.number(), lng: z.number() }).nullable(),
   createdAt: time,
 });
@@ -216,3 +217,5 @@ export const error = named('Error', {
   task: task.optional(),
   form: form.optional(),
 });
+
+export const customerTask = task.pick({ status: true, windowStart: true, windowEnd: true });

@@ -1,12 +1,10 @@
-import { z } from 'zod';
-import { Refusal } from '../../domain/errors.js';
-import { choice } from '../../domain/fields.js';
 import { HOUR } from '../clock.js';
 import { callerOf } from '../heavy/callers.js';
 import { found } from '../http/errors.js';
 import { readableUpload } from './attachments.js';
 import { createFileStore } from './files.js';
-import { MAX_BYTES, thumbnailOf } from './intake.js';
+import { MAX_BYTES } from './intake.js';
+import { imageQuery, sendImage } from './sendImage.js';
 import { acceptUploads } from './uploadForm.js';
 import { storeUpload, sweepUploads } from './uploads.js';
 
@@ -22,18 +20,6 @@ function describeForm({ schema, url }) {
 export default async function mediaRoutes(app) {
   const files = createFileStore(app.config.dataDir);
   app.every(HOUR, () => sweepUploads(app, files));
-
-  async function wholeImage(upload, reply) {
-    const bytes = await files.read(upload);
-    if (bytes) return bytes;
-    reply.log.error({ file: files.pathOf(upload) }, 'A media file is missing or damaged');
-    throw files.has(upload)
-      ? new Refusal('not_found', 'This file is damaged on the server.', { file: 'damaged' })
-      : new Refusal('not_found', 'This file is missing from the server.', { file: 'missing' });
-  }
-
-  const wholeThumbnail = async (upload, reply) =>
-    (await files.readThumb(upload)) ?? thumbnailOf(await wholeImage(upload, reply), callerOf(reply));
 
   const withUploadedBytes = await acceptUploads(app, {
     maxBytes: MAX_BYTES,
@@ -60,17 +46,10 @@ export default async function mediaRoutes(app) {
     {
       schema: {
         summary: 'An image, or its thumbnail',
-        querystring: z.object({ size: choice('The size', ['thumb', 'full']).default('full') }),
+        querystring: imageQuery,
       },
     },
-    async ({ user, params, query: { size }, headers }, reply) => {
-      const upload = found(await readableUpload(app.db, user, params.key));
-      const etag = `"${upload.sha256}${size === 'thumb' ? '-thumb' : ''}"`;
-      // A browser's or phone's HTTP cache would keep the picture on a shared device after sign-out.
-      const caching = { etag, 'cache-control': 'private, no-store' };
-      if (headers['if-none-match'] === etag) return reply.code(304).headers(caching).send();
-      const bytes = await (size === 'thumb' ? wholeThumbnail : wholeImage)(upload, reply);
-      return reply.headers(caching).type(`image/${upload.format}`).send(bytes);
-    },
+    async ({ user, params, query }, reply) =>
+      sendImage(reply, files, found(await readableUpload(app.db, user, params.key)), query.size),
   );
 }

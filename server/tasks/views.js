@@ -48,7 +48,14 @@ function forDispatchers(task) {
   return view;
 }
 
-const VIEWS = { driver: forDrivers, dispatcher: forDispatchers, admin: forDispatchers };
+const forCustomers = copierOf(replies.customerTask);
+
+const VIEWS = {
+  customer: forCustomers,
+  driver: forDrivers,
+  dispatcher: forDispatchers,
+  admin: forDispatchers,
+};
 
 /** What a reader is shown of a task. No task leaves the server any other way. */
 export const taskView = ({ role }, task) => VIEWS[role](task);

@@ -1,9 +1,9 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { palette } from '../../../domain/places/palette.js';
 import { colors, radii } from '../../constants/theme';
 import MapButtons from './MapButtons';
 import MapSurface, { canShowMap } from './MapSurface';
-import { palette } from './palette';
 import { createScene } from './scene';
 import { useMapCamera } from './useMapCamera';
 import { wayLines } from './wayLines';

@@ -1,6 +1,7 @@
 import Supercluster from 'supercluster';
 import { distanceM, wrapLongitude } from '../../../domain/places/distance.js';
-import { project, unproject, worldSize } from './geometry';
+import { project, unproject } from '../../../domain/places/mercator.js';
+import { worldSize } from './geometry';
 
 const SMALLEST_CLUSTER = 3;
 const BUSY_MAP = 300;

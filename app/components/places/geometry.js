@@ -1,8 +1,8 @@
 import { wrapLongitude } from '../../../domain/places/distance.js';
 import { between } from '../../../domain/places/lines.js';
+import { project, unproject } from '../../../domain/places/mercator.js';
 
 const TILE_SIZE = 256;
-const MAX_LATITUDE = 85.05;
 const EQUATOR_M = 40_075_017;
 // The room that a marker needs around its place. A pin stands above it, and a map's credit lies below.
 const REACH = { sideways: 24, upAndDown: 44 };
@@ -18,19 +18,6 @@ export const worldSize = (zoom) => TILE_SIZE * 2 ** zoom;
 
 export const metresPerPixel = ({ lat, zoom }) =>
   (EQUATOR_M * Math.cos((lat * Math.PI) / 180)) / worldSize(zoom);
-
-/** Web Mercator, with the world as a unit square. */
-export function project({ lat, lng }) {
-  const sine = Math.sin((clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * Math.PI) / 180);
-  return { x: lng / 360 + 0.5, y: 0.5 - Math.log((1 + sine) / (1 - sine)) / (4 * Math.PI) };
-}
-
-export function unproject({ x, y }) {
-  return {
-    lat: (Math.atan(Math.sinh(Math.PI * (1 - 2 * y))) * 180) / Math.PI,
-    lng: wrapLongitude((x - 0.5) * 360),
-  };
-}
 
 export function extentOf(points) {
   const extent = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };

@@ -1,8 +1,8 @@
 import L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
+import { palette } from '../../../../domain/places/palette.js';
 import { colors, fonts } from '../../../constants/theme';
 import { MAX_ZOOM, MIN_ZOOM } from '../geometry';
-import { palette } from '../palette';
 import { addSceneLayer, viewOfMap } from './sceneLayer';
 import { distantShapesLayer, loadShapes, shapesLayer } from './shapesLayer';
 

@@ -1,8 +1,9 @@
+import { project } from '../../../../domain/places/mercator.js';
+import { palette } from '../../../../domain/places/palette.js';
 import { shorten } from '../../../../domain/text.js';
 import { PIN_CLUSTER_LIFT } from '../clusters';
-import { clamp, metresPerPixel, nearestCopy, project, projectTogether, worldSize } from '../geometry';
+import { clamp, metresPerPixel, nearestCopy, projectTogether, worldSize } from '../geometry';
 import { FADED, lineWidthOf } from '../markerShapes';
-import { palette } from '../palette';
 import { canvasFont, headingSprite, spriteOf } from './sprites';
 
 const HIT_RADIUS = 22;

@@ -1,6 +1,7 @@
 import L from 'leaflet';
-import { extentOf, project, worldSize } from '../geometry';
-import { palette } from '../palette';
+import { project } from '../../../../domain/places/mercator.js';
+import { palette } from '../../../../domain/places/palette.js';
+import { extentOf, worldSize } from '../geometry';
 
 const TILE = 256;
 const GRID = 64;

@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { palette } from '../../../../domain/places/palette.js';
 import { colors, fonts } from '../../../constants/theme';
 import { CAPSULE, arrowShift, clusterLabel } from '../markerShapes';
-import { palette } from '../palette';
 
 const TURN = 2 * Math.PI;
 const MOST_CACHED = 2000;

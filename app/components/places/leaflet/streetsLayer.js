@@ -8,9 +8,9 @@ import {
   PolygonSymbolizer,
   TextPlacements,
 } from 'protomaps-leaflet';
+import { palette, streetPalette } from '../../../../domain/places/palette.js';
 import { fonts } from '../../../constants/theme';
 import { MAX_ZOOM } from '../geometry';
-import { palette, streetPalette } from '../palette';
 import { lineLabel, stepsAlong } from './lineLabels';
 
 // Layers and kinds are those of server/places/map/tiles/layers.js.

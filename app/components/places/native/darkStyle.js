@@ -1,4 +1,4 @@
-import { palette } from '../palette';
+import { palette } from '../../../../domain/places/palette.js';
 
 const paint = (featureType, elementType, color) => ({ featureType, elementType, stylers: [{ color }] });
 const hide = (featureType, elementType) => ({ featureType, elementType, stylers: [{ visibility: 'off' }] });

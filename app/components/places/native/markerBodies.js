@@ -1,8 +1,8 @@
 import { StyleSheet, Text, View } from 'react-native';
+import { palette } from '../../../../domain/places/palette.js';
 import { colors, fonts, radii } from '../../../constants/theme';
 import Icon from '../../ui/Icon';
 import { CAPSULE, arrowShift, clusterLabel } from '../markerShapes';
-import { palette } from '../palette';
 
 export const PIN_HEIGHT = 38;
 

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { palette } from '../../../../domain/places/palette.js';
 import { isActive, isOpen } from '../../../../domain/tasks/statuses.js';
 import { allows } from '../../../../domain/tasks/transitions.js';
 import { shorten } from '../../../../domain/text.js';
@@ -9,7 +10,6 @@ import IconButton from '../../../components/ui/IconButton';
 import AreaPicker from '../../../components/places/AreaPicker';
 import MapButtons from '../../../components/places/MapButtons';
 import MapSurface, { canShowMap } from '../../../components/places/MapSurface';
-import { palette } from '../../../components/places/palette';
 import { createScene } from '../../../components/places/scene';
 import { useMapCamera } from '../../../components/places/useMapCamera';
 import useMarkerPress from '../../../components/places/useMarkerPress';

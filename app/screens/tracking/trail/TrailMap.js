@@ -1,10 +1,10 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { palette } from '../../../../domain/places/palette.js';
 import { initialsOf } from '../../../components/ui/Avatar';
 import IconButton from '../../../components/ui/IconButton';
 import MapButtons from '../../../components/places/MapButtons';
 import MapSurface, { canShowMap } from '../../../components/places/MapSurface';
-import { palette } from '../../../components/places/palette';
 import { createScene } from '../../../components/places/scene';
 import { useMapCamera } from '../../../components/places/useMapCamera';
 import { pinOf } from '../../../components/rounds/roundDrawing';
