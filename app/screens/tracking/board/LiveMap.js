@@ -64,7 +64,8 @@ function useDriverMarkers(scene, drivers) {
       initials: initialsOf(driver.name),
       shortName: shorten(driver.name, LONGEST_NAME),
     }));
-    function update({ rows, now }) {
+    function update({ rows, now }, before) {
+      if (rows === before?.rows && now === before.now) return;
       const placed = named.filter(({ id }) => rows.get(id)?.at);
       scene.setDrivers(
         placed.map((driver) => markerOf(driver, rows.get(driver.id), now)),
