@@ -6,6 +6,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, test } from 'node:test';
 import { buildApp } from '../app.js';
+import { imported } from '../imports/imports.fixture.js';
 import { createClient } from './client.js';
 import { PASSWORD } from './fixtures.js';
 import { onBothDatabases } from './harness.js';
@@ -38,6 +39,7 @@ const HEARD_BY = {
   pong: EVERY_SOCKET,
   'directory.changed': IN_THE_ORG,
   'outcome.updated': ['admin', 'dispatcher'],
+  'import.updated': ['admin', 'dispatcher'],
   'photo_request.updated': ['driver'],
 };
 
@@ -225,6 +227,7 @@ function suite(server) {
     await driver.post(`/threads/${driver.id}/read`);
     await driver.patch('/me', { pushEnabled: true });
     await admin.post('/groups', { name: 'North' });
+    await imported(admin, { text: 'Address\n1 Probe Lane' });
     await admin.post(`/pods/${world.pod.id}/check`);
     await admin.post(`/pods/${world.pod.id}/photo-requests`, {});
     for (const [index, socket] of sockets.entries()) {

@@ -11,7 +11,7 @@ export const isPair = (cell) => Boolean(parseCoordinates(textOf(cell)));
 export const isDate = (cell) => Boolean(parseSpan(cell, true)?.start);
 export const isTime = (cell) => Boolean(parseSpan(cell, false));
 const isPhone = (cell) => /^[+0(][\d ()./-]{7,20}$/.test(cell);
-const isAddress = (cell) => /\p{L}{4}\.?,? \d|\d\p{L}?,? \p{L}{2}/u.test(cell);
+export const isAddress = (cell) => /\p{L}{4}\.?,? \d|\d\p{L}?,? \p{L}{2}/u.test(cell);
 export const hasDigit = (cell) => /\d/.test(cell);
 
 /** A cell that no header would be. */

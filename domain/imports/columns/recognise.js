@@ -3,7 +3,7 @@ import { groupBy } from '../../lists.js';
 import { isAmount } from '../cells/amounts.js';
 import { gistOf, isNo, isYes, oneOf } from '../cells/text.js';
 import { STOCK_FIELDS } from '../fields.js';
-import { hasDigit, isDate, isDegrees, isPair, isTime, mostly } from './contents.js';
+import { hasDigit, isAddress, isDate, isDegrees, isPair, isTime, mostly } from './contents.js';
 import { readHeader } from './headers.js';
 
 export const IF_NONE_OTHER = {
@@ -57,7 +57,7 @@ function settleDoubt({ header, field, part, cells }, at, columns) {
     return hasStreet ? null : field;
   }
   if (cells.length === 0 || cells.some(FITS[field])) return field;
-  return isDestination(header) && !hasStreet ? 'address' : null;
+  return isDestination(header) && !hasStreet && mostly(cells, isAddress) ? 'address' : null;
 }
 
 function settleByNeighbours(columns) {
