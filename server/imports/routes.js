@@ -79,8 +79,8 @@ export default async function importRoutes(app) {
       const caller = callerOf(reply);
       const { rows, text, name, date = request.query.date } = request.body;
       async function create(source, details) {
-        // Begun while the file is opened. A failure meets the job, which needs it.
-        loadTownIndex(app.config.dataDir).catch(() => {});
+        // The job needs these, and they load while the file is opened.
+        Promise.allSettled([loadTownIndex(app.config.dataDir), import('./job.js')]);
         const file = await read(caller, { kind: 'open', source });
         return run(commands.createImport, request, reply.code(201), { date, file, ...details });
       }
