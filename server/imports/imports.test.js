@@ -211,10 +211,7 @@ onBothDatabases('imports', (server) => {
 
   test('second clicks, two imports of one file and a restart half way make each task once', async () => {
     const { admin, tasks } = await firm();
-    const lines = Array.from(
-      { length: 80 },
-      (_, at) => `${at % 2 ? `R${at}` : ''},Shop ${at},47.1${at},9.5`,
-    );
+    const lines = Array.from({ length: 80 }, (_, at) => `${at % 2 ? `R${at}` : ''},Shop ${at},47.1${at},9.5`);
     const csv = ['Reference,Customer,Lat,Lng', ...lines].join('\n');
     const send = (content, key) =>
       admin.request('POST', `/imports?date=${DAY}`, formOf(content), { 'idempotency-key': key });
