@@ -32,6 +32,8 @@ import { addThrottles } from './http/throttle.js';
 import { SocketUpgradesOnly } from './http/upgrades.js';
 import { addRequestChecks, ZOD_SCHEMAS } from './http/validation.js';
 import importRoutes from './imports/routes.js';
+import apiKeyRoutes from './integrations/keys/routes.js';
+import webhookRoutes from './integrations/webhooks/routes.js';
 import { createJobs } from './jobs/runner.js';
 import { createLinks } from './links/links.js';
 import mediaRoutes from './media/routes.js';
@@ -81,6 +83,8 @@ const FEATURES = [
   planningRoutes,
   exceptionRoutes,
   reportRoutes,
+  apiKeyRoutes,
+  webhookRoutes,
   browserApp,
 ];
 

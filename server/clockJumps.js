@@ -5,6 +5,7 @@ import { DAY, MINUTE, SECOND, toIso } from './clock.js';
 import { continueIdsAfter } from './db/ids.js';
 import { isPostgres, rowsFrom } from './db/queries.js';
 import { readState, saveState } from './db/serverState.js';
+import { redateDeliveries } from './integrations/webhooks/deliveries.js';
 import { OperatorError } from './operatorError.js';
 import { restoreTasks } from './tasks/commands.js';
 import { forgetFixesAhead, redateTracking } from './tracking/clockJumps.js';
@@ -40,6 +41,7 @@ async function repair(trx, { jumpedAhead }) {
   const trueAfter = jumpedAhead ? 0 : ((await readState(trx, 'timeReached')) ?? 0);
   const times = { after: now + TOLERANCE_MS, to: now - TOLERANCE_MS, trueAfter };
   await redateUsers(trx, times);
+  await redateDeliveries(trx, times);
   await redateTracking(trx, times, await restoreTasks(trx, times));
 }
 

@@ -2,6 +2,7 @@ import { isIP } from 'node:net';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
+import { readHost } from './integrations/webhooks/allowedHosts.js';
 import { OperatorError } from './operatorError.js';
 
 const PORT_RULE = 'must be a number from 0 to 65535';
@@ -55,6 +56,14 @@ const settings = z
     BASEMAP_ATTRIBUTION: z.string().optional(),
     LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('warn'),
     RATE_LIMITS: z.enum(['on', 'off'], 'must be on or off').default('on'),
+    WEBHOOK_ALLOW: z
+      .string()
+      .transform((hosts) => (hosts.match(/[^\s,]+/g) ?? []).map(readHost))
+      .refine(
+        (hosts) => hosts.every(Boolean),
+        'must be host names or IP addresses, with commas between and no http://',
+      )
+      .default([]),
     WEB_DIR: z.string().default(fileURLToPath(new URL('../web', import.meta.url))),
   })
   .refine(
@@ -85,6 +94,7 @@ export function loadConfig(environment = process.env) {
     basemapAttribution: env.BASEMAP_ATTRIBUTION ?? null,
     logLevel: env.LOG_LEVEL,
     rateLimits: env.RATE_LIMITS === 'on',
+    webhookAllow: env.WEBHOOK_ALLOW,
     webDir: path.resolve(env.WEB_DIR),
     cheapPasswords: false,
     demo: null,

@@ -1,3 +1,12 @@
+/** Every type of TaskEvent, in the order in which an admin chooses them for a webhook. */
+export const EVENT_TYPES = [
+  ...['created', 'assigned', 'offered', 'accepted', 'started', 'arrived', 'completed', 'failed', 'rejected'],
+  ...['edited', 'reassigned', 'withdrawn', 'released', 'expired', 'restored'],
+  ...['proof_review', 'proof_accepted', 'proof_set_aside', 'proof_added'],
+  ...['photo_requested', 'photo_request_withdrawn'],
+  ...['record_review', 'record_accepted', 'record_set_aside', 'cost_corrected', 'cost_removed'],
+];
+
 const LABELS = {
   released: 'Returned to the dispatcher',
   proof_review: 'Proof received for review',

@@ -8,7 +8,7 @@ import {
 import { MINUTE } from '../clock.js';
 import { locked } from '../db/queries.js';
 import { callerOf } from '../heavy/callers.js';
-import { PUBLIC } from '../http/access.js';
+import { PEOPLE, PUBLIC } from '../http/access.js';
 import * as replies from '../http/replies.js';
 import { acceptInvitation } from './commands.js';
 import { digest, invitedUser } from './invitations.js';
@@ -130,18 +130,21 @@ export default async function authRoutes(app) {
 
   app.post(
     '/auth/refresh',
-    { schema: { summary: 'A fresh token', response: { 200: replies.token } } },
+    { config: PEOPLE, schema: { summary: 'A fresh token', response: { 200: replies.token } } },
     (request) => app.write((trx) => signIns.extend(trx, request.user, request.signInId)),
   );
 
-  app.post('/auth/logout', { schema: { summary: 'End this sign-in' } }, async (request) => {
+  app.post('/auth/logout', { config: PEOPLE, schema: { summary: 'End this sign-in' } }, async (request) => {
     await app.write((trx) => endSignIns(trx, (all) => all.where('id', '=', request.signInId)));
     return {};
   });
 
   app.post(
     '/auth/socket-token',
-    { schema: { summary: 'A token that opens a socket within a minute', response: { 200: replies.token } } },
+    {
+      config: PEOPLE,
+      schema: { summary: 'A token that opens a socket within a minute', response: { 200: replies.token } },
+    },
     async (request) => ({ token: app.tokens.forSocket(request.signInId) }),
   );
 }

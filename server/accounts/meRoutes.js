@@ -2,6 +2,7 @@ import { fieldRefusal, Refusal } from '../../domain/errors.js';
 import { passwordChangeSchema, settingsSchema } from '../../domain/accounts/schemas.js';
 import { MINUTE, toIso } from '../clock.js';
 import { callerOf } from '../heavy/callers.js';
+import { PEOPLE } from '../http/access.js';
 import { commandRoutes } from '../http/commandRoutes.js';
 import * as replies from '../http/replies.js';
 import { changeSettings } from './commands.js';
@@ -14,21 +15,24 @@ export default async function meRoutes(app) {
 
   app.get(
     '/me',
-    { schema: { summary: 'The caller', response: { 200: replies.user } } },
+    { config: PEOPLE, schema: { summary: 'The caller', response: { 200: replies.user } } },
     async ({ user }) => ({
       ...user,
       lastContactAt: toIso(app.contacts.lastAt(user.id)),
     }),
   );
 
-  commandRoutes(app, { result: replies.user })('PATCH /me', changeSettings, {
+  commandRoutes(app, { config: PEOPLE, result: replies.user })('PATCH /me', changeSettings, {
     summary: 'Change the caller’s settings',
     body: settingsSchema,
   });
 
   app.post(
     '/me/password',
-    { schema: { summary: 'Change password and end the other sign-ins', body: passwordChangeSchema } },
+    {
+      config: PEOPLE,
+      schema: { summary: 'Change password and end the other sign-ins', body: passwordChangeSchema },
+    },
     async (request, reply) => {
       const { user, body, signInId } = request;
       await guesses.count(request, reply);

@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { z } from 'zod';
 import { Refusal } from '../../domain/errors.js';
 import { MINUTE } from '../clock.js';
-import { DISPATCHERS, PUBLIC } from '../http/access.js';
+import { DISPATCHERS, PEOPLE, PUBLIC } from '../http/access.js';
 import { sha256Of } from '../media/files.js';
 
 const LIFE_MS = 2 * MINUTE;
@@ -21,7 +21,7 @@ export default async function downloadRoutes(app) {
   app.post(
     '/downloads',
     {
-      config: DISPATCHERS,
+      config: { ...DISPATCHERS, ...PEOPLE },
       schema: {
         summary: 'A path that fetches an export without a token, for two minutes',
         body: linkSchema,

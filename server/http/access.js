@@ -1,15 +1,25 @@
 import { DISPATCH_ROLES, ROLES } from '../../domain/accounts/access.js';
 import { Refusal } from '../../domain/errors.js';
 import { MINUTE } from '../clock.js';
+import { KEY_PREFIX, principalOfKey } from '../integrations/keys/principal.js';
 
-// A route's `config`. With none, a route is open to every signed-in user and to nobody else.
+// A route's `config`. With none, a route is open to every signed-in user and API key, and to nobody else.
 export const PUBLIC = { public: true };
 export const DRIVERS = { roles: ['driver'] };
 export const DISPATCHERS = { roles: DISPATCH_ROLES };
 export const ADMINS = { roles: ['admin'] };
+export const PEOPLE = { noKeys: true };
 
 export function assertRole(principal, { roles = ROLES }) {
   if (!roles.includes(principal.role)) throw new Refusal('forbidden');
+}
+
+function assertAdmitted({ user, method, routeOptions: { config } }) {
+  if (!user.keyAccess) return assertRole(user, config);
+  if (config.noKeys || config.roles?.includes(user.role) === false)
+    throw new Refusal('forbidden', 'An API key may not do this.');
+  if (user.keyAccess !== 'write' && method !== 'GET' && method !== 'HEAD')
+    throw new Refusal('forbidden', 'This API key may only read.');
 }
 
 /** Opens every route that a library's plugin goes on to add in this scope. */
@@ -19,7 +29,7 @@ export function makeScopePublic(scope) {
   });
 }
 
-/** Sets `request.user` (a User, as it is now) and `request.signInId`, before the body is read. */
+/** Sets `request.user` (a User as it is now, or an API key's principal) and a user's `request.signInId`, before the body is read. */
 export function addAccessControl(app) {
   // Counted by user, never by address: a whole depot may share one.
   const perUser = app.throttle({ max: 3000, timeWindow: MINUTE, keyGenerator: (request) => request.user.id });
@@ -27,7 +37,13 @@ export function addAccessControl(app) {
   app.decorateRequest('user', null);
   app.decorateRequest('signInId', null);
 
-  async function identify(request, signInId) {
+  async function identify(request) {
+    const [, token] = /^Bearer +(\S+)$/i.exec(request.headers.authorization) ?? [];
+    if (token?.startsWith(KEY_PREFIX)) {
+      request.user = await principalOfKey(app, token);
+      return;
+    }
+    const signInId = request.signInId ?? app.tokens.readSignIn(token)?.sid;
     request.user = signInId && (await app.signIns.userOf(signInId));
     if (!request.user) throw new Refusal('unauthenticated');
     request.signInId = signInId;
@@ -35,17 +51,16 @@ export function addAccessControl(app) {
 
   app.addHook('onRequest', async (request, reply) => {
     if (request.routeOptions.config.public || request.is404) return;
-    const [, token] = /^Bearer +(\S+)$/i.exec(request.headers.authorization) ?? [];
-    await identify(request, app.tokens.readSignIn(token)?.sid);
-    app.contacts.touch(request.user.id);
+    await identify(request);
+    if (request.signInId) app.contacts.touch(request.user.id);
     await perUser.count(request, reply);
-    assertRole(request.user, request.routeOptions.config);
+    assertAdmitted(request);
   });
 
   // A body can take minutes to arrive, and its sender may lose their rights meanwhile.
   app.addHook('preValidation', async (request) => {
-    if (!request.signInId || request.body === undefined) return;
-    await identify(request, request.signInId);
-    assertRole(request.user, request.routeOptions.config);
+    if (!request.user || request.body === undefined) return;
+    await identify(request);
+    assertAdmitted(request);
   });
 }

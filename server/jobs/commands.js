@@ -31,6 +31,10 @@ export async function addJob(trx, { id = newId(), kind, orgId, input = {}, delay
 export const takeJob = (trx, id) =>
   trx.deleteFrom('jobs').where('id', '=', id).returningAll().executeTakeFirst().then(toJob);
 
+/** Deletes a running job, so that its id can be added again. It does nothing once another server has the job. */
+export const dropClaimedJob = (trx, { id, claim }) =>
+  trx.deleteFrom('jobs').where('id', '=', id).where('claim', '=', claim).execute();
+
 /** Gives the job, or nothing when another server was quicker. */
 export const claimJob = (trx, id) =>
   trx
@@ -66,10 +70,10 @@ export const finishJob = (trx, job, result = null) =>
 
 export const failJob = (trx, job, problem) => end(trx, job, { state: 'failed', problem });
 
-export function retryJob(trx, job, problem) {
-  const waitMs = Math.min(FIRST_RETRY_MS * 2 ** (job.attempts - 1), LONGEST_RETRY_MS);
-  return putBack(trx, job, { dueAt: trx.now() + waitMs, problem });
-}
+export const retryWaitMs = (attempts) => Math.min(FIRST_RETRY_MS * 2 ** (attempts - 1), LONGEST_RETRY_MS);
+
+export const retryJob = (trx, job, problem) =>
+  putBack(trx, job, { dueAt: trx.now() + retryWaitMs(job.attempts), problem });
 
 /** For a server that is stopping: the attempt does not count. */
 export const releaseJob = (trx, job) => putBack(trx, job, { dueAt: trx.now(), attempts: job.attempts - 1 });

@@ -49,10 +49,15 @@ const upsertAssignment = (times) =>
   );
 const upsertOpen = upsertAssignment(['acceptedAt']);
 const upsertEnded = upsertAssignment(['acceptedAt', 'endedAt']);
-const insertEvent = prepared((db) =>
+const insertEvent = prepared((db, $) =>
   db
     .insertInto('task_events')
-    .values(placeholdersFor(['id', 'orgId', 'taskId', 'attempt', 'type', 'actorId', 'at', 'event'])),
+    .values(placeholdersFor(['id', 'orgId', 'taskId', 'attempt', 'type', 'actorId', 'at', 'event']))
+    .returning((eb) =>
+      eb
+        .exists(eb.selectFrom('webhooks').select('webhooks.id').where('webhooks.orgId', '=', $.orgId))
+        .as('hasWebhooks'),
+    ),
 );
 
 /** The one reader of a stored Task, from `tasks`, `assignments` or `task_edits`. Give a new field its default here. */
@@ -143,7 +148,9 @@ export function toEventRow(orgId, { id, taskId, attempt, type, actorId, at, ...r
   return { id, orgId, taskId, attempt, type, actorId, at: toMs(at), event: JSON.stringify(rest) };
 }
 
-export const writeEvent = (trx, orgId, event) => insertEvent(trx, toEventRow(orgId, event));
+/** Resolves to whether the organisation has webhooks. Asked in the same statement, that costs a firm with none no query. */
+export const writeEvent = async (trx, orgId, event) =>
+  Boolean((await insertEvent(trx, toEventRow(orgId, event))).rows[0].hasWebhooks);
 
 export function toEvent({ id, taskId, attempt, type, actorId, at, event }) {
   return { id, taskId, attempt, type, actorId, at: toIso(at), ...JSON.parse(event) };

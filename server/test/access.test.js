@@ -7,6 +7,7 @@ import path from 'node:path';
 import { after, before, test } from 'node:test';
 import { buildApp } from '../app.js';
 import { imported } from '../imports/imports.fixture.js';
+import { keyClient } from '../integrations/integrations.fixture.js';
 import { createClient } from './client.js';
 import { PASSWORD } from './fixtures.js';
 import { onBothDatabases } from './harness.js';
@@ -24,6 +25,23 @@ const overrides = { webDir, logLevel: 'trace', logStream: { write: (line) => log
 const KNOWS_THE_TASK = ['admin', 'dispatcher', 'driver'];
 const IN_THE_ORG = [...KNOWS_THE_TASK, 'former', 'colleague'];
 const EVERY_SOCKET = [...IN_THE_ORG, 'foreignAdmin', 'foreignDriver'];
+
+const OWN_KEYS = ['readKey', 'writeKey'];
+const KEYS = [...OWN_KEYS, 'foreignKey', 'revokedKey'];
+const NEEDS_A_SIGN_IN = /^\w+ \/(me|auth|downloads)\b/;
+
+/** A key may do what a dispatcher of its organisation may, but for what concerns a sign-in. A read key only reads. */
+function keysAllowed(route, people) {
+  if (people.includes('signedOut')) return KEYS;
+  if (!people.includes('dispatcher') || NEEDS_A_SIGN_IN.test(route)) return [];
+  // The sample holds the dispatcher's own upload.
+  if (!people.includes('admin')) return [];
+  return [
+    'writeKey',
+    route.startsWith('GET') && 'readKey',
+    people.includes('foreignAdmin') && 'foreignKey',
+  ].filter(Boolean);
+}
 
 /** Who hears each event when a task goes from `former`'s round to `driver`, who then moves, reads and changes a setting. */
 const HEARD_BY = {
@@ -83,6 +101,9 @@ function suite(server) {
     // An admin, so that nothing but the deactivation stands in their way.
     const deactivated = await world.org.addUser('admin');
     await world.admin.patch(`/users/${deactivated.id}`, { active: false });
+    const revokedKey = await keyClient(server, world.admin);
+    await revokedKey.get('/org');
+    await world.admin.delete(`/api-keys/${revokedKey.id}`);
     actors = {
       ...world,
       admin: await world.org.addUser('admin'),
@@ -90,6 +111,10 @@ function suite(server) {
       foreignDriver: await foreign.addDriver(),
       signedOut: server.guest,
       deactivated,
+      readKey: await keyClient(server, world.admin, 'read'),
+      writeKey: await keyClient(server, world.admin),
+      foreignKey: await keyClient(server, foreign.admin),
+      revokedKey,
     };
   });
 
@@ -102,7 +127,8 @@ function suite(server) {
   });
 
   test('each route admits those it is for, refuses the rest and tells them nothing', async () => {
-    for (const [route, [allowed]] of Object.entries(ROUTES)) {
+    for (const [route, [people]] of Object.entries(ROUTES)) {
+      const allowed = [...people, ...keysAllowed(route, people)];
       let sample = await sampleOf(route, world);
       async function call(name) {
         const actor =
@@ -110,7 +136,7 @@ function suite(server) {
         const reply = await actor.request(sample.method, pathOf(sample), sample.body);
         const text = Buffer.isBuffer(reply.body) ? String(reply.body) : JSON.stringify(reply.body);
         const what = `${route} as ${name}: ${reply.status} ${text.slice(0, 200)}`;
-        if (!KNOWS_THE_TASK.includes(name)) {
+        if (![...KNOWS_THE_TASK, ...OWN_KEYS].includes(name)) {
           // A former holder's own thread names the task that was taken from them.
           assert.ok(!text.includes(PRIVATE) || (name === 'former' && route === 'GET /threads'), what);
         }
@@ -119,15 +145,15 @@ function suite(server) {
       }
 
       // The refused go first: that the same request then succeeds shows that only the caller was wrong.
-      for (const name of ANYONE.filter((each) => !allowed.includes(each))) {
+      for (const name of [...ANYONE, ...KEYS].filter((each) => !allowed.includes(each))) {
         const { status, what } = await call(name);
-        const expected = ['signedOut', 'deactivated'].includes(name) ? [401] : [403, 404];
+        const expected = ['signedOut', 'deactivated', 'revokedKey'].includes(name) ? [401] : [403, 404];
         const special = {
           'POST /setup': 400,
-          'POST /rounds': name === 'foreignAdmin' && 400,
-          'POST /plans': name === 'foreignAdmin' && 400,
+          'POST /rounds': ['foreignAdmin', 'foreignKey'].includes(name) && 400,
+          'POST /plans': ['foreignAdmin', 'foreignKey'].includes(name) && 400,
           'POST /pods': name === 'former' && 409,
-          'POST /tasks/:id/paper-proof': name === 'admin' && 409,
+          'POST /tasks/:id/paper-proof': ['admin', 'writeKey'].includes(name) && 409,
         }[route];
         assert.ok(special ? status === special : expected.includes(status), what);
       }
@@ -206,7 +232,7 @@ function suite(server) {
       [],
     );
     const { admin, dispatcher, driver, former } = actors;
-    for (const name of ['signedOut', 'deactivated'])
+    for (const name of ['signedOut', 'deactivated', ...KEYS])
       assert.equal(await (await actors[name].socket()).closed, 4401);
     const task = await world.org.taskFor(former);
     const round = await admin.post('/rounds', {
@@ -289,7 +315,9 @@ function suite(server) {
   }
 
   test('all of this logged no token, password, address or position', () => {
-    const secret = new RegExp(`eyJ|token=|scrypt|${PASSWORD}|${PRIVATE}|@example|53\\.123456\\b|-6\\.654321`);
+    const secret = new RegExp(
+      `eyJ|ddk_|whsec_|/hook|token=|scrypt|${PASSWORD}|${PRIVATE}|@example|53\\.123456\\b|-6\\.654321`,
+    );
     assert.match(logged.join(''), /auth\/invite/);
     assert.equal(
       logged.find((line) => secret.test(line)),

@@ -43,7 +43,13 @@ export async function createStorage(database, template = 'default') {
 /** Fills `server` with a running server, which has the stand-in routes and no rate limits unless `overrides` say. */
 async function run(server, storage, overrides) {
   const clock = overrides?.clock ?? createClock();
-  const settings = loadConfig({ ...storage.env, PORT: '0', RATE_LIMITS: 'off', LOG_LEVEL: 'error' });
+  const settings = loadConfig({
+    ...storage.env,
+    PORT: '0',
+    RATE_LIMITS: 'off',
+    LOG_LEVEL: 'error',
+    WEBHOOK_ALLOW: '127.0.0.1',
+  });
   const config = { ...settings, cheapPasswords: true, clock, ...overrides };
   const start = async () => Object.assign(server, await startServer(config, addStandInRoutes));
   await start();

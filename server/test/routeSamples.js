@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR, toIso } from '../clock.js';
 import { commit, imported } from '../imports/imports.fixture.js';
+import { startReceiver } from '../integrations/integrations.fixture.js';
 import { planned } from '../planning/plans.fixture.js';
 import { PASSWORD, taskDetails } from './fixtures.js';
 import { formWith, newPhoto, proofOf, upload } from './proofFixtures.js';
@@ -71,6 +72,18 @@ const onImport =
     params: { id: (await imported(admin, newImport())).id, line: 2 },
     body,
   });
+const newKey = () => ({ name: unique(), access: 'read' });
+/** In place of the earlier ones, since an organisation may have only a few. */
+async function newWebhook(world) {
+  world.receiver ??= await startReceiver();
+  for (const { id } of (await world.admin.get('/webhooks')).items)
+    await world.admin.delete(`/webhooks/${id}`);
+  return { url: world.receiver.url, events: ['task.restored'], withLink: true };
+}
+const onWebhook = (body) => async (world) => {
+  const { id } = await world.admin.post('/webhooks', await newWebhook(world));
+  return { params: { id, deliveryId: (await world.admin.post(`/webhooks/${id}/test`)).id }, body };
+};
 const ofPodsTask = ({ pod }) => ({ params: { id: pod.taskId }, query: { limit: 5 } });
 const page = () => ({ query: { limit: 5, cursor: '' } });
 const filters = (world) => ({
@@ -434,6 +447,23 @@ export const ROUTES = {
       deliveredAt: now(world),
     })),
   ],
+  'GET /api-keys': [ANY_ADMIN, page],
+  'POST /api-keys': [ANY_ADMIN, () => ({ body: newKey() })],
+  'DELETE /api-keys/:id': [
+    ['admin'],
+    async ({ admin }) => ({ params: await admin.post('/api-keys', newKey()) }),
+  ],
+  'GET /webhooks': [ANY_ADMIN, page],
+  'POST /webhooks': [ANY_ADMIN, async (world) => ({ body: await newWebhook(world) })],
+  'PATCH /webhooks/:id': [['admin'], onWebhook({ events: ['task.expired'], withLink: false })],
+  'GET /webhooks/:id/deliveries': [
+    ['admin'],
+    async (world) => ({ ...(await onWebhook()(world)), query: { ...page().query, state: 'delivered' } }),
+  ],
+  'POST /webhooks/:id/test': [['admin'], onWebhook()],
+  'POST /webhooks/:id/retry': [['admin'], onWebhook()],
+  'POST /webhooks/:id/deliveries/:deliveryId/retry': [['admin'], onWebhook()],
+  'DELETE /webhooks/:id': [['admin'], onWebhook()],
   'GET /geocode': [ANY_DISPATCH, () => ({ query: { q: '1 Confi' } })],
   'GET /legs': [SIGNED_IN, () => ({ query: { through: '53.3,-6.2;53.4,-6.3;53.3,-6.3' } })],
   'GET /directions': [SIGNED_IN, () => ({ query: { from: '53.3,-6.2', to: '53.4,-6.3' } })],

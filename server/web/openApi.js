@@ -10,7 +10,9 @@ function describeRoute({ schema = {}, url, route, ...document }) {
   const { config = {} } = route;
   const described = {
     tags: [url.split('/')[1]],
-    description: config.public ? 'Needs no token.' : `For: ${(config.roles ?? ROLES).join(', ')}.`,
+    description: config.public
+      ? 'Needs no token.'
+      : `For: ${(config.roles ?? ROLES).join(', ')}.${config.noKeys ? ' Not for API keys.' : ''}`,
     security: config.public ? [] : [{ bearer: [] }],
     ...schema,
     response: { ...(schema.response ?? { '2xx': replies.anything }), default: replies.error },
@@ -24,7 +26,9 @@ export async function addOpenApi(app) {
     openapi: {
       openapi: '3.1.0',
       info: { title: 'Driver Dispatch', version },
-      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } } },
+      components: {
+        securitySchemes: { bearer: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT or API key' } },
+      },
     },
     transform: describeRoute,
     transformObject: jsonSchemaTransformObject,

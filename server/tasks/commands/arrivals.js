@@ -6,6 +6,7 @@ import { MAX_AHEAD_MS } from '../../../domain/tracking/fix.js';
 import { CONTEXT_MS } from '../../../domain/tracking/log.js';
 import { toIso, toMs } from '../../clock.js';
 import { prepared } from '../../db/queries.js';
+import { addDeliveries } from '../../integrations/webhooks/deliveries.js';
 import { podRowsOf, toPod } from '../../proofs/queries.js';
 import { followInSentRound } from '../../rounds/follow.js';
 import { changeShift } from '../../tracking/commands.js';
@@ -42,20 +43,20 @@ async function proofsOf(trx, { id, attempt, assigneeId }) {
     }));
 }
 
-/** Leaves the attempt with one `arrived` event, or none. Gives the task's newest event. */
+/** Leaves the attempt with one `arrived` event, or none. Gives the task's `lastEvent`, and the arrival if it is `forWebhooks`. */
 async function replaceEvent(trx, attempt, actor, at) {
   const ofTask = (query) => query.where('taskId', '=', attempt.id);
   await ofTask(trx.deleteFrom('task_events'))
     .where('attempt', '=', attempt.attempt)
     .where('type', '=', 'arrived')
     .execute();
-  if (at)
-    await writeEvent(trx, attempt.orgId, eventOf(attempt, { type: 'arrived', actor, at }, toIso(trx.now())));
+  const arrival = at && eventOf(attempt, { type: 'arrived', actor, at }, toIso(trx.now()));
+  const hasWebhooks = arrival && (await writeEvent(trx, attempt.orgId, arrival));
   const newest = await ofTask(trx.selectFrom('task_events'))
     .selectAll()
     .orderBy('id', 'desc')
     .executeTakeFirst();
-  return toEvent(newest);
+  return { lastEvent: toEvent(newest), forWebhooks: hasWebhooks && arrival };
 }
 
 /** Writes `arrivedAt` to every copy of the Task that tells of this attempt: the live one, and those in History. */
@@ -72,7 +73,7 @@ async function saveArrival(trx, attempt, arrivedAt) {
 
   const tellsOfIt = (task) => task.assigneeId === driver.id && task.acceptedAt === attempt.acceptedAt;
   const live = await readLockedTask(trx, attempt.id);
-  const lastEvent = await replaceEvent(trx, attempt, driver, arrivedAt);
+  const { lastEvent, forWebhooks } = await replaceEvent(trx, attempt, driver, arrivedAt);
   for (const row of await assignmentsOf(trx, live.id)) {
     const ended = row.task && toTask(row);
     if (!ended || !tellsOfIt(ended)) continue;
@@ -83,7 +84,8 @@ async function saveArrival(trx, attempt, arrivedAt) {
     await recount(trx, live);
     if (ended.roundId) await followInSentRound(trx, ended, { ...ended, arrivedAt });
   }
-  await storeTask(trx, live, tellsOfIt(live) ? { ...live, arrivedAt, lastEvent } : live);
+  const stored = await storeTask(trx, live, tellsOfIt(live) ? { ...live, arrivedAt, lastEvent } : live);
+  if (forWebhooks) await addDeliveries(trx, stored, [forWebhooks]);
   await stampShift(trx, driver.id);
 }
 

@@ -1,5 +1,6 @@
 import { toIso } from '../../clock.js';
 import { newId } from '../../db/ids.js';
+import { addDeliveries } from '../../integrations/webhooks/deliveries.js';
 import { followInRounds } from '../../rounds/follow.js';
 import { writeEvent, writeTask } from '../rows.js';
 import { followInFigures } from './figures.js';
@@ -59,9 +60,11 @@ export async function storeTask(trx, before, after, ...events) {
   const now = toIso(trx.now());
   const task = { ...after, revision: (before?.revision ?? 0) + 1, updatedAt: now };
   if (task.attempt > (before?.attempt ?? 0) && !task.provenAttempt) task.sentAt = now;
+  const forWebhooks = [];
   for (const event of events) {
     task.lastEvent = eventOf(task, event, now);
-    await writeEvent(trx, task.orgId, task.lastEvent);
+    if (await writeEvent(trx, task.orgId, task.lastEvent)) forWebhooks.push(task.lastEvent);
   }
+  if (forWebhooks.length > 0) await addDeliveries(trx, task, forWebhooks);
   return writeAndTell(trx, before, task, { event: events.length > 0 ? task.lastEvent : null });
 }

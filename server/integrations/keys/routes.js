@@ -1,0 +1,42 @@
+import { pageQuery } from '../../../domain/fields.js';
+import { apiKeySchema } from '../../../domain/integrations/schemas.js';
+import { ADMINS } from '../../http/access.js';
+import { commandRoutes } from '../../http/commandRoutes.js';
+import { pageOf } from '../../http/replies.js';
+import * as replies from '../replies.js';
+import { addKey, issueKey, revokeKey } from './commands.js';
+import { listKeys } from './queries.js';
+
+export default async function apiKeyRoutes(app) {
+  app.get(
+    '/api-keys',
+    {
+      config: ADMINS,
+      schema: {
+        summary: 'The organisation’s API keys',
+        querystring: pageQuery,
+        response: pageOf(replies.apiKey),
+      },
+    },
+    ({ user, query }) => listKeys(app.db, user.orgId, query),
+  );
+
+  app.post(
+    '/api-keys',
+    {
+      config: ADMINS,
+      schema: {
+        summary: 'Make an API key, which is shown once',
+        body: apiKeySchema,
+        response: { 201: replies.newApiKey },
+      },
+    },
+    ({ user, body }, reply) =>
+      reply.code(201).write(
+        (trx) => addKey(trx, user, body),
+        async (trx, added) => ({ ...added, key: await issueKey(trx, user, added) }),
+      ),
+  );
+
+  commandRoutes(app, { config: ADMINS })('DELETE /api-keys/:id', revokeKey, { summary: 'Revoke an API key' });
+}
