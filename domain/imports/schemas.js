@@ -15,6 +15,7 @@ import { FIELDS, MAX_COLUMNS, MAX_ROWS, MENDABLE, OUTCOMES, ROW_STATES } from '.
 
 const day = z.iso.date({ error: 'The date must be a day such as 2030-01-31.' });
 export const lineNumber = wholeNumber('The line', 0, 2 ** 31 - 1);
+const revision = wholeNumber('The revision', 0, 2 ** 31 - 1);
 
 const isRow = (row) => Array.isArray(row) && row.every((cell) => cell === null || typeof cell !== 'object');
 const ROWS_SENTENCE = 'Rows must be a list of lists of texts or numbers.';
@@ -45,6 +46,7 @@ export const importRowsQuery = pageQuery.extend({
     .pipe(z.array(choice('The state', ROW_STATES)))
     .optional(),
   outcome: choice('The outcome', OUTCOMES).optional(),
+  since: z.coerce.number('The revision must be a whole number.').pipe(revision).optional(),
 });
 
 const mendedCell = z.object({
@@ -60,4 +62,7 @@ export const rowMendSchema = z.object({
   skipped: flag('Skipped').optional(),
 });
 
-export const rowChoiceSchema = z.object({ lines: list('Lines', lineNumber, MAX_ROWS).optional() });
+export const rowChoiceSchema = z.object({
+  lines: list('Lines', lineNumber, MAX_ROWS).optional(),
+  revision: revision.optional(),
+});

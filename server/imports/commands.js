@@ -86,21 +86,22 @@ export const saveMend = command(async (trx, _actor, record, { before, row, ...wo
   assertOpen(record, work);
   if (JSON.stringify(await readRow(trx, record.id, row.line)) !== JSON.stringify(before))
     throw new Refusal('stale_version', 'Someone has just changed this row. Look at it and try again.');
-  await saveRows(trx, record.id, [row]);
+  await saveRows(trx, record, [row]);
   await saveRecord(trx, record);
 });
 
-const uncommitted = (trx, { id }, lines) =>
-  changeRows(trx, id)
+const uncommitted = (trx, record, { lines, revision }) =>
+  changeRows(trx, record)
     .where('committed', '=', 0)
-    .$if(Boolean(lines), (rows) => rows.where(isAmong(trx, sql.ref('line'), lines)));
+    .$if(Boolean(lines), (rows) => rows.where(isAmong(trx, sql.ref('line'), lines)))
+    .$if(revision !== undefined, (rows) => rows.where('revision', '<=', revision));
 
 const skip = (rows) => rows.where('state', '!=', 'skipped').set({ state: 'skipped', skipped: 1 });
 
 const onRows = (change) =>
-  command(async (trx, _actor, record, { lines, ...work }) => {
+  command(async (trx, _actor, record, { lines, revision, ...work }) => {
     assertOpen(record, work);
-    await change(uncommitted(trx, record, lines)).execute();
+    await change(uncommitted(trx, record, { lines, revision })).execute();
     await saveRecord(trx, record);
   });
 
@@ -124,7 +125,7 @@ export const commitImport = command(async (trx, actor, record, work) => {
 export const undoImport = command(async (trx, actor, record, { isWorking }) => {
   if (record.state === 'ready') throw notNow('Nothing has been imported yet, so there is nothing to undo.');
   if (record.state === 'undone' && (isWorking || !record.stage)) return;
-  await skip(uncommitted(trx, record)).execute();
+  await skip(uncommitted(trx, record, {})).execute();
   await beginStage(trx, actor, record, 'undoing', {
     state: 'undone',
     undo: record.undo ?? { line: 0, withdrawn: 0, kept: 0 },

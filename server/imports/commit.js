@@ -60,7 +60,7 @@ const asRefused = (row) => (error) => {
 };
 
 /** Gives how many rows it took. */
-async function commitSome(trx, actor, survey) {
+async function commitSome(trx, actor, record, survey) {
   // Imports of one organisation take turns, so that each sees the tasks of the other.
   await lockOrg(trx, actor.orgId);
   const stored = await waitingRows(trx, survey.importId)
@@ -73,7 +73,7 @@ async function commitSome(trx, actor, survey) {
     for (const row of stored.map(toRow))
       rows.push(await commitRow(trx, actor, survey, row, news).catch(asRefused(row)));
   });
-  await saveRows(trx, survey.importId, rows);
+  await saveRows(trx, record, rows);
   await tellWhenDone(trx, actor, { id: survey.importId, news, done: rows.length === 0 });
   return rows.length;
 }
@@ -81,7 +81,8 @@ async function commitSome(trx, actor, survey) {
 export async function commitRows({ app, record, actor, caller, step, report }) {
   const waiting = await waitingRows(app.db, record.id).select('day').execute();
   const survey = await surveyTasks(app, caller, record, new Set(waiting.map(({ day }) => day)));
-  for (let done = ROWS_AT_ONCE; await step((trx) => commitSome(trx, actor, survey)); done += ROWS_AT_ONCE)
+  const commitNext = () => step((trx, latest) => commitSome(trx, actor, latest, survey));
+  for (let done = ROWS_AT_ONCE; await commitNext(); done += ROWS_AT_ONCE)
     report(Math.min(1, done / waiting.length));
   while (await step((trx, latest) => joinNextRound(trx, actor, latest)));
   await step(endStage);

@@ -104,6 +104,22 @@ onBothDatabases('imports', (server) => {
     assert.deepEqual(await needingAction(), []);
   });
 
+  test('a reader gets only the rows that changed, and confirms only what they have seen', async () => {
+    const { admin, preview, mend } = await firm();
+    const doubtful = (number) => [`A${number}`, 'Shop', `Probewge ${number}, Vaduz`, DAY];
+    const file = await preview(['A1', 'Shop 1', 'Probeweg 1, Vaduz', '2090-02-14'], doubtful(2), doubtful(3));
+    const changedSince = async ({ revision }) =>
+      (await admin.get(`/imports/${file.id}/rows?since=${revision}`)).items.map(({ line }) => line);
+    assert.deepEqual([file.busiestDay, await changedSince(file)], [DAY, []]);
+
+    await mend(file, 4, { cells: [{ field: 'driver', value: 'Nobody Known' }] });
+    assert.deepEqual(await changedSince(file), [4]);
+    const confirmed = await admin.post(`/imports/${file.id}/confirm`, { revision: file.revision });
+    assert.deepEqual([confirmed.counts.check, await changedSince(file)], [1, [3, 4]]);
+    const committed = await commit(admin, file);
+    assert.deepEqual([await changedSince(confirmed), await changedSince(committed)], [[2, 3], []]);
+  });
+
   test('a question holds the commit, mends outlive an answer, and chosen columns are remembered', async () => {
     const { admin, change, mend, tasks } = await firm();
     const text = 'Klient;Gdzie;Kiedy\nShop 1;Probeweg 1, Vaduz;3/9/2090';

@@ -80,9 +80,9 @@ export async function readImport({ app, read, record, caller, step, report }) {
       checkPin(area, row);
       rows.push(isAnOrder(row) ? await withVerdict(app.db, survey, row) : { ...row, problems: [] });
     }
-    await step(async (trx) => {
+    await step(async (trx, latest) => {
       await deleteLater(trx).where('line', '<=', rows.at(-1).line).execute();
-      await saveRows(trx, record.id, rows);
+      await saveRows(trx, latest, rows);
     });
     lastLine = rows.at(-1).line;
     report(LOCATING_SHARE + ((1 - LOCATING_SHARE) * at) / parts.length);

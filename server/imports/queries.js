@@ -1,4 +1,5 @@
 import { OUTCOMES, ROW_STATES } from '../../domain/imports/fields.js';
+import { groupBy } from '../../domain/lists.js';
 import { toIso } from '../clock.js';
 import { narrow, page } from '../db/paging.js';
 import { found } from '../http/errors.js';
@@ -28,12 +29,15 @@ async function tallyOf(db, importId) {
     Object.fromEntries(names.map((name) => [name, sum(some.filter((group) => group[column] === name))]));
   const waiting = groups.filter(({ committed, state }) => !committed && state === 'ready');
   const taken = groups.filter(({ state }) => state !== 'skipped');
+  const days = [...new Set(taken.map(({ day }) => day).filter(Boolean))].sort();
+  const onDay = groupBy(taken, ({ day }) => day);
   return {
     counts: sums(groups, 'state', ROW_STATES),
     waiting: sum(waiting),
     needsAction: taken.some(({ committed }) => !committed),
     expected: sums(waiting, 'outcome', OUTCOMES),
-    days: [...new Set(taken.map(({ day }) => day).filter(Boolean))].sort(),
+    days,
+    busiestDay: days.toSorted((a, b) => sum(onDay.get(b)) - sum(onDay.get(a)))[0] ?? null,
     done: sums(
       groups.filter(({ committed }) => committed),
       'outcome',
@@ -71,7 +75,7 @@ export async function importView(db, record) {
     problem,
     sheets,
     sheet: settings.sheet ?? summary.sheet ?? null,
-    headerLine: summary.headerLine ?? 0,
+    headerLine: settings.headerLine ?? summary.headerLine ?? 0,
     date: settings.date,
     undated: summary.undated ?? 0,
     dateOrder: reading?.dateOrder ?? null,
@@ -131,12 +135,16 @@ export function rowView(
 }
 
 /** One page of an import's rows, each as `toItem(row, task?)` gives it. */
-export function listRows(db, importId, { state, outcome, ...paging }, toItem = rowView) {
+export function listRows(db, importId, { state, outcome, since, ...paging }, toItem = rowView) {
   const rows = rowsOf(db, importId)
     .leftJoin('tasks', (join) => join.onRef('tasks.id', '=', 'taskId').on('committed', '=', 1))
     .selectAll('import_rows')
     .select('tasks.task');
-  const wanted = narrow(rows, [state && ['state', 'in', state], outcome && ['outcome', '=', outcome]]);
+  const wanted = narrow(rows, [
+    state && ['state', 'in', state],
+    outcome && ['outcome', '=', outcome],
+    since && ['import_rows.revision', '>', since],
+  ]);
   return page(wanted, paging, BY_LINE, ({ task, ...stored }) =>
     toItem(toRow(stored), task && toTask({ task })),
   );

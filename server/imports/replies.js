@@ -55,6 +55,7 @@ export const anImport = z
     needsAction: flag,
     expected: z.object(each(OUTCOMES, count)),
     days: z.array(day),
+    busiestDay: day.nullable(),
     ...each([...OUTCOMES, 'withdrawn', 'kept'], count.optional()),
     roundIds: z.array(text).optional(),
   })

@@ -64,7 +64,7 @@ export async function joinNextRound(trx, actor, record) {
   const itsDay = DateTime.fromISO(day, { zone: record.reading.timeZone });
   const round = free.length > 0 && (await joinDraft(trx, actor, roundFor, itsDay, free));
 
-  await changeRows(trx, record.id)
+  await changeRows(trx, record)
     .set({ roundFor: null, ...(round === null && { problems: JSON.stringify(NO_ROUND) }) })
     .where(
       'line',

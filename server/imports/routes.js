@@ -63,7 +63,7 @@ export default async function importRoutes(app) {
     }
   }
   const running = (command) => (request, reply) =>
-    run(command, request, reply, { lines: request.body?.lines });
+    run(command, request, reply, { lines: request.body?.lines, revision: request.body?.revision });
 
   route(
     'POST /imports',

@@ -40,7 +40,13 @@ export async function deleteRecord(trx, record) {
 }
 
 export const rowsOf = (db, importId) => db.selectFrom('import_rows').where('importId', '=', importId);
-export const changeRows = (trx, importId) => trx.updateTable('import_rows').where('importId', '=', importId);
+
+/** Like `saveRows`, it takes the import as it is locked, and stamps the rows with its next revision. */
+export const changeRows = (trx, { id, revision }) =>
+  trx
+    .updateTable('import_rows')
+    .where('importId', '=', id)
+    .set({ revision: revision + 1 });
 
 export const decisionsOf = ({ mends, confirmed, skipped }) => ({
   mends: JSON.parse(mends),
@@ -61,6 +67,7 @@ const json = (value) => value && JSON.stringify(value);
 
 const COLUMNS = {
   line: (row) => row.line,
+  revision: (_row, record) => record.revision + 1,
   state: stateOf,
   committed: (row) => Number(Boolean(row.committed)),
   outcome: (row) => row.outcome,
@@ -84,8 +91,8 @@ const upsertRows = bulkInsert('import_rows', ['importId', ...NAMES], (conflict) 
     ),
 );
 
-export const saveRows = (trx, importId, rows) =>
+export const saveRows = (trx, record, rows) =>
   upsertRows(
     trx,
-    rows.flatMap((row) => [importId, ...NAMES.map((name) => COLUMNS[name](row))]),
+    rows.flatMap((row) => [record.id, ...NAMES.map((name) => COLUMNS[name](row, record))]),
   );

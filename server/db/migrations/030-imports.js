@@ -16,6 +16,8 @@ export async function up(db) {
     .createTable('import_rows')
     .addColumn('importId', keyText(db), required)
     .addColumn('line', 'integer', required)
+    // The import's first revision that has the row as it is.
+    .addColumn('revision', 'integer', required)
     .addColumn('state', 'text', required)
     .addColumn('committed', 'integer', zero)
     .addColumn('outcome', 'text')
