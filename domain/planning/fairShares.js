@@ -8,6 +8,7 @@ export class FairShares {
       isUseful[vehicle] ? Math.max(1, endAt - startAt) : 0,
     );
     this.shareMs = new Float64Array(vehicles.length).fill(Infinity);
+    /** So high that no saving of driving is worth leaving a driver with nothing. */
     this.idleCost = new Float64Array(vehicles.length);
   }
 

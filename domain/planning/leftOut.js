@@ -1,8 +1,7 @@
 import { NONE } from './routes.js';
 
-// How fast a stop's absence makes it dearer, as a share of the driving for one stop.
-const REGRET_STEP = 0.1;
-const BULK_WEIGHT = 1;
+// How fast a stop's absence makes it dearer, as a multiple of the driving for one stop.
+const REGRET_STEP = 2;
 
 const sumOf = (items, valueOf) => items.reduce((sum, item) => sum + valueOf(item), 0);
 
@@ -23,7 +22,6 @@ export class LeftOut {
     /** How much driving it is worth to place each stop instead of another of its priority. */
     this.regret = new Float64Array(routes.stopCount);
     this.regretStep = 0;
-    this.isPressing = false;
   }
 
   /** Lists them afresh, and gives their worth. */
@@ -43,18 +41,14 @@ export class LeftOut {
     return missing;
   }
 
-  /** From now on small stops push out bulky ones, and those long left out push out any that are easier to place. */
+  /** From now on, a stop that has long been left out pushes out others, which may be easier to place again. */
   press(driveMsPerStop) {
-    this.isPressing = true;
     this.regretStep = REGRET_STEP * driveMsPerStop;
-    this.regret.set(this.bulk.map((ms) => -BULK_WEIGHT * ms));
   }
 
   relent() {
-    if (!this.isPressing) return;
-    this.isPressing = false;
+    if (this.regretStep > 0) this.regret.fill(0);
     this.regretStep = 0;
-    this.regret.fill(0);
   }
 
   pick(random) {

@@ -1,9 +1,8 @@
 import { NONE } from './routes.js';
 
-const NEAR_STOPS = 24;
+const NEAR_STOPS = 10;
 // On a route with more stops than this, only the places beside a near stop are tried.
-const LONG_ROUTE = 60;
-const WIDE_RATE = 0;
+const LONG_ROUTE = 50;
 
 /** Finds the cheapest place at which a stop fits. */
 export class Placing {
@@ -13,7 +12,9 @@ export class Placing {
     this.shares = shares;
     this.random = random;
     /** The chance that a place is overlooked, so that the same stops do not always go back the same way. */
-    this.blinkRate = 0.5;
+    this.blinkRate = 0;
+    /** Whether to try every route, and not only those that the trial has changed or that have a stop near. */
+    this.isWide = true;
     /** What the place that was last found costs. */
     this.cost = Infinity;
     this.after = NONE;
@@ -21,42 +22,50 @@ export class Placing {
     this.look = 0;
   }
 
-  /** The node to put it after, or NONE. Far routes are tried only if no near or idle one will do at any cost. */
+  /** The node to put it after, or NONE. With no `costLimit`, it tries every route before it gives up. */
   find(stop, costLimit) {
-    const { routes, neighbours, lookedAt } = this;
-    const { vehicleOf, previous, length } = routes;
-    const look = (this.look = (this.look + 1) & 0x3fffffff);
+    const { routes } = this;
+    this.look = (this.look + 1) & 0x3fffffff;
     this.cost = costLimit;
     this.after = NONE;
 
-    const first = neighbours.firstOf(stop);
-    const last = first + Math.min(NEAR_STOPS, neighbours.count);
-    for (let index = first + 1; index < last; index++) {
-      const near = neighbours.list[index];
-      const vehicle = vehicleOf[near];
-      if (vehicle === NONE || lookedAt[vehicle] === look) continue;
-      if (length[vehicle] <= LONG_ROUTE || !routes.hasRoom(vehicle, stop)) {
-        lookedAt[vehicle] = look;
-        this.tryRoute(stop, vehicle);
-      } else {
-        this.tryPlace(stop, previous[near], near);
-        this.tryPlace(stop, near, routes.next[near]);
-      }
-    }
-
+    if (!this.isWide) this.tryNear(stop);
     const idleCount = routes.listIdle();
     for (let index = 0; index < idleCount; index++) this.tryIdle(stop, routes.idle[index]);
-
-    if (this.after === NONE && (costLimit === Infinity || this.random.fraction() < WIDE_RATE)) {
+    if (this.isWide || this.cost === Infinity) {
       for (let vehicle = 0; vehicle < routes.vehicleCount; vehicle++) {
-        if (length[vehicle] > 0 && lookedAt[vehicle] !== look) this.tryRoute(stop, vehicle);
+        if (routes.length[vehicle] > 0 && this.lookedAt[vehicle] !== this.look) this.tryRoute(stop, vehicle);
       }
     }
     return this.after;
   }
 
+  tryNear(stop) {
+    const { routes, neighbours, lookedAt, look } = this;
+    const { vehicleOf, length } = routes;
+    for (let index = 0; index < routes.changedCount; index++) {
+      const vehicle = routes.changed[index];
+      if (length[vehicle] > 0 && length[vehicle] <= LONG_ROUTE) this.tryRoute(stop, vehicle);
+    }
+    const first = neighbours.firstOf(stop);
+    const last = first + Math.min(NEAR_STOPS, neighbours.count);
+    for (let index = first + 1; index < last; index++) {
+      const near = neighbours.list[index];
+      const vehicle = vehicleOf[near];
+      if (vehicle === NONE || lookedAt[vehicle] === look || !routes.hasRoom(vehicle, stop)) continue;
+      if (length[vehicle] <= LONG_ROUTE) {
+        this.tryRoute(stop, vehicle);
+      } else {
+        this.tryPlace(stop, routes.previous[near], 0);
+        this.tryPlace(stop, near, 0);
+      }
+    }
+  }
+
+  /** As `tryPlace` all along a route. Most of the search's time goes here, so it reads each field once. */
   tryRoute(stop, vehicle) {
     const { routes } = this;
+    this.lookedAt[vehicle] = this.look;
     if (!routes.hasRoom(vehicle, stop)) return;
     const { next, placeOf, earliestLeave, latestArrival, driveOnMs, into, outOf } = routes;
     const row = stop * routes.size;
@@ -82,50 +91,25 @@ export class Placing {
       leastMs = addedMs;
       best = after;
     }
-    if (best === NONE) return;
-    const workMs = routes.workMs(vehicle);
-    const cost =
-      leastMs +
-      this.shares.costOf(vehicle, workMs + leastMs + serviceMs) -
-      this.shares.costOf(vehicle, workMs);
-    if (cost >= this.cost) return;
-    this.cost = cost;
-    this.after = best;
-  }
-
-  findIdle(stop) {
-    this.cost = Infinity;
-    this.after = NONE;
-    const idleCount = this.routes.listIdle();
-    if (idleCount > 0) this.tryIdle(stop, this.routes.idle[this.random.below(idleCount)]);
-    return this.after;
-  }
-
-  tryPlace(stop, after, before) {
-    const { placeOf, driveOnMs, into, outOf, size } = this.routes;
-    const thereMs = into[stop * size + placeOf[after]];
-    const onMs = outOf[stop * size + placeOf[before]];
-    const addedMs = thereMs + onMs - driveOnMs[after];
-    if (addedMs < this.cost && this.isInTime(stop, after, before, thereMs, onMs))
-      this.offer(stop, after, addedMs, 0);
+    if (best !== NONE) this.offer(stop, best, leastMs, 0);
   }
 
   tryIdle(stop, vehicle) {
-    const { routes } = this;
-    const { placeOf, into, outOf, size } = routes;
-    const start = routes.startOf(vehicle);
-    const thereMs = into[stop * size + placeOf[start]];
-    const onMs = outOf[stop * size + placeOf[start + 1]];
-    const saved = this.shares.idleCost[vehicle];
-    if (thereMs + onMs - saved >= this.cost || !routes.hasRoom(vehicle, stop)) return;
-    if (this.isInTime(stop, start, start + 1, thereMs, onMs)) this.offer(stop, start, thereMs + onMs, saved);
+    const { routes, shares } = this;
+    if (routes.hasRoom(vehicle, stop)) this.tryPlace(stop, routes.startOf(vehicle), shares.idleCost[vehicle]);
   }
 
-  isInTime(stop, after, before, thereMs, onMs) {
-    const { earliestLeave, latestArrival, opensAt, closesAt, serviceMs } = this.routes;
-    const arriveAt = earliestLeave[after] + thereMs;
-    const beginAt = arriveAt > opensAt[stop] ? arriveAt : opensAt[stop];
-    return arriveAt <= closesAt[stop] && beginAt + serviceMs[stop] + onMs <= latestArrival[before];
+  tryPlace(stop, after, saved) {
+    const { routes } = this;
+    const before = routes.next[after];
+    const thereMs = routes.into[stop * routes.size + routes.placeOf[after]];
+    const onMs = routes.between(stop, before);
+    const addedMs = thereMs + onMs - routes.driveOnMs[after];
+    if (addedMs - saved >= this.cost) return;
+    const arriveAt = routes.earliestLeave[after] + thereMs;
+    const leaveAt = Math.max(arriveAt, routes.opensAt[stop]) + routes.serviceMs[stop];
+    if (arriveAt > routes.closesAt[stop] || leaveAt + onMs > routes.latestArrival[before]) return;
+    if (this.random.fraction() >= this.blinkRate) this.offer(stop, after, addedMs, saved);
   }
 
   offer(stop, after, addedMs, saved) {
@@ -135,7 +119,7 @@ export class Placing {
     const unfairness =
       shares.costOf(vehicle, workMs + addedMs + routes.serviceMs[stop]) - shares.costOf(vehicle, workMs);
     const cost = addedMs + unfairness - saved;
-    if (cost >= this.cost || this.random.fraction() < this.blinkRate) return;
+    if (cost >= this.cost) return;
     this.cost = cost;
     this.after = after;
   }

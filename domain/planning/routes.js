@@ -153,6 +153,7 @@ export class Routes {
   /** Follow it with `retime`. */
   takeOut(stop) {
     this.link(this.previous[stop], this.next[stop]);
+    if (--this.length[this.vehicleOf[stop]] === 0) this.idleCount = NONE;
     this.vehicleOf[stop] = NONE;
   }
 
@@ -214,6 +215,12 @@ export class Routes {
     return (
       length === 0 || (inTime && time + homeMs <= closesAt[end] && room >= 0 && length <= this.mostStops)
     );
+  }
+
+  retimeChanged() {
+    for (let index = 0; index < this.changedCount; index++)
+      if (!this.retime(this.changed[index])) return false;
+    return true;
   }
 
   /** Puts a stop at a place where it is known to fit. Times are passed along only as far as they change. */

@@ -1,12 +1,15 @@
+import { rejoin } from './rejoin.js';
 import { NONE } from './routes.js';
 
 const USUAL_REMOVED = 10;
 const LONGEST_STRING = 10;
 const SPLIT_RATE = 0.5;
-const SPARE_ONE_MORE_RATE = 0.9;
-const CROSS_RATE = 0.2;
+const SPARE_ONE_MORE_RATE = 0.95;
+// How often a long route may lose several strings, the first two gaps are rejoined, and a tail goes to an idle vehicle.
+const SAME_ROUTE_RATE = 0.5;
+const CROSS_RATE = 0.65;
 const IDLE_RATE = 0.1;
-const MOST_RETRIED = 6;
+const MOST_RETRIED = 12;
 
 /** Takes strings of neighbouring stops out of a few routes, which leaves slack where they can be put back better. */
 export class Ruin {
@@ -14,6 +17,8 @@ export class Ruin {
     this.routes = routes;
     this.neighbours = neighbours;
     this.random = random;
+    /** Of the routes in use. No string is longer. */
+    this.meanLength = Infinity;
     /** The stops to put back. */
     this.loose = new Int32Array(routes.stopCount);
     this.looseCount = 0;
@@ -23,32 +28,30 @@ export class Ruin {
   }
 
   /** False if what is left breaks a rule, as it can where a detour is quicker than the direct road. */
-  around(centre, meanLength) {
-    const { routes, neighbours, random } = this;
+  around(centre) {
+    const { routes, neighbours, random, meanLength } = this;
     const longest = Math.min(LONGEST_STRING, meanLength);
     const strings = 1 + random.below((4 * USUAL_REMOVED) / (1 + longest) - 1);
     const first = neighbours.firstOf(centre);
     this.looseCount = 0;
     this.retriedCount = 0;
+    const mayCutTwice = meanLength > 2 * longest && random.fraction() < SAME_ROUTE_RATE;
     let firstGap = NONE;
     let secondGap = NONE;
-    for (let index = first; index < first + neighbours.count && routes.changedCount < strings; index++) {
+    for (let index = first, cuts = 0; index < first + neighbours.count && cuts < strings; index++) {
       const stop = neighbours.list[index];
       const vehicle = routes.vehicleOf[stop];
-      if (vehicle === NONE || routes.isChanged[vehicle]) continue;
+      if (vehicle === NONE || (routes.isChanged[vehicle] && !mayCutTwice)) continue;
       const gap = this.cutString(stop, vehicle, longest);
-      if (firstGap === NONE) firstGap = gap;
-      else if (secondGap === NONE) secondGap = gap;
+      if (cuts === 0) firstGap = gap;
+      if (cuts === 1) secondGap = gap;
+      cuts += 1;
     }
     if (firstGap !== NONE && random.fraction() < CROSS_RATE) {
       const other = secondGap === NONE || random.fraction() < IDLE_RATE ? this.idleStart() : secondGap;
-      if (other !== NONE) this.swapTails(firstGap, other);
+      if (other !== NONE) rejoin(routes, firstGap, other);
     }
-    let isSound = true;
-    for (let index = 0; index < routes.changedCount; index++) {
-      if (!routes.retime(routes.changed[index])) isSound = false;
-    }
-    return isSound;
+    return routes.retimeChanged();
   }
 
   /** Adds one left-out stop from anywhere, and the nearest others. */
@@ -113,28 +116,5 @@ export class Ruin {
       if (routes.length[vehicle] === 0) return routes.startOf(vehicle);
     }
     return NONE;
-  }
-
-  /** Two routes exchange all that follows these nodes. Strings alone would hardly ever move so many stops at once. */
-  swapTails(one, other) {
-    const { routes } = this;
-    const { next, previous, vehicleOf, earliestLeave, latestArrival } = routes;
-    const oneHead = next[one];
-    const otherHead = next[other];
-    if (earliestLeave[one] + routes.between(one, otherHead) > latestArrival[otherHead]) return;
-    if (earliestLeave[other] + routes.between(other, oneHead) > latestArrival[oneHead]) return;
-    const oneLast = previous[routes.endOf(vehicleOf[one])];
-    const otherLast = previous[routes.endOf(vehicleOf[other])];
-    this.attachTail(one, otherHead, otherLast);
-    this.attachTail(other, oneHead, oneLast);
-  }
-
-  attachTail(node, head, last) {
-    const { routes } = this;
-    const vehicle = routes.vehicleOf[node];
-    const hasStops = head < routes.stopCount;
-    if (hasStops) routes.link(node, head);
-    routes.link(hasStops ? last : node, routes.endOf(vehicle));
-    routes.markChanged(vehicle);
   }
 }

@@ -2,17 +2,17 @@ import { FairShares } from './fairShares.js';
 import { LeftOut } from './leftOut.js';
 import { Neighbours } from './neighbours.js';
 import { Placing } from './placing.js';
+import { PutBackOrder } from './putBackOrder.js';
 import { Random } from './random.js';
+import { rejoinSomePair } from './rejoin.js';
 import { NONE } from './routes.js';
 import { Ruin } from './ruin.js';
 
 const BLINK_RATE = 0.01;
-// While stops are left out: how often a trial is made around one, puts small stops back first, and heeds priority.
-const AIM_RATE = 0.3;
-const SMALL_FIRST_RATE = 0.2;
-const BY_WORTH_RATE = 0.8;
-const OPEN_RATE = 0;
-const OR = [4, 2, 2, 1, 2, 1, 1];
+// While stops are left out, this share of the trials is made around one of them.
+const AIM_RATE = 0.5;
+// With this many stops every trial looks at every route, and with ten times as many one trial in ten does.
+const ALWAYS_WIDE_STOPS = 20;
 
 /** One plan under way, which `step` improves by taking stops out and putting them back. */
 export class Search {
@@ -23,32 +23,17 @@ export class Search {
     this.routes = routes;
     this.stops = stops;
     this.random = random;
+    this.neighbours = neighbours;
     this.shares = new FairShares(vehicles, isUseful);
     this.leftOut = new LeftOut({ routes, vehicles, stops });
     this.ruin = new Ruin({ routes, neighbours, random });
     this.placing = new Placing({ routes, neighbours, random, shares: this.shares });
-
-    const { load, opensAt, closesAt } = routes;
-    const keys = (keyOf) => load.map((_, stop) => keyOf(stop));
-    const fromDepot = (stop) => Math.min(Number.MAX_SAFE_INTEGER, routes.between(routes.startOf(0), stop));
-    this.shuffled = keys(() => 0);
-    this.farFirst = keys((stop) => -fromDepot(stop));
-    /** Sort keys for putting stops back, each listed as often as it should be drawn. */
-    this.orders = [
-      this.shuffled,
-      keys((stop) => -load[stop]),
-      this.farFirst,
-      keys(fromDepot),
-      keys((stop) => closesAt[stop] - opensAt[stop]),
-      keys((stop) => opensAt[stop]),
-      keys((stop) => -closesAt[stop]),
-    ].flatMap((order, index) => Array(OR[index]).fill(order));
+    this.order = new PutBackOrder({ routes, random, leftOut: this.leftOut });
 
     this.costs = new Float64Array(routes.vehicleCount);
     this.cost = Infinity;
     /** The worth of what is left out, which no step raises. */
     this.missing = Infinity;
-    this.meanLength = 0.5;
   }
 
   costOf(vehicle) {
@@ -67,26 +52,30 @@ export class Search {
     }
   }
 
-  /** Also brings `meanLength` up to date. */
+  placedCount() {
+    return this.stops.length - this.leftOut.count;
+  }
+
   driveMsPerStop() {
-    const { length, driveMs, vehicleCount } = this.routes;
-    let used = 0;
     let allMs = 0;
-    for (let vehicle = 0; vehicle < vehicleCount; vehicle++) {
-      if (length[vehicle] > 0) used += 1;
-      allMs += driveMs[vehicle];
-    }
-    const placed = this.stops.length - this.leftOut.count;
-    this.meanLength = placed / used;
-    return Math.max(1, allMs / placed);
+    for (const ms of this.routes.driveMs) allMs += ms;
+    return Math.max(1, allMs / this.placedCount());
+  }
+
+  fitStrings() {
+    let used = 0;
+    for (const length of this.routes.length) if (length > 0) used += 1;
+    this.ruin.meanLength = this.placedCount() / used;
   }
 
   /** Places every left-out stop that fits anywhere. */
   fill() {
-    const { routes, placing, farFirst } = this;
+    const { routes, placing } = this;
+    const { farFirst } = this.order;
     const { worth, vehicleOf } = routes;
     const waiting = this.stops.filter((stop) => vehicleOf[stop] === NONE);
     placing.blinkRate = 0;
+    placing.isWide = true;
     for (const stop of waiting.sort((a, b) => worth[b] - worth[a] || farFirst[a] - farFirst[b])) {
       const after = placing.find(stop, Infinity);
       if (after !== NONE) routes.insert(stop, after);
@@ -108,48 +97,64 @@ export class Search {
     this.fill();
   }
 
-  sortLoose() {
-    const { random, orders, shuffled, leftOut } = this;
-    const { loose, looseCount } = this.ruin;
-    const { worth } = this.routes;
-    const isSmallFirst = leftOut.count > 0 && random.fraction() < SMALL_FIRST_RATE;
-    const byWorth = leftOut.count > 0 && random.fraction() < BY_WORTH_RATE;
-    const keys = isSmallFirst ? leftOut.bulk : orders[random.below(orders.length)];
-    for (let index = 0; index < looseCount; index++) {
-      const stop = loose[index];
-      if (keys === shuffled) keys[stop] = random.fraction();
-      let rank = index;
-      for (; rank > 0; rank--) {
-        const other = loose[rank - 1];
-        if (byWorth && worth[other] !== worth[stop] ? worth[other] > worth[stop] : keys[other] <= keys[stop])
-          break;
-        loose[rank] = other;
-      }
-      loose[rank] = stop;
-    }
+  /** How much dearer a trial may make the plan and still stand. */
+  allowanceAt(temperature) {
+    return -temperature * Math.log(this.random.fraction());
   }
 
-  /** One trial. It stands if it places more, or as much at a cost that the `temperature` lets pass. */
+  keepTrial() {
+    const { routes, costs } = this;
+    for (let index = 0; index < routes.changedCount; index++) {
+      const vehicle = routes.changed[index];
+      const cost = this.costOf(vehicle);
+      this.cost += cost - costs[vehicle];
+      costs[vehicle] = cost;
+    }
+    routes.keep();
+  }
+
+  savingOfTrial() {
+    const { changed, changedCount } = this.routes;
+    let saving = 0;
+    for (let index = 0; index < changedCount; index++)
+      saving += this.costs[changed[index]] - this.costOf(changed[index]);
+    return saving;
+  }
+
+  /** A trial of each kind. One stands if it places more, or as much at a cost that the `temperature` lets pass. */
   step(temperature) {
+    this.tryRejoining(this.allowanceAt(temperature));
+    this.tryReplacing(this.allowanceAt(temperature));
+  }
+
+  tryRejoining(allowance) {
+    if (!rejoinSomePair(this, allowance)) return;
+    if (this.routes.retimeChanged() && this.savingOfTrial() + allowance > 0) this.keepTrial();
+    else this.routes.undo();
+  }
+
+  tryReplacing(allowance) {
     const { routes, ruin, random, stops, leftOut } = this;
     const isAimed = leftOut.count > 0 && random.fraction() < AIM_RATE;
     const centre = isAimed ? leftOut.pick(random) : stops[random.below(stops.length)];
-    const isSound = ruin.around(centre, this.meanLength);
+    const isSound = ruin.around(centre);
     if (leftOut.count > 0) ruin.retryAround(centre, leftOut);
 
-    if (isSound && this.putBack(-temperature * Math.log(random.fraction()))) {
-      for (let index = 0; index < routes.changedCount; index++) {
-        const vehicle = routes.changed[index];
-        const cost = this.costOf(vehicle);
-        this.cost += cost - this.costs[vehicle];
-        this.costs[vehicle] = cost;
-      }
-      routes.keep();
+    if (isSound && this.putBack(allowance)) {
+      this.keepTrial();
       if (ruin.hasPlacedRetried()) this.missing = leftOut.recount();
-      return true;
+    } else {
+      for (let index = 0; index < ruin.retriedCount; index++) routes.vehicleOf[ruin.retried[index]] = NONE;
+      routes.undo();
     }
-    for (let index = 0; index < ruin.retriedCount; index++) routes.vehicleOf[ruin.retried[index]] = NONE;
-    routes.undo();
+  }
+
+  /** Whether the trial has left a vehicle idle at a cost, which the next stop that it gets would win back. */
+  hasIdledOne() {
+    const { changed, changedCount, length } = this.routes;
+    for (let index = 0; index < changedCount; index++) {
+      if (length[changed[index]] === 0 && this.shares.idleCost[changed[index]] > 0) return true;
+    }
     return false;
   }
 
@@ -158,26 +163,19 @@ export class Search {
     const { routes, ruin, placing } = this;
     const { worth } = routes;
     const { regret } = this.leftOut;
-    let budget = allowance;
-    // The cost of an idle vehicle comes back once it has a stop again.
-    let mayRecover = false;
-    for (let index = 0; index < routes.changedCount; index++) {
-      const vehicle = routes.changed[index];
-      const cost = this.costOf(vehicle);
-      if (routes.length[vehicle] === 0 && cost > 0) mayRecover = true;
-      budget += this.costs[vehicle] - cost;
-    }
+    const mayRecover = this.hasIdledOne();
+    let budget = allowance + this.savingOfTrial();
     // How much more would be placed than before, if all that is still loose found a place.
     let gain = 0;
     for (let index = 0; index < ruin.retriedCount; index++) {
       gain += worth[ruin.retried[index]];
       budget += regret[ruin.retried[index]];
     }
-    this.sortLoose();
+    this.order.sort(ruin.loose, ruin.looseCount);
+    placing.isWide = this.random.below(this.stops.length) < ALWAYS_WIDE_STOPS;
     for (let index = 0; index < ruin.looseCount; index++) {
       const stop = ruin.loose[index];
-      let after = index === 0 && this.random.fraction() < OPEN_RATE ? placing.findIdle(stop) : NONE;
-      if (after === NONE) after = placing.find(stop, gain > 0 || mayRecover ? Infinity : budget);
+      const after = placing.find(stop, gain > 0 || mayRecover ? Infinity : budget);
       if (after === NONE) {
         gain -= worth[stop];
         budget -= regret[stop];

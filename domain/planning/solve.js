@@ -3,47 +3,62 @@ import { obstacleAlone, reasonFor } from './reasons.js';
 import { NONE, Routes } from './routes.js';
 import { Search } from './search.js';
 
-// Temperatures, as shares of the driving for one stop.
-const HOTTEST = 1;
-const COLDEST = 0.03;
-// For this share of the time, room for left-out stops is sought at the price of driving.
+// Temperatures, as multiples of the driving for one stop.
+const HOTTEST = 2;
+const COLDEST = 0.04;
+const MOST_COOLINGS = 40;
+// For this share of a cooling, room for left-out stops is sought at the price of driving.
 const PRESS_UNTIL = 0.6;
-// The work shrinks as the plan improves, so shares of it are worked out afresh this often, and until then.
+// The work shrinks as the plan improves, so its shares are worked out afresh this often in the first cooling.
 const DIVIDE_EVERY = 0.02;
 const DIVIDE_UNTIL = 0.8;
 const STEPS_BETWEEN_LOOKS = 32;
-const CYCLES = 1;
-const REHEAT = 1;
 
-/** More steps than this find nothing better. */
-const enoughSteps = (stopCount) => 500 * stopCount ** 2 * Math.max(1, stopCount / 50);
+/** Past this many steps, time is better spent on heating up and cooling again. */
+const stepsToCool = (stopCount) => 10 * stopCount ** 2 * Math.max(1, stopCount / 100);
 
 function anneal(search, { balance, spent, hottest }) {
-  const { routes, stops } = search;
+  const { routes, stops, leftOut } = search;
   const best = { next: routes.next.slice(), cost: search.cost, missing: search.missing };
+  let steps = 0;
+
   function keepAsBest() {
     best.next.set(routes.next);
     best.cost = search.cost;
     best.missing = search.missing;
   }
 
-  let dividedAt = -Infinity;
-  search.leftOut.press(search.driveMsPerStop());
-  for (let steps = 0; ; steps += STEPS_BETWEEN_LOOKS) {
-    const share = Math.max(spent(steps), steps / enoughSteps(stops.length));
-    if (share >= 1) break;
-    if (share > PRESS_UNTIL) search.leftOut.relent();
-    if (balance && share < DIVIDE_UNTIL && share > dividedAt + DIVIDE_EVERY) {
-      dividedAt = share;
-      search.divideWork();
-      keepAsBest();
-    }
-    const t0 = share * CYCLES < 1 ? hottest : hottest * REHEAT;
-    const temperature = search.driveMsPerStop() * t0 * (COLDEST / t0) ** ((share * CYCLES) % 1);
+  function stepAt(temperature) {
     for (let step = 0; step < STEPS_BETWEEN_LOOKS; step++) {
-      if (search.step(temperature) && (search.missing < best.missing || search.cost < best.cost))
-        keepAsBest();
+      search.step(temperature);
+      if (search.missing < best.missing || search.cost < best.cost) keepAsBest();
     }
+    steps += STEPS_BETWEEN_LOOKS;
+  }
+
+  /** Takes `stepsToCool`, or all the time that is left if that is less. */
+  function cool(spentBefore, isDividing) {
+    const stepsBefore = steps;
+    let dividedAt = -Infinity;
+    leftOut.press(search.driveMsPerStop());
+    for (let share = 0; share < 1;) {
+      if (share > PRESS_UNTIL) leftOut.relent();
+      if (isDividing && share < DIVIDE_UNTIL && share > dividedAt + DIVIDE_EVERY) {
+        dividedAt = share;
+        search.divideWork();
+        keepAsBest();
+      }
+      search.fitStrings();
+      stepAt(search.driveMsPerStop() * hottest * (COLDEST / hottest) ** share);
+      const ofTheTime = (spent(steps) - spentBefore) / (1 - spentBefore);
+      share = Math.max(ofTheTime, (steps - stepsBefore) / stepsToCool(stops.length));
+    }
+  }
+
+  for (let cooling = 0; cooling < MOST_COOLINGS; cooling++) {
+    const spentBefore = spent(steps);
+    if (spentBefore >= 1) break;
+    cool(spentBefore, balance && cooling === 0);
   }
   routes.lay(routes.listed(best.next));
 }
