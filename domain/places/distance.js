@@ -11,6 +11,20 @@ export function distanceM(from, to) {
 
 export const distanceKm = (from, to) => distanceM(from, to) / 1000;
 
+const square = (number) => number * number;
+
+/** `distanceKm` by the indexes of two places, for millions of pairs: each place's sines are taken only once. */
+export function distancesAmong(places) {
+  const along = (axis) => Float64Array.from(places, ({ lat, lng }) => axis(lat * RADIANS, lng * RADIANS));
+  const x = along((lat, lng) => Math.cos(lat) * Math.cos(lng));
+  const y = along((lat, lng) => Math.cos(lat) * Math.sin(lng));
+  const z = along((lat) => Math.sin(lat));
+  return (from, to) => {
+    const chord = Math.sqrt(square(x[from] - x[to]) + square(y[from] - y[to]) + square(z[from] - z[to]));
+    return (2 * EARTH_RADIUS_M * Math.asin(Math.min(1, chord / 2))) / 1000;
+  };
+}
+
 /** Distances are shown to 0.1 km, so one can be this much longer than it reads. */
 export const ROUNDING_KM = 0.05;
 

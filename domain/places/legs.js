@@ -4,11 +4,13 @@ import { distanceKm } from './distance.js';
 const ROAD_FACTOR = 1.3;
 const TOWN_SPEED_KMH = 30;
 
-/** A guess at the drive between two places: `{distanceKm, minutes, basis}`. */
-export function straightLeg(from, to) {
-  const km = distanceKm(from, to) * ROAD_FACTOR;
+/** A guess at the drive between places that lie this far apart: `{distanceKm, minutes, basis}`. */
+export function legOfLength(straightKm) {
+  const km = straightKm * ROAD_FACTOR;
   return { distanceKm: km, minutes: (km / TOWN_SPEED_KMH) * 60, basis: 'straight' };
 }
+
+export const straightLeg = (from, to) => legOfLength(distanceKm(from, to));
 
 /** A drive is by `roads` only if all its legs are. */
 export const basisOf = (legs) =>

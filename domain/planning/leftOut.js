@@ -42,8 +42,8 @@ export class LeftOut {
   }
 
   /** From now on, a stop that has long been left out pushes out others, which may be easier to place again. */
-  press(driveMsPerStop) {
-    this.regretStep = REGRET_STEP * driveMsPerStop;
+  press(costPerStop) {
+    this.regretStep = REGRET_STEP * costPerStop;
   }
 
   relent() {

@@ -9,7 +9,8 @@
  *
  * A solution is `{routes, unplaced}`: each vehicle's stops in order, and `{stop, reason}` for each of the rest.
  */
-import { straightLeg } from '../places/legs.js';
+import { distancesAmong } from '../places/distance.js';
+import { legOfLength } from '../places/legs.js';
 import { PRIORITIES } from '../tasks/statuses.js';
 
 const MINUTE_MS = 60_000;
@@ -58,14 +59,12 @@ export function problemOf(tasks, shifts) {
 export function drivesBetween(places, roadMs) {
   const size = places.length;
   const ms = roadMs ?? new Float32Array(size * size).fill(NaN);
+  const kmBetween = distancesAmong(places.map((place) => place ?? { lat: 0, lng: 0 }));
+  const minutesPerKm = legOfLength(1).minutes;
   for (let from = 0; from < size; from++) {
-    for (let to = 0; to <= from; to++) {
-      const [there, back] = [from * size + to, to * size + from];
-      if (!Number.isNaN(ms[there]) && !Number.isNaN(ms[back])) continue;
-      const straightMs =
-        places[from] && places[to] ? toDriveMs(straightLeg(places[from], places[to]).minutes) : 0;
-      if (Number.isNaN(ms[there])) ms[there] = straightMs;
-      if (Number.isNaN(ms[back])) ms[back] = straightMs;
+    for (let to = 0; to < size; to++) {
+      if (!Number.isNaN(ms[from * size + to])) continue;
+      ms[from * size + to] = places[from] && places[to] ? toDriveMs(kmBetween(from, to) * minutesPerKm) : 0;
     }
   }
   return { size, ms, sameBothWays: !roadMs };

@@ -56,10 +56,11 @@ export class Search {
     return this.stops.length - this.leftOut.count;
   }
 
-  driveMsPerStop() {
+  /** What the driving for one stop costs, which is the scale of everything that the search weighs. */
+  costPerStop() {
     let allMs = 0;
     for (const ms of this.routes.driveMs) allMs += ms;
-    return Math.max(1, allMs / this.placedCount());
+    return Math.max(1, allMs / this.placedCount()) * this.shares.driveWeight;
   }
 
   fitStrings() {

@@ -15,7 +15,7 @@ const DIVIDE_UNTIL = 0.8;
 const STEPS_BETWEEN_LOOKS = 32;
 
 /** Past this many steps, time is better spent on heating up and cooling again. */
-const stepsToCool = (stopCount) => 10 * stopCount ** 2 * Math.max(1, stopCount / 100);
+const stepsToCool = (stopCount) => 5 * stopCount ** 2 * Math.max(1, stopCount / 100);
 
 function anneal(search, { balance, spent, hottest }) {
   const { routes, stops, leftOut } = search;
@@ -40,7 +40,7 @@ function anneal(search, { balance, spent, hottest }) {
   function cool(spentBefore, isDividing) {
     const stepsBefore = steps;
     let dividedAt = -Infinity;
-    leftOut.press(search.driveMsPerStop());
+    leftOut.press(search.costPerStop());
     for (let share = 0; share < 1;) {
       if (share > PRESS_UNTIL) leftOut.relent();
       if (isDividing && share < DIVIDE_UNTIL && share > dividedAt + DIVIDE_EVERY) {
@@ -49,7 +49,7 @@ function anneal(search, { balance, spent, hottest }) {
         keepAsBest();
       }
       search.fitStrings();
-      stepAt(search.driveMsPerStop() * hottest * (COLDEST / hottest) ** share);
+      stepAt(search.costPerStop() * hottest * (COLDEST / hottest) ** share);
       const ofTheTime = (spent(steps) - spentBefore) / (1 - spentBefore);
       share = Math.max(ofTheTime, (steps - stepsBefore) / stepsToCool(stops.length));
     }

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { straightLeg } from '../places/legs.js';
 import { check } from '../rules.fixture.js';
 import { bestOrder } from './bestOrder.js';
 import { checkSolution, driveRoute } from './check.js';
+import { drivesBetween } from './problem.js';
 import { Random } from './random.js';
 import { solve } from './solve.js';
 
@@ -94,6 +96,19 @@ test('the checker names each broken rule', () => {
       'Stop 1 is listed 2 times',
       'Stop 2 is listed 0 times',
     ],
+  });
+});
+
+test('a table of straight drives is the rounds’ rule, rounded up', () => {
+  const place = fc.record({
+    lat: whole(-8e6, 8e6).map((n) => n / 1e5),
+    lng: whole(-18e6, 18e6).map((n) => n / 1e5),
+  });
+  check(place, place, (from, to) => {
+    const { ms } = drivesBetween([from, to, null]);
+    const exactMs = straightLeg(from, to).minutes * 60_000;
+    assert.ok(ms[1] >= Math.round(exactMs) && ms[1] <= exactMs * (1 + 1e-6) + 1);
+    assert.deepEqual([ms[3], ms[2], ms[6]], [ms[1], 0, 0]);
   });
 });
 

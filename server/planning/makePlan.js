@@ -13,7 +13,9 @@ const MEND_MS = 200;
 // After this many, a mending only takes stops out and puts them back, so that no more drives keep turning up.
 const SEARCHING_MENDS = 5;
 
-const defaultMs = (stopCount) => Math.max(500, 7 * stopCount);
+const defaultMs = (stopCount) => Math.max(500, 5 * stopCount);
+/** How far past its limit a search may end. A large plan ends before it, since it takes long to store and send. */
+const leewayMs = (stopCount) => 80 - stopCount / 10;
 
 /** Writes into the table each drive that took longer when routed singly, and says whether there was one. */
 function correctTable({ roadMs, places, vehicles }, routes, rounds) {
@@ -33,6 +35,7 @@ const toStored = ({ stops, ...round }) => ({ ...round, stops: stops.map(({ lat, 
 
 async function propose(app, search, { orgId, input }, { signal, stopFlag, show }) {
   const { shifts, balance, seconds } = input;
+  const takenAt = Date.now();
   const caller = { owner: orgId, signal };
   const tasks = await readTasks(
     app.db,
@@ -52,7 +55,8 @@ async function propose(app, search, { orgId, input }, { signal, stopFlag, show }
   const [ms, beganAt] = [seconds ? seconds * SECOND : defaultMs(tasks.length), performance.now()];
   const searched = () => Math.min(0.99, (performance.now() - beganAt) / ms);
   show(() => ({ stage: 'search', share: roadsShare + (1 - roadsShare) * searched() }));
-  let solution = await search({ kind: 'solve', problem, ms, stopFlag }, signal);
+  const dueAt = problem.roadMs ? Infinity : takenAt + ms + leewayMs(tasks.length);
+  let solution = await search({ kind: 'solve', problem, ms, dueAt, stopFlag }, signal);
 
   for (let mends = 0; ; mends++) {
     const { routes, unplaced } = solution;

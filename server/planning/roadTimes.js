@@ -6,7 +6,7 @@ import { driveKey } from '../../domain/rounds/plan.js';
 const REACH_KM = 195;
 // An organisation has two routers at most, and whatever else it asks waits for one of these questions.
 const LANES = 2;
-const QUESTION_MS = 1000;
+const QUESTION_MS = 1500;
 const FIRST_ROWS = 8;
 
 /** Runs `work` in each lane at once. */

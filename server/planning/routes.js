@@ -1,6 +1,7 @@
 import { placementSchema, planSchema, planSetupQuery } from '../../domain/planning/schemas.js';
 import { HOUR } from '../clock.js';
 import { callerOf } from '../heavy/callers.js';
+import { createThreads } from '../heavy/threads.js';
 import { createTurns } from '../heavy/turns.js';
 import { DISPATCHERS } from '../http/access.js';
 import { commandRoutes } from '../http/commandRoutes.js';
@@ -15,11 +16,16 @@ import { makePlan } from './makePlan.js';
 import { findPlan, planView } from './queries.js';
 import * as replies from './replies.js';
 import { planSetup } from './setup.js';
-import { createSolver, ORDERS_AT_ONCE, PLANS_AT_ONCE } from './solver.js';
 import { suggestDrivers } from './suggestions.js';
 
+const PLANS_AT_ONCE = 3;
+const ORDERS_AT_ONCE = 1;
+
 export default async function planningRoutes(app) {
-  const search = createSolver(app);
+  const search = createThreads(app, new URL('./solverThread.js', import.meta.url), {
+    count: PLANS_AT_ONCE + ORDERS_AT_ONCE,
+    heapMb: 128,
+  });
   const inTurn = createTurns({ atOnce: ORDERS_AT_ONCE, mostWaiting: 100 });
   app.jobs.handle(PLAN_JOB, (job, work) => makePlan(app, search, job, work), {
     atOnce: PLANS_AT_ONCE,
