@@ -17,12 +17,13 @@ function cornerOf(count, mapHeight) {
 }
 
 /** The column of buttons over a map. Phones zoom with two fingers, so only the browser gets zoom buttons. */
-export default function MapButtons({ camera, children }) {
-  const count = Children.toArray(children).length + ZOOM_BUTTONS;
+export default function MapButtons({ camera, onFit, children }) {
+  const count = Children.toArray(children).length + (onFit ? 1 : 0) + ZOOM_BUTTONS;
   useLayoutEffect(() => camera.keepClearOfButtons((height) => cornerOf(count, height)), [camera, count]);
   if (!canShowMap()) return null;
   return (
     <View style={styles.column}>
+      {onFit && <IconButton variant="circled" icon="scan-outline" label="Fit all" onPress={onFit} />}
       {children}
       {ZOOM_BUTTONS > 0 && (
         <>

@@ -8,7 +8,6 @@ import { createScene } from '../places/scene';
 import { useMapCamera } from '../places/useMapCamera';
 import useMarkerPress from '../places/useMarkerPress';
 import { initialsOf } from '../ui/Avatar';
-import IconButton from '../ui/IconButton';
 import { roundColor } from './roundColors';
 import { drawRounds, pinOf, placesOf, tourOf } from './roundDrawing';
 
@@ -67,14 +66,7 @@ export default function RoundsMap({ rounds, selectedId, selectedStopId, here, on
         {...camera.surfaceProps}
         onPress={onPress}
       />
-      <MapButtons camera={camera}>
-        <IconButton
-          variant="circled"
-          icon="scan-outline"
-          label="Fit all"
-          onPress={() => camera.fit(scene.places())}
-        />
-      </MapButtons>
+      <MapButtons camera={camera} onFit={() => camera.fit(scene.places())} />
       {memberList}
     </View>
   );

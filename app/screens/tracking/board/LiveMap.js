@@ -204,8 +204,7 @@ export default function LiveMap({ board, style, children }) {
         onPress={onPress}
       />
       {drawing && <AreaPicker camera={camera} size={size} hint="Draw round tasks" onPick={tickWithin} />}
-      <MapButtons camera={camera}>
-        <IconButton variant="circled" icon="scan-outline" label="Fit all" onPress={requestFit} />
+      <MapButtons camera={camera} onFit={requestFit}>
         <IconButton
           variant={drawing ? 'accent' : 'circled'}
           icon="brush-outline"

@@ -2,7 +2,6 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette } from '../../../../domain/places/palette.js';
 import { initialsOf } from '../../../components/ui/Avatar';
-import IconButton from '../../../components/ui/IconButton';
 import MapButtons from '../../../components/places/MapButtons';
 import MapSurface, { canShowMap } from '../../../components/places/MapSurface';
 import { createScene } from '../../../components/places/scene';
@@ -76,14 +75,7 @@ export default function TrailMap({ replay, tasks, name, atMs, style }) {
         {...camera.surfaceProps}
         onPress={(item) => item?.members && camera.openCluster(item)}
       />
-      <MapButtons camera={camera}>
-        <IconButton
-          variant="circled"
-          icon="scan-outline"
-          label="Fit all"
-          onPress={() => camera.fit(scene.places())}
-        />
-      </MapButtons>
+      <MapButtons camera={camera} onFit={() => camera.fit(scene.places())} />
     </View>
   );
 }
