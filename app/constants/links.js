@@ -10,6 +10,7 @@ export const TAB_PATHS = {
 export const DRAWER_PATHS = {
   Messages: 'messages',
   History: 'history',
+  Proofs: 'proofs',
   Settings: 'settings',
   Admin: 'admin',
 };

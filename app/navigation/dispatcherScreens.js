@@ -2,6 +2,8 @@
 import { isAdmin } from '../../domain/accounts/access';
 import Admin from '../screens/accounts/admin/Admin';
 import FormEditor from '../screens/forms/FormEditor';
+import PaperProof from '../screens/proofs/paper/PaperProof';
+import Proofs from '../screens/proofs/wall/Proofs';
 import Round from '../screens/rounds/builder/Round';
 import TaskEditor from '../screens/tasks/editor/TaskEditor';
 import Activity from '../screens/tracking/board/Activity';
@@ -16,11 +18,12 @@ const tabs = [
   { name: 'BoardMap', component: BoardMap, title: 'Map', icon: 'map' },
 ];
 
-const sections = [];
+const sections = [{ name: 'Proofs', component: Proofs, title: 'Proofs', icon: 'images-outline' },];
 const ADMIN = { name: 'Admin', component: Admin, title: 'Admin', icon: 'shield-checkmark-outline' };
 
 const pushed = [
   ['TaskEditor', TaskEditor, 'Task editor'],
+  ['PaperProof', PaperProof, 'Complete from paper'],
   ['Round', Round, 'Round'],
   ['Trail', Trail, 'Trail'],
   ['Activity', Activity, 'Activity'],

@@ -1,4 +1,5 @@
 import Settings from '../screens/accounts/settings/Settings';
+import PhotoAnswer from '../screens/proofs/PhotoAnswer';
 import ProofCapture from '../screens/proofs/ProofCapture';
 import GroupTasks from '../screens/tasks/driver/GroupTasks';
 import MyTasks from '../screens/tasks/driver/MyTasks';
@@ -11,6 +12,7 @@ const tabs = [
 
 const pushed = [
   ['ProofCapture', ProofCapture, 'Complete task'],
+  ['PhotoAnswer', PhotoAnswer, 'Another photo'],
   ['SettingsForTask', Settings, 'Settings'],
 ];
 

@@ -20,6 +20,8 @@ const config = {
     ProofCapture: 'tasks/:taskId/capture',
     SettingsForTask: 'tasks/:returnToTask/settings',
     ProofView: 'tasks/:taskId/proof',
+    PaperProof: 'tasks/:taskId/paper',
+    PhotoAnswer: 'photo-requests/:podId',
     Round: 'rounds/:roundId',
     Trail: 'drivers/:driverId/trail',
     Activity: 'activity',

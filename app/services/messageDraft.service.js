@@ -6,7 +6,7 @@ import { useAccount } from '../stores/session';
 import { discardFiles } from '../sync/core/uploads';
 
 const EMPTY = { text: '', file: null, task: null };
-const NOT_A_PHOTO = 'That file could not be read as a photo. Pick another.';
+export const NOT_A_PHOTO = 'That file could not be read as a photo. Pick another.';
 
 /** What is being written in a thread: `{text, file, task}`. It stays on the device until it is sent. */
 export function useMessageDraft(threadId) {

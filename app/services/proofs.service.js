@@ -2,17 +2,22 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useAccount } from '../stores/session';
 import { KEPT_OFFLINE } from '../sync/core/cache';
-import { serverNowIso } from '../sync/core/clock';
 import { proofsKey, receivePod } from '../sync/proofs/actions';
 import { storedDrafts } from '../sync/proofs/storedDrafts';
 import { usePendingActions } from './queue.service';
 
+/** Each `copy` of a task's Pods is cached by itself. */
+export const proofsQuery = ({ api }, taskId, copy) => ({
+  queryKey: [...proofsKey(taskId), copy],
+  queryFn: ({ signal }) => api.getAll(`/tasks/${encodeURIComponent(taskId)}/pods`, { signal }),
+});
+
 /** A task's Pods: all for a dispatcher, their own for a driver. They change only along with the task's `revision`. */
 export function useProofs(taskId, { revision, enabled = true }) {
-  const { api, role, userId } = useAccount();
+  const account = useAccount();
+  const { role, userId } = account;
   return useQuery({
-    queryKey: [...proofsKey(taskId), revision],
-    queryFn: ({ signal }) => api.getAll(`/tasks/${encodeURIComponent(taskId)}/pods`, { signal }),
+    ...proofsQuery(account, taskId, revision),
     select: (pods) => pods.filter((pod) => role !== 'driver' || pod.driverId === userId),
     placeholderData: (before, query) => (query?.queryKey[1] === taskId ? before : undefined),
     // A driver who has lost the task hears nothing more of it.
@@ -44,10 +49,4 @@ export function useAdditions(pod) {
     unsent: usePendingActions().filter(({ payload }) => payload.podId === pod.id),
     subject: { podId: pod.id, taskId: pod.taskId, taskTitle: pod.task.title },
   };
-}
-
-export function useAddToProof(subject) {
-  const { queue } = useAccount();
-  return ({ draftId, note, photos }) =>
-    queue.add('proofAddition', { ...subject, draftId, note, file: photos[0]?.file, at: serverNowIso() });
 }

@@ -8,6 +8,7 @@ import { followAccounts } from './accounts/cache';
 import { followMessages } from './messages/cache';
 import { messageActions } from './messages/actions';
 import { proofActions } from './proofs/actions';
+import { followPhotoRequests } from './proofs/photoRequests';
 import { createRoundCache, followRounds } from './rounds/cache';
 import { openQueue } from './core/queue';
 import { settingsActions } from './accounts/actions';
@@ -56,7 +57,7 @@ export async function openAccount({ serverUrl, token, onUnauthenticated }) {
     ...proofActions,
     ...messageActions,
   });
-  for (const follow of [followAccounts, followTasks, followRounds, followMessages]) follow(account);
+  for (const follow of [followAccounts, followTasks, followRounds, followMessages, followPhotoRequests]) follow(account);
   account.socket.on('open', account.queue.flush);
   account.onClose(forgetFetched);
   return account;

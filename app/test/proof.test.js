@@ -3,6 +3,7 @@ import { lens } from 'expo-camera';
 import { Directory, disk, File, Paths, resetDouble as wipeDisk } from 'expo-file-system';
 import { manipulator } from 'expo-image-manipulator';
 import { library } from 'expo-image-picker';
+import { tray } from 'expo-notifications';
 import { shareAsync } from 'expo-sharing';
 import { AppState, Linking, Platform } from 'react-native';
 import sharp from 'sharp';
@@ -267,6 +268,67 @@ test('a dark photo can be retaken, and a blurred one kept and captioned; an addi
   expect((await delivered(job)).additions).toMatchObject([
     { note: 'A sharper one', photoKey: expect.any(String) },
   ]);
+});
+
+test('a request that was missed opens the camera from its notice, and the answer outlives kills offline', async () => {
+  const ASKED = 'The office asks for another photo';
+  const job = await atTheDoor();
+  await shoot(1);
+  await press('Done');
+  await press('Submit proof');
+  await screen.findByText('Proof submitted');
+  const { id } = await delivered(job);
+  await setOnline(false);
+  const { photoRequest } = await job.admin.post(`/pods/${id}/photo-requests`, { note: 'The label' });
+  await setOnline(true);
+  await waitFor(() => expect(tray.shown.map(({ content }) => content.title)).toEqual([ASKED]));
+
+  await setOnline(false);
+  await restart();
+  await button('Open camera');
+  await act(async () => tray.tap(tray.shown[0]));
+  await shoot(1, 1);
+  await restart();
+  await press('Open camera');
+  await press('Send to the office');
+  await screen.findByText('Added to the proof');
+  await restart();
+  await gone('Open camera');
+  await setOnline(true);
+  expect(await delivered(job)).toMatchObject({
+    photoRequest: null,
+    additions: [{ photoKey: expect.any(String), request: photoRequest }],
+  });
+  expect(screen.queryAllByText('Open camera').length).toBe(0);
+});
+
+test('on a phone the office photographs a paper note, finds it on the wall and checks it', async () => {
+  const job = await startedTask(await newFirm(), { stock: [FLOUR] });
+  await launchApp(job.admin, 'TaskDetail', { taskId: job.task.id });
+  await press('Complete from paper');
+  await photographInForm();
+  library.picked = disk.writeToCache(await doorstep(400).jpeg().toBuffer(), 'jpg').uri;
+  await press('Choose a file');
+  await screen.findAllByLabelText('Photo 2, uploaded');
+  await press(`One less ${FLOUR.description}`);
+  await press('Complete task');
+  await screen.findByText('The reason is required.');
+  await type('Reason', 'Flat battery');
+  await type(`Reason: ${FLOUR.description}`, 'Torn');
+  await press('Complete task');
+  await screen.findByText('Completed in the office');
+  const pod = await delivered(job);
+  expect([pod.photos.length, pod.flags]).toEqual([2, ['short_delivery', 'office_entry']]);
+
+  await open('Proofs');
+  await press(/Choose days$/);
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Last 7 days' }));
+  await press('Entered by the office');
+  await screen.findByText(/Reason: Flat battery/);
+  await press('Check');
+  await press('Close proof');
+  await screen.findByText('1 proof · all checked');
+  await waitFor(async () => expect((await job.pods())[0].checkedAt).not.toBeNull());
 });
 
 test('a full device says so and loses nothing', async () => {

@@ -10,12 +10,22 @@ import { radio } from './radio';
 import { orderAtTwoDesks } from './simulation/desks';
 import { badNetwork } from './simulation/faults';
 import { answerUnawares, dispatcherMove, driverMove, unlessRefused, visitInVain } from './simulation/moves';
+import { expectRequestsShown, photoRequestMove, timesAnswered } from './simulation/office';
 import { SimulatedPhone } from './simulation/phone';
 import { expectReadsKept, readingMove } from './simulation/reads';
 
 const SEEDS = Array.from({ length: Number(process.env.SIMULATION_SEEDS ?? 3) }, (_, index) => index + 1);
 const MOVES = 120;
-const NEVER_REFUSED = ['proof', 'message', 'reject', 'fail', 'addCost', 'correctCost', 'lateRecord'];
+const NEVER_REFUSED = [
+  'proof',
+  'photoAnswer',
+  'message',
+  'reject',
+  'fail',
+  'addCost',
+  'correctCost',
+  'lateRecord',
+];
 const EVENT_OF = { accept: 'accepted', reject: 'rejected', start: 'started', fail: 'failed' };
 
 let phones = [];
@@ -42,6 +52,7 @@ async function playDay(world, drivers, desks) {
     else if (chance.oneIn(7)) await chance.pick(mishaps)(chance.pick(phones));
     else await driverMove(phone, phone.tasks(), world).catch(unlessRefused);
     if (chance.oneIn(2)) await readingMove(chance.pick(phones), world);
+    if (move % 10 === 7) await photoRequestMove(drivers, world);
     if (move % 20 === 19) await orderAtTwoDesks(desks, world);
     // Stands for the retry timers, which a day this short would never reach.
     chance.pick(phones).wake();
@@ -68,6 +79,7 @@ async function timesApplied({ kind, payload }, driver, { admin }) {
       ({ text }) => text === payload.text,
     );
   }
+  if (kind === 'photoAnswer') return timesAnswered(payload, admin);
   const path = `/tasks/${payload.taskId}`;
   if (kind === 'addCost')
     return count((await admin.get(path)).costs, ({ label }) => label === payload.cost.label);
@@ -163,6 +175,7 @@ test.each(SEEDS)(
     expect(drivers.flatMap(({ ledger }) => [...ledger.keys()]).length).toBeGreaterThan(0);
     for (const phone of drivers) await expectEachActionAccountedFor(phone, firm);
     await expectReadsKept(phones);
+    for (const phone of drivers) await expectRequestsShown(phone, firm.admin);
     for (const phone of phones) {
       const { items } = await apiClient(firm.admin.serverUrl, phone, globalThis.host.fetch).get('/tasks');
       await eventually(() =>

@@ -62,3 +62,12 @@ export function quantityDifferences(lines) {
 export function describeDifference(difference) {
   return `${Math.abs(difference)} ${difference < 0 ? 'short' : 'extra'}`;
 }
+
+/** What is wrong with the `quantities` entered for some stock lines; both are by stock line id. */
+export function quantityErrors(stock, quantities) {
+  const unexplained = quantityDifferences(deliveredLines(stock, Object.values(quantities)))
+    .filter(({ reason }) => !reason)
+    .map(({ stockLineId }) => [stockLineId, 'Say why the quantity differs']);
+  const unreadable = stock.map(({ id }) => [id, typingError(quantities[id] ?? {})]).filter(([, error]) => error);
+  return Object.fromEntries([...unexplained, ...unreadable]);
+}

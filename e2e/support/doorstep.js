@@ -1,5 +1,6 @@
 // What proof tests start from, in the browser and on the phone.
 import sharp from 'sharp';
+import { upload } from '../../server/test/proofFixtures.js';
 
 const DOORSTEP = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 400 300" width="WIDTH" height="HEIGHT">
   <rect width="400" height="300" fill="#d9d2c5"/><rect y="240" width="400" height="60" fill="#777"/>
@@ -11,9 +12,9 @@ const DOORSTEP = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 400 300" 
 export const doorstep = (width = 2048) =>
   sharp(Buffer.from(DOORSTEP.replace('WIDTH', width).replace('HEIGHT', width * 0.75))).removeAlpha();
 
-/** A task that a new driver of `firm` has started. */
-export async function startedTask(firm, fields) {
-  const driver = await firm.addDriver();
+/** A task that a driver of `firm`, by default a new one, has started. */
+export async function startedTask(firm, fields, driver) {
+  driver ??= await firm.addDriver();
   const assigned = await firm.addTask({ assigneeId: driver.id, ...fields });
   await driver.act(assigned, 'accept');
   const task = await driver.act(assigned, 'start');
@@ -28,6 +29,14 @@ export async function startedTask(firm, fields) {
     completions: async () =>
       (await admin.get(`/tasks/${task.id}/events`)).items.filter(({ type }) => type === 'completed').length,
   };
+}
+
+/** Completes a started task with these JPEGs, and gives the Pod. */
+export async function prove({ driver, task }, photos, fields) {
+  const photoKeys = [];
+  for (const bytes of photos) photoKeys.push(await upload(driver, bytes));
+  const { id: taskId, lat, lng, updatedAt: capturedAt } = task;
+  return driver.post('/pods', { taskId, photoKeys, capturedAt, lat, lng, ...fields });
 }
 
 export const FLOUR = { sku: 'F-25', description: 'Flour, 25 kg', expectedQty: 4 };

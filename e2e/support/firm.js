@@ -32,6 +32,7 @@ export function apiClient(serverUrl, { token, user } = {}, send = fetch) {
     post: (path, body = {}) => call('POST', path, body),
     put: (path, body) => call('PUT', path, body),
     patch: (path, body) => call('PATCH', path, body),
+    delete: (path) => call('DELETE', path),
     /** `act(task, 'accept')`, at the task's present version. */
     async act({ id }, action, body) {
       const { version } = await call('GET', `/tasks/${id}`);

@@ -2,11 +2,12 @@ import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, space, type } from '../../constants/theme';
+import { deskSizes } from '../ui/deskSizes';
 import FieldFrame from './FieldFrame';
 import PickerButton from './PickerButton';
 
 // An iPhone's picker is a tall wheel, so it stays folded until it is tapped.
-function Wheel({ label, shown, enabled, children, ...picker }) {
+function Wheel({ label, shown, dense: _dense, enabled, children, ...picker }) {
   const [open, setOpen] = useState(false);
   return (
     <View style={styles.wheel}>
@@ -20,13 +21,13 @@ function Wheel({ label, shown, enabled, children, ...picker }) {
   );
 }
 
-function Dropdown({ label, shown: _shown, ...picker }) {
+function Dropdown({ label, shown: _shown, dense, ...picker }) {
   return (
     <Picker
       accessibilityLabel={label}
       prompt={label}
       dropdownIconColor={colors.label}
-      style={styles.dropdown}
+      style={[styles.dropdown, dense && styles.dense]}
       {...picker}
     />
   );
@@ -44,6 +45,7 @@ export default function Select({ options, value, onChange, placeholder, disabled
     <FieldFrame {...frame}>
       <Control
         label={frame.label}
+        dense={frame.dense}
         shown={find(value)?.label}
         enabled={!disabled}
         selectedValue={textOf(value)}
@@ -71,4 +73,5 @@ const styles = StyleSheet.create({
     borderWidth: 0,
     ...Platform.select({ web: { textOverflow: 'ellipsis' } }),
   },
+  dense: { minHeight: deskSizes.control, fontSize: deskSizes.typed },
 });

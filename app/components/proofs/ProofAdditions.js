@@ -2,28 +2,26 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { radii, space } from '../../constants/theme';
 import { useAdditions } from '../../services/proofs.service';
-import { useFileName } from '../../services/receipts.service';
 import Button from '../ui/Button';
 import LabelledValue from '../ui/LabelledValue';
 import LocalImage from '../media/LocalImage';
 import Text from '../ui/Text';
 import AdditionDialog from './AdditionDialog';
 import Gallery from './Gallery';
-import { formatExactly } from './proofWords';
+import { describeRequest, formatExactly } from './proofWords';
+import useProofPhotos from './useProofPhotos';
 
 export default function ProofAdditions({ pod }) {
   const { allowed, unsent, subject } = useAdditions(pod);
-  const name = useFileName(pod);
+  const photos = useProofPhotos([pod]).map((photo) => ({ ...photo, caption: null }));
   const [adding, setAdding] = useState(false);
   return (
     <>
-      {pod.additions.map(({ id, note, photoKey, at }, index) => (
+      {pod.additions.map(({ id, note, photoKey, at, request }) => (
         <LabelledValue key={id} icon="add" label={`Added ${formatExactly(at)}`} value={note}>
+          {request && <Text variant="caption">{describeRequest(request)}</Text>}
           {photoKey && (
-            <Gallery
-              name="Added photo"
-              photos={[{ mediaKey: photoKey, fileName: `${name} addition ${index + 1}` }]}
-            />
+            <Gallery name="Added photo" photos={photos.filter(({ additionId }) => additionId === id)} />
           )}
         </LabelledValue>
       ))}

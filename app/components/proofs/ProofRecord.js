@@ -1,5 +1,7 @@
+import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { photoTitle } from '../../../domain/forms/wording';
+import { isDispatcher } from '../../../domain/accounts/access';
+import { FLAG_LABELS } from '../../../domain/proofs/flags';
 import {
   changedAfterSigning,
   describeDifference,
@@ -10,23 +12,29 @@ import { STATE_LABELS } from '../../../domain/proofs/review';
 import { describeDistance, describePlace } from '../../../domain/proofs/wording';
 import { colors, radii, space, statusLooks } from '../../constants/theme';
 import { PAD_ASPECT_RATIO } from '../../device/signature/ink';
-import { useFileName } from '../../services/receipts.service';
+import { useAccount } from '../../stores/session';
 import AnswerList from '../answers/AnswerList';
 import Icon from '../ui/Icon';
 import LabelledValue from '../ui/LabelledValue';
 import TaskMap from '../places/TaskMap';
 import RemoteImage from '../media/RemoteImage';
+import Notice from '../ui/Notice';
 import Pill from '../ui/Pill';
 import Row from '../ui/Row';
 import Section from '../ui/Section';
 import Text from '../ui/Text';
+import useIsWide from '../ui/useIsWide';
+import { PhotosShown } from './BesidePhotos';
 import Flags from './Flags';
 import Gallery from './Gallery';
+import PhotoRequest from './PhotoRequest';
+import PhotosWanted from './PhotosWanted';
 import ProofAdditions from './ProofAdditions';
 import ProofReview from './ProofReview';
 import ProofScans from './ProofScans';
 import { formatExactly } from './proofWords';
 import ReceiptButtons from './ReceiptButtons';
+import useProofPhotos from './useProofPhotos';
 
 const STATE_TONES = { accepted: 'success', review: 'warning', set_aside: 'neutral' };
 
@@ -58,7 +66,6 @@ function Quantities({ delivered }) {
 }
 
 function Place({ pod }) {
-  const located = pod.lat != null;
   const distance = describeDistance(pod.distanceM);
   const pins = [
     {
@@ -69,39 +76,32 @@ function Place({ pod }) {
       color: statusLooks.assigned.color,
     },
     { id: 'capture', label: 'Captured here', lat: pod.lat, lng: pod.lng, color: statusLooks.completed.color },
-  ];
+  ].filter(({ lat }) => lat != null);
   return (
     <>
       <LabelledValue icon="location-outline" label="Place" value={distance}>
         <Text variant={distance ? 'caption' : 'body'}>{describePlace(pod)}</Text>
       </LabelledValue>
-      {located && (
-        <>
-          <TaskMap pins={pins} height={180} />
-          <Row wrap gap={space.lg}>
-            {pins.map(({ id, label, color }) => (
-              <Row key={id} gap={space.xs}>
-                <Icon name="location" size={16} color={color} />
-                <Text variant="caption">{label}</Text>
-              </Row>
-            ))}
+      {pins.length > 0 && <TaskMap pins={pins} height={180} />}
+      <Row wrap gap={space.lg}>
+        {pins.map(({ id, label, color }) => (
+          <Row key={id} gap={space.xs}>
+            <Icon name="location" size={16} color={color} />
+            <Text variant="caption">{label}</Text>
           </Row>
-        </>
-      )}
+        ))}
+      </Row>
     </>
   );
 }
 
-/** One proof as the server holds it, the same for the dispatcher and its author. */
+/** One proof as the server holds it. Given another, it keeps its map, and the parts with a `key` begin afresh. */
 export default function ProofRecord({ pod }) {
-  const name = useFileName(pod);
-  const photos = pod.photos.map((photo, index) => ({
-    ...photo,
-    mediaKey: photo.key,
-    fileName: `${name} photo ${index + 1}`,
-    caption: photoTitle(pod, photo),
-    detail: `${formatExactly(photo.takenAt ?? pod.capturedAt)} · ${describePlace(photo)}`,
-  }));
+  const inOffice = isDispatcher(useAccount());
+  const photos = useProofPhotos([pod]).filter(({ additionId }) => !additionId);
+  const photosShown = useContext(PhotosShown);
+  const wide = useIsWide();
+  const { paper } = pod;
   return (
     <Section
       title="Proof of delivery"
@@ -109,9 +109,18 @@ export default function ProofRecord({ pod }) {
       // Beside a completed task, "Accepted" would read as the task's status unless there was a review.
       trailing={pod.reviewReason && <Pill label={STATE_LABELS[pod.state]} tone={STATE_TONES[pod.state]} />}
     >
-      <ProofReview pod={pod} />
-      <Flags flags={pod.flags} />
-      <Gallery photos={photos} />
+      <ProofReview key={`review ${pod.id}`} pod={pod} />
+      {paper && (
+        <Notice
+          tone="warning"
+          icon="document-text-outline"
+          title={FLAG_LABELS.office_entry}
+          message={`From a paper note, by ${paper.enteredByName}. Reason: ${paper.reason}`}
+        />
+      )}
+      <Flags flags={pod.flags.filter((flag) => flag !== 'office_entry')} />
+      {!photosShown && <Gallery photos={photos} firstLarge={wide} />}
+      {inOffice ? <PhotoRequest key={`request ${pod.id}`} pod={pod} /> : <PhotosWanted podId={pod.id} />}
       <AnswerList pod={pod} />
       {pod.signatureKey && (
         <RemoteImage
@@ -133,12 +142,16 @@ export default function ProofRecord({ pod }) {
       <Quantities delivered={pod.delivered} />
       <ProofScans pod={pod} />
       {pod.note && <LabelledValue icon="document-text-outline" label="Driver’s note" value={pod.note} />}
-      <LabelledValue icon="time-outline" label="Captured" value={formatExactly(pod.capturedAt)}>
-        <Text variant="caption">{`Received ${formatExactly(pod.receivedAt)}`}</Text>
+      <LabelledValue
+        icon="time-outline"
+        label={paper ? 'Delivered' : 'Captured'}
+        value={formatExactly(pod.capturedAt)}
+      >
+        <Text variant="caption">{`${paper ? 'Entered' : 'Received'} ${formatExactly(pod.receivedAt)}`}</Text>
       </LabelledValue>
+      <ProofAdditions key={`additions ${pod.id}`} pod={pod} />
       <Place pod={pod} />
-      <ProofAdditions pod={pod} />
-      <ReceiptButtons outcome={pod} />
+      <ReceiptButtons key={`receipt ${pod.id}`} outcome={pod} />
     </Section>
   );
 }

@@ -30,6 +30,8 @@ const EVENTS = {
   proof_accepted: plain('camera-outline', tones.success.text),
   proof_set_aside: plain('camera-outline'),
   proof_added: plain('camera-outline'),
+  photo_requested: plain('camera-outline', tones.info.text),
+  photo_request_withdrawn: plain('camera-outline'),
   record_review: plain('document-text-outline', tones.warning.text),
   record_accepted: plain('document-text-outline', tones.success.text),
   record_set_aside: plain('document-text-outline'),
@@ -44,8 +46,8 @@ export const eventIcon = (event) => lookOf(event).icon;
 export const eventColor = (event) => lookOf(event).color;
 
 /** It happened while the phone was offline, and reached the server later. */
-export const arrivedLate = ({ type, at, receivedAt }) =>
-  Date.parse(receivedAt) - Date.parse(at) > (type === 'arrived' ? ARRIVAL_LATE_AFTER_MS : LATE_AFTER_MS);
+export const arrivedLate = ({ type, at, receivedAt, fromPaper }) =>
+  !fromPaper && Date.parse(receivedAt) - Date.parse(at) > (type === 'arrived' ? ARRIVAL_LATE_AFTER_MS : LATE_AFTER_MS);
 
 // An arrival may also have waited for Start, or for the proof.
 export const describeLateness = ({ type, receivedAt }) =>

@@ -1,10 +1,5 @@
 // A proof while the driver is making it, stored at every change.
-import {
-  deliveredLines,
-  quantityDifferences,
-  stockChanges,
-  typingError,
-} from '../../../domain/proofs/quantities.js';
+import { deliveredLines, quantityErrors, stockChanges } from '../../../domain/proofs/quantities.js';
 import { missingFromProof, SIGNER_SENTENCE } from '../../../domain/proofs/requirements.js';
 import { MAX_SCANS, withoutLastScan } from '../../../domain/proofs/scans.js';
 import { newId } from '../../device/storage/ids';
@@ -77,17 +72,11 @@ export function missingFromDraft(draft) {
   if (strokes.length > 0 && !signature) signing.signatureKey = 'Get a full signature: a dot is not enough';
   // Not the server's rule, which must go on taking proofs that were queued without a name.
   if (signature && !signerName.trim()) signing.signerName = SIGNER_SENTENCE;
-  const unexplained = quantityDifferences(linesOf(draft))
-    .filter(({ reason }) => !reason)
-    .map(({ stockLineId }) => [stockLineId, 'Say why the quantity differs']);
-  const unreadable = task.stock
-    .map(({ id }) => [id, typingError(draft.quantities[id] ?? {})])
-    .filter(([, error]) => error);
   return {
     ...(photoKeys && { photoKeys }),
     ...missingAnswers(draft),
     ...(unseenStockChanges(draft).length > 0 && { stock: 'Check what the office changed' }),
-    ...Object.fromEntries([...unexplained, ...unreadable]),
+    ...quantityErrors(task.stock, draft.quantities),
     ...signing,
   };
 }

@@ -1,4 +1,5 @@
 import { isDispatcher } from '../../../domain/accounts/access.js';
+import { photoRequestNotice } from '../../../domain/proofs/photoRequests.js';
 import { openTaskIds } from '../../../domain/rounds/stops.js';
 import { changesOf, nameChanges } from '../../../domain/tasks/changes.js';
 import { lateRecordsOf, recordsInReview } from '../../../domain/tasks/lateRecords.js';
@@ -6,6 +7,7 @@ import { NOTICE_TITLES, roundInWords } from '../../../domain/tasks/notices.js';
 import { isOpen, OPEN_STATUSES } from '../../../domain/tasks/statuses.js';
 import { createEmitter } from '../core/emitter';
 import { isFromOwnSide, threadsQuery } from '../messages/cache';
+import { photoRequestsQuery } from '../proofs/photoRequests';
 import { driverRoundsQuery } from '../rounds/cache';
 
 const STORED_AS = 'announced';
@@ -27,8 +29,17 @@ const roundNotice = ({ kind, roundId, title, body }) => ({
   opens: ['MyTasks'],
 });
 
+const photoNotice = ({ kind, podId, title, body }) => ({
+  kind,
+  topic: `proof:${podId}`,
+  title,
+  body,
+  opens: ['PhotoAnswer', { podId }],
+});
+
 /** A push about several tasks opens the list. */
 function pushNotice(push) {
+  if (push.kind === 'photo_request') return photoNotice(push);
   if (push.roundId) return roundNotice(push);
   const list = push.kind === 'offered' ? 'GroupTasks' : 'MyTasks';
   return { ...taskNotice(push), ...(push.count > 1 && { opens: [list] }) };
@@ -120,14 +131,17 @@ export function createPushService(account) {
     await restored;
     const knownBefore = [...known];
     const params = isDispatcher(account) ? { needsAction: true } : { status: OPEN_STATUSES.join() };
-    const [tasks, threads, rounds] = await Promise.all([
+    const forDrivers = (query) => (isDispatcher(account) ? [] : queryClient.fetchQuery({ ...query(account), staleTime: 0 }));
+    const [tasks, threads, rounds, photoRequests] = await Promise.all([
       api.getAll('/tasks', { params }),
       queryClient.fetchQuery({ ...threadsQuery(account), staleTime: 0 }),
-      isDispatcher(account) ? [] : queryClient.fetchQuery({ ...driverRoundsQuery(account), staleTime: 0 }),
+      forDrivers(driverRoundsQuery),
+      forDrivers(photoRequestsQuery),
     ]);
     const taskNews = tasks.map((task) => newsOfTask(task, account)).filter(Boolean);
     const editNews = tasks.map((task) => newsOfEdits(task, account)).filter(Boolean);
     const roundNews = rounds.map((round) => newsOfRound(round, account)).filter(Boolean);
+    const photoNews = photoRequests.map((request) => ({ key: request.id, notice: photoNotice(photoRequestNotice(request)) }));
     const threadNews = threads
       .filter(({ unread, lastMessage }) => unread > 0 && !isFromOwnSide(lastMessage, account))
       .map(({ lastMessage }) => ({ key: lastMessage.id, notice: messageNotice(lastMessage) }));
@@ -141,11 +155,12 @@ export function createPushService(account) {
     const edited = missed(editNews).filter(({ topic }) => !newTopics.has(topic));
     summarised(edited, 'tasks changed', 'Tabs').forEach(raise);
     summarised(missed(threadNews), 'drivers have written', 'Messages').forEach(raise);
+    summarised(missed(photoNews), 'photos asked for', 'MyTasks').forEach(raise);
     // A round that gained or lost stops has just been told of, by its tasks or by a message.
     if (missed([...taskNews, ...editNews, ...threadNews]).length === 0)
       summarised(missed(roundNews), 'rounds changed', 'MyTasks').forEach(raise);
     knownBefore.forEach((key) => known.delete(key));
-    [...taskNews, ...editNews, ...roundNews, ...threadNews].forEach(({ key }) => known.add(key));
+    [...taskNews, ...editNews, ...roundNews, ...photoNews, ...threadNews].forEach(({ key }) => known.add(key));
     listenedBefore = true;
     await save();
   }
@@ -158,6 +173,7 @@ export function createPushService(account) {
         socket.on('task.updated', (task) => remember(newsOfTask(task, account).key)),
         socket.on('task.updated', (task) => remember(newsOfEdits(task, account).key)),
         socket.on('round.updated', (round) => remember(newsOfRound(round, account).key)),
+        socket.on('photo_request.updated', ({ request }) => remember(request?.id)),
         socket.on('message.new', hearMessage),
         // A catch-up that fails is made again at the next connection.
         socket.on('open', () => catchUp().catch(() => {})),

@@ -2,6 +2,7 @@ import { QueryObserver } from '@tanstack/react-query';
 import { apiClient, PASSWORD } from '../../../e2e/support/firm';
 import { openAccount } from '../../sync/account';
 import { ME_KEY } from '../../sync/accounts/cache';
+import { photoRequestsQuery } from '../../sync/proofs/photoRequests';
 import { tasksWithPending } from '../../sync/tasks/overlay';
 import { taskKeys } from '../../sync/tasks/cache';
 
@@ -42,7 +43,8 @@ export class SimulatedPhone {
       queryFn: ({ signal }) => account.tasks.fetchList({}, { signal }),
       meta: { persist: true },
     });
-    account.onClose(this.list.subscribe(() => {}));
+    this.photoRequests = new QueryObserver(queryClient, { ...photoRequestsQuery(account), enabled: account.role === 'driver' });
+    for (const observer of [this.list, this.photoRequests]) account.onClose(observer.subscribe(() => {}));
     this.account = account;
     this.wake();
   }

@@ -28,6 +28,7 @@ import Directions from './Directions';
 import DispatcherActions from './DispatcherActions';
 import DriverActions from './DriverActions';
 import LateRecords from './LateRecords';
+import PaperProofButton from './PaperProofButton';
 import TaskFacts from './TaskFacts';
 import { Steps, Stock } from './TaskLines';
 import TaskShortcuts from './TaskShortcuts';
@@ -86,6 +87,7 @@ function Body({ task, showMap, ...viewer }) {
         <LateRecords task={task} readOnly={pastAttempt} />
         <ProofSection task={task} pastAttempt={pastAttempt} />
         <TaskFacts task={task} {...viewer} />
+        {viewer.dispatching && !viewer.readOnly && <PaperProofButton task={task} />}
         {task.instructions ? (
           <Section title="Instructions">
             <Text selectable>{task.instructions}</Text>

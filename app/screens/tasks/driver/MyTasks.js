@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { inListOrder } from '../../../../domain/rounds/driversDays';
+import PhotosWanted from '../../../components/proofs/PhotosWanted';
 import ProofNotices from '../../../components/proofs/ProofNotices';
 import LateRecordNotices from '../../../components/tasks/LateRecordNotices';
 import { useDaysOf, useOwnStops } from '../../../services/ownStops.service';
@@ -10,6 +11,7 @@ import UnfinishedForms from './UnfinishedForms';
 
 const notices = (
   <>
+    <PhotosWanted />
     <ProofNotices />
     <LateRecordNotices />
     <UnfinishedForms />

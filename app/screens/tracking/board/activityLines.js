@@ -31,7 +31,8 @@ export function foldEvents(events) {
   const rounds = new Map();
   let burst = null;
   for (const event of withoutRepeats(events)) {
-    const { roundId } = event;
+    // The office's entry is out of the ordinary, so its round does not hide it.
+    const roundId = event.fromPaper ? undefined : event.roundId;
     let group = roundId ? rounds.get(roundId) : burst && isSameBurst(burst.events.at(-1), event) && burst;
     if (!group) {
       group = { roundId, events: [] };
