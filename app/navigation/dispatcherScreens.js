@@ -18,7 +18,7 @@ const tabs = [
   { name: 'BoardMap', component: BoardMap, title: 'Map', icon: 'map' },
 ];
 
-const sections = [{ name: 'Proofs', component: Proofs, title: 'Proofs', icon: 'images-outline' },];
+const sections = [{ name: 'Proofs', component: Proofs, title: 'Proofs', icon: 'images-outline' }];
 const ADMIN = { name: 'Admin', component: Admin, title: 'Admin', icon: 'shield-checkmark-outline' };
 
 const pushed = [

@@ -40,7 +40,9 @@ function useChecks(send) {
     setUnsent((all) => ({ ...all, [id]: { checkedAt: checked ? serverNowIso() : null, checkedByName } }));
     const sending = Promise.resolve(lastSent.get(id))
       .then(() => send(id, checked))
-      .catch(({ message }) => showToast(message, { tone: 'danger', title: `Check not saved: ${customerName}` }));
+      .catch(({ message }) =>
+        showToast(message, { tone: 'danger', title: `Check not saved: ${customerName}` }),
+      );
     lastSent.set(id, sending);
     await sending;
     if (lastSent.get(id) === sending) setUnsent(({ [id]: _, ...others }) => others);
@@ -58,7 +60,10 @@ export function useOutcomes(filters) {
   const query = useInfiniteQuery({
     queryKey: [...KEY, filters],
     queryFn: ({ pageParam, signal }) =>
-      api.get('/outcomes', { params: { ...taskQueryParams(filters), limit: PAGE, cursor: pageParam }, signal }),
+      api.get('/outcomes', {
+        params: { ...taskQueryParams(filters), limit: PAGE, cursor: pageParam },
+        signal,
+      }),
     initialPageParam: null,
     getNextPageParam: (page) => page.next,
     select: itemsOf,
@@ -87,10 +92,17 @@ export function useOutcomes(filters) {
   });
 
   const outcomes = useMemo(
-    () => query.data?.map((each) => (unsent[each.id] ? { ...each, ...unsent[each.id] } : each)).filter(outcomeMatcher(filters)) ?? [],
+    () =>
+      query.data
+        ?.map((each) => (unsent[each.id] ? { ...each, ...unsent[each.id] } : each))
+        .filter(outcomeMatcher(filters)) ?? [],
     [query.data, unsent, filters],
   );
-  const newestOf = (outcome) => ({ ...outcome, ...(find(outcome.id) ?? heard.get(outcome.id)), ...unsent[outcome.id] });
+  const newestOf = (outcome) => ({
+    ...outcome,
+    ...(find(outcome.id) ?? heard.get(outcome.id)),
+    ...unsent[outcome.id],
+  });
   return { query, outcomes, newestOf, setChecked };
 }
 

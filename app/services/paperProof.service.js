@@ -33,14 +33,22 @@ export function usePaperPhotos() {
       return true;
     },
   });
-  useEffect(() => () => void discardFiles(account, draft.getState().photos.map(({ file }) => file)), [account, draft]);
+  useEffect(
+    () => () =>
+      void discardFiles(
+        account,
+        draft.getState().photos.map(({ file }) => file),
+      ),
+    [account, draft],
+  );
 
   const picking = useMutation({
     async mutationFn() {
       const stored = await pickImage()
         .then((uri) => uri && storePhoto(uri))
         .catch(() => Promise.reject(new Error(NOT_A_PHOTO)));
-      if (stored) draft.setState(({ photos }) => ({ photos: [...photos, { id: newId(), file: stored.file }] }));
+      if (stored)
+        draft.setState(({ photos }) => ({ photos: [...photos, { id: newId(), file: stored.file }] }));
       editor.resume();
     },
   });
@@ -58,7 +66,9 @@ export function useEnterPaperProof(taskId, files, onSuccess) {
   const api = useRepeatableApi();
   return useMutation({
     mutationFn: async (body) =>
-      sendWithFiles(account, await files(), (photoKeys) => api.post(`/tasks/${taskId}/paper-proof`, { ...body, photoKeys })),
+      sendWithFiles(account, await files(), (photoKeys) =>
+        api.post(`/tasks/${taskId}/paper-proof`, { ...body, photoKeys }),
+      ),
     onSuccess,
     onSettled: () => void account.live.refetch(taskKeys.one(taskId)),
   });

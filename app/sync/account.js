@@ -57,7 +57,8 @@ export async function openAccount({ serverUrl, token, onUnauthenticated }) {
     ...proofActions,
     ...messageActions,
   });
-  for (const follow of [followAccounts, followTasks, followRounds, followMessages, followPhotoRequests]) follow(account);
+  for (const follow of [followAccounts, followTasks, followRounds, followMessages, followPhotoRequests])
+    follow(account);
   account.socket.on('open', account.queue.flush);
   account.onClose(forgetFetched);
   return account;

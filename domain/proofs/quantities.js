@@ -68,6 +68,8 @@ export function quantityErrors(stock, quantities) {
   const unexplained = quantityDifferences(deliveredLines(stock, Object.values(quantities)))
     .filter(({ reason }) => !reason)
     .map(({ stockLineId }) => [stockLineId, 'Say why the quantity differs']);
-  const unreadable = stock.map(({ id }) => [id, typingError(quantities[id] ?? {})]).filter(([, error]) => error);
+  const unreadable = stock
+    .map(({ id }) => [id, typingError(quantities[id] ?? {})])
+    .filter(([, error]) => error);
   return Object.fromEntries([...unexplained, ...unreadable]);
 }

@@ -25,6 +25,11 @@ function Strip({ photos, index, onIndex }) {
             label={`Thumbnail ${each + 1}`}
             style={[styles.thumb, each === index && styles.chosen]}
           />
+          {caption && (
+            <Text variant="caption" color={colors.text} numberOfLines={1} style={styles.name}>
+              {caption}
+            </Text>
+          )}
         </Touchable>
       ))}
     </ScrollView>

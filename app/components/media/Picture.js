@@ -43,7 +43,8 @@ export default function Picture({
       ) : unavailable ? (
         <Icon name="cloud-offline-outline" color={colors.label} label={`${label} could not be loaded`} />
       ) : (
-        <ActivityIndicator aria-hidden color={colors.label} />
+        // A wall of spinners would slow the thumbnails that they wait for.
+        !compact && <ActivityIndicator aria-hidden color={colors.label} />
       )}
     </View>
   );

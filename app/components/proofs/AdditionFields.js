@@ -4,7 +4,11 @@ import Notice from '../ui/Notice';
 import PhotoRoll from './PhotoRoll';
 
 /** `addition` is from useAddition. */
-export default function AdditionFields({ addition: { draft, editor, roll, problem }, startInCamera, noteHint }) {
+export default function AdditionFields({
+  addition: { draft, editor, roll, problem },
+  startInCamera,
+  noteHint,
+}) {
   return (
     <>
       <Notice tone="danger" message={problem} />

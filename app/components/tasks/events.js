@@ -47,7 +47,8 @@ export const eventColor = (event) => lookOf(event).color;
 
 /** It happened while the phone was offline, and reached the server later. */
 export const arrivedLate = ({ type, at, receivedAt, fromPaper }) =>
-  !fromPaper && Date.parse(receivedAt) - Date.parse(at) > (type === 'arrived' ? ARRIVAL_LATE_AFTER_MS : LATE_AFTER_MS);
+  !fromPaper &&
+  Date.parse(receivedAt) - Date.parse(at) > (type === 'arrived' ? ARRIVAL_LATE_AFTER_MS : LATE_AFTER_MS);
 
 // An arrival may also have waited for Start, or for the proof.
 export const describeLateness = ({ type, receivedAt }) =>

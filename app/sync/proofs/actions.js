@@ -60,7 +60,11 @@ async function sendAddition({ id, payload }, account) {
   await releaseDraft(account, draftId);
   function post([photoKey]) {
     if (file && !photoKey) throw fileLost('Its photo cannot be read. Take it again.');
-    return account.api.post(`/pods/${podId}/additions`, { note, photoKey, requestId, at }, { idempotencyKey: id });
+    return account.api.post(
+      `/pods/${podId}/additions`,
+      { note, photoKey, requestId, at },
+      { idempotencyKey: id },
+    );
   }
   const pod = await sendWithFiles(account, filesOfAddition(payload), post, uploadIfUsable);
   receivePod(account, pod);
@@ -90,4 +94,8 @@ export const proofActions = {
 
 /** `addition` is a form's `subject` and what its draft holds. With a `requestId` it answers the office. */
 export const queueAddition = ({ queue }, { photos, ...addition }) =>
-  queue.add(addition.requestId ? 'photoAnswer' : 'proofAddition', { ...addition, file: photos[0]?.file, at: serverNowIso() });
+  queue.add(addition.requestId ? 'photoAnswer' : 'proofAddition', {
+    ...addition,
+    file: photos[0]?.file,
+    at: serverNowIso(),
+  });

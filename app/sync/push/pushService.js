@@ -131,7 +131,8 @@ export function createPushService(account) {
     await restored;
     const knownBefore = [...known];
     const params = isDispatcher(account) ? { needsAction: true } : { status: OPEN_STATUSES.join() };
-    const forDrivers = (query) => (isDispatcher(account) ? [] : queryClient.fetchQuery({ ...query(account), staleTime: 0 }));
+    const forDrivers = (query) =>
+      isDispatcher(account) ? [] : queryClient.fetchQuery({ ...query(account), staleTime: 0 });
     const [tasks, threads, rounds, photoRequests] = await Promise.all([
       api.getAll('/tasks', { params }),
       queryClient.fetchQuery({ ...threadsQuery(account), staleTime: 0 }),
@@ -141,7 +142,10 @@ export function createPushService(account) {
     const taskNews = tasks.map((task) => newsOfTask(task, account)).filter(Boolean);
     const editNews = tasks.map((task) => newsOfEdits(task, account)).filter(Boolean);
     const roundNews = rounds.map((round) => newsOfRound(round, account)).filter(Boolean);
-    const photoNews = photoRequests.map((request) => ({ key: request.id, notice: photoNotice(photoRequestNotice(request)) }));
+    const photoNews = photoRequests.map((request) => ({
+      key: request.id,
+      notice: photoNotice(photoRequestNotice(request)),
+    }));
     const threadNews = threads
       .filter(({ unread, lastMessage }) => unread > 0 && !isFromOwnSide(lastMessage, account))
       .map(({ lastMessage }) => ({ key: lastMessage.id, notice: messageNotice(lastMessage) }));
@@ -160,7 +164,9 @@ export function createPushService(account) {
     if (missed([...taskNews, ...editNews, ...threadNews]).length === 0)
       summarised(missed(roundNews), 'rounds changed', 'MyTasks').forEach(raise);
     knownBefore.forEach((key) => known.delete(key));
-    [...taskNews, ...editNews, ...roundNews, ...photoNews, ...threadNews].forEach(({ key }) => known.add(key));
+    [...taskNews, ...editNews, ...roundNews, ...photoNews, ...threadNews].forEach(({ key }) =>
+      known.add(key),
+    );
     listenedBefore = true;
     await save();
   }

@@ -24,7 +24,8 @@ async function answer({ account, photoRequests }, { shot }) {
   const form = formEditor(account, subject);
   await form.photos.add(disk.writeToCache(shot, 'jpg').uri);
   await form.photos.settled();
-  if (!account.closed) await form.submit((kept) => queueAddition(account, { ...subject, ...kept, requestId, note: newId() }));
+  if (!account.closed)
+    await form.submit((kept) => queueAddition(account, { ...subject, ...kept, requestId, note: newId() }));
 }
 
 export async function photoRequestMove(phones, world) {
@@ -41,5 +42,12 @@ export async function timesAnswered({ podId, requestId, note }, admin) {
 export async function expectRequestsShown({ person, photoRequests }, admin) {
   const { items } = await admin.get(`/pods?driverId=${person.id}`);
   const open = items.flatMap(({ photoRequest }) => photoRequest?.id ?? []).sort();
-  await eventually(() => expect(photoRequests.getCurrentResult().data.map(({ id }) => id).sort()).toEqual(open));
+  await eventually(() =>
+    expect(
+      photoRequests
+        .getCurrentResult()
+        .data.map(({ id }) => id)
+        .sort(),
+    ).toEqual(open),
+  );
 }

@@ -43,7 +43,10 @@ export class SimulatedPhone {
       queryFn: ({ signal }) => account.tasks.fetchList({}, { signal }),
       meta: { persist: true },
     });
-    this.photoRequests = new QueryObserver(queryClient, { ...photoRequestsQuery(account), enabled: account.role === 'driver' });
+    this.photoRequests = new QueryObserver(queryClient, {
+      ...photoRequestsQuery(account),
+      enabled: account.role === 'driver',
+    });
     for (const observer of [this.list, this.photoRequests]) account.onClose(observer.subscribe(() => {}));
     this.account = account;
     this.wake();

@@ -11,7 +11,11 @@ import PaperForm, { TITLE } from './PaperForm';
 function obstacleOf(task) {
   if (!task) return { icon: 'search-outline', title: 'Task not found', hint: 'Check the link.' };
   if (task.status === 'completed')
-    return { icon: 'checkmark-circle-outline', title: 'This task is completed', hint: 'Its proof is on the task.' };
+    return {
+      icon: 'checkmark-circle-outline',
+      title: 'This task is completed',
+      hint: 'Its proof is on the task.',
+    };
   return {
     icon: 'alert-circle-outline',
     title: 'Its driver reported it as not done',

@@ -20,17 +20,28 @@ function DaysSheet({ range, today, onChoose, onClose }) {
     value: typed[name] && parseISO(typed[name]),
     onChange: (date) => setTyped({ ...typed, [name]: date && dayOf(date) }),
   });
-  const show = <Button title="Show these days" disabled={!whole || backwards} onPress={() => onChoose(typed)} />;
+  const show = (
+    <Button title="Show these days" disabled={!whole || backwards} onPress={() => onChoose(typed)} />
+  );
   return (
     <Sheet title="Choose days" onClose={onClose} footer={show}>
       <ChipRow label="Usual days">
         {Object.entries(usualRanges(today)).map(([label, usual]) => (
-          <Chip key={label} label={label} selected={isSameRange(usual, typed)} onPress={() => onChoose(usual)} />
+          <Chip
+            key={label}
+            label={label}
+            selected={isSameRange(usual, typed)}
+            onPress={() => onChoose(usual)}
+          />
         ))}
       </ChipRow>
       <FieldPair least={160}>
         <DateTimeField label="First day" {...end('first')} />
-        <DateTimeField label="Last day" error={backwards && 'It comes before the first day.'} {...end('last')} />
+        <DateTimeField
+          label="Last day"
+          error={backwards && 'It comes before the first day.'}
+          {...end('last')}
+        />
       </FieldPair>
     </Sheet>
   );

@@ -17,9 +17,23 @@ import WallFilters from './WallFilters';
 function Nothing({ filtering: { chosen, clear } }) {
   const action = { title: 'Show all of these days', onPress: clear };
   if (chosen.search || chosen.driverId || chosen.flag)
-    return <EmptyState icon="search-outline" title="No proofs match" hint="Try more days, other words or fewer filters." action={action} />;
+    return (
+      <EmptyState
+        icon="search-outline"
+        title="No proofs match"
+        hint="Try more days, other words or fewer filters."
+        action={action}
+      />
+    );
   if (chosen.unchecked)
-    return <EmptyState icon="checkmark-done-outline" title="Nothing left to check" hint="New proofs appear here as they arrive." action={action} />;
+    return (
+      <EmptyState
+        icon="checkmark-done-outline"
+        title="Nothing left to check"
+        hint="New proofs appear here as they arrive."
+        action={action}
+      />
+    );
   return (
     <EmptyState
       icon="images-outline"
@@ -38,7 +52,8 @@ export default function Proofs() {
   const [opened, setOpened] = useState(null);
   const [lastSeenId, setLastSeenId] = useState(null);
   const [ticked, setTicked] = useState(() => new Set());
-  const onTick = (ids, on) => setTicked(new Set(on ? [...ticked, ...ids] : [...ticked].filter((id) => !ids.includes(id))));
+  const onTick = (ids, on) =>
+    setTicked(new Set(on ? [...ticked, ...ids] : [...ticked].filter((id) => !ids.includes(id))));
   const ticking = useTicking(outcomes, { ticked, onTick }, wide);
   const loadMore = () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false });
   if (opened && !focused) setOpened(null);
@@ -62,7 +77,11 @@ export default function Proofs() {
           onTick={ticking.toggle}
           onEndReached={loadMore}
           onRefresh={wide ? undefined : query.refetch}
-          header={query.error && <Notice tone="warning" title="This wall may be out of date" message={query.error.message} />}
+          header={
+            query.error && (
+              <Notice tone="warning" title="This wall may be out of date" message={query.error.message} />
+            )
+          }
           footer={query.isFetchingNextPage && <Loading />}
           empty={query.isPlaceholderData ? <Loading /> : <Nothing filtering={filtering} />}
         />
@@ -75,7 +94,13 @@ export default function Proofs() {
         onOpen={setOpened}
       />
       {opened && (
-        <OutcomeViewer {...{ opened, outcomes, newestOf }} more={query.hasNextPage} onNearEnd={loadMore} onCheck={setChecked} onClose={close} />
+        <OutcomeViewer
+          {...{ opened, outcomes, newestOf }}
+          more={query.hasNextPage}
+          onNearEnd={loadMore}
+          onCheck={setChecked}
+          onClose={close}
+        />
       )}
     </Screen>
   );

@@ -60,6 +60,7 @@ export default function Wall({ outcomes, filters, currentId, ticked, onOpen, onT
       role="group"
       aria-label="Proofs"
       data={rows}
+      drawDistance={least / 2}
       keyExtractor={keyOf}
       renderItem={renderRow}
       {...list}

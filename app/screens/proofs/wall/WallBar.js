@@ -23,7 +23,13 @@ export default function WallBar({ outcomes, more, filters, ticked, tickAll, onUn
   return (
     <>
       {(some || outcomes.length > 0) && (
-        <Pinned as={Row} wrap role="toolbar" aria-label="These proofs" style={[styles.bar, some && styles.ticking]}>
+        <Pinned
+          as={Row}
+          wrap
+          role="toolbar"
+          aria-label="These proofs"
+          style={[styles.bar, some && styles.ticking]}
+        >
           <Row gap={0} style={styles.tally}>
             {!more && tickAll}
             <Text variant="strong" role="status" style={styles.words}>
@@ -52,7 +58,12 @@ export default function WallBar({ outcomes, more, filters, ticked, tickAll, onUn
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: space.gutter, paddingVertical: space.sm, borderTopWidth: 1, borderTopColor: colors.border },
+  bar: {
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   ticking: { borderTopColor: colors.accentRule, backgroundColor: colors.panel },
   tally: { flexGrow: 100, flexShrink: 1 },
   words: { flexShrink: 1 },

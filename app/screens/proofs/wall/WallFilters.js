@@ -34,11 +34,20 @@ export default function WallFilters({ filtering: { chosen, choose, days } }) {
     .filter(({ role }) => role === 'driver')
     .map(({ id, displayName }) => ({ value: id, label: displayName }))
     .sort((a, b) => a.label.localeCompare(b.label));
-  const input = (name) => ({ dense: wide, value: chosen[name], onChange: (value) => choose({ [name]: value }) });
+  const input = (name) => ({
+    dense: wide,
+    value: chosen[name],
+    onChange: (value) => choose({ [name]: value }),
+  });
   const select = (name) => ({ ...input(name), hideLabel: wide, style: wide && styles.select });
 
   const search = (
-    <SearchField label="Search proofs" placeholder="Customer, address, reference" style={styles.search} {...input('search')} />
+    <SearchField
+      label="Search proofs"
+      placeholder="Customer, address, reference"
+      style={styles.search}
+      {...input('search')}
+    />
   );
   const others = (
     <>
@@ -71,7 +80,12 @@ export default function WallFilters({ filtering: { chosen, choose, days } }) {
         />
       </Row>
       <DaysSwitcher {...days} style={styles.days} />
-      <Sheet visible={inSheet} title="Filter" onClose={close} footer={<Button title="Show proofs" onPress={close} />}>
+      <Sheet
+        visible={inSheet}
+        title="Filter"
+        onClose={close}
+        footer={<Button title="Show proofs" onPress={close} />}
+      >
         {others}
       </Sheet>
     </Pinned>

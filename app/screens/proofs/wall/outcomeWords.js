@@ -7,7 +7,11 @@ import { countWords, momentWords } from '../../../components/ui/words';
 export function marksOf(outcome) {
   const { state, reason, flags, photoAskedAt, lastAddedAt } = outcome;
   return [
-    isFailure(outcome) && { tone: 'danger', icon: 'alert-circle-outline', text: `Failed: ${FAIL_REASONS[reason]}` },
+    isFailure(outcome) && {
+      tone: 'danger',
+      icon: 'alert-circle-outline',
+      text: `Failed: ${FAIL_REASONS[reason]}`,
+    },
     state === 'review' && { tone: 'warning', icon: 'hourglass-outline', text: RESULT_LABELS.review },
     state === 'set_aside' && { icon: 'archive-outline', text: RESULT_LABELS.set_aside },
     photoAskedAt && { tone: 'info', icon: 'camera-outline', text: 'Photo asked for' },

@@ -13,7 +13,8 @@ export default function useKeys(handlers, { layers = 0 } = {}) {
     const isLetter = event.key?.length === 1;
     const handler = handlers[isLetter ? event.key.toLowerCase() : event.key];
     if (!handler || event.ctrlKey || event.metaKey || event.altKey || (isLetter && event.repeat)) return;
-    if (openLayers.getState().closers.length !== layers || event.target.closest('input, textarea, select')) return;
+    if (openLayers.getState().closers.length !== layers || event.target.closest('input, textarea, select'))
+      return;
     event.preventDefault();
     handler();
   });
