@@ -4,6 +4,7 @@ import Admin from '../screens/accounts/admin/Admin';
 import FormEditor from '../screens/forms/FormEditor';
 import PaperProof from '../screens/proofs/paper/PaperProof';
 import Proofs from '../screens/proofs/wall/Proofs';
+import Import from '../screens/imports/Import';
 import Round from '../screens/rounds/builder/Round';
 import TaskEditor from '../screens/tasks/editor/TaskEditor';
 import Activity from '../screens/tracking/board/Activity';
@@ -24,6 +25,7 @@ const ADMIN = { name: 'Admin', component: Admin, title: 'Admin', icon: 'shield-c
 const pushed = [
   ['TaskEditor', TaskEditor, 'Task editor'],
   ['PaperProof', PaperProof, 'Complete from paper'],
+  ['Import', Import, 'Import orders'],
   ['Round', Round, 'Round'],
   ['Trail', Trail, 'Trail'],
   ['Activity', Activity, 'Activity'],

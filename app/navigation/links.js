@@ -16,6 +16,7 @@ const config = {
     Home: { screens: { Tabs: { screens: TAB_PATHS }, ...DRAWER_PATHS } },
     TaskDetail: { path: 'tasks/:taskId', parse: { attempt: Number } },
     TaskEditor: 'editor/:taskId?',
+    Import: 'import/:importId?',
     FormEditor: 'form-builder/:formId?',
     ProofCapture: 'tasks/:taskId/capture',
     SettingsForTask: 'tasks/:returnToTask/settings',

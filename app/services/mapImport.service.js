@@ -2,7 +2,7 @@ import { MutationObserver, useQuery } from '@tanstack/react-query';
 import { MAP_PART_BYTES } from '../../domain/places/mapFile.js';
 import { pickFile } from '../device/files/pickFile';
 import { newId } from '../device/storage/ids';
-import { useMapUpload } from '../stores/mapUpload';
+import { useMapUpload } from '../stores/uploads';
 import { useAccount } from '../stores/session';
 import { directoryKey } from '../sync/accounts/cache';
 

@@ -34,3 +34,5 @@ export function showToast(message, options = {}) {
     toasts: [...toasts.filter((other) => other.key !== key), toast].slice(-MOST_SHOWN),
   }));
 }
+
+export const toastError = ({ message }) => showToast(message, { tone: 'danger' });

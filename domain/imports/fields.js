@@ -61,4 +61,5 @@ export const PIN_FIELDS = ['lat', 'lng', 'coordinates'];
 export const PLACE_FIELDS = ['address', ...PIN_FIELDS];
 export const TIME_FIELDS = ['date', 'windowStart', 'windowEnd', 'window'];
 
+export const givesPlace = (field) => PLACE_FIELDS.includes(field) || field === 'billingAddress';
 export const isAboutPlace = ({ field }) => PLACE_FIELDS.includes(field);

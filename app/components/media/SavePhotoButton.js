@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { HAND_OVER, useDownloads } from '../../services/downloads.service';
-import { showToast } from '../../stores/toasts';
+import { toastError } from '../../stores/toasts';
 import IconButton from '../ui/IconButton';
 
 /** Hands over a picture on the server. `fileName` has no extension. */
@@ -8,7 +8,7 @@ export default function SavePhotoButton({ mediaKey, fileName, ...button }) {
   const downloads = useDownloads();
   const saving = useMutation({
     mutationFn: () => downloads.photo(mediaKey, fileName),
-    onError: ({ message }) => showToast(message, { tone: 'danger' }),
+    onError: toastError,
   });
   return (
     <IconButton

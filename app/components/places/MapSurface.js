@@ -51,7 +51,18 @@ function useFrame(scene, view, size) {
   return frame;
 }
 
-function PhoneMap({ scene, label, embedded, onReady, onResize, onViewChange, onPan, onPress, onMovePin }) {
+function PhoneMap({
+  scene,
+  label,
+  embedded,
+  onReady,
+  onResize,
+  onViewChange,
+  onPan,
+  onPress,
+  draggablePin,
+  onMovePin,
+}) {
   const map = useRef(null);
   const latest = useRef({});
   const [size, setSize] = useState(null);
@@ -131,7 +142,7 @@ function PhoneMap({ scene, label, embedded, onReady, onResize, onViewChange, onP
             item={item}
             onGoogle={hasGoogleKey()}
             onPress={press}
-            onMove={onMovePin}
+            onMove={item.id === draggablePin?.id ? onMovePin : undefined}
           />
         ))}
       </MapView>
@@ -139,7 +150,7 @@ function PhoneMap({ scene, label, embedded, onReady, onResize, onViewChange, onP
   );
 }
 
-/** Draws a scene. `onPress(item | null, place)`; with `onMovePin(place)` the pins can be dragged. */
+/** Draws a scene. `onPress(item | null, place)`; with `onMovePin(place)` the `draggablePin` can be dragged. */
 export default function MapSurface(props) {
   if (canShowMap()) return <PhoneMap {...props} />;
   return (

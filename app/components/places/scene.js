@@ -72,8 +72,8 @@ export function createScene() {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    setPins(pins) {
-      layers.pin.set(pins, { onlyMoved: false });
+    setPins(pins, { onlyMoved } = {}) {
+      layers.pin.set(pins, { onlyMoved });
       changed();
     },
     setDrivers(drivers, now) {

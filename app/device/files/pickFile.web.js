@@ -1,4 +1,4 @@
-const describe = (file) => ({
+export const describeFile = (file) => ({
   name: file.name,
   size: file.size,
   read: (offset, length) => file.slice(offset, offset + length).arrayBuffer(),
@@ -9,7 +9,7 @@ export const pickFile = () =>
     const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
     input.onchange = input.oncancel = () => {
       input.remove();
-      resolve(input.files[0] ? describe(input.files[0]) : null);
+      resolve(input.files[0] ? describeFile(input.files[0]) : null);
     };
     // Safari tells only an input that is in the page.
     document.body.appendChild(input).click();

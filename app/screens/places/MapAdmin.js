@@ -8,7 +8,7 @@ import SettingsRow from '../../components/ui/SettingsRow';
 import Text from '../../components/ui/Text';
 import { space } from '../../constants/theme';
 import { chooseMap, useMapStatus } from '../../services/mapImport.service';
-import { useMapUpload } from '../../stores/mapUpload';
+import { useMapUpload } from '../../stores/uploads';
 import { useAccount } from '../../stores/session';
 import MapContents from './MapContents';
 

@@ -1,7 +1,7 @@
 // Where the orders are in a file. A sheet is `{name, hidden?, lines}`, and a line `{line, cells, hidden?}`.
 import { fieldRefusal } from '../../errors.js';
 import { gistOf, isFilled, textOf } from '../cells/text.js';
-import { PLACE_FIELDS, PROBLEM_HEADER } from '../fields.js';
+import { givesPlace, PROBLEM_HEADER } from '../fields.js';
 import { guessFields, hasDigit, isValue, mostly } from './contents.js';
 import { readHeader } from './headers.js';
 import { recogniseFields } from './recognise.js';
@@ -96,8 +96,7 @@ function layoutOf(sheet, { headerLine, fields }, recall) {
   };
 }
 
-export const hasPlaces = ({ columns }) =>
-  columns.some(({ field }) => PLACE_FIELDS.includes(field) || field === 'billingAddress');
+export const hasPlaces = ({ columns }) => columns.some(({ field }) => givesPlace(field));
 
 /**
  * The layout that `settings` choose, or else the likeliest, with the names of its `rivals` if other sheets are as

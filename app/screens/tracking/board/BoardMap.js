@@ -13,6 +13,7 @@ import useWindowHeight from '../../../components/ui/useWindowHeight';
 import { colors, radii, space } from '../../../constants/theme';
 import { goTo } from '../../../services/navigation.service';
 import { closeSelection, hideActivity, setDay, toggleCounter, useBoard } from '../../../stores/board';
+import DropTarget from '../../imports/DropTarget';
 import DayTimeline from '../../rounds/builder/DayTimeline';
 import LiveLines from '../../tasks/detail/LiveLines';
 import ActivityFeed from './ActivityFeed';
@@ -142,6 +143,7 @@ export default function BoardMap() {
       <LiveMap board={board} style={coversMap && styles.covered} />
       <View style={[styles.panel, open && (low || !task) && styles.fill]}>{panel()}</View>
       <BulkBar board={board} />
+      <DropTarget />
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import useRoom from '../../../components/ui/useRoom';
 import { colors, space } from '../../../constants/theme';
 import { goTo } from '../../../services/navigation.service';
 import { clearTicks } from '../../../stores/board';
+import DropTarget from '../../imports/DropTarget';
 import ActivityShortcut from '../exceptions/ActivityShortcut';
 import BoardMenu from './BoardMenu';
 import BoardSearch from './BoardSearch';
@@ -64,7 +65,12 @@ function TasksTab() {
 }
 
 export default function BoardTasks() {
-  return useIsWide() ? <WideBoard /> : <TasksTab />;
+  return (
+    <>
+      {useIsWide() ? <WideBoard /> : <TasksTab />}
+      <DropTarget />
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

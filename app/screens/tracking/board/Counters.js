@@ -37,10 +37,11 @@ function Counter({ counter: { key, label, look, urgent }, count, chosen, dense }
 }
 
 /** How many tasks stand where. Pressing a counter shows only those; pressing it again shows all. */
-export default function Counters({ board: { counted, list }, dense, style }) {
+export default function Counters({ board: { counted, imports, list }, dense, style }) {
   const chosen = useBoard((board) => board.counter);
   // "Needs action 0" must never be read from half a list.
   const whole = list.data && !list.isPlaceholderData;
+  const countOf = ({ key }) => counted[key].length + (key === 'action' ? imports.length : 0);
   return (
     <ScrollView
       horizontal
@@ -55,7 +56,7 @@ export default function Counters({ board: { counted, list }, dense, style }) {
         <Counter
           key={counter.key}
           counter={counter}
-          count={whole ? counted[counter.key].length : null}
+          count={whole ? countOf(counter) : null}
           chosen={counter.key === chosen}
           dense={dense}
         />

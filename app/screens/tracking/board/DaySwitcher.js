@@ -1,7 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import Sheet from '../../../components/overlays/Sheet';
 import { formatDay } from '../../../components/tasks/formatting';
 import Button from '../../../components/ui/Button';
 import CountBadge from '../../../components/ui/CountBadge';
@@ -12,18 +11,8 @@ import { colors } from '../../../constants/theme';
 import { useTaskList } from '../../../services/tasks.service';
 import { setDay } from '../../../stores/board';
 import { useFilters } from '../../../stores/filters';
-import DayChoice from './DayChoice';
+import DaySheet from './DaySheet';
 import useBoardDay, { boundsOf, dayAfter } from './useBoardDay';
-
-function DaySheet({ day, onChoose, onClose }) {
-  const [typed, setTyped] = useState(day);
-  const show = <Button title="Show this day" disabled={!typed} onPress={() => onChoose(typed)} />;
-  return (
-    <Sheet title="Choose a day" onClose={onClose} footer={show}>
-      <DayChoice value={typed} onChange={setTyped} onPickNear={onChoose} />
-    </Sheet>
-  );
-}
 
 function useDraftCount(day) {
   const { data, isPlaceholderData } = useTaskList({ ...boundsOf(day), status: ['draft'] });

@@ -58,6 +58,12 @@ export default function NextSteps({ drivers }) {
           hint="Assign it, or offer it to a group."
           onPress={newTask}
         />
+        <SettingsRow
+          icon="cloud-upload-outline"
+          label="Import orders"
+          hint="From a CSV or Excel file."
+          onPress={() => goTo('Import')}
+        />
       </SettingsGroup>
     </View>
   );

@@ -10,6 +10,7 @@ import useHandler from '../../../components/ui/useHandler';
 import { space } from '../../../constants/theme';
 import { selectTask, setDay, setTicked, useBoard } from '../../../stores/board';
 import { clearFilters } from '../../../stores/filters';
+import UnfinishedImports from '../../imports/UnfinishedImports';
 import DriverGroupHead from './DriverGroupHead';
 import NextSteps from './NextSteps';
 import TaskRow from './TaskRow';
@@ -56,6 +57,10 @@ export default function TaskList({ board, onOpen, header, ticking, brief }) {
   const groupBy = useBoard((state) => state.groupBy);
   const searching = useBoard((state) => state.search !== '');
   const ticked = useBoard((state) => state.ticked);
+  const counter = useBoard((state) => state.counter);
+  const imports = board.imports.length > 0 && (counter === 'action' || !board.narrowed) && (
+    <UnfinishedImports files={board.imports} />
+  );
   const { tasks: elsewhere, note } = useOtherDays(allTasks);
   const groups = useMemo(
     () => taskGroupsOf(groupBy, { tasks, tasksByDriver, stopOf, allDrivers, names }, elsewhere),
@@ -88,7 +93,15 @@ export default function TaskList({ board, onOpen, header, ticking, brief }) {
           steady
           label="Tasks"
           rowTestID="task-card"
-          {...{ groups, card, factsOf, header }}
+          {...{ groups, card, factsOf }}
+          header={
+            (header || imports) && (
+              <>
+                {header}
+                {imports}
+              </>
+            )
+          }
           columns={TASK_COLUMNS[groupBy]}
           renderGroup={(group) => group.driverId && <DriverGroupHead {...{ group, board, brief }} />}
           filterKey={JSON.stringify([board.filterKey, groupBy, elsewhere.length])}
@@ -101,7 +114,7 @@ export default function TaskList({ board, onOpen, header, ticking, brief }) {
           onTick={setTicked}
           canTick={(task) => allows(task, 'sendOut') && !elsewhere.includes(task)}
           nameOf={(task) => task.title}
-          empty={<NoTasks board={board} note={note} />}
+          empty={imports && counter ? null : <NoTasks board={board} note={note} />}
           footer={note && groups.length > 0 && <Text variant="caption">{note}</Text>}
         />
       </QueryState>

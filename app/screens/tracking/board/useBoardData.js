@@ -7,6 +7,7 @@ import { punctuality } from '../../../../domain/tracking/punctuality.js';
 import { silenceReason } from '../../../../domain/tracking/freshness.js';
 import { middleOf } from '../../../components/places/geometry';
 import { useGroups, useUsers, useVehicles } from '../../../services/directory.service';
+import { useUnfinishedImports } from '../../../services/imports.service';
 import { usePositionFeed } from '../../../services/positions.service';
 import { useBoard } from '../../../stores/board';
 import { filtersToQuery, useFilters } from '../../../stores/filters';
@@ -69,6 +70,7 @@ export default function useBoardData() {
   const users = useUsers();
   const vehicles = useVehicles().data ?? NONE;
   const groups = useGroups().data ?? NONE;
+  const imports = useUnfinishedImports().data ?? NONE;
   const people = users.data ?? NONE;
   const allTasks = list.data ?? NONE;
 
@@ -124,6 +126,7 @@ export default function useBoardData() {
     stopOf,
     ticked,
     counted,
+    imports,
     silentIds,
     names,
     selectedDriver,

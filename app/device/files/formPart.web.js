@@ -1,0 +1,1 @@
+export const withFormPart = (bytes, name, send) => send(new File([bytes], name));
