@@ -36,6 +36,7 @@ import apiKeyRoutes from './integrations/keys/routes.js';
 import webhookRoutes from './integrations/webhooks/routes.js';
 import { createJobs } from './jobs/runner.js';
 import { createLinks } from './links/links.js';
+import linkRoutes from './links/routes.js';
 import mediaRoutes from './media/routes.js';
 import messageRoutes from './messages/routes.js';
 import geocodeRoutes from './places/addresses/routes.js';
@@ -85,6 +86,7 @@ const FEATURES = [
   reportRoutes,
   apiKeyRoutes,
   webhookRoutes,
+  linkRoutes,
   browserApp,
 ];
 

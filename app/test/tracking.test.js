@@ -5,7 +5,7 @@ import { power } from 'expo-battery';
 import { receiver } from 'expo-location';
 import { tray } from 'expo-notifications';
 import { keychain } from 'expo-secure-store';
-import { AppState, Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform, Share } from 'react-native';
 import { DEPOT, north } from '../../e2e/support/firm';
 import App from '../App';
 import { signOut } from '../services/auth.service';
@@ -117,14 +117,32 @@ async function pocket() {
 }
 
 describe('with the app open', () => {
+  test('a driver sends the customer’s link, and can stop sharing on hearing that it shows the van', async () => {
+    const { firm, driver, task, row } = await scene();
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+    await launchApp(driver, 'TaskDetail', { taskId: task.id });
+    await press('Share link');
+    await press('Send with an app');
+    const { url } = await driver.post(`/tasks/${task.id}/link`);
+    expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(url) });
+    await press('Close');
+
+    await firm.admin.patch('/org', { linksShowVan: true });
+    await press('Stop sharing');
+    await waitFor(async () => expect((await row()).sharing).toBe(false));
+  });
+
   test('the first accept offers sharing, which asks for permission and starts the background task', async () => {
-    const { driver, task, row } = await scene({ sharing: false, accepted: false });
+    const { firm, driver, task, row } = await scene({ sharing: false, accepted: false });
+    await firm.admin.patch('/org', { linksShowVan: true });
     receiver.permission = 'undetermined';
     await launchApp(driver, 'TaskDetail', { taskId: task.id });
     await press('Accept');
+    await sees(/A customer with a link also sees where you are/);
     await press('Turn on sharing');
     await tracking();
     await sees('Sharing location');
+    expect(screen.queryByText('Customers can see your van')).toBeNull();
     expect([...receiver.tasks.values()][0]).toMatchObject({
       distanceInterval: 0,
       deferredUpdatesInterval: 10_000,

@@ -2,6 +2,7 @@ import { DISPATCH_ROLES, ROLES } from '../../domain/accounts/access.js';
 import { Refusal } from '../../domain/errors.js';
 import { MINUTE } from '../clock.js';
 import { KEY_PREFIX, principalOfKey } from '../integrations/keys/principal.js';
+import { bearerOf } from './bearer.js';
 
 // A route's `config`. With none, a route is open to every signed-in user and API key, and to nobody else.
 export const PUBLIC = { public: true };
@@ -38,7 +39,7 @@ export function addAccessControl(app) {
   app.decorateRequest('signInId', null);
 
   async function identify(request) {
-    const [, token] = /^Bearer +(\S+)$/i.exec(request.headers.authorization) ?? [];
+    const token = bearerOf(request);
     if (token?.startsWith(KEY_PREFIX)) {
       request.user = await principalOfKey(app, token);
       return;

@@ -4,7 +4,7 @@ const NO_PAGE = 'There is no page at this address.';
 const STYLE =
   'max-width:28em;margin:20vh auto 0;padding:0 20px;background:#000;color:#fff;font:18px/1.5 system-ui,sans-serif';
 
-const asHtml = (text) => text.replace(/[&<>]/g, (mark) => `&#${mark.charCodeAt(0)};`);
+export const asHtml = (text) => text.replace(/[&<>]/g, (mark) => `&#${mark.charCodeAt(0)};`);
 
 /** Whether a person opened the address in a browser, which sends no token by itself. */
 export const wantsPage = ({ method, headers }) =>

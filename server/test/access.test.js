@@ -8,6 +8,7 @@ import { after, before, test } from 'node:test';
 import { buildApp } from '../app.js';
 import { imported } from '../imports/imports.fixture.js';
 import { keyClient } from '../integrations/integrations.fixture.js';
+import { linkClient } from '../links/links.fixture.js';
 import { createClient } from './client.js';
 import { PASSWORD } from './fixtures.js';
 import { onBothDatabases } from './harness.js';
@@ -23,8 +24,13 @@ const logged = [];
 const overrides = { webDir, logLevel: 'trace', logStream: { write: (line) => logged.push(line) } };
 
 const KNOWS_THE_TASK = ['admin', 'dispatcher', 'driver'];
+// A former holder's own thread names the task that was taken from them, and a customer's receipt names theirs.
+const NAMES_THE_TASK_TO = { former: 'GET /threads', link: 'GET /link/receipt' };
 const IN_THE_ORG = [...KNOWS_THE_TASK, 'former', 'colleague'];
 const EVERY_SOCKET = [...IN_THE_ORG, 'foreignAdmin', 'foreignDriver'];
+
+const LINKS = ['link', 'endedLink'];
+const STRANGERS = ['signedOut', 'deactivated', 'revokedKey', ...LINKS];
 
 const OWN_KEYS = ['readKey', 'writeKey'];
 const KEYS = [...OWN_KEYS, 'foreignKey', 'revokedKey'];
@@ -104,6 +110,9 @@ function suite(server) {
     const revokedKey = await keyClient(server, world.admin);
     await revokedKey.get('/org');
     await world.admin.delete(`/api-keys/${revokedKey.id}`);
+    const { id: endedId } = await world.taskAfter();
+    const endedLink = await linkClient(server, world.admin, endedId);
+    await world.admin.delete(`/tasks/${endedId}/link`);
     actors = {
       ...world,
       admin: await world.org.addUser('admin'),
@@ -115,6 +124,7 @@ function suite(server) {
       writeKey: await keyClient(server, world.admin),
       foreignKey: await keyClient(server, foreign.admin),
       revokedKey,
+      endedLink,
     };
   });
 
@@ -130,15 +140,18 @@ function suite(server) {
     for (const [route, [people]] of Object.entries(ROUTES)) {
       const allowed = [...people, ...keysAllowed(route, people)];
       let sample = await sampleOf(route, world);
+      const isForLinks = people[0] === 'link';
+      const callers = isForLinks ? { ...actors, link: world.link } : actors;
       async function call(name) {
         const actor =
-          route === 'POST /auth/logout' && allowed.includes(name) ? await signIn(actors[name]) : actors[name];
+          route === 'POST /auth/logout' && allowed.includes(name)
+            ? await signIn(actors[name])
+            : callers[name];
         const reply = await actor.request(sample.method, pathOf(sample), sample.body);
         const text = Buffer.isBuffer(reply.body) ? String(reply.body) : JSON.stringify(reply.body);
         const what = `${route} as ${name}: ${reply.status} ${text.slice(0, 200)}`;
         if (![...KNOWS_THE_TASK, ...OWN_KEYS].includes(name)) {
-          // A former holder's own thread names the task that was taken from them.
-          assert.ok(!text.includes(PRIVATE) || (name === 'former' && route === 'GET /threads'), what);
+          assert.ok(!text.includes(PRIVATE) || NAMES_THE_TASK_TO[name] === route, what);
         }
         assert.match(reply.headers.get('content-security-policy'), /default-src '(self|none)'/, what);
         return { status: reply.status, what };
@@ -147,7 +160,7 @@ function suite(server) {
       // The refused go first: that the same request then succeeds shows that only the caller was wrong.
       for (const name of [...ANYONE, ...KEYS].filter((each) => !allowed.includes(each))) {
         const { status, what } = await call(name);
-        const expected = ['signedOut', 'deactivated', 'revokedKey'].includes(name) ? [401] : [403, 404];
+        const expected = isForLinks || STRANGERS.includes(name) ? [401] : [403, 404];
         const special = {
           'POST /setup': 400,
           'POST /rounds': ['foreignAdmin', 'foreignKey'].includes(name) && 400,
@@ -232,7 +245,7 @@ function suite(server) {
       [],
     );
     const { admin, dispatcher, driver, former } = actors;
-    for (const name of ['signedOut', 'deactivated', ...KEYS])
+    for (const name of ['signedOut', 'deactivated', ...KEYS, ...LINKS])
       assert.equal(await (await actors[name].socket()).closed, 4401);
     const task = await world.org.taskFor(former);
     const round = await admin.post('/rounds', {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { HOUR, toIso } from '../clock.js';
 import { commit, imported } from '../imports/imports.fixture.js';
 import { startReceiver } from '../integrations/integrations.fixture.js';
+import { linkClient } from '../links/links.fixture.js';
 import { planned } from '../planning/plans.fixture.js';
 import { PASSWORD, taskDetails } from './fixtures.js';
 import { formWith, newPhoto, proofOf, upload } from './proofFixtures.js';
@@ -106,9 +107,28 @@ const proofFilters = ({ driver }) => ({
 });
 const unchecking = ({ pod }) => ({ params: pod, body: { checked: false } });
 const downloadOf = ({ colleague }) => ({ path: `/exports/proofs?driverId=${colleague.id}` });
+const customerOf = ({ server, admin }, { id }) => linkClient(server, admin, id);
+
+/** Points the world's link at a task that is delivered. */
+async function afterDelivery(world) {
+  const task = await world.taskAfter('accept', 'start');
+  await world.driver.post('/pods', await proofOf(world.driver, task));
+  world.link = await customerOf(world, task);
+  return { params: { number: 1 } };
+}
+
+/** Points it at a task whose van shows. */
+async function besideTheVan(world) {
+  const driver = await world.org.addDriver();
+  await world.admin.patch('/org', { linksShowVan: true, logoKey: await upload(world.admin) });
+  await driver.patch('/me', { sharingLocation: true });
+  world.link = await customerOf(world, await world.org.taskFor(driver, 'in_progress', world.details()));
+  await driver.post('/positions', { positions: [newFix(world)] });
+  return { query: { zoom: 12 } };
+}
 
 const SIGNED_IN = ['admin', 'dispatcher', 'driver', 'former', 'colleague', 'foreignAdmin', 'foreignDriver'];
-export const ANYONE = [...SIGNED_IN, 'signedOut', 'deactivated'];
+export const ANYONE = [...SIGNED_IN, 'signedOut', 'deactivated', 'link', 'endedLink'];
 const DISPATCH = ['admin', 'dispatcher'];
 const READERS = [...DISPATCH, 'driver'];
 // These act on the caller's own organisation, whichever it is.
@@ -464,6 +484,16 @@ export const ROUTES = {
   'POST /webhooks/:id/retry': [['admin'], onWebhook()],
   'POST /webhooks/:id/deliveries/:deliveryId/retry': [['admin'], onWebhook()],
   'DELETE /webhooks/:id': [['admin'], onWebhook()],
+  'POST /tasks/:id/link': [READERS, ofPodsTask],
+  'DELETE /tasks/:id/link': [DISPATCH, async ({ taskAfter }) => ({ params: await taskAfter() })],
+  'GET /delivery': [ANYONE],
+  'GET /delivery/*': [ANYONE, () => ({ params: { '*': 'page.js' } })],
+  'GET /track/:token': [ANYONE, ({ link }) => ({ params: { token: link.token } })],
+  'GET /link': [['link']],
+  'GET /link/photos/:number': [['link'], afterDelivery],
+  'GET /link/receipt': [['link'], afterDelivery],
+  'GET /link/logo': [['link'], besideTheVan],
+  'GET /link/streets': [['link'], besideTheVan],
   'GET /geocode': [ANY_DISPATCH, () => ({ query: { q: '1 Confi' } })],
   'GET /legs': [SIGNED_IN, () => ({ query: { through: '53.3,-6.2;53.4,-6.3;53.3,-6.3' } })],
   'GET /directions': [SIGNED_IN, () => ({ query: { from: '53.3,-6.2', to: '53.4,-6.3' } })],

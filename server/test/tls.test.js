@@ -129,7 +129,15 @@ describe('TLS', () => {
     await once(broken, 'listening');
     t.after(() => broken.close());
     const url = await startNginx(t, `http://127.0.0.1:${broken.address().port}`);
-    for (const address of ['ws?', 'app/invite?', 'app/setup?', 'app/invite#', 'tasks#', 'directions?']) {
+    for (const address of [
+      'ws?',
+      'app/invite?',
+      'app/setup?',
+      'app/invite#',
+      'tasks#',
+      'directions?',
+      'track/',
+    ]) {
       const { statusCode, headers } = await get(`${url}/${address}token=SECRET`, {
         authorization: 'Bearer SECRET',
       });

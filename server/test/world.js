@@ -1,3 +1,4 @@
+import { linkClient } from '../links/links.fixture.js';
 import { proofOf } from './proofFixtures.js';
 
 /** Marks the driver's name, tasks and messages, so that a reply which leaks any of them can be told. */
@@ -5,7 +6,7 @@ export const PRIVATE = 'Confidential';
 
 /**
  * An organisation with one of everything. `driver` holds the task of `pod`, which is under review;
- * `former` held it before them; `colleague` never did.
+ * `former` held it before them; `colleague` never did. `link` is its customer.
  */
 export async function createWorld(server) {
   const org = await server.createOrg();
@@ -42,5 +43,6 @@ export async function createWorld(server) {
   const pod = await newPod();
   await driver.patch('/me', { sharingLocation: true });
   await driver.post('/messages', { threadId: driver.id, text: PRIVATE });
-  return { server, org, admin, dispatcher, driver, former, colleague, details, taskAfter, newPod, pod };
+  const link = await linkClient(server, admin, pod.taskId);
+  return { server, org, admin, dispatcher, driver, former, colleague, details, taskAfter, newPod, pod, link };
 }

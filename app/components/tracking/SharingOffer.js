@@ -5,7 +5,9 @@ import { reviewSharing } from '../../services/shift.service';
 import { useDriverTasks } from '../../services/tasks.service';
 import { useAccount } from '../../stores/session';
 import Dialog from '../overlays/Dialog';
+import { useConsentText, useShowsVan } from './consent';
 import useSetSharing from './useSetSharing';
+import VanNotice, { TOLD_OF_VAN } from './VanNotice';
 
 const ANSWERED = 'sharingOfferAnswered';
 const EXPLANATION =
@@ -20,6 +22,8 @@ export default function SharingOffer() {
   const turnedOff = me?.sharingLocation === false && !me.pausedFor;
   const tasks = useDriverTasks().data;
   const setSharing = useSetSharing();
+  const showsVan = useShowsVan();
+  const explanation = useConsentText(EXPLANATION);
   const earlier = useRef([]);
   const [offered, setOffered] = useState(false);
 
@@ -32,18 +36,18 @@ export default function SharingOffer() {
 
   function answer(share) {
     setOffered(false);
+    // If the disk is full, the driver is asked once more.
+    for (const key of showsVan ? [TOLD_OF_VAN, ANSWERED] : [ANSWERED]) storage.set(key, true).catch(() => {});
     // Agreeing to share is not asking to be followed tonight for tomorrow's task.
     if (share) setSharing(true).then(() => reviewSharing(account, { afresh: true }));
-    // If the disk is full, the driver is asked once more.
-    storage.set(ANSWERED, true).catch(() => {});
   }
 
+  if (!offered) return <VanNotice />;
   return (
     <Dialog
-      visible={offered}
       icon="location-outline"
       title="Share your location with dispatch?"
-      message={EXPLANATION}
+      message={explanation}
       confirm={{ title: 'Turn on sharing', onPress: () => answer(true) }}
       cancelTitle="Not now"
       onClose={() => answer(false)}

@@ -1,4 +1,4 @@
-import { Linking, Platform } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 
 // The pin of an approximate task marks only its town, so the map app gets the address to look up.
 const destinationOf = (task) =>
@@ -17,3 +17,9 @@ export async function openDirections(task) {
 }
 
 export const callNumber = (number) => Linking.openURL(`tel:${number}`);
+
+/** Opens the system's share sheet. A browser reports closing it as an error. */
+export const shareText = (message) =>
+  Share.share({ message }).catch((error) => {
+    if (error.name !== 'AbortError') throw error;
+  });

@@ -11,26 +11,26 @@ import { readFailure } from '../outcomes/queries.js';
 import { readablePod } from '../readable.js';
 import { attemptOf } from '../taskAsSeen.js';
 
+/** `options` are those of `app.receiptOf`. */
+export async function sendReceipt(reply, record, options, caller = callerOf(reply)) {
+  const { db, receiptOf } = reply.server;
+  const { orgId } = reply.request.user;
+  const name = `${outcomeFileName(record, (await orgRow(db, orgId)).timeZone)}.pdf`;
+  const pdf = await receiptOf(record, { orgId, ...options }, caller);
+  return sendAttachment(reply, { name, type: 'application/pdf' }, pdf);
+}
+
 export default async function receiptRoutes(app) {
   const { db } = app;
   const preHandler = limitDownloads({ atOnce: 4, mostWaiting: 500 });
 
-  async function sendReceipt(reply, record, lastSeen) {
-    const {
-      user: { orgId },
-      query: { copy },
-    } = reply.request;
-    const name = `${outcomeFileName(record, (await orgRow(db, orgId)).timeZone)}.pdf`;
-    const pdf = await app.receiptOf(record, { orgId, copy, lastSeen }, callerOf(reply));
-    return sendAttachment(reply, { name, type: 'application/pdf' }, pdf);
-  }
-
   app.get(
     '/pods/:id/pdf',
     { preHandler, schema: { summary: 'A proof’s receipt, as a PDF', querystring: receiptQuery } },
-    async ({ user, params }, reply) => {
+    async ({ user, params, query: { copy } }, reply) => {
       const { pod, task } = await readablePod(app, user, params.id);
-      return sendReceipt(reply, pod, canReadEvidence(user, task) ? null : await attemptOf(db, task, pod));
+      const lastSeen = canReadEvidence(user, task) ? null : await attemptOf(db, task, pod);
+      return sendReceipt(reply, pod, { copy, lastSeen });
     },
   );
 
@@ -47,7 +47,7 @@ export default async function receiptRoutes(app) {
     async ({ user, params, query }, reply) => {
       const failure = await readFailure(db, user.orgId, params.id, query.attempt);
       if (!failure) throw new Refusal('not_found', 'There is no such failed attempt.');
-      return sendReceipt(reply, failure);
+      return sendReceipt(reply, failure, { copy: query.copy });
     },
   );
 }

@@ -2,6 +2,7 @@ import Groups from '../../fleet/Groups';
 import Vehicles from '../../fleet/Vehicles';
 import FailurePhotos from '../../forms/FailurePhotos';
 import Forms from '../../forms/Forms';
+import LinkSettings from '../../links/LinkSettings';
 import MapAdmin from '../../places/MapAdmin';
 import ReceiptSettings from '../../proofs/ReceiptSettings';
 import General from './General';
@@ -25,4 +26,5 @@ export const SECTIONS = [
 
   { value: 'general', group: 'Firm', label: 'General', icon: 'business-outline', Content: General },
   { value: 'receipts', group: 'Firm', label: 'Receipts', icon: 'receipt-outline', Content: ReceiptSettings },
+  { value: 'links', group: 'Firm', label: 'Customer links', icon: 'link-outline', Content: LinkSettings },
 ];

@@ -11,6 +11,7 @@ import SettingsGroup from '../../../components/ui/SettingsGroup';
 import SettingsRow from '../../../components/ui/SettingsRow';
 import SwitchRow from '../../../components/forms/SwitchRow';
 import PendingMark from '../../../components/tasks/PendingMark';
+import { useConsentText } from '../../../components/tracking/consent';
 import Text from '../../../components/ui/Text';
 import { showToast } from '../../../stores/toasts';
 import { ROLE_LABELS } from '../../../constants/roles';
@@ -40,6 +41,9 @@ function Identity({ me }) {
 function Preferences({ me, forTask }) {
   const changeSettings = useChangeSettings();
   const blocked = useNotificationsBlocked();
+  const sharingHint = useConsentText(
+    'Dispatchers see where you are, only while you have a task accepted or in progress.',
+  );
   const set = (name) => (value) =>
     changeSettings({ [name]: value }).catch(({ message }) => showToast(message, { tone: 'danger' }));
   const driving = me.role === 'driver';
@@ -54,7 +58,7 @@ function Preferences({ me, forTask }) {
           <SwitchRow
             icon="location-outline"
             label="Location sharing"
-            hint="Dispatchers see where you are, only while you have a task accepted or in progress."
+            hint={sharingHint}
             value={me.sharingLocation}
             onChange={set('sharingLocation')}
           />

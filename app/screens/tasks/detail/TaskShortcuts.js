@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { isTooOldForLink } from '../../../../domain/links/life';
 import { allows } from '../../../../domain/tasks/transitions';
 import showDirections from '../../../components/tasks/showDirections';
 import { diallerFor } from '../../../components/accounts/dialler';
@@ -8,6 +10,8 @@ import Text from '../../../components/ui/Text';
 import Touchable from '../../../components/ui/Touchable';
 import { colors, sizes, space } from '../../../constants/theme';
 import { goTo } from '../../../services/navigation.service';
+import { serverNow } from '../../../sync/core/clock';
+import LinkDialog from '../../links/LinkDialog';
 
 export function shortcutsFor(task, { dispatching, readOnly }) {
   const { id: taskId, assigneeId: driverId, customerPhone, acceptedAt, finishedAt } = task;
@@ -52,8 +56,16 @@ export function shortcutsFor(task, { dispatching, readOnly }) {
   ].filter(({ shown }) => shown);
 }
 
+function hasLink(task, { dispatching, readOnly }) {
+  if (task.erasedAt || isTooOldForLink(task, serverNow())) return false;
+  return readOnly ? task.status === 'completed' : dispatching || task.status !== 'offered';
+}
+
 export default function TaskShortcuts({ task, ...viewer }) {
+  const [linking, setLinking] = useState(false);
   const shortcuts = shortcutsFor(task, viewer);
+  if (hasLink(task, viewer))
+    shortcuts.push({ title: 'Share link', icon: 'link', onPress: () => setLinking(true) });
   if (shortcuts.length === 0) return null;
   return (
     <Row wrap gap={space.xs} style={styles.row}>
@@ -65,6 +77,9 @@ export default function TaskShortcuts({ task, ...viewer }) {
           </Text>
         </Touchable>
       ))}
+      {linking && (
+        <LinkDialog taskId={task.id} canEnd={viewer.dispatching} onClose={() => setLinking(false)} />
+      )}
     </Row>
   );
 }

@@ -1,0 +1,1 @@
+export const bearerOf = ({ headers }) => /^Bearer +(\S+)$/i.exec(headers.authorization)?.[1];
