@@ -15,7 +15,7 @@ export const UNPLACED_REASONS = {
   unreachable: 'No road leads to its pin.',
 };
 
-const shift = newRoundSchema
+export const shiftSchema = newRoundSchema
   .pick({ driverId: true, startAt: true, start: true, end: true })
   .extend({
     endAt: time('The end'),
@@ -31,12 +31,14 @@ export const planSchema = z.object({
   taskIds: list('Tasks', id, MAX_PLANNED_TASKS)
     .min(1, 'Choose a task to plan.')
     .refine(allDifferent, 'Name each task once.'),
-  drivers: list('Drivers', shift, MAX_PLANNED_DRIVERS)
+  drivers: list('Drivers', shiftSchema, MAX_PLANNED_DRIVERS)
     .min(1, 'Choose a driver.')
     .refine((shifts) => allDifferent(shifts.map(({ driverId }) => driverId)), 'Name each driver once.'),
   balance: flag('Balance').default(false),
   seconds: amount('The time limit', MAX_SECONDS).positive('The time limit must be more than 0.').optional(),
 });
+
+export const applySchema = z.object({ send: flag('Send').optional() });
 
 export const planSetupQuery = z.object({ date: z.iso.date('Give a date such as 2030-01-31.').optional() });
 

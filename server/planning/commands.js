@@ -130,24 +130,36 @@ async function makeDrafts(trx, actor, { input, result }, legsOf) {
   return { roundIds, skipped: [...skipped, ...made.skipped], edited };
 }
 
-/** A second time it changes nothing, and gives the same rounds as they now stand. */
-export async function applyPlan(trx, actor, { id, legsOf }) {
+async function readRounds(trx, ids) {
+  const rounds = [];
+  for (const id of ids) rounds.push(await readRound(trx, id));
+  return rounds.filter(Boolean);
+}
+
+/** A draft that someone has rearranged since is theirs to send. */
+async function sendDrafts(trx, actor, applied, legsOf) {
+  const rounds = (await readRounds(trx, applied.roundIds))
+    .filter(({ state, version }) => state === 'draft' && version === 1)
+    .map(({ id, version }) => ({ id, version, send: true }));
+  const { skipped } = await arrangeRounds(trx, actor, { rounds, legsOf });
+  return { ...applied, skipped: [...applied.skipped, ...skipped] };
+}
+
+/** A second time it makes nothing, and gives the same rounds as they now stand. */
+export async function applyPlan(trx, actor, { id, send, legsOf }) {
   assertRole(actor, DISPATCHERS);
   const plan = await lockPlan(trx, actor, id);
   if (plan.state !== 'ready')
     throw new Refusal('invalid_transition', 'Only a plan that is ready can be applied.');
-  if (!plan.applied) {
-    plan.applied = await makeDrafts(trx, actor, plan, legsOf);
-    await trx
-      .updateTable('plans')
-      .set({ applied: JSON.stringify(plan.applied) })
-      .where('id', '=', id)
-      .execute();
-  }
-  const { roundIds, ...reports } = plan.applied;
-  const rounds = [];
-  for (const roundId of roundIds) rounds.push(await readRound(trx, roundId));
-  return { rounds: rounds.filter(Boolean).map((round) => roundView(actor, round)), ...reports };
+  const drafted = plan.applied ?? (await makeDrafts(trx, actor, plan, legsOf));
+  const applied = send ? await sendDrafts(trx, actor, drafted, legsOf) : drafted;
+  await trx
+    .updateTable('plans')
+    .set({ applied: JSON.stringify(applied) })
+    .where('id', '=', id)
+    .execute();
+  const { roundIds, ...reports } = applied;
+  return { rounds: (await readRounds(trx, roundIds)).map((round) => roundView(actor, round)), ...reports };
 }
 
 /** Takes a suggestion: the task goes to the driver, and in their round before `beforeTaskId`, or last. */

@@ -57,7 +57,14 @@ const shift = {
   capacity: number.nullable(),
   freeAt: time.nullable(),
 };
-export const setup = z.object({ date: z.iso.date(), taskIds, more: flag, drivers: z.array(z.object(shift)) });
+export const setup = z.object({
+  date: z.iso.date(),
+  from: time,
+  to: time,
+  taskIds,
+  more: flag,
+  drivers: z.array(z.object(shift)),
+});
 
 export const bestOrder = z.object({
   version: z.int(),

@@ -1,4 +1,4 @@
-import { placementSchema, planSchema, planSetupQuery } from '../../domain/planning/schemas.js';
+import { applySchema, placementSchema, planSchema, planSetupQuery } from '../../domain/planning/schemas.js';
 import { HOUR } from '../clock.js';
 import { callerOf } from '../heavy/callers.js';
 import { createThreads } from '../heavy/threads.js';
@@ -62,7 +62,8 @@ export default async function planningRoutes(app) {
     summary: 'End the search, and keep the best so far',
   });
   giving(replies.applied)('POST /plans/:id/apply', applyPlan, {
-    summary: 'Make the proposed rounds, as drafts',
+    summary: 'Make the proposed rounds, as drafts unless they are to be sent',
+    body: applySchema,
   });
 
   read(
