@@ -231,14 +231,15 @@ test('a group’s name finds its task, whose pin comes into view each time it is
   await drawn(page, BLUE);
 });
 
-test('the Reassign sheet offers the nearest driver on shift first, and none who has signed out', async () => {
+test('for a new window, Reassign offers the nearest driver on shift first, and none who has signed out', async () => {
   const firm = await suite.firm();
   const gone = await putToWork(firm, {}, 'Gone Gus');
   await gone.report([1, 1]);
   await gone.driver.post('/auth/logout');
   await (await putToWork(firm, {}, 'Far Fiona')).report([9, 1]);
   await (await putToWork(firm, {}, 'Near Noah')).report([2, 1]);
-  const task = await firm.addTask({ title: 'Collect crates' });
+  const ended = new Date(Date.now() - 60_000).toISOString();
+  const task = await firm.addTask({ title: 'Collect crates', windowEnd: ended });
   const page = await openBoard(firm.admin, { path: `tasks/${task.id}` });
   await button(page, 'Send out').click();
   const first = page.getByRole('radiogroup', { name: 'Nearest on shift' }).getByRole('radio').first();

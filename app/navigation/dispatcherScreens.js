@@ -5,6 +5,7 @@ import FormEditor from '../screens/forms/FormEditor';
 import PaperProof from '../screens/proofs/paper/PaperProof';
 import Proofs from '../screens/proofs/wall/Proofs';
 import Import from '../screens/imports/Import';
+import Plan from '../screens/planning/Plan';
 import Round from '../screens/rounds/builder/Round';
 import TaskEditor from '../screens/tasks/editor/TaskEditor';
 import Activity from '../screens/tracking/board/Activity';
@@ -27,6 +28,7 @@ const pushed = [
   ['PaperProof', PaperProof, 'Complete from paper'],
   ['Import', Import, 'Import orders'],
   ['Round', Round, 'Round'],
+  ['Plan', Plan, 'Plan'],
   ['Trail', Trail, 'Trail'],
   ['Activity', Activity, 'Activity'],
 ];

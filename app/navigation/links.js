@@ -24,6 +24,7 @@ const config = {
     PaperProof: 'tasks/:taskId/paper',
     PhotoAnswer: 'photo-requests/:podId',
     Round: 'rounds/:roundId',
+    Plan: 'plan/:day?',
     Trail: 'drivers/:driverId/trail',
     Activity: 'activity',
     Thread: 'messages/:driverId',

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useAccount } from '../stores/session';
 import { writerOfOne } from './repeatable.service';
@@ -7,6 +7,7 @@ const REQUESTS = {
   create: (api, body, options) => api.post('/tasks', body, options),
   edit: (api, { id, ...body }, options) => api.patch(`/tasks/${id}`, body, options),
   reassign: (api, { id, ...body }, options) => api.post(`/tasks/${id}/reassign`, body, options),
+  place: (api, { id, ...body }, options) => api.post(`/tasks/${id}/place`, body, options),
   withdraw: (api, { id, ...body }, options) => api.post(`/tasks/${id}/withdraw`, body, options),
 };
 
@@ -29,12 +30,26 @@ export function taskWriter({ api, tasks }, kind) {
   return write;
 }
 
-function useTaskWrite(kind) {
+function useTaskWrite(kind, afterEarlier) {
   const account = useAccount();
   const [write] = useState(() => taskWriter(account, kind));
-  return useMutation({ mutationFn: (body) => write(body) });
+  return useMutation({ mutationFn: (body) => write(body, afterEarlier) });
 }
 
 export const useEditTask = () => useTaskWrite('edit');
 export const useReassignTask = () => useTaskWrite('reassign');
 export const useWithdrawTask = () => useTaskWrite('withdraw');
+// A place is one in the rounds as they were, so once an earlier try has changed them, that try stands.
+export const usePlaceTask = () => useTaskWrite('place', (task) => task);
+
+/** The drivers to whose day a task adds least. They stay as they are while shown, unless refetched. */
+export function useSuggestions({ id }, { enabled }) {
+  const { api } = useAccount();
+  return useQuery({
+    queryKey: ['suggestions', id],
+    queryFn: async ({ signal }) => (await api.get(`/tasks/${id}/suggestions`, { signal })).items,
+    staleTime: 'static',
+    gcTime: 0,
+    enabled,
+  });
+}

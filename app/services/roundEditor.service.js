@@ -7,6 +7,8 @@ import { useAccount } from '../stores/session';
 import { repeatableApi } from './repeatable.service';
 
 const CANNOT_UNDO = 'The round has changed since, so that can no longer be undone.';
+// The roads between several hundred stops take a while to measure.
+const BEST_ORDER_TIMEOUT_MS = 120_000;
 
 /** A dispatcher's changes to rounds. They are never queued, and each resolves to `{round, skipped}`. */
 export function createRoundEditor({ api, rounds, tasks }) {
@@ -53,6 +55,15 @@ export function createRoundEditor({ api, rounds, tasks }) {
         { taskIds: openTaskIds(round).filter((id) => !taskIds.includes(id)) },
         unassign && round.state === 'sent' && { returns: taskIds.map((taskId) => ({ taskId })) },
       ),
+
+    /** Also gives the `best` order that was found. If that is no better, nothing changes and there is no `round`. */
+    async putInBestOrder({ id }) {
+      const best = await whilePending(() =>
+        api.get(`/rounds/${id}/best-order`, { timeout: BEST_ORDER_TIMEOUT_MS }),
+      );
+      const { isBetter, version, taskIds } = best;
+      return { best, ...(isBetter && (await change({ id, version }, { taskIds }))) };
+    },
 
     discard: (round) => change(round, { discard: true }),
 

@@ -1,9 +1,21 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { NOON_ZONE } from '../../e2e/support/clock';
+import { DEPOT, north } from '../../e2e/support/firm';
+import { sendRound } from '../../e2e/support/roundOfShops';
 import SearchedChoice from '../components/forms/SearchedChoice';
 import { choose, press, type } from './gestures';
-import { launchApp, newFirm, open, radio } from './harness';
+import { launchApp, newFirm, open, radio, relaunchApp } from './harness';
 
 const allTasks = async (firm) => (await firm.admin.get('/tasks')).items;
+const inHours = (hours) => new Date(Date.now() + hours * 3_600_000).toISOString();
+
+function loseRepliesTo(path) {
+  radio.intercept = async (request, send) => {
+    const response = await send();
+    if (request.method === 'POST' && path.test(request.path)) throw new Error('The reply was lost');
+    return response;
+  };
+}
 
 test('a save whose reply is lost keeps the form, and saving it changed makes one task', async () => {
   const firm = await newFirm();
@@ -22,11 +34,7 @@ test('a save whose reply is lost keeps the form, and saving it changed makes one
   await screen.findByText('The window cannot end before it starts.');
 
   await choose('Window end', new Date('2058-01-07T09:00:00Z'));
-  radio.intercept = async (request, send) => {
-    const response = await send();
-    if (request.method === 'POST' && request.path === '/tasks') throw new Error('The reply was lost');
-    return response;
-  };
+  loseRepliesTo(/^\/tasks$/);
   await press('Save and assign');
   await screen.findByText(/Cannot reach the server/);
   radio.intercept = null;
@@ -251,4 +259,129 @@ test('in a list that is long enough to search, a tap on the chosen name keeps it
   await press('Ann', 'checkbox');
   await press('Clear Driver');
   expect(onChange.mock.calls).toEqual([['ann'], [null]]);
+});
+
+test('a day is planned, outlives a restart and a lost reply, and is sent once with what changed reported', async () => {
+  const firm = await newFirm({ timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone });
+  const { admin } = firm;
+  const [ann, bob] = await Promise.all(['Ann', 'Bob', 'Cy'].map((name) => firm.addDriver(name)));
+  const day = '2058-01-07';
+  const at = (clock) => new Date(`${day}T${clock}`);
+  const add = (title, km, load = 1) =>
+    firm.addTask({ title, load, ...north(DEPOT, km), windowStart: at('06:00'), windowEnd: at('20:00') });
+  const [bakery, chemist, dairy, florist] = await Promise.all(
+    Object.entries({ Bakery: 2, Chemist: 3, Dairy: -2, Florist: -3 }).map((shop) => add(...shop)),
+  );
+  await add('Piano', 1, 50);
+  await admin.patch(`/vehicles/${bob.vehicleId}`, { capacity: 2 });
+  const rounds = async () => (await admin.get('/rounds')).items;
+  await launchApp(admin, 'Plan', { day });
+
+  await press('Set the depot');
+  await type('Address', '1 Depot Lane');
+  await type('Coordinates', `${DEPOT.lat}, ${DEPOT.lng}`);
+  await press('Save');
+  await waitFor(() => expect(screen.queryByText('No depot is set')).toBeNull());
+  await press('Tick Cy', 'checkbox');
+  await press(/^Ann/);
+  await choose('Sets out', at('09:30'));
+  await type('Capacity', 'two');
+  await press('Use for this plan');
+  await screen.findByText(/^Capacity must/);
+  await type('Capacity', '2');
+  await press('Use for this plan');
+  await screen.findByText('09:30–17:00 · Capacity 2');
+  await screen.findByText('5 tasks for 2 drivers');
+  await press('Plan rounds');
+  await screen.findByText('No van has room for it.');
+  expect(JSON.parse(radio.requests.find(({ path }) => path === '/plans').body).balance).toBe(true);
+
+  await relaunchApp();
+  await open('Plan', { day });
+  await screen.findByText('4 of 5');
+  await screen.findByText(/^09:30–\d\d:\d\d · 2 stops · .* · Load 2 of 2$/);
+  await press('Map and timeline', 'radio');
+  expect(await screen.findAllByRole('button', { name: /^Stop [12], / })).toHaveLength(4);
+  await press('List', 'radio');
+  await admin.act(chemist, 'withdraw');
+  await admin.patch(`/tasks/${dairy.id}`, { version: dairy.version, title: 'Creamery' });
+  await screen.findByText(/^1 task has been given out or withdrawn since/);
+  expect(await rounds()).toEqual([]);
+
+  loseRepliesTo(/apply$/);
+  await press('Apply and send');
+  await screen.findByText('No connection');
+  radio.intercept = null;
+  await relaunchApp();
+  await open('Plan', { day });
+  await screen.findByText('2 rounds sent');
+  within(await screen.findByRole('button', { name: /^Chemist/ })).getByText('It was withdrawn.');
+  within(screen.getByRole('button', { name: /^Creamery/ })).getByText(/does not affect its round/);
+  const sent = await rounds();
+  expect(sent.map(({ driverId }) => driverId)).toEqual([bob.id, ann.id]);
+  const assigned = (await allTasks(firm)).filter(
+    ({ status, attempt }) => status === 'assigned' && attempt === 1,
+  );
+  expect(assigned.map(({ id }) => id).sort()).toEqual([bakery.id, dairy.id, florist.id].sort());
+
+  await press('Done');
+  await press('More');
+  await press('Plan');
+  await screen.findByText('1 task for 2 drivers');
+  await press(/^09:30–17:00 · From \d\d:\d\d · Capacity 2$/);
+  await type('Capacity', '');
+  await press('Use for this plan');
+  await screen.findByText(/^09:30–17:00 · From \d\d:\d\d$/);
+  await press('Plan rounds');
+  await press('Apply as drafts');
+  await screen.findByRole('button', { name: 'More' });
+  expect(await rounds()).toMatchObject([...sent, { driverId: ann.id, state: 'draft', load: 50 }]);
+});
+
+test('Best order is undone, and a suggestion says whom it makes late and takes its place in the round', async () => {
+  const firm = await newFirm({ timeZone: NOON_ZONE });
+  const { admin } = firm;
+  const ann = await firm.addDriver('Ann');
+  const add = (customerName, km, fields) => firm.addTask({ customerName, ...north(DEPOT, km), ...fields });
+  const [bakery, chemist, dairy] = await Promise.all([
+    add('Bakery', 1, { windowEnd: inHours(0.5) }),
+    add('Chemist', 5, { windowEnd: inHours(9) }),
+    add('Dairy', 6, { windowEnd: inHours(9) }),
+  ]);
+  const { id: roundId } = await sendRound(admin, ann, [dairy, bakery, chemist]);
+  const stored = () => admin.get(`/rounds/${roundId}`);
+  const order = async () => (await stored()).stops.map(({ taskId }) => taskId);
+  await launchApp(admin, 'Round', { roundId });
+  await press('Best order');
+  await screen.findByText(/\d+ min less driving\.$/);
+  expect((await order())[0]).toBe(bakery.id);
+  await press('Best order');
+  await screen.findByText('No better order was found.');
+  await press('Undo');
+  await waitFor(async () => expect(await order()).toEqual([dairy.id, bakery.id, chemist.id]));
+
+  const arrange = async (...tasks) =>
+    admin.patch(`/rounds/${roundId}`, {
+      version: (await stored()).version,
+      taskIds: tasks.map(({ id }) => id),
+    });
+  await arrange(bakery, dairy, chemist);
+  const { version } = await admin.get(`/tasks/${chemist.id}`);
+  await admin.patch(`/tasks/${chemist.id}`, { version, windowStart: inHours(2), windowEnd: inHours(2.2) });
+  const urgent = await add('Grocer', 2, { windowEnd: inHours(0.6), serviceMinutes: 150 });
+  await open('TaskDetail', { taskId: urgent.id });
+  await press('Send out');
+  await press(/^Makes late: Chemist \(\d+ min\)\.$/, 'radio');
+  await arrange(bakery, chemist, dairy);
+  await press('Send out task');
+  await screen.findByText(/Choose again from the new suggestions/);
+  await press(/^Adds 0 min of driving · stop 2 · /, 'radio');
+  loseRepliesTo(/place$/);
+  await press('Send out task');
+  await screen.findByText(/Cannot reach the server/);
+  radio.intercept = null;
+  await press('Reassign task');
+  await screen.findByText('“Deliver flour” is assigned to Ann.');
+  expect(await order()).toEqual([bakery.id, urgent.id, chemist.id, dairy.id]);
+  expect(await admin.get(`/tasks/${urgent.id}`)).toMatchObject({ attempt: 1 });
 });

@@ -11,6 +11,8 @@ import { initialsOf } from '../ui/Avatar';
 import { roundColor } from './roundColors';
 import { drawRounds, pinOf, placesOf, tourOf } from './roundDrawing';
 
+const NONE = [];
+
 const markerAt = ({ lat, lng, name }) => ({
   id: 'here',
   lat,
@@ -22,9 +24,11 @@ const markerAt = ({ lat, lng, name }) => ({
 
 /**
  * A map of `rounds`, as `drawRounds` takes them. The one with `selectedId` is numbered, as a lone one always is.
- * `here` is `{lat, lng, name}`, the reader's own place. With a `height` it sits in a scrolling page; else it fills its parent.
+ * `loose` are tasks in none of them, and `here` is `{lat, lng, name}`, the reader's own place.
+ * With a `height` it sits in a scrolling page; else it fills its parent.
  */
-export default function RoundsMap({ rounds, selectedId, selectedStopId, here, onPressStop, height, style }) {
+export default function RoundsMap(props) {
+  const { rounds, loose = NONE, selectedId, selectedStopId, here, onPressStop, height, style } = props;
   const [scene] = useState(createScene);
   const camera = useMapCamera();
   const { onPress, memberList } = useMarkerPress(
@@ -45,13 +49,15 @@ export default function RoundsMap({ rounds, selectedId, selectedStopId, here, on
       ...drawRounds(colored, roads, focused?.id),
       fadesOthers: Boolean(focused) && rounds.length > 1,
     });
-    scene.setPins(rounds.flatMap((round) => (round === focused ? [] : round.stops.map(pinOf))));
+    scene.setPins(
+      [...rounds.flatMap((round) => (round === focused ? [] : round.stops)), ...loose].map(pinOf),
+    );
     scene.setDrivers(here ? [markerAt(here)] : [], performance.now());
     scene.select(selectedStopId, null);
-  }, [scene, rounds, roads, focused, here, selectedStopId]);
+  }, [scene, rounds, loose, roads, focused, here, selectedStopId]);
 
   // Sorted, so that a new order alone leaves the view where it is.
-  const places = (focused ? [focused] : rounds).flatMap(placesOf);
+  const places = (focused ? [focused] : rounds.length > 0 ? rounds : [{ stops: loose }]).flatMap(placesOf);
   const described = JSON.stringify(places.sort((a, b) => a.lat - b.lat || a.lng - b.lng));
   useEffect(() => {
     camera.fit(JSON.parse(described));
@@ -62,7 +68,7 @@ export default function RoundsMap({ rounds, selectedId, selectedStopId, here, on
       <MapSurface
         embedded={Boolean(height)}
         scene={scene}
-        label={rounds.length === 1 ? 'Map of the round' : 'Map of the rounds'}
+        label={['Map of the tasks', 'Map of the round'][rounds.length] ?? 'Map of the rounds'}
         {...camera.surfaceProps}
         onPress={onPress}
       />

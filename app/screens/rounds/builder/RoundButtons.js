@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { isOpenStop } from '../../../../domain/rounds/stops.js';
 import Button from '../../../components/ui/Button';
@@ -7,10 +8,27 @@ import useRoundActions from './useRoundActions';
 
 export default function RoundButtons({ round, onChangeDriver }) {
   const actions = useRoundActions();
-  const { state, stops, driverId } = round;
+  const { state, stops, driven, driverId } = round;
   const look = { dense: true, variant: 'quiet', style: styles.button };
+  const [ordering, setOrdering] = useState(false);
+
+  async function putInBestOrder() {
+    setOrdering(true);
+    await actions.putInBestOrder(round);
+    setOrdering(false);
+  }
+
   return (
     <Row wrap gap={6}>
+      {driven.filter((stop) => stop.movable).length > 1 && (
+        <Button
+          {...look}
+          icon="flash-outline"
+          title="Best order"
+          loading={ordering}
+          onPress={putInBestOrder}
+        />
+      )}
       {(state === 'draft' || stops.some(isOpenStop)) && (
         <Button
           {...look}

@@ -86,7 +86,7 @@ function StopRow({ stop, onOpen, onMenu, onStep, onDrop, ...detail }) {
           )}
         </View>
       </Touchable>
-      {stop.state === 'open' ? (
+      {onMenu && stop.state === 'open' ? (
         <IconButton
           dense
           icon="ellipsis-vertical"

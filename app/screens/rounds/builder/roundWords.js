@@ -15,5 +15,13 @@ export const summaryOf = (round) =>
 export const missedWords = ({ missedWindows }) =>
   missedWindows ? `${countWords(missedWindows, 'window')} missed` : null;
 
+/** What Best order has won: "2 more windows met. 4 min more driving." */
+export function gainWords({ savedMinutes, missedWindows, missedBefore }) {
+  const minutes = Math.abs(savedMinutes);
+  const driving = `${minutes < 1 ? 'Under 1 min' : minutesWords(minutes)} ${savedMinutes < 0 ? 'more' : 'less'} driving.`;
+  const met = missedBefore - missedWindows;
+  return met > 0 ? `${countWords(met, 'more window')} met. ${driving}` : driving;
+}
+
 export const overloadWords = (load, capacity) =>
   capacity != null && load > capacity ? `A load of ${load} is over the vehicle’s ${capacity}` : null;

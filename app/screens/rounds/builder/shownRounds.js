@@ -33,7 +33,7 @@ function showStop(stop, round, task) {
 }
 
 /** A Round with its `color` and `driverName`, and its stops as they are `driven`, each with its task's words and status. */
-const showRound = (round, tasks, { rounds, names }) => ({
+export const showRound = (round, tasks, { rounds, names }) => ({
   ...round,
   color: colorOfRound(round, rounds),
   driverName: names.get(round.driverId) ?? '…',

@@ -3,7 +3,7 @@ import { countWords } from '../../../components/ui/words';
 import { useRoundEditor } from '../../../services/roundEditor.service';
 import { useRoundEdits } from '../../../stores/roundEdits';
 import { showToast } from '../../../stores/toasts';
-import { missedWords, summaryOf, titleOf } from './roundWords';
+import { gainWords, missedWords, summaryOf, titleOf } from './roundWords';
 import { noteSkipped } from './skippedStops';
 import useOpenRound from './useOpenRound';
 
@@ -55,6 +55,12 @@ export default function useRoundActions() {
       const result = await attempt(() => editor.addStops(to, [stop.id], { position, from }));
       if (result) announceMove(stop, to, result);
       return result;
+    },
+
+    async putInBestOrder(round) {
+      const best = (await attempt(() => editor.putInBestOrder(round)))?.best;
+      if (best?.isBetter) showToast(gainWords(best), { tone: 'success', title: 'Stops reordered' });
+      else if (best) showToast('No better order was found.');
     },
 
     async send(round) {

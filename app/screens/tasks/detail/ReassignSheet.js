@@ -18,18 +18,31 @@ import useHolderName from '../../../components/tasks/useHolderName';
 import Text from '../../../components/ui/Text';
 import { showToast } from '../../../stores/toasts';
 import useDiscardGuard from '../../../components/forms/useDiscardGuard';
-import { useEditTask, useReassignTask } from '../../../services/dispatch.service';
+import {
+  useEditTask,
+  usePlaceTask,
+  useReassignTask,
+  useSuggestions,
+} from '../../../services/dispatch.service';
 import { serverNow } from '../../../sync/core/clock';
 import { comingWindow, expiresAtOnce, readWindow } from '../editor/taskForm';
 import WindowFields from '../editor/WindowFields';
 import NearestDrivers from './NearestDrivers';
+import SuggestedDrivers from './SuggestedDrivers';
+
+const SUGGESTION_OUTDATED =
+  'This task or that round has just changed. Choose again from the new suggestions.';
 
 const resolver = resolverOf((values) => {
   const body = { ...recipientBody(values.recipient), note: values.note };
   const { error } = reassignSchema.safeParse({ ...body, version: 0 });
   const { assigneeId, note } = sentencesByField(error?.issues ?? []);
   const { times, errors } = values.newWindow ? readWindow(values) : {};
-  return { data: { body, times }, errors: { ...errors, recipient: assigneeId, note } };
+  const { id, place } = values.recipient;
+  return {
+    data: { body, times, place: !times && place?.driverId === id && place },
+    errors: { ...errors, recipient: assigneeId, note },
+  };
 });
 
 function announceSent({ title, status, lastEvent: { recipientName } }) {
@@ -39,6 +52,7 @@ function announceSent({ title, status, lastEvent: { recipientName } }) {
 function OpenReassignSheet({ task, onClose }) {
   const edit = useEditTask();
   const reassign = useReassignTask();
+  const placing = usePlaceTask();
   const holder = useHolderName(task);
   const [refusal, setRefusal] = useState(null);
   const [openedAt] = useState(serverNow);
@@ -51,21 +65,34 @@ function OpenReassignSheet({ task, onClose }) {
   const { isDirty, dirtyFields, isSubmitting } = form.formState;
   const { field: recipient } = useController({ control: form.control, name: 'recipient' });
   const { field: newWindow } = useController({ control: form.control, name: 'newWindow' });
+  // Suggestions are for the window that the task has now.
+  const suggestions = useSuggestions(task, { enabled: !newWindow.value });
   const { close, discardDialog } = useDiscardGuard(dirtyFields.note, onClose);
   const reason = uncompletedReason(task);
   const verb = task.status === 'draft' ? 'Send out' : 'Reassign';
 
-  const submit = form.handleSubmit(async ({ body, times }) => {
+  async function suggestAgain() {
+    await suggestions.refetch();
+    form.resetField('recipient');
+    setRefusal(SUGGESTION_OUTDATED);
+  }
+
+  const submit = form.handleSubmit(async ({ body, times, place }) => {
     const { id } = task;
     try {
       const { version } = times ? await edit.mutateAsync({ id, version: task.version, ...times }) : task;
-      announceSent(await reassign.mutateAsync({ id, version, ...body }));
+      const sending = place
+        ? placing.mutateAsync({ id, version, note: body.note, ...place })
+        : reassign.mutateAsync({ id, version, ...body });
+      announceSent(await sending);
     } catch (error) {
-      return setRefusal(dispatcherSentence(error));
+      return place && error.code === 'stale_version' ? suggestAgain() : setRefusal(dispatcherSentence(error));
     }
     onClose();
   });
 
+  const choose = (id, place) => recipient.onChange({ field: 'assigneeId', id, place });
+  const nearest = <NearestDrivers task={task} chosenId={recipient.value.id} onChoose={choose} />;
   const footer = (
     <>
       <Notice tone="danger" message={refusal} />
@@ -81,11 +108,16 @@ function OpenReassignSheet({ task, onClose }) {
       </Text>
       <Text variant="secondary">Time window: {formatWindow(task)}</Text>
       <Notice tone="neutral" icon="chatbox-ellipses-outline" title={reason && holder} message={reason} />
-      <NearestDrivers
-        task={task}
-        chosenId={recipient.value.id}
-        onChoose={(id) => recipient.onChange({ field: 'assigneeId', id })}
-      />
+      {newWindow.value ? (
+        nearest
+      ) : (
+        <SuggestedDrivers
+          query={suggestions}
+          recipient={recipient.value}
+          onChoose={choose}
+          otherwise={nearest}
+        />
+      )}
       <FormField control={form.control} name="recipient" as={RecipientField} />
       {endedAtOpening &&
         (needsWindow ? (

@@ -6,5 +6,6 @@ import { goTo } from '../../../services/navigation.service';
  */
 export const BOARD_ACTIONS = [
   { title: 'Import', icon: 'cloud-upload-outline', onPress: () => goTo('Import') },
+  { title: 'Plan', icon: 'git-network-outline', onPress: ({ day: { day } }) => goTo('Plan', { day }) },
   { title: 'New task', icon: 'add', onPress: () => goTo('TaskEditor') },
 ];

@@ -1,0 +1,36 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import Button from '../../components/ui/Button';
+import Notice from '../../components/ui/Notice';
+import ProgressBar from '../../components/ui/ProgressBar';
+import Text from '../../components/ui/Text';
+import { space } from '../../constants/theme';
+import { useStopPlan } from '../../services/plans.service';
+
+const STAGES = {
+  waiting: 'Waiting to begin',
+  roads: 'Measuring the roads',
+  search: 'Finding shorter rounds',
+};
+
+// Stop is kept away from the bottom, where a press that came a moment too late would send the rounds.
+export default function PlanProgress({ plan: { id, stage, progress } }) {
+  const stop = useStopPlan(id);
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <ProgressBar label={STAGES[stage]} progress={progress} />
+      <Button
+        variant="secondary"
+        icon="stop"
+        title="Stop"
+        loading={stop.isPending || stop.isSuccess}
+        onPress={() => stop.mutate()}
+      />
+      <Text variant="secondary" center>
+        {stage === 'search' ? 'Stopping keeps the best rounds so far.' : 'There are no rounds to keep yet.'}
+      </Text>
+      <Notice tone="danger" message={stop.error?.message} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: space.lg, padding: space.gutter } });

@@ -1,0 +1,20 @@
+import { countWords } from '../../components/ui/words';
+
+/** What applying a plan came to, as a `title` and a `message`. */
+export function outcomeWords({ unplaced }, { rounds }) {
+  const drafts = rounds.filter(({ state }) => state === 'draft').length;
+  const sent = rounds.length - drafts;
+  const made = [
+    sent > 0 && `${countWords(sent, 'round')} sent`,
+    drafts > 0 && `${countWords(drafts, 'draft round')} made`,
+  ];
+  const next = [
+    sent > 0 && 'Each is its driver’s to accept.',
+    drafts > 0 && 'Drivers see a draft once you send it from the board.',
+    unplaced.length > 0 && `${countWords(unplaced.length, 'task')} did not fit.`,
+  ];
+  return {
+    title: made.filter(Boolean).join(', ') || 'No round was made',
+    message: next.filter(Boolean).join(' '),
+  };
+}
