@@ -1,7 +1,7 @@
 import { callsOf, timesOf } from '../../domain/estimates/estimate.js';
 import { problemOf } from '../../domain/planning/problem.js';
 import { isOpenStop, openTaskIds } from '../../domain/rounds/stops.js';
-import { toIso, toMs } from '../clock.js';
+import { MINUTE, toIso, toMs } from '../clock.js';
 import { readTasks } from './queries.js';
 import { measureRoads } from './roadTimes.js';
 import { timeRounds } from './timeRounds.js';
@@ -28,7 +28,16 @@ async function departureFor(app, caller, round, waiting) {
   return { start: from && { lat: from.lat, lng: from.lng }, startAt: toIso(freeAt) };
 }
 
-/** The reply of `GET /rounds/:id/best-order`. Fewer missed windows count before less driving. */
+// The minute allows for the table's times being a little off the routed ones.
+const latestEnd = ({ endAt }) => toIso(toMs(endAt) + MINUTE);
+
+/** Fewer missed windows count first. Less driving counts unless it is paid for by waiting, and so by a later end. */
+function beats(order, other) {
+  if (order.missedWindows !== other.missedWindows) return order.missedWindows < other.missedWindows;
+  return other.driveMinutes - order.driveMinutes > WORTH_SAVING_MINUTES && order.endAt <= latestEnd(other);
+}
+
+/** The reply of `GET /rounds/:id/best-order`. */
 export async function findBestOrder(app, search, caller, round) {
   const open = round.stops.filter(isOpenStop);
   const waiting = open.filter((stop) => !stop.startedAt);
@@ -39,32 +48,33 @@ export async function findBestOrder(app, search, caller, round) {
     round.orgId,
     waiting.map((stop) => stop.taskId),
   );
-  const problem = problemOf(tasks, [{ ...rest, endAt: NO_END }]);
+  const problemUntil = (endAt) => problemOf(tasks, [{ ...rest, endAt }]);
   // A round keeps a stop that no road leads to, and guesses the drive.
-  problem.roadMs = (await measureRoads(app.roads, caller, problem.places))?.map((ms) =>
+  const roadMs = (await measureRoads(app.roads, caller, problemUntil(NO_END).places))?.map((ms) =>
     ms === Infinity ? NaN : ms,
   );
-  const order =
-    waiting.length > 1
-      ? await search({ kind: 'bestOrder', problem, ms: searchMs(waiting.length) }, caller.signal)
-      : [...waiting.keys()];
+  const timed = async (stops) => (await timeRounds(app, caller, [{ ...rest, stops }]))[0];
+  const present = await timed(waiting);
 
-  const reordered = order.map((index) => waiting[index]);
-  const [before, after] = await timeRounds(
-    app,
-    caller,
-    [waiting, reordered].map((stops) => ({ ...rest, stops })),
-  );
-  const savedMinutes = before.driveMinutes - after.driveMinutes;
-  const isBetter = (before.missedWindows - after.missedWindows || savedMinutes - WORTH_SAVING_MINUTES) > 0;
+  async function improve(best, endAt) {
+    if (waiting.length < 2) return best;
+    const problem = { ...problemUntil(endAt), roadMs };
+    const order = await search({ kind: 'bestOrder', problem, ms: searchMs(waiting.length) }, caller.signal);
+    const found = order.length === waiting.length && (await timed(order.map((index) => waiting[index])));
+    return found && beats(found, best) ? found : best;
+  }
+  const inTime = await improve(present, latestEnd(present));
+  const best = inTime.missedWindows > 0 ? await improve(inTime, NO_END) : inTime;
+
+  const isBetter = best !== present;
   return {
     version: round.version,
     taskIds: openTaskIds(
-      isBetter ? { stops: [...open.filter((stop) => stop.startedAt), ...reordered] } : round,
+      isBetter ? { stops: [...open.filter((stop) => stop.startedAt), ...best.stops] } : round,
     ),
     isBetter,
-    savedMinutes: isBetter ? savedMinutes : 0,
-    missedWindows: (isBetter ? after : before).missedWindows,
-    missedBefore: before.missedWindows,
+    savedMinutes: present.driveMinutes - best.driveMinutes,
+    missedWindows: best.missedWindows,
+    missedBefore: present.missedWindows,
   };
 }

@@ -104,6 +104,32 @@ onBothDatabases('planning', (server) => {
     assert.deepEqual([late.rounds, late.skipped[0].message], [[], 'Its driver is no longer active.']);
   });
 
+  test('a plan is sent once, also after it was applied, but for a draft that someone has rearranged', async () => {
+    const { admin, ann, bob, add, shift, plan, apply, act, change } = await morning(server);
+    const tasks = await add(...[5, 6, -5, -6].map((minutes) => ({ ...north(minutes), load: 1 })));
+    const proposal = await plan(
+      tasks,
+      [ann, bob].map((driver) => shift(driver, { capacity: 2 })),
+    );
+    const [hers, his] = (await apply(proposal)).rounds;
+    const [withdrawn, kept] = stopsOf(hers);
+    await act(admin, { id: withdrawn }, 'withdraw');
+    await change(his, { taskIds: stopsOf(his).reverse() });
+
+    const send = () => admin.post(`/plans/${proposal.id}/apply`, { send: true });
+    const [first, second] = await Promise.all([send(), send()]);
+    assert.deepEqual(first, second);
+    assert.deepEqual(
+      [
+        first.rounds.map(({ state }) => state),
+        stopsOf(first.rounds[0]),
+        first.skipped.map(({ taskId }) => taskId),
+      ],
+      [['sent', 'draft'], [kept], [withdrawn]],
+    );
+    assert.equal((await ann.get(`/tasks/${kept}`)).attempt, 1);
+  });
+
   test('a long search shows progress, outlives a restart, and is stopped from any server with its best', async () => {
     const { admin, ann, bob, addTasks, at, shift, request } = await morning(server);
     const tasks = await addTasks(150, { windowEnd: at(100) });
@@ -192,6 +218,21 @@ onBothDatabases('planning', (server) => {
     assert.deepEqual([taskIds, isBetter], [idsOf([e, d, c, a]), true]);
     assert.deepEqual(stopsOf(await change({ ...round, version }, { taskIds })), idsOf([b, e, d, c, a]));
     assert.equal((await bestOf(round)).isBetter, false);
+  });
+
+  test('best order ends a round later only to keep a window', async () => {
+    const { admin, ann, add, at, draft } = await morning(server);
+    const bestOf = async (stops, more) =>
+      admin.get(`/rounds/${(await draft(ann, stops, { startAt: at(0), ...more })).id}/best-order`);
+    const [opensLate, b, c] = await add({ ...north(10), windowStart: at(4) }, north(20), north(30));
+    assert.equal((await bestOf([b, c, opensLate], { end: north(40) })).isBetter, false);
+
+    const [closesSoon] = await add({ ...north(40), windowEnd: at(0.7) });
+    const saving = await bestOf([b, c, closesSoon], { end: north(50) });
+    assert.deepEqual(
+      [saving.taskIds[0], saving.missedBefore, saving.missedWindows, Math.round(saving.savedMinutes)],
+      [closesSoon.id, 1, 0, -40],
+    );
   });
 
   test('a new task is suggested to the three whom it costs least, and goes to that place', async () => {
