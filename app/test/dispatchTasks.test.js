@@ -338,6 +338,23 @@ test('a day is planned, outlives a restart and a lost reply, and is sent once wi
   expect(await rounds()).toMatchObject([...sent, { driverId: ann.id, state: 'draft', load: 50 }]);
 });
 
+test('a long search shows its progress, and Stop keeps the best so far', async () => {
+  const firm = await newFirm({ timeZone: 'UTC' });
+  await Promise.all([firm.addDriver('Ann'), firm.addDriver('Bob')]);
+  const window = { windowStart: '2058-01-07T06:00Z', windowEnd: '2058-01-07T20:00Z', serviceMinutes: 1 };
+  await Promise.all(
+    Array.from({ length: 120 }, (_, at) => firm.addTask({ ...window, ...north(DEPOT, at / 20) })),
+  );
+  const { storage } = await launchApp(firm.admin);
+  const { date, taskIds, drivers } = await firm.admin.get('/plans/setup?date=2058-01-07');
+  const { id } = await firm.admin.post('/plans', { taskIds, drivers, seconds: 1800 });
+  await storage.set('plan', { date, id });
+  await open('Plan', { day: date });
+  await screen.findByRole('progressbar', { name: 'Finding shorter rounds' });
+  await press('Stop');
+  await screen.findByText('120 of 120');
+});
+
 test('Best order is undone, and a suggestion says whom it makes late and takes its place in the round', async () => {
   const firm = await newFirm({ timeZone: NOON_ZONE });
   const { admin } = firm;

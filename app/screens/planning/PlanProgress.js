@@ -12,7 +12,7 @@ const STAGES = {
   search: 'Finding shorter rounds',
 };
 
-// Stop is kept away from the bottom, where a press that came a moment too late would send the rounds.
+// Stop is in the middle, so that a press that comes a moment too late meets none of the proposal's buttons.
 export default function PlanProgress({ plan: { id, stage, progress } }) {
   const stop = useStopPlan(id);
   return (
@@ -33,4 +33,6 @@ export default function PlanProgress({ plan: { id, stage, progress } }) {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: space.lg, padding: space.gutter } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: space.lg, padding: space.gutter },
+});

@@ -51,7 +51,7 @@ export default function PlanRequest({ setup, choices, problem, onLeave }) {
   const header = (
     <Section
       title={`${countWords(setup.taskIds.length, 'task')} for ${countWords(working.length, 'driver')}`}
-      hint="Tick who works. Hours and capacity are remembered for next time."
+      hint="Tick who works. Hours and capacity are remembered."
       style={wide && styles.header}
     >
       <Notice tone="warning" title={problem && 'No plan was made'} message={problem} />

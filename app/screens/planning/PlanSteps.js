@@ -16,7 +16,7 @@ import Proposal from './Proposal';
 import usePlanChoices from './usePlanChoices';
 import useShownPlan from './useShownPlan';
 
-const PANEL_WIDTH = 440;
+const PANEL_WIDTH = 480;
 
 /** The step that the day's plan is at: asked for, under way, proposed or applied. At a desk the map is beside each. */
 export default function PlanSteps({ setup, tasks }) {

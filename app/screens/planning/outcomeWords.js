@@ -9,7 +9,7 @@ export function outcomeWords({ unplaced }, { rounds }) {
     drafts > 0 && `${countWords(drafts, 'draft round')} made`,
   ];
   const next = [
-    sent > 0 && 'Each is its driver’s to accept.',
+    sent > 0 && 'The board shows who has accepted.',
     drafts > 0 && 'Drivers see a draft once you send it from the board.',
     unplaced.length > 0 && `${countWords(unplaced.length, 'task')} did not fit.`,
   ];
