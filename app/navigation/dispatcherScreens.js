@@ -7,6 +7,7 @@ import Proofs from '../screens/proofs/wall/Proofs';
 import Import from '../screens/imports/Import';
 import Plan from '../screens/planning/Plan';
 import Round from '../screens/rounds/builder/Round';
+import OfficeTask from '../screens/tasks/detail/OfficeTask';
 import TaskEditor from '../screens/tasks/editor/TaskEditor';
 import Activity from '../screens/tracking/board/Activity';
 import BoardMap from '../screens/tracking/board/BoardMap';
@@ -24,6 +25,7 @@ const sections = [{ name: 'Proofs', component: Proofs, title: 'Proofs', icon: 'i
 const ADMIN = { name: 'Admin', component: Admin, title: 'Admin', icon: 'shield-checkmark-outline' };
 
 const pushed = [
+  ['TaskDetail', OfficeTask, 'Task'],
   ['TaskEditor', TaskEditor, 'Task editor'],
   ['PaperProof', PaperProof, 'Complete from paper'],
   ['Import', Import, 'Import orders'],

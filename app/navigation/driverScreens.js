@@ -1,6 +1,7 @@
 import Settings from '../screens/accounts/settings/Settings';
 import PhotoAnswer from '../screens/proofs/PhotoAnswer';
 import ProofCapture from '../screens/proofs/ProofCapture';
+import DriverTask from '../screens/tasks/detail/DriverTask';
 import GroupTasks from '../screens/tasks/driver/GroupTasks';
 import MyTasks from '../screens/tasks/driver/MyTasks';
 import { stackWith } from './signedInScreens';
@@ -11,6 +12,7 @@ const tabs = [
 ];
 
 const pushed = [
+  ['TaskDetail', DriverTask, 'Task'],
   ['ProofCapture', ProofCapture, 'Complete task'],
   ['PhotoAnswer', PhotoAnswer, 'Another photo'],
   ['SettingsForTask', Settings, 'Settings'],

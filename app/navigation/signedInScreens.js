@@ -3,7 +3,6 @@ import Invite from '../screens/accounts/signedOut/Invite';
 import Messages from '../screens/messages/Messages';
 import Thread from '../screens/messages/Thread';
 import ProofView from '../screens/proofs/ProofView';
-import TaskDetail from '../screens/tasks/detail/TaskDetail';
 import History from '../screens/tasks/history/History';
 import HomeDrawer from './HomeDrawer';
 import { HomeScreens } from './homeScreens';
@@ -19,7 +18,6 @@ const SETTINGS = { name: 'Settings', component: Settings, title: 'Settings', ico
 
 const PUSHED = [
   ['Home', HomeDrawer, 'Tasks'],
-  ['TaskDetail', TaskDetail, 'Task'],
   ['ProofView', ProofView, 'Proof of delivery'],
   ['Thread', Thread, 'Messages'],
   ['Invite', Invite, 'Invitation'],

@@ -21,21 +21,17 @@ import { space } from '../../../constants/theme';
 import { goHome, goTo } from '../../../services/navigation.service';
 import { useTask } from '../../../services/tasks.service';
 import { useAccount } from '../../../stores/session';
-import LiveLines from './LiveLines';
 import BottomBar, { mainButton } from './BottomBar';
 import Costs from './Costs';
 import Directions from './Directions';
-import DispatcherActions from './DispatcherActions';
-import DriverActions from './DriverActions';
-import LateRecords from './LateRecords';
 import PaperProofButton from './PaperProofButton';
 import TaskFacts from './TaskFacts';
 import { Steps, Stock } from './TaskLines';
 import TaskShortcuts from './TaskShortcuts';
 import Timeline from './Timeline';
 
-function Actions({ task, dispatching, readOnly }) {
-  if (!readOnly) return dispatching ? <DispatcherActions task={task} /> : <DriverActions task={task} />;
+function Actions({ task, parts, dispatching, readOnly }) {
+  if (!readOnly) return <parts.Actions task={task} />;
   if (!dispatching || task.status === 'completed') return null;
   const open = () => goTo('TaskDetail', { taskId: task.id });
   return (
@@ -45,7 +41,7 @@ function Actions({ task, dispatching, readOnly }) {
   );
 }
 
-function Body({ task, showMap, ...viewer }) {
+function Body({ task, parts, showMap, ...viewer }) {
   const tick = useTickStep(task);
   // On a small screen the map would push who, where and when out of sight.
   const mapLast = useRoom().low || !showMap;
@@ -67,7 +63,7 @@ function Body({ task, showMap, ...viewer }) {
           <Text variant="title" aria-level={2}>
             {task.title}
           </Text>
-          {viewer.dispatching && !viewer.readOnly && <LiveLines task={task} />}
+          {parts.LiveLines && !viewer.readOnly && <parts.LiveLines task={task} />}
         </View>
         {task.refusals?.map((action) => (
           <RefusedAction key={action.id} action={action} />
@@ -84,7 +80,7 @@ function Body({ task, showMap, ...viewer }) {
         )}
         <TaskShortcuts task={task} {...viewer} />
         <LateRecordNotices taskId={task.id} />
-        <LateRecords task={task} readOnly={pastAttempt} />
+        {parts.LateRecords && <parts.LateRecords task={task} readOnly={pastAttempt} />}
         <ProofSection task={task} pastAttempt={pastAttempt} />
         <TaskFacts task={task} {...viewer} />
         {viewer.dispatching && !viewer.readOnly && <PaperProofButton task={task} />}
@@ -107,7 +103,7 @@ function Body({ task, showMap, ...viewer }) {
         />
         <Timeline taskId={task.id} attempt={viewer.readOnly ? task.attempt : undefined} />
       </ScrollView>
-      <Actions task={task} {...viewer} />
+      <Actions task={task} parts={parts} {...viewer} />
     </>
   );
 }
@@ -127,15 +123,18 @@ function Gone({ dispatching }) {
   );
 }
 
-/** A task's detail and actions without a screen around them. With `attempt`: read-only, as it stood then. */
-export default function TaskPanel({ taskId, attempt, showMap = true }) {
+/**
+ * A task's detail and actions without a screen around them. With `attempt`: read-only, as it stood then.
+ * `parts` are one role's own, `{Actions, LiveLines?, LateRecords?}`, given here so that the other's script lacks them.
+ */
+export default function TaskPanel({ taskId, attempt, parts, showMap = true }) {
   const query = useTask(taskId, { attempt });
   const viewer = { dispatching: isDispatcher(useAccount()), readOnly: attempt !== undefined };
   return (
     <View style={styles.panel}>
       <QueryState query={query}>
         {(task) =>
-          task ? <Body key={taskId} task={task} showMap={showMap} {...viewer} /> : <Gone {...viewer} />
+          task ? <Body key={taskId} {...{ task, parts, showMap }} {...viewer} /> : <Gone {...viewer} />
         }
       </QueryState>
     </View>

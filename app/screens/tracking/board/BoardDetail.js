@@ -5,6 +5,7 @@ import Text from '../../../components/ui/Text';
 import { sizes, space } from '../../../constants/theme';
 import { closeSelection, selectTask, useBoard } from '../../../stores/board';
 import RoundPanel from '../../rounds/builder/RoundPanel';
+import { OFFICE_PARTS } from '../../tasks/detail/OfficeTask';
 import TaskPanel from '../../tasks/detail/TaskPanel';
 import ActivityFeed from './ActivityFeed';
 import DriverPanel, { DriverHeading } from './DriverPanel';
@@ -36,7 +37,7 @@ export default function BoardDetail({ board }) {
     return (
       <>
         <PaneHeading title="Task">{beneath ? back : close}</PaneHeading>
-        <TaskPanel key={taskId} taskId={taskId} showMap={false} />
+        <TaskPanel key={taskId} taskId={taskId} parts={OFFICE_PARTS} showMap={false} />
       </>
     );
   }
