@@ -11,6 +11,7 @@ import userRoutes from './accounts/userRoutes.js';
 import { MINUTE, SECOND } from './clock.js';
 import { watchClock } from './clockJumps.js';
 import { openStore } from './db/store.js';
+import erasingRoutes from './erasing/routes.js';
 import { createEstimates } from './estimates/estimates.js';
 import { createLegTimes } from './estimates/legTimes.js';
 import estimateRoutes from './estimates/routes.js';
@@ -87,6 +88,7 @@ const FEATURES = [
   apiKeyRoutes,
   webhookRoutes,
   linkRoutes,
+  erasingRoutes,
   browserApp,
 ];
 

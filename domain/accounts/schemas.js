@@ -77,6 +77,7 @@ export const orgSchema = z.object({
   contactLine: optionalText('The contact line', 200),
   logoKey: id.nullish(),
   positionRetentionDays: wholeNumber('Days to keep positions', 1, 3650).nullable(),
+  customerRetentionDays: wholeNumber('Days to keep customers', 1, 3650).nullish(),
   depot: z
     .object(
       { address: text('Address', 1, 300), lat: latitude, lng: longitude },

@@ -86,7 +86,7 @@ export function itineraryOf(day) {
   if (rounds.at(-1)?.end) calls.push({ to: rounds.at(-1).end });
 
   const isOnSite = calls[0]?.task && presence(calls[0].task, row, nowMs) === 'on_site';
-  const origin = isOnSite ? undefined : (row ?? visited.at(-1));
+  const origin = isOnSite ? undefined : (row ?? visited.findLast((task) => !task.erasedAt));
   return calls.map((call, index) => {
     const from = calls[index - 1]?.to ?? origin;
     return from && from !== call.to ? { ...call, from } : call;

@@ -32,6 +32,7 @@ export function callsMade({ visited, stops }) {
     const cameStraight =
       before &&
       !before.approximate &&
+      !to.erasedAt &&
       freeAt < Date.parse(to.arrivedAt) &&
       (!to.roundId || to.roundId === before.roundId);
     return { to, freeAt, ...(cameStraight && { from: before }) };

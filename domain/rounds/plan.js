@@ -20,15 +20,23 @@ export function drivesOf({ start, stops, end }) {
     .map((to, at) => (isPlace(places[at]) && isPlace(to) ? { from: places[at], to } : null));
 }
 
+const plannedLegs = (round) => [...round.stops.map((stop) => stop.leg), round.endLeg];
+
+/** A drive to or from an erased stop cannot be measured again, so it stays as it was. */
+function legWithoutPins(round, at) {
+  const isErased = (stop) => stop?.lat === null;
+  return ((isErased(round.stops[at - 1]) || isErased(round.stops[at])) && plannedLegs(round)[at]) || NO_DRIVE;
+}
+
 /** A planned round's legs, by `driveKey`. */
 export function legsByDrive(round) {
-  const legs = [...round.stops.map((stop) => stop.leg), round.endLeg];
+  const legs = plannedLegs(round);
   return new Map(drivesOf(round).flatMap((drive, at) => (drive ? [[driveKey(drive), legs[at]]] : [])));
 }
 
 /** The round with its times and totals. `legOf(drive)` gives `{distanceKm, minutes, basis}`. */
 export function planRound(round, legOf) {
-  const legs = drivesOf(round).map((drive) => (drive ? legOf(drive) : NO_DRIVE));
+  const legs = drivesOf(round).map((drive, at) => (drive ? legOf(drive) : legWithoutPins(round, at)));
   const endLeg = legs.at(-1);
   const times = walkStops(Date.parse(round.startAt), [
     ...round.stops.map((stop, at) => visitTo(stop, legs[at].minutes)),

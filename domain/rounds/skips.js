@@ -1,5 +1,5 @@
 import { isFinished, isOpen } from '../tasks/statuses.js';
-import { EXPIRY_GRACE_MS } from '../tasks/transitions.js';
+import { allows, EXPIRY_GRACE_MS } from '../tasks/transitions.js';
 
 /** Why a round or a bulk change leaves a task out, as the API reports it. */
 export const SKIPS = {
@@ -25,7 +25,7 @@ export const standingOf = (task) => ({
 export function whySkipped(task, { added = standingOf(task), driverId, nowMs }) {
   const isNews = (field) => task[field] && task[field] !== added[field];
   if (isHeldBy(task, driverId)) return null;
-  if (task.status === 'completed' || (isFinished(task) && isNews('finishedAt'))) return 'finished';
+  if (!allows(task, 'sendOut') || (isFinished(task) && isNews('finishedAt'))) return 'finished';
   if (isNews('withdrawnAt')) return 'withdrawn';
   const { holderId } = standingOf(task);
   if (holderId && (holderId !== added.holderId || isNews('startedAt'))) return 'taken';

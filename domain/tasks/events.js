@@ -1,7 +1,7 @@
 /** Every type of TaskEvent, in the order in which an admin chooses them for a webhook. */
 export const EVENT_TYPES = [
   ...['created', 'assigned', 'offered', 'accepted', 'started', 'arrived', 'completed', 'failed', 'rejected'],
-  ...['edited', 'reassigned', 'withdrawn', 'released', 'expired', 'restored'],
+  ...['edited', 'reassigned', 'withdrawn', 'released', 'expired', 'restored', 'erased'],
   ...['proof_review', 'proof_accepted', 'proof_set_aside', 'proof_added'],
   ...['photo_requested', 'photo_request_withdrawn'],
   ...['record_review', 'record_accepted', 'record_set_aside', 'cost_corrected', 'cost_removed'],
@@ -9,6 +9,7 @@ export const EVENT_TYPES = [
 
 const LABELS = {
   released: 'Returned to the dispatcher',
+  erased: 'Customer erased',
   proof_review: 'Proof received for review',
   record_review: 'Driver’s record received for review',
   record_accepted: 'Driver’s record accepted',

@@ -41,7 +41,7 @@ export function taskMatcher(query) {
   if (priority?.length) rules.push((task) => priority.includes(task.priority));
   if (assigneeId) rules.push((task) => task.assigneeId === assigneeId);
   if (needsAction != null) rules.push((task) => task.needsAction === needsAction);
-  if (near && maxKm) rules.push((task) => isWithinKm(distanceKm(near, task), maxKm));
+  if (near && maxKm) rules.push((task) => !task.erasedAt && isWithinKm(distanceKm(near, task), maxKm));
   if (query.finishedFrom) rules.push((task) => task.finishedAt && task.finishedAt >= query.finishedFrom);
   if (query.finishedTo) rules.push((task) => task.finishedAt && task.finishedAt <= query.finishedTo);
   if (query.onTime != null)

@@ -9,8 +9,10 @@ const digitsOf = (number) => digitRuns(number ?? '').join('');
 const mayBePhone = (typed) => /^[\d\s+()./-]+$/.test(foldText(typed)) && digitsOf(typed).length >= 3;
 
 /** Databases hold its results, so a change here needs a migration. */
-export const taskSearchText = ({ title, customerName, address, reference, customerPhone }) =>
-  foldText([title, customerName, address, reference, digitsOf(customerPhone)].filter(Boolean).join(' '));
+export const taskSearchText = ({ title, customerName, address, reference, customerPhone, erasedAt }) =>
+  erasedAt
+    ? ''
+    : foldText([title, customerName, address, reference, digitsOf(customerPhone)].filter(Boolean).join(' '));
 
 function isSamePhone(stored, typed) {
   const [shorter, longer] = [stored, typed]

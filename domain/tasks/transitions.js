@@ -31,11 +31,14 @@ const TRANSITIONS = {
 
 export const EXPIRY_GRACE_MS = 24 * 60 * 60 * 1000;
 
-export const allows = (task, action) => TRANSITIONS[action].from.includes(task.status);
+const NEED_A_CUSTOMER = ['sendOut', 'edit', 'restore', 'completeFromPaper'];
+
+export const allows = (task, action) =>
+  TRANSITIONS[action].from.includes(task.status) && !(task.erasedAt && NEED_A_CUSTOMER.includes(action));
 
 export function assertAllows(task, action) {
   if (allows(task, action)) return;
-  const status = STATUS_LABELS[task.status].toLowerCase();
+  const status = task.erasedAt ? 'erased' : STATUS_LABELS[task.status].toLowerCase();
   throw new Refusal(
     'invalid_transition',
     `This task is ${status}, so it cannot ${TRANSITIONS[action].verb}.`,
@@ -51,7 +54,7 @@ const awaitsReview = (task) => task.proofsInReview > 0 || recordsInReview(task).
 
 /** It ended badly or lost its driver, and is still on the board. */
 function isStranded(task) {
-  if (task.withdrawnAt) return false;
+  if (task.withdrawnAt || task.erasedAt) return false;
   return task.status === 'draft' ? task.attempt > 0 : isFinished(task) && task.status !== 'completed';
 }
 

@@ -50,6 +50,7 @@ export async function sqliteDialect({ dataDir, inMemory }) {
   const sqlite = new Database(inMemory ? ':memory:' : sqliteFile(dataDir), { timeout: 10_000 });
   await switchToWriteAheadLog(sqlite);
   sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('secure_delete = ON');
   // A moving fleet rewrites the same pages, one for each driver. A longer log copies them back less often.
   sqlite.pragma('wal_autocheckpoint = 10000');
   sqlite.pragma(`journal_size_limit = ${WAL_LIMIT_BYTES}`);

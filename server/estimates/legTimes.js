@@ -14,7 +14,7 @@ const STANDS_IN_KM = 2;
  * `app.legs`: the `{distanceKm, minutes, basis}` of drives, remembered. A leg between two places is routed once, so a
  * moving driver costs one route at a time however many stops they have.
  */
-export function createLegTimes({ roads, maps }) {
+export function createLegTimes({ roads, maps, bus }) {
   const known = new LRUCache({ maxSize: 100_000, sizeCalculation: () => 1 });
   const queues = new Map();
 
@@ -47,6 +47,12 @@ export function createLegTimes({ roads, maps }) {
       queues.delete(orgId);
     }
   }
+
+  bus.on('customers.erased', ({ pins }) => {
+    const names = new Set(pins.map(nameOf));
+    for (const key of [...known.keys()])
+      if (key.split(' ').some((name) => names.has(name))) known.delete(key);
+  });
 
   return {
     /** The leg from each place to the next, however long the routing takes. */

@@ -4,9 +4,9 @@ import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { DAY, HOUR } from '../clock.js';
-import { bulkInsert, idList } from '../db/bulk.js';
+import { bulkInsert, idList, inBatches } from '../db/bulk.js';
 import { newId } from '../db/ids.js';
-import { placeholdersFor, prepared } from '../db/queries.js';
+import { locked, placeholdersFor, prepared } from '../db/queries.js';
 
 const KEPT_MS = 35 * DAY;
 const UNPACKED_MS = HOUR;
@@ -14,6 +14,7 @@ const MOST_UNPACKED = 1000;
 const PACK_SIZE = 128;
 
 const compress = promisify(zlib.brotliCompress);
+const decompress = promisify(zlib.brotliDecompress);
 const QUICKLY = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 4 } };
 const unpack = ({ replies }) => JSON.parse(zlib.brotliDecompressSync(replies));
 
@@ -48,6 +49,15 @@ const deleteRows = (trx, table, ids) =>
     .where('id', 'in', idList(trx, JSON.stringify(ids)))
     .execute();
 
+const lockRows = (trx, table, ids) =>
+  locked(
+    trx,
+    trx
+      .selectFrom(table)
+      .selectAll()
+      .where('id', 'in', idList(trx, JSON.stringify(ids))),
+  ).execute();
+
 /** Gives the `{status, reply, bodyDigest}` remembered under `id`, or else holds `id` for `rememberReply`. */
 export async function recallOrClaim(trx, id, bodyDigest) {
   const { numAffectedRows } = await insertKey(trx, { id, bodyDigest, createdAt: trx.now() });
@@ -74,11 +84,13 @@ async function storePack({ write }, rows) {
     replies: await compress(JSON.stringify(Object.fromEntries(entries)), QUICKLY),
   };
   await write(async (trx) => {
-    await deleteRows(
-      trx,
-      'idempotency_keys',
-      rows.map(({ id }) => id),
+    // A reply may have been rewritten since it was read.
+    const ids = rows.map(({ id }) => id);
+    const latest = new Map(
+      (await lockRows(trx, 'idempotency_keys', ids)).map(({ id, reply }) => [id, reply]),
     );
+    if (rows.some(({ id, reply }) => latest.get(id) !== reply)) return;
+    await deleteRows(trx, 'idempotency_keys', ids);
     await trx.insertInto('reply_packs').values(pack).execute();
     await insertPackedKeys(
       trx,
@@ -116,4 +128,28 @@ export async function forgetOldReplies({ db, clock, write }) {
       await deleteRows(trx, 'reply_packs', [pack.id]);
     });
   }
+}
+
+/**
+ * Puts `rewrite(reply)` in place of each reply whose JSON it `concerns`. Packs come last, so that a reply which is
+ * packed meanwhile is met there.
+ */
+export async function rewriteReplies({ longReads, write }, { concerns, rewrite }) {
+  const rewritten = (json) => (json && concerns(json) ? JSON.stringify(rewrite(JSON.parse(json))) : json);
+  const change = (table, { id }, columnsFrom) =>
+    write(async (trx) => {
+      for (const row of await lockRows(trx, table, [id]))
+        await trx.updateTable(table).set(columnsFrom(row)).where('id', '=', id).execute();
+    });
+  function repack(pack) {
+    const entries = unpack(pack);
+    for (const entry of Object.values(entries)) entry.reply = rewritten(entry.reply);
+    return { replies: zlib.brotliCompressSync(JSON.stringify(entries), QUICKLY) };
+  }
+
+  for await (const row of inBatches(longReads.selectFrom('idempotency_keys').selectAll()))
+    if (row.reply && concerns(row.reply))
+      await change('idempotency_keys', row, ({ reply }) => ({ reply: rewritten(reply) }));
+  for await (const pack of inBatches(longReads.selectFrom('reply_packs').selectAll()))
+    if (concerns(String(await decompress(pack.replies)))) await change('reply_packs', pack, repack);
 }

@@ -13,6 +13,8 @@ import { geocode, landmarksOf } from '../places/addresses/geocode.js';
 // So that answering a question does not look every address up again.
 const recent = new LRUCache({ max: MAX_ROWS, ttl: 10 * MINUTE });
 
+export const forgetLookUps = () => recent.clear();
+
 async function bestMatch(app, org, importId, address) {
   const key = `${importId} ${address}`;
   let found = recent.get(key);

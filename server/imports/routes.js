@@ -14,6 +14,7 @@ import { loadTownIndex } from '../places/addresses/townIndex.js';
 import * as commands from './commands.js';
 import { addDownloads } from './downloads.js';
 import { forgetOldImports } from './forget.js';
+import { forgetLookUps } from './places.js';
 import { findRecord, importView, listImports, listRows, readRow, rowView } from './queries.js';
 import { createReader } from './reader.js';
 import * as replies from './replies.js';
@@ -36,6 +37,7 @@ export default async function importRoutes(app) {
     },
   );
   app.every(HOUR, () => forgetOldImports(app));
+  app.bus.on('customers.erased', forgetLookUps);
   addDownloads(app);
 
   function route(name, { status = 200, result = replies.anImport, bodyLimit, ...schema }, handler) {

@@ -3,6 +3,7 @@ import { Refusal } from '../../domain/errors.js';
 import { prepared } from '../db/queries.js';
 import { readTask } from '../tasks/rows.js';
 import { createFileStore } from './files.js';
+import { dropUploads } from './uploads.js';
 
 const mediaMissing = (keys) =>
   new Refusal('media_missing', undefined, {
@@ -10,7 +11,7 @@ const mediaMissing = (keys) =>
   });
 
 /**
- * Ties the actor's own uploads to a task, a thread or their organisation, for good, and gives their rows by key.
+ * Ties the actor's own uploads to a task, a thread or their organisation, and gives their rows by key.
  * The update locks each row, so the sweep either took it already or never will.
  */
 export async function attachMedia(trx, { actor, keys, taskId, threadId, orgId }) {
@@ -36,6 +37,17 @@ export async function attachMedia(trx, { actor, keys, taskId, threadId, orgId })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   return uploads;
+}
+
+/** Unties the uploads of a `{holderId, mediaId?}`, and deletes those that nothing else holds. */
+export async function detachMedia(trx, attachment) {
+  const rows = await trx
+    .deleteFrom('attachments')
+    .where((eb) => eb.and(attachment))
+    .returning('mediaId')
+    .execute();
+  const keys = rows.map(({ mediaId }) => mediaId);
+  if (keys.length > 0) await dropUploads(trx, (eb) => eb('id', 'in', keys));
 }
 
 const uploadByKey = prepared((db, $) =>

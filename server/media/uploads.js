@@ -52,6 +52,12 @@ export async function storeUpload({ write, clock }, files, user, bytes, caller) 
   return upload.id;
 }
 
+async function markFiles(trx, deletedUploads) {
+  const hashes = deletedUploads.map(({ sha256 }) => sha256);
+  if (hashes.length > 0)
+    await trx.updateTable('media_files').set({ maybeUnused: 1 }).where('id', 'in', hashes).execute();
+}
+
 async function forgetUploads(trx, before) {
   const isOld = (eb) => eb('unattachedSince', '<', before);
   const gone = await trx
@@ -61,13 +67,29 @@ async function forgetUploads(trx, before) {
     .where(isOld)
     .returning('sha256')
     .execute();
-  if (gone.length === 0) return 0;
-  const hashes = gone.map(({ sha256 }) => sha256);
-  await trx.updateTable('media_files').set({ maybeUnused: 1 }).where('id', 'in', hashes).execute();
+  await markFiles(trx, gone);
   return gone.length;
 }
 
-async function removeUnusedFiles(trx, files) {
+/** Deletes those of the `chosen` uploads that nothing holds, and the unused twins that a lost reply left of them. */
+export async function dropUploads(trx, chosen) {
+  const holders = (eb) => eb.selectFrom('attachments').select('holder').whereRef('mediaId', '=', 'media.id');
+  const gone = await trx
+    .deleteFrom('media')
+    .where(chosen)
+    .where((eb) => eb.not(eb.exists(holders(eb))))
+    .returning(['sha256', 'uploaderId'])
+    .execute();
+  for (const twin of gone)
+    await trx
+      .deleteFrom('media')
+      .where((eb) => eb.and(twin))
+      .where('unattachedSince', 'is not', null)
+      .execute();
+  await markFiles(trx, gone);
+}
+
+export async function removeUnusedFiles(trx, files) {
   const marked = (eb) => eb('maybeUnused', '=', eb.lit(1));
   const used = (eb) =>
     eb.exists(eb.selectFrom('media').select('media.id').whereRef('sha256', '=', 'media_files.id'));

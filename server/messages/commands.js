@@ -1,14 +1,16 @@
 import { canReadTask } from '../../domain/accounts/access.js';
+import { ERASED } from '../../domain/erasing/blanks.js';
 import { fieldRefusal } from '../../domain/errors.js';
 import { isOnShift } from '../../domain/tracking/shift.js';
 import { lockUser, toUser } from '../accounts/users.js';
 import { notAfter } from '../clock.js';
 import { newId } from '../db/ids.js';
+import { discardUploads } from '../erasing/leftovers.js';
 import { lockGroup } from '../fleet/queries.js';
 import { assertRole, DISPATCHERS } from '../http/access.js';
 import { attachMedia } from '../media/attachments.js';
 import { announce } from '../realtime/hub.js';
-import { assignmentsOf, readTask, toTask } from '../tasks/rows.js';
+import { assignmentsOf, readLockedTask, toTask } from '../tasks/rows.js';
 import { readOpenShifts } from '../tracking/shifts.js';
 import { threadOwner, toMessage } from './queries.js';
 
@@ -49,17 +51,22 @@ export async function postMessage(
 }
 
 /** A message written offline may link a task that its driver has since lost. */
-async function linkedTask(trx, user, taskId) {
-  const task = await readTask(trx, taskId);
+async function linkedTask(trx, user, task) {
   if (task && canReadTask(user, task)) return task;
-  const held = (await assignmentsOf(trx, taskId)).find((row) => row.driverId === user.id);
+  const held = task && (await assignmentsOf(trx, task.id)).find((row) => row.driverId === user.id);
   if (!held) throw fieldRefusal('taskId', 'Choose one of your tasks.');
   return toTask(held);
 }
 
 export async function sendMessage(trx, user, { threadId, text, photoKey, taskId, clientId, at }) {
+  // Locked, so that it is not erased meanwhile; and before the thread, as a task's own commands do it.
+  const stored = taskId && (await readLockedTask(trx, taskId));
   threadOwner(user, await lockUser(trx, user.orgId, threadId));
-  const task = taskId ? await linkedTask(trx, user, taskId) : null;
+  const task = taskId ? await linkedTask(trx, user, stored) : null;
+  if (task?.erasedAt) {
+    if (photoKey) await discardUploads(trx, { actor: user, keys: [photoKey], task });
+    return postMessage(trx, { sender: user, threadId, text: ERASED, task, clientId, at });
+  }
   if (photoKey) await attachMedia(trx, { actor: user, keys: [photoKey], threadId });
   return postMessage(trx, { sender: user, threadId, text, task, photoKey, clientId, at });
 }

@@ -22,7 +22,7 @@ async function departureFor(app, caller, round, waiting) {
   const visits = round.stops
     .filter((stop) => stop.startedAt)
     .sort((a, b) => toMs(a.startedAt) - toMs(b.startedAt));
-  const from = calls.ahead[next]?.from ?? visits.at(-1) ?? round.start;
+  const from = calls.ahead[next]?.from ?? visits.findLast(({ lat }) => lat !== null) ?? round.start;
   const freeAt =
     times[next - 1]?.leaveAt ?? (visits.length > 0 ? day.nowMs : Math.max(day.nowMs, toMs(round.startAt)));
   return { start: from && { lat: from.lat, lng: from.lng }, startAt: toIso(freeAt) };

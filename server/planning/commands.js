@@ -54,6 +54,7 @@ export async function createPlan(trx, actor, { taskIds, drivers: asked, balance,
   if (tasks.length < taskIds.length) throw fieldRefusal('taskIds', 'Choose among your tasks.');
   const completed = tasks.find((task) => task.status === 'completed');
   if (completed) throw fieldRefusal('taskIds', `“${completed.title}” is already completed.`);
+  if (tasks.some((task) => task.erasedAt)) throw fieldRefusal('taskIds', 'An erased task cannot be planned.');
 
   const org = toOrg(await orgRow(trx, orgId));
   const depot = org.depot ? { lat: org.depot.lat, lng: org.depot.lng } : null;

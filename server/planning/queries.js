@@ -33,8 +33,10 @@ export const lockPlan = (trx, user, id) => withJob(trx, user, locked(trx, planRo
 
 async function withPins(db, rounds) {
   const idsOf = (round) => round.stops.map((stop) => stop.taskId);
-  const rows = await tasksAmong(db, rounds.flatMap(idsOf)).select(['id', 'lat', 'lng']).execute();
-  const pins = new Map(rows.map(({ id, ...pin }) => [id, pin]));
+  const rows = await tasksAmong(db, rounds.flatMap(idsOf)).select(['id', 'lat', 'lng', 'erasedAt']).execute();
+  const pins = new Map(
+    rows.map(({ id, erasedAt, ...pin }) => [id, erasedAt ? { lat: null, lng: null } : pin]),
+  );
   return rounds.map((round) => ({
     ...round,
     taskIds: idsOf(round),

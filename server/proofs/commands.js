@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { asKeptFor } from '../../domain/erasing/blanks.js';
 import { fieldRefusal, Refusal } from '../../domain/errors.js';
 import { answersReviewReason } from '../../domain/forms/answers.js';
 import { reviewReason, STATE_LABELS } from '../../domain/proofs/review.js';
@@ -7,6 +8,7 @@ import { MAX_AHEAD_MS } from '../../domain/tracking/fix.js';
 import { lockUser } from '../accounts/users.js';
 import { DAY, toIso, toMs } from '../clock.js';
 import { newId } from '../db/ids.js';
+import { discardUploads } from '../erasing/leftovers.js';
 import { findVehicle } from '../fleet/queries.js';
 import { formAsSeen } from '../forms/formAsSeen.js';
 import { assertRole, DISPATCHERS } from '../http/access.js';
@@ -40,7 +42,12 @@ async function lockPod(trx, user, id) {
   return { task, pod: await readPod(trx, user.orgId, id) };
 }
 
-const attach = (trx, actor, task, keys) => attachMedia(trx, { actor, keys, taskId: task.id });
+/** Gives each key's upload. Of one for an erased task, nothing is kept or known. */
+async function attach(trx, actor, task, keys) {
+  if (!task.erasedAt) return attachMedia(trx, { actor, keys, taskId: task.id });
+  await discardUploads(trx, { actor, keys, task });
+  return new Map(keys.map((key) => [key, {}]));
+}
 
 function assertRoomForAddition(pod) {
   if (pod.additions.length >= MAX_ADDITIONS)
@@ -76,8 +83,9 @@ export const proofCommands = {
 
     const seen = await taskAsSeen(trx, task, driver.id, proof);
     const answered = await formAsSeen(trx, task, seen, proof);
-    const pod = snapshot({
-      proof,
+    const sent = snapshot({
+      // Without the task's barcodes, scans would be miscounted.
+      proof: task.erasedAt ? { ...proof, scans: [] } : proof,
       seen,
       answered,
       driver,
@@ -89,6 +97,7 @@ export const proofCommands = {
         answersReviewReason(task.form, answered),
       receivedAt: toIso(trx.now()),
     });
+    const pod = asKeptFor(task, sent);
     await insertPod(trx, task.orgId, pod, fingerprint);
     await applyProof(trx, driver, { podId: pod.id });
     if (pod.reviewReason) await announceReview(trx, task, pod, driver);
@@ -152,6 +161,8 @@ export const proofCommands = {
   async askForPhoto(trx, actor, { podId, note = null }) {
     assertRole(actor, DISPATCHERS);
     const { pod } = await lockPod(trx, actor, podId);
+    if (pod.task.erasedAt)
+      throw new Refusal('invalid_transition', 'This task is erased, so it keeps no photo.');
     if (pod.photoRequest)
       throw new Refusal(
         'invalid_transition',
@@ -196,7 +207,7 @@ export const proofCommands = {
     // The office has not seen this yet.
     const pod = {
       ...before,
-      additions: [...before.additions, addition],
+      additions: [...before.additions, asKeptFor(task, addition)],
       ...(request && { photoRequest: null }),
       checkedAt: null,
       checkedByName: null,

@@ -62,7 +62,7 @@ export const podReply = z
     delivered: listOf({
       stockLineId: text,
       sku: text,
-      barcode: text.optional(),
+      barcode: text.nullish(),
       description: text,
       expectedQty: count,
       deliveredQty: count,

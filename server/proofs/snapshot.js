@@ -18,6 +18,8 @@ export const TASK_FIELDS = [
   'instructions',
   'requiresSignature',
   'version',
+  'erasedAt',
+  'erasedByName',
 ];
 
 const pick = (source, fields) => Object.fromEntries(fields.map((field) => [field, source[field]]));

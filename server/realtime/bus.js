@@ -8,6 +8,7 @@ import { EventEmitter } from 'node:events';
  * - `round.changed` `{round, before}`; `before` is the earlier `{driverId, state, version}` or null. A deleted round
  *   is `removed`.
  * - `user.changed` `{user, at}`; `at` is the time that a change of sharing counts from
+ * - `customers.erased` `{pins, driverIds}`: drop what is held in memory about these places
  * - `signIns.ended` `{ids}`
  * - `frame` `{to, type, data}`: see `announce` in hub.js
  * - `resync`: events may have been missed, so drop whatever is held in memory

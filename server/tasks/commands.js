@@ -16,6 +16,7 @@ export {
   withdrawTask,
 } from './commands/dispatcher.js';
 export * from './commands/driver.js';
+export * from './commands/erasing.js';
 export * from './commands/expiry.js';
 export * from './commands/lateRecords.js';
 export * from './commands/proofs.js';

@@ -7,7 +7,7 @@ import { addJob, takeJob } from '../jobs/commands.js';
 import { postMessage } from '../messages/commands.js';
 import { sendPushes } from '../push/pushService.js';
 
-const NEWS_JOB = 'news';
+export const NEWS_JOB = 'news';
 const GIVEN_UP_AFTER_MS = 30 * SECOND;
 
 /** News for whoever has this copy of the task. */

@@ -1,13 +1,12 @@
 // How a Task is stored: whole, as JSON, beside the columns that lists filter on.
 import { sql } from 'kysely';
-import { taskSearchText } from '../../domain/tasks/search.js';
 import { DEFAULT_SERVICE_MINUTES } from '../../domain/tasks/schemas.js';
 import { isFinished, isOpen } from '../../domain/tasks/statuses.js';
 import { allows, EXPIRY_GRACE_MS } from '../../domain/tasks/transitions.js';
 import { toIso, toMs } from '../clock.js';
 import { rememberAddress } from '../places/addresses/places.js';
 import { locked, placeholdersFor, prepared } from '../db/queries.js';
-import { indexTask } from './searchIndex.js';
+import { indexTask, searchedColumns } from './searchIndex.js';
 
 const LISTED = [
   'orgId',
@@ -90,9 +89,7 @@ export const toRow = (task) => ({
   windowStart: toMs(task.windowStart),
   windowEnd: toMs(task.windowEnd),
   finishedAt: toMs(task.finishedAt),
-  lat: task.lat,
-  lng: task.lng,
-  searchText: taskSearchText(task),
+  ...searchedColumns(task),
   assigneeId: task.assigneeId,
   groupId: task.groupId,
   needsAction: Number(task.needsAction),
@@ -139,7 +136,8 @@ export async function writeTask(trx, before, task, now) {
   const changed = (...fields) => fields.some((field) => before?.[field] !== task[field]);
   await (before ? updateTask : insertTask)(trx, row);
   await indexTask(trx, before, task);
-  if (changed('address', 'lat', 'lng', 'approximate')) await rememberAddress(trx, task, now);
+  if (!task.erasedAt && changed('address', 'lat', 'lng', 'approximate'))
+    await rememberAddress(trx, task, now);
   await followAssignment(trx, before, task, row, now);
 }
 

@@ -19,14 +19,19 @@ const COLUMNS = ['taskId', 'orgId', 'priority', 'windowStart', 'lat', 'lng', 'se
 
 const insert = prepared((db) => db.insertInto('task_search').values(placeholdersFor(COLUMNS)));
 
+/** An erased task has no pin, and the columns take no null. */
+export const searchedColumns = (task) => ({
+  lat: task.lat ?? 0,
+  lng: task.lng ?? 0,
+  searchText: taskSearchText(task),
+});
+
 const searchRow = (task) => ({
   taskId: task.id,
   orgId: task.orgId,
   priority: task.priority,
   windowStart: toMs(task.windowStart),
-  lat: task.lat,
-  lng: task.lng,
-  searchText: taskSearchText(task),
+  ...searchedColumns(task),
 });
 
 /** Adds a task's details, unless they are as `before`. So a change of status writes nothing. */
@@ -34,6 +39,8 @@ export async function indexTask(trx, before, task) {
   const [old, row] = [before && searchRow(before), searchRow(task)];
   if (COLUMNS.some((column) => old?.[column] !== row[column])) await insert(trx, row);
 }
+
+export const unindexTask = (trx, { id }) => trx.deleteFrom('task_search').where('taskId', '=', id).execute();
 
 function trigramsOf(word) {
   const letters = [...word];

@@ -36,6 +36,10 @@ const onTask = (actions, more) => async (world) => {
     body: { version, attempt, at: now(world), ...(await more?.(world)) },
   };
 };
+async function withdrawnTask({ org, admin }) {
+  const { id, version } = await org.addTask();
+  return admin.post(`/tasks/${id}/withdraw`, { version });
+}
 const newCost = () => ({ id: unique(), label: 'Toll', amountMinor: 190, currency: 'EUR' });
 const onCost = (body) => async (world) => {
   const [{ id }, cost] = [await world.taskAfter('accept'), newCost()];
@@ -257,6 +261,15 @@ export const ROUTES = {
     onTask([], ({ driver }) => ({ assigneeId: driver.id, note: 'Again' })),
   ],
   'POST /tasks/:id/withdraw': [DISPATCH, onTask([], () => ({ note: 'A mistake' }))],
+  'POST /tasks/:id/erase': [['admin'], async (world) => ({ params: await withdrawnTask(world) })],
+  'POST /erasures': [ANY_ADMIN, () => ({ body: { taskIds: [] } })],
+  'GET /erasures/:id': [
+    ['admin'],
+    async ({ admin }) => ({ params: await admin.post('/erasures', { taskIds: [] }) }),
+  ],
+  'GET /erasures/preview': [ANY_ADMIN, () => ({ query: { q: PRIVATE, taskId: '' } })],
+  'GET /erasures/due': [ANY_ADMIN, () => ({ query: { days: 30 } })],
+  'GET /erased-tasks': [SIGNED_IN, () => ({ query: { ...page().query, since: '' } })],
   'POST /tasks/:id/accept': [['driver'], onTask([])],
   'POST /tasks/:id/reject': [['driver'], onTask([], () => ({ reason: 'other', note: 'Too far' }))],
   'POST /tasks/:id/start': [

@@ -7,7 +7,7 @@ import { addTrackingRoutes } from './routes.js';
 import { takeSocketFixes } from './socketIntake.js';
 
 export default async function tracking(app) {
-  const record = createRecorder();
+  const record = createRecorder(app.bus);
   feedBoards(app);
   takeSocketFixes(app, record);
   addTrackingRoutes(app, record);

@@ -12,8 +12,8 @@ import { forgetEntries, mayArrive } from './sites.js';
  * Gives `record(trx, reports)`, the path of every fix. A report is `{user, fixes}`, one for each driver, with at
  * least one fix and all from one phone. Resolves to the number stored: those from a shift that are not repeats.
  */
-export function createRecorder() {
-  const openShifts = holdOpenShifts();
+export function createRecorder(bus) {
+  const openShifts = holdOpenShifts(bus);
 
   return async function record(trx, sent) {
     const userIds = sent.map(({ user }) => user.id);

@@ -92,8 +92,9 @@ export async function keepOnShift(trx, userId, fixes) {
  * Gives `readOpenShifts` with a memory, for locked rows of `markers` by id. Whatever changes a shift stamps that
  * row, so the memory is right even beside a change in the same commit or on another server.
  */
-export function holdOpenShifts() {
+export function holdOpenShifts(bus) {
   const held = new LRUCache({ max: HELD });
+  bus.on('customers.erased', ({ driverIds }) => driverIds.forEach((id) => held.delete(id)));
 
   return async (trx, rows) => {
     const shifts = new Map();

@@ -62,6 +62,13 @@ const POSTGRES_TRIGRAMS = [
   'analyze task_search',
 ];
 
+/** A task's rows can then be found, and FTS5 removes their trigrams instead of marking them as deleted. */
+export async function prepareSearchForErasing(db) {
+  await index(db, 'task_search', ['taskId']).ifNotExists().execute();
+  if (!isPostgres(db))
+    await sql`insert into task_trigrams (task_trigrams, rank) values ('secure-delete', 1)`.execute(db);
+}
+
 /** Makes `task_search` anew from `tasks` and `assignments`. A migration that rewrites their `searchText` ends with this. */
 export async function rebuildSearchIndex(db) {
   await db.schema.dropTable('task_search').execute();
@@ -74,6 +81,7 @@ export async function rebuildSearchIndex(db) {
   for (const statement of isPostgres(db) ? POSTGRES_TRIGRAMS : SQLITE_TRIGRAMS) {
     await sql.raw(statement).execute(db);
   }
+  await prepareSearchForErasing(db);
 }
 
 export async function up(db) {

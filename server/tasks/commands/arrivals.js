@@ -93,6 +93,7 @@ async function saveArrival(trx, attempt, arrivedAt) {
 async function review(trx, driverId, { rows }) {
   const attempts = rows
     .map((row) => ({ ...row, task: toTask(row) }))
+    .filter(({ task }) => !task.erasedAt)
     .filter(
       ({ task, acceptedAt }) => (task.startedAt || task.arrivedAt) && toMs(task.acceptedAt) === acceptedAt,
     )

@@ -1,3 +1,4 @@
+import { asKeptFor } from '../../../domain/erasing/blanks.js';
 import { fieldRefusal, Refusal } from '../../../domain/errors.js';
 import { failureFlags } from '../../../domain/proofs/failurePhotos.js';
 import {
@@ -19,6 +20,7 @@ import {
 import { orgRow, toOrg } from '../../accounts/orgs.js';
 import { toIso } from '../../clock.js';
 import { newId } from '../../db/ids.js';
+import { discardUploads } from '../../erasing/leftovers.js';
 import { assertRole, DISPATCHERS } from '../../http/access.js';
 import { found } from '../../http/errors.js';
 import { attachMedia } from '../../media/attachments.js';
@@ -71,7 +73,8 @@ export async function submitLateRecord(trx, driver, { taskId, ...input }) {
     throw fieldRefusal('cost.id', 'That is the id of somebody else’s cost.');
   if (recordsInReview(task).length >= MOST_IN_REVIEW)
     throw new Refusal('validation', `A task can have ${MOST_IN_REVIEW} records under review at most.`);
-  if (keys.length > 0) await attachMedia(trx, { actor: driver, keys, taskId });
+  if (task.erasedAt) await discardUploads(trx, { actor: driver, keys, task });
+  else if (keys.length > 0) await attachMedia(trx, { actor: driver, keys, taskId });
 
   // A cost that was added and then corrected, all offline, is one thing to review.
   const isOutdated = (old) =>
@@ -89,7 +92,7 @@ export async function submitLateRecord(trx, driver, { taskId, ...input }) {
       body: `${task.title} · ${record.driverName}`,
     },
   );
-  return record;
+  return asKeptFor(task, record);
 }
 
 /** The task once a record is accepted, and any event of its own that this makes. */

@@ -1,3 +1,4 @@
+import { asKeptFor } from '../../../domain/erasing/blanks.js';
 import { toIso } from '../../clock.js';
 import { newId } from '../../db/ids.js';
 import { addDeliveries } from '../../integrations/webhooks/deliveries.js';
@@ -58,11 +59,11 @@ export const storeDraftRound = (trx, task, draftRoundId) =>
  */
 export async function storeTask(trx, before, after, ...events) {
   const now = toIso(trx.now());
-  const task = { ...after, revision: (before?.revision ?? 0) + 1, updatedAt: now };
+  const task = { ...asKeptFor(after, after), revision: (before?.revision ?? 0) + 1, updatedAt: now };
   if (task.attempt > (before?.attempt ?? 0) && !task.provenAttempt) task.sentAt = now;
   const forWebhooks = [];
   for (const event of events) {
-    task.lastEvent = eventOf(task, event, now);
+    task.lastEvent = asKeptFor(task, eventOf(task, event, now));
     if (await writeEvent(trx, task.orgId, task.lastEvent)) forWebhooks.push(task.lastEvent);
   }
   if (forWebhooks.length > 0) await addDeliveries(trx, task, forWebhooks);

@@ -1,4 +1,5 @@
 // The top of the first page: whose receipt it is, what happened, to whom, when and where.
+import { ERASED } from '../../../../domain/erasing/blanks.js';
 import { vehicleName } from '../../../../domain/fleet/vehicles.js';
 import { FLAG_LABELS } from '../../../../domain/proofs/flags.js';
 import { isFailure, RESULT_LABELS, resultOf } from '../../../../domain/proofs/outcomes.js';
@@ -74,6 +75,11 @@ export function title(sheet, receipt) {
   const heading = [
     line(task.title, 'title'),
     line(task.reference && `Reference ${isolated(task.reference)}`, 'strong'),
+    task.erasedAt &&
+      line(
+        `The customer’s details, photos and signature were erased ${times.moment(task.erasedAt)}`,
+        'strong',
+      ),
     record.paper &&
       line(`${FLAG_LABELS.office_entry} from a paper note, ${times.moment(record.receivedAt)}`, 'strong'),
     ...(isFull ? officeRemarks(receipt) : []),
@@ -150,7 +156,7 @@ export function deliveryFacts(sheet, receipt) {
   );
   const place = fact(
     'Place of capture',
-    line(describePlace(record)),
+    line(record.task.erasedAt ? ERASED : describePlace(record)),
     isFull && line(describeDistance(record.distanceM), 'small'),
   );
   sheet.grid([customer, driver, signature(sheet, receipt), captured, place, window], 3, 8);
