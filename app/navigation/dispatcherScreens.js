@@ -1,6 +1,7 @@
 // In a browser, whatever only this file leads to is a script of its own, which no driver downloads.
 import { isAdmin } from '../../domain/accounts/access';
 import Admin from '../screens/accounts/admin/Admin';
+import EraseTask from '../screens/erasing/EraseTask';
 import FormEditor from '../screens/forms/FormEditor';
 import PaperProof from '../screens/proofs/paper/PaperProof';
 import Proofs from '../screens/proofs/wall/Proofs';
@@ -34,7 +35,11 @@ const pushed = [
   ['Trail', Trail, 'Trail'],
   ['Activity', Activity, 'Activity'],
 ];
-const PUSHED_FOR_ADMINS = [...pushed, ['FormEditor', FormEditor, 'Form builder']];
+const PUSHED_FOR_ADMINS = [
+  ...pushed,
+  ['FormEditor', FormEditor, 'Form builder'],
+  ['EraseTask', EraseTask, 'Erase customer'],
+];
 
 export const stackFor = (account) =>
   stackWith({

@@ -22,6 +22,7 @@ const config = {
     SettingsForTask: 'tasks/:returnToTask/settings',
     ProofView: 'tasks/:taskId/proof',
     PaperProof: 'tasks/:taskId/paper',
+    EraseTask: 'tasks/:taskId/erase',
     PhotoAnswer: 'photo-requests/:podId',
     Round: 'rounds/:roundId',
     Plan: 'plan/:day?',

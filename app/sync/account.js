@@ -5,6 +5,7 @@ import { openCache } from './core/cache';
 import { createEmitter } from './core/emitter';
 import { createLiveQueries } from './core/liveQueries';
 import { followAccounts } from './accounts/cache';
+import { followErasures } from './erasing/cache';
 import { followMessages } from './messages/cache';
 import { messageActions } from './messages/actions';
 import { proofActions } from './proofs/actions';
@@ -57,7 +58,14 @@ export async function openAccount({ serverUrl, token, onUnauthenticated }) {
     ...proofActions,
     ...messageActions,
   });
-  for (const follow of [followAccounts, followTasks, followRounds, followMessages, followPhotoRequests])
+  for (const follow of [
+    followAccounts,
+    followTasks,
+    followRounds,
+    followMessages,
+    followErasures,
+    followPhotoRequests,
+  ])
     follow(account);
   account.socket.on('open', account.queue.flush);
   account.onClose(forgetFetched);

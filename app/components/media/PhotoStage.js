@@ -69,7 +69,7 @@ export default function PhotoStage({ photos, index, onIndex, ahead = [] }) {
             onPress={() => setZooming(true)}
           />
         ) : (
-          <Text variant="secondary">No photo was taken.</Text>
+          <Text variant="secondary">There is no photo.</Text>
         )}
       </View>
       {photo && (

@@ -73,7 +73,9 @@ export function createScene() {
       return () => listeners.delete(listener);
     },
     setPins(pins, { onlyMoved } = {}) {
-      layers.pin.set(pins, { onlyMoved });
+      // An erased task has no place.
+      const placed = pins.filter(({ lat }) => lat !== null);
+      layers.pin.set(placed, { onlyMoved });
       changed();
     },
     setDrivers(drivers, now) {

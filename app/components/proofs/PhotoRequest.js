@@ -62,6 +62,7 @@ function Waiting({ pod }) {
 /** The office's request for another photo, or the way to make one. */
 export default function PhotoRequest({ pod }) {
   const [asking, setAsking] = useState(false);
+  if (pod.task.erasedAt) return null;
   return (
     <>
       {pod.photoRequest ? (

@@ -36,7 +36,7 @@ export default function ProofAdditions({ pod }) {
           {refusal && <Text variant="caption">{refusal.message}</Text>}
         </LabelledValue>
       ))}
-      {allowed && (
+      {allowed && !pod.task.erasedAt && (
         <>
           <Button
             variant="secondary"

@@ -119,7 +119,7 @@ export default function ProofRecord({ pod }) {
         />
       )}
       <Flags flags={pod.flags.filter((flag) => flag !== 'office_entry')} />
-      {!photosShown && <Gallery photos={photos} firstLarge={wide} />}
+      {!photosShown && photos.length > 0 && <Gallery photos={photos} firstLarge={wide} />}
       {inOffice ? <PhotoRequest key={`request ${pod.id}`} pod={pod} /> : <PhotosWanted podId={pod.id} />}
       <AnswerList pod={pod} />
       {pod.signatureKey && (
@@ -150,7 +150,7 @@ export default function ProofRecord({ pod }) {
         <Text variant="caption">{`${paper ? 'Entered' : 'Received'} ${formatExactly(pod.receivedAt)}`}</Text>
       </LabelledValue>
       <ProofAdditions key={`additions ${pod.id}`} pod={pod} />
-      <Place pod={pod} />
+      {!pod.task.erasedAt && <Place pod={pod} />}
       <ReceiptButtons key={`receipt ${pod.id}`} outcome={pod} />
     </Section>
   );

@@ -12,7 +12,7 @@ function Stage({ pods }) {
 
 /** For BesidePhotos: at a desk, the photos of a task's proofs, the newest proof first. Else null. */
 export default function useProofStage(task) {
-  const wanted = useIsWide() && task?.proofCount > 0;
+  const wanted = useIsWide() && task?.proofCount > 0 && !task.erasedAt;
   const { data: pods, isPending } = useProofs(task?.id, { revision: task?.revision, enabled: wanted });
   if (!wanted) return null;
   if (isPending) return <Loading />;

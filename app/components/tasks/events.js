@@ -25,6 +25,7 @@ const EVENTS = {
   expired: ofStatus('expired'),
   edited: plain('create-outline'),
   withdrawn: plain('archive-outline'),
+  erased: plain('trash-outline'),
   released: plain('arrow-undo-outline'),
   proof_review: plain('camera-outline', tones.warning.text),
   proof_accepted: plain('camera-outline', tones.success.text),

@@ -10,7 +10,7 @@ export default function useTaskFiltering(scope, origin) {
   return {
     query,
     filtered: Object.keys(query).length > 0,
-    distanceTo: (task) => (origin ? distanceKm(origin, task) : null),
+    distanceTo: (task) => (origin && !task.erasedAt ? distanceKm(origin, task) : null),
     bar: { scope, origin, onOpen: () => setOpen(true) },
     sheet: { scope, origin, visible: open, onClose: () => setOpen(false) },
   };

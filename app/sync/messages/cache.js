@@ -5,7 +5,8 @@ const PAGE_SIZE = 40;
 
 export const threadPath = (threadId) => `/threads/${encodeURIComponent(threadId)}`;
 export const THREADS_KEY = ['threads'];
-export const messagesKey = (threadId) => ['messages', threadId];
+export const MESSAGES_KEY = ['messages'];
+export const messagesKey = (threadId) => [...MESSAGES_KEY, threadId];
 
 export const threadsQuery = ({ api }) => ({
   queryKey: THREADS_KEY,

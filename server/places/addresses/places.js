@@ -67,7 +67,10 @@ export async function rememberAddress(trx, { orgId, address, lat, lng, approxima
 export async function forgetAddress(trx, orgId, identity) {
   await trx.deleteFrom('places').where('id', '=', identity.id).execute();
   for (const { words, ...key } of wordRows(orgId, identity))
-    await trx.deleteFrom('place_words').where((eb) => eb.and(key)).execute();
+    await trx
+      .deleteFrom('place_words')
+      .where((eb) => eb.and(key))
+      .execute();
 }
 
 export const cellOf = (lat, lng) => Math.floor((lat + 90) * 100) * 36_001 + Math.floor((lng + 180) * 100);

@@ -1,3 +1,4 @@
+import Erasing from '../../erasing/Erasing';
 import Groups from '../../fleet/Groups';
 import Vehicles from '../../fleet/Vehicles';
 import FailurePhotos from '../../forms/FailurePhotos';
@@ -26,5 +27,6 @@ export const SECTIONS = [
 
   { value: 'general', group: 'Firm', label: 'General', icon: 'business-outline', Content: General },
   { value: 'receipts', group: 'Firm', label: 'Receipts', icon: 'receipt-outline', Content: ReceiptSettings },
+  { value: 'erasing', group: 'Firm', label: 'Erasing', icon: 'trash-outline', Content: Erasing, broad: true },
   { value: 'links', group: 'Firm', label: 'Customer links', icon: 'link-outline', Content: LinkSettings },
 ];

@@ -13,7 +13,12 @@ import StopRow from './StopRow';
 function drawnRound(stops) {
   const { id = 'other', start, end } = stops[0].round ?? {};
   const numbered = stops.map(({ task, number }, index) => ({ ...task, number: number ?? index + 1 }));
-  return { id, start, end, stops: numbered.sort((a, b) => a.number - b.number) };
+  return {
+    id,
+    start,
+    end,
+    stops: numbered.filter((task) => !task.erasedAt).sort((a, b) => a.number - b.number),
+  };
 }
 
 /** Keeps a day's roads on the device, for a map that is first opened in a dead zone. */

@@ -38,7 +38,7 @@ export default function TaskFacts({ task, dispatching, readOnly }) {
       <LabelledValue
         icon="location-outline"
         label="Address"
-        trailing={working && <OwnDistance task={task} />}
+        trailing={working && !task.erasedAt && <OwnDistance task={task} />}
       >
         <Text selectable>{task.address}</Text>
         {task.approximate && <Text variant="caption">The pin is approximate. Go by the address.</Text>}

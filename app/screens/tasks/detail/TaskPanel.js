@@ -1,7 +1,9 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { isDispatcher } from '../../../../domain/accounts/access';
+import { erasedBy } from '../../../../domain/erasing/rules';
 import { isOpen } from '../../../../domain/tasks/statuses';
 import { allows } from '../../../../domain/tasks/transitions';
+import { formatExactly } from '../../../components/proofs/proofWords';
 import Button from '../../../components/ui/Button';
 import EmptyState from '../../../components/ui/EmptyState';
 import Notice from '../../../components/ui/Notice';
@@ -49,7 +51,7 @@ function Body({ task, parts, showMap, ...viewer }) {
   const pastAttempt = viewer.readOnly && task.status !== 'completed';
   const working = !viewer.dispatching && !viewer.readOnly;
   const may = (action) => working && allows(task, action);
-  const map = <Directions task={task} showMap={showMap} {...viewer} />;
+  const map = !task.erasedAt && <Directions task={task} showMap={showMap} {...viewer} />;
 
   return (
     <>
@@ -69,6 +71,14 @@ function Body({ task, parts, showMap, ...viewer }) {
           <RefusedAction key={action.id} action={action} />
         ))}
         <Notice tone={task.status === 'expired' ? 'neutral' : 'danger'} message={uncompletedReason(task)} />
+        {task.erasedAt && (
+          <Notice
+            tone="neutral"
+            icon="trash-outline"
+            title={`Erased ${erasedBy(task)}`}
+            message={`${formatExactly(task.erasedAt)}. The customer’s details, notes and photos are gone.`}
+          />
+        )}
         <ChangesNotice task={task} />
         {task.dispatchNote && (
           <Notice

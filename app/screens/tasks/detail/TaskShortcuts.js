@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { isAdmin } from '../../../../domain/accounts/access';
+import { canBeErased } from '../../../../domain/erasing/rules';
 import { isTooOldForLink } from '../../../../domain/links/life';
 import { allows } from '../../../../domain/tasks/transitions';
 import showDirections from '../../../components/tasks/showDirections';
@@ -10,17 +12,18 @@ import Text from '../../../components/ui/Text';
 import Touchable from '../../../components/ui/Touchable';
 import { colors, sizes, space } from '../../../constants/theme';
 import { goTo } from '../../../services/navigation.service';
+import { useAccount } from '../../../stores/session';
 import { serverNow } from '../../../sync/core/clock';
 import LinkDialog from '../../links/LinkDialog';
 
-export function shortcutsFor(task, { dispatching, readOnly }) {
+export function shortcutsFor(task, { dispatching, administering, readOnly }) {
   const { id: taskId, assigneeId: driverId, customerPhone, acceptedAt, finishedAt } = task;
   const call = diallerFor(customerPhone);
   return [
     {
       title: 'Navigate',
       icon: 'navigate',
-      shown: !dispatching && !readOnly,
+      shown: !dispatching && !readOnly && !task.erasedAt,
       onPress: () => showDirections(task),
     },
     {
@@ -32,7 +35,7 @@ export function shortcutsFor(task, { dispatching, readOnly }) {
     {
       title: 'Message',
       icon: 'chatbubble',
-      shown: driverId && !readOnly,
+      shown: driverId && !readOnly && !task.erasedAt,
       onPress: () => goTo('Thread', { driverId, taskId }),
     },
     {
@@ -50,8 +53,14 @@ export function shortcutsFor(task, { dispatching, readOnly }) {
     {
       title: 'Duplicate',
       icon: 'copy',
-      shown: dispatching,
+      shown: dispatching && !task.erasedAt,
       onPress: () => goTo('TaskEditor', { copyOf: taskId }),
+    },
+    {
+      title: 'Erase',
+      icon: 'trash',
+      shown: administering && canBeErased(task),
+      onPress: () => goTo('EraseTask', { taskId }),
     },
   ].filter(({ shown }) => shown);
 }
@@ -63,7 +72,8 @@ function hasLink(task, { dispatching, readOnly }) {
 
 export default function TaskShortcuts({ task, ...viewer }) {
   const [linking, setLinking] = useState(false);
-  const shortcuts = shortcutsFor(task, viewer);
+  const administering = isAdmin(useAccount());
+  const shortcuts = shortcutsFor(task, { ...viewer, administering });
   if (hasLink(task, viewer))
     shortcuts.push({ title: 'Share link', icon: 'link', onPress: () => setLinking(true) });
   if (shortcuts.length === 0) return null;

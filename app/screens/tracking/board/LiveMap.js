@@ -140,7 +140,7 @@ export default function LiveMap({ board, style, children }) {
     const { pickedOn } = useBoard.getState();
     const whereabouts = scene.glideOf(driverId)?.to;
     const place = task ?? whereabouts;
-    if (!place || following || !pickedOn) return;
+    if (!place || place.erasedAt || following || !pickedOn) return;
     settled.current = true;
     // Picked from a list, a task under way comes with its driver, and a driver with their task.
     const otherEnd = underWay && pickedOn === 'list' && (task ? whereabouts : goal);

@@ -81,7 +81,7 @@ export default function TaskList({ board, onOpen, header, ticking, brief }) {
     // It has left its driver's group, and no column names them.
     holder: groupBy === 'driver' && task.needsAction && names.get(task.assigneeId),
     reference: searching && task.reference,
-    distanceKm: byDistance ? distanceKm(origin, task) : undefined,
+    distanceKm: byDistance && !task.erasedAt ? distanceKm(origin, task) : undefined,
   });
 
   return (

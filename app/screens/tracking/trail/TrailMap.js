@@ -62,7 +62,7 @@ export default function TrailMap({ replay, tasks, name, atMs, style }) {
 
   useEffect(() => {
     const place = whereAt(replay, atMs);
-    if (!fitted.current) camera.fit([...replay.fixes, ...tasks]);
+    if (!fitted.current) camera.fit([...replay.fixes, ...tasks.filter((task) => !task.erasedAt)]);
     else if (place && atMs < replay.endMs && !camera.shows(place)) camera.centreOn(place);
     fitted.current = true;
   }, [camera, replay, tasks, atMs]);
