@@ -59,7 +59,7 @@ export async function useEveryFeature({ app, clock }, firm) {
   const [draft] = (await write(admin, `/plans/${plan.id}/apply`, {})).rounds;
   await write(admin, `/rounds/${draft.id}/send`, { version: draft.version });
   const tasks = await Promise.all([task, neighbour].map(firm.task));
-  await write(admin, '/tasks/bulk', { action: 'reassign', assigneeId: bob.id, tasks, note });
+  await write(admin, '/tasks/bulk', { action: 'reassign', assigneeId: bob.id, tasks });
   await act(bob, task, 'reject', { reason: 'other', note });
 
   const round = await firm.sent(ann, [task, neighbour]);

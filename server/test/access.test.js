@@ -67,8 +67,8 @@ const HEARD_BY = {
   'photo_request.updated': ['driver'],
 };
 
-// These follow in their own time. Who hears them is checked in estimates/liveDay.test.js.
-const WORKED_OUT = ['estimates.updated', 'exceptions.updated'];
+// These follow in their own time. Who hears them is checked in estimates/liveDay.test.js and erasing/.
+const WORKED_OUT = ['estimates.updated', 'exceptions.updated', 'tasks.erased'];
 
 /** Sockets have no table of the events that they send, so the calls that send one are read from the source. */
 function eventsInSource() {
