@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { startReceiver } from '../server/integrations/integrations.fixture.js';
+import { createClient } from '../server/test/client.js';
+import { taskDetails } from '../server/test/fixtures.js';
 import { assertAccessible, button, field, sees, seesNo } from './support/browser.js';
 import { browserSuite } from './support/suite.js';
 
@@ -107,4 +110,56 @@ test('deactivating a driver shows their last contact and signs them out at once'
   await button(desk, 'Deactivate now').click();
   await sees(desk, 'Deactivated');
   await sees(phone, 'You were signed out');
+});
+
+test('an admin connects a shop, retries what it missed, and disconnects it', async (t) => {
+  const receiver = await startReceiver(() => 503);
+  t.after(receiver.close);
+  const page = await suite.open((await suite.firm()).admin, { path: 'admin?section=keys' });
+  const delivery = (words) => page.getByTestId('delivery').filter({ hasText: words });
+
+  await button(page, 'Add a key').click();
+  await field(page, 'Name').fill('Web shop');
+  await choose(page, /^Read and write/);
+  await button(page, 'Create key').click();
+  const shop = createClient(suite.server, { token: await field(page, 'API key').inputValue() });
+  await button(page, 'Done').click();
+  await sees(page, 'Never used');
+
+  await choose(page, 'Webhooks');
+  await button(page, 'Add a webhook').click();
+  await field(page, 'Address').fill(receiver.url);
+  await page.getByRole('switch', { name: 'Every event' }).click();
+  await button(page, 'Save').click();
+  await sees(page, 'Choose at least one event.');
+  await page.getByRole('checkbox', { name: 'Created' }).click();
+  await button(page, 'Save').click();
+  assert.match(await field(page, 'Signing secret').inputValue(), /^whsec_/);
+  await button(page, 'Done').click();
+
+  await button(page, /hook.*Created/).click();
+  await button(page, 'Send a test').click();
+  await delivery(/Test.*Failed.*answered 503/).waitFor();
+  await assertAccessible(page);
+  receiver.answer = () => 204;
+  await button(page, 'Retry').click();
+  await delivery(/Test.*2 tries.*Delivered/).waitFor();
+  await button(page, 'Edit').click();
+  await page.getByRole('switch', { name: 'Include the customer’s link' }).click();
+  await page.getByRole('switch', { name: 'Every event' }).click();
+  await button(page, 'Save').click();
+  await sees(page, 'Every event, with the customer’s link');
+  await shop.post('/tasks', taskDetails(Date.now()));
+  await delivery(/Created: Deliver flour.*Delivered/).waitFor();
+  await button(page, 'Delete').click();
+  await button(page, 'Delete webhook').click();
+  await sees(page, 'No webhooks yet');
+
+  await choose(page, 'API keys');
+  await button(page, /Web shop.*Used/).click();
+  await button(page, 'Revoke key').click();
+  await button(page, 'Revoke').click();
+  await sees(page, 'No API keys yet');
+  await shop.refused('unauthenticated', 'GET', '/tasks');
+  assert.deepEqual(page.problems, []);
 });

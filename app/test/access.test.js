@@ -278,6 +278,31 @@ test('a group, vehicle or person that is corrected after a lost reply is added o
   ]);
 });
 
+test('a key that is corrected after a lost reply is made once, and a webhook says why its test failed', async () => {
+  const { admin } = await newFirm();
+  await launchApp(admin, 'Admin', { section: 'keys' });
+  await press('Add a key');
+  await type('Name', 'Web shop');
+  loseNextReplyTo('/api-keys');
+  await press('Create key');
+  await screen.findByText(/^Cannot reach the server/);
+  await press('Read and write', 'radio');
+  await press('Create key');
+  await screen.findByDisplayValue(/^ddk_/);
+  expect((await admin.get('/api-keys')).items).toMatchObject([{ name: 'Web shop', access: 'write' }]);
+  await press('Done');
+
+  await open('Admin', { section: 'webhooks' });
+  await press('Add a webhook');
+  await type('Address', `${serverUrl}/nothing-here`);
+  await press('Save');
+  await screen.findByDisplayValue(/^whsec_/);
+  await press('Done');
+  await press('Every event');
+  await press('Send a test');
+  await screen.findByText('The receiver answered 404.');
+});
+
 test('a double tap does not flip a switch on the next screen', async () => {
   const firm = await newFirm();
   const driver = await firm.addDriver('Alex Wheeler', { sharing: true });

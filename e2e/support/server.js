@@ -9,7 +9,7 @@ import { ROOT } from '../../scripts/run.js';
  */
 export async function startServer(command = 'stand-in', env = {}, cli = path.join(ROOT, 'server/cli.js')) {
   const child = spawn(process.execPath, [cli, command], {
-    env: { ...process.env, PORT: '0', DATABASE_URL: '', ...env },
+    env: { ...process.env, PORT: '0', DATABASE_URL: '', WEBHOOK_ALLOW: '127.0.0.1', ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');

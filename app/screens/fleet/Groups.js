@@ -1,10 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { groupSchema } from '../../../domain/fleet/schemas';
-import Button from '../../components/ui/Button';
 import ChipChoice from '../../components/forms/ChipChoice';
-import ConfirmDialog from '../../components/overlays/ConfirmDialog';
+import ConfirmedButton from '../../components/overlays/ConfirmedButton';
 import FormField from '../../components/forms/FormField';
 import FormSheet from '../../components/forms/FormSheet';
 import { useChanges, useListChanges } from '../../components/forms/useChanges';
@@ -22,7 +21,6 @@ const resolver = zodResolver(groupSchema, undefined, { raw: true });
 function GroupSheet({ item: group, autoFocus, onClose }) {
   const admin = useAdmin();
   const drivers = (useUsers().data ?? []).filter((user) => user.role === 'driver' && user.active);
-  const [deleting, setDeleting] = useState(false);
   // If a member could not be saved, saving again must not make a second group.
   const savedId = useRef(group?.id);
   const defaultValues = {
@@ -65,21 +63,13 @@ function GroupSheet({ item: group, autoFocus, onClose }) {
         />
       )}
       {group && (
-        <Button
-          variant="dangerOutline"
+        <ConfirmedButton
           icon="trash-outline"
           title="Delete group"
-          onPress={() => setDeleting(true)}
-        />
-      )}
-      {deleting && (
-        <ConfirmDialog
-          icon="trash-outline"
-          title={`Delete ${group.name}?`}
+          question={`Delete ${group.name}?`}
           message="Tasks on offer to it return to Needs action. Its drivers keep their own tasks."
           confirmTitle="Delete"
           onConfirm={() => admin.deleteGroup(group.id).then(onClose)}
-          onClose={() => setDeleting(false)}
         />
       )}
     </FormSheet>

@@ -3,6 +3,8 @@ import Groups from '../../fleet/Groups';
 import Vehicles from '../../fleet/Vehicles';
 import FailurePhotos from '../../forms/FailurePhotos';
 import Forms from '../../forms/Forms';
+import ApiKeys from '../../integrations/ApiKeys';
+import Webhooks from '../../integrations/Webhooks';
 import LinkSettings from '../../links/LinkSettings';
 import MapAdmin from '../../places/MapAdmin';
 import ReceiptSettings from '../../proofs/ReceiptSettings';
@@ -29,4 +31,7 @@ export const SECTIONS = [
   { value: 'receipts', group: 'Firm', label: 'Receipts', icon: 'receipt-outline', Content: ReceiptSettings },
   { value: 'erasing', group: 'Firm', label: 'Erasing', icon: 'trash-outline', Content: Erasing, broad: true },
   { value: 'links', group: 'Firm', label: 'Customer links', icon: 'link-outline', Content: LinkSettings },
+
+  { value: 'keys', group: 'Other programs', label: 'API keys', icon: 'key-outline', Content: ApiKeys },
+  { value: 'webhooks', group: 'Other programs', label: 'Webhooks', icon: 'flash-outline', Content: Webhooks },
 ];
