@@ -78,6 +78,15 @@ export const retryJob = (trx, job, problem) =>
 /** For a server that is stopping: the attempt does not count. */
 export const releaseJob = (trx, job) => putBack(trx, job, { dueAt: trx.now(), attempts: job.attempts - 1 });
 
+/** For a clock that was set back: jobs of this kind that would wait until `after` or longer are due now. */
+export const redateJobs = (trx, kind, after) =>
+  trx
+    .updateTable('jobs')
+    .set({ dueAt: trx.now() })
+    .where('kind', '=', kind)
+    .where('dueAt', '>=', after)
+    .execute();
+
 export const forgetOldJobs = (trx) =>
   trx
     .deleteFrom('jobs')

@@ -3,7 +3,7 @@ import { TEST_TYPE, webhookTypeOf } from '../../../domain/integrations/schemas.j
 import { HOUR, toIso } from '../../clock.js';
 import { newId } from '../../db/ids.js';
 import { placeholdersFor, prepared } from '../../db/queries.js';
-import { addJob, retryWaitMs } from '../../jobs/commands.js';
+import { addJob, redateJobs, retryWaitMs } from '../../jobs/commands.js';
 import { taskView } from '../../tasks/views.js';
 import { NO_TASK, toWebhook, webhookRowsOf } from './queries.js';
 
@@ -88,12 +88,14 @@ export const makeDue = (trx, columns) =>
     .execute();
 
 /** For a clock that was set back: no retry waits for the time that it once showed. */
-export const redateDeliveries = (trx, { after }) =>
-  changeWaiting(trx)
+export async function redateDeliveries(trx, { after }) {
+  await redateJobs(trx, WEBHOOK_JOB, after);
+  await changeWaiting(trx)
     .set({ dueAt: 0 })
     .where('webhookId', 'in', trx.selectFrom('webhooks').select('id'))
     .where('dueAt', '>', after + LONGEST_WAIT_MS)
     .execute();
+}
 
 /** For erasing: a body that has not been delivered holds the task as it was. */
 export const forgetDeliveriesOf = (trx, taskId) =>

@@ -146,8 +146,8 @@ onBothDatabases('webhooks', (server) => {
   });
 });
 
-onBothDatabases('webhooks after kill -9', (server) => {
-  test('none is missing, and the one that was on its way keeps its id', async (t) => {
+onBothDatabases('webhooks through a restart', (server) => {
+  test('after kill -9 none is missing, and the one that was on its way keeps its id', async (t) => {
     const { admin, addTask } = await server.createOrg();
     const shop = await listen(t, admin, { answer: () => NEVER });
     await server.close();
@@ -167,6 +167,22 @@ onBothDatabases('webhooks after kill -9', (server) => {
       [1, 2, 3],
     );
     assert.equal(shop.taken[0].headers['webhook-id'], shop.requests[0].headers['webhook-id']);
+  });
+
+  test('nothing waits for the time that a fast clock showed', async (t) => {
+    const { admin, addTask } = await server.createOrg();
+    const shops = [
+      await listen(t, admin, { answer: () => 500 }),
+      await listen(t, admin, { answer: () => NEVER }),
+    ];
+    server.clock.advance(2 * DAY);
+    await addTask();
+    await shops[0].delivery(({ nextTryAt }) => nextTryAt);
+    await server.close();
+    for (const shop of shops) shop.answer = () => 204;
+    server.clock.advance(Date.now() - server.clock.now());
+    await server.restart();
+    for (const shop of shops) assert.deepEqual(typesOf(await shop.took(1)), ['created']);
   });
 });
 
@@ -220,6 +236,10 @@ describe('where a webhook may go', () => {
       await admin.refused('validation', 'POST', '/webhooks', { url: shop.url });
     }
     assert.equal(shop.connections, 0);
+
+    allow('localhost');
+    await admin.patch(shop.path, { url: at('http://localhost') });
+    assert.equal((await shop.tested()).state, 'delivered');
 
     assert.throws(() => allow(shop.url), /WEBHOOK_ALLOW must be host names/);
     allow('127.0.0.1');
