@@ -5,7 +5,9 @@ import { dropClaimedJob } from '../../jobs/commands.js';
 import { callSender, holdLine, recordTry, sweepDeliveries, WEBHOOK_JOB } from './deliveries.js';
 import { dueTaskIds, dueWebhooks, firstWaiting, NO_TASK, webhookRow } from './queries.js';
 
-const TASKS_AT_ONCE = 32;
+const POSTS_AT_ONCE = 32;
+// Their answers may still be waiting to be stored, and a crash then repeats them.
+const TASKS_AT_ONCE = 256;
 const RETRIED_FOR_MS = 3 * DAY;
 const KEPT_MS = 30 * DAY;
 
@@ -23,22 +25,32 @@ export function sendWebhooks(app) {
     return JSON.stringify(message);
   }
 
+  /** Tries the first delivery that waits for a task, and gives the write that records how that went. */
   async function sendFirst(webhook, taskId, signal) {
     const delivery = await firstWaiting(db, webhook.id, taskId);
-    if (!delivery) return;
-    if (delivery.dueAt > clock.now()) return app.write((trx) => holdLine(trx, delivery));
+    if (!delivery) return () => {};
+    if (delivery.dueAt > clock.now()) return (trx) => holdLine(trx, delivery);
     const { post } = await import('./post.js');
     const body = await bodyFor(webhook, delivery);
     const outcome = await post(app.config, webhook, { id: delivery.id, body }, signal);
     const isLast = taskId === NO_TASK || clock.steadyNow() - delivery.createdAt >= RETRIED_FOR_MS;
-    return app.write((trx) => recordTry(trx, delivery, { ...outcome, isLast }));
+    return (trx) => recordTry(trx, delivery, { ...outcome, isLast });
   }
 
   async function sendWhileDue({ id }, signal) {
     const sending = new Map();
+    let posting = 0;
     let failure;
+    function posted() {
+      posting -= 1;
+      wake({ id });
+    }
     async function send(webhook, taskId) {
-      await sendFirst(webhook, taskId, signal).catch((error) => (failure = error));
+      posting += 1;
+      await sendFirst(webhook, taskId, signal)
+        .finally(posted)
+        .then(app.write)
+        .catch((error) => (failure = error));
       sending.delete(taskId);
       wake(webhook);
     }
@@ -48,7 +60,8 @@ export function sendWebhooks(app) {
         const woken = new Promise((resolve) => wakers.set(id, resolve));
         const webhook = await webhookRow(db, id);
         if (!webhook) return await sweepDeliveries(app, 'webhookId', '=', id);
-        const room = { now: clock.now(), except: [...sending.keys()], limit: TASKS_AT_ONCE - sending.size };
+        const limit = Math.min(POSTS_AT_ONCE - posting, TASKS_AT_ONCE - sending.size);
+        const room = { now: clock.now(), except: [...sending.keys()], limit };
         for (const taskId of await dueTaskIds(db, id, room)) sending.set(taskId, send(webhook, taskId));
         if (sending.size === 0 && !failure) return;
         await woken;
