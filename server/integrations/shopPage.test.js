@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { describe, test } from 'node:test';
 import { promisify } from 'node:util';
+import { commit, imported } from '../imports/imports.fixture.js';
 import { importAddresses } from '../places/addresses/places.js';
 import { suiteServer } from '../test/harness.js';
 import { eventually } from '../test/mixedLoad.js';
@@ -58,5 +59,13 @@ describe('docs/shop.md', { skip: missing && `${missing} is not on the PATH` }, (
     assert.deepEqual(JSON.parse((await run())[0]), { created: 0, updated: 0, unchanged: 1, counts });
     const tasks = (await admin.get('/tasks')).items.map(({ lat, createdBy }) => [lat, createdBy]);
     assert.deepEqual(tasks, [[door.lat, key.id]]);
+  });
+
+  test('an order whose address is not found needs action, under the key’s name', async () => {
+    const { admin } = await server.createOrg();
+    const key = await keyClient(server, admin);
+    await commit(key, await imported(key, { rows: [['address'], ['9 Unheard Road']] }));
+    const [{ createdByName, created }] = (await admin.get('/imports?needsAction=true')).items;
+    assert.deepEqual([createdByName, created], ['Web shop', 0]);
   });
 });

@@ -1,14 +1,10 @@
-import { setStringAsync } from 'expo-clipboard';
-import { useState } from 'react';
-import Field from '../forms/Field';
-import Button from '../ui/Button';
+import CopyField from '../forms/CopyField';
 import Notice from '../ui/Notice';
 
 const LOOPBACK = /^https?:\/\/(localhost|127(\.\d+){3}|0\.0\.0\.0|\[::1?\])[:/]/i;
 
 /** A link of this server's that is meant for somebody else's phone. */
 export default function CopyableLink({ label, link, children }) {
-  const [copied, setCopied] = useState(false);
   return (
     <>
       {LOOPBACK.test(link) && (
@@ -19,12 +15,7 @@ export default function CopyableLink({ label, link, children }) {
         />
       )}
       {children}
-      <Field label={label} value={link} readOnly selectTextOnFocus />
-      <Button
-        icon={copied ? 'checkmark' : 'copy-outline'}
-        title={copied ? 'Copied' : 'Copy link'}
-        onPress={async () => setCopied(await setStringAsync(link))}
-      />
+      <CopyField label={label} value={link} copyTitle="Copy link" />
     </>
   );
 }

@@ -3,7 +3,6 @@ import { once } from 'node:events';
 import http from 'node:http';
 import { describe, test } from 'node:test';
 import { HOUR } from '../../clock.js';
-import { commit, imported } from '../../imports/imports.fixture.js';
 import { createClient } from '../../test/client.js';
 import { taskDetails } from '../../test/fixtures.js';
 import { onBothDatabases, suiteServer } from '../../test/harness.js';
@@ -78,18 +77,6 @@ onBothDatabases('API keys', (server) => {
     for (const path of ['/users', '/threads'])
       assert.ok(!(await admin.get(path)).items.some(({ id }) => id === key.id), path);
     await admin.refused('validation', 'POST', '/tasks', { ...details, assigneeId: key.id });
-  });
-
-  test('rows that its import leaves behind need action, under its name', async () => {
-    const { admin } = await server.createOrg();
-    const key = await keyClient(server, admin);
-    const rows = [
-      ['reference', 'address', 'date', 'window'],
-      ['W-1', '9 Unheard Road', 'tomorrow', '9-12'],
-    ];
-    await commit(key, await imported(key, { rows }));
-    const [{ createdByName, created }] = (await admin.get('/imports?needsAction=true')).items;
-    assert.deepEqual([createdByName, created], ['Web shop', 0]);
   });
 });
 
