@@ -96,5 +96,5 @@ export default function TaskShortcuts({ task, ...viewer }) {
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'space-around' },
-  shortcut: { alignItems: 'center', gap: space.xs, minWidth: 56 },
+  shortcut: { alignItems: 'center', gap: space.xs, minWidth: sizes.target },
 });
