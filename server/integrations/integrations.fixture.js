@@ -9,6 +9,9 @@ export async function keyClient(server, admin, access = 'write') {
   return createClient(server, { token: key, user: details });
 }
 
+/** The answer of a receiver that hangs. */
+export const NEVER = new Promise(() => {});
+
 /**
  * Takes webhooks on loopback. `requests` gathers each `{headers, raw, type, timestamp, data}`, and `taken` those
  * that it accepted. `answer(request, response)` resolves to the status, and may be replaced at any time.

@@ -10,10 +10,9 @@ import { taskDetails } from '../../test/fixtures.js';
 import { NEEDS_POSTGRES, onBothDatabases, suiteServer } from '../../test/harness.js';
 import { eventually } from '../../test/mixedLoad.js';
 import { proofOf } from '../../test/proofFixtures.js';
-import { startReceiver } from '../integrations.fixture.js';
+import { NEVER, startReceiver } from '../integrations.fixture.js';
 import * as replies from '../replies.js';
 
-const NEVER = new Promise(() => {});
 const typesOf = (requests) => requests.map(({ type }) => type.replace('task.', ''));
 const edit = (client, { id, version }) => client.patch(`/tasks/${id}`, { version, title: `Edit ${version}` });
 
