@@ -1,10 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { disk } from 'expo-file-system';
+import { Directory, disk, Paths } from 'expo-file-system';
 import { library } from 'expo-image-picker';
 import { tray } from 'expo-notifications';
 import { Dimensions, FlatList } from 'react-native';
 import { doorstep } from '../../e2e/support/doorstep';
 import { momentWords } from '../components/ui/words';
+import { showableUri } from '../device/files/fetched';
 import { useToasts } from '../stores/toasts';
 import { goBack } from '../services/navigation.service';
 import { messagesKey, THREADS_KEY } from '../sync/messages/cache';
@@ -274,4 +275,24 @@ test('on a small phone, news waits for a dialog to close', async () => {
   await expect(screen.findByText('Call me', {}, { timeout: 300 })).rejects.toThrow();
   await press('Cancel');
   await screen.findByText('Call me');
+});
+
+test('a customer who is erased while the phone is offline leaves its thread, its pictures and its tray', async () => {
+  const { firm, admin, driver } = await onShift();
+  const account = await launchApp(driver, 'Thread', { driverId: driver.id });
+  await caughtUp(account);
+  const task = await firm.addTask({ assigneeId: driver.id });
+  await admin.post('/messages', { threadId: driver.id, taskId: task.id, text: 'Ask for Mrs Quill' });
+  await screen.findAllByText('Ask for Mrs Quill');
+  await showableUri('door.jpg', async () => [1]);
+  await waitFor(() => expect(trayTitles()).toContain('New task'));
+
+  await setOnline(false);
+  await driver.act(task, 'reject', { reason: 'out_of_area' });
+  await admin.post(`/tasks/${task.id}/erase`);
+  await setOnline(true);
+  await screen.findByText('Erased task');
+  await waitFor(() => expect(new Directory(Paths.cache, 'fetched').exists).toBe(false));
+  expect(JSON.stringify(await account.storage.get('cache'))).not.toMatch(/Quill|Harbour Bakery/);
+  expect(trayTitles()).not.toContain('New task');
 });

@@ -236,7 +236,7 @@ onBothDatabases('erasing', (server) => {
   });
 
   test('a search erases only what is over, and spares a photo that another task shares', async () => {
-    const firm = await createFirm(server);
+    const firm = await createFirm(server, { timeZone: 'UTC' });
     const { org, admin, ann, act } = firm;
     const photo = await newPhoto();
     const [done, other] = [await completed(firm, theirs, photo), await completed(firm, {}, photo)];
@@ -277,6 +277,13 @@ onBothDatabases('erasing', (server) => {
     await admin.refused('invalid_transition', 'PATCH', path, { version, title: 'Back again' });
     await admin.refused('invalid_transition', 'POST', `${path}/reassign`, { version, assigneeId: ann.id });
     assert.equal((await firm.draft(ann, [renamed, withdrawn])).skipped.length, 2);
+
+    const rejected = await act(ann, await org.taskFor(ann), 'reject');
+    const toPlan = async () =>
+      (await admin.get(`/plans/setup?date=${rejected.windowStart.slice(0, 10)}`)).taskIds;
+    assert.ok((await toPlan()).includes(rejected.id));
+    await erase(admin, rejected);
+    assert.ok(!(await toPlan()).includes(rejected.id));
 
     for (const task of [resent, draft, open]) await erase(admin, await act(admin, task, 'withdraw'));
     await assertNoTrace(server);

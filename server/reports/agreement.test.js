@@ -65,6 +65,10 @@ const STORIES = {
       amountMinor: 7,
     });
   },
+  async erased(visit) {
+    await STORIES.redelivered(visit);
+    await visit.firm.admin.post(`/tasks/${visit.task.id}/erase`);
+  },
   async takenBack(visit) {
     await driveTo(visit, visit.driver);
     await passOn(visit);

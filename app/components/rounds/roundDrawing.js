@@ -21,6 +21,9 @@ export const pinOf = ({ id, lat, lng, status, title, customerName }) => ({
   detail: [STATUS_LABELS[status], customerName].filter(Boolean).join(' · '),
 });
 
+// An erased stop has no place.
+const isPlaced = ({ lat }) => lat !== null;
+
 const wasVisited = ({ status }) => VISITED_STATUSES.includes(status);
 
 /** A round's stops as its driver takes them: the finished ones as they were done, the one under way, and then the rest. */
@@ -32,7 +35,7 @@ export const asDriven = (stops) => [
 
 /** The places that a round passes through. */
 export function tourOf({ start, end, stops }) {
-  const visits = asDriven(stops).filter((stop) => wasVisited(stop) || !isFinished(stop));
+  const visits = asDriven(stops.filter(isPlaced)).filter((stop) => wasVisited(stop) || !isFinished(stop));
   return visits.length > 0 ? [start, ...visits, end].filter(Boolean) : [];
 }
 
@@ -108,14 +111,16 @@ export function drawRounds(rounds, roads, focusId) {
       ...others.flatMap((round) => linesOf(round, roads, focused ? LOOKS.inBackground : LOOKS.unfocused)),
       ...(focused ? linesOf(focused, roads, LOOKS.focused) : []),
     ],
-    numbered: (focused?.stops ?? []).map((stop, index) => ({
-      ...pinOf(stop),
-      number: stop.number ?? index + 1,
-      ticked: stop.ticked,
-    })),
+    numbered: (focused?.stops ?? [])
+      .map((stop, index) => ({
+        ...pinOf(stop),
+        number: stop.number ?? index + 1,
+        ticked: stop.ticked,
+      }))
+      .filter(isPlaced),
     depots: depotsOf(rounds),
   };
 }
 
 /** What a map opens on. A distant depot would leave the numbers too close together to read. */
-export const placesOf = ({ stops }) => stops.map(({ lat, lng }) => ({ lat, lng }));
+export const placesOf = ({ stops }) => stops.filter(isPlaced).map(({ lat, lng }) => ({ lat, lng }));

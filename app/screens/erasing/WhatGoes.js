@@ -7,23 +7,22 @@ export const ABOUT_BACKUPS = 'Backups keep what they hold, and so do files that 
 
 /** Of `tasks` from a preview, or else of any. */
 export default function WhatGoes({ tasks }) {
-  const all = (name, one, many) =>
-    tasks
-      ? countWords(
-          tasks.reduce((sum, { counts }) => sum + counts[name], 0),
-          one,
-          many,
-        )
-      : many;
-  const pictures = all('pictures', 'photo or signature', 'photos and signatures');
-  const messages = all('messages', 'linked message', 'linked messages');
+  function all(name, one, many) {
+    const count = tasks?.reduce((sum, { counts }) => sum + counts[name], 0);
+    return tasks ? count > 0 && countWords(count, one, many) : many;
+  }
+  const going = [
+    'Title, reference, name, phone, address, pin, notes and answers',
+    all('pictures', 'photo or signature', 'photos and signatures'),
+    all('messages', 'linked message', 'linked messages'),
+  ];
   return (
     <Card panel>
       <LabelledValue
         icon="trash-outline"
         color={colors.danger}
         label="Goes for good"
-        value={`Title, reference, name, phone, address, pin, notes and answers; ${pictures}; ${messages}.`}
+        value={`${going.filter(Boolean).join('; ')}.`}
       />
       <LabelledValue
         icon="stats-chart-outline"

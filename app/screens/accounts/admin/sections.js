@@ -29,8 +29,8 @@ export const SECTIONS = [
 
   { value: 'general', group: 'Firm', label: 'General', icon: 'business-outline', Content: General },
   { value: 'receipts', group: 'Firm', label: 'Receipts', icon: 'receipt-outline', Content: ReceiptSettings },
-  { value: 'erasing', group: 'Firm', label: 'Erasing', icon: 'trash-outline', Content: Erasing, broad: true },
   { value: 'links', group: 'Firm', label: 'Customer links', icon: 'link-outline', Content: LinkSettings },
+  { value: 'erasing', group: 'Firm', label: 'Erasing', icon: 'trash-outline', Content: Erasing, broad: true },
 
   { value: 'keys', group: 'Other programs', label: 'API keys', icon: 'key-outline', Content: ApiKeys },
   { value: 'webhooks', group: 'Other programs', label: 'Webhooks', icon: 'flash-outline', Content: Webhooks },

@@ -69,5 +69,5 @@ export function presentRoundOf(driverId, rounds) {
   return unfinished.find(({ state }) => state === 'sent') ?? unfinished[0] ?? own.at(-1);
 }
 
-/** A shown round as `drawRounds` takes it. An erased stop has no place. */
-export const forMap = (round) => ({ ...round, stops: round.driven.filter(({ lat }) => lat !== null) });
+/** A shown round as `drawRounds` takes it. */
+export const forMap = (round) => ({ ...round, stops: round.driven });

@@ -17,7 +17,7 @@ function drawnRound(stops) {
     id,
     start,
     end,
-    stops: numbered.filter((task) => !task.erasedAt).sort((a, b) => a.number - b.number),
+    stops: numbered.sort((a, b) => a.number - b.number),
   };
 }
 

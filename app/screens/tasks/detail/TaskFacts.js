@@ -41,7 +41,9 @@ export default function TaskFacts({ task, dispatching, readOnly }) {
         trailing={working && !task.erasedAt && <OwnDistance task={task} />}
       >
         <Text selectable>{task.address}</Text>
-        {task.approximate && <Text variant="caption">The pin is approximate. Go by the address.</Text>}
+        {task.approximate && !task.erasedAt && (
+          <Text variant="caption">The pin is approximate. Go by the address.</Text>
+        )}
       </LabelledValue>
       <LabelledValue icon="calendar-outline" label="Time window" value={formatWindow(task)}>
         {dispatching && task.serviceMinutes > 0 && (
