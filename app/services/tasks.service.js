@@ -23,9 +23,9 @@ const withData = ({ error, isPending, isError, isPlaceholderData, refetch }, dat
 function keepUnchanged(before, after) {
   if (!before || before === after) return after;
   const known = new Map(before.map((task) => [task.id, task]));
-  const kept = after.map((task) =>
-    known.get(task.id)?.revision === task.revision ? known.get(task.id) : task,
-  );
+  // A copy that this device erased by itself keeps its revision.
+  const isSame = (old, task) => old?.revision === task.revision && old.erasedAt === task.erasedAt;
+  const kept = after.map((task) => (isSame(known.get(task.id), task) ? known.get(task.id) : task));
   // A placeholder passes through here at every render, and a new array would cause the next.
   return kept.length === before.length && kept.every((task, index) => task === before[index]) ? before : kept;
 }
