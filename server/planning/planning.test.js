@@ -247,6 +247,8 @@ onBothDatabases('planning', (server) => {
     );
     const hers = await sent(ann, [near, far]);
     await Promise.all([sent(bob, [tight]), sent(cat, [others[0]]), sent(dan, [others[1]])]);
+    // This driver passes the door anyway, but hours too late.
+    await sent(await org.addDriver(), await add(north(30)), { startAt: at(5) });
     const [task] = await add({ ...north(20), windowEnd: at(0.75), serviceMinutes: 20 });
 
     const { items } = await admin.get(`/tasks/${task.id}/suggestions`);

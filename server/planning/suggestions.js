@@ -13,7 +13,8 @@ const SUGGESTED = 3;
 // In a larger fleet, only the drivers who look best by straight lines are measured by road.
 const MEASURED = 12;
 
-const byAddedDriving = (a, b) => a.addedMinutes - b.addedMinutes;
+// One who passes the door hours after its window adds nothing, and is no help.
+const bestFirst = (a, b) => a.isLate - b.isLate || a.addedMinutes - b.addedMinutes;
 
 /** The days of those who have stops left today, or have finished theirs and still share their location. */
 async function workingDays(app, caller, task, drivers) {
@@ -55,7 +56,7 @@ export async function suggestDrivers(app, caller, task) {
     for (const day of days) {
       const openings = openingsFor(day, task, depot);
       outcomes.push({ day, legs: openings.legs, ...bestOpening(openings, legOf) });
-      outcomes.sort(byAddedDriving).splice(count);
+      outcomes.sort(bestFirst).splice(count);
       await letOthersRun();
     }
     return outcomes;
