@@ -1,7 +1,7 @@
 import { countWords } from '../../components/ui/words';
 
 /** What applying a plan came to, as a `title` and a `message`. */
-export function outcomeWords({ unplaced }, { rounds }) {
+export function outcomeWords({ unplaced }, { rounds, skipped }) {
   const drafts = rounds.filter(({ state }) => state === 'draft').length;
   const sent = rounds.length - drafts;
   const made = [
@@ -11,6 +11,7 @@ export function outcomeWords({ unplaced }, { rounds }) {
   const next = [
     sent > 0 && 'The board shows who has accepted.',
     drafts > 0 && 'Drivers see a draft once you send it from the board.',
+    skipped.length > 0 && `${countWords(skipped.length, 'task was', 'tasks were')} left out.`,
     unplaced.length > 0 && `${countWords(unplaced.length, 'task')} did not fit.`,
   ];
   return {

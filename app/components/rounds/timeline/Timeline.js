@@ -50,7 +50,10 @@ export default function Timeline({ lines, earliestMs, nowMs, zoom = 1, mostHeigh
     if (selectedLine && !viewable.current.some(({ key }) => key === selectedLine.id))
       down.current.scrollToIndex({ index: lines.indexOf(selectedLine), viewPosition: 0.5 });
   });
-  useEffect(() => revealLine(), [selectedRoundId]);
+  const isLaidOut = room > 0;
+  useEffect(() => {
+    if (isLaidOut) revealLine();
+  }, [selectedRoundId, isLaidOut]);
 
   const revealNow = useEffectEvent(() => {
     if (nowMs) across.current.scrollTo({ x: Math.max(0, scale.xOf(nowMs) - room / 2), animated: false });
