@@ -11,6 +11,7 @@ export const DRAWER_PATHS = {
   Messages: 'messages',
   History: 'history',
   Proofs: 'proofs',
+  Reports: 'reports',
   Settings: 'settings',
   Admin: 'admin',
 };

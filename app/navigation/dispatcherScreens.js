@@ -7,9 +7,11 @@ import PaperProof from '../screens/proofs/paper/PaperProof';
 import Proofs from '../screens/proofs/wall/Proofs';
 import Import from '../screens/imports/Import';
 import Plan from '../screens/planning/Plan';
+import Reports from '../screens/reports/Reports';
 import Round from '../screens/rounds/builder/Round';
 import OfficeTask from '../screens/tasks/detail/OfficeTask';
 import TaskEditor from '../screens/tasks/editor/TaskEditor';
+import OfficeHistory from '../screens/tasks/history/OfficeHistory';
 import Activity from '../screens/tracking/board/Activity';
 import BoardMap from '../screens/tracking/board/BoardMap';
 import BoardTasks from '../screens/tracking/board/BoardTasks';
@@ -22,7 +24,10 @@ const tabs = [
   { name: 'BoardMap', component: BoardMap, title: 'Map', icon: 'map' },
 ];
 
-const sections = [{ name: 'Proofs', component: Proofs, title: 'Proofs', icon: 'images-outline' }];
+const sections = [
+  { name: 'Proofs', component: Proofs, title: 'Proofs', icon: 'images-outline' },
+  { name: 'Reports', component: Reports, title: 'Reports', icon: 'bar-chart-outline' },
+];
 const ADMIN = { name: 'Admin', component: Admin, title: 'Admin', icon: 'shield-checkmark-outline' };
 
 const pushed = [
@@ -44,6 +49,7 @@ const PUSHED_FOR_ADMINS = [
 export const stackFor = (account) =>
   stackWith({
     tabs,
+    History: OfficeHistory,
     sections,
     pushed,
     always: <ExceptionAlerts />,

@@ -4,6 +4,7 @@ import ProofCapture from '../screens/proofs/ProofCapture';
 import DriverTask from '../screens/tasks/detail/DriverTask';
 import GroupTasks from '../screens/tasks/driver/GroupTasks';
 import MyTasks from '../screens/tasks/driver/MyTasks';
+import History from '../screens/tasks/history/History';
 import { stackWith } from './signedInScreens';
 
 const tabs = [
@@ -18,4 +19,4 @@ const pushed = [
   ['SettingsForTask', Settings, 'Settings'],
 ];
 
-export const stackFor = () => stackWith({ tabs, pushed });
+export const stackFor = () => stackWith({ tabs, History, pushed });

@@ -3,13 +3,12 @@ import Invite from '../screens/accounts/signedOut/Invite';
 import Messages from '../screens/messages/Messages';
 import Thread from '../screens/messages/Thread';
 import ProofView from '../screens/proofs/ProofView';
-import History from '../screens/tasks/history/History';
 import HomeDrawer from './HomeDrawer';
 import { HomeScreens } from './homeScreens';
 import HomeTabs from './HomeTabs';
 import RailFrame from './RailFrame';
 
-const FIRST_SECTIONS = [
+const firstSections = (History) => [
   { name: 'Tabs', component: HomeTabs, title: 'Tasks', icon: 'grid-outline' },
   { name: 'Messages', component: Messages, title: 'Messages', icon: 'chatbubbles-outline' },
   { name: 'History', component: History, title: 'History', icon: 'time-outline' },
@@ -27,8 +26,8 @@ const PUSHED = [
  * Everyone's screens together with one role's own. Its `sections` come before Settings, and `lastSections` after.
  * `always` stays mounted whichever screen shows.
  */
-export function stackWith({ tabs, sections = [], lastSections = [], pushed, always }) {
-  const home = { tabs, sections: [...FIRST_SECTIONS, ...sections, SETTINGS, ...lastSections] };
+export function stackWith({ tabs, History, sections = [], lastSections = [], pushed, always }) {
+  const home = { tabs, sections: [...firstSections(History), ...sections, SETTINGS, ...lastSections] };
   const layout = ({ state, children }) => (
     <HomeScreens value={home}>
       <RailFrame home={state.routes[0]}>{children}</RailFrame>

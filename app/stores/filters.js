@@ -13,6 +13,10 @@ export const NO_FILTERS = {
   maxKm: null,
   status: [],
   priority: [],
+  // These three are for a dispatcher's History. A report's figure sets `finished`, which is `{from, to, label}`.
+  assigneeId: null,
+  onTime: null,
+  finished: null,
 };
 
 // Each list (`driver`, `group`, `board`, `history`) remembers its own filters.
@@ -31,7 +35,7 @@ export const clearFilters = (scope) => setFilters(scope, NO_FILTERS);
 
 /** The task query for these filters, without the unset ones. Distance needs an `origin` to apply. */
 export function filtersToQuery(
-  { fromDay, toDay, timeFrom, timeTo, weekdays, maxKm, status, priority },
+  { fromDay, toDay, timeFrom, timeTo, weekdays, maxKm, status, priority, assigneeId, onTime, finished },
   origin,
 ) {
   return {
@@ -46,5 +50,8 @@ export function filtersToQuery(
     ...(maxKm && origin && { maxKm, near: { lat: origin.lat, lng: origin.lng } }),
     ...(status.length > 0 && { status }),
     ...(priority.length > 0 && { priority }),
+    ...(assigneeId && { assigneeId }),
+    ...(onTime != null && { onTime }),
+    ...(finished && { finishedFrom: finished.from, finishedTo: finished.to }),
   };
 }

@@ -535,7 +535,7 @@ test('the Fail form outlives a restart, and is sent once though the app dies as 
   });
 });
 
-test('an admin puts a logo on receipts, and shares a failed attempt as a PDF and as a ZIP', async () => {
+test('an admin puts a logo on receipts, and shares a failed attempt as a PDF, a ZIP and a report', async () => {
   const { admin, driver, task } = await startedTask(await newFirm(), {
     reference: 'SO/7',
     customerName: 'Café 王',
@@ -563,6 +563,13 @@ test('an admin puts a logo on receipts, and shares a failed attempt as a PDF and
   await screen.findByText(/The download stopped/);
   disk.full = false;
   expect(await shared('Share ZIP')).toMatch(/^Proofs [\d-]{10}\.zip: PK$/);
+
+  await open('Reports');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Tasks' }));
+  await press('Share');
+  expect(await shared('Share file')).toMatch(/^Tasks [\d-]{10} to [\d-]{10}\.xlsx: PK$/);
+  await press(/^Failed, \d/);
+  await button('Remove Failed');
 });
 
 test('a reason that requires a photo waits for one, or for the driver’s word that none can be taken', async () => {

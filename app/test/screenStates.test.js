@@ -8,6 +8,7 @@ const lose = () => Promise.reject(new Error('Network Error'));
 // Each is [route, its parameters, the request that it needs, what it shows once loaded].
 const SCREENS = [
   ['History', () => undefined, /^\/history/, 'No finished tasks yet'],
+  ['Reports', () => undefined, /^\/reports/, 'Nothing in these days'],
   ['Thread', ({ driver }) => ({ driverId: driver.id }), /\/messages$/, 'Write the first one below.'],
   ['TaskDetail', ({ task }) => ({ taskId: task.id }), /^\/tasks\/./, 'Next year’s flour'],
   ['TaskEditor', ({ task }) => ({ taskId: task.id }), /^\/tasks\/./, 'Window start'],

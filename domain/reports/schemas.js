@@ -14,6 +14,7 @@ export const reportQuery = z
     label: text('The label', 1, 120),
     currency: text('The currency', 3, 3),
     sku: text('The SKU', 1, 64),
+    links: yesOrNo,
     provisional: yesOrNo,
   })
   .partial()

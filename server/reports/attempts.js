@@ -16,7 +16,7 @@ import { linesOf } from './rows.js';
 const OLDEST_FIRST = { keys: { countedAt: 'number', id: 'string' }, direction: 'asc' };
 const ROWS_AT_ONCE = 1000;
 // So many hold the main thread for a few milliseconds.
-const TASKS_AT_ONCE = 100;
+const TASKS_AT_ONCE = 50;
 
 export const toMinutes = (ms) => (ms === null ? null : Math.round((10 * ms) / MINUTE) / 10);
 
@@ -64,12 +64,23 @@ function toLine(row, task, pod, names) {
   const { attempt, status, reference, title, customerName, customerPhone, address } = task;
   const { windowStart, windowEnd, startedAt, arrivedAt } = task;
   return {
-    ...{ taskId: task.id, attempt, status: task.finishedAt ? status : 'taken_back' },
-    ...{ driverId: task.assigneeId, driverName: names.get(task.assigneeId) ?? null },
-    ...{ reference, title, customerName, customerPhone, address },
-    ...{ windowStart, windowEnd, startedAt, arrivedAt, finishedAt: toIso(row.countedAt) },
+    taskId: task.id,
+    attempt,
+    status: task.finishedAt ? status : 'taken_back',
+    driverId: task.assigneeId,
+    driverName: names.get(task.assigneeId) ?? null,
+    reference,
+    title,
+    customerName,
+    customerPhone,
+    address,
+    windowStart,
+    windowEnd,
+    startedAt,
+    arrivedAt,
+    finishedAt: toIso(row.countedAt),
     onTime: status === 'completed' ? row.lateMs === 0 : null,
-    lateMinutes: status === 'completed' ? Math.ceil(row.lateMs / MINUTE) : null,
+    lateMs: status === 'completed' ? row.lateMs : null,
     doorMinutes: toMinutes(row.doorMs),
     reason: task.rejectReason ?? task.failReason,
     note: pod ? pod.note : task.reasonNote,
@@ -100,8 +111,18 @@ async function withLines(db, rows, names) {
     });
 }
 
+/** A link goes by the task as it is now, which may have gone out again. */
+async function addLinks(db, rows, linksOf) {
+  const ids = JSON.stringify(rows.map(({ line }) => line.taskId));
+  const tasks = (
+    await db.selectFrom('tasks').select('task').where('id', 'in', idList(db, ids)).execute()
+  ).map(toTask);
+  const links = await linksOf(db, tasks);
+  for (const { line } of rows) line.link = links[tasks.findIndex(({ id }) => id === line.taskId)];
+}
+
 /** Arrays of `{id, countedAt, line}`. Each `read((db) => …)` is a turn of its own, so a slow download holds none. */
-export async function* attemptBatches(read, scope) {
+export async function* attemptBatches(read, scope, linksOf) {
   const names = await read((db) => namesOf(db, scope.orgId));
   let { cursor } = scope;
   do {
@@ -109,7 +130,9 @@ export async function* attemptBatches(read, scope) {
     const wanted = rows.flatMap((row) => withWantedLines(row, scope));
     while (wanted.length > 0) {
       const some = wanted.splice(0, TASKS_AT_ONCE);
-      yield read((db) => withLines(db, some, names));
+      const batch = await read((db) => withLines(db, some, names));
+      if (scope.links) await read((db) => addLinks(db, batch, linksOf));
+      yield batch;
     }
     cursor = rows.length === ROWS_AT_ONCE && cursorOf(rows.at(-1), OLDEST_FIRST);
   } while (cursor);

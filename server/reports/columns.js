@@ -3,6 +3,7 @@ import { currencyDigits, formatMoney, totalCost } from '../../domain/money.js';
 import { FLAG_LABELS } from '../../domain/proofs/flags.js';
 import { answersText, RESULT_LABELS, stockTotal } from '../../domain/reports/wording.js';
 import { reasonText } from '../../domain/tasks/reasons.js';
+import { MINUTE } from '../clock.js';
 import { dayCell, decimalCell, timeCells } from '../exports/cells.js';
 
 // A spreadsheet has room for 16,384 columns.
@@ -58,7 +59,7 @@ const attemptColumns = (time, zone, questions) => [
   time('Started', 'startedAt'),
   time('Arrived', 'arrivedAt'),
   field('On time', 'onTime'),
-  field('Minutes late', 'lateMinutes'),
+  column('Minutes late', ({ lateMs }) => lateMs && Math.ceil(lateMs / MINUTE)),
   field('Minutes at the door', 'doorMinutes'),
   column('Reason', ({ reason }) => reasonText(reason), 16),
   field('Note', 'note', 24),
@@ -82,12 +83,12 @@ const attemptColumns = (time, zone, questions) => [
 ];
 
 /** The columns of a kind of report, as `sendSheet` takes them. */
-export function columnsOf(kind, { timeZone, questions = [] }) {
+export function columnsOf(kind, { timeZone, questions = [], links }) {
   const timeCell = timeCells(timeZone);
   const time = (title, name) => column(title, (item) => item[name] && timeCell(item[name]), 20);
   const zone = column('Time zone', () => timeZone, timeZone.length + 2);
   return {
-    tasks: attemptColumns(time, zone, questions),
+    tasks: attemptColumns(time, zone, questions).concat(links ? field('Customer’s link', 'link', 80) : []),
     drivers: [DRIVER, ...RESULTS, ...DRIVEN, field('Average minutes at the door', 'doorMinutes'), DRIVER_ID],
     shifts: [DRIVER, DAY, time('From', 'from'), time('To', 'to'), ...DRIVEN, zone, DRIVER_ID],
     days: [DAY, ...RESULTS],

@@ -25,7 +25,7 @@ export const REPORT_ITEMS = {
     ...each(text.nullable(), 'driverId', 'driverName', 'reference', 'customerPhone'),
     ...each(time, 'windowStart', 'windowEnd', 'finishedAt'),
     ...each(time.nullable(), 'startedAt', 'arrivedAt'),
-    ...each(number.nullable(), 'lateMinutes', 'doorMinutes'),
+    ...each(number.nullable(), 'lateMs', 'doorMinutes'),
     ...each(text.nullable(), 'reason', 'note', 'podId', 'signerName'),
     attempt: count,
     status: z.enum([...FINISHED_STATUSES, 'taken_back']),
@@ -34,6 +34,7 @@ export const REPORT_ITEMS = {
     costs: z.array(cost),
     stock: z.array(stock),
     answers: z.array(answer),
+    link: text.nullish(),
   }),
 };
 

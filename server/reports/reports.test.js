@@ -116,6 +116,11 @@ onBothDatabases('reports', (server) => {
     ]);
     assert.deepEqual(pick(await report('tasks', { sku: '3-12' }), 'taskId'), [[first.id]]);
 
+    const { url } = await admin.post(`/tasks/${first.id}/link`);
+    await admin.delete(`/tasks/${second.id}/link`);
+    assert.deepEqual(pick(await report('tasks', { links: true }), 'link'), [[url], [null]]);
+    assert.ok((await report('tasks')).every((line) => !('link' in line)));
+
     const file = (kind, format) =>
       admin.request('GET', `/reports/${kind}?from=${day}&to=${day}&format=${format}`);
     const csvOf = async (kind) => parse((await file(kind, 'csv')).body, { bom: true, columns: true });

@@ -8,6 +8,7 @@ import { sendSheet } from '../exports/sheet.js';
 import { callerOf, limitDownloads } from '../heavy/callers.js';
 import { DISPATCHERS } from '../http/access.js';
 import { found } from '../http/errors.js';
+import { originOf } from '../http/publicUrl.js';
 import { expireDue } from '../tasks/commands.js';
 import { attemptBatches, pageOfAttempts, surveyAttempts } from './attempts.js';
 import { columnsOf } from './columns.js';
@@ -50,9 +51,9 @@ export default async function reportRoutes(app) {
     return { most: reply.items.length, batches: batches() };
   }
 
-  async function attempts(caller, scope) {
+  async function attempts(caller, scope, origin) {
     const read = (query) => app.readInTurn(caller, query);
-    const rows = attemptBatches(read, scope);
+    const rows = attemptBatches(read, scope, (db, tasks) => app.links.urlsOf(db, tasks, origin));
     if (scope.format === 'json') return pageOfAttempts(rows, scope.limit);
     async function* batches() {
       for await (const batch of rows) yield batch.map(({ line }) => line);
@@ -78,7 +79,9 @@ export default async function reportRoutes(app) {
       found(Object.hasOwn(REPORT_TITLES, kind));
       const [caller, scope] = [callerOf(reply), scopeOf(await orgRow(app.db, user.orgId), query)];
       await expireDue(app);
-      const content = await (kind === 'tasks' ? attempts : totals)(caller, scope, kind);
+      const content = await (kind === 'tasks'
+        ? attempts(caller, scope, originOf(reply.request))
+        : totals(caller, scope, kind));
       const { format, timeZone } = scope;
       if (format === 'json') return content;
 

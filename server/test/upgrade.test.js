@@ -40,6 +40,21 @@ function upgradeSuite(release, database) {
     assertKept(JSON.parse(stdout), record.demoRequests, 'demo requests');
   });
 
+  test('reports count the old work and trails', async () => {
+    const [drivers, history] = [await list('/reports/drivers'), await list('/history')];
+    assert.equal((await list('/reports/tasks')).length, history.length);
+    assert.ok((await list('/reports/costs')).length > 0 && (await list('/reports/stock')).length > 0);
+    for (const { driverId, completed } of drivers)
+      assert.equal(completed, (await list(`/history?status=completed&assigneeId=${driverId}`)).length);
+    const driven = (await list('/reports/shifts')).filter(({ distanceKm }) => distanceKm > 0);
+    assert.ok(driven.length > 0);
+    for (const { driverId, from, to, distanceKm } of driven)
+      assert.equal(
+        distanceKm,
+        (await admin.get(`/users/${driverId}/trail?from=${from}&to=${to}`)).distanceKm,
+      );
+  });
+
   test('the database has the columns of a new one', async (t) => {
     const empty = await createStorage(database);
     t.after(empty.remove);

@@ -54,7 +54,10 @@ export async function forgetOldPositions(app) {
       const oldestAt = driver.oldestFiledAt ?? unfiledFixes(driver)[0]?.at;
       if (!(oldestAt < cutoff)) continue;
       // Kilometres in reports outlive the fixes.
-      await app.measureDays({ owner: org.id }, { orgId: org.id, driverId: driver.id, to: cutoff });
+      await app.measureDays(
+        { owner: org.id },
+        { orgId: org.id, driverId: driver.id, from: oldestAt, to: cutoff },
+      );
       await forgetDriver(app, driver, cutoff);
     }
   }

@@ -4,6 +4,7 @@ import Button from '../ui/Button';
 import Chip, { ChipRow } from '../ui/Chip';
 import { choicesFor } from './filterChoices';
 import { formatDay } from './formatting';
+import useHolderName from './useHolderName';
 
 function spanLabel(from, to) {
   if (from && to) return from === to ? from : `${from} – ${to}`;
@@ -11,13 +12,19 @@ function spanLabel(from, to) {
 }
 
 /** A label for each filter in force, with the names of the values that make it up. */
-function activeFilters(scope, filters, origin) {
+function activeFilters(scope, filters, origin, driverName) {
   const day = (text) => text && formatDay(parseISO(text));
   const chosen = (name, suffix = '') => {
     const picked = choicesFor(scope)[name].filter(({ value }) => filters[name].includes(value));
     return picked.length > 0 && picked.map(({ label }) => label).join(', ') + suffix;
   };
   return [
+    { names: ['finished'], label: filters.finished?.label },
+    { names: ['assigneeId'], label: driverName },
+    {
+      names: ['onTime'],
+      label: filters.onTime !== null && (filters.onTime ? 'Completed on time' : 'Completed late'),
+    },
     { names: ['fromDay', 'toDay'], label: spanLabel(day(filters.fromDay), day(filters.toDay)) },
     { names: ['timeFrom', 'timeTo'], label: spanLabel(filters.timeFrom, filters.timeTo) },
     { names: ['weekdays'], label: chosen('weekdays') },
@@ -29,7 +36,8 @@ function activeFilters(scope, filters, origin) {
 
 /** The filters in force, each removed by a tap. With `onOpen`, a button for the filter sheet leads them. */
 export default function FilterBar({ scope, origin, onOpen, style }) {
-  const active = activeFilters(scope, useFilters(scope), origin);
+  const filters = useFilters(scope);
+  const active = activeFilters(scope, filters, origin, useHolderName(filters));
   const remove = (names) =>
     setFilters(scope, Object.fromEntries(names.map((name) => [name, NO_FILTERS[name]])));
   return (

@@ -2,9 +2,12 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import { isDispatcher } from '../../../domain/accounts/access';
 import { plainDigits } from '../../../domain/numbers';
 import { taskQuerySchema } from '../../../domain/tasks/query';
 import { NO_FILTERS, setFilters, useFilters } from '../../stores/filters';
+import { useAccount } from '../../stores/session';
+import DriverFilter from '../accounts/DriverFilter';
 import Button from '../ui/Button';
 import ChipChoice from '../forms/ChipChoice';
 import DateTimeField from '../forms/DateTimeField';
@@ -31,6 +34,7 @@ function OpenFilterSheet({ scope, origin, originName, onClose }) {
   const [draft, setDraft] = useState(applied);
   const [errors, setErrors] = useState({});
   const choices = choicesFor(scope);
+  const byDriver = isDispatcher(useAccount()) && scope === 'history';
 
   const bound = (name) => ({
     value: draft[name],
@@ -75,6 +79,7 @@ function OpenFilterSheet({ scope, origin, originName, onClose }) {
   );
   return (
     <Sheet title="Filter tasks" holdsInput={draft !== applied} onClose={onClose} footer={footer}>
+      {byDriver && <DriverFilter {...bound('assigneeId')} />}
       <ChipChoice label="Weekday" options={choices.weekdays} {...bound('weekdays')} />
       <Field
         label="Maximum distance (km)"

@@ -129,12 +129,14 @@ describe('roads', NEEDS_VALHALLA, () => {
   });
 
   test('a noisy round is measured along the roads, and its fixes stay as they were sent', async () => {
-    const { report, trail } = await onShift(server);
+    const { org, report, trail } = await onShift(server);
     const doors = [SOUTH, NORTH, spot(5, -7), spot(8, 3), spot(3, 0), spot(6, 3), spot(0.2, 0), NORTH];
     const round = await simulateRound({ directions, doors, chance: createChance(5), startMs: 0 });
     await report(round.fixes);
     const { distanceKm: measured, items } = await trail();
     near(measured, round.distanceKm, 0.02 * round.distanceKm);
+    const span = `from=${items[0].at}&to=${items.at(-1).at}`;
+    assert.equal((await org.admin.get(`/reports/drivers?${span}`)).items[0].distanceKm, measured);
     items.forEach((item, index) => near(distanceM(item, round.fixes[index]), 0, 0.1));
   });
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { foldText, searchWords } from '../../../../domain/text';
 import Avatar from '../../../components/ui/Avatar';
 import Field from '../../../components/forms/Field';
+import { textColumn } from '../../../components/table/columns';
 import Pill from '../../../components/ui/Pill';
 import useIsWide from '../../../components/ui/useIsWide';
 import { ROLE_LABELS } from '../../../constants/roles';
@@ -16,15 +17,6 @@ function standing(user) {
   if (!user.active) return <Pill label="Deactivated" />;
   return user.invited && <Pill label="Invited" tone="warning" />;
 }
-
-const textColumn = (title, read, more) => ({
-  key: title,
-  title,
-  muted: true,
-  cell: read,
-  sortBy: (user) => read(user) || null,
-  ...more,
-});
 
 const columnsWith = (groupsOf) => [
   textColumn('Name', (user) => user.displayName, { muted: false }),

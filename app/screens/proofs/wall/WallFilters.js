@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { FLAG_LABELS } from '../../../../domain/proofs/flags';
 import { ANY_FLAG } from '../../../../domain/proofs/query';
+import DriverFilter from '../../../components/accounts/DriverFilter';
 import SearchField from '../../../components/forms/SearchField';
 import Select from '../../../components/forms/Select';
 import Sheet from '../../../components/overlays/Sheet';
@@ -12,7 +13,6 @@ import Row from '../../../components/ui/Row';
 import Segments from '../../../components/ui/Segments';
 import useIsWide from '../../../components/ui/useIsWide';
 import { space } from '../../../constants/theme';
-import { useUsers } from '../../../services/directory.service';
 import DaysSwitcher from './DaysSwitcher';
 import { FAILED } from './useWallFilters';
 
@@ -30,10 +30,6 @@ const CHECKS = [
 export default function WallFilters({ filtering: { chosen, choose, days } }) {
   const wide = useIsWide();
   const [inSheet, setInSheet] = useState(false);
-  const drivers = (useUsers().data ?? [])
-    .filter(({ role }) => role === 'driver')
-    .map(({ id, displayName }) => ({ value: id, label: displayName }))
-    .sort((a, b) => a.label.localeCompare(b.label));
   const input = (name) => ({
     dense: wide,
     value: chosen[name],
@@ -51,7 +47,7 @@ export default function WallFilters({ filtering: { chosen, choose, days } }) {
   );
   const others = (
     <>
-      <Select label="Driver" placeholder="All drivers" options={drivers} {...select('driverId')} />
+      <DriverFilter {...select('driverId')} />
       <Select label="Flag" placeholder="Flagged or not" options={FLAGS} {...select('flag')} />
       <Segments label="Checked or not" options={CHECKS} {...input('unchecked')} />
     </>

@@ -4,12 +4,18 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { formatDay } from '../../../components/tasks/formatting';
 import { dayAfter, dayOf } from '../../tracking/board/useBoardDay';
 
 export const oneDay = (day) => ({ first: day, last: day });
 export const isSameRange = (a, b) => a.first === b.first && a.last === b.last;
+
+export function weekOf(day) {
+  const first = dayOf(startOfISOWeek(parseISO(day)));
+  return { first, last: dayAfter(first, 6) };
+}
 
 function monthOf(day, monthsOn = 0) {
   const date = addMonths(parseISO(day), monthsOn);
@@ -22,6 +28,8 @@ export const usualRanges = (today) => ({
   Today: oneDay(today),
   Yesterday: oneDay(dayAfter(today, -1)),
   'Last 7 days': { first: dayAfter(today, -6), last: today },
+  'This week': weekOf(today),
+  'Last week': weekOf(dayAfter(today, -7)),
   'This month': monthOf(today),
   'Last month': monthOf(today, -1),
 });
