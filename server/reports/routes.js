@@ -37,7 +37,8 @@ function scopeOf({ id: orgId, timeZone }, query) {
     query[name].includes('T') ? toMs(query[name]) : dayBounds(timeZone, query[name])[name];
   const [from, to] = [query.from ? end('from') : 0, query.to ? end('to') : END_OF_TIME];
   if (to < from) throw fieldRefusal('to', 'The end of a report cannot lie before its start.');
-  return { ...query, orgId, timeZone, from, to };
+  const cursor = query.format === 'json' ? query.cursor : undefined;
+  return { ...query, orgId, timeZone, from, to, cursor };
 }
 
 export default async function reportRoutes(app) {
