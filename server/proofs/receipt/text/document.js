@@ -1,7 +1,7 @@
 import PDFDocument from 'pdfkit';
 
-// In these, one glyph serves several letters, or stands out of their order.
-const NEEDS_SPELLING = /[\p{sc=Arabic}\p{sc=Devanagari}\p{sc=Thai}]/u;
+// In these, one glyph serves several letters, or stands out of their order. The range runs from Devanagari to Thai.
+const NEEDS_SPELLING = /[\p{sc=Arabic}\u0900-\u0e7f\p{sc=Khmer}]/u;
 
 /** A PDF that draws the pieces of `typeset`. */
 export class TypesetDocument extends PDFDocument {

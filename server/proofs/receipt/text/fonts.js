@@ -16,10 +16,13 @@ const USUAL = {
 // DejaVu's Arabic lacks letters of Urdu, and a word joins up only within one font.
 const isUsual = (letter, weight) => !/\p{sc=Arabic}|\u0640/u.test(letter) && USUAL[weight].covers(letter);
 
+const ONE_FONT_SCRIPTS =
+  'arabic devanagari bengali oriya tamil telugu kannada sinhala thai khmer ethiopic'.split(' ');
+
 /** Chinese, Japanese and Korean draw the characters that they share differently, so the text's own comes first. */
 const familiesFor = (text) =>
   [
-    ...['sans-arabic', 'sans-devanagari', 'sans-thai'],
+    ...ONE_FONT_SCRIPTS.map((script) => `sans-${script}`),
     /[\p{sc=Hiragana}\p{sc=Katakana}]/u.test(text) && 'sans-jp',
     /\p{sc=Hangul}/u.test(text) && 'sans-kr',
     ...['sans-sc', 'sans-tc', 'sans-jp', 'sans-kr', 'emoji'],
