@@ -4,7 +4,8 @@ import { MINUTE } from '../clock.js';
 import { limitDownloads } from '../heavy/callers.js';
 import { found } from '../http/errors.js';
 import { createFileStore } from '../media/files.js';
-import { imageQuery, sendImage } from '../media/sendImage.js';
+import { lightLogoOf } from '../media/intake.js';
+import { imageQuery, sendImage, wholeThumbnail } from '../media/sendImage.js';
 import { uploadOf } from '../proofs/receipt/receipts.js';
 import { sendReceipt } from '../proofs/receipt/routes.js';
 import { admitLinks, asCustomers, byLink } from './access.js';
@@ -38,18 +39,21 @@ export default async function customerRoutes(app) {
   app.get('/track/:token', { schema: { summary: 'A delivery, as its customer sees it', response } }, track);
   app.get('/link', withToken('A delivery, as its customer sees it', { response }), track);
 
-  const sendUpload = async (reply, key, size) =>
-    sendImage(reply, files, found(key && (await uploadOf(db, key))), size);
+  const foundUpload = async (key) => found(key && (await uploadOf(db, key)));
 
-  app.get('/link/logo', withToken('The firm’s logo'), async ({ task }, reply) =>
-    sendUpload(reply, (await orgRow(db, task.orgId)).logoKey, 'thumb'),
-  );
+  app.get('/link/logo', withToken('The firm’s logo'), async ({ task }, reply) => {
+    const logo = await foundUpload((await orgRow(db, task.orgId)).logoKey);
+    const bytes = await lightLogoOf(await wholeThumbnail(reply, files, logo), asCustomers(reply));
+    return reply.type('image/jpeg').send(bytes);
+  });
 
   app.get(
     '/link/photos/:number',
     { preHandler, ...withToken('A photo of the accepted proof', { querystring: imageQuery }) },
-    async ({ task, params, query }, reply) =>
-      sendUpload(reply, photoKeysOf(found(await acceptedProofOf(db, task)))[params.number - 1], query.size),
+    async ({ task, params, query }, reply) => {
+      const key = photoKeysOf(found(await acceptedProofOf(db, task)))[params.number - 1];
+      return sendImage(reply, files, await foundUpload(key), query.size);
+    },
   );
 
   app.get(

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
 import { describe, test } from 'node:test';
+import sharp from 'sharp';
 import { etaRange } from '../../domain/links/etaRange.js';
 import { DAY, HOUR, MINUTE, SECOND, toIso } from '../clock.js';
 import { onBothDatabases, suiteServer } from '../test/harness.js';
@@ -43,7 +45,9 @@ function suite(server) {
       const org = await server.createOrg();
       const { admin } = org;
       const driver = await org.addDriver({ phone: '+353 1 555 0199' });
-      await admin.patch('/org', { name: 'Acme', contactLine: 'Ring the mill', logoKey: await upload(admin) });
+      const noise = sharp(randomBytes(320 * 320 * 3), { raw: { width: 320, height: 320, channels: 3 } });
+      const logoKey = await upload(admin, await noise.png().toBuffer());
+      await admin.patch('/org', { name: 'Acme', contactLine: 'Ring the mill', logoKey });
       await driver.patch('/me', { sharingLocation: true });
       const other = await org.taskFor(driver, 'in_progress', { customerName: 'Secret neighbour' });
       let task = await org.addTask({
@@ -59,7 +63,9 @@ function suite(server) {
         ...{ status: 'draft', stage: 'booked', windowStart: task.windowStart, windowEnd: task.windowEnd },
         ...{ eta: null, etaRange: null, stopsBefore: null, position: null, map: null, proof: null },
       });
-      assert.equal((await link.request('GET', '/link/logo')).headers.get('content-type'), 'image/jpeg');
+      const logo = await link.request('GET', '/link/logo');
+      assert.equal(logo.headers.get('content-type'), 'image/jpeg');
+      assert.ok(logo.body.length < 40_000, 'a logo of 300 KB is made light');
 
       await act(admin, task, 'reassign', { assigneeId: driver.id, note: 'Secret note' });
       await act(driver, task, 'accept');

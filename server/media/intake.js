@@ -7,6 +7,7 @@ export const MAX_BYTES = 15 * 1024 * 1024;
 const MAX_PIXELS = 60_000_000;
 const LONG_SIDE = 1600;
 const THUMB_SIDE = 320;
+const LOGO_HEIGHT = 132;
 
 // Some cameras write these faults into whole, readable photos. Any other warning means lost pixels.
 const HARMLESS_WARNING = /extraneous bytes|Invalid SOS parameters|unknown JFIF revision/i;
@@ -78,6 +79,17 @@ function inTurnFor({ width, height, isProgressive }, caller, work) {
 export const thumbnailOf = (bytes, caller) =>
   photoTurn(caller, async () =>
     decoded(await loadSharp(), bytes, (image) => image.resize(within(THUMB_SIDE)).toBuffer()),
+  );
+
+/** For the customer's page. As a PNG, even the thumbnail of a photograph can be 300 KB. */
+export const lightLogoOf = (thumbnail, caller) =>
+  photoTurn(caller, async () =>
+    decoded(await loadSharp(), thumbnail, (image) =>
+      image
+        .resize({ ...within(THUMB_SIDE), height: LOGO_HEIGHT })
+        .jpeg({ quality: 85 })
+        .toBuffer(),
+    ),
   );
 
 /**

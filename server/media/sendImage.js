@@ -15,7 +15,7 @@ async function wholeImage(reply, files, upload) {
     : new Refusal('not_found', 'This file is missing from the server.', { file: 'missing' });
 }
 
-const wholeThumbnail = async (reply, files, upload) =>
+export const wholeThumbnail = async (reply, files, upload) =>
   (await files.readThumb(upload)) ?? thumbnailOf(await wholeImage(reply, files, upload), callerOf(reply));
 
 export async function sendImage(reply, files, upload, size) {
