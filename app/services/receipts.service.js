@@ -22,7 +22,7 @@ export function useReceipt(outcome) {
   });
 }
 
-/** A ZIP of the outcomes that `selection` chooses, by the list's filters or by `ids`. */
+/** A ZIP of the outcomes that `selection` chooses, by the list's filters or by `ids`, as its `copy`. */
 export function useProofsZip(selection) {
   const { api } = useAccount();
   const downloads = useDownloads();
@@ -38,10 +38,10 @@ export function useProofsZip(selection) {
     gcTime: 0,
   });
   const download = useMutation({
-    mutationFn(copy) {
+    mutationFn() {
       underWay.current = new AbortController();
       setMegabytes(0);
-      return downloads.large('/exports/proofs', { ...params, copy }, preview.data.name, {
+      return downloads.large('/exports/proofs', params, preview.data.name, {
         signal: underWay.current.signal,
         onProgress: ({ bytesWritten }) => setMegabytes(Math.floor(bytesWritten / 1e6)),
       });

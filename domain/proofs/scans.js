@@ -10,7 +10,8 @@ export const NOT_IN_STOCK = 'Not in this task’s stock';
 export const linesWithCode = (stock, code) => stock.filter((line) => lineKey(line) === codeKey(code));
 
 /** Many firms print the order's number on the label, and nothing else. */
-const isReference = ({ reference }, code) => Boolean(reference) && codeKey(reference) === codeKey(code);
+export const isReference = ({ reference }, code) =>
+  Boolean(reference) && codeKey(reference) === codeKey(code);
 
 export const hasCode = (task, code) => isReference(task, code) || linesWithCode(task.stock, code).length > 0;
 

@@ -1,6 +1,7 @@
 // What a customer is told of their task.
 import { etaRange } from '../../domain/links/etaRange.js';
 import { isExpected, isFixOfJourney, stageOf } from '../../domain/links/stage.js';
+import { forCustomer } from '../../domain/proofs/customersCopy.js';
 import { resultOf } from '../../domain/proofs/outcomes.js';
 import { orgRow, toOrg } from '../accounts/orgs.js';
 import { toMs } from '../clock.js';
@@ -23,10 +24,10 @@ const acceptedAmong = (pods) =>
 
 export const acceptedProofOf = async (db, task) => acceptedAmong(await podsOf(db, task));
 
-export const photoKeysOf = ({ photoKeys, additions }) => [
-  ...photoKeys,
-  ...additions.flatMap(({ photoKey }) => photoKey ?? []),
-];
+export function photoKeysOf(pod) {
+  const { photoKeys, additions } = forCustomer(pod);
+  return [...photoKeys, ...additions.flatMap(({ photoKey }) => photoKey ?? [])];
+}
 
 const proofOf = (pod) => ({
   capturedAt: pod.capturedAt,

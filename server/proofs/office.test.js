@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { before, test } from 'node:test';
 import { DAY, HOUR, MINUTE, toIso } from '../clock.js';
+import { linkClient } from '../links/links.fixture.js';
 import { onBothDatabases } from '../test/harness.js';
 import { NEEDS_POPPLER, textOf } from '../test/poppler.js';
 import { proofOf, upload, zipOf } from '../test/proofFixtures.js';
@@ -155,6 +156,20 @@ onBothDatabases('the office', (server) => {
     await dana.refused('invalid_transition', 'POST', ...(await paperFor(failed)));
   });
 
+  test('a proof that was set aside stays out of a customer’s ZIP', async () => {
+    const task = await org.taskFor(ann, 'in_progress');
+    const prove = async () => ann.post('/pods', await proofOf(ann, task));
+    const [kept, wrong] = [await prove(), await prove()];
+    await dana.post(`/pods/${wrong.id}/review`, { decision: 'set_aside' });
+    const ids = `${kept.id},${wrong.id}`;
+    const { index } = await zipOf(dana, `/exports/proofs?ids=${ids}&copy=customer`);
+    assert.deepEqual(
+      index.map(({ Id }) => Id),
+      [kept.id],
+    );
+    assert.equal((await dana.post('/exports/proofs/preview', { ids })).count, 2);
+  });
+
   test('receipts and the ZIP say what the office entered and asked for', NEEDS_POPPLER, async () => {
     const pod = await dana.post(...(await paperFor(await org.taskFor(ann))));
     const { additions } = await answer(pod, (await ask(pod, 'The porch')).id);
@@ -162,13 +177,18 @@ onBothDatabases('the office', (server) => {
     for (const text of [full, customers])
       assert.match(text, /Entered by the office from a paper note.*Added /);
     assert.match(full, /Entered by Dana. Reason: Flat battery.*Asked for by Dana.*Completed in the office/);
-    assert.doesNotMatch(customers, /Flat battery|The porch/);
+    assert.doesNotMatch(customers, /Flat battery|The porch|Photo 1/);
+    assert.match(full, /Photo 1 · Paper note/);
+    const link = await linkClient(server, dana, pod.taskId);
+    assert.deepEqual(await link.get('/link/photos/1'), await dana.get(`/media/${additions[0].photoKey}`));
+    await link.refused('not_found', 'GET', '/link/photos/2');
 
     const {
       files,
       index: [row],
     } = await zipOf(dana, `/exports/proofs?ids=${pod.id}&copy=customer`);
     assert.equal(row['Entered by'], 'Office');
+    assert.equal(files[`${row.Folder}/photo-1.jpg`], undefined);
     assert.ok(row['Photos added'].startsWith(additions[0].at.slice(0, 10)));
     assert.ok(
       (await dana.get(`/media/${additions[0].photoKey}`)).equals(files[`${row.Folder}/addition-1.jpg`]),

@@ -12,7 +12,7 @@ const COPIES = [
   {
     value: 'customer',
     label: 'Customer’s copy',
-    hint: 'Leaves out costs, instructions, phone numbers, notes and timelines.',
+    hint: 'Leaves out costs, instructions, phone numbers, notes, timelines and proofs that were set aside.',
   },
   {
     value: 'full',
@@ -32,7 +32,7 @@ export default function ProofsZipDialog({ selection, onClose }) {
   const [copy, setCopy] = useState('customer');
   const [withFailures, setWithFailures] = useState(true);
   const kind = selection.kind ?? (withFailures ? 'all' : 'proof');
-  const { preview, download, megabytes, cancel } = useProofsZip({ ...selection, kind });
+  const { preview, download, megabytes, cancel } = useProofsZip({ ...selection, kind, copy });
   function close() {
     cancel();
     onClose();
@@ -49,7 +49,7 @@ export default function ProofsZipDialog({ selection, onClose }) {
         title: download.isPending && megabytes > 0 ? `${megabytes} MB so far` : `${HAND_OVER.verb} ZIP`,
         disabled: !preview.data?.count,
         loading: download.isPending,
-        onPress: () => download.mutate(copy, { onSuccess: onClose }),
+        onPress: () => download.mutate(undefined, { onSuccess: onClose }),
       }}
     >
       <Segments label="Receipts" options={COPIES} value={copy} onChange={setCopy} />

@@ -1,3 +1,4 @@
+import { asCopy } from '../../../domain/proofs/customersCopy.js';
 import { outcomeFileName } from '../../../domain/proofs/fileNames.js';
 import { foldText } from '../../../domain/text.js';
 import { toCsv } from '../../exports/csv.js';
@@ -36,7 +37,7 @@ export async function* exportedFiles(app, { org, chosen, copy }, caller) {
       });
       const missing = [];
       // Pictures first, so that the download begins while the receipts' thread starts.
-      for (const { name: stem, upload, addedAt } of await picturesOf(app.db, record)) {
+      for (const { name: stem, upload, addedAt } of await picturesOf(app.db, asCopy(copy, record))) {
         const [name, bytes] = [`${stem}.${EXTENSIONS[upload.format]}`, await store.read(upload)];
         if (bytes) yield file(name, bytes, addedAt);
         else missing.push(name);

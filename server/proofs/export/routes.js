@@ -7,7 +7,7 @@ import { sendAttachment } from '../../exports/attachment.js';
 import { zipStream } from '../../exports/zip.js';
 import { callerOf, limitDownloads } from '../../heavy/callers.js';
 import { DISPATCHERS } from '../../http/access.js';
-import { chooseOutcomes } from '../outcomes/queries.js';
+import { chooseOutcomes, withoutSetAside } from '../outcomes/queries.js';
 import { exportedFiles } from './files.js';
 
 const TOO_MANY = `A ZIP holds ${MAX_EXPORTED.toLocaleString('en')} proofs at most. Choose a shorter time.`;
@@ -16,8 +16,11 @@ export default async function exportRoutes(app) {
   /** Settled before the first byte, so that a check or a new proof meanwhile changes nothing. Oldest first. */
   async function select({ orgId }, query, caller) {
     const wanted = { kind: query.ids ? 'all' : 'proof', ...query };
-    const chosen = await app.readInTurn(caller, (db) => chooseOutcomes(db, orgId, wanted, MAX_EXPORTED + 1));
-    if (chosen.length > MAX_EXPORTED) throw new Refusal('too_large', TOO_MANY);
+    const all = await app.readInTurn(caller, (db) => chooseOutcomes(db, orgId, wanted, MAX_EXPORTED + 1));
+    if (all.length > MAX_EXPORTED) throw new Refusal('too_large', TOO_MANY);
+    // A proof that was set aside may be of another customer's door.
+    const chosen =
+      query.copy === 'customer' ? await app.readInTurn(caller, (db) => withoutSetAside(db, all)) : all;
     chosen.reverse();
     const org = await orgRow(app.db, orgId);
     const name = zipFileName({ first: chosen[0]?.capturedAt, last: chosen.at(-1)?.capturedAt }, org.timeZone);

@@ -58,6 +58,20 @@ export async function chooseOutcomes(db, orgId, query, count) {
   return firstOf(union).execute();
 }
 
+/** Of what `chooseOutcomes` gave. Only the Pods of tasks with such a decision are read. */
+export async function withoutSetAside(db, chosen) {
+  const decisions = sql`(select count(*) from task_events
+    where task_events."taskId" = pods."taskId" and type = 'proof_set_aside')`;
+  const rows = await db
+    .selectFrom('pods')
+    .select('pod')
+    .where('id', 'in', idList(db, JSON.stringify(chosen.map(({ id }) => id))))
+    .where(decisions, '>', 0)
+    .execute();
+  const setAside = new Set(rows.map(toPod).flatMap(({ id, state }) => (state === 'set_aside' ? id : [])));
+  return chosen.filter(({ id }) => !setAside.has(id));
+}
+
 /** The Pods and failures with these ids, in that order. */
 export async function readRecords(db, orgId, ids) {
   const rowsOf = (table) =>

@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { asCopy } from '../../../domain/proofs/customersCopy.js';
 import { isFailure } from '../../../domain/proofs/outcomes.js';
 import { answers, quantities, scans } from './sections/doorstep.js';
 import { deliveryFacts, failureFacts, letterhead, title } from './sections/head.js';
@@ -32,7 +33,8 @@ const LAYOUTS = [
  * The PDF of a `record`, which is a Pod or a failed attempt, as the `full` or the `customer` copy.
  * `files` maps media keys to paths, and lacks any file that is damaged or gone.
  */
-export default async function renderReceipt({ record, copy, org, logo, events, files }) {
+export default async function renderReceipt({ record: whole, copy, org, logo, events, files }) {
+  const record = asCopy(copy, whole);
   const typeset = await createTypesetter(JSON.stringify([record, org, events]));
   const [kind, identity, facts] = isFailure(record)
     ? ['Failed attempt', `Attempt ${record.attempt}`, failureFacts]

@@ -195,6 +195,7 @@ test('the customer’s copy has answers and scans, and nothing of the office’s
   const fields = [
     { id: 'door', kind: 'photo', label: 'Front door' },
     { id: 'heat', kind: 'number', label: 'Temperature', unit: '°C', min: 0, max: 5 },
+    { id: 'gate', kind: 'text', label: 'Gate code' },
   ];
   const details = {
     task: {
@@ -203,7 +204,10 @@ test('the customer’s copy has answers and scans, and nothing of the office’s
       steps: [{ text: 'Count the empties', done: true }],
       costs: [{ label: 'Carriage', amountMinor: 1250, currency: 'EUR' }],
     },
-    proof: { note: 'Rude again', scans: [true, false].map((scanned) => ({ code: 'FL-2', scanned })) },
+    proof: {
+      note: 'Rude again',
+      scans: [{ code: 'FL-2', scanned: true }, { code: 'FL-2' }, { code: 'Mrs Other, 3 Quay Street' }],
+    },
     answered: {
       form: { name: 'Chilled goods', fields },
       answers: [
@@ -214,13 +218,7 @@ test('the customer’s copy has answers and scans, and nothing of the office’s
   };
   const full = textOf(await deliveryReceipt('full', details));
   const customers = textOf(await deliveryReceipt('customer', details));
-  for (const words of [
-    'Chilled goods',
-    '9 °C',
-    'Should be 0 to 5 °C',
-    'Photo 2 · Front door',
-    '1 scanned, 1 typed',
-  ])
+  for (const words of ['Chilled goods', '9 °C', 'Photo 2 · Front door', '1 scanned, 1 typed'])
     assert.deepEqual([full.includes(words), customers.includes(words)], [true, true], words);
   for (const words of [
     '555 0199',
@@ -229,13 +227,16 @@ test('the customer’s copy has answers and scans, and nothing of the office’s
     'Carriage',
     '12.50',
     'Rude again',
+    'Should be 0 to 5 °C',
+    'Gate code',
+    'Mrs Other',
     'Timeline',
     'Started',
   ])
     assert.deepEqual([full.includes(words), customers.includes(words)], [true, false], words);
 });
 
-test('names in seven more scripts are printed, and can be found in the PDF', NEEDS_POPPLER, async () => {
+test('names in other scripts are printed, and can be found in the PDF', NEEDS_POPPLER, async () => {
   const names = [
     '王小明',
     '臺灣陳美玲',
@@ -243,6 +244,9 @@ test('names in seven more scripts are printed, and can be found in the PDF', NEE
     '김민준',
     'น้ำทิพย์',
     'किरण शर्मा',
+    'আবদুল হক',
+    'கமலா',
+    'ታደሰ በቀለ',
     'محمد بن يوسف',
     'ٹیپو حیدر',
     'דוד כהן',
@@ -276,12 +280,12 @@ test('text is ordered, joined and broken as its script asks', async () => {
 
 test('what no font has is marked, and attached whole', NEEDS_POPPLER, async (t) => {
   const pdf = await deliveryReceipt('customer', {
-    task: { customerName: 'Mr ታደሰ በቀለ', instructions: 'ሰላም' },
+    task: { customerName: 'Mr ᏣᎳᎩ ᏍᏏᏉᏯ', instructions: 'ᎣᏏᏲ' },
   });
   assert.match(textOf(pdf), /Mr \[…\]\n.*cannot print/su);
 
   const folder = mkdtempSync(path.join(tmpdir(), 'receipt-'));
   t.after(() => rmSync(folder, { recursive: true }));
   spawnSync('pdfdetach', ['-saveall', '-o', folder, 'fd://0'], { input: pdf });
-  assert.equal(readFileSync(path.join(folder, 'full-text.txt'), 'utf8'), 'Mr ታደሰ በቀለ');
+  assert.equal(readFileSync(path.join(folder, 'full-text.txt'), 'utf8'), 'Mr ᏣᎳᎩ ᏍᏏᏉᏯ');
 });

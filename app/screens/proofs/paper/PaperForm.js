@@ -102,7 +102,7 @@ export default function PaperForm({ task, finished, onFinished }) {
         tone="neutral"
         message="For when the driver’s phone cannot send the proof. The record and the receipt will say that the office entered it. This cannot be undone."
       />
-      <Section title="The paper note" hint="The customer’s receipt shows it." trailing={chooseFile}>
+      <Section title="The paper note" hint="It stays off the customer’s copy." trailing={chooseFile}>
         <PhotoRoll roll={{ ...roll, subject: `The paper note for ${task.customerName}` }} />
         <FieldError error={picking.error?.message ?? errors.photoKeys} />
       </Section>

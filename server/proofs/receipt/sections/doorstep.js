@@ -1,7 +1,7 @@
 // What was handed over, answered and scanned. Both copies have these.
 import { answerLines } from '../../../../domain/forms/wording.js';
 import { changedAfterSigning, describeDifference } from '../../../../domain/proofs/quantities.js';
-import { scanSummary } from '../../../../domain/proofs/scans.js';
+import { NOT_IN_STOCK, scanSummary } from '../../../../domain/proofs/scans.js';
 import { GUTTER, line, warning } from '../sheet.js';
 
 export function quantities(sheet, { record }) {
@@ -26,16 +26,19 @@ export function quantities(sheet, { record }) {
   );
 }
 
-/** A named photo is left to its picture, which has the name. */
-export function answers(sheet, { record }) {
+/** A named photo is left to its picture, which has the name. Gaps and the firm's own limits are for the office. */
+export function answers(sheet, { record, isFull }) {
   sheet.section(record.form?.name);
   sheet.table(
     [{ width: sheet.columnWidth(3) + GUTTER }, {}],
     answerLines(record)
-      .filter(({ photoKey }) => !photoKey)
+      .filter(({ photoKey, answered }) => !photoKey && (isFull || answered))
       .map(({ label, answered, text, remark, flagged }) => [
         [line(label)],
-        [line(text, answered ? 'strong' : 'body'), flagged ? warning(remark) : line(remark, 'small')],
+        [
+          line(text, answered ? 'strong' : 'body'),
+          flagged ? isFull && warning(remark) : line(remark, 'small'),
+        ],
       ]),
   );
 }
@@ -46,7 +49,7 @@ export function scans(sheet, { record }) {
     [{}, {}, { width: 124, align: 'right' }],
     scanSummary(record).map(({ code, name, words }) => [
       [line(code)],
-      [name ? line(name) : warning('Not in this task’s stock')],
+      [name ? line(name) : warning(NOT_IN_STOCK)],
       [line(words)],
     ]),
   );

@@ -134,7 +134,7 @@ function signature(sheet, { record, files, times }) {
       ? fact(
           'Received by',
           line(signerName, 'strong'),
-          line(paper ? 'See the paper note' : 'No signature on record', 'small'),
+          line(paper ? 'According to the paper note' : 'No signature on record', 'small'),
         )
       : { cell: [] };
   return {
