@@ -129,6 +129,26 @@ test('with a stale position there are no times, and it says so', () => {
   );
 });
 
+test('accepting a round takes no times away, until its driver starts or falls silent', () => {
+  const { etas } = estimateAt(0, 0, threeStops());
+  const none = ['a null', 'b null', 'c null'];
+  for (const row of [{ at: null }, { at: null, sharing: false }, { at: at(-900) }]) {
+    assert.deepEqual(estimateAt(0, 50, { ...threeStops(), row }).etas, etas);
+    assert.deepEqual(estimateAt(0, 50, { ...threeStops(started(0)), row }).etas, none);
+  }
+  assert.deepEqual(estimateAt(0, 0, { ...threeStops(), row: { at: at(-11) } }).etas, none);
+});
+
+test('a driver with no position who takes a round over has to drive there from its start', () => {
+  const { tasks, rounds } = asRound([
+    stop('a', 10, { ...done(0, 10, 15), assigneeId: 'bob' }),
+    stop('b', 20),
+  ]);
+  assert.deepEqual(estimateAt(30, null, { tasks: [{ ...tasks[1], status: 'assigned' }], rounds }).etas, [
+    'b 50',
+  ]);
+});
+
 test('midnight does not cut a round, but ends the day', () => {
   const night = asRound([stop('a', 10, done(940, 950, 955)), stop('b', 20, { windowStart: at(965) })], {
     starts: 940,

@@ -2,7 +2,7 @@
 import { isOpenStop } from '../rounds/stops.js';
 import { isActive } from '../tasks/statuses.js';
 import { DWELL_MS, isAtSite, presence } from '../tracking/arrival.js';
-import { isReporting } from '../tracking/eta.js';
+import { isReporting, isUnseenSinceSent } from '../tracking/eta.js';
 import { isStarted } from './day.js';
 import { hasBegun, hasStartedAStop, LOG_SPAN_MS, mayBeStill, presentStay } from './movements.js';
 
@@ -67,14 +67,28 @@ function goesToStart(day, round, isNext) {
   return !isNext || !row || nowMs < Date.parse(round.startAt) || nowMs - lastFinishMs < LOG_SPAN_MS;
 }
 
+function isYetToSetOut(day) {
+  const [next] = expectedStops(day);
+  const round = next && day.roundOf(next);
+  return round && isUnseenSinceSent(next, day.row) && !hasStartedAStop(day, round);
+}
+
+/** With no position: their last stop, or else where the round began, from which whoever takes it over has to come. */
+function presumedPlace({ visited, depot }, round) {
+  const isTakenOver = round && !round.stops.every(isOpenStop);
+  return visited.findLast((task) => !task.erasedAt) ?? (isTakenOver ? (round.start ?? depot) : undefined);
+}
+
 /**
  * The calls ahead, each `{to, from?, task?, opensAt?}`: stops, the start of a round not yet begun, and the end of
- * the last. With no `from` there is no drive. A driver who has accepted nothing sets out as their round plans it,
- * and one who is not reporting has no calls.
+ * the last. With no `from` there is no drive. A driver who has yet to report or to start sets out as their round
+ * plans it, and one who has fallen silent has no calls.
  */
 export function itineraryOf(day) {
-  const { row, nowMs, roundOf, visited } = day;
-  const stops = row && !isReporting(row, nowMs) ? [] : asDriven(day);
+  const { row, nowMs, roundOf } = day;
+  if (row && !isReporting(row, nowMs))
+    return isYetToSetOut(day) ? itineraryOf({ ...day, row: undefined }) : [];
+  const stops = asDriven(day);
   const rounds = stops.map(roundOf);
   const calls = stops.flatMap((task, index) => {
     const round = rounds[index];
@@ -86,7 +100,7 @@ export function itineraryOf(day) {
   if (rounds.at(-1)?.end) calls.push({ to: rounds.at(-1).end });
 
   const isOnSite = calls[0]?.task && presence(calls[0].task, row, nowMs) === 'on_site';
-  const origin = isOnSite ? undefined : (row ?? visited.findLast((task) => !task.erasedAt));
+  const origin = isOnSite ? undefined : (row ?? presumedPlace(day, rounds[0]));
   return calls.map((call, index) => {
     const from = calls[index - 1]?.to ?? origin;
     return from && from !== call.to ? { ...call, from } : call;

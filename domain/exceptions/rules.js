@@ -37,7 +37,7 @@ const aboutDriver = (kind, day, at, reason = null) => ({
 function ofWindow(day, task, { eta, risk, stale }, { stands, isGuess }) {
   if (task.arrivedAt) return null;
   if (risk === 'late') return aboutTask('late', task, task.windowEnd);
-  if (!risk && !stale) return null;
+  if (!risk && (eta || !stale)) return null;
   const isUntaken =
     riskOf(task, day.row, day.nowMs) === 'not_accepted' && day.nowMs - Date.parse(task.sentAt) > TO_ACCEPT_MS;
   const found = aboutTask('will_miss', task, task.windowEnd);

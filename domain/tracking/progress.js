@@ -46,5 +46,5 @@ export function describeProgress(progress, formatTime) {
 export function describeBriefly(progress) {
   const count = `${progress.done}/${progress.total}`;
   if (isBehind(progress)) return `${count} +${formatSpan(progress.behindMinutes * 60_000)}`;
-  return progress.silence ? `${count} no ETA` : count;
+  return progress.silence && !progress.finishAt ? `${count} no ETA` : count;
 }
