@@ -73,6 +73,17 @@ function suite(server) {
       await admin.refused('validation', 'POST', '/tasks/bulk', { tasks: [nameOf(first)], ...wrong });
   });
 
+  test('a task that is listed twice is moved once, and each gets its event', async () => {
+    const { admin, addTasks } = await createFirm(server);
+    const [a, b] = await addTasks(2);
+    const reply = await bulk(admin, [a, b, b], { action: 'move', days: 1 });
+    assert.deepEqual(outcomes(reply), [true, true, 'stale_version']);
+    for (const { id } of [a, b]) {
+      const { items } = await admin.get(`/tasks/${id}/events`);
+      assert.equal(items.map(({ type }) => type).join(), 'created,edited');
+    }
+  });
+
   test('a move keeps the wall clock through summer time, and takes the task out of its rounds', async () => {
     const { admin, ann, addTasks, sent, draft, round, task } = await createFirm(server, {
       timeZone: 'Europe/Berlin',
@@ -134,7 +145,7 @@ function suite(server) {
     const key = { 'idempotency-key': 'move' };
     const request = ['POST', '/tasks/bulk', { action: 'move', days: 1, tasks: tasks.map(nameOf) }, key];
 
-    // The database refuses the new details of the last task, which is alone in the second commit.
+    // The database refuses the new details of the last task, which is alone in the last commit.
     const alter = (statement) => server.app.write((trx) => statement.execute(trx));
     await alter(
       sql`create unique index broken on task_search ("taskId") where "taskId" = ${sql.lit(tasks.at(-1).id)}`,

@@ -13,9 +13,10 @@ import { sendTaskFrames } from './frames.js';
 import { HISTORY, listTasks, TASKS } from './lists.js';
 import { tellNewsLeftBehind } from './news.js';
 import { listActivity, listEvents, listLateRecords, visibleTask } from './queries.js';
+import { withTasksLocked } from './rows.js';
 
 // So many hold up other writes for a moment only.
-const TASKS_A_COMMIT = 100;
+const TASKS_A_COMMIT = 50;
 
 export const attemptQuery = z.object({
   attempt: z.preprocess(Number, counter('The attempt')).optional(),
@@ -74,6 +75,14 @@ function addChanges(app) {
   });
 }
 
+async function changePart(trx, user, change, { tasks, batch }) {
+  const { assigneeId: driverId, note } = change;
+  const keepRounds = Boolean(change.keepRounds && driverId);
+  const news = [];
+  if (keepRounds) await handOverRounds(trx, user, { tasks, all: change.tasks, driverId, note }, news);
+  return commands.changeTasks(trx, user, { ...change, keepRounds, tasks, batch }, news);
+}
+
 function addBulkChanges(app) {
   tellNewsLeftBehind(app);
   const result = z.object({
@@ -88,12 +97,9 @@ function addBulkChanges(app) {
     response: { 200: z.object({ results: z.array(result) }) },
   };
   app.post('/tasks/bulk', { config: DISPATCHERS, schema }, async ({ user, body }, reply) => ({
-    results: await reply.writeInParts(body.tasks, TASKS_A_COMMIT, async (trx, tasks, batch) => {
-      const { assigneeId: driverId, note } = body;
-      const keepRounds = Boolean(body.keepRounds && driverId);
-      const news = [];
-      if (keepRounds) await handOverRounds(trx, user, { tasks, all: body.tasks, driverId, note }, news);
-      return commands.changeTasks(trx, user, { ...body, keepRounds, tasks, batch }, news);
+    results: await reply.writeInParts(body.tasks, TASKS_A_COMMIT, (trx, tasks, batch) => {
+      const ids = tasks.map(({ id }) => id);
+      return withTasksLocked(trx, ids, () => changePart(trx, user, body, { tasks, batch }));
     }),
   }));
 }

@@ -5,6 +5,8 @@ import { isFinished, isOpen } from '../../domain/tasks/statuses.js';
 import { allows, EXPIRY_GRACE_MS } from '../../domain/tasks/transitions.js';
 import { toIso, toMs } from '../clock.js';
 import { rememberAddress } from '../places/addresses/places.js';
+import { idList } from '../db/bulk.js';
+import { gatheredInsert, gatherInserts } from '../db/gathering.js';
 import { locked, placeholdersFor, prepared } from '../db/queries.js';
 import { indexTask, searchedColumns } from './searchIndex.js';
 
@@ -22,10 +24,17 @@ const LISTED = [
 ];
 const TASK_COLUMNS = [...LISTED, 'assigneeId', 'groupId', 'needsAction', 'expiresAt'];
 const ASSIGNMENT_COLUMNS = [...LISTED, 'taskId', 'attempt', 'driverId', 'acceptedAt', 'endedAt'];
+const EVENT_COLUMNS = ['id', 'orgId', 'taskId', 'attempt', 'type', 'actorId', 'at', 'event'];
 
 const byId = (db, $) => db.selectFrom('tasks').select('task').where('id', '=', $.id);
 const selectTask = prepared(byId);
 const selectLockedTask = prepared((db, $) => locked(db, byId(db, $)));
+const selectLockedTasks = prepared((db, $) =>
+  locked(
+    db,
+    db.selectFrom('tasks').select(['id', 'task']).where('id', 'in', idList(db, $.ids)).orderBy('id'),
+  ),
+);
 const insertTask = prepared((db) => db.insertInto('tasks').values(placeholdersFor(['id', ...TASK_COLUMNS])));
 const updateTask = prepared((db, $) =>
   db.updateTable('tasks').set(placeholdersFor(TASK_COLUMNS)).where('id', '=', $.id),
@@ -51,13 +60,18 @@ const upsertEnded = upsertAssignment(['acceptedAt', 'endedAt']);
 const insertEvent = prepared((db, $) =>
   db
     .insertInto('task_events')
-    .values(placeholdersFor(['id', 'orgId', 'taskId', 'attempt', 'type', 'actorId', 'at', 'event']))
+    .values(placeholdersFor(EVENT_COLUMNS))
     .returning((eb) =>
       eb
         .exists(eb.selectFrom('webhooks').select('webhooks.id').where('webhooks.orgId', '=', $.orgId))
         .as('hasWebhooks'),
     ),
 );
+const gatherEvent = gatheredInsert('task_events', EVENT_COLUMNS);
+const insertEdit = gatheredInsert('task_edits', ['taskId', 'version', 'at', 'task']);
+
+// What a write within `withTasksLocked` need not ask again: its tasks' `rows`, and whether it `hasWebhooks`.
+const knownByWrite = new WeakMap();
 
 /** The one reader of a stored Task, from `tasks`, `assignments` or `task_edits`. Give a new field its default here. */
 export function toTask(row) {
@@ -73,8 +87,19 @@ export function toTask(row) {
   return task;
 }
 
-export const readTask = async (db, id) => (await selectTask(db, { id })).rows.map(toTask)[0];
-export const readLockedTask = async (trx, id) => (await selectLockedTask(trx, { id })).rows.map(toTask)[0];
+const readerBy = (select) => async (db, id) => {
+  const row = knownByWrite.get(db)?.rows.get(id) ?? (await select(db, { id })).rows[0];
+  return row && toTask(row);
+};
+export const readTask = readerBy(selectTask);
+export const readLockedTask = readerBy(selectLockedTask);
+
+/** Runs `work`, which changes these tasks, with far fewer statements: one locks them all, and inserts are gathered. */
+export async function withTasksLocked(trx, ids, work) {
+  const { rows } = await selectLockedTasks(trx, { ids: JSON.stringify(ids) });
+  knownByWrite.set(trx, { rows: new Map(rows.map((row) => [row.id, row])), hasWebhooks: new Map() });
+  return gatherInserts(trx, work).finally(() => knownByWrite.delete(trx));
+}
 
 export const tasksWithStatus = (db, statuses) =>
   db.selectFrom('tasks').select('task').where('status', 'in', statuses);
@@ -135,11 +160,16 @@ export async function writeTask(trx, before, task, now) {
   const row = toRow(task);
   const changed = (...fields) => fields.some((field) => before?.[field] !== task[field]);
   await (before ? updateTask : insertTask)(trx, row);
+  knownByWrite.get(trx)?.rows.set(task.id, row);
   await indexTask(trx, before, task);
   if (!task.erasedAt && changed('address', 'lat', 'lng', 'approximate'))
     await rememberAddress(trx, task, now);
   await followAssignment(trx, before, task, row, now);
 }
+
+/** Keeps a task as it was before an edit. */
+export const writeEdit = (trx, task) =>
+  insertEdit(trx, { taskId: task.id, version: task.version, at: trx.now(), task: JSON.stringify(task) });
 
 /** The `event` column holds the fields that have no column of their own. */
 export function toEventRow(orgId, { id, taskId, attempt, type, actorId, at, ...rest }) {
@@ -147,8 +177,12 @@ export function toEventRow(orgId, { id, taskId, attempt, type, actorId, at, ...r
 }
 
 /** Resolves to whether the organisation has webhooks. Asked in the same statement, that costs a firm with none no query. */
-export const writeEvent = async (trx, orgId, event) =>
-  Boolean((await insertEvent(trx, toEventRow(orgId, event))).rows[0].hasWebhooks);
+export async function writeEvent(trx, orgId, event) {
+  const [row, known] = [toEventRow(orgId, event), knownByWrite.get(trx)?.hasWebhooks ?? new Map()];
+  if (known.has(orgId)) await gatherEvent(trx, row);
+  else known.set(orgId, Boolean((await insertEvent(trx, row)).rows[0].hasWebhooks));
+  return known.get(orgId);
+}
 
 export function toEvent({ id, taskId, attempt, type, actorId, at, event }) {
   return { id, taskId, attempt, type, actorId, at: toIso(at), ...JSON.parse(event) };

@@ -5,8 +5,9 @@ import { indexedWords, taskSearchText } from '../../domain/tasks/search.js';
 import { PRIORITIES } from '../../domain/tasks/statuses.js';
 import { toMs } from '../clock.js';
 import { isAmong } from '../db/bulk.js';
+import { gatheredInsert } from '../db/gathering.js';
 import { narrow } from '../db/paging.js';
-import { isPostgres, placeholdersFor, prepared } from '../db/queries.js';
+import { isPostgres } from '../db/queries.js';
 import { detailFilters } from './narrowing.js';
 import { utcMinutesOf } from './zones.js';
 
@@ -17,7 +18,7 @@ const RARE_USES = 10 * FEW_MATCHES;
 const UNSAMPLED_MINUTE = -1;
 const COLUMNS = ['taskId', 'orgId', 'priority', 'windowStart', 'lat', 'lng', 'searchText'];
 
-const insert = prepared((db) => db.insertInto('task_search').values(placeholdersFor(COLUMNS)));
+const insert = gatheredInsert('task_search', COLUMNS);
 
 /** An erased task has no pin, and the columns take no null. */
 export const searchedColumns = (task) => ({

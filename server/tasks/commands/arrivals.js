@@ -5,6 +5,7 @@ import { AFTERMATH_MS, evidenceSpan, findArrival, isAtSite } from '../../../doma
 import { MAX_AHEAD_MS } from '../../../domain/tracking/fix.js';
 import { CONTEXT_MS } from '../../../domain/tracking/log.js';
 import { toIso, toMs } from '../../clock.js';
+import { writeGathered } from '../../db/gathering.js';
 import { prepared } from '../../db/queries.js';
 import { addDeliveries } from '../../integrations/webhooks/deliveries.js';
 import { podRowsOf, toPod } from '../../proofs/queries.js';
@@ -46,6 +47,7 @@ async function proofsOf(trx, { id, attempt, assigneeId }) {
 /** Leaves the attempt with one `arrived` event, or none. Gives the task's `lastEvent`, and the arrival if it is `forWebhooks`. */
 async function replaceEvent(trx, attempt, actor, at) {
   const ofTask = (query) => query.where('taskId', '=', attempt.id);
+  await writeGathered(trx);
   await ofTask(trx.deleteFrom('task_events'))
     .where('attempt', '=', attempt.attempt)
     .where('type', '=', 'arrived')

@@ -13,7 +13,7 @@ import { ADMINS, assertRole, DISPATCHERS } from '../../http/access.js';
 import { editRounds } from '../../rounds/edits.js';
 import { changeable, readable } from '../guards.js';
 import { newsOfTask, tellDrivers } from '../news.js';
-import { offersTo, tasksWithStatus, toTask } from '../rows.js';
+import { offersTo, tasksWithStatus, toTask, writeEdit } from '../rows.js';
 import { taskView } from '../views.js';
 import { lockTask } from './expiry.js';
 import { withLines } from './lines.js';
@@ -91,10 +91,7 @@ export async function editLocked(trx, actor, task, details, news) {
   if (problem) throw fieldRefusal('windowEnd', problem);
   const changes = changesBetween(task, edited);
   if (changes.length === 0) return saveTask(trx, task, edited, { type: 'edited', actor });
-  await trx
-    .insertInto('task_edits')
-    .values({ taskId: task.id, version: task.version, at: trx.now(), task: JSON.stringify(task) })
-    .execute();
+  await writeEdit(trx, task);
   const event = { type: 'edited', actor, note: nameChanges(changes) };
   if (!isOpen(task)) return saveTask(trx, task, edited, event);
   const saved = await saveTask(trx, task, withChanges(edited, changes), event);
