@@ -28,22 +28,29 @@ export function createRoundEditor({ api, rounds, tasks }) {
     return { round: reply.rounds[0] ?? null, skipped: reply.skipped };
   }
 
-  /** Those that the dispatcher can see are not out. Any other that turns out to be finished or withdrawn is skipped. */
-  const notOut = (taskIds) => taskIds.filter((id) => !isOpen(tasks.find(id) ?? {}));
+  /**
+   * Those that the dispatcher can see are not out; a `dragged` task counts as it was when picked up. Any other that
+   * turns out to be finished or withdrawn is skipped.
+   */
+  const notOut = (taskIds, dragged) => taskIds.filter((id) => !isOpen(dragged ?? tasks.find(id) ?? {}));
 
   const change = (round, fields, more) =>
     arrange({ rounds: [{ ...nameOf(round), again: [], ...fields }], ...more });
 
   return {
-    create: (fields) => arrange({ rounds: [{ again: notOut(fields.taskIds), ...fields }] }),
+    create: (fields, { dragged } = {}) =>
+      arrange({ rounds: [{ again: notOut(fields.taskIds, dragged), ...fields }] }),
 
     /** `taskIds` are the open stops, in order. */
     change: (round, fields) => change(round, fields),
 
     /** Also moves them from the rounds that they are in. Of those given as `from`, the version is checked too. */
-    addStops(round, taskIds, { position, from = [] } = {}) {
+    addStops(round, taskIds, { position, from = [], dragged } = {}) {
       const sources = [from].flat().filter((source) => source && source.id !== round.id);
-      const again = [...notOut(taskIds), ...finishedTaskIds(round).filter((id) => taskIds.includes(id))];
+      const again = [
+        ...notOut(taskIds, dragged),
+        ...finishedTaskIds(round).filter((id) => taskIds.includes(id)),
+      ];
       const target = { ...nameOf(round), taskIds: withStopsAt(round, taskIds, position), again };
       return arrange({ rounds: [target, ...sources.map(nameOf)] });
     },

@@ -345,4 +345,9 @@ test('a dispatcher’s changes to rounds and to many tasks outlast a lost reply,
   const moved = await firm.admin.get(`/tasks/${b.id}`);
   expect(await moveOn()).toEqual({ results: [{ id: b.id, ok: true }] });
   expect(await firm.admin.get(`/tasks/${b.id}`)).toEqual(moved);
+
+  const dragged = await driver.act(await driver.act(c, 'accept'), 'start');
+  await driver.act(c, 'fail', { reason: 'refused' });
+  const { skipped } = await editor.addStops((await create()).round, [c.id], { dragged });
+  expect(skipped).toMatchObject([{ taskId: c.id, code: 'invalid_transition' }]);
 });

@@ -24,7 +24,7 @@ const KINDS = [
   { value: 'existing', label: 'Existing round' },
 ];
 
-const homeOf = ({ assigneeId, roundId, draftRoundId }) => [assigneeId, roundId, draftRoundId].join();
+const STANDING = ['assigneeId', 'roundId', 'draftRoundId', 'startedAt', 'finishedAt', 'withdrawnAt'];
 
 function describeRound(round, tasks, { allDrivers }) {
   const capacity = allDrivers.find(({ id }) => id === round.driverId)?.vehicle?.capacity;
@@ -57,10 +57,10 @@ export default function AddToRoundSheet({ tasks: ticked, board, leaving, onClose
     editor.addStops(target, idsToAppend(target, tasks), { from: roundsHolding(tasks, board.rounds) });
 
   async function submit() {
-    const moved = tasks.find((task, index) => homeOf(task) !== homeOf(seen[index]));
+    const changed = tasks.find((task, at) => STANDING.some((field) => task[field] !== seen[at][field]));
     setSeen(tasks);
-    if (moved)
-      throw new Error(`“${moved.title}” was moved while this was open. Press again to add it all the same.`);
+    if (changed)
+      throw new Error(`“${changed.title}” changed while this was open. Press again to add it all the same.`);
     const result = noteSkipped(await (target ? append() : create()));
     setTicked(
       tasks.map(({ id }) => id),

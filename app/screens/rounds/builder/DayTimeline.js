@@ -71,7 +71,7 @@ export default function DayTimeline({ board, zoom, mostHeight }) {
     const startAt = suggestedStart(board, [stop], driverId).toISOString();
     const result = await (to
       ? actions.moveStop(stop, to, beforeId)
-      : actions.create({ driverId, startAt, taskIds: [stop.id] }));
+      : actions.createWith(stop, { driverId, startAt }));
     // The panel holds Undo, and Send for a new draft.
     if (result && !(to && selectedRoundId && !selectedStopId)) openRound(result.round.id);
   }

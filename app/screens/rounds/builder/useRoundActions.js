@@ -7,6 +7,9 @@ import { gainWords, missedWords, summaryOf, titleOf } from './roundWords';
 import { noteSkipped } from './skippedStops';
 import useOpenRound from './useOpenRound';
 
+// On the timeline, a task outside a round is its own stop.
+const taskOf = (stop) => stop.task ?? stop;
+
 function positionBefore(round, taskId, beforeId) {
   const others = openTaskIds(round).filter((id) => id !== taskId);
   return others.includes(beforeId) ? others.indexOf(beforeId) : others.length;
@@ -41,7 +44,8 @@ export default function useRoundActions() {
     isPending: editor.isPending,
     canUndo: editor.canUndo,
     takePlaceOf: (stop, other) => placeStop(stop.round, stop, openTaskIds(stop.round).indexOf(other.id)),
-    create: (fields) => attempt(() => editor.create(fields)),
+    createWith: (stop, fields) =>
+      attempt(() => editor.create({ ...fields, taskIds: [stop.id] }, { dragged: taskOf(stop) })),
     discard: (round) => attempt(() => editor.discard(round)),
     removeStop: (round, stop, options) => attempt(() => editor.removeStops(round, [stop.id], options)),
     addStops: (round, taskIds, from) => attempt(() => editor.addStops(round, taskIds, { from })),
@@ -52,7 +56,9 @@ export default function useRoundActions() {
       if (beforeId === stop.id) return undefined;
       if (from?.id === to.id) return placeStop(from, stop, positionBefore(from, stop.id, beforeId));
       const position = positionBefore(to, stop.id, beforeId);
-      const result = await attempt(() => editor.addStops(to, [stop.id], { position, from }));
+      const result = await attempt(() =>
+        editor.addStops(to, [stop.id], { position, from, dragged: taskOf(stop) }),
+      );
       if (result) announceMove(stop, to, result);
       return result;
     },
