@@ -2,12 +2,14 @@ import Supercluster from 'supercluster';
 import { distanceM, wrapLongitude } from '../../../domain/places/distance.js';
 import { project, unproject } from '../../../domain/places/mercator.js';
 import { worldSize } from './geometry';
+import { CAPSULE } from './markerShapes';
 
 const SMALLEST_CLUSTER = 3;
 const BUSY_MAP = 300;
-const RADIUS = { hiding: 8, numbered: 24, quiet: 30, busy: 72 };
+const RADIUS = { hiding: 12, numbered: 24, quiet: 30, busy: 72 };
 const BUILDING_M = 20;
 const CLUSTER_WIDTH = 44;
+const PIN_CLUSTER_HEIGHT = 30;
 // A phone's map may stand half a zoom level further out than the level that was grouped.
 const CLUSTER_SPACING = CLUSTER_WIDTH * Math.SQRT2;
 /** How far above its place the body of a cluster of pins is. */
@@ -93,17 +95,26 @@ const SIDESTEPS = [0, 0.5, 1, 1.5].flatMap((widths) =>
   })),
 );
 
-/** Clusters of pins, each moved out from under the clusters of drivers where there is room near by. */
-export function clearOfDrivers(pinClusters, driverClusters, zoom) {
+/** Clusters of pins, each moved out from under the `markers` of drivers and depots where there is room near by. */
+export function clearOf(markers, pinClusters, zoom) {
   const scale = worldSize(zoom);
-  const taken = driverClusters.map(project);
+  const taken = markers.filter(({ members }) => members).map(project);
+  const lone = markers.filter(({ members }) => !members).map(project);
   const bodyAt = ({ x, y }) => ({ x, y: y - PIN_CLUSTER_LIFT / scale });
   const isFree = (body) =>
     taken.every(({ x, y }) => (x - body.x) ** 2 + (y - body.y) ** 2 >= (CLUSTER_WIDTH / scale) ** 2);
+  const isUncovered = (body) =>
+    lone.every(
+      ({ x, y }) =>
+        Math.abs(x - body.x) * scale >= CLUSTER_WIDTH - 1 ||
+        Math.abs(y - body.y) * scale >= (PIN_CLUSTER_HEIGHT + CAPSULE.height) / 2,
+    );
   return pinClusters.map((cluster) => {
     const home = project(cluster);
     const after = (step) => ({ x: home.x + step.x / scale, y: home.y + step.y / scale });
-    const point = after(SIDESTEPS.find((step) => isFree(bodyAt(after(step)))) ?? SIDESTEPS[0]);
+    const firstStep = (...tests) =>
+      SIDESTEPS.find((step) => tests.every((test) => test(bodyAt(after(step)))));
+    const point = after(firstStep(isUncovered, isFree) ?? firstStep(isFree) ?? SIDESTEPS[0]);
     taken.push(bodyAt(point));
     return { ...cluster, ...unproject(point) };
   });

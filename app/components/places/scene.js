@@ -1,5 +1,5 @@
 import { distanceM } from '../../../domain/places/distance.js';
-import { clearOfDrivers, clusterMembers, crowdsOf, stacksOf } from './clusters';
+import { clearOf, clusterMembers, crowdsOf, stacksOf } from './clusters';
 import { glideTo, placeAlong } from './glide';
 
 // Clusters that re-formed with every fix would flicker.
@@ -126,9 +126,10 @@ export function createScene() {
         return Object.assign(driver, placeAlong(glide, now));
       };
       const fading = (item) => Object.assign(item, { faded: rounds.fadesOthers && !item.ticked });
+      const above = [...drivers.clusters, ...drivers.lone, ...drivers.selected, ...rounds.depots];
       const items = [
         ...pins.lone.sort(northFirst).map(fading),
-        ...clearOfDrivers(pins.clusters, drivers.clusters, zoom).map(fading),
+        ...clearOf(above, pins.clusters, zoom).map(fading),
         ...rounds.depots.map((depot) => ({ ...depot, kind: 'depot' })),
         ...route.stops.map((stop) => ({ ...stop, kind: 'stop' })),
         ...[...drivers.clusters, ...drivers.lone.map(gliding)].map(fading),
