@@ -19,6 +19,8 @@ export const useBoard = create(() => ({
   /** Null until the dispatcher has chosen: then the window's width decides. */
   activityOpen: null,
   ticked: new Set(),
+  /** Tasks of other days: those that the search has `found`, and ticked ones that `earlier` searches found. */
+  elsewhere: { found: [], earlier: [] },
   ...NOTHING_SELECTED,
   picks: 0,
   mapCentre: null,
@@ -48,6 +50,15 @@ export const setTicked = (ids, on = true) =>
     return { ticked };
   });
 export const clearTicks = () => useBoard.setState({ ticked: new Set() });
+
+export function setFoundElsewhere(found) {
+  const { elsewhere, ticked } = useBoard.getState();
+  const isKept = ({ id }) => ticked.has(id) && !found.some((task) => task.id === id);
+  if (found.length + elsewhere.found.length === 0) return;
+  useBoard.setState({
+    elsewhere: { found, earlier: [...elsewhere.found, ...elsewhere.earlier].filter(isKept) },
+  });
+}
 
 export const showActivity = () => useBoard.setState({ ...NOTHING_SELECTED, activityOpen: true });
 export const hideActivity = () => useBoard.setState({ activityOpen: false });

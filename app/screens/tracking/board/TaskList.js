@@ -112,7 +112,7 @@ export default function TaskList({ board, onOpen, header, ticking, brief }) {
           onOpen={open}
           ticked={ticking ? ticked : undefined}
           onTick={setTicked}
-          canTick={(task) => allows(task, 'sendOut') && !elsewhere.includes(task)}
+          canTick={(task) => allows(task, 'sendOut')}
           nameOf={(task) => task.title}
           empty={imports && counter ? null : <NoTasks board={board} note={note} />}
           footer={note && groups.length > 0 && <Text variant="caption">{note}</Text>}

@@ -57,13 +57,23 @@ function useOrigin(driver, tasks, inUse) {
   return { origin: centre ?? middle, originName: 'the map’s centre' };
 }
 
+function useTicked(listed) {
+  const ids = useBoard((board) => board.ticked);
+  const { found, earlier } = useBoard((board) => board.elsewhere);
+  return useMemo(() => {
+    const ticked = [...earlier, ...found, ...listed].filter(({ id }) => ids.has(id));
+    return [...new Map(ticked.map((task) => [task.id, task])).values()].filter((task) =>
+      allows(task, 'sendOut'),
+    );
+  }, [listed, found, earlier, ids]);
+}
+
 /** Everything that the board shows, after its filters, search and counter. Positions alone never redraw it. */
 export default function useBoardData() {
   const filters = useFilters('board');
   const search = useBoard((board) => board.search);
   const counter = useBoard((board) => board.counter);
   const driverId = useBoard((board) => board.driverId);
-  const tickedIds = useBoard((board) => board.ticked);
   const day = useBoardDay();
   const feed = usePositionFeed();
   const { list, rounds, stopOf, tasksByDriver, todaysByDriver } = useBoardLists(day, filters);
@@ -107,10 +117,7 @@ export default function useBoardData() {
       ),
     [found.tasks, behindIds, onSiteIds],
   );
-  const ticked = useMemo(
-    () => allTasks.filter((task) => tickedIds.has(task.id) && allows(task, 'sendOut')),
-    [allTasks, tickedIds],
-  );
+  const ticked = useTicked(allTasks);
 
   return {
     day,

@@ -1,7 +1,7 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import useSettled from '../../../components/ui/useSettled';
 import { RECENT_DAYS, useTaskSearch } from '../../../services/taskSearch.service';
-import { useBoard } from '../../../stores/board';
+import { setFoundElsewhere, useBoard } from '../../../stores/board';
 
 const NONE = [];
 const REACH_NOTES = {
@@ -20,6 +20,7 @@ export default function useOtherDays(listed) {
     const listedIds = new Set(listed.map(({ id }) => id));
     return found.filter(({ id }) => !listedIds.has(id)).reverse();
   }, [found, listed]);
+  useEffect(() => setFoundElsewhere(tasks), [tasks]);
 
   if (!typed) return { tasks };
   if (q !== typed || isLoading) return { tasks, note: 'Searching other days…' };

@@ -6,11 +6,12 @@ import Pinned from '../../../../components/ui/Pinned';
 import Row from '../../../../components/ui/Row';
 import Text from '../../../../components/ui/Text';
 import { colors, space } from '../../../../constants/theme';
-import { clearTicks } from '../../../../stores/board';
+import { clearTicks, useBoard } from '../../../../stores/board';
 import { BULK_ACTIONS } from './bulkActions';
 
 function Tally({ board: { ticked, tasks } }) {
-  const shown = new Set(tasks);
+  const { found } = useBoard((board) => board.elsewhere);
+  const shown = new Set([...tasks, ...found]);
   const hidden = ticked.filter((task) => !shown.has(task)).length;
   return (
     <Row gap={0} style={styles.tally}>
