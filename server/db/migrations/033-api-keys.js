@@ -6,12 +6,11 @@ export async function up(db) {
     .addColumn('orgId', keyText(db), required)
     .addColumn('name', 'text', required)
     .addColumn('access', 'text', required)
+    .addColumn('hash', keyText(db), required)
     .addColumn('createdAt', 'bigint', required)
     .addColumn('createdByName', 'text', required)
     .addColumn('lastUsedAt', 'bigint')
     .execute();
   await index(db, 'api_keys', ['orgId', 'id']).execute();
-
-  // The id is the hash of a key's text.
-  await tableWithId(db, 'api_key_hashes').addColumn('keyId', keyText(db), required).execute();
+  await index(db, 'api_keys', ['hash']).execute();
 }

@@ -16,12 +16,6 @@ export const keysOf = (db, orgId) => db.selectFrom('api_keys').selectAll().where
 
 export const listKeys = (db, orgId, query) => page(keysOf(db, orgId), query, BY_ID, toApiKey);
 
-const byHash = prepared((db, $) =>
-  db
-    .selectFrom('api_key_hashes')
-    .innerJoin('api_keys', 'api_keys.id', 'keyId')
-    .selectAll('api_keys')
-    .where('api_key_hashes.id', '=', $.hash),
-);
+const byHash = prepared((db, $) => db.selectFrom('api_keys').selectAll().where('hash', '=', $.hash));
 
 export const keyRowOf = async (db, key) => (await byHash(db, { hash: digest(key) })).rows[0];

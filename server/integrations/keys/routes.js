@@ -1,10 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { pageQuery } from '../../../domain/fields.js';
 import { apiKeySchema } from '../../../domain/integrations/schemas.js';
 import { ADMINS } from '../../http/access.js';
 import { commandRoutes } from '../../http/commandRoutes.js';
 import { pageOf } from '../../http/replies.js';
 import * as replies from '../replies.js';
-import { addKey, issueKey, revokeKey } from './commands.js';
+import { addKey, assertOwnKey, revokeKey } from './commands.js';
+import { KEY_PREFIX } from './principal.js';
 import { listKeys } from './queries.js';
 
 export default async function apiKeyRoutes(app) {
@@ -31,11 +33,18 @@ export default async function apiKeyRoutes(app) {
         response: { 201: replies.newApiKey },
       },
     },
-    ({ user, body }, reply) =>
-      reply.code(201).write(
-        (trx) => addKey(trx, user, body),
-        async (trx, added) => ({ ...added, key: await issueKey(trx, user, added) }),
-      ),
+    ({ user, body, headers }, reply) => {
+      // So a repeat of the request gives the same text, although none is stored.
+      const salt = headers['idempotency-key'] || randomUUID();
+      const textOf = (id) => KEY_PREFIX + app.tokens.seal(`key ${id} ${salt}`).toString('hex', 0, 24);
+      return reply.code(201).write(
+        (trx) => addKey(trx, user, { ...body, textOf }),
+        async (trx, added) => {
+          await assertOwnKey(trx, user, added.id);
+          return { ...added, key: textOf(added.id) };
+        },
+      );
+    },
   );
 
   commandRoutes(app, { config: ADMINS })('DELETE /api-keys/:id', revokeKey, { summary: 'Revoke an API key' });
