@@ -5,7 +5,7 @@ import { assertRole, DISPATCHERS } from '../http/access.js';
 import { found } from '../http/errors.js';
 import { lockTask } from '../tasks/commands.js';
 import { endLinks } from './ending.js';
-import { saltOf } from './queries.js';
+import { FIRST_SALT, saltOf } from './queries.js';
 
 // Not for a driver to whom it is only offered: the link would go on to show them another's proof.
 async function linkableTask(trx, principal, taskId) {
@@ -24,6 +24,8 @@ export async function makeLink(trx, principal, { taskId }) {
       `A link ends ${LINK_DAYS} days after its task, and this one is older.`,
     );
   }
+  if (salt !== FIRST_SALT)
+    await trx.updateTable('ended_links').set({ remade: 1 }).where('id', '=', task.id).execute();
   return { taskId: task.id, salt };
 }
 

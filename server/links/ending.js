@@ -7,7 +7,7 @@ export function endLinks(trx, taskId, { forGood = false } = {}) {
     .insertInto('ended_links')
     .values({ id: taskId, salt })
     .onConflict((conflict) =>
-      conflict.column('id').doUpdateSet({ salt }).where('ended_links.salt', 'is not', null),
+      conflict.column('id').doUpdateSet({ salt, remade: 0 }).where('ended_links.salt', 'is not', null),
     )
     .execute();
 }

@@ -3,7 +3,7 @@ import { timingSafeEqual } from 'node:crypto';
 import { isTooOldForLink } from '../../domain/links/life.js';
 import { publicUrlOf } from '../http/publicUrl.js';
 import { findTask } from '../tasks/queries.js';
-import { endedAmong, FIRST_SALT, saltOf } from './queries.js';
+import { endingsOf, saltOf } from './queries.js';
 
 export const PAGE_PATH = '/delivery';
 
@@ -31,18 +31,17 @@ export function createLinks(app) {
   return {
     linkOf,
 
-    /** For exports and webhooks: each task's link, or null if it is too old or its links were ever ended. */
+    /** For exports and webhooks: each task's link, or null if it is too old or was ended and nobody has made another. */
     async urlsOf(db, tasks, origin) {
-      const ended = await endedAmong(
+      const endingOf = await endingsOf(
         db,
         tasks.map(({ id }) => id),
       );
       const now = app.clock.now();
-      return tasks.map((task) =>
-        ended.has(task.id) || isTooOldForLink(task, now)
-          ? null
-          : linkOf({ taskId: task.id, salt: FIRST_SALT }, origin).url,
-      );
+      return tasks.map((task) => {
+        const { salt, remade } = endingOf(task.id);
+        return remade && !isTooOldForLink(task, now) ? linkOf({ taskId: task.id, salt }, origin).url : null;
+      });
     },
 
     /** The stored Task that a token opens, or null. */

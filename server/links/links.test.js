@@ -171,7 +171,7 @@ function suite(server) {
     assert.equal((await link.get('/link')).proof.signerName, 'Right');
   });
 
-  test('ending a task’s links stops exports for good, but not a person', async () => {
+  test('once a task’s links are ended, exports carry none until a person makes another', async () => {
     const org = await server.createOrg();
     const { admin } = org;
     const [task, other] = [await org.addTask(), await org.addTask()];
@@ -180,17 +180,19 @@ function suite(server) {
 
     const end = () => admin.delete(`/tasks/${task.id}/link`, undefined, { 'idempotency-key': 'end' });
     assert.deepEqual(await end(), {});
+    assert.deepEqual(await exported(task, other), [null, others.url]);
     const second = await linkTo(task, admin);
     await end();
+    assert.deepEqual(await exported(task), [second.url]);
     await server.restart();
     await assertEnded(first);
     await assertShows(second, { stage: 'booked' });
     await assertShows(others, { stage: 'booked' });
-    assert.deepEqual(await exported(task), [null]);
 
     await server.app.write((trx) => endLinks(trx, task.id, { forGood: true }));
     await admin.delete(`/tasks/${task.id}/link`);
     await assertEnded(second);
+    assert.deepEqual(await exported(task), [null]);
     await admin.refused('invalid_transition', 'POST', `/tasks/${task.id}/link`);
   });
 

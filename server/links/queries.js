@@ -2,18 +2,17 @@ import { idList } from '../db/bulk.js';
 
 export const FIRST_SALT = '';
 
-/** Those of these tasks whose links were ever ended, as a Map of their ids to their salts. */
-export async function endedAmong(db, taskIds) {
+const NEVER_ENDED = { salt: FIRST_SALT, remade: 1 };
+
+/** Gives a function from the id of one of these tasks to its row of `ended_links`. */
+export async function endingsOf(db, taskIds) {
   const rows = await db
     .selectFrom('ended_links')
     .selectAll()
     .where('id', 'in', idList(db, JSON.stringify(taskIds)))
     .execute();
-  return new Map(rows.map(({ id, salt }) => [id, salt]));
+  return (taskId) => rows.find(({ id }) => id === taskId) ?? NEVER_ENDED;
 }
 
 /** What a task's present link is sealed with, or null if it can have none. */
-export async function saltOf(db, taskId) {
-  const ended = await endedAmong(db, [taskId]);
-  return ended.has(taskId) ? ended.get(taskId) : FIRST_SALT;
-}
+export const saltOf = async (db, taskId) => (await endingsOf(db, [taskId]))(taskId).salt;

@@ -22,7 +22,7 @@ function EndDialog({ end, onEnded, onClose }) {
     <ConfirmDialog
       icon="unlink-outline"
       title="End every link to this task?"
-      message="They stop working at once, and exports and webhooks will carry no other. You can still make a new one here."
+      message="They stop working at once. Exports and webhooks carry none until somebody shares a new one."
       confirmTitle="End links"
       onConfirm={confirm}
       onClose={onClose}
