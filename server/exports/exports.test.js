@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import fc from 'fast-check';
 import { outcomeFileName } from '../../domain/proofs/fileNames.js';
-import { toCsv } from './csv.js';
+import { keptAsText, toCsv } from './csv.js';
 import { zipStream } from './zip.js';
 
 test('in a CSV, text never becomes a formula and numbers stay numbers', async () => {
@@ -13,7 +13,12 @@ test('in a CSV, text never becomes a formula and numbers stay numbers', async ()
     [-5.5, true, null],
   ];
   assert.equal(await toCsv(rows), `\ufeff'=1+1,'+353 1,'-x,'@a,"a;'=1","Zoë, ""Z""\nB"\r\n-5.5,Yes,\r\n`);
-  assert.equal(await toCsv([['a']], { continued: true }), 'a\r\n');
+  assert.equal(await toCsv([['a\n=1', 'a;"=1']], { continued: true }), `"a\n'=1","a;""'=1"\r\n`);
+});
+
+test('in a CSV, a code keeps its zeros and is no date', async () => {
+  const codes = ['007', '1.10', '010.2', '3-12', '10', '0.5', 'A-10'].map(keptAsText);
+  assert.equal(await toCsv([codes], { continued: true }), `'007,'1.10,'010.2,'3-12,10,0.5,A-10\r\n`);
 });
 
 test('a ZIP makes no file ahead of its reader, and stops at a hang-up', async () => {

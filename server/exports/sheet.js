@@ -1,12 +1,8 @@
 import { Readable } from 'node:stream';
 import { Refusal } from '../../domain/errors.js';
 import { sendAttachment } from './attachment.js';
-import { CSV_TYPE, toCsv } from './csv.js';
+import { CSV_TYPE, keptAsText, toCsv } from './csv.js';
 import { MOST_ROWS, XLSX_TYPE, xlsxStream } from './xlsx.js';
-
-// In CSV, a spreadsheet would make a date of the SKU 3-12.
-const LIKE_A_DATE = /^\d{1,4}[-/]\d{1,2}([-/]\d{1,4})?$|^\d{1,2}[-/]\d{4}$/;
-const keptAsText = (cell) => (typeof cell === 'string' && LIKE_A_DATE.test(cell) ? `'${cell}` : cell);
 
 async function* csvParts(columns, batches) {
   yield await toCsv([columns.map(({ title }) => title)]);

@@ -3,6 +3,7 @@ import { FLAG_LABELS } from '../../../domain/proofs/flags.js';
 import { RESULT_LABELS, resultOf } from '../../../domain/proofs/outcomes.js';
 import { answersText } from '../../../domain/reports/wording.js';
 import { FAIL_REASONS } from '../../../domain/tasks/reasons.js';
+import { keptAsText } from '../../exports/csv.js';
 
 const answersOf = (record) => answersText(answerLines(record).filter(({ answered }) => answered));
 
@@ -41,4 +42,4 @@ const COLUMNS = {
 
 export const indexHeadings = (copy) => Object.keys(COLUMNS[copy]);
 export const indexRow = (copy, record, context) =>
-  Object.values(COLUMNS[copy]).map((cellOf) => cellOf(record, context));
+  Object.values(COLUMNS[copy]).map((cellOf) => keptAsText(cellOf(record, context)));
