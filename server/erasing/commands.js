@@ -2,7 +2,6 @@ import { canBeErased, isDueForErasing } from '../../domain/erasing/rules.js';
 import { fieldRefusal, Refusal } from '../../domain/errors.js';
 import { lockOrg } from '../accounts/orgs.js';
 import { ADMINS, assertRole } from '../http/access.js';
-import { forgetDeliveriesOf } from '../integrations/webhooks/deliveries.js';
 import { addJob } from '../jobs/commands.js';
 import { readTasks } from '../planning/queries.js';
 import { editRounds } from '../rounds/edits.js';
@@ -26,8 +25,6 @@ async function eraseChosen(trx, actor, { orgId, taskIds }, isChosen) {
         others.push(task);
         continue;
       }
-      // First, so that webhooks still hear of the erasing itself.
-      await forgetDeliveriesOf(trx, id);
       erased.push(await eraseLockedTask(trx, actor, task));
       for (const clear of HOLDERS) await clear(trx, erased.at(-1));
     }

@@ -30,8 +30,7 @@ const HOLD_CUSTOMERS =
   names(`assignments download_links idempotency_keys import_files import_rows imports jobs media
   media_files messages place_words places pods reply_packs rounds task_edits task_events task_search tasks
   webhook_deliveries`);
-const HOLD_NO_CUSTOMER =
-  names(`api_key_hashes api_keys attachments demo_requests driver_days ended_links exceptions
+const HOLD_NO_CUSTOMER = names(`api_keys attachments demo_requests driver_days ended_links exceptions
   failures forms groups houses import_layouts imported_tasks markers migrations orgs packed_keys phone_events plans
   positions positions_ahead rosters secrets server_state sharing_periods shift_ends sign_ins thread_reads users vehicles
   webhooks`);
@@ -231,6 +230,7 @@ onBothDatabases('erasing', (server) => {
       await eventually(() =>
         assert.equal(receiver.taken.filter(({ type }) => type === 'task.erased').length, 2),
       );
+      assert.equal(receiver.taken.filter(({ type }) => type === 'task.completed').length, 2);
       assert.ok(!tellsOfCustomer(receiver.taken));
     });
   });

@@ -5,6 +5,7 @@ import { searchMatcher } from '../../domain/tasks/search.js';
 import { idList, inBatches } from '../db/bulk.js';
 import { locked } from '../db/queries.js';
 import { forgetImportsOf } from '../imports/forget.js';
+import { blankDeliveries } from '../integrations/webhooks/deliveries.js';
 import { endLinks } from '../links/ending.js';
 import { detachMedia } from '../media/attachments.js';
 import { forgetAddress, identify } from '../places/addresses/places.js';
@@ -118,6 +119,7 @@ async function searchesInDownloads(trx, { task, copies }) {
 
 const pictures = (trx, { task }) => detachMedia(trx, { holderId: task.id });
 const imports = (trx, { copies: [latest] }) => forgetImportsOf(trx, latest);
+const unsentWebhooks = (trx, { task }) => blankDeliveries(trx, task);
 const customersLinks = (trx, { task }) => endLinks(trx, task.id, { forGood: true });
 
 export const HOLDERS = [
@@ -129,6 +131,7 @@ export const HOLDERS = [
   rememberedAddresses,
   imports,
   unsentNews,
+  unsentWebhooks,
   searchesInDownloads,
   customersLinks,
 ];

@@ -4,7 +4,7 @@ import { lockOrg } from '../../accounts/orgs.js';
 import { newId } from '../../db/ids.js';
 import { ADMINS, assertRole } from '../../http/access.js';
 import { found } from '../../http/errors.js';
-import { addTestDelivery, callSender, makeDue } from './deliveries.js';
+import { addSendersJob, addTestDelivery, makeDue } from './deliveries.js';
 import { ownWebhookRow, toWebhook, webhookRowsOf } from './queries.js';
 
 const MAX_WEBHOOKS = 20;
@@ -34,14 +34,6 @@ const command =
     return apply(trx, await ownWebhookRow(trx, admin, id), input);
   };
 
-/** The same for a change that leaves the sender something to do. */
-const commandForSender = (apply) =>
-  command(async (trx, row, input) => {
-    await apply(trx, row, input);
-    await callSender(trx, row);
-    return {};
-  });
-
 export const changeWebhook = command(async (trx, row, changes) => {
   const columns = toColumns({ ...toWebhook(row), ...changes });
   await trx.updateTable('webhooks').set(columns).where('id', '=', row.id).execute();
@@ -50,18 +42,21 @@ export const changeWebhook = command(async (trx, row, changes) => {
 });
 
 /** Its deliveries may be many, so the sender clears them away. */
-export const deleteWebhook = commandForSender((trx, { id }) =>
-  trx.deleteFrom('webhooks').where('id', '=', id).execute(),
-);
+export const deleteWebhook = command(async (trx, row) => {
+  await trx.deleteFrom('webhooks').where('id', '=', row.id).execute();
+  await addSendersJob(trx, row);
+  return {};
+});
 
 export const sendTest = command(addTestDelivery);
 
-export const retryAll = commandForSender(async (trx, { id: webhookId }) => {
+export const retryAll = command(async (trx, { id: webhookId }) => {
   for (const state of ['waiting', 'failed']) await makeDue(trx, { webhookId, state });
+  return {};
 });
 
 /** Whatever else waits for the same task goes too, in its order. */
-export const retryDelivery = commandForSender(async (trx, { id: webhookId }, { deliveryId: id }) => {
+export const retryDelivery = command(async (trx, { id: webhookId }, { deliveryId: id }) => {
   const delivery = trx
     .selectFrom('webhook_deliveries')
     .select('taskId')
@@ -69,4 +64,5 @@ export const retryDelivery = commandForSender(async (trx, { id: webhookId }, { d
   const { taskId } = found(await delivery.executeTakeFirst());
   await makeDue(trx, { id, state: 'failed' });
   await makeDue(trx, { webhookId, taskId, state: 'waiting' });
+  return {};
 });

@@ -1,8 +1,9 @@
 // A delivery is one event for one webhook. Those of one task wait in line, and only the first is ever sent.
+import { withoutCustomer } from '../../../domain/erasing/blanks.js';
 import { TEST_TYPE, webhookTypeOf } from '../../../domain/integrations/schemas.js';
 import { HOUR, toIso } from '../../clock.js';
 import { newId } from '../../db/ids.js';
-import { placeholdersFor, prepared } from '../../db/queries.js';
+import { locked, placeholdersFor, prepared } from '../../db/queries.js';
 import { addJob, redateJobs, retryWaitMs } from '../../jobs/commands.js';
 import { taskView } from '../../tasks/views.js';
 import { NO_TASK, toWebhook, webhookRowsOf } from './queries.js';
@@ -12,10 +13,10 @@ const LONGEST_WAIT_MS = HOUR;
 const DELETED_AT_ONCE = 500;
 
 /** A webhook has one job at most, under its own id, so one server at a time sends for it. */
-export async function callSender(trx, { id, orgId }) {
-  await addJob(trx, { id, orgId, kind: WEBHOOK_JOB });
-  trx.publish('webhook.due', { id });
-}
+export const addSendersJob = (trx, { id, orgId }) => addJob(trx, { id, orgId, kind: WEBHOOK_JOB });
+
+/** Has every server look for what is due now, and not only within a second. */
+const callSenders = (trx) => trx.publish('webhooks.due', {});
 
 const insertDelivery = prepared((db) =>
   db.insertInto('webhook_deliveries').values({
@@ -27,7 +28,7 @@ const insertDelivery = prepared((db) =>
 async function addDelivery(trx, webhook, { id: taskId, revision }, message) {
   const row = { id: newId(), webhookId: webhook.id, taskId, revision, createdAt: trx.now() };
   await insertDelivery(trx, { ...row, type: message.type, body: JSON.stringify(message) });
-  await callSender(trx, webhook);
+  callSenders(trx);
   return { id: row.id };
 }
 
@@ -62,30 +63,42 @@ export const holdLine = (trx, { id, webhookId, taskId }) =>
     .where('id', '!=', id)
     .execute();
 
-const updateTried = prepared((db, $) =>
+const updateRefused = prepared((db, $) =>
   changeWaiting(db)
-    .set(placeholdersFor(['state', 'body', 'dueAt', 'tries', 'triedAt', 'status', 'problem']))
+    .set(placeholdersFor(['state', 'dueAt', 'tries', 'triedAt', 'status', 'problem']))
     .where('id', '=', $.id),
 );
 
-export async function recordTry(trx, delivery, { status, problem, isLast }) {
-  const tried = { ...delivery, tries: delivery.tries + 1, triedAt: trx.now(), dueAt: 0, status, problem };
-  if (!problem) return updateTried(trx, { ...tried, state: 'delivered', body: null });
-  if (isLast) return updateTried(trx, { ...tried, state: 'failed' });
-  await updateTried(trx, {
-    ...tried,
-    dueAt: tried.triedAt + Math.min(retryWaitMs(tried.tries), LONGEST_WAIT_MS),
-  });
+export async function recordRefusal(trx, delivery, { status, problem, isLast }) {
+  const tried = { id: delivery.id, tries: delivery.tries + 1, triedAt: trx.now(), status, problem };
+  if (isLast) return updateRefused(trx, { ...tried, state: 'failed', dueAt: 0 });
+  const dueAt = tried.triedAt + Math.min(retryWaitMs(tried.tries), LONGEST_WAIT_MS);
+  await updateRefused(trx, { ...tried, state: 'waiting', dueAt });
   return holdLine(trx, delivery);
 }
 
+/** Takes each `{id, status}` that a receiver has accepted. */
+export async function recordDelivered(trx, accepted) {
+  for (const status of new Set(accepted.map((each) => each.status))) {
+    const ids = accepted.filter((each) => each.status === status).map(({ id }) => id);
+    await trx
+      .updateTable('webhook_deliveries')
+      .set({ state: 'delivered', body: null, dueAt: 0, triedAt: trx.now(), status, problem: null })
+      .set('tries', (eb) => eb('tries', '+', 1))
+      .where('id', 'in', ids)
+      .execute();
+  }
+}
+
 /** Makes due the deliveries that `{webhookId, state, ...}` picks. */
-export const makeDue = (trx, columns) =>
-  trx
+export function makeDue(trx, columns) {
+  callSenders(trx);
+  return trx
     .updateTable('webhook_deliveries')
     .set({ state: 'waiting', dueAt: 0 })
     .where((eb) => eb.and(columns))
     .execute();
+}
 
 /** For a clock that was set back: no retry waits for the time that it once showed. */
 export async function redateDeliveries(trx, { after }) {
@@ -97,9 +110,18 @@ export async function redateDeliveries(trx, { after }) {
     .execute();
 }
 
-/** For erasing: a body that has not been delivered holds the task as it was. */
-export const forgetDeliveriesOf = (trx, taskId) =>
-  trx.deleteFrom('webhook_deliveries').where('taskId', '=', taskId).execute();
+/** For an erased task: its events that have not been delivered still go, but without the customer. */
+export async function blankDeliveries(trx, task) {
+  const unsent = trx
+    .selectFrom('webhook_deliveries')
+    .select(['id', 'body'])
+    .where('taskId', '=', task.id)
+    .where('body', 'is not', null);
+  for (const row of await locked(trx, unsent).execute()) {
+    const body = JSON.stringify(withoutCustomer(JSON.parse(row.body), task));
+    await trx.updateTable('webhook_deliveries').set({ body }).where('id', '=', row.id).execute();
+  }
+}
 
 /** Deletes those that fit a `where`, a few in each write. */
 export async function sweepDeliveries({ write }, ...condition) {

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { toIso } from '../../clock.js';
 import { idList } from '../../db/bulk.js';
 import { BY_ID, narrow, page } from '../../db/paging.js';
@@ -77,12 +78,18 @@ const selectDueWebhooks = prepared((db, $) =>
 /** Each `{id, orgId, jobId?}` that has something to send. */
 export const dueWebhooks = async (db, now) => (await selectDueWebhooks(db, { now })).rows;
 
-const waitingFor = (db, $) =>
-  db.selectFrom('webhook_deliveries').where('webhookId', '=', $.webhookId).where('state', '=', 'waiting');
+const waitingFor = (db, $, table = 'webhook_deliveries') =>
+  db.selectFrom(table).where('webhookId', '=', $.webhookId).where('state', '=', 'waiting');
+
+const firstInLine = (db, $, taskId) =>
+  waitingFor(db, $).where('taskId', '=', taskId).orderBy('revision').orderBy('id').limit(sql.lit(1));
+
+const selectFirst = prepared((db, $) => firstInLine(db, $, $.taskId).selectAll());
 
 const selectDue = prepared((db, $) =>
-  waitingFor(db, $)
-    .select('taskId')
+  waitingFor(db, $, 'webhook_deliveries as due')
+    .selectAll()
+    .select(firstInLine(db, $, sql.ref('due.taskId')).select('id').as('firstId'))
     .where('dueAt', '<=', $.now)
     .where('taskId', 'not in', idList(db, $.except))
     .orderBy('dueAt')
@@ -90,15 +97,11 @@ const selectDue = prepared((db, $) =>
     .limit($.limit),
 );
 
-/** The tasks that have a delivery due, new ones before retries. */
-export async function dueTaskIds(db, webhookId, { now, except = [], limit }) {
+/** The first in line of each task that has a delivery due, `except` some tasks. New ones come before retries. */
+export async function nextDeliveries(db, webhookId, { now, except, limit }) {
   const { rows } = await selectDue(db, { webhookId, now, except: JSON.stringify(except), limit });
-  return [...new Set(rows.map((row) => row.taskId))];
+  const firstOf = async (taskId) =>
+    rows.find((row) => row.taskId === taskId && row.id === row.firstId) ??
+    (await selectFirst(db, { webhookId, taskId })).rows;
+  return (await Promise.all([...new Set(rows.map((row) => row.taskId))].map(firstOf))).flat();
 }
-
-const selectFirst = prepared((db, $) =>
-  waitingFor(db, $).selectAll().where('taskId', '=', $.taskId).orderBy('revision').orderBy('id').limit(1),
-);
-
-export const firstWaiting = async (db, webhookId, taskId) =>
-  (await selectFirst(db, { webhookId, taskId })).rows[0];

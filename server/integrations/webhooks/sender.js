@@ -1,21 +1,54 @@
 import { setMaxListeners } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY, HOUR, SECOND } from '../../clock.js';
 import { isOutage } from '../../db/failures.js';
 import { dropClaimedJob } from '../../jobs/commands.js';
-import { callSender, holdLine, recordTry, sweepDeliveries, WEBHOOK_JOB } from './deliveries.js';
-import { dueTaskIds, dueWebhooks, firstWaiting, NO_TASK, webhookRow } from './queries.js';
+import {
+  addSendersJob,
+  holdLine,
+  recordDelivered,
+  recordRefusal,
+  sweepDeliveries,
+  WEBHOOK_JOB,
+} from './deliveries.js';
+import { dueWebhooks, nextDeliveries, NO_TASK, webhookRow } from './queries.js';
 
 const POSTS_AT_ONCE = 32;
 // Their answers may still be waiting to be stored, and a crash then repeats them.
 const TASKS_AT_ONCE = 256;
+// What happens within this time shares its statements.
+const GATHER_MS = 25;
 const RETRIED_FOR_MS = 3 * DAY;
 const KEPT_MS = 30 * DAY;
+
+/** Gives `add(item)`, which resolves once `handle(items)` has had it, with the others of that moment. */
+function gathering(handle) {
+  const items = [];
+  let handled;
+  return (item) => {
+    if (items.push(item) === 1) handled = sleep(GATHER_MS).then(() => handle(items.splice(0)));
+    return handled;
+  };
+}
 
 /** Each webhook with something due has a job of its own, so a slow receiver holds up no other. */
 export function sendWebhooks(app) {
   const { clock, db } = app;
   const wakers = new Map();
   const wake = ({ id }) => wakers.get(id)?.();
+  const storeDelivered = gathering((accepted) => app.write((trx) => recordDelivered(trx, accepted)));
+  let closing = false;
+
+  async function startSenders() {
+    for (const webhook of await dueWebhooks(db, clock.now())) {
+      if (webhook.jobId) wake(webhook);
+      else await app.tryWrite((trx) => addSendersJob(trx, webhook));
+    }
+  }
+  // An outage is reported elsewhere, and the next look tries again.
+  const look = gathering(
+    () => closing || startSenders().catch((error) => closing || isOutage(error) || Promise.reject(error)),
+  );
 
   /** The link is added at each try, so that none is stored, or sent once it has been ended. */
   async function bodyFor({ withLink, origin }, { taskId, body }) {
@@ -25,16 +58,15 @@ export function sendWebhooks(app) {
     return JSON.stringify(message);
   }
 
-  /** Tries the first delivery that waits for a task, and gives the write that records how that went. */
-  async function sendFirst(webhook, taskId, signal) {
-    const delivery = await firstWaiting(db, webhook.id, taskId);
-    if (!delivery) return () => {};
-    if (delivery.dueAt > clock.now()) return (trx) => holdLine(trx, delivery);
+  /** Tries a delivery if its time has come, and gives the function that stores how that went. */
+  async function attempt(webhook, delivery, signal) {
+    const { id, taskId, dueAt, createdAt } = delivery;
+    if (dueAt > clock.now()) return () => app.write((trx) => holdLine(trx, delivery));
     const { post } = await import('./post.js');
-    const body = await bodyFor(webhook, delivery);
-    const outcome = await post(app.config, webhook, { id: delivery.id, body }, signal);
-    const isLast = taskId === NO_TASK || clock.steadyNow() - delivery.createdAt >= RETRIED_FOR_MS;
-    return (trx) => recordTry(trx, delivery, { ...outcome, isLast });
+    const outcome = await post(app.config, webhook, { id, body: await bodyFor(webhook, delivery) }, signal);
+    if (!outcome.problem) return () => storeDelivered({ id, ...outcome });
+    const isLast = taskId === NO_TASK || clock.steadyNow() - createdAt >= RETRIED_FOR_MS;
+    return () => app.write((trx) => recordRefusal(trx, delivery, { ...outcome, isLast }));
   }
 
   async function sendWhileDue({ id }, signal) {
@@ -45,13 +77,13 @@ export function sendWebhooks(app) {
       posting -= 1;
       wake({ id });
     }
-    async function send(webhook, taskId) {
+    async function send(webhook, delivery) {
       posting += 1;
-      await sendFirst(webhook, taskId, signal)
+      await attempt(webhook, delivery, signal)
         .finally(posted)
-        .then(app.write)
+        .then((store) => store())
         .catch((error) => (failure = error));
-      sending.delete(taskId);
+      sending.delete(delivery.taskId);
       wake(webhook);
     }
     try {
@@ -62,9 +94,10 @@ export function sendWebhooks(app) {
         if (!webhook) return await sweepDeliveries(app, 'webhookId', '=', id);
         const limit = Math.min(POSTS_AT_ONCE - posting, TASKS_AT_ONCE - sending.size);
         const room = { now: clock.now(), except: [...sending.keys()], limit };
-        for (const taskId of await dueTaskIds(db, id, room)) sending.set(taskId, send(webhook, taskId));
+        for (const delivery of await nextDeliveries(db, id, room))
+          sending.set(delivery.taskId, send(webhook, delivery));
         if (sending.size === 0 && !failure) return;
-        await woken;
+        await Promise.all([woken, sleep(GATHER_MS)]);
       }
       throw failure;
     } finally {
@@ -76,23 +109,14 @@ export function sendWebhooks(app) {
   async function run(job, { signal }) {
     setMaxListeners(0, signal);
     await sendWhileDue(job, signal);
-    await app.write(async (trx) => {
-      await dropClaimedJob(trx, job);
-      const cameMeanwhile = await dueTaskIds(trx, job.id, { now: trx.now(), limit: 1 });
-      if (cameMeanwhile.length > 0) await callSender(trx, job);
-    });
-  }
-
-  async function startRetries() {
-    for (const webhook of await dueWebhooks(db, clock.now())) {
-      if (webhook.jobId) wake(webhook);
-      else await app.tryWrite((trx) => callSender(trx, webhook));
-    }
+    await app.write((trx) => dropClaimedJob(trx, job));
+    // For what came meanwhile.
+    await startSenders();
   }
 
   app.jobs.handle(WEBHOOK_JOB, run, { atOnce: Infinity, eachAtOnce: Infinity, maxAttempts: Infinity });
-  app.bus.on('webhook.due', wake);
-  // An outage is reported elsewhere, and the next look tries again.
-  app.every(SECOND, () => startRetries().catch((error) => isOutage(error) || Promise.reject(error)));
+  app.bus.on('webhooks.due', look);
+  app.every(SECOND, look);
   app.every(HOUR, () => sweepDeliveries(app, 'createdAt', '<', clock.steadyNow() - KEPT_MS));
+  app.addHook('preClose', async () => void (closing = true));
 }
