@@ -11,6 +11,7 @@ import { candidatesOf, surveyTasks } from './matches.js';
 import { joinNextRound } from './rounds.js';
 import { rowsOf, saveRows, toRow } from './rows.js';
 import { endStage } from './stages.js';
+import { supersedeEarlierRows } from './supersede.js';
 
 export const ROWS_AT_ONCE = 25;
 
@@ -85,5 +86,6 @@ export async function commitRows({ app, record, actor, caller, step, report }) {
   for (let done = ROWS_AT_ONCE; await commitNext(); done += ROWS_AT_ONCE)
     report(Math.min(1, done / waiting.length));
   while (await step((trx, latest) => joinNextRound(trx, actor, latest)));
+  await step(supersedeEarlierRows);
   await step(endStage);
 }

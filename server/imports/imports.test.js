@@ -170,6 +170,20 @@ onBothDatabases('imports', (server) => {
     assert.equal((await tasks()).length, 5);
   });
 
+  test('an order that is left behind again needs action once, and not after it is put right', async () => {
+    const { admin, bring } = await firm();
+    const lost = (number) => order(number).with(2, 'Nowhere');
+    const waiting = async () =>
+      (await admin.get('/imports?needsAction=true')).items.map(({ id, counts }) => [id, counts.error]);
+    const [first, second] = [await bring(lost(1), lost(2)), await bring(lost(1))];
+    assert.deepEqual(await waiting(), [
+      [second.id, 1],
+      [first.id, 1],
+    ]);
+    await bring(order(1), order(2));
+    assert.deepEqual(await waiting(), []);
+  });
+
   test('a reference is doubted on another day or with several tasks, and a withdrawn task never matches', async () => {
     const { admin, addTask, preview, task } = await firm();
     const typed = (reference, day = DAY) =>
