@@ -1,10 +1,10 @@
 import * as z from 'zod';
 import { choice, id, pageQuery, text, time, yesOrNo } from '../fields.js';
 
-const dayOrTime = (label) =>
-  z.union([z.iso.date({ abort: true }), time(label)], {
-    error: `${label} must be a day such as 2030-01-31, or a time such as 2030-01-31T09:00:00Z.`,
-  });
+function dayOrTime(label) {
+  const error = `${label} must be a day such as 2030-01-31, or a time such as 2030-01-31T09:00:00Z.`;
+  return z.union([z.iso.date({ abort: true, error }), time(label)], { error });
+}
 
 export const reportQuery = z
   .object({

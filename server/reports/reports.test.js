@@ -162,7 +162,7 @@ onBothDatabases('reports', (server) => {
 
     await admin.refused('not_found', 'GET', '/reports/constructor');
     for (const query of ['from=2030-02-30', 'from=2030-01-02&to=2030-01-01', 'format=pdf'])
-      await admin.refused('validation', 'GET', `/reports/drivers?${query}`);
+      assert.match((await admin.refused('validation', 'GET', `/reports/drivers?${query}`)).message, /\.$/);
     const stranger = (await server.createOrg()).admin;
     for (const kind of ['tasks', 'drivers', 'shifts', 'days', 'costs', 'stock'])
       assert.deepEqual((await stranger.get(`/reports/${kind}?driverId=${driver.id}`)).items, []);
