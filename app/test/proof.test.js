@@ -453,9 +453,12 @@ test('moving to the task’s new form drops no answer, and a lost shot holds not
   await shoot(1);
   await press('Done');
   await type('Weight', '7');
-  await type('Gate', 'Code 1234');
+  await type('Gate', 'x'.repeat(2000));
   const formId = (await form({ Weight: 'number', Label: 'photo' })).id;
   await job.admin.patch(`/tasks/${job.task.id}`, { version: job.task.version, formId });
+  await screen.findByText('The office changed the form');
+  expect(screen.queryByText('Use the new form')).toBeNull();
+  await type('Gate', 'Code 1234');
   await press('Use the new form');
   await screen.findByLabelText('Photo 1, uploaded');
   await setOnline(false);

@@ -190,7 +190,7 @@ test('a failure report and a cost that were stored as refused go to review, and 
   expect(await onServer()).toMatchObject({ status: 'in_progress', costs: [], lateRecords: [COST, FAILURE] });
 });
 
-async function deliverOffline(account, task) {
+async function deliverOffline(account, task, whileSubmitting) {
   radio.setOnline(false);
   await tap(task, 'accept');
   await tap(task, 'start');
@@ -198,8 +198,21 @@ async function deliverOffline(account, task) {
   const draft = draftEditor(account, task.id);
   draft.follow(shown(task));
   await draft.addPhoto(await picture(), { locating: Promise.resolve(null) });
-  await draft.submit({ position: null });
+  await Promise.all([draft.submit({ position: null }), whileSubmitting?.(draft)]);
 }
+
+test('an edit that arrives just after Submit is pressed asks nothing more of that proof', async () => {
+  const { firm, task, account } = await driverWithTask();
+  radio.setOnline(false);
+  const fields = [{ kind: 'text', label: 'Gate code', required: true }];
+  const form = await firm.admin.post('/forms', { name: 'Gate', fields });
+  const changes = { version: task.version, formId: form.id, requiresSignature: true };
+  const edited = await firm.admin.patch(`/tasks/${task.id}`, changes);
+  await deliverOffline(account, task, (draft) => draft.follow(edited));
+  await reconnect();
+  expect(account.queue.actions().filter(({ kind }) => kind === 'proof')).toEqual([]);
+  expect((await firm.admin.get(`/tasks/${task.id}/pods`)).items).toMatchObject([{ state: 'review' }]);
+});
 
 test('an action that arrived in other words, before the app was updated, counts as delivered', async () => {
   const { driver, account } = await driverWithTask();

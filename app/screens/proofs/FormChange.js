@@ -1,5 +1,6 @@
 import { isSameForm, unanswered } from '../../../domain/forms/answers';
 import Notice from '../../components/ui/Notice';
+import { canMoveTo } from '../../sync/forms/draftAnswers';
 
 /** Offers the form that the live `task` has now, in place of the one that the driver has begun. */
 export default function FormChange({ draft, task, onSwitch }) {
@@ -8,12 +9,15 @@ export default function FormChange({ draft, task, onSwitch }) {
   const allAnswered = draft.form.fields.map(({ id }) => ({ fieldId: id, value: true }));
   const review =
     unanswered(form, allAnswered).length > 0 ? ', and the dispatcher will review your proof' : '';
+  const movable = canMoveTo(draft, form);
   return (
     <Notice
       tone="warning"
       title={form ? 'The office changed the form' : 'The office removed the form'}
-      message={`You can finish the one that you began${review}. Your answers are kept either way.`}
-      action={{ title: form ? 'Use the new form' : 'Go on without it', onPress: () => onSwitch(form) }}
+      message={`You can finish the one that you began${review}.${movable ? ' Your answers are kept either way.' : ''}`}
+      action={
+        movable && { title: form ? 'Use the new form' : 'Go on without it', onPress: () => onSwitch(form) }
+      }
     />
   );
 }

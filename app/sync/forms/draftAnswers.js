@@ -81,3 +81,6 @@ export function withOtherForm(draft, form) {
   }
   return { form, entries, photos, note: notes.filter(Boolean).join('\n') };
 }
+
+/** False if the answers that `form` has no place for are too long for the note. */
+export const canMoveTo = (draft, form) => withOtherForm(draft, form).note.length <= PROOF_LIMITS.note;

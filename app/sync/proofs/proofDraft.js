@@ -145,13 +145,17 @@ export function draftEditor(account, taskId) {
 
     /** Hands the draft to the queue, which from then on owns its files. Needs no connection. */
     async submit({ storeSignature, position }) {
-      const signatureFile = isSignature(current().strokes)
+      // An edit that arrives while the files are being finished would ask for what this proof lacks.
+      const { task, form, strokes } = current();
+      const signatureFile = isSignature(strokes)
         ? await storeSignature().catch(() => Promise.reject(new Error(SIGNATURE_NOT_KEPT)))
         : undefined;
       await roll.settled();
-      const draft = current();
-      if (!draft) return;
-      const { task, photos, signerName, note } = draft;
+      if (!current()) return;
+      const draft = { ...current(), task, form };
+      const [takenBack] = Object.values(missingFromDraft(draft));
+      if (takenBack) throw new Error(`${takenBack}.`);
+      const { photos, signerName, note } = draft;
       await account.queue.add('proof', {
         draftId: draft.id,
         taskId,
@@ -161,7 +165,7 @@ export function draftEditor(account, taskId) {
         capturedAt: captureTime(draft),
         ...placeOf(capturePoint(draft, position)),
         photos: photos.map(({ id, original, kept, fieldId, ...photo }) => photo),
-        form: draft.form,
+        form,
         answers: answersOf(draft),
         delivered: linesOf(draft).map(({ sku, barcode, description, expectedQty, ...line }) => line),
         scans: draft.scans,
