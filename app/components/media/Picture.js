@@ -1,7 +1,8 @@
-import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, space, tones } from '../../constants/theme';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
+import Bitmap from './Bitmap';
 
 /**
  * The frame that local and remote images share: the picture, a spinner, or a sign that it cannot be had.
@@ -19,14 +20,7 @@ export default function Picture({
   return (
     <View style={[styles.frame, style, fault && styles.faulty]}>
       {uri ? (
-        <Image
-          accessible
-          aria-label={label}
-          source={{ uri }}
-          resizeMode={resizeMode}
-          fadeDuration={0}
-          style={StyleSheet.absoluteFill}
-        />
+        <Bitmap uri={uri} label={label} resizeMode={resizeMode} />
       ) : fault ? (
         <>
           <Icon
