@@ -1,11 +1,15 @@
 // In a browser, whatever only this file leads to is a script of its own, which no driver downloads.
 import { isAdmin } from '../../domain/accounts/access';
+import PhotoRequest from '../components/proofs/PhotoRequest';
+import ProofDecision from '../components/proofs/ProofDecision';
+import ProofsZipDialog from '../components/proofs/ProofsZipDialog';
 import Admin from '../screens/accounts/admin/Admin';
 import EraseTask from '../screens/erasing/EraseTask';
 import FormEditor from '../screens/forms/FormEditor';
 import PaperProof from '../screens/proofs/paper/PaperProof';
 import Proofs from '../screens/proofs/wall/Proofs';
 import Import from '../screens/imports/Import';
+import BroadcastSheet from '../screens/messages/BroadcastSheet';
 import Plan from '../screens/planning/Plan';
 import Reports from '../screens/reports/Reports';
 import Round from '../screens/rounds/builder/Round';
@@ -46,12 +50,15 @@ const PUSHED_FOR_ADMINS = [
   ['EraseTask', EraseTask, 'Erase customer'],
 ];
 
+const officeParts = { BroadcastSheet, PhotoRequest, ProofDecision, ProofsZipDialog };
+
 export const stackFor = (account) =>
   stackWith({
     tabs,
     History: OfficeHistory,
     sections,
     pushed,
+    officeParts,
     always: <ExceptionAlerts />,
     ...(isAdmin(account) && { lastSections: [ADMIN], pushed: PUSHED_FOR_ADMINS }),
   });

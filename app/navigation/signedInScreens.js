@@ -1,3 +1,4 @@
+import { OfficeParts } from '../stores/officeParts';
 import Settings from '../screens/accounts/settings/Settings';
 import Invite from '../screens/accounts/signedOut/Invite';
 import Messages from '../screens/messages/Messages';
@@ -26,12 +27,14 @@ const PUSHED = [
  * Everyone's screens together with one role's own. Its `sections` come before Settings, and `lastSections` after.
  * `always` stays mounted whichever screen shows.
  */
-export function stackWith({ tabs, History, sections = [], lastSections = [], pushed, always }) {
+export function stackWith({ tabs, History, sections = [], lastSections = [], pushed, always, officeParts }) {
   const home = { tabs, sections: [...firstSections(History), ...sections, SETTINGS, ...lastSections] };
   const layout = ({ state, children }) => (
     <HomeScreens value={home}>
-      <RailFrame home={state.routes[0]}>{children}</RailFrame>
-      {always}
+      <OfficeParts value={officeParts}>
+        <RailFrame home={state.routes[0]}>{children}</RailFrame>
+        {always}
+      </OfficeParts>
     </HomeScreens>
   );
   return { screens: [...PUSHED, ...pushed], layout };

@@ -1,5 +1,5 @@
 // Reads a row, which is one order on one or more lines, as a task.
-import { formatCoordinates } from '../places/coordinates.js';
+import { formatCoordinates } from '../places/pin.js';
 import { isLongOverdue } from '../rounds/skips.js';
 import { defaultDetails, MAX_STOCK_LINES, taskDetailsSchema, windowProblem } from '../tasks/schemas.js';
 import { shorten } from '../text.js';

@@ -54,7 +54,3 @@ export function parseCoordinates(text) {
     [after[8], ...after.slice(5, 8)],
   ]);
 }
-
-export function formatCoordinates({ lat, lng }) {
-  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
-}

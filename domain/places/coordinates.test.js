@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatCoordinates, parseCoordinates } from './coordinates.js';
+import { parseCoordinates } from './coordinates.js';
+import { formatCoordinates } from './pin.js';
 import { readMapLink } from './mapLinks.js';
 
 const read = (text) => {

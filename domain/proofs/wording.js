@@ -1,5 +1,5 @@
 // The screen and the receipt say these alike.
-import { formatCoordinates } from '../places/coordinates.js';
+import { formatCoordinates } from '../places/pin.js';
 
 const formatMetres = (metres) =>
   Math.round(metres) < 1000 ? `${Math.round(metres)} m` : `${(metres / 1000).toFixed(1)} km`;

@@ -5,7 +5,7 @@ import { areaOf, doubtPin } from '../../domain/imports/area.js';
 import { quoted } from '../../domain/imports/cells/text.js';
 import { isAboutPlace, MAX_ROWS, PIN_FIELDS } from '../../domain/imports/fields.js';
 import { sayingTo } from '../../domain/imports/problems.js';
-import { formatCoordinates } from '../../domain/places/coordinates.js';
+import { formatCoordinates } from '../../domain/places/pin.js';
 import { taskDetailsSchema } from '../../domain/tasks/schemas.js';
 import { MINUTE } from '../clock.js';
 import { geocode, landmarksOf } from '../places/addresses/geocode.js';

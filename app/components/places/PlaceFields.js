@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { formatCoordinates, parseCoordinates } from '../../../domain/places/coordinates';
+import { parseCoordinates } from '../../../domain/places/coordinates';
+import { formatCoordinates } from '../../../domain/places/pin';
 import Field from '../forms/Field';
 import TaskMap from './TaskMap';
 import Notice from '../ui/Notice';

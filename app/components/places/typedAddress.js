@@ -1,5 +1,6 @@
 // How the address that is typed relates to the pin.
-import { formatCoordinates, parseCoordinates } from '../../../domain/places/coordinates';
+import { parseCoordinates } from '../../../domain/places/coordinates';
+import { formatCoordinates } from '../../../domain/places/pin';
 import { foldText } from '../../../domain/text';
 
 const NO_PIN = 'Pick a match for the address, or paste coordinates such as 53.34981, -6.26031.';

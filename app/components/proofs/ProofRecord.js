@@ -1,6 +1,5 @@
-import { useContext } from 'react';
+import { useContext, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
-import { isDispatcher } from '../../../domain/accounts/access';
 import { FLAG_LABELS } from '../../../domain/proofs/flags';
 import {
   changedAfterSigning,
@@ -11,8 +10,8 @@ import {
 import { STATE_LABELS } from '../../../domain/proofs/review';
 import { describeDistance, describePlace } from '../../../domain/proofs/wording';
 import { colors, radii, space, statusLooks } from '../../constants/theme';
+import { useOfficeParts } from '../../stores/officeParts';
 import { PAD_ASPECT_RATIO } from '../../device/signature/ink';
-import { useAccount } from '../../stores/session';
 import AnswerList from '../answers/AnswerList';
 import Icon from '../ui/Icon';
 import LabelledValue from '../ui/LabelledValue';
@@ -27,7 +26,6 @@ import useIsWide from '../ui/useIsWide';
 import { PhotosShown } from './BesidePhotos';
 import Flags from './Flags';
 import Gallery from './Gallery';
-import PhotoRequest from './PhotoRequest';
 import PhotosWanted from './PhotosWanted';
 import ProofAdditions from './ProofAdditions';
 import ProofReview from './ProofReview';
@@ -67,16 +65,18 @@ function Quantities({ delivered }) {
 
 function Place({ pod }) {
   const distance = describeDistance(pod.distanceM);
+  // Going from proof to proof, the photo does not wait for the map to be drawn.
+  const { task, lat, lng } = useDeferredValue(pod);
   const pins = [
     {
       id: 'address',
       label: 'Address',
-      lat: pod.task.lat,
-      lng: pod.task.lng,
+      lat: task.lat,
+      lng: task.lng,
       color: statusLooks.assigned.color,
     },
-    { id: 'capture', label: 'Captured here', lat: pod.lat, lng: pod.lng, color: statusLooks.completed.color },
-  ].filter(({ lat }) => lat != null);
+    { id: 'capture', label: 'Captured here', lat, lng, color: statusLooks.completed.color },
+  ].filter((pin) => pin.lat != null);
   return (
     <>
       <LabelledValue icon="location-outline" label="Place" value={distance}>
@@ -97,7 +97,7 @@ function Place({ pod }) {
 
 /** One proof as the server holds it. Given another, it keeps its map, and the parts with a `key` begin afresh. */
 export default function ProofRecord({ pod }) {
-  const inOffice = isDispatcher(useAccount());
+  const office = useOfficeParts();
   const photos = useProofPhotos([pod]).filter(({ additionId }) => !additionId);
   const photosShown = useContext(PhotosShown);
   const wide = useIsWide();
@@ -120,7 +120,7 @@ export default function ProofRecord({ pod }) {
       )}
       <Flags flags={pod.flags.filter((flag) => flag !== 'office_entry')} />
       {!photosShown && photos.length > 0 && <Gallery photos={photos} firstLarge={wide} />}
-      {inOffice ? <PhotoRequest key={`request ${pod.id}`} pod={pod} /> : <PhotosWanted podId={pod.id} />}
+      {office ? <office.PhotoRequest key={`request ${pod.id}`} pod={pod} /> : <PhotosWanted podId={pod.id} />}
       <AnswerList pod={pod} />
       {pod.signatureKey && (
         <RemoteImage

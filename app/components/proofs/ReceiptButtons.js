@@ -1,18 +1,16 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { isDispatcher } from '../../../domain/accounts/access';
+import { useOfficeParts } from '../../stores/officeParts';
 import { HAND_OVER } from '../../services/downloads.service';
 import { useReceipt } from '../../services/receipts.service';
-import { useAccount } from '../../stores/session';
 import Button from '../ui/Button';
 import Notice from '../ui/Notice';
 import Row from '../ui/Row';
-import ProofsZipDialog from './ProofsZipDialog';
 
 /** The PDFs of an Outcome, a Pod or a failure, the customer's first. */
 export default function ReceiptButtons({ outcome }) {
   const receipt = useReceipt(outcome);
-  const mayExport = isDispatcher(useAccount());
+  const office = useOfficeParts();
   const [zipping, setZipping] = useState(false);
   const fetching = (copy) => ({
     loading: receipt.isPending && receipt.variables === copy,
@@ -36,7 +34,7 @@ export default function ReceiptButtons({ outcome }) {
           style={styles.other}
           {...fetching('full')}
         />
-        {mayExport && (
+        {office && (
           <Button
             compact
             variant="quiet"
@@ -47,7 +45,9 @@ export default function ReceiptButtons({ outcome }) {
           />
         )}
       </Row>
-      {zipping && <ProofsZipDialog selection={{ ids: [outcome.id] }} onClose={() => setZipping(false)} />}
+      {zipping && (
+        <office.ProofsZipDialog selection={{ ids: [outcome.id] }} onClose={() => setZipping(false)} />
+      )}
     </>
   );
 }

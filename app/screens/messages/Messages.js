@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isAdmin, isDispatcher } from '../../../domain/accounts/access';
+import { isAdmin } from '../../../domain/accounts/access';
 import Avatar from '../../components/ui/Avatar';
 import Button from '../../components/ui/Button';
 import CountBadge from '../../components/ui/CountBadge';
@@ -12,10 +12,10 @@ import Screen from '../../components/frame/Screen';
 import Text from '../../components/ui/Text';
 import { momentWords } from '../../components/ui/words';
 import { colors, space } from '../../constants/theme';
+import { useOfficeParts } from '../../stores/officeParts';
 import { goTo } from '../../services/navigation.service';
 import { threadTitle, useThreads } from '../../services/messages.service';
 import { useAccount } from '../../stores/session';
-import BroadcastSheet from './BroadcastSheet';
 
 function ThreadCard({ thread }) {
   const account = useAccount();
@@ -44,13 +44,14 @@ function ThreadCard({ thread }) {
 
 export default function Messages() {
   const account = useAccount();
+  const office = useOfficeParts();
   const threads = useThreads();
   const [broadcasting, setBroadcasting] = useState(false);
   const invite = isAdmin(account) && {
     title: 'Invite a driver',
     onPress: () => goTo('Admin', { section: 'people' }),
   };
-  const broadcast = isDispatcher(account) && threads.data?.length > 0 && (
+  const broadcast = office && threads.data?.length > 0 && (
     <Button icon="megaphone-outline" title="Message several drivers" onPress={() => setBroadcasting(true)} />
   );
   return (
@@ -72,7 +73,7 @@ export default function Messages() {
           />
         )}
       </QueryState>
-      {broadcasting && <BroadcastSheet onClose={() => setBroadcasting(false)} />}
+      {broadcasting && <office.BroadcastSheet onClose={() => setBroadcasting(false)} />}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
-import { formatCoordinates, parseCoordinates } from '../../../domain/places/coordinates.js';
+import { parseCoordinates } from '../../../domain/places/coordinates.js';
+import { formatCoordinates } from '../../../domain/places/pin.js';
 import { readMapLink } from '../../../domain/places/mapLinks.js';
 import { readShortPlusCode } from '../../../domain/places/plusCodes.js';
 import { matchNamedPlaces, matchOwnAddresses, matchStreets } from './addressSearch.js';

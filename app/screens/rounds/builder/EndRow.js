@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { formatCoordinates } from '../../../../domain/places/coordinates.js';
+import { formatCoordinates } from '../../../../domain/places/pin.js';
 import { formatClock } from '../../../components/tasks/formatting';
 import Icon from '../../../components/ui/Icon';
 import IconDisc from '../../../components/ui/IconDisc';

@@ -26,7 +26,6 @@ import { useAccount } from '../../../stores/session';
 import BottomBar, { mainButton } from './BottomBar';
 import Costs from './Costs';
 import Directions from './Directions';
-import PaperProofButton from './PaperProofButton';
 import TaskFacts from './TaskFacts';
 import { Steps, Stock } from './TaskLines';
 import TaskShortcuts from './TaskShortcuts';
@@ -93,7 +92,7 @@ function Body({ task, parts, showMap, ...viewer }) {
         {parts.LateRecords && <parts.LateRecords task={task} readOnly={pastAttempt} />}
         <ProofSection task={task} pastAttempt={pastAttempt} />
         <TaskFacts task={task} {...viewer} />
-        {viewer.dispatching && !viewer.readOnly && <PaperProofButton task={task} />}
+        {parts.PaperProofButton && !viewer.readOnly && <parts.PaperProofButton task={task} />}
         {task.instructions ? (
           <Section title="Instructions">
             <Text selectable>{task.instructions}</Text>
@@ -135,7 +134,7 @@ function Gone({ dispatching }) {
 
 /**
  * A task's detail and actions without a screen around them. With `attempt`: read-only, as it stood then.
- * `parts` are one role's own, `{Actions, LiveLines?, LateRecords?}`, given here so that the other's script lacks them.
+ * `parts` are one role's own, its `Actions` among them, given here so that the other's script lacks them.
  */
 export default function TaskPanel({ taskId, attempt, parts, showMap = true }) {
   const query = useTask(taskId, { attempt });
