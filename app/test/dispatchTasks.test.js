@@ -1,10 +1,13 @@
 import { fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { disk } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import { NOON_ZONE } from '../../e2e/support/clock';
 import { DEPOT, north } from '../../e2e/support/firm';
 import { sendRound } from '../../e2e/support/roundOfShops';
 import SearchedChoice from '../components/forms/SearchedChoice';
 import { choose, press, type } from './gestures';
-import { launchApp, newFirm, open, radio, relaunchApp } from './harness';
+import { launchApp, newFirm, open, radio, relaunchApp, setOnline } from './harness';
 
 const allTasks = async (firm) => (await firm.admin.get('/tasks')).items;
 const inHours = (hours) => new Date(Date.now() + hours * 3_600_000).toISOString();
@@ -401,4 +404,126 @@ test('Best order is undone, and a suggestion says whom it makes late and takes i
   await screen.findByText('“Deliver flour” is assigned to Ann.');
   expect(await order()).toEqual([bakery.id, urgent.id, chemist.id, dairy.id]);
   expect(await admin.get(`/tasks/${urgent.id}`)).toMatchObject({ attempt: 1 });
+});
+
+describe('importing orders', () => {
+  test('a file is asked about, mended, imported once through lost replies, sent and undone', async () => {
+    const firm = await newFirm();
+    await firm.addDriver('Alex Wheeler');
+    const lines = [
+      'Klient;Gdzie;Kiedy;Godziny;Kto',
+      'Bakery;43.7384, 7.4246;3/9/2090;9-12;Alex',
+      'Chemist;43.7385, 7.4247;;9-12;Zoltan',
+      'Dairy;43.7386, 7.4248;;soonish;',
+    ];
+    disk.picked = disk.writeToCache(lines.join('\n'), 'csv');
+    await launchApp(firm.admin);
+    await press(/Choose a day/);
+    await choose('Day', new Date(2090, 8, 5));
+    await press('Show this day');
+    await press('More');
+    await press('Import');
+    loseRepliesTo(/^\/imports$/);
+    await press('Choose a file');
+    await waitFor(async () => expect((await firm.admin.get('/imports')).items).toHaveLength(1));
+    radio.intercept = null;
+
+    await screen.findByText('Which column holds the address, or the coordinates?');
+    await screen.findByText('Bakery · Chemist · Dairy');
+    const fields = {
+      Klient: 'customerName',
+      Gdzie: 'coordinates',
+      Kiedy: 'date',
+      Godziny: 'window',
+      Kto: 'driver',
+    };
+    for (const [header, field] of Object.entries(fields)) await choose(`${header} holds`, field);
+    await press('Use these columns');
+    await press(/day first/);
+    await screen.findByText(/^2 orders have no date, so they are for 5 Sep 2090/);
+    await press('Confirm line 3');
+    await screen.findByText('2 ready');
+    loseRepliesTo(/commit$/);
+    await press('Import 2 orders');
+    await screen.findByText('Imported: 2 new tasks');
+    radio.intercept = null;
+    await press('More');
+    await press('Share 1 row to mend');
+    await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/mend\.csv$/)));
+
+    await press(/^Dairy/);
+    await type('Window', '14-16');
+    await setOnline(false);
+    await press('Save');
+    await screen.findAllByText(/Cannot reach the server/);
+    await setOnline(true);
+    await press('Save');
+    await waitFor(() => expect(screen.queryByLabelText('Window')).toBeNull());
+    await press('Import 1 more order');
+    await screen.findByText('Imported: 3 new tasks');
+    expect((await firm.admin.get('/imports')).items).toHaveLength(1);
+    await press('More');
+    await press('Send 1 round');
+    await press('Send 1 round');
+    await screen.findByText('1 round sent');
+    expect(
+      (await allTasks(firm)).map(({ title, status, windowStart }) => [title, status, windowStart]),
+    ).toEqual([
+      ['Bakery', 'assigned', '2090-09-03T09:00:00.000Z'],
+      ['Chemist', 'draft', '2090-09-05T09:00:00.000Z'],
+      ['Dairy', 'draft', '2090-09-05T14:00:00.000Z'],
+    ]);
+
+    await press('More');
+    await press('Undo import');
+    await press('Undo import');
+    await screen.findByText('3 tasks withdrawn');
+  });
+
+  test('a shop’s rows wait under Needs action, and two dispatchers mend them at once', async () => {
+    const { admin, addDispatcher } = await newFirm();
+    const rows = [
+      ['Reference', 'Coordinates', 'Window'],
+      ...['9-12', 'soonish', 'whenever-ish'].map((window, at) => [`A${at + 1}`, '43.7384, 7.4246', window]),
+    ];
+    await launchApp(await addDispatcher());
+    const { id } = await admin.post('/imports', { name: 'Web shop', rows, date: '2090-09-05' });
+    await screen.findByLabelText('Needs action, 1');
+    await press(/Web shop: 2 wrong, 1 ready to import/);
+
+    await press(/^Order A2/);
+    await type('Window', '10-11');
+    await admin.patch(`/imports/${id}/rows/3`, { cells: [{ field: 'address', value: '2 Quay Street' }] });
+    await screen.findByDisplayValue('2 Quay Street');
+    await press('Close');
+    await press('Keep editing');
+    await press('Save');
+    await waitFor(() => expect(screen.queryByLabelText('Window')).toBeNull());
+
+    await press(/^Order A3/);
+    await type('Window', '15-16');
+    await admin.patch(`/imports/${id}/rows/4`, { cells: [{ field: 'window', value: '13-14' }] });
+    await admin.post(`/imports/${id}/commit`);
+    await screen.findByText(/^Someone imported this row before your change was saved/);
+    expect(await allTasks({ admin })).toMatchObject([
+      { reference: 'A1' },
+      { reference: 'A2', address: '2 Quay Street', windowStart: '2090-09-05T10:00:00.000Z' },
+      { reference: 'A3', windowStart: '2090-09-05T13:00:00.000Z' },
+    ]);
+
+    await press('Close');
+    await open('Import', {});
+    await setStringAsync(
+      rows
+        .slice(0, 2)
+        .map((row) => row.join('\t'))
+        .join('\n'),
+    );
+    await press('Paste cells');
+    await screen.findByText(/This reference is still to be delivered on/);
+    await press('More');
+    await press('Discard file');
+    await press('Discard file');
+    await screen.findByLabelText('Needs action, 0');
+  });
 });

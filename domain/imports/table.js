@@ -39,7 +39,7 @@ function* questionsOf(layout, settings, reading, days) {
     return day ? { value, label: `${dayInWords(day)} (${words})` } : [];
   });
   if (choices.length > 0) {
-    const message = `Is ${open.pair.join('/')} ${choices.map(({ label }) => label).join(' or ')}?`;
+    const message = `Does “${open.pair.join('/')}” mean ${choices.map(({ label }) => label).join(' or ')}?`;
     yield { about: 'dateOrder', message, choices };
   }
 }

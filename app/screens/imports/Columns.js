@@ -4,6 +4,7 @@ import FieldPair from '../../components/forms/FieldPair';
 import Select from '../../components/forms/Select';
 import List from '../../components/ui/List';
 import Text from '../../components/ui/Text';
+import useIsWide from '../../components/ui/useIsWide';
 import { colors, space } from '../../constants/theme';
 
 const FIELD_OPTIONS = Object.entries(FIELD_LABELS).map(([value, label]) => ({ value, label }));
@@ -21,7 +22,7 @@ const headerOptions = ({ headerLine }) =>
     label: value ? `Line ${value}` : 'No header',
   }));
 
-function Reading({ file, settings }) {
+function Reading({ file, settings, dense }) {
   const choices = [
     file.sheets.length > 1 && ['sheet', 'Sheet', file.sheets.map((name) => ({ value: name, label: name }))],
     ['headerLine', 'Header', headerOptions(file)],
@@ -32,7 +33,7 @@ function Reading({ file, settings }) {
       {choices.filter(Boolean).map(([name, label, options]) => (
         <Select
           key={name}
-          {...{ label, options }}
+          {...{ label, options, dense }}
           value={{ ...file, ...(settings.isPending && settings.variables) }[name]}
           onChange={(value) => settings.mutate({ [name]: value })}
         />
@@ -43,6 +44,7 @@ function Reading({ file, settings }) {
 
 /** How the file is read, and each column with its first cells and the one of `fields` that it is taken for. */
 export default function Columns({ file, settings, fields, onFields, header }) {
+  const dense = useIsWide();
   const columns = file.columns.map((column, at) => ({ ...column, id: `${at}`, field: fields[at] }));
   return (
     <List
@@ -52,7 +54,7 @@ export default function Columns({ file, settings, fields, onFields, header }) {
       header={
         <>
           {header}
-          <Reading {...{ file, settings }} />
+          <Reading {...{ file, settings, dense }} />
           <Text variant="caption">
             {file.remembered
               ? 'These columns are as they were chosen for an earlier file like this one.'
@@ -73,6 +75,7 @@ export default function Columns({ file, settings, fields, onFields, header }) {
             </View>
             <Select
               hideLabel
+              dense={dense}
               label={`${columnName(item, index)} holds`}
               placeholder="Not imported"
               options={FIELD_OPTIONS}

@@ -9,7 +9,7 @@ import { countWords } from '../../components/ui/words';
 import { colors } from '../../constants/theme';
 import DaySheet from '../tracking/board/DaySheet';
 import { columnName } from './Columns';
-import { dayWords, leftWords, tallyWords, undoneWords } from './importWords';
+import { dayWords, leftWords, tallyWords } from './importWords';
 
 function Question({ question: { about, message, choices = [] }, settings }) {
   return (
@@ -79,9 +79,9 @@ function Unused({ columns }) {
 export default function ImportNotices({ file, settings }) {
   if (file.problem) return <Notice tone="danger" title="The import stopped" message={file.problem} />;
   if (file.state === 'working') return null;
-  if (file.state === 'undone') return <Notice title={`Undone: ${undoneWords(file)}`} />;
   if (file.state === 'committed') {
-    const left = file.needsAction && `Left behind: ${leftWords(file)}. They wait here, under Needs action.`;
+    const left =
+      file.needsAction && `Left behind: ${leftWords(file)}. The board lists this file under Needs action.`;
     return <Notice tone="success" title={`Imported: ${tallyWords(file) || 'nothing'}`} message={left} />;
   }
   // An answer may settle the later questions.

@@ -72,7 +72,7 @@ export default function Preview({ file }) {
     />
   );
   const notices = <ImportNotices {...{ file, settings }} />;
-  const counts = !columns.isOpen && file.state !== 'undone' && <Counts file={file} />;
+  const counts = !columns.isOpen && <Counts file={file} />;
   // A phone has no room to keep these in view.
   const header = !wide && (
     <>
@@ -105,17 +105,21 @@ export default function Preview({ file }) {
               {wide && notices}
               {progress !== null && <ProgressBar label="Loading the rows" progress={progress} />}
             </View>
-            {pane === 'Columns' && <Columns {...{ file, settings, header }} {...columns} />}
-            {pane === 'Orders' && (
-              <QueryState query={query}>
-                <RowTable importId={file.id} {...{ revision, rows, draft, header }} />
-              </QueryState>
-            )}
-            {pane === 'Map' && <ImportMap {...{ rows, draft }} />}
+            <View style={styles.panes}>
+              <View style={styles.fill}>
+                {pane === 'Columns' && <Columns {...{ file, settings, header }} {...columns} />}
+                {pane === 'Orders' && (
+                  <QueryState query={query}>
+                    <RowTable {...{ file, revision, rows, draft, header }} />
+                  </QueryState>
+                )}
+                {pane === 'Map' && <ImportMap {...{ rows, draft }} />}
+              </View>
+              {draft.row && (
+                <RowEditor key={draft.row.id} seen={{ id: file.id, revision }} {...{ rows, draft }} />
+              )}
+            </View>
           </View>
-          {draft.row && (
-            <RowEditor key={draft.row.id} seen={{ id: file.id, revision }} {...{ rows, draft }} />
-          )}
           {wide && (
             <View style={styles.map}>
               <ImportMap {...{ rows, draft }} />

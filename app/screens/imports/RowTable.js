@@ -78,7 +78,9 @@ const COLUMNS = [
 ];
 
 /** The rows under their states, those that need the dispatcher first. */
-export default function RowTable({ importId, revision, rows, draft, header }) {
+export default function RowTable({ file, revision, rows, draft, header }) {
+  const { id: importId } = file;
+  const isAsking = file.questions.length > 0;
   const groups = useMemo(() => {
     const standing = groupBy(rows, standingOf);
     return Object.entries(STANDINGS).flatMap(([id, each]) =>
@@ -90,10 +92,11 @@ export default function RowTable({ importId, revision, rows, draft, header }) {
   // The key keeps a reused row from showing another's request as its own.
   const buttonOf = useCallback(
     (row, look) =>
-      isInDoubt(row) && (
+      isInDoubt(row) &&
+      !isAsking && (
         <RowButton key={row.id} row={row} seen={{ id: importId, revision }} onOpen={open} {...look} />
       ),
-    [importId, revision, open],
+    [importId, revision, isAsking, open],
   );
   const columns = useMemo(
     () => [
@@ -133,6 +136,7 @@ export default function RowTable({ importId, revision, rows, draft, header }) {
     <Table
       label="Orders"
       {...{ groups, columns, card, header }}
+      filterKey={String(file.created)}
       selectedId={draft.row?.id}
       revealSelected={draft.openedBy === 'map'}
       onStep={(row) => draft.open(row, 'keys')}

@@ -3,7 +3,7 @@ import { givesPlace } from '../../../domain/imports/fields.js';
 import { countWords } from '../../components/ui/words';
 import { isCommitted, useImportChange } from '../../services/imports.service';
 import { goHome } from '../../services/navigation.service';
-import { setDay } from '../../stores/board';
+import { requestFit, setDay } from '../../stores/board';
 import { toastError } from '../../stores/toasts';
 import useBoardDay from '../tracking/board/useBoardDay';
 import { countLeft, dayWords, tallyWords } from './importWords';
@@ -33,6 +33,7 @@ export default function useNextStep(file, { rows, columns, settings }) {
 
   const onItsDay = (go) => () => {
     if (day) setDay(day === today ? null : day);
+    requestFit();
     go();
   };
   const board = { title: 'Show the board', onPress: onItsDay(goHome) };

@@ -12,6 +12,7 @@ import useSendRounds from './useSendRounds';
 /** What else can be done with the import: `actions`, each `{title, icon, onPress}`, and the `dialog` that most ask in. */
 export default function useOtherActions(file, seenRevision) {
   const { state, counts } = file;
+  const isAnswered = file.questions.length === 0;
   const [asked, setAsked] = useState(null);
   const confirm = useImportChange(file, 'confirm');
   const skip = useImportChange(file, 'skip');
@@ -26,6 +27,7 @@ export default function useOtherActions(file, seenRevision) {
   const possible = [
     useSendRounds(file),
     counts.check > 1 &&
+      isAnswered &&
       seenRevision && {
         title: 'Confirm all',
         icon: 'checkmark-done-outline',
@@ -37,7 +39,7 @@ export default function useOtherActions(file, seenRevision) {
         run: () => confirm.mutateAsync({ revision: seenRevision }),
       },
     countLeft(file) > 0 &&
-      file.questions.length === 0 && {
+      isAnswered && {
         title: `${HAND_OVER.verb} ${countWords(countLeft(file), 'row')} to mend`,
         icon: HAND_OVER.icon,
         run: () => download.mutate(),

@@ -86,7 +86,11 @@ function endAfter(start, end, say) {
 export function readWindow(values, reading, say) {
   if (isFilled(values.secondWindow)) say.check('secondWindow', SECOND_WINDOW);
   const [date, from, to, both] = TIME_FIELDS.map((field) => readSpan(field, values[field], reading, say));
-  if (!date || !from || !to || !both) return { day: date && (date.start?.day ?? reading.date) };
+  if (!date || !from || !to || !both)
+    return {
+      day: date && (date.start?.day ?? reading.date),
+      isUndated: Boolean(date) && ![date, from, to, both].some((span) => span?.start?.day),
+    };
 
   // Exports give a plain day the time 00:00.
   const start = from.start ?? both.start ?? (date.start?.seconds ? date.start : {});
@@ -110,7 +114,7 @@ export function readWindow(values, reading, say) {
   if (odd) say.check(odd.field, 'The clocks change in that hour. Check the window.');
   if (closes.iso < opens.iso) {
     say.error(end.field ?? start.field, 'The window ends before it starts.');
-    return { day };
+    return { day, isUndated: !named };
   }
   return {
     day: dayIn(reading.timeZone, opens.iso),
