@@ -61,8 +61,8 @@ export function addSceneLayer(map, scene) {
   }
 
   const unsubscribe = scene.subscribe(redraw);
+  map.on('move resize viewreset', redraw);
   map.on({
-    'move resize viewreset': redraw,
     zoomanim: stretch,
     zoomend: () => {
       zooming = false;
