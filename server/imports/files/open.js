@@ -1,11 +1,13 @@
-import { PassThrough } from 'node:stream';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import { Refusal } from '../../../domain/errors.js';
+import { MAX_FILE_BYTES } from '../../../domain/imports/fields.js';
 import { asBuffer } from '../../heavy/threads.js';
-import { encodingOf } from '../../places/addresses/fileText.js';
 import { sheetOfText } from './delimited.js';
 import { sheetOfRows, withCells } from './sheets.js';
 
+// A day's orders have too few accents to tell Windows-1252 from its neighbours.
+const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'cp1252'];
 const ZIP = '504b0304';
 const OLD_OFFICE = 'd0cf11e0';
 const MARKUP = /^\s*<(\?xml|!doctype|html|table)/i;
@@ -18,8 +20,8 @@ async function sheetsOfFile(bytes) {
     const { sheetsOfWorkbook } = await import('./workbook.js');
     return sheetsOfWorkbook(bytes, signature === ZIP);
   }
-  const encoding = await encodingOf(new PassThrough().end(bytes));
-  const text = iconv.encodingExists(encoding) ? iconv.decode(bytes, encoding) : null;
+  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: MAX_FILE_BYTES });
+  const text = encoding && iconv.decode(bytes, encoding);
   if (text === null || NOT_TEXT.test(text))
     throw new Refusal(
       'unsupported_media',
