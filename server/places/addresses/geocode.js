@@ -50,13 +50,22 @@ async function findMatches({ db, maps }, org, query, near) {
   const sources = [
     { db: mapDb, scope: IMPORTED, match: matchStreets },
     { db, scope: IMPORTED, match: matchStreets },
-    { db: mapDb, scope: NAMED, match: matchNamedPlaces },
-    { db, scope: org.id, match: matchOwnAddresses },
+    { db: mapDb, scope: NAMED, match: matchNamedPlaces, shares: ({ name }) => name.tokens },
+    {
+      db,
+      scope: org.id,
+      match: matchOwnAddresses,
+      shares: ({ name, number }) => [...name.tokens, number[0]],
+    },
   ];
   const find = placeFinder(query);
   const matches = [];
   for (const source of sources.filter((each) => each.db)) {
-    const { places, crowded } = await find(source);
+    // Beside a door that explains every word, what shares only its town is no alternative.
+    const door = matches.find(
+      ({ exact, numberKey, cost }) => exact && numberKey && cost <= COST.otherSpelling,
+    );
+    const { places, crowded } = await find(source, door && source.shares?.(door.fit));
     const found = await source.match(query, places, { db: source.db, near });
     matches.push(...(crowded ? found.map((match) => ({ ...match, exact: false })) : found));
   }
@@ -96,6 +105,7 @@ async function search(app, org, text, view) {
       lng,
       approximate,
       sure: position === 0 && isSure(match, matches),
+      ...(match.isOwn && { isOwn: true }),
     };
   });
 }
@@ -113,7 +123,7 @@ async function searchLink(app, org, { pin, text, view, beside }) {
 
 /**
  * Suggestions for what someone of `org` (`{id, timeZone}`) has typed so far, best first:
- * `{address, completed?, lat, lng, approximate, sure}`. Equal ones are ordered by their distance from `near`, if given.
+ * `{address, completed?, lat, lng, approximate, sure, isOwn?}`. Equal ones are ordered by their distance from `near`.
  */
 export async function geocode(app, org, typed, near) {
   const link = readMapLink(typed);

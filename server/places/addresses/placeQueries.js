@@ -1,5 +1,5 @@
 // A source is `{db, scope}`. The server's database and a map's address file have the same three tables.
-import { sql } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import { isPostgres, prepared } from '../../db/queries.js';
 import { afterPrefix } from './words.js';
 
@@ -70,28 +70,32 @@ export async function storedWords({ db, scope }, words) {
   return new Set(rows.map(({ value }) => value));
 }
 
-function scoreOf({ words, prefix, weight }) {
+function scoreOf({ words, prefix, weight }, bind) {
   const patterns = [...(prefix ? [`% ${prefix}%`] : []), ...words.map((word) => `% ${word} %`)];
-  const tests = patterns.map((pattern) => sql`words like ${pattern}`);
-  return sql`case when ${sql.join(tests, sql` or `)} then ${sql.lit(weight)} else 0 end`;
+  const tests = patterns.map((pattern) => `words like ${bind(pattern)}`);
+  return `case when ${tests.join(' or ')} then ${weight} else 0 end`;
 }
 
-/** The best of the places that have a word in the range. A `score` is the weight of the terms that the place has. */
-export function placesByScore({ db, scope }, range, terms, limit) {
-  const scanned = wordRange(db, scope, range)
-    .select(['placeId', 'word', 'words'])
-    .limit(terms.length > 1 ? SCAN_CAP : limit);
-  const best = db
-    .selectFrom(scanned.as('scanned'))
-    .select(['placeId', sql.join(terms.map(scoreOf), sql` + `).as('score')])
-    .orderBy(sql`score desc, length(word), length(words), "placeId"`)
-    .limit(limit);
-  return db
-    .selectFrom(best.as('best'))
-    .innerJoin('places', 'places.id', 'best.placeId')
-    .selectAll('places')
-    .select('score')
-    .execute();
+/**
+ * The best of the places that have a word in the range. A `score` is the weight of the terms that the place has.
+ * Its shape follows the terms, so it cannot be `prepared`, and the query builder would take as long as the database.
+ */
+export async function placesByScore({ db, scope }, { from, to }, terms, limit) {
+  const values = [];
+  function bind(value) {
+    values.push(value);
+    return isPostgres(db) ? `$${values.length}` : '?';
+  }
+  const text = `
+    select places.*, score from (
+      select "placeId", ${terms.map((term) => scoreOf(term, bind)).join(' + ')} as score from (
+        select "placeId", word, words from place_words
+        where scope = ${bind(scope)} and word >= ${bind(from)} and word <= ${bind(to)}
+        order by word limit ${terms.length > 1 ? SCAN_CAP : limit}
+      ) as scanned
+      order by score desc, length(word), length(words), "placeId" limit ${limit}
+    ) as best join places on places.id = best."placeId"`;
+  return (await db.executeQuery(CompiledQuery.raw(text, values))).rows;
 }
 
 const housesIn = (db, from, to) =>
@@ -101,7 +105,7 @@ const housesIn = (db, from, to) =>
 export const housesNumbered = (db, streetIds, number) =>
   housesIn(db, number, afterPrefix(`${number} `))
     .where('placeId', 'in', streetIds)
-    .limit(HOUSES_OF_NUMBER_CAP)
+    .limit(sql.lit(HOUSES_OF_NUMBER_CAP))
     .execute();
 
 const housesOfStreet = prepared((db, $) =>

@@ -26,7 +26,8 @@ export default async function geocodeRoutes(app) {
     async ({ user, query }) => {
       // Loaded on first use, to keep the start short.
       const { geocode } = await import('./geocode.js');
-      return { items: await geocode(app, await orgRow(app.db, user.orgId), query.q) };
+      const found = await geocode(app, await orgRow(app.db, user.orgId), query.q);
+      return { items: found.map(({ isOwn, ...item }) => item) };
     },
   );
 }

@@ -36,12 +36,19 @@ function townAt(text, start) {
   };
 }
 
-/** The name of the nearest town, or '' if none is near. */
-export function townAround({ text, lineStarts, spots }, point) {
-  const [nearest] = Flatbush.from(spots)
+function nearestTown({ text, lineStarts, spots }, point) {
+  return Flatbush.from(spots)
     .neighbors(point.lng, point.lat, NEIGHBOURS)
     .map((line) => townAt(text, lineStarts[line]))
-    .sort((a, b) => distanceKm(a, point) - distanceKm(b, point));
+    .sort((a, b) => distanceKm(a, point) - distanceKm(b, point))[0];
+}
+
+/** The code of the nearest town's country. */
+export const countryAround = (index, point) => nearestTown(index, point).codes.split(' ')[0];
+
+/** The name of the nearest town, or '' if none is near. */
+export function townAround(index, point) {
+  const nearest = nearestTown(index, point);
   return distanceKm(nearest, point) < TOWN_RADIUS_KM ? nearest.address.split(',')[0] : '';
 }
 

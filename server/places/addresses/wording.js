@@ -1,4 +1,5 @@
-import { runsOf, textOf } from './tokens.js';
+import { runsOf, textOf, wordsIn } from './tokens.js';
+import { wordsOf } from './words.js';
 
 const joined = (pieces) => pieces.filter(Boolean).join(', ');
 
@@ -26,7 +27,11 @@ export function wordingOf(query, { fit, door, doorAsTyped = door, town, asStored
     ]);
   }
 
-  const kept = fit.unexplained.filter(({ role }) => role !== 'sign');
+  // An earlier task's town may end in the state or country that is typed again.
+  const repeated = runsOf(fit.unexplained.filter(({ index }) => index > last))
+    .filter((run) => ` ${wordsOf(town).join(' ')} `.includes(` ${wordsIn(run).join(' ')} `))
+    .flat();
+  const kept = fit.unexplained.filter((token) => token.role !== 'sign' && !repeated.includes(token));
   const fullTown = `${town} ${nearestTown}`.trim();
   const address = keeping(
     kept.filter(({ role }) => role === 'unit'),

@@ -1,5 +1,6 @@
 import { loadConfig } from '../../config.js';
 import { OperatorError } from '../../operatorError.js';
+import { openTownIndex } from '../addresses/townIndex.js';
 
 const count = (number = 0) => number.toLocaleString('en');
 
@@ -11,10 +12,13 @@ async function importFile(file) {
     if (stage !== shown) console.error(`${step}… ${Math.round(fraction * 100)}%`);
     shown = stage;
   }
-  const map = await importMap(loadConfig(), file, { onProgress }).catch((error) => {
+  const config = loadConfig();
+  const map = await importMap(config, file, { onProgress }).catch((error) => {
     if (!(error instanceof OperatorError)) throw error;
     throw new OperatorError(`Nothing was imported from ${file}. ${error.message}`);
   });
+  // So that the first search, or the first file of orders, need not wait for it.
+  await openTownIndex(config.dataDir);
   console.log(`Imported ${count(map.streets)} named streets and ${count(map.addresses)} addresses.`);
   console.log(map.roads ? 'Road times are on.' : `Road times are off. ${map.roadsProblem ?? ''}`);
 }
