@@ -311,4 +311,9 @@ test('Onfleet’s and Detrack’s import layouts', () => {
   assertOrders(detrack, [
     { ...wanted, reference: 'DO 7', instructions: 'Ring', stock: ['2 T1 Tea', '1 M1 Mug'] },
   ]);
+  const withMoreFields = readLines([
+    'D.O. No.;Date;Start Date;Job Time;Address Lat;Address Lng;Address;Deliver to;Last Name;Customer;Phone No.;Assign to',
+    'DO 7;2030-02-15;2030-02-13;9-14;48.861;2.331;1 Probe St;Bo;Probe;Payer Ltd;0610549758;VAN 1',
+  ]);
+  assertOrders(withMoreFields, [{ ...wanted, customerName: 'Bo Probe', lat: 48.861, lng: 2.331 }]);
 });

@@ -6,13 +6,14 @@ import { shorten } from '../text.js';
 import { readAmount, readDuration } from './cells/amounts.js';
 import { driverReader, readPriority, readSignatureRule } from './cells/choices.js';
 import { dayInWords } from './cells/dates.js';
-import { countryOf, hasLostDigits, lostDigits, readPhone } from './cells/phones.js';
+import { hasLostDigits, lostDigits, readPhone } from './cells/phones.js';
 import { readPin } from './cells/pins.js';
 import { readStock } from './cells/stock.js';
 import { isFilled, isFormulaFault, NOT_CALCULATED, onOneLine, quoted, textOf } from './cells/text.js';
 import { readWindow } from './cells/window.js';
 import { readHeader } from './columns/headers.js';
 import { valuesReader } from './columns/values.js';
+import { countryOf } from './country.js';
 import { FIELD_LABELS, MENDABLE, ORDER_FIELDS, PIN_FIELDS, STOCK_FIELDS, TIME_FIELDS } from './fields.js';
 import { differIn, isDone, isPickUp } from './lines.js';
 import { sayingTo } from './problems.js';
@@ -145,7 +146,7 @@ function cellsOf(lines, columns, problems) {
  */
 export function orderReader(reading, drivers) {
   const valuesOf = valuesReader(reading.columns);
-  const country = countryOf(reading.timeZone);
+  const country = countryOf(reading);
   const readDriver = driverReader(drivers, country);
   const { unit } = readHeader(reading.columns.find(({ field }) => field === 'serviceMinutes')?.header);
 

@@ -56,7 +56,7 @@ function marksOf(lines, { delimiter }) {
 }
 
 /**
- * Reads sheets with an import's `settings`, for an organisation's `{timeZone, today, nowMs}`. Gives the `rows`, the
+ * Reads sheets with an import's `settings`, for an organisation's `{timeZone, worksIn?, today, nowMs}`. Gives the `rows`, the
  * `reading` that `orderReader` needs for them, and a `summary` for the dispatcher.
  */
 export function readTable(sheets, settings, calendar, recall) {

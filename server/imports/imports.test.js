@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { before, test } from 'node:test';
 import { importAddresses } from '../places/addresses/places.js';
 import { readTask } from '../tasks/rows.js';
+import { createClient } from '../test/client.js';
 import { onBothDatabases } from '../test/harness.js';
 import { commitImport } from './commands.js';
 import { forgetImportsOf } from './forget.js';
@@ -272,6 +273,40 @@ onBothDatabases('imports', (server) => {
     );
     assert.deepEqual([rows[1].task.lat, rows[1].task.address], [47.15, '47.15000, 9.51000']);
     assert.match(rows[2].problems[0].message, /56\d km from the depot/);
+  });
+
+  test('a program imports with its key, and on UTC a phone is dialled as in its row’s country or at the depot', async () => {
+    const { admin } = await server.createOrg({ timeZone: 'UTC' });
+    await admin.patch('/org', { depot: { address: 'Chur', lat: 46.85, lng: 9.53 } });
+    const { key } = await admin.post('/api-keys', { name: 'The shop', access: 'write' });
+    const program = createClient(server, { token: key });
+    const file =
+      'Name,Phone,Street,Country,Lat,Lng\nAl,791234567,1 Lane,,46.851,9.531\nBo,610549758,2 Lane,Frankreich,46.852,9.532';
+    assert.equal((await commit(program, await upload(program, file))).created, 2);
+    const phones = (await program.get('/tasks')).items.map((task) => task.customerPhone);
+    assert.deepEqual(phones.sort(), ['+33610549758', '+41791234567']);
+  });
+
+  test('an order takes the pin of an earlier task at its door, and none of its words', async () => {
+    const { admin, addTask, preview } = await firm();
+    await addTask({ address: 'Probeweg 1, back yard, 9490 Vaduz', lat: 47.1405, lng: 9.501 });
+    await addTask({ address: 'Probeweg 2, 9490 Vaduz, Liechtenstein', lat: 47.1405, lng: 9.502 });
+    const addresses = ['Probeweg 1, 9490 Vaduz', 'Probeweg 2, 9490 Vaduz, Liechtenstein'];
+    const rows = await rowsOf(
+      admin,
+      await preview(...addresses.map((address, at) => [at, 'Shop', address, DAY])),
+    );
+    assert.deepEqual(
+      rows.map(({ state, task }) => [state, task.address, task.lat]),
+      addresses.map((address) => ['ready', address, 47.1405]),
+    );
+    assert.deepEqual((await admin.get(`/geocode?q=${addresses[1]}`)).items[0], {
+      address: addresses[1],
+      lat: 47.1405,
+      lng: 9.502,
+      approximate: false,
+      sure: true,
+    });
   });
 
   test('the template is understood whole, and what cannot be imported is refused at once', async () => {

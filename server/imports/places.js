@@ -1,30 +1,36 @@
 // Gives orders their pins, and marks those that are unsure or far out.
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { LRUCache } from 'lru-cache';
 import { areaOf, doubtPin } from '../../domain/imports/area.js';
 import { quoted } from '../../domain/imports/cells/text.js';
-import { isAboutPlace, MAX_ROWS, PIN_FIELDS } from '../../domain/imports/fields.js';
+import { isAboutPlace, PIN_FIELDS } from '../../domain/imports/fields.js';
 import { sayingTo } from '../../domain/imports/problems.js';
 import { formatCoordinates } from '../../domain/places/pin.js';
 import { taskDetailsSchema } from '../../domain/tasks/schemas.js';
-import { MINUTE } from '../clock.js';
 import { geocode, landmarksOf } from '../places/addresses/geocode.js';
-
-// So that answering a question does not look every address up again.
-const recent = new LRUCache({ max: MAX_ROWS, ttl: 10 * MINUTE });
-
-export const forgetLookUps = () => recent.clear();
+import { lastUsedPlace } from '../places/addresses/placeQueries.js';
+import { loadTownIndex } from '../places/addresses/townIndex.js';
+import { countryAround } from '../places/addresses/towns.js';
+import { recentLookUps } from './lookUps.js';
 
 async function bestMatch(app, org, importId, address) {
   const key = `${importId} ${address}`;
-  let found = recent.get(key);
+  let found = recentLookUps.get(key);
   if (!found) {
     // On SQLite a search never waits, so nothing else would get a turn.
     await nextTurn();
     found = (await geocode(app, org, address, org.depot)).slice(0, 1);
-    recent.set(key, found);
+    recentLookUps.set(key, found);
   }
   return found[0];
+}
+
+const middleOf = ([west, south, east, north]) => ({ lat: (south + north) / 2, lng: (west + east) / 2 });
+
+/** The country of an organisation's depot, or else of the map or of its latest task. */
+export async function countryOfWork(app, org) {
+  const bounds = app.maps.current()?.bounds;
+  const place = org.depot ?? (bounds ? middleOf(bounds) : await lastUsedPlace(app.db, org.id));
+  return place && countryAround(await loadTownIndex(app.config.dataDir), place);
 }
 
 /** Gives an order that has no pin the one of its address. */
@@ -37,7 +43,9 @@ export async function locate(app, org, importId, order) {
   const match = await bestMatch(app, org, importId, typed);
   if (!match) return say.error('address', `${quoted(typed)} was not found. Correct it, or set its pin.`);
   const { lat, lng, approximate, sure } = match;
-  const address = taskDetailsSchema.shape.address.safeParse(match.completed ?? match.address).data ?? typed;
+  // An earlier task gives its pin, but not its words: "rear entrance" may have been another customer's.
+  const words = sure && match.isOwn ? typed : (match.completed ?? match.address);
+  const address = taskDetailsSchema.shape.address.safeParse(words).data ?? typed;
   Object.assign(order.task, { address, lat, lng, approximate });
   if (approximate)
     say.check('address', `No door was found for ${quoted(typed)}. The pin is only near: ${match.address}.`);

@@ -2,10 +2,11 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { dayIn } from '../../domain/days.js';
 import { fieldRefusal } from '../../domain/errors.js';
+import { countryOf } from '../../domain/imports/country.js';
 import { isAboutPlace, STOCK_FIELDS } from '../../domain/imports/fields.js';
 import { orgRow, toOrg } from '../accounts/orgs.js';
 import { surveyTasks, withVerdict } from './matches.js';
-import { checkPin, findArea, locate } from './places.js';
+import { checkPin, countryOfWork, findArea, locate } from './places.js';
 import { decisionsOf, rowsOf, saveRows } from './rows.js';
 import { endStage, overtaken } from './stages.js';
 
@@ -19,10 +20,12 @@ const driversOf = (db, orgId) =>
     .where((eb) => eb.and({ 'users.orgId': orgId, role: 'driver', 'users.active': 1 }))
     .execute();
 
-async function threadInput({ db, clock }, { id, orgId, settings }, { timeZone }) {
+async function threadInput(app, { id, orgId, settings }, org) {
+  const [{ db, clock }, { timeZone }] = [app, org];
   const file = await db.selectFrom('import_files').select('sheets').where('id', '=', id).executeTakeFirst();
   if (!file) throw overtaken();
   const layouts = await db.selectFrom('import_layouts').selectAll().where('orgId', '=', orgId).execute();
+  const worksIn = countryOf(org) ?? (await countryOfWork(app, org));
   const DECIDED = ['mends', 'confirmed', 'skipped'];
   const decided = await rowsOf(db, id)
     .select(['line', ...DECIDED])
@@ -32,7 +35,7 @@ async function threadInput({ db, clock }, { id, orgId, settings }, { timeZone })
     orgId,
     sheets: file.sheets,
     settings,
-    calendar: { timeZone, nowMs: clock.now(), today: dayIn(timeZone, clock.now()) },
+    calendar: { timeZone, worksIn, nowMs: clock.now(), today: dayIn(timeZone, clock.now()) },
     layouts: new Map(layouts.map((layout) => [layout.id, JSON.parse(layout.fields)])),
     drivers: await driversOf(db, orgId),
     decisions: new Map(decided.map((row) => [row.line, decisionsOf(row)])),

@@ -14,7 +14,7 @@ import { loadTownIndex } from '../places/addresses/townIndex.js';
 import * as commands from './commands.js';
 import { addDownloads } from './downloads.js';
 import { forgetOldImports } from './forget.js';
-import { forgetLookUps } from './places.js';
+import { recentLookUps } from './lookUps.js';
 import { findRecord, importView, listImports, listRows, readRow, rowView } from './queries.js';
 import { createReader } from './reader.js';
 import * as replies from './replies.js';
@@ -37,7 +37,7 @@ export default async function importRoutes(app) {
     },
   );
   app.every(HOUR, () => forgetOldImports(app));
-  app.bus.on('customers.erased', forgetLookUps);
+  app.bus.on('customers.erased', () => recentLookUps.clear());
   addDownloads(app);
 
   function route(name, { status = 200, result = replies.anImport, bodyLimit, ...schema }, handler) {

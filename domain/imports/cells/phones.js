@@ -1,7 +1,6 @@
-import { getCountryForTimezone } from 'countries-and-timezones';
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import { getCountries, parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { plainDigits } from '../../numbers.js';
-import { onOneLine, quoted, textOf } from './text.js';
+import { gistOf, onOneLine, quoted, textOf } from './text.js';
 
 const SHORTEST_WITH_COUNTRY = 11;
 
@@ -9,9 +8,14 @@ export const hasLostDigits = (cell) => /^\d([.,]\d+)?e\+\d+$/i.test(cell);
 export const lostDigits = (cell) =>
   `A spreadsheet has shortened this to ${quoted(cell)}. Format its column as text, and save it again.`;
 
-/** An organisation is taken to be in the country of its time zone. */
-export const countryOf = (timeZone) =>
-  getCountryForTimezone(new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone)?.id;
+const COUNTRY_NAMES = ['en', 'fr', 'de', 'es'].map(
+  (language) => new Intl.DisplayNames(language, { type: 'region' }),
+);
+const COUNTRY_CODES = new Map(
+  getCountries().flatMap((code) =>
+    [code, ...COUNTRY_NAMES.map((names) => names.of(code))].map((name) => [gistOf(name), code]),
+  ),
+);
 
 function validNumber(text, country) {
   const number = parsePhoneNumberFromString(text, country);
@@ -28,7 +32,7 @@ export function readPhone(cell, countries, say) {
   if (!/^[1-9]\d{5,}$/.test(text)) return text;
   const number =
     countries
-      .filter((country) => country && isSupportedCountry(country))
+      .flatMap((country) => COUNTRY_CODES.get(gistOf(country)) ?? [])
       .map((country) => validNumber(text, country) ?? validNumber(`0${text}`, country))
       .find(Boolean) ??
     (text.length >= SHORTEST_WITH_COUNTRY && validNumber(`+${text}`));

@@ -72,6 +72,12 @@ function settleByNeighbours(columns) {
       { field: 'reference', rank: -1 },
     );
   if (named('customernote').length > 0) set(named('ordernotes'), { field: null });
+  // Detrack's Start Date is the day of a job's first attempt, and its Customer is who pays.
+  if (named('dono').length > 0) {
+    if (named('date').length > 0) set(named('startdate'), { field: null });
+    if (['deliverto', 'collectfrom'].some((gist) => named(gist).length > 0))
+      set(named('customer'), { field: 'billingName' });
+  }
 
   set(
     withField('items').filter(({ cells }) => mostly(cells, (cell) => /^\d+$/.test(cell))),

@@ -31,8 +31,8 @@ export const HEADER_WORDS = {
   'address.state': 'state? statecode province provincecode county canton bundesland kanton provincia',
   'address.country': 'country countrycode pays land pais',
 
-  lat: 'lat latitude breitengrad latitud breite?',
-  lng: 'lng lon long longitude langengrad longitud? lange?',
+  lat: 'lat latitude addresslat breitengrad latitud breite?',
+  lng: 'lng lon long longitude addresslng langengrad longitud? lange?',
   coordinates: `coordinates coords latlng latlon latlong latitudelongitude gps gpscoordinates geolocation
     coordonnees coordonneesgps koordinaten coordenadas position?`,
 
