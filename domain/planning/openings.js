@@ -74,7 +74,16 @@ export function bestOpening({ day, added, calls, openings }, legOf) {
       .filter((call) => call !== own && lateMs(call) > 0 && !lateAnyway.has(call.task))
       .map((call) => ({ task: call.task, minutes: Math.ceil(lateMs(call) / MINUTE_MS) }));
     const addedMinutes = Math.max(0, driving(times) - driving(asItIs));
-    return { round, before, arriveAt: own.arriveAt, isLate: lateMs(own) > 0, makesLate, addedMinutes };
+    const finishAt = times.at(-1).leaveAt;
+    return {
+      round,
+      before,
+      arriveAt: own.arriveAt,
+      finishAt,
+      isLate: lateMs(own) > 0,
+      makesLate,
+      addedMinutes,
+    };
   });
   const lateCount = ({ isLate, makesLate }) => Number(isLate) + makesLate.length;
   return outcomes.sort(

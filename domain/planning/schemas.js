@@ -35,6 +35,7 @@ export const planSchema = z.object({
     .min(1, 'Choose a driver.')
     .refine((shifts) => allDifferent(shifts.map(({ driverId }) => driverId)), 'Name each driver once.'),
   balance: flag('Balance').default(false),
+  spare: flag('Time to spare').default(false),
   seconds: amount('The time limit', MAX_SECONDS).positive('The time limit must be more than 0.').optional(),
 });
 

@@ -2,7 +2,7 @@ import { isActive, isOpen } from '../tasks/statuses.js';
 import { canEstimate } from './eta.js';
 import { silenceReason } from './freshness.js';
 
-const ESTIMATE_MARGIN_MS = 5 * 60_000;
+export const ESTIMATE_MARGIN_MS = 5 * 60_000;
 // With no estimate to go by, this leaves a dispatcher time to ring the driver or send another.
 const BLIND_MARGIN_MS = 15 * 60_000;
 

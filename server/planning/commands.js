@@ -47,7 +47,7 @@ function whyLeftOut(task, { visit, roundIds, added }, nowMs) {
 }
 
 /** `hasRoads(place)` says whether the map reaches a place. */
-export async function createPlan(trx, actor, { taskIds, drivers: asked, balance, seconds, hasRoads }) {
+export async function createPlan(trx, actor, { taskIds, drivers: asked, balance, spare, seconds, hasRoads }) {
   assertRole(actor, DISPATCHERS);
   const { orgId } = actor;
   const tasks = await readTasks(trx, orgId, taskIds);
@@ -74,7 +74,7 @@ export async function createPlan(trx, actor, { taskIds, drivers: asked, balance,
   await rememberShifts(trx, org, drivers, asked);
 
   const basis = tasks.every(hasRoads) ? 'roads' : 'straight';
-  const input = { tasks: tasks.map(noteOf), shifts, balance, seconds, basis };
+  const input = { tasks: tasks.map(noteOf), shifts, balance, spare, seconds, basis };
   const id = await addJob(trx, { kind: PLAN_JOB, orgId, input });
   await trx.insertInto('plans').values({ id, orgId }).execute();
   return planView(trx, { id, state: 'working', input });

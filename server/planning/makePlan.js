@@ -3,6 +3,7 @@ import { Refusal } from '../../domain/errors.js';
 import { problemOf, toDriveMs } from '../../domain/planning/problem.js';
 import { MAX_STOPS } from '../../domain/rounds/schemas.js';
 import { visitOf } from '../../domain/rounds/stops.js';
+import { ESTIMATE_MARGIN_MS } from '../../domain/tracking/punctuality.js';
 import { SECOND } from '../clock.js';
 import { isStopped, readTasks } from './queries.js';
 import { measureRoads } from './roadTimes.js';
@@ -30,11 +31,28 @@ function correctTable({ roadMs, places, vehicles }, routes, rounds) {
   return isCorrected;
 }
 
+/** Keeps out of each window's last minutes, where a stop counts as at risk, unless they let it place another task. */
+async function solveWithTimeToSpare(solve, problem, limits) {
+  const stops = problem.stops.map((stop) => ({
+    ...stop,
+    closesAt: Math.max(stop.opensAt, stop.closesAt - ESTIMATE_MARGIN_MS),
+  }));
+  const early = await solve({ ...limits, problem: { ...problem, stops } });
+  if (early.unplaced.length === 0) return early;
+  const full = await solve({ from: early.routes, ms: MEND_MS });
+  const leftOut = ({ unplaced }) =>
+    unplaced
+      .map(({ stop }) => stops[stop].priority)
+      .sort()
+      .join();
+  return leftOut(full) === leftOut(early) ? early : full;
+}
+
 // A pin is the customer's, and stays in the task alone.
 const toStored = ({ stops, ...round }) => ({ ...round, stops: stops.map(({ lat, lng, ...stop }) => stop) });
 
 async function propose(app, search, { orgId, input }, { signal, stopFlag, show }) {
-  const { shifts, balance, seconds } = input;
+  const { shifts, balance, spare, seconds } = input;
   const takenAt = Date.now();
   const caller = { owner: orgId, signal };
   const tasks = await readTasks(
@@ -56,7 +74,9 @@ async function propose(app, search, { orgId, input }, { signal, stopFlag, show }
   const searched = () => Math.min(0.99, (performance.now() - beganAt) / ms);
   show(() => ({ stage: 'search', share: roadsShare + (1 - roadsShare) * searched() }));
   const dueAt = problem.roadMs ? Infinity : takenAt + ms + leewayMs(tasks.length);
-  let solution = await search({ kind: 'solve', problem, ms, dueAt, stopFlag }, signal);
+  const solve = (more) => search({ kind: 'solve', problem, ...more }, signal);
+  const limits = { ms, dueAt, stopFlag };
+  let solution = await (spare ? solveWithTimeToSpare(solve, problem, limits) : solve(limits));
 
   for (let mends = 0; ; mends++) {
     const { routes, unplaced } = solution;
@@ -74,10 +94,7 @@ async function propose(app, search, { orgId, input }, { signal, stopFlag, show }
       };
     }
     if (!correctTable(problem, routes, rounds)) throw new Error('The solver broke a window or a shift.');
-    solution = await search(
-      { kind: 'solve', problem, from: routes, ms: mends < SEARCHING_MENDS ? MEND_MS : 0 },
-      signal,
-    );
+    solution = await solve({ from: routes, ms: mends < SEARCHING_MENDS ? MEND_MS : 0 });
   }
 }
 

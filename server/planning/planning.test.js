@@ -279,6 +279,35 @@ onBothDatabases('planning', (server) => {
     assert.equal((await heard()).pushes.length, 1);
     await admin.refused('stale_version', 'POST', `/tasks/${task.id}/place`, { ...body, ...items[1].place });
   });
+
+  test('with time to spare, a window’s last minutes are used only to place a task', async () => {
+    const { ann, add, at, shift, plan } = await morning(server);
+    const [near, far, justInTime] = await add(
+      north(10),
+      { ...north(23), windowEnd: at(1.5) },
+      { ...north(28), windowEnd: at(1.5) },
+    );
+    const orderOf = async (tasks, more) =>
+      (await plan(tasks, [shift(ann, { end: north(40) })], more)).rounds[0].taskIds;
+    assert.deepEqual(await orderOf([near, far]), idsOf([near, far]));
+    assert.deepEqual(await orderOf([near, far], { spare: true }), idsOf([far, near]));
+    assert.deepEqual(await orderOf([near, justInTime], { spare: true }), idsOf([justInTime, near]));
+  });
+
+  test('a suggestion heeds the hours and room that were last planned, also through the night', async () => {
+    const { admin, ann, bob, add, at, sent, shift, plan } = await morning(server);
+    const [hers, his, task] = await add(north(25), north(-10), { ...north(20), load: 3 });
+    await plan([hers], [shift(ann, { startAt: at(-7), endAt: at(0.75), capacity: 2 }), shift(bob)]);
+    await Promise.all([sent(ann, [hers], { startAt: at(0) }), sent(bob, [his], { startAt: at(0) })]);
+    const { items } = await admin.get(`/tasks/${task.id}/suggestions`);
+    assert.deepEqual(
+      items.map(({ driverId, overtimeMinutes, overCapacity }) => [driverId, overtimeMinutes, overCapacity]),
+      [
+        [bob.id, 0, false],
+        [ann.id, 15, true],
+      ],
+    );
+  });
 });
 
 describe('planning by road', NEEDS_VALHALLA, () => {

@@ -80,6 +80,7 @@ const suggestion = z.object({
   addedMinutes: number,
   arriveAt: time,
   isLate: flag,
+  overtimeMinutes: z.int(),
   overCapacity: flag,
   makesLate: z.array(z.object({ taskId: text, title: text, customerName: text, minutes: z.int() })),
   number: z.int().nullable(),

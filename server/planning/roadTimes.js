@@ -60,7 +60,10 @@ async function networksOf(roads, caller, places) {
  * on the map. `onProgress` gets the share that is done.
  */
 export async function measureRoads(roads, caller, places, onProgress) {
-  const located = await besideRoads(roads, caller, places);
+  const locating = besideRoads(roads, caller, places);
+  // The second lane's router starts while the first answers. What stops it stops the first too, and is thrown there.
+  if (places.some((place) => place && roads.covers(place))) roads.prepare(caller).catch(() => {});
+  const located = await locating;
   if (located.length < 2) return undefined;
   const size = places.length;
   const roadMs = new Float32Array(new SharedArrayBuffer(4 * size * size)).fill(NaN);

@@ -1,5 +1,6 @@
 // Who works, when and with how much room, as it was last planned. Hours are kept by the organisation's wall clock.
 import { DateTime } from 'luxon';
+import { toMs } from '../clock.js';
 
 const USUAL = { works: true, from: '08:00', to: '17:00' };
 
@@ -38,7 +39,7 @@ export async function rememberShifts(trx, org, drivers, shifts) {
     .execute();
 }
 
-/** Each active driver's `{driverId, works, startAt, endAt, capacity?}` on a luxon `day`. */
+/** Each active driver's `{driverId, works, startAt, endAt, capacity?, wasPlanned}` on a luxon `day`. */
 export async function usualShifts(db, orgId, day) {
   const roster = await readRoster(db, orgId);
   function timeOn(date, clockTime) {
@@ -50,10 +51,27 @@ export async function usualShifts(db, orgId, day) {
     return {
       driverId: id,
       works,
+      wasPlanned: Boolean(roster[id]?.to),
       startAt: timeOn(day, from),
       endAt: timeOn(day.plus({ days: Number(to <= from) }), to),
       // What was typed for one van says nothing of the next.
       capacity: (last.vanCapacity === vanCapacity ? last.capacity : null) ?? vanCapacity,
     };
   });
+}
+
+/** By driver, the usual shift that is nearest to now: yesterday's if it runs through the night, or else today's. */
+export async function shiftsAround(db, { id, timeZone }, nowMs) {
+  const today = DateTime.fromMillis(nowMs, { zone: timeZone }).startOf('day');
+  const shifts = [
+    ...(await usualShifts(db, id, today.minus({ days: 1 }))),
+    ...(await usualShifts(db, id, today)),
+  ];
+  const awayMs = ({ startAt, endAt }) => Math.max(toMs(startAt) - nowMs, nowMs - toMs(endAt));
+  return new Map(
+    shifts
+      .filter(({ endAt }) => toMs(endAt) > today.toMillis())
+      .sort((a, b) => awayMs(b) - awayMs(a))
+      .map((shift) => [shift.driverId, shift]),
+  );
 }

@@ -29,7 +29,7 @@ export async function planSetup(db, { orgId }, { date, now }) {
   const unplanned = rows.map(toTask).filter(isUnplanned);
 
   const rounds = (await roundsWhere(db, { orgId, from, to }).execute()).map(toRound);
-  function withFreeAt(shift) {
+  function withFreeAt({ wasPlanned, ...shift }) {
     const isInTheWay = (round) =>
       round.driverId === shift.driverId && round.startAt < shift.endAt && round.stops.some(isOpenStop);
     const busyUntil = Math.max(

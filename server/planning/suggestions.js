@@ -5,16 +5,23 @@ import { driveKey, sumOf } from '../../domain/rounds/plan.js';
 import { isOpen } from '../../domain/tasks/statuses.js';
 import { allows } from '../../domain/tasks/transitions.js';
 import { orgRow, toOrg } from '../accounts/orgs.js';
-import { toIso } from '../clock.js';
+import { MINUTE, toIso, toMs } from '../clock.js';
 import { measureAround } from './roadTimes.js';
-import { activeDrivers } from './roster.js';
+import { activeDrivers, shiftsAround } from './roster.js';
 
 const SUGGESTED = 3;
 // In a larger fleet, only the drivers who look best by straight lines are measured by road.
 const MEASURED = 12;
 
-// One who passes the door hours after its window adds nothing, and is no help.
-const bestFirst = (a, b) => a.isLate - b.isLate || a.addedMinutes - b.addedMinutes;
+// One who passes the door hours after its window, or after going home, adds nothing and is no help.
+const bestFirst = (a, b) =>
+  a.isLate - b.isLate ||
+  Math.sign(a.overtimeMinutes) - Math.sign(b.overtimeMinutes) ||
+  a.addedMinutes - b.addedMinutes;
+
+/** Hours that nobody has chosen are only the Plan screen's default, and bind no driver. */
+const overtimeOf = (shift, finishAt) =>
+  shift?.wasPlanned ? Math.max(0, Math.round((finishAt - toMs(shift.endAt)) / MINUTE)) : 0;
 
 /** The days of those who have stops left today, or have finished theirs and still share their location. */
 async function workingDays(app, caller, task, drivers) {
@@ -48,14 +55,17 @@ async function measureLegs(app, caller, task, legs) {
 /** The items of `GET /tasks/:id/suggestions`. */
 export async function suggestDrivers(app, caller, task) {
   if (!allows(task, 'sendOut')) return [];
-  const { depot } = toOrg(await orgRow(app.db, task.orgId));
+  const org = toOrg(await orgRow(app.db, task.orgId));
+  const shifts = await shiftsAround(app.db, org, app.clock.now());
   const drivers = new Map((await activeDrivers(app.db, task.orgId)).map((driver) => [driver.id, driver]));
 
   async function bestOf(days, legOf, count) {
     const outcomes = [];
     for (const day of days) {
-      const openings = openingsFor(day, task, depot);
-      outcomes.push({ day, legs: openings.legs, ...bestOpening(openings, legOf) });
+      const openings = openingsFor(day, task, org.depot);
+      const best = bestOpening(openings, legOf);
+      const overtimeMinutes = overtimeOf(shifts.get(day.driverId), best.finishAt);
+      outcomes.push({ day, legs: openings.legs, ...best, overtimeMinutes });
       outcomes.sort(bestFirst).splice(count);
       await letOthersRun();
     }
@@ -79,12 +89,22 @@ export async function suggestDrivers(app, caller, task) {
   );
 
   return best.map(
-    ({ day: { driverId, stops }, round, before, addedMinutes, arriveAt, isLate, makesLate }) => ({
+    ({
+      day: { driverId, stops },
+      round,
+      before,
+      addedMinutes,
+      arriveAt,
+      isLate,
+      overtimeMinutes,
+      makesLate,
+    }) => ({
       driverId,
       addedMinutes,
       arriveAt: toIso(arriveAt),
       isLate,
-      overCapacity: sumOf([...stops, task], 'load') > (drivers.get(driverId).vanCapacity ?? Infinity),
+      overtimeMinutes,
+      overCapacity: sumOf([...stops, task], 'load') > (shifts.get(driverId)?.capacity ?? Infinity),
       makesLate: makesLate.map(({ task: { id, title, customerName }, minutes }) => ({
         taskId: id,
         title,

@@ -12,13 +12,13 @@ const LOOKS = {
   focused: { done: { width: 3, fade: '66' }, ahead: { width: 5, fade: '' } },
 };
 
-export const pinOf = ({ id, lat, lng, status, title, customerName }) => ({
+export const pinOf = ({ id, lat, lng, status, title, customerName, whyUnplaced }) => ({
   id,
   lat,
   lng,
-  color: statusLooks[status].color,
+  color: statusLooks[whyUnplaced ? 'failed' : status].color,
   label: title,
-  detail: [STATUS_LABELS[status], customerName].filter(Boolean).join(' · '),
+  detail: whyUnplaced ?? [STATUS_LABELS[status], customerName].filter(Boolean).join(' · '),
 });
 
 // An erased stop has no place.

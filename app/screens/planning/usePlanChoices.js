@@ -41,6 +41,7 @@ export default function usePlanChoices(setup) {
           capacity,
         })),
       balance,
+      spare: true,
     }),
   };
 }

@@ -24,7 +24,9 @@ export default function useShownPlan(plan, { taskIds }, tasks) {
     return {
       rounds,
       unplaced: [...reasons].map(([taskId, message]) => ({ taskId, message })),
-      loose: looseIds.flatMap((id) => tasks.get(id) ?? []),
+      loose: looseIds
+        .filter((id) => tasks.has(id))
+        .map((id) => ({ ...tasks.get(id), whyUnplaced: reasons.get(id) })),
       newCount: looseIds.filter((id) => !reasons.has(id)).length,
       goneCount: [...placed].filter((id) => tasks.has(id) && !isUnplanned(tasks.get(id))).length,
     };

@@ -47,6 +47,8 @@ export async function createRoads(app) {
         line: [from, to].map(({ lat, lng }) => [lat, lng]),
         steps: [],
       },
+    /** Asked beside another question, it starts a second router for the work that follows. */
+    prepare: (caller) => ask(caller, 'status'),
     /** As `findRoadsides` and `findTimes`, for places that it `covers`; or nothing when the roads give no answer. */
     roadsides: (caller, places) => ask(caller, 'findRoadsides', places.map(placeOf)),
     times: (caller, from, to) => ask(caller, 'findTimes', { from: from.map(placeOf), to: to.map(placeOf) }),

@@ -18,13 +18,14 @@ const detailOf = ({ addedMinutes, number, arriveAt }) =>
     .filter(Boolean)
     .join(' · ');
 
-function warningOf({ isLate, overCapacity, makesLate }) {
+function warningOf({ isLate, overtimeMinutes, overCapacity, makesLate }) {
   const named = makesLate
     .slice(0, MOST_NAMED)
     .map(({ customerName, minutes }) => `${customerName} (${minutesWords(minutes)})`);
   const more = makesLate.length > MOST_NAMED ? ` and ${makesLate.length - MOST_NAMED} more` : '';
   return [
     isLate && 'Arrives after its window.',
+    overtimeMinutes > 0 && `Ends ${minutesWords(overtimeMinutes)} after their hours.`,
     overCapacity && 'Too much for the vehicle.',
     named.length > 0 && `Makes late: ${named.join(', ')}${more}.`,
   ]
