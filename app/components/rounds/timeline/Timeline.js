@@ -3,6 +3,7 @@ import { Animated, FlatList, Platform, StyleSheet, View } from 'react-native';
 import { colors, sizes } from '../../../constants/theme';
 import { deskSizes } from '../../ui/deskSizes';
 import Pinned from '../../ui/Pinned';
+import useHandler from '../../ui/useHandler';
 import useIsWide from '../../ui/useIsWide';
 import LineName from './LineName';
 import TimeAxis from './TimeAxis';
@@ -36,7 +37,14 @@ export default function Timeline({ lines, earliestMs, nowMs, zoom = 1, mostHeigh
   const span = useMemo(() => spanOf(lines, earliestMs), [lines, earliestMs]);
   const scale = scaleOf(span, { room, hourWidth: SHAPE.hourWidth, zoom });
 
-  const { selectedRoundId } = track;
+  const moveStop = useHandler(track.onMoveStop);
+  const handlers = {
+    onPressRound: useHandler(track.onPressRound),
+    onPressStop: useHandler(track.onPressStop),
+    onMoveStop: track.onMoveStop && moveStop,
+  };
+
+  const { selectedRoundId, selectedStopId } = track;
   const isSelected = ({ id }) => id === selectedRoundId;
   const selectedLine = lines.find(({ rounds }) => rounds.some(isSelected));
   const viewable = useRef([]);
@@ -66,7 +74,7 @@ export default function Timeline({ lines, earliestMs, nowMs, zoom = 1, mostHeigh
       <Animated.View style={[pinned, line === selectedLine && styles.selected]}>
         <LineName line={line} stacked={SHAPE.line >= sizes.target} onPress={onPressLine} />
       </Animated.View>
-      <Track {...track} {...{ line, scale, nowMs }} shape={SHAPE} />
+      <Track {...handlers} {...{ line, scale, nowMs, selectedStopId }} shape={SHAPE} />
     </View>
   );
 

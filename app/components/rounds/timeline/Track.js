@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../../constants/theme';
 import { formatClock } from '../../tasks/formatting';
@@ -10,7 +11,7 @@ import { blocksOf, landingAt } from './timeScale';
 const UNDER_BLOCKS = 4;
 
 /** One driver's part of the timeline. */
-export default function Track(props) {
+function Track(props) {
   const { line, scale, shape, nowMs, selectedStopId, onPressRound, onPressStop, onMoveStop } = props;
   const { rounds } = line;
   const { xOf } = scale;
@@ -50,6 +51,15 @@ export default function Track(props) {
     </View>
   );
 }
+
+// Lines are made afresh at every change, though few of them differ. A stop's round and task count by their revisions.
+const textOf = ({ line, scale, nowMs, selectedStopId }) =>
+  JSON.stringify([line, scale, nowMs, selectedStopId], (key, value) =>
+    key === 'round' || key === 'task' ? value?.revision : value,
+  );
+
+/** Its handlers must keep their identity. */
+export default memo(Track, (before, after) => textOf(before) === textOf(after));
 
 const styles = StyleSheet.create({
   track: { overflow: 'hidden' },

@@ -25,6 +25,7 @@ export function scaleOf({ fromMs, lengthMs }, { room, hourWidth, zoom }) {
   const width = Math.floor(Math.max(room, (hourWidth * lengthMs) / HOUR_MS) * zoom);
   const firstHour = startOfHour(fromMs).getTime() + HOUR_MS;
   return {
+    fromMs,
     width,
     xOf: (ms) => ((ms - fromMs) / lengthMs) * width,
     hours: Array.from({ length: lengthMs / HOUR_MS }, (_, index) => firstHour + index * HOUR_MS),
