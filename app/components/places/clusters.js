@@ -6,7 +6,7 @@ import { CAPSULE } from './markerShapes';
 
 const SMALLEST_CLUSTER = 3;
 const BUSY_MAP = 300;
-const RADIUS = { hiding: 12, numbered: 24, quiet: 30, busy: 72 };
+const RADIUS = { hiding: 12, numbered: 24, stacks: 36, quiet: 30, busy: 72 };
 const BUILDING_M = 20;
 const CLUSTER_WIDTH = 44;
 const PIN_CLUSTER_HEIGHT = 30;
@@ -59,7 +59,11 @@ export function crowdsOf(singles, zoom) {
 }
 
 /** A round's stops join only where their numbers could not be read. */
-export const stacksOf = (singles, zoom) => join(singles, zoom, RADIUS.numbered, 2);
+export function stacksOf(singles, zoom) {
+  const groups = join(singles, zoom, RADIUS.numbered, 2);
+  const stacks = groups.filter((group) => !isLone(group));
+  return [...groups.filter(isLone), ...join(stacks, zoom, RADIUS.stacks, 2)];
+}
 
 /**
  * Groups the members at one zoom level, by `crowdsOf` or `stacksOf`. Indexing that level alone keeps
