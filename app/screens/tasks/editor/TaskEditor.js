@@ -8,12 +8,16 @@ import { serverNow } from '../../../sync/core/clock';
 import EditorForm from './EditorForm';
 import { blankValues, copiedValues, valuesOf } from './taskForm';
 
+const COMPLETED = { title: 'This task is completed', hint: 'It can be duplicated, but not edited.' };
+const ERASED = { title: 'This task was erased', hint: 'Make a new task in its place.' };
+
 function FromTask({ sourceId, copying }) {
   const query = useTask(sourceId);
   const title = copying ? 'Duplicate task' : 'Edit task';
   // Once the form is open it stays, whatever happens to the task, so that nothing typed is lost.
   const [opened, setOpened] = useState(null);
-  if (!opened && query.data && (copying || allows(query.data, 'edit'))) setOpened(query.data);
+  const isErased = query.data?.erasedAt;
+  if (!opened && query.data && !isErased && (copying || allows(query.data, 'edit'))) setOpened(query.data);
 
   if (opened && copying)
     return <EditorForm title={title} initialValues={copiedValues(opened, serverNow())} />;
@@ -22,11 +26,7 @@ function FromTask({ sourceId, copying }) {
   return (
     <Screen title={title}>
       <QueryState query={query}>
-        <EmptyState
-          icon="lock-closed-outline"
-          title="This task is completed"
-          hint="It can be duplicated, but not edited."
-        />
+        <EmptyState icon="lock-closed-outline" {...(isErased ? ERASED : COMPLETED)} />
       </QueryState>
     </Screen>
   );
