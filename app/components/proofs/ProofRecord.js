@@ -1,4 +1,4 @@
-import { useContext, useDeferredValue } from 'react';
+import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { FLAG_LABELS } from '../../../domain/proofs/flags';
 import {
@@ -23,6 +23,7 @@ import Row from '../ui/Row';
 import Section from '../ui/Section';
 import Text from '../ui/Text';
 import useIsWide from '../ui/useIsWide';
+import useSettled from '../ui/useSettled';
 import { PhotosShown } from './BesidePhotos';
 import Flags from './Flags';
 import Gallery from './Gallery';
@@ -65,8 +66,8 @@ function Quantities({ delivered }) {
 
 function Place({ pod }) {
   const distance = describeDistance(pod.distanceM);
-  // Going from proof to proof, the photo does not wait for the map to be drawn.
-  const { task, lat, lng } = useDeferredValue(pod);
+  // Going from proof to proof, the map is drawn only at a pause, and holds up no photo.
+  const { task, lat, lng } = useSettled(pod);
   const pins = [
     {
       id: 'address',
