@@ -117,6 +117,7 @@ test('the office checks a day by keyboard, asks for a photo, enters a paper note
   await wallShows('Bakery', 'Bakery');
   await sees(desk, '2 ticked, 1 not shown');
   await button(desk, 'Download 2').click();
+  await desk.getByRole('radio', { name: 'Full record' }).click();
   const zip = unzipSync(await readFile(await (await saved(desk, 'Download ZIP')).path()));
   assert.deepEqual(
     Object.keys(zip).flatMap((name) => name.match(/\w+\/.*\.jpg$/) ?? []),

@@ -39,11 +39,12 @@ async function submitProof(account, task, { chance, shot }) {
   await storedDrafts(account).drafts.ready;
   const draft = draftEditor(account, task.id);
   draft.follow(task);
-  await fillInForm(draft, storedDrafts(account).drafts.get(task.id)?.form, { chance, shot });
+  const begun = storedDrafts(account).drafts.get(task.id);
+  await fillInForm(draft, begun?.form, { chance, shot });
   for (let count = chance.between(1, 2); count > 0; count -= 1) {
     await draft.addPhoto(disk.writeToCache(shot, 'jpg').uri, { locating: Promise.resolve(null) });
   }
-  await draft.update({ note: newId() });
+  await draft.update({ note: newId(), stockSeen: begun?.task.stock });
   if (!account.closed) await draft.submit({ position: null });
 }
 
