@@ -57,7 +57,12 @@ function Undated({ file, settings }) {
         onPress={() => setChoosing(true)}
       />
       {choosing && (
-        <DaySheet day={file.date} verb="Use" onChoose={choose} onClose={() => setChoosing(false)} />
+        <DaySheet
+          day={file.date}
+          confirmTitle="Use this day"
+          onChoose={choose}
+          onClose={() => setChoosing(false)}
+        />
       )}
     </Row>
   );
