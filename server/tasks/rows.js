@@ -1,5 +1,6 @@
 // How a Task is stored: whole, as JSON, beside the columns that lists filter on.
 import { sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { DEFAULT_SERVICE_MINUTES } from '../../domain/tasks/schemas.js';
 import { isFinished, isOpen } from '../../domain/tasks/statuses.js';
 import { allows, EXPIRY_GRACE_MS } from '../../domain/tasks/transitions.js';
@@ -36,10 +37,19 @@ const selectLockedTasks = prepared((db, $) =>
   ),
 );
 const insertTask = prepared((db) => db.insertInto('tasks').values(placeholdersFor(['id', ...TASK_COLUMNS])));
-const updateTask = prepared((db, $) =>
-  db.updateTable('tasks').set(placeholdersFor(TASK_COLUMNS)).where('id', '=', $.id),
-);
-// SQLite rewrites the index of every column that an update names, so these name only what can change.
+// SQLite rewrites the index of every column that an update names, so these name only what changes.
+const taskUpdates = new LRUCache({
+  max: 200,
+  memoMethod: (columns) =>
+    prepared((db, $) =>
+      db
+        .updateTable('tasks')
+        .set(placeholdersFor(columns.split(',')))
+        .where('id', '=', $.id),
+    ),
+});
+const updateTask = (trx, old, row) =>
+  taskUpdates.memo(TASK_COLUMNS.filter((name) => old[name] !== row[name]).join())(trx, row);
 const upsertAssignment = (times) =>
   prepared((db) =>
     db
@@ -57,17 +67,10 @@ const upsertAssignment = (times) =>
   );
 const upsertOpen = upsertAssignment(['acceptedAt']);
 const upsertEnded = upsertAssignment(['acceptedAt', 'endedAt']);
-const insertEvent = prepared((db, $) =>
-  db
-    .insertInto('task_events')
-    .values(placeholdersFor(EVENT_COLUMNS))
-    .returning((eb) =>
-      eb
-        .exists(eb.selectFrom('webhooks').select('webhooks.id').where('webhooks.orgId', '=', $.orgId))
-        .as('hasWebhooks'),
-    ),
+const selectWebhooks = prepared((db, $) =>
+  db.selectFrom('webhooks').select('id').where('orgId', '=', $.orgId),
 );
-const gatherEvent = gatheredInsert('task_events', EVENT_COLUMNS);
+const insertEvent = gatheredInsert('task_events', EVENT_COLUMNS);
 const insertEdit = gatheredInsert('task_edits', ['taskId', 'version', 'at', 'task']);
 
 // What a write within `withTasksLocked` need not ask again: its tasks' `rows`, and whether it `hasWebhooks`.
@@ -106,7 +109,7 @@ export const tasksWithStatus = (db, statuses) =>
 export const offersTo = (db, orgId, groupIds) =>
   tasksWithStatus(db, ['offered']).where('orgId', '=', orgId).where('groupId', 'in', groupIds);
 
-export const toRow = (task) => ({
+const listedColumns = (task) => ({
   id: task.id,
   orgId: task.orgId,
   status: task.status,
@@ -119,8 +122,9 @@ export const toRow = (task) => ({
   groupId: task.groupId,
   needsAction: Number(task.needsAction),
   expiresAt: allows(task, 'expire') ? toMs(task.windowEnd) + EXPIRY_GRACE_MS : null,
-  task: JSON.stringify(task),
 });
+
+export const toRow = (task) => Object.assign(listedColumns(task), { task: JSON.stringify(task) });
 
 const assignmentId = (task) => `${task.id} ${task.attempt} ${task.assigneeId ?? ''}`;
 
@@ -157,11 +161,11 @@ async function followAssignment(trx, before, task, row, now) {
 }
 
 export async function writeTask(trx, before, task, now) {
-  const row = toRow(task);
+  const [old, row] = [before && listedColumns(before), toRow(task)];
   const changed = (...fields) => fields.some((field) => before?.[field] !== task[field]);
-  await (before ? updateTask : insertTask)(trx, row);
+  await (old ? updateTask(trx, old, row) : insertTask(trx, row));
   knownByWrite.get(trx)?.rows.set(task.id, row);
-  await indexTask(trx, before, task);
+  await indexTask(trx, old, row);
   if (!task.erasedAt && changed('address', 'lat', 'lng', 'approximate'))
     await rememberAddress(trx, task, now);
   await followAssignment(trx, before, task, row, now);
@@ -176,11 +180,11 @@ export function toEventRow(orgId, { id, taskId, attempt, type, actorId, at, ...r
   return { id, orgId, taskId, attempt, type, actorId, at: toMs(at), event: JSON.stringify(rest) };
 }
 
-/** Resolves to whether the organisation has webhooks. Asked in the same statement, that costs a firm with none no query. */
+/** Resolves to whether the organisation has webhooks. On SQLite a `returning` costs far more than a second query. */
 export async function writeEvent(trx, orgId, event) {
-  const [row, known] = [toEventRow(orgId, event), knownByWrite.get(trx)?.hasWebhooks ?? new Map()];
-  if (known.has(orgId)) await gatherEvent(trx, row);
-  else known.set(orgId, Boolean((await insertEvent(trx, row)).rows[0].hasWebhooks));
+  await insertEvent(trx, toEventRow(orgId, event));
+  const known = knownByWrite.get(trx)?.hasWebhooks ?? new Map();
+  if (!known.has(orgId)) known.set(orgId, (await selectWebhooks(trx, { orgId })).rows.length > 0);
   return known.get(orgId);
 }
 

@@ -3,7 +3,6 @@
 import { sql } from 'kysely';
 import { indexedWords, taskSearchText } from '../../domain/tasks/search.js';
 import { PRIORITIES } from '../../domain/tasks/statuses.js';
-import { toMs } from '../clock.js';
 import { isAmong } from '../db/bulk.js';
 import { gatheredInsert } from '../db/gathering.js';
 import { narrow } from '../db/paging.js';
@@ -16,9 +15,9 @@ export const FEW_MATCHES = 2000;
 // A short word with more uses than this soon shows in a scan that its matches are not few.
 const RARE_USES = 10 * FEW_MATCHES;
 const UNSAMPLED_MINUTE = -1;
-const COLUMNS = ['taskId', 'orgId', 'priority', 'windowStart', 'lat', 'lng', 'searchText'];
+const DETAILS = ['orgId', 'priority', 'windowStart', 'lat', 'lng', 'searchText'];
 
-const insert = gatheredInsert('task_search', COLUMNS);
+const insert = gatheredInsert('task_search', ['taskId', ...DETAILS]);
 
 /** An erased task has no pin, and the columns take no null. */
 export const searchedColumns = (task) => ({
@@ -27,18 +26,9 @@ export const searchedColumns = (task) => ({
   searchText: taskSearchText(task),
 });
 
-const searchRow = (task) => ({
-  taskId: task.id,
-  orgId: task.orgId,
-  priority: task.priority,
-  windowStart: toMs(task.windowStart),
-  ...searchedColumns(task),
-});
-
-/** Adds a task's details, unless they are as `before`. So a change of status writes nothing. */
-export async function indexTask(trx, before, task) {
-  const [old, row] = [before && searchRow(before), searchRow(task)];
-  if (COLUMNS.some((column) => old?.[column] !== row[column])) await insert(trx, row);
+/** Adds the details in a row of `tasks`, unless they are as in the `old` one. So a change of status writes nothing. */
+export async function indexTask(trx, old, row) {
+  if (DETAILS.some((column) => old?.[column] !== row[column])) await insert(trx, { ...row, taskId: row.id });
 }
 
 export const unindexTask = (trx, { id }) => trx.deleteFrom('task_search').where('taskId', '=', id).execute();

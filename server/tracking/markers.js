@@ -38,16 +38,20 @@ const upsertStamp = prepared((db, $) =>
     .values({ userId: $.userId, shiftStamp: $.stamp, changedFrom: $.changedAt })
     .onConflict((conflict) =>
       conflict.column('userId').doUpdateSet({ shiftStamp: $.stamp, changedFrom: EARLIER_CHANGE }),
-    )
-    .returning(['userId', ...COLUMNS]),
+    ),
+);
+const selectOne = prepared((db, $) =>
+  db.selectFrom('markers').select(['marker', 'newestAt']).where('userId', '=', $.userId),
 );
 
 /**
  * Has every server read the driver's shift afresh, and reports measure their days again from any `changedAt`.
- * Resolves to their row, locked until the commit.
+ * Resolves to `{marker, newestAt}` of their row, locked until the commit.
  */
-export const stampShift = async (trx, userId, changedAt) =>
-  (await upsertStamp(trx, { userId, changedAt, stamp: randomInt(2 ** 30) })).rows[0];
+export async function stampShift(trx, userId, changedAt) {
+  await upsertStamp(trx, { userId, changedAt, stamp: randomInt(2 ** 30) });
+  return (await selectOne(trx, { userId })).rows[0];
+}
 
 export const toMarker = (json) => (json ? JSON.parse(json) : NO_MARKER);
 const toColumns = (marker) => ({ marker: JSON.stringify(marker), fixAt: marker.fix?.at ?? 0 });
