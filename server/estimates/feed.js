@@ -7,6 +7,8 @@ import { everyDriverId } from './queries.js';
 const TICK_MS = SECOND / 2;
 // A move waits longer the more drivers are waiting, so that a large fleet is not routed anew at every fix.
 const MOVE_WAITS_MS = { eachDriver: 100, most: 20 * SECOND };
+// An action shows at once, unless its driver has just been renewed among a great many stops.
+const RESTS_MS = { eachStop: 1, most: 2 * SECOND };
 // Time alone makes a driver late or silent.
 const SWEEP_MS = 30 * SECOND;
 const DRIVERS_IN_A_TICK = 150;
@@ -17,7 +19,8 @@ const DRIVERS_IN_A_TICK = 150;
  */
 export function feedEstimates(app) {
   const { bus, hub } = app;
-  // By organisation: when each waiting driver is `due`, who was last `shown` with work, and the renewal `running`.
+  // By organisation: when each waiting driver is `due`, when each is `rested` from their last renewal, who was last
+  // `shown` with work, and the renewal `running`.
   const firms = new Map();
 
   function note(orgId, driverIds, { atOnce = false } = {}) {
@@ -25,7 +28,8 @@ export function feedEstimates(app) {
       ? driverIds
       : driverIds.filter((userId) => hub.audience({ userId }).size > 0);
     if (watched.length === 0) return;
-    if (!firms.has(orgId)) firms.set(orgId, { due: new Map(), shown: new Set(), running: null });
+    if (!firms.has(orgId))
+      firms.set(orgId, { due: new Map(), rested: new Map(), shown: new Set(), running: null });
     const { due, shown } = firms.get(orgId);
     const { eachDriver, most } = MOVE_WAITS_MS;
     for (const id of watched) {
@@ -41,11 +45,14 @@ export function feedEstimates(app) {
     hub.sendTo(hub.audience(to), 'estimates.updated', { driverIds, ...estimatesReply(estimates) });
   }
 
-  async function renew(orgId, { shown }, driverIds) {
+  async function renew(orgId, { rested, shown }, driverIds) {
+    const beganAt = performance.now();
     const caller = { owner: orgId };
     const estimates = await (hub.hasDispatchers(orgId)
       ? reviewDrivers(app, caller, orgId, driverIds)
       : app.estimates.ofDrivers(caller, orgId, driverIds));
+    const stops = estimates.reduce((sum, { items }) => sum + items.length, 0);
+    for (const id of driverIds) rested.set(id, beganAt + Math.min(RESTS_MS.most, RESTS_MS.eachStop * stops));
     const hasWork = ({ items, progress }) => items.length > 0 || Boolean(progress);
     const news = estimates.filter((estimate) => hasWork(estimate) || shown.has(estimate.day.driverId));
     if (news.length > 0) send({ orgId, dispatchers: true }, news);
@@ -60,7 +67,7 @@ export function feedEstimates(app) {
   function renewDue(orgId, firm) {
     const now = performance.now();
     const driverIds = [...firm.due]
-      .filter(([, dueAt]) => dueAt <= now)
+      .filter(([id, dueAt]) => Math.max(dueAt, firm.rested.get(id) ?? 0) <= now)
       .sort(([, a], [, b]) => a - b)
       .slice(0, DRIVERS_IN_A_TICK)
       .map(([id]) => id);
