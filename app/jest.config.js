@@ -11,7 +11,10 @@ const babelOptions = (platform) => require(`jest-expo/${platform}/jest-preset`).
 const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   transform: { [SCRIPTS]: ['<rootDir>/test/build/jestTransformer.js', babelOptions(platform)] },
-  testMatch: ['<rootDir>/test/*.test.js'],
+  testMatch: [
+    '<rootDir>/test/*.test.js',
+    ...(process.env.SCREEN_TESTS ? ['<rootDir>/test/together.js'] : []),
+  ],
   testEnvironment: '<rootDir>/test/environment.js',
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],

@@ -1,7 +1,8 @@
-// The parts of `npm test`, longest first. `run(output, files)` prints to the stream `output`, and throws if it fails.
-import { readdirSync } from 'node:fs';
+// The parts of `npm test`. `run(output, files)` prints to the stream `output`, and throws if it fails.
+import { readdirSync, readFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
+import { PassThrough } from 'node:stream';
 import { buildWebIfStale } from './build-web.js';
 import { expo } from './expo.js';
 import { allEnded, ROOMY_HEAP, ROOT, run } from './run.js';
@@ -20,13 +21,43 @@ const testsIn = (...folders) =>
       .map((name) => path.join(folder, name)),
   );
 
-// One file more than there are cores, because these tests also wait.
-const nodeTests = (files, options) =>
-  run(
-    process.execPath,
-    ['--test', '--test-reporter=spec', `--test-concurrency=${CORES_A_PART + 1}`, ...files],
-    options,
+// One more than there are cores, because these tests also wait.
+const NODE_PROCESSES = CORES_A_PART + 1;
+
+// These move the process's own clock, after which all its ids lie in the future.
+const runsLast = (file) => /(clockJumps|erasing)\.test\.js$/.test(file);
+
+async function printInOrder(reports, output) {
+  for (const report of reports) for await (const bytes of report) output.write(bytes);
+}
+
+/** Deals the files out to a few processes. */
+function serverTests(files, { env, output }) {
+  const shares = [];
+  files
+    .toSorted((a, b) => runsLast(a) - runsLast(b))
+    .forEach((file, index) => (shares[index % NODE_PROCESSES] ??= []).push(file));
+  const reports = shares.map(() => new PassThrough());
+  const runs = shares.map((share, index) =>
+    run(process.execPath, ['--test-reporter=spec', 'scripts/test-together.js', ...share], {
+      env: { ...ROOMY_HEAP, ...env },
+      output: reports[index],
+    }).finally(() => reports[index].end()),
   );
+  return allEnded([...runs, printInOrder(reports, output)]);
+}
+
+function phoneTests(output, files) {
+  const screens = files.filter((file) => readFileSync(path.join(ROOT, file), 'utf8').includes("'./harness'"));
+  const paths = files.map((file) =>
+    screens.includes(file) ? 'test/together.js' : path.relative('app', file),
+  );
+  return run('npx', ['jest', `--maxWorkers=${CORES_A_PART}`, '--runTestsByPath', ...new Set(paths)], {
+    cwd: APP,
+    env: { ...ROOMY_HEAP, SCREEN_TESTS: screens.map((file) => path.basename(file)).join() },
+    output,
+  });
+}
 
 async function withPostgres(output, work) {
   const { withTemplate } = await import('../server/test/template.js');
@@ -40,14 +71,24 @@ async function withPostgres(output, work) {
   output.write(`${missing}, so its tests were skipped.\n`);
 }
 
-function exportBundles(output) {
-  // Hermes' compiler ships no Linux build for Arm.
-  const noHermes = process.platform === 'linux' && process.arch !== 'x64';
-  const options = ['--output-dir', BUNDLES, ...(noHermes ? ['--no-bytecode', '--no-minify'] : [])];
+async function exportBundles(output) {
+  const options = ['--output-dir', BUNDLES, '--no-bytecode', '--no-minify'];
   const env = { EXPO_OVERRIDE_METRO_CONFIG: path.join(APP, 'test/build/metro.config.js') };
-  return expo(['export', '--platform', 'ios', '--platform', 'android', ...options], { env, output });
+  await expo(['export', '--platform', 'ios', '--platform', 'android', ...options], { env, output });
+  // Hermes' compiler ships no Linux build for Arm.
+  if (process.platform === 'linux' && process.arch !== 'x64') return;
+  const build = { darwin: 'osx-bin', linux: 'linux64-bin', win32: 'win64-bin' }[process.platform];
+  const hermesc = path.join(ROOT, 'node_modules/hermes-compiler/hermesc', build, 'hermesc');
+  const { fileMetadata } = JSON.parse(readFileSync(path.join(BUNDLES, 'metadata.json')));
+  // Expo would also optimise the bytecode, which nothing here runs.
+  for (const { bundle } of Object.values(fileMetadata))
+    await run(hermesc, ['-O0', '-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle], {
+      cwd: BUNDLES,
+      output,
+    });
 }
 
+// In this order, a part that keeps one core runs beside one that can fill both.
 export const PARTS = [
   {
     name: 'browser',
@@ -55,31 +96,23 @@ export const PARTS = [
     async run(output, files) {
       const { installChromiumIfMissing } = await import('./chromium.js');
       await allEnded([installChromiumIfMissing(output), buildWebIfStale(output)]);
-      await nodeTests(files, { output });
+      const options = ['--test', '--test-reporter=spec', `--test-concurrency=${NODE_PROCESSES}`];
+      await run(process.execPath, [...options, ...files], { output });
     },
   },
   {
     name: 'phone',
     files: testsIn('app/test'),
-    run(output, files) {
-      const paths = files.map((file) => path.relative('app', file));
-      // Each file of screen tests leaves 200 MB behind in its worker.
-      const workers = [`--maxWorkers=${CORES_A_PART}`, '--workerIdleMemoryLimit=1200MB'];
-      return run('npx', ['jest', ...workers, '--runTestsByPath', ...paths], {
-        cwd: APP,
-        env: ROOMY_HEAP,
-        output,
-      });
-    },
-  },
-  {
-    name: 'server',
-    files: testsIn('domain', 'server'),
-    run: (output, files) => withPostgres(output, (env) => nodeTests(files, { env, output })),
+    run: phoneTests,
   },
   {
     name: 'bundles',
     run: (output) => buildIfStale(path.join(BUNDLES, '.sources'), () => exportBundles(output)),
+  },
+  {
+    name: 'server',
+    files: testsIn('domain', 'server'),
+    run: (output, files) => withPostgres(output, (env) => serverTests(files, { env, output })),
   },
   {
     name: 'lint',

@@ -7,7 +7,7 @@ import { currentAccount, useSession } from '../stores/session';
 import { choose, press, touch, type } from './gestures';
 import { launchApp, newFirm, open, radio, relaunchApp, setOnline } from './harness';
 
-const { serverUrl } = globalThis.host;
+const { host } = globalThis;
 
 const postsTo = (path) => radio.requests.filter((sent) => sent.method === 'POST' && sent.path === path);
 
@@ -44,7 +44,7 @@ test('a phone is told its server, then signs in', async () => {
   await act(async () => useSession.setState({ serverUrl: null }));
 
   await setOnline(false);
-  await type('Server address', `${serverUrl}/app/`);
+  await type('Server address', `${host.serverUrl}/app/`);
   await press('Connect');
   await screen.findByText(/No Driver Dispatch server answers there/);
   await setOnline(true);
@@ -97,7 +97,7 @@ test('an invitation link sends nothing until its server is confirmed, and surviv
     role: 'driver',
   });
   Linking.getInitialURL.mockResolvedValueOnce(
-    `driverdispatch://invite?token=${inviteToken}&server=${encodeURIComponent(serverUrl)}`,
+    `driverdispatch://invite?token=${inviteToken}&server=${encodeURIComponent(host.serverUrl)}`,
   );
   await launchApp();
   await screen.findByText('Is this your company’s server?');
@@ -294,7 +294,7 @@ test('a key that is corrected after a lost reply is made once, and a webhook say
 
   await open('Admin', { section: 'webhooks' });
   await press('Add a webhook');
-  await type('Address', `${serverUrl}/nothing-here`);
+  await type('Address', `${host.serverUrl}/nothing-here`);
   await press('Save');
   await screen.findByDisplayValue(/^whsec_/);
   await press('Done');

@@ -23,8 +23,6 @@ import { selectDriver, setMapCentre } from '../stores/board';
 import { clearFilters, setFilters } from '../stores/filters';
 import { launchApp, newFirm, open, setOnline } from './harness';
 
-jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
-
 const setGoogleKeys = (present) =>
   (Constants.expoConfig.extra.googleMaps = { android: present, ios: present });
 const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));

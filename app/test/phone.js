@@ -4,13 +4,13 @@ import { createFirm } from '../../e2e/support/firm';
 import { beginSession, currentAccount, useSession } from '../stores/session';
 import { restoreClock } from '../sync/core/clock';
 
-const { serverUrl, fetch } = globalThis.host;
+const { host } = globalThis;
 
 /** A new organisation on this file's server: see e2e/support/firm.js. */
-export const newFirm = (options) => createFirm(serverUrl, { ...options, send: fetch });
+export const newFirm = (options) => createFirm(host.serverUrl, { ...options, send: host.fetch });
 
 export async function signIn(person) {
-  await beginSession(serverUrl, person);
+  await beginSession(host.serverUrl, person);
   return currentAccount();
 }
 

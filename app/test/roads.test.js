@@ -1,12 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import Constants from 'expo-constants';
 import { receiver } from 'expo-location';
 import { prepareReplay, whereAt } from '../screens/tracking/trail/replay';
 import { launchApp, newFirm, radio, setOnline } from './harness';
 
-jest.mock('expo-constants', () => ({
-  __esModule: true,
-  default: { expoConfig: { extra: { googleMaps: { android: true, ios: true } } } },
-}));
+beforeEach(() => {
+  Constants.expoConfig.extra.googleMaps = { android: true, ios: true };
+});
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const timesAsked = () => radio.requests.filter(({ path }) => path.startsWith('/directions')).length;

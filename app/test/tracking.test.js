@@ -23,8 +23,11 @@ const realNow = Date.now;
 
 beforeEach(() => {
   AppState.currentState = 'active';
-  Date.now = realNow;
   Linking.openSettings.mockClear();
+});
+
+afterEach(() => {
+  Date.now = realNow;
 });
 
 const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));

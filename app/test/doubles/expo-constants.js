@@ -1,0 +1,7 @@
+const expoConfig = { extra: {} };
+
+export default { expoConfig };
+
+export function resetDouble() {
+  expoConfig.extra = {};
+}
