@@ -1,6 +1,7 @@
 // `npm test [-- NAME...]`: installs what is missing, then runs every test, or the parts and files named.
 import path from 'node:path';
 import { PassThrough } from 'node:stream';
+import { buildWebIfStale } from './build-web.js';
 import { installForTests } from './install.js';
 import { PARTS, PARTS_AT_ONCE } from './test-parts.js';
 
@@ -26,9 +27,11 @@ const names = process.argv.length > 2 ? process.argv.slice(2) : PART_NAMES;
 if (names.includes('--help')) quit(USAGE, 0);
 const unknown = names.find((name) => choose([name]).length === 0);
 if (unknown) quit(`No part or test file matches “${unknown}”.\n${USAGE}`, 2);
-await installForTests().catch(({ message }) => quit(message, 1));
 
 const parts = choose(names).map((part) => ({ ...part, output: new PassThrough() }));
+const meanwhile = parts.some(({ name }) => name === 'browser') ? buildWebIfStale : undefined;
+await installForTests(meanwhile).catch(({ message }) => quit(message, 1));
+
 const waiting = parts.values();
 
 async function runWaitingParts() {
