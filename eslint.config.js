@@ -23,6 +23,14 @@ const APP_LAYERS = [
 const above = (layer) =>
   `\\./(${['server', 'App', ...APP_LAYERS.slice(0, APP_LAYERS.indexOf(layer))].join('|')})(/|$)`;
 
+// Outside the app there is no React, and these would only search every function for a component.
+const NO_REACT_RULES = Object.fromEntries(
+  expo
+    .flatMap(({ rules = {} }) => Object.keys(rules))
+    .filter((name) => name.startsWith('react'))
+    .map((name) => [name, 'off']),
+);
+
 export default [
   { ignores: ['web/', 'data/', '.cache/', '**/.expo/', 'app/android/', 'app/ios/'] },
   js.configs.recommended,
@@ -43,6 +51,7 @@ export default [
     files: ['server/**', 'scripts/**', 'bench/**', 'e2e/**', 'domain/**', '*.js', 'app/*.config.js'],
     languageOptions: { globals: globals.node },
     rules: {
+      ...NO_REACT_RULES,
       'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
       'expo/no-dynamic-env-var': 'off',
       'expo/no-env-var-destructuring': 'off',

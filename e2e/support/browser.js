@@ -123,10 +123,10 @@ export const sees = (page, words, options) => text(page, words, options).waitFor
 export const seesNo = (page, words, options) => text(page, words, options).waitFor({ state: 'detached' });
 
 export async function assertAccessible(page) {
-  await page.evaluate(axe.source);
+  if (await page.evaluate(() => !globalThis.axe)) await page.evaluate(axe.source);
   // Contrast is misjudged while something is still fading in.
   await eventually(async () => {
-    const { violations } = await page.evaluate(() => globalThis.axe.run());
+    const { violations } = await page.evaluate(() => globalThis.axe.run({ resultTypes: ['violations'] }));
     const serious = violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
