@@ -52,7 +52,9 @@ function phoneTests(output, files) {
   const paths = files.map((file) =>
     screens.includes(file) ? 'test/together.js' : path.relative('app', file),
   );
-  return run('npx', ['jest', `--maxWorkers=${CORES_A_PART}`, '--runTestsByPath', ...new Set(paths)], {
+  // Each load of the app stays behind in its worker.
+  const workers = [`--maxWorkers=${CORES_A_PART}`, '--workerIdleMemoryLimit=1200MB'];
+  return run('npx', ['jest', ...workers, '--runTestsByPath', ...new Set(paths)], {
     cwd: APP,
     env: { ...ROOMY_HEAP, SCREEN_TESTS: screens.map((file) => path.basename(file)).join() },
     output,
