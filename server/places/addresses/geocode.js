@@ -50,22 +50,13 @@ async function findMatches({ db, maps }, org, query, near) {
   const sources = [
     { db: mapDb, scope: IMPORTED, match: matchStreets },
     { db, scope: IMPORTED, match: matchStreets },
-    { db: mapDb, scope: NAMED, match: matchNamedPlaces, shares: ({ name }) => name.tokens },
-    {
-      db,
-      scope: org.id,
-      match: matchOwnAddresses,
-      shares: ({ name, number }) => [...name.tokens, number[0]],
-    },
+    { db: mapDb, scope: NAMED, match: matchNamedPlaces },
+    { db, scope: org.id, match: matchOwnAddresses },
   ];
   const find = placeFinder(query);
   const matches = [];
   for (const source of sources.filter((each) => each.db)) {
-    // Beside a door that explains every word, what shares only its town is no alternative.
-    const door = matches.find(
-      ({ exact, numberKey, cost }) => exact && numberKey && cost <= COST.otherSpelling,
-    );
-    const { places, crowded } = await find(source, door && source.shares?.(door.fit));
+    const { places, crowded } = await find(source);
     const found = await source.match(query, places, { db: source.db, near });
     matches.push(...(crowded ? found.map((match) => ({ ...match, exact: false })) : found));
   }

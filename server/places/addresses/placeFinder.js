@@ -99,20 +99,18 @@ async function termsOf(source, query, wellSpelt) {
 }
 
 /**
- * Gives `find({db, scope}, among?)`, which resolves to the `places` there that have most of the query's words, and to `crowded`
+ * Gives `find({db, scope})`, which resolves to the `places` there that have most of the query's words, and to `crowded`
  * if more fit as well than were fetched. A word that one source knows is not taken for a slip in those asked later.
- * With `among`, a place must have one of those tokens.
  */
 export function placeFinder(query) {
   const wellSpelt = new Set();
-  const isTelling = (token) => !isNumber(token.word) || mayBePostcode(token) || query.tokens.length === 1;
 
-  return async function find(source, among) {
+  return async function find(source) {
     const terms = (await hasPlaces(source)) ? await termsOf(source, query, wellSpelt) : [];
     let untriedWords = terms.filter(({ weight }) => weight === WORD_WEIGHT).length;
     // Any word may be a firm's, which the right place lacks. So each is tried, from the rarest on.
     const rarestFirst = terms
-      .filter(({ token }) => among?.includes(token) ?? isTelling(token))
+      .filter(({ token }) => !isNumber(token.word) || mayBePostcode(token) || query.tokens.length === 1)
       .sort((a, b) => a.count - b.count)
       .slice(0, MOST_SCANS);
     const places = new Map();
