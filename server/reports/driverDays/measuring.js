@@ -14,6 +14,8 @@ import { changedDrivers, dueDaysIn, hasOtherBasis, orgsBehind } from './queries.
 const JOB = 'driver-days';
 // Enough for their writes to share commits.
 export const LANES = 8;
+// The hourly job works a fifth of the time, since it runs beside the live fleet.
+const RESTS_PER_WORK = 4;
 
 /** Gives `measureDays(caller, scope, options?)`, which brings a scope's stored days up to date. */
 export function createDayMeasurer(app) {
@@ -46,7 +48,7 @@ export function createDayMeasurer(app) {
     await inLanes(daysInTime(), lanes, async (day) => {
       const start = performance.now();
       const trail = await app.trails.measure(caller, day.userId, { from: day.startsAt, to: day.endsAt });
-      if (gently) await sleep(performance.now() - start);
+      if (gently) await sleep(RESTS_PER_WORK * (performance.now() - start), null, { signal: caller.signal });
       await app.write((trx) => saveDay(trx, day, trail));
     });
     return gaveUp ? (await due.select((eb) => eb.fn.countAll().as('count')).executeTakeFirst()).count : 0;
