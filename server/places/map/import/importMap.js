@@ -12,6 +12,8 @@ function buildInChild(file, folder, { onProgress, signal }) {
     const child = forkAtLowPriority(new URL('./child.js', import.meta.url), [file, folder], {
       // Nearly all that an import allocates is short-lived, and V8 would otherwise let it pile up.
       execArgv: ['--max-semi-space-size=64', '--heap-growing-percent=50'],
+      // glibc would keep the outgrown arrays of nodes for reuse, though nothing as small is wanted again.
+      env: { ...process.env, MALLOC_MMAP_THRESHOLD_: '131072' },
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
       signal,
     });
