@@ -287,6 +287,13 @@ onBothDatabases('imports', (server) => {
     assert.deepEqual(phones.sort(), ['+33610549758', '+41791234567']);
   });
 
+  test('a firm in Warsaw imports what Excel saves there', async () => {
+    const { admin } = await server.createOrg({ timeZone: 'Europe/Warsaw' });
+    const file = Buffer.from('Name;Lat;Lng\n\xa3ukasz \xafak;52,23;21,01', 'latin1');
+    const [{ task }] = await rowsOf(admin, await upload(admin, file));
+    assert.equal(task.customerName, 'Łukasz Żak');
+  });
+
   test('an order takes the pin of an earlier task at its door, and none of its words', async () => {
     const { admin, addTask, preview } = await firm();
     await addTask({ address: 'Probeweg 1, back yard, 9490 Vaduz', lat: 47.1405, lng: 9.501 });

@@ -2,6 +2,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { areaOf, doubtPin } from '../../domain/imports/area.js';
 import { quoted } from '../../domain/imports/cells/text.js';
+import { countryOf } from '../../domain/imports/country.js';
 import { isAboutPlace, PIN_FIELDS } from '../../domain/imports/fields.js';
 import { sayingTo } from '../../domain/imports/problems.js';
 import { formatCoordinates } from '../../domain/places/pin.js';
@@ -26,12 +27,14 @@ async function bestMatch(app, org, importId, address) {
 
 const middleOf = ([west, south, east, north]) => ({ lat: (south + north) / 2, lng: (west + east) / 2 });
 
-/** The country of an organisation's depot, or else of the map or of its latest task. */
-export async function countryOfWork(app, org) {
+async function countryOfPlaces(app, org) {
   const bounds = app.maps.current()?.bounds;
   const place = org.depot ?? (bounds ? middleOf(bounds) : await lastUsedPlace(app.db, org.id));
   return place && countryAround(await loadTownIndex(app.config.dataDir), place);
 }
+
+/** The country of an organisation's time zone, or else of its depot, the map or its latest task. */
+export const countryOfWork = async (app, org) => countryOf(org) ?? countryOfPlaces(app, org);
 
 /** Gives an order that has no pin the one of its address. */
 export async function locate(app, org, importId, order) {

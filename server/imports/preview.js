@@ -2,7 +2,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { dayIn } from '../../domain/days.js';
 import { fieldRefusal } from '../../domain/errors.js';
-import { countryOf } from '../../domain/imports/country.js';
 import { isAboutPlace, STOCK_FIELDS } from '../../domain/imports/fields.js';
 import { orgRow, toOrg } from '../accounts/orgs.js';
 import { surveyTasks, withVerdict } from './matches.js';
@@ -25,7 +24,7 @@ async function threadInput(app, { id, orgId, settings }, org) {
   const file = await db.selectFrom('import_files').select('sheets').where('id', '=', id).executeTakeFirst();
   if (!file) throw overtaken();
   const layouts = await db.selectFrom('import_layouts').selectAll().where('orgId', '=', orgId).execute();
-  const worksIn = countryOf(org) ?? (await countryOfWork(app, org));
+  const worksIn = await countryOfWork(app, org);
   const DECIDED = ['mends', 'confirmed', 'skipped'];
   const decided = await rowsOf(db, id)
     .select(['line', ...DECIDED])

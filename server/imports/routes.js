@@ -3,6 +3,7 @@ import { fieldRefusal, Refusal } from '../../domain/errors.js';
 import { FILE_TOO_LARGE, MAX_FILE_BYTES } from '../../domain/imports/fields.js';
 import * as schemas from '../../domain/imports/schemas.js';
 import { shorten } from '../../domain/text.js';
+import { orgRow, toOrg } from '../accounts/orgs.js';
 import { HOUR, SECOND } from '../clock.js';
 import { callerOf } from '../heavy/callers.js';
 import { DISPATCHERS } from '../http/access.js';
@@ -15,6 +16,7 @@ import * as commands from './commands.js';
 import { addDownloads } from './downloads.js';
 import { forgetOldImports } from './forget.js';
 import { recentLookUps } from './lookUps.js';
+import { countryOfWork } from './places.js';
 import { findRecord, importView, listImports, listRows, readRow, rowView } from './queries.js';
 import { createReader } from './reader.js';
 import * as replies from './replies.js';
@@ -83,7 +85,8 @@ export default async function importRoutes(app) {
       async function create(source, details) {
         // The job needs these, and they load while the file is opened.
         Promise.allSettled([loadTownIndex(app.config.dataDir), import('./job.js')]);
-        const file = await read(caller, { kind: 'open', source });
+        const country = await countryOfWork(app, toOrg(await orgRow(app.db, request.user.orgId)));
+        const file = await read(caller, { kind: 'open', source: { ...source, country } });
         return run(commands.createImport, request, reply.code(201), { date, file, ...details });
       }
       if (rows || text !== undefined) return create({ rows, text }, { name: name ?? 'Pasted cells' });

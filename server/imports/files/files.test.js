@@ -63,6 +63,30 @@ test('one accent in a long file is read right', async () => {
     assert.equal((await tasksIn(iconv.encode(text, encoding)))[0].customerName, 'José');
 });
 
+test('a plain CSV is read in the code page of the firm’s country', async () => {
+  const names = [
+    ['PL', 'windows-1250', 'Łukasz Żak'],
+    ['UA', 'windows-1251', 'Анна Коваль'],
+    ['GR', 'windows-1253', 'Μαρία Δήμου'],
+    ['TR', 'windows-1254', 'Ayşe Doğan'],
+    ['IL', 'windows-1255', 'דנה לוי'],
+    ['EG', 'windows-1256', 'مخبز النور'],
+    ['LT', 'windows-1257', 'Rūta Žemaitė'],
+    ['TH', 'windows-874', 'ร้านดอกไม้'],
+    ['JP', 'shift_jis', 'すずき商店'],
+    ['KR', 'euc-kr', '서울 꽃집'],
+    ['CN', 'gbk', '王伟商店'],
+    ['TW', 'big5', '陳記麵店'],
+    ['ES', 'windows-1252', 'José Peña'],
+  ];
+  for (const [country, codePage, name] of names)
+    for (const encoding of [codePage, 'utf-8']) {
+      const bytes = iconv.encode(`Name,Address\n${name},1 Lane`, encoding);
+      const { orders } = readSheets(await openSource({ bytes, country }));
+      assert.equal(orders[0].task.customerName, name, encoding);
+    }
+});
+
 test('a list of addresses keeps its commas, and a line that spills over is marked', async () => {
   assert.equal((await tasksIn('Address\n1 Lane, Caen\n2 Lane, Caen'))[0].address, '1 Lane, Caen');
   assert.deepEqual(
