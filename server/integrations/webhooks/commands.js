@@ -4,7 +4,8 @@ import { lockOrg } from '../../accounts/orgs.js';
 import { newId } from '../../db/ids.js';
 import { ADMINS, assertRole } from '../../http/access.js';
 import { found } from '../../http/errors.js';
-import { addSendersJob, addTestDelivery, makeDue } from './deliveries.js';
+import { addJob } from '../../jobs/commands.js';
+import { addTestDelivery, makeDue, SWEEP_JOB } from './deliveries.js';
 import { ownWebhookRow, toWebhook, webhookRowsOf } from './queries.js';
 
 const MAX_WEBHOOKS = 20;
@@ -41,10 +42,10 @@ export const changeWebhook = command(async (trx, row, changes) => {
   return toWebhook({ ...row, ...columns });
 });
 
-/** Its deliveries may be many, so the sender clears them away. */
+/** Its deliveries may be many, so a job clears them away. */
 export const deleteWebhook = command(async (trx, row) => {
   await trx.deleteFrom('webhooks').where('id', '=', row.id).execute();
-  await addSendersJob(trx, row);
+  await addJob(trx, { kind: SWEEP_JOB, orgId: row.orgId, input: { webhookId: row.id } });
   return {};
 });
 

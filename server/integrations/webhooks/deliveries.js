@@ -9,6 +9,7 @@ import { taskView } from '../../tasks/views.js';
 import { NO_TASK, toWebhook, webhookRowsOf } from './queries.js';
 
 export const WEBHOOK_JOB = 'webhook';
+export const SWEEP_JOB = 'webhook-sweep';
 const LONGEST_WAIT_MS = HOUR;
 const DELETED_AT_ONCE = 500;
 

@@ -8,6 +8,7 @@ import {
   holdLine,
   recordDelivered,
   recordRefusal,
+  SWEEP_JOB,
   sweepDeliveries,
   WEBHOOK_JOB,
 } from './deliveries.js';
@@ -91,7 +92,7 @@ export function sendWebhooks(app) {
         signal.throwIfAborted();
         const woken = new Promise((resolve) => wakers.set(id, resolve));
         const webhook = await webhookRow(db, id);
-        if (!webhook) return await sweepDeliveries(app, 'webhookId', '=', id);
+        if (!webhook) return;
         const limit = Math.min(POSTS_AT_ONCE - posting, TASKS_AT_ONCE - sending.size);
         const room = { now: clock.now(), except: [...sending.keys()], limit };
         for (const delivery of await nextDeliveries(db, id, room))
@@ -115,6 +116,7 @@ export function sendWebhooks(app) {
   }
 
   app.jobs.handle(WEBHOOK_JOB, run, { atOnce: Infinity, eachAtOnce: Infinity, maxAttempts: Infinity });
+  app.jobs.handle(SWEEP_JOB, ({ input }) => sweepDeliveries(app, 'webhookId', '=', input.webhookId));
   app.bus.on('webhooks.due', look);
   app.every(SECOND, look);
   app.every(HOUR, () => sweepDeliveries(app, 'createdAt', '<', clock.steadyNow() - KEPT_MS));
