@@ -23,6 +23,8 @@ const testsIn = (...folders) =>
 
 // One more than there are cores, because these tests also wait.
 const NODE_PROCESSES = CORES_A_PART + 1;
+// Fixed, so that the same files share a process on every machine.
+const SERVER_PROCESSES = 3;
 
 // These move the process's own clock, after which all its ids lie in the future.
 const runsLast = (file) => /(clockJumps|erasing)\.test\.js$/.test(file);
@@ -36,7 +38,7 @@ function serverTests(files, { env, output }) {
   const shares = [];
   files
     .toSorted((a, b) => runsLast(a) - runsLast(b))
-    .forEach((file, index) => (shares[index % NODE_PROCESSES] ??= []).push(file));
+    .forEach((file, index) => (shares[index % SERVER_PROCESSES] ??= []).push(file));
   const reports = shares.map(() => new PassThrough());
   const runs = shares.map((share, index) =>
     run(process.execPath, ['--test-reporter=spec', 'scripts/test-together.js', ...share], {
@@ -90,7 +92,7 @@ async function exportBundles(output) {
     });
 }
 
-// In this order, a part that keeps one core runs beside one that can fill both.
+// Server tests often wait, so the two parts that never do come last, and run beside them.
 export const PARTS = [
   {
     name: 'browser',
@@ -108,13 +110,13 @@ export const PARTS = [
     run: phoneTests,
   },
   {
-    name: 'bundles',
-    run: (output) => buildIfStale(path.join(BUNDLES, '.sources'), () => exportBundles(output)),
-  },
-  {
     name: 'server',
     files: testsIn('domain', 'server'),
     run: (output, files) => withPostgres(output, (env) => serverTests(files, { env, output })),
+  },
+  {
+    name: 'bundles',
+    run: (output) => buildIfStale(path.join(BUNDLES, '.sources'), () => exportBundles(output)),
   },
   {
     name: 'lint',
