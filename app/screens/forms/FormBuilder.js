@@ -26,7 +26,9 @@ const SIDES = [
   { value: 'preview', label: 'Preview' },
 ];
 
-const Pane = (pane) => <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.pane} {...pane} />;
+const Pane = (pane) => (
+  <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.pane} {...pane} />
+);
 
 /** Edits the form that was `opened`, or makes a new one without it. */
 export default function FormBuilder({ title, opened }) {
@@ -85,13 +87,27 @@ export default function FormBuilder({ title, opened }) {
   const previewing = !wide && side === 'preview';
   return (
     <Screen title={title} scroll={false} fullWidth={wide} footer={footer}>
-      {!wide && <Segments label="Show" options={SIDES} value={side} onChange={setSide} style={styles.sides} />}
+      {!wide && (
+        <Segments label="Show" options={SIDES} value={side} onChange={setSide} style={styles.sides} />
+      )}
       <View style={[styles.page, styles.panes]}>
         <Pane style={[styles.fill, previewing && styles.hidden]}>
-          <FormField control={control} name="name" label="Name" autoFocus={wide && !opened} hint={opened && 'Tasks that already have this form keep it as it was.'} />
+          <FormField
+            control={control}
+            name="name"
+            label="Name"
+            autoFocus={wide && !opened}
+            hint={opened && 'Tasks that already have this form keep it as it was.'}
+          />
           <QuestionFields control={control} error={(errors.fields?.root ?? errors.fields)?.message} />
           {opened && (
-            <FormField control={control} name="active" as={SwitchRow} label="In use" hint="Turn it off to retire the form: no new task can take it." />
+            <FormField
+              control={control}
+              name="active"
+              as={SwitchRow}
+              label="In use"
+              hint="Turn it off to retire the form: no new task can take it."
+            />
           )}
         </Pane>
         {(wide || previewing) && (

@@ -29,7 +29,10 @@ export default function FormPreview({ control }) {
         As the driver sees it. Try an answer: nothing is sent.
       </Text>
       <View style={styles.phone}>
-        <Section title="Photos" hint={!shots.some(({ required }) => required) && 'Every proof needs at least one.'}>
+        <Section
+          title="Photos"
+          hint={!shots.some(({ required }) => required) && 'Every proof needs at least one.'}
+        >
           {shots.map((shot) => (
             <ShotRow key={shot.id} shot={shot} />
           ))}

@@ -21,11 +21,20 @@ const SETTINGS = {
 export default function QuestionCard({ control, index, kind, onUp, onDown, onRemove }) {
   const { label, icon, settings } = ANSWER_KINDS[kind];
   const number = index + 1;
-  const input = (name, what) => ({ control, name: `fields.${index}.${name}`, 'aria-label': `Question ${number} ${what.toLowerCase()}` });
+  const input = (name, what) => ({
+    control,
+    name: `fields.${index}.${name}`,
+    'aria-label': `Question ${number} ${what.toLowerCase()}`,
+  });
   const tool = (onPress) => ({ onPress, disabled: !onPress, color: colors.label });
   return (
     <Card role="group" aria-label={`Question ${number}`}>
-      <FormField {...input('label', label)} label={`${number}. ${label}`} icon={icon} placeholder="What to ask for" />
+      <FormField
+        {...input('label', label)}
+        label={`${number}. ${label}`}
+        icon={icon}
+        placeholder="What to ask for"
+      />
       {settings.length > 0 && (
         <FieldPair least={90}>
           {settings.map((name) => (

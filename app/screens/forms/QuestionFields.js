@@ -10,7 +10,11 @@ import { useUsualCurrency } from '../../services/currency.service';
 import { questionValues } from './formValues';
 import QuestionCard from './QuestionCard';
 
-const KINDS = Object.entries(ANSWER_KINDS).map(([kind, { label, icon }]) => ({ label, icon, field: { kind } }));
+const KINDS = Object.entries(ANSWER_KINDS).map(([kind, { label, icon }]) => ({
+  label,
+  icon,
+  field: { kind },
+}));
 
 export default function QuestionFields({ control, error }) {
   const { fields, append, remove, swap } = useFieldArray({ control, name: 'fields' });
@@ -29,7 +33,10 @@ export default function QuestionFields({ control, error }) {
           onRemove={() => remove(index)}
         />
       ))}
-      <Section title="Add a question" hint={`Up to ${FORM_LIMITS.fields}, of which ${MAX_PHOTOS} photos. The camera asks for the photos first.`}>
+      <Section
+        title="Add a question"
+        hint={`Up to ${FORM_LIMITS.fields}, of which ${MAX_PHOTOS} photos. The camera asks for the photos first.`}
+      >
         <ChipRow label="Add a question">
           {offered.map(({ label, icon, field }) => (
             <Chip

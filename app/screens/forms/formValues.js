@@ -47,7 +47,9 @@ export const typedForm = ({ fields, ...form }) => ({
 export function readValues(values) {
   const { data, error } = formChangeSchema.safeParse(typedForm(values));
   // All of a question's choices are typed in one field.
-  const errors = sentencesByField((error?.issues ?? []).map(({ path, message }) => ({ path: path.slice(0, 3), message })));
+  const errors = sentencesByField(
+    (error?.issues ?? []).map(({ path, message }) => ({ path: path.slice(0, 3), message })),
+  );
   for (const [index, field] of values.fields.entries()) {
     for (const limit of LIMITS) errors[`fields.${index}.${limit}`] ??= readLimit(field[limit]).error;
   }

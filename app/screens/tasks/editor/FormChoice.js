@@ -15,7 +15,13 @@ export default function FormChoice({ control, task }) {
   const latest = useForms().data?.find(({ id, active }) => active && id === formId && id === task?.formId);
   return (
     <>
-      <FormSelect label="Form" value={formId} kept={task?.formId} error={fieldState.error?.message} onChange={onChange} />
+      <FormSelect
+        label="Form"
+        value={formId}
+        kept={task?.formId}
+        error={fieldState.error?.message}
+        onChange={onChange}
+      />
       {latest && wordingOf(latest) !== wordingOf(task.form) && (
         <FormField
           control={control}
